@@ -1,0 +1,88 @@
+import type {
+  Actor,
+  FieldChange,
+  Instant,
+  Trip,
+  TripChange,
+  TripEvent,
+  TripRecord,
+  YardSetup,
+} from '../model.ts';
+import { summarize } from '../summary.ts';
+import { inTimelineOrder } from '../timeline.ts';
+
+/** Who asks, when and where. The setup need only hold the dock and type that the command names. */
+export interface CommandContext extends YardSetup {
+  actor: Actor;
+  now: Instant;
+  timezone: string;
+}
+
+export interface Outcome {
+  record: TripRecord;
+  /** False for a repeat, which leaves nothing to store. */
+  changed: boolean;
+  /** The event that was added or altered, or the stored one that a repeat names. */
+  event?: TripEvent;
+  /** The edit, cancellation or correction that was added. */
+  change?: TripChange;
+}
+
+export interface EventOutcome extends Outcome {
+  event: TripEvent;
+}
+
+interface Write {
+  trip?: Partial<Trip>;
+  event?: TripEvent;
+  change?: Pick<TripChange, 'kind' | 'reason' | 'fields'>;
+}
+
+export const liveBilling = (events: readonly TripEvent[]): TripRecord['billing'] => {
+  const event = events.find(({ billing, voided }) => billing && !voided);
+  if (!event?.billing) return null;
+  return { id: event.id, trip_id: event.trip_id, recorded_by: event.recorded_by, ...event.billing };
+};
+
+/** Ends every accepted command: puts the write in the record and summarizes the trip afresh. */
+export const write = (
+  record: TripRecord,
+  { trip: fields, event, change: made }: Write,
+  { actor, now }: CommandContext,
+): Outcome => {
+  const revision = record.trip.revision + 1;
+  const events = event
+    ? inTimelineOrder([...record.events.filter(({ id }) => id !== event.id), event])
+    : record.events;
+  const change = made && {
+    ...made,
+    revision,
+    made_at: now,
+    made_by: actor.id,
+    made_by_name: actor.name,
+  };
+  const summary = summarize(events, fields?.status ?? record.trip.status);
+  return {
+    changed: true,
+    event,
+    change,
+    record: {
+      trip: { ...record.trip, ...fields, ...summary, revision, updated_at: now },
+      events,
+      changes: change ? [...record.changes, change] : record.changes,
+      billing: liveBilling(events),
+    },
+  };
+};
+
+type Values = Partial<Record<FieldChange['field'], FieldChange['to']>>;
+
+/** The fields that `wanted` gives another value. One left undefined is not being changed. */
+export const differences = (current: Values, wanted: Values): FieldChange[] =>
+  (Object.keys(wanted) as FieldChange['field'][]).flatMap((field) => {
+    const [from = null, to] = [current[field], wanted[field]];
+    return to === undefined || to === from ? [] : [{ field, from, to }];
+  });
+
+export const newValues = (changes: FieldChange[]) =>
+  Object.fromEntries(changes.map(({ field, to }) => [field, to]));

@@ -1,0 +1,95 @@
+import { settleTime } from '../eventTime.ts';
+import type { Instant, Trip, TripPlan, TripRecord } from '../model.ts';
+import { requireDuty } from '../roles.ts';
+import { OPEN_STATUSES, isEditable } from '../statuses.ts';
+import { summarize } from '../summary.ts';
+import { requireStatus, requireVersion } from './guards.ts';
+import { newEvent } from './newEvent.ts';
+import {
+  differences,
+  newValues,
+  write,
+  type CommandContext,
+  type EventOutcome,
+  type Outcome,
+} from './outcome.ts';
+
+export interface TripOpening extends Omit<TripPlan, 'trailer_no' | 'notes'> {
+  id: string;
+  /** The id for its `trip_assigned` event. */
+  event_id: string;
+  center_id: string;
+  code: string;
+  trailer_no?: string | null;
+  notes?: string | null;
+  assigned_at?: Instant | null;
+}
+
+/** A new trip in Assigned, with its automatic first event. */
+export const openTrip = (
+  { event_id, assigned_at, trailer_no = null, notes = null, ...plan }: TripOpening,
+  context: Pick<CommandContext, 'actor' | 'now' | 'timezone'>,
+): EventOutcome => {
+  const { actor, now, timezone } = context;
+  requireDuty(actor.role, 'planTrips');
+  const bounds = { earliest: undefined, latest: now, timezone };
+  const occurred_at = settleTime('assigned_at', assigned_at, bounds);
+  const event = newEvent(
+    {
+      id: event_id,
+      trip_id: plan.id,
+      type_key: 'trip_assigned',
+      occurred_at,
+      trip_version: 1,
+      revision: 1,
+    },
+    context,
+  );
+  const trip: Trip = {
+    ...plan,
+    trailer_no,
+    notes,
+    status: 'assigned',
+    status_since: occurred_at,
+    ...summarize([event], 'assigned'),
+    cancelled_at: null,
+    cancel_reason: null,
+    created_by: actor.id,
+    created_at: now,
+    updated_at: now,
+    version: 1,
+    revision: 1,
+  };
+  return { changed: true, event, record: { trip, events: [event], changes: [], billing: null } };
+};
+
+export const editTrip = (
+  record: TripRecord,
+  { version, ...wanted }: Partial<TripPlan> & { version: number },
+  context: CommandContext,
+): Outcome => {
+  requireDuty(context.actor.role, 'planTrips');
+  requireStatus(record.trip, OPEN_STATUSES.filter(isEditable), 'Editing');
+  requireVersion(record.trip, version);
+  const fields = differences(record.trip, wanted);
+  if (fields.length === 0) return { changed: false, record };
+  const trip = { ...newValues(fields), version: version + 1 };
+  return write(record, { trip, change: { kind: 'edit', reason: null, fields } }, context);
+};
+
+export const cancelTrip = (
+  record: TripRecord,
+  { reason }: { reason: string },
+  context: CommandContext,
+): Outcome => {
+  requireDuty(context.actor.role, 'planTrips');
+  requireStatus(record.trip, OPEN_STATUSES, 'Cancelling');
+  const trip: Partial<Trip> = {
+    status: 'cancelled',
+    status_since: context.now,
+    cancelled_at: context.now,
+    cancel_reason: reason,
+    version: record.trip.version + 1,
+  };
+  return write(record, { trip, change: { kind: 'cancellation', reason, fields: [] } }, context);
+};

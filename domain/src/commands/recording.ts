@@ -1,0 +1,113 @@
+import { eventFieldProblems } from '../eventFields.ts';
+import { earliestTimeFor, notAfter, settleTime } from '../eventTime.ts';
+import { eventName, isServerWritten } from '../eventTypes.ts';
+import type { EventFields, Instant, TripEvent, TripRecord } from '../model.ts';
+import { invalidInput } from '../refusal.ts';
+import { requireRightToRecord } from '../roles.ts';
+import { limitFor } from '../stages.ts';
+import { statusesAccepting, stepOf } from '../statuses.ts';
+import { requireStatus, requireVersion } from './guards.ts';
+import { newEvent } from './newEvent.ts';
+import { write, type CommandContext, type EventOutcome } from './outcome.ts';
+
+interface EventHead {
+  id: string;
+  type_key: string;
+  occurred_at?: Instant | null;
+  captured_at?: Instant | null;
+}
+
+export interface EventEntry extends EventHead, Partial<EventFields> {
+  /** The version seen. Status events need it; others ignore it. */
+  trip_version?: number | null;
+}
+
+/**
+ * Adds an event, checking in the order that gives a queued one its most useful answer: the right
+ * to record it, a repeat, the trip's status, whatever `checkedDetails` refuses, then its time.
+ */
+export const addEvent = (
+  record: TripRecord,
+  head: EventHead,
+  context: CommandContext,
+  checkedDetails: (capturedAt: Instant) => Partial<TripEvent>,
+): EventOutcome => {
+  const { trip, events } = record;
+  const { id, type_key } = head;
+  requireRightToRecord(context.actor.role, type_key);
+  const stored = events.find((event) => event.id === id);
+  if (stored) return { changed: false, record, event: stored };
+  requireStatus(trip, statusesAccepting(type_key), eventName(type_key));
+
+  const captured_at = notAfter(head.captured_at, context.now);
+  const details = checkedDetails(captured_at);
+  const occurred_at = settleTime('occurred_at', head.occurred_at, {
+    earliest: earliestTimeFor(type_key, captured_at, events),
+    latest: captured_at,
+    timezone: context.timezone,
+  });
+
+  const step = stepOf(type_key);
+  const moved = step && { status: step.to, status_since: occurred_at, version: trip.version + 1 };
+  const event = newEvent(
+    {
+      ...details,
+      id,
+      trip_id: trip.id,
+      type_key,
+      occurred_at,
+      captured_at,
+      limit_minutes: step ? limitFor(step.from, context.thresholds) : null,
+      trip_version: moved?.version ?? trip.version,
+      revision: trip.revision + 1,
+    },
+    context,
+  );
+  return { ...write(record, { trip: moved, event }, context), event };
+};
+
+/** Setup is judged as it stood at capture, so a change to it never fails a queued event. */
+const wasActive = (item: { active: boolean; deactivated_at: Instant | null }, at: Instant) =>
+  item.active || (item.deactivated_at !== null && at < item.deactivated_at);
+
+const checkedFields = (entry: EventEntry, capturedAt: Instant, context: CommandContext) => {
+  const type = context.event_types.find(({ key }) => key === entry.type_key);
+  if (!type) throw invalidInput({ type_key: 'This center has no such event type' });
+  if (!wasActive(type, capturedAt)) {
+    throw invalidInput({ type_key: `Event type ${type.label} is deactivated` });
+  }
+
+  const fields: EventFields = {
+    note: entry.note ?? null,
+    seal_no: entry.seal_no ?? null,
+    pallet_count: entry.pallet_count ?? null,
+    dock_id: entry.dock_id ?? null,
+    photo_paths: entry.photo_paths ?? [],
+  };
+  const requires_photo = type.requires_photo && (type.photo_required_at ?? '') <= capturedAt;
+  const problems = eventFieldProblems({ key: type.key, requires_photo }, fields);
+  if (Object.keys(problems).length > 0) throw invalidInput(problems);
+  if (!fields.dock_id) return fields;
+
+  const dock = context.docks.find(({ id }) => id === fields.dock_id);
+  if (!dock) throw invalidInput({ dock_id: 'This center has no such dock' });
+  if (!wasActive(dock, capturedAt)) {
+    throw invalidInput({ dock_id: `Dock ${dock.label} is deactivated` });
+  }
+  return { ...fields, dock_label: dock.label };
+};
+
+export const recordEvent = (record: TripRecord, entry: EventEntry, context: CommandContext) => {
+  if (isServerWritten(entry.type_key)) {
+    throw invalidInput({ type_key: `${eventName(entry.type_key)} is not recorded as an event` });
+  }
+  return addEvent(record, entry, context, (capturedAt) => {
+    if (stepOf(entry.type_key)) {
+      if (typeof entry.trip_version !== 'number') {
+        throw invalidInput({ trip_version: 'Trip version is required for this event' });
+      }
+      requireVersion(record.trip, entry.trip_version);
+    }
+    return checkedFields(entry, capturedAt, context);
+  });
+};

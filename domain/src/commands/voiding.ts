@@ -1,0 +1,53 @@
+import type { Actor, Instant, TripEvent, TripRecord } from '../model.ts';
+import { Refusal } from '../refusal.ts';
+import { statusSetBy } from '../statuses.ts';
+import { MINUTE, msBetween } from '../time.ts';
+import { setterOf, standingStatusEvents } from '../timeline.ts';
+import { write, type CommandContext, type EventOutcome } from './outcome.ts';
+
+const OWN_VOID_MINUTES = 30;
+
+/** Why this person may not void an event, if they may not. */
+export const voidProblem = (actor: Actor, event: TripEvent, now: Instant) => {
+  if (actor.role === 'supervisor') return undefined;
+  if (event.recorded_by !== actor.id) return 'Only a supervisor can void someone else’s event';
+  return msBetween(event.captured_at, now) > OWN_VOID_MINUTES * MINUTE
+    ? `Only a supervisor can void an event after ${OWN_VOID_MINUTES} minutes`
+    : undefined;
+};
+
+/** The status and clock that a trip returns to once this event is voided; null if it stays. */
+export const rollbackOnVoid = ({ trip, events }: TripRecord, eventId: string) => {
+  const after = events.map((event) => (event.id === eventId ? { ...event, voided: true } : event));
+  const setter = setterOf(after, trip.status);
+  if (!setter || after.slice(after.indexOf(setter)).some((event) => !event.voided)) return null;
+  const previous = standingStatusEvents(after).at(-1);
+  const status = previous && statusSetBy(previous.type_key);
+  return status && status !== trip.status ? { status, status_since: previous.occurred_at } : null;
+};
+
+export const voidEvent = (
+  record: TripRecord,
+  { id, reason }: { id: string; reason: string },
+  context: CommandContext,
+): EventOutcome => {
+  const { actor, now } = context;
+  const target = record.events.find((event) => event.id === id);
+  if (!target) throw new Refusal('not_found', 'Event not found');
+  // A repeat of one's own void succeeds even once the time allowed has run out.
+  const problem = target.voided_by !== actor.id && voidProblem(actor, target, now);
+  if (problem) throw new Refusal('forbidden', problem);
+  if (target.voided) return { changed: false, record, event: target };
+
+  const event: TripEvent = {
+    ...target,
+    voided: true,
+    void_reason: reason,
+    voided_at: now,
+    voided_by: actor.id,
+    voided_by_name: actor.name,
+  };
+  const rollback = rollbackOnVoid(record, id);
+  const trip = rollback ? { ...rollback, version: record.trip.version + 1 } : {};
+  return { ...write(record, { trip, event }, context), event };
+};

@@ -1,0 +1,20 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+export const LIMITS = {
+  nameLength: 200,
+  noteLength: 2000,
+  pallets: 9999,
+  photosPerEvent: 3,
+  photoLongEdge: 1600,
+  photoBytes: 10 * MB,
+  photoPixels: 50_000_000,
+  jsonBytes: 64 * KB,
+  importBytes: 2 * MB,
+  importRows: 2000,
+  pageRows: 200,
+  reportDays: 366,
+  docksPerRun: 200,
+  /** The longest threshold or free time: 30 days. */
+  minutes: 43_200,
+} as const;

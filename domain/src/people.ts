@@ -1,0 +1,2 @@
+/** A work email as it identifies a person. */
+export const tidyEmail = (text: string) => text.trim().toLowerCase();

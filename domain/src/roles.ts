@@ -1,0 +1,44 @@
+import { isOtherEvent } from './eventTypes.ts';
+import { Refusal } from './refusal.ts';
+import { STEPS, statusesAccepting, type Step, type TripStatus } from './statuses.ts';
+
+export const ROLES = ['traffic', 'operations', 'supervisor'] as const;
+
+export type Role = (typeof ROLES)[number];
+
+export const ROLE_NAMES: Record<Role, string> = {
+  traffic: 'Traffic',
+  operations: 'Operations',
+  supervisor: 'Supervisor',
+};
+
+/** Whose job each duty is. Supervisors may do all of them. */
+const DUTIES = {
+  planTrips: { role: 'traffic', refusal: 'Only Traffic can create, edit or cancel trips' },
+  bill: { role: 'traffic', refusal: 'Only Traffic can record billing' },
+  workGate: { role: 'operations', refusal: 'Only Operations can record this event' },
+  readReports: { role: 'traffic', refusal: 'Only Traffic and supervisors can read reports' },
+  administer: { role: 'supervisor', refusal: 'Only a supervisor can do this' },
+} as const satisfies Record<string, { role: Role; refusal: string }>;
+
+export type Duty = keyof typeof DUTIES;
+
+export const can = (role: Role, duty: Duty) => role === 'supervisor' || role === DUTIES[duty].role;
+
+export const requireDuty = (role: Role, duty: Duty) => {
+  if (!can(role, duty)) throw new Refusal('forbidden', DUTIES[duty].refusal);
+};
+
+const dutyToRecord = (typeKey: string): Duty => (typeKey === 'billing' ? 'bill' : 'workGate');
+
+export const requireRightToRecord = (role: Role, typeKey: string) => {
+  if (!isOtherEvent(typeKey)) requireDuty(role, dutyToRecord(typeKey));
+};
+
+export type MoveKey = Step['key'] | 'dock_assigned';
+
+const MOVES: MoveKey[] = [...STEPS.map((step) => step.key), 'dock_assigned'];
+
+/** The events that would move a trip on and that this role may record, likeliest first. */
+export const nextMoves = (role: Role, status: TripStatus) =>
+  MOVES.filter((key) => statusesAccepting(key).includes(status) && can(role, dutyToRecord(key)));

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits.ts';
+import { CURRENCIES, amountProblem } from '../money.ts';
+import {
+  body,
+  choiceField,
+  dayField,
+  idField,
+  instantField,
+  requiredOr,
+  requiredText,
+  rule,
+} from './fields.ts';
+
+export const billingFiguresSchema = body({
+  document_no: requiredText('Document number'),
+  amount_minor: z
+    .number({ error: requiredOr('Amount', 'must be a number') })
+    .superRefine(rule(amountProblem)),
+  currency: choiceField('Currency', CURRENCIES),
+  document_date: dayField('Document date'),
+});
+
+export const newBillingSchema = billingFiguresSchema.extend({
+  id: idField('Id').optional(),
+  occurred_at: instantField('Time').nullish(),
+});
+
+export const billingCorrectionSchema = billingFiguresSchema
+  .partial()
+  .extend({ reason: requiredText('Reason', LIMITS.noteLength) });
+
+export type NewBilling = z.input<typeof newBillingSchema>;
+export type BillingCorrection = z.input<typeof billingCorrectionSchema>;

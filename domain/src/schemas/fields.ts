@@ -1,0 +1,84 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits.ts';
+import { textProblem } from '../text.ts';
+
+/** Says "is required" of a missing value, and `message` of a wrong one. */
+export const requiredOr = (label: string, message: string) => (issue: { input?: unknown }) =>
+  (issue.input ?? '') === '' ? `${label} is required` : `${label} ${message}`;
+
+/** Turns one of the plain rules, which return a message or nothing, into a zod check. */
+export const rule =
+  <Value>(problemWith: (value: Value) => string | undefined) =>
+  (value: Value, context: z.RefinementCtx) => {
+    const message = problemWith(value);
+    if (message) context.addIssue({ code: 'custom', message });
+  };
+
+export const trimmedText = (label: string) =>
+  z.string({ error: requiredOr(label, 'must be text') }).trim();
+
+export const boundedText = (label: string, maxLength: number = LIMITS.nameLength) =>
+  trimmedText(label)
+    .superRefine(rule((text) => textProblem(label, text, maxLength)))
+    .meta({ maxLength });
+
+export const requiredText = (label: string, maxLength?: number) =>
+  boundedText(label, maxLength).min(1, `${label} is required`);
+
+/** Left out it stays undefined; blank, it becomes null. */
+export const optional = (text: z.ZodString) =>
+  text
+    .nullable()
+    .overwrite((value) => value || null)
+    .optional();
+
+export const idField = (label: string) =>
+  z.guid({ error: requiredOr(label, 'must be a UUID') }).toLowerCase();
+
+const inThisEra = (text: string) => text >= '2000' && text < '2200';
+const ERA = 'must be between the years 2000 and 2199';
+
+export const instantField = (label: string) =>
+  z.iso
+    .datetime({
+      offset: true,
+      abort: true,
+      error: requiredOr(label, 'must be an ISO 8601 time, like 2027-01-07T14:05:00Z'),
+    })
+    .refine(inThisEra, `${label} ${ERA}`)
+    .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()));
+
+export const dayField = (label: string) =>
+  z.iso
+    .date({ abort: true, error: requiredOr(label, 'must be a date, like 2027-01-07') })
+    .refine(inThisEra, `${label} ${ERA}`);
+
+export const choiceField = <const Choices extends readonly string[]>(
+  label: string,
+  choices: Choices,
+) => z.enum(choices, { error: requiredOr(label, `must be one of ${choices.join(', ')}`) });
+
+export const wholeNumber = (label: string) =>
+  z.int({ error: requiredOr(label, 'must be a whole number') });
+
+export const flagField = (label: string) =>
+  z.boolean({ error: requiredOr(label, 'must be true or false') });
+
+export const body = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  z.object(shape, { error: 'The request body must be a JSON object' });
+
+export const idParams = z.object({ id: idField('Id') });
+
+export const centerQuery = z.object({ center: idField('Center') });
+
+export const pageQuery = centerQuery.extend({
+  cursor: boundedText('Cursor').optional(),
+  limit: z.coerce
+    .number<number>({ error: 'Limit must be a number' })
+    .int('Limit must be a whole number')
+    .min(1, 'Limit must be at least 1')
+    .max(LIMITS.pageRows, `A page can have at most ${LIMITS.pageRows} rows`)
+    .default(50),
+});
+
+export type PageQuery = z.input<typeof pageQuery>;

@@ -1,0 +1,7 @@
+export * from './billing.ts';
+export * from './events.ts';
+export * from './fields.ts';
+export * from './people.ts';
+export * from './reports.ts';
+export * from './setup.ts';
+export * from './trips.ts';

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { tidyEmail } from '../people.ts';
+import { ROLES } from '../roles.ts';
+import { body, choiceField, flagField, idField, requiredText } from './fields.ts';
+
+export const emailField = requiredText('Email')
+  .overwrite(tidyEmail)
+  .regex(z.regexes.email, 'Email must be an address, like name@company.com');
+
+const name = requiredText('Name');
+const role = choiceField('Role', ROLES);
+const center_ids = z.array(idField('Center'), { error: 'Centers must be a list' });
+
+export const newUserSchema = body({
+  external_subject: emailField,
+  name,
+  role,
+  center_ids: center_ids.min(1, 'Choose at least one center'),
+});
+
+export const userEditSchema = body({
+  name,
+  role,
+  center_ids,
+  active: flagField('Active'),
+}).partial();
+
+export const sessionRequestSchema = body({
+  grant: requiredText('Grant'),
+  code_verifier: requiredText('Code verifier'),
+});
+
+export type NewUser = z.input<typeof newUserSchema>;
+export type UserEdit = z.input<typeof userEditSchema>;
+export type SessionRequest = z.input<typeof sessionRequestSchema>;

@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits.ts';
+import { OPEN_STATUSES } from '../statuses.ts';
+import { countText } from '../text.ts';
+import { body, choiceField, flagField, idField, requiredText, wholeNumber } from './fields.ts';
+
+const center_id = idField('Center');
+const label = requiredText('Label');
+const active = flagField('Active');
+const requires_photo = flagField('Requires photo');
+
+const minutes = (name: string, least: number) =>
+  wholeNumber(name)
+    .min(least, `${name} must be at least ${least}`)
+    .max(LIMITS.minutes, `${name} can be at most ${countText(LIMITS.minutes)}`);
+
+export const newDockSchema = body({ center_id, label });
+
+export const dockRunSchema = body({
+  center_id,
+  labels: z
+    .array(label, { error: 'Labels must be a list' })
+    .min(1, 'Label is required')
+    .max(LIMITS.docksPerRun, `A run can have at most ${LIMITS.docksPerRun} docks`),
+});
+
+export const dockEditSchema = body({ label, active }).partial();
+
+export const newEventTypeSchema = body({
+  center_id,
+  /** Made from the label when left out. */
+  key: requiredText('Key')
+    .regex(/^[a-z0-9_]+$/, 'Key must be lower-case letters, digits or underscores')
+    .optional(),
+  label,
+  requires_photo: requires_photo.default(false),
+});
+
+export const eventTypeEditSchema = body({ label, requires_photo, active }).partial();
+
+export const thresholdSchema = body({
+  center_id,
+  status: choiceField('Status', OPEN_STATUSES),
+  max_minutes: minutes('Minutes', 1).nullable(),
+});
+
+export const centerEditSchema = body({ free_minutes: minutes('Free minutes', 0) });
+
+export type DockRun = z.input<typeof dockRunSchema>;
+export type DockEdit = z.input<typeof dockEditSchema>;
+export type NewEventType = z.input<typeof newEventTypeSchema>;
+export type EventTypeEdit = z.input<typeof eventTypeEditSchema>;
+export type CenterEdit = z.input<typeof centerEditSchema>;

@@ -1,0 +1,59 @@
+import type * as z from 'zod';
+import { LIMITS } from '../limits.ts';
+import { TRIP_STATUSES } from '../statuses.ts';
+import { tidyCode, tidyPlate } from '../text.ts';
+import {
+  body,
+  boundedText,
+  choiceField,
+  dayField,
+  idField,
+  instantField,
+  optional,
+  pageQuery,
+  requiredText,
+  trimmedText,
+  wholeNumber,
+} from './fields.ts';
+
+export const tripPlanSchema = body({
+  destination: requiredText('Destination'),
+  carrier: requiredText('Carrier'),
+  unit_plate: trimmedText('Plate')
+    .overwrite(tidyPlate)
+    .min(1, 'Plate is required')
+    .regex(/^[A-Z0-9-]{5,10}$/, 'Plate must be 5 to 10 letters, digits or hyphens'),
+  trailer_no: optional(boundedText('Trailer number')),
+  driver_name: requiredText('Driver name'),
+  planned_load_at: instantField('Planned loading time'),
+  notes: optional(boundedText('Notes', LIMITS.noteLength)),
+});
+
+export const newTripSchema = tripPlanSchema.extend({
+  id: idField('Id').optional(),
+  center_id: idField('Center'),
+  code: optional(
+    trimmedText('Trip code')
+      .overwrite(tidyCode)
+      .refine((code) => /^(.{4,20})?$/su.test(code), 'Trip code must be 4 to 20 characters')
+      .refine((code) => !/\p{C}/u.test(code), 'Trip code has a character that cannot be printed'),
+  ),
+  assigned_at: instantField('Assigned at').nullish(),
+});
+
+export const tripEditSchema = tripPlanSchema.partial().extend({ version: wholeNumber('Version') });
+
+export const cancellationSchema = body({
+  reason: boundedText('Reason', LIMITS.noteLength).min(5, 'Reason must be at least 5 characters'),
+});
+
+export const tripSearchSchema = pageQuery.extend({
+  status: choiceField('Status', TRIP_STATUSES).optional(),
+  q: boundedText('Search').optional(),
+  from: dayField('From').optional(),
+  to: dayField('To').optional(),
+});
+
+export type NewTrip = z.input<typeof newTripSchema>;
+export type TripEdit = z.input<typeof tripEditSchema>;
+export type TripSearch = z.input<typeof tripSearchSchema>;

@@ -1,0 +1,23 @@
+/** `12345` as `12,345`. */
+export const countText = (count: number) => count.toLocaleString('en-US');
+
+/** What codes, plates and seals are compared by: case, spaces and hyphens are no difference. */
+export const matchKey = (text: string) => text.toUpperCase().replace(/[\s\u2010-\u2015-]/g, '');
+
+export const tidyPlate = (text: string) => text.toUpperCase().replace(/\s/g, '');
+
+export const tidyCode = (text: string) => text.trim().toUpperCase();
+
+/** Orders labels as people count: D2 before D10. */
+export const byCount = (a: string, b: string) => a.localeCompare(b, 'en', { numeric: true });
+
+// A NUL or half of a surrogate pair: PostgreSQL stores neither.
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+
+/** Why a text cannot be kept, if it cannot. */
+export const textProblem = (label: string, text: string, maxLength: number) => {
+  if (Array.from(text).length > maxLength) {
+    return `${label} can have at most ${countText(maxLength)} characters`;
+  }
+  return UNSTORABLE.test(text) ? `${label} has a character that cannot be stored` : undefined;
+};

@@ -1,0 +1,8 @@
+/** No answer came from our server: no signal, a timeout, or somebody else's page in its place. */
+export class Unreachable extends Error {
+  override readonly name = 'Unreachable';
+
+  constructor(message = 'Can’t reach the server') {
+    super(message);
+  }
+}

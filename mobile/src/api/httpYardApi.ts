@@ -1,0 +1,86 @@
+import type { Trip } from '@outgate/domain';
+import type { AxiosRequestConfig } from 'axios';
+import type { Upload, YardApi } from './Api';
+import { watchStream } from './liveStream';
+import { bearer, type Transport } from './transport';
+
+/** Files are slow on a weak signal, so they get longer than other calls before we give up. */
+const FILE_TIMEOUT_MS = 120_000;
+
+const formWith = (fields: Record<string, string>, file: Upload) => {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append('file', file as Blob);
+  return form;
+};
+
+/** The calls of one session, each as its method and path under `/api/v1`. */
+export const httpYardApi = (transport: Transport, token: string): YardApi => {
+  const headers = bearer(token);
+
+  const call = <Data>(method: string, url: string, config?: AxiosRequestConfig) =>
+    transport.json<Data>({ method, url, ...config }, token);
+  const get = <Data>(url: string, params?: object) => call<Data>('GET', url, { params });
+  const post = <Data>(url: string, data: object) => call<Data>('POST', url, { data });
+  const patch = <Data>(url: string, data: object) => call<Data>('PATCH', url, { data });
+  const remove = async (url: string) => void (await call('DELETE', url));
+  const itemsOf = async <Item>(reply: Promise<{ items: Item[] }>) => (await reply).items;
+  const upload = <Data>(url: string, data: FormData, params?: object) =>
+    call<Data>('POST', url, {
+      data,
+      params,
+      headers: { 'Content-Type': 'multipart/form-data' },
+      timeout: FILE_TIMEOUT_MS,
+    });
+  const download = (url: string, params?: object) =>
+    transport.file({ url, params, timeout: FILE_TIMEOUT_MS }, token);
+
+  return {
+    me: () => get('/me'),
+    closeSession: () => remove('/auth/session'),
+
+    board: async (center) => (await get<{ trips: Trip[] }>('/board', { center })).trips,
+    watch: (center, watcher) =>
+      watchStream(transport.urlOf('/stream', { center }), headers, watcher),
+    searchTrips: (search) => get('/trips', search),
+    tripRecord: (id) => get(`/trips/${id}`),
+    tripSuggestions: (center) => itemsOf(get('/trips/suggestions', { center })),
+    createTrip: (trip) => post('/trips', trip),
+    editTrip: (id, edit) => patch(`/trips/${id}`, edit),
+    cancelTrip: (id, reason) => post(`/trips/${id}/cancel`, { reason }),
+    recordBilling: (id, billing) => post(`/trips/${id}/billing`, billing),
+    correctBilling: (id, correction) => patch(`/trips/${id}/billing`, correction),
+
+    recordEvent: (event) => post('/events', event),
+    voidEvent: (id, reason) => post(`/events/${id}/void`, { reason }),
+    uploadPhoto: ({ file, ...fields }) => upload('/photos', formWith(fields, file)),
+    photoSource: (path, size) => ({ uri: transport.urlOf(`/photos/${path}`, { size }), headers }),
+
+    importTrips: ({ centerId: center, commit, answers, file }) =>
+      upload('/trips/import', formWith({ answers: JSON.stringify(answers) }, file), {
+        center,
+        commit,
+      }),
+    gatePass: (id) => download(`/trips/${id}/pass.pdf`),
+    gatePasses: (center, day) => download('/trips/passes.pdf', { center, day }),
+    tripRecordPdf: (id) => download(`/trips/${id}/record.pdf`),
+    report: (range) => get('/reports', range),
+    reportCsv: (range) => download('/reports/trips.csv', range),
+
+    docks: (center) => itemsOf(get('/docks', { center })),
+    addDocks: (run) => itemsOf(post('/docks/run', run)),
+    editDock: (id, edit) => patch(`/docks/${id}`, edit),
+    eventTypes: (center) => itemsOf(get('/event-types', { center })),
+    addEventType: (type) => post('/event-types', type),
+    editEventType: (id, edit) => patch(`/event-types/${id}`, edit),
+    thresholds: (center) => itemsOf(get('/thresholds', { center })),
+    setThreshold: (threshold) => call('PUT', '/thresholds', { data: threshold }),
+    editCenter: (id, edit) => patch(`/centers/${id}`, edit),
+    users: (center) => itemsOf(get('/users', { center })),
+    addUser: (user) => post('/users', user),
+    editUser: (id, edit) => patch(`/users/${id}`, edit),
+    endSessions: (id) => remove(`/users/${id}/sessions`),
+    clearSignInLimits: (id) => remove(`/users/${id}/sign-in-limits`),
+    adminLog: (query) => get('/admin-log', query),
+  };
+};

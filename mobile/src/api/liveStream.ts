@@ -1,0 +1,71 @@
+import type { Trip } from '@outgate/domain';
+import EventSource from 'react-native-sse';
+import type { Watcher } from './Api';
+
+/** The server pings every 20 s, so this much silence means that the line is dead. */
+const SILENCE_MS = 45_000;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+/** The library keeps every byte that a connection receives, so a busy one is renewed early. */
+const TRIPS_PER_CONNECTION = 500;
+
+/**
+ * Keeps a stream open until the returned function is called. react-native-sse neither notices a
+ * dead line nor reconnects after a cut, so its own retry is off and both are done here.
+ */
+export const watchStream = (url: string, headers: Record<string, string>, watcher: Watcher) => {
+  let source: EventSource<'ping' | 'trip' | 'setup' | 'end'> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+
+  const after = (ms: number, action: () => void) => {
+    clearTimeout(timer);
+    timer = setTimeout(action, ms);
+  };
+
+  const hangUp = () => {
+    clearTimeout(timer);
+    source?.removeAllEventListeners();
+    source?.close();
+  };
+
+  const retry = () => {
+    hangUp();
+    const backoff = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
+    // Spread out, so that a whole yard does not return to a restarted server at once.
+    after(backoff * (0.5 + Math.random() / 2), connect);
+    watcher.onDrop();
+  };
+
+  const connect = () => {
+    hangUp();
+    let isOpen = false;
+    let trips = 0;
+    source = new EventSource(url, {
+      headers,
+      pollingInterval: 0,
+      timeoutBeforeConnection: 0,
+      lineEndingCharacter: '\n',
+    });
+    after(SILENCE_MS, retry);
+
+    // Open means our ping, not a 200: guest Wi-Fi sends those too.
+    source.addEventListener('ping', () => {
+      after(SILENCE_MS, retry);
+      if (isOpen) return;
+      isOpen = true;
+      failures = 0;
+      watcher.onOpen();
+    });
+    source.addEventListener('trip', ({ data }) => {
+      if (++trips === TRIPS_PER_CONNECTION) connect();
+      if (data) watcher.onTrip(JSON.parse(data) as Trip);
+    });
+    source.addEventListener('setup', () => watcher.onSetup());
+    source.addEventListener('end', connect);
+    source.addEventListener('error', retry);
+  };
+
+  connect();
+  return hangUp;
+};

@@ -1,0 +1,84 @@
+import {
+  REFUSAL_CODES,
+  Refusal,
+  SERVER_TIME_HEADER,
+  type FieldProblems,
+  type RefusalCode,
+} from '@outgate/domain';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { Contact, Download } from './Api';
+import { Unreachable } from './Unreachable';
+
+const TIMEOUT_MS = 15_000;
+
+interface Envelope {
+  data?: unknown;
+  error?: { code: RefusalCode; message: string; fields?: FieldProblems };
+}
+
+/** Guest Wi-Fi and proxies answer with pages of their own, under any status. Those come out empty. */
+const envelopeOf = (text: string): Envelope => {
+  try {
+    return (JSON.parse(text) as Envelope | null) ?? {};
+  } catch {
+    return {};
+  }
+};
+
+/** Turns HTTP replies into data, a `Refusal` or `Unreachable`, and reports each contact. */
+export const createTransport = (serverUrl: string, report: (contact: Contact) => void) => {
+  const http = axios.create({
+    baseURL: `${serverUrl}/api/v1`,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+  });
+
+  const unreachable = () => {
+    report({ reached: false });
+    return new Unreachable();
+  };
+  http.interceptors.response.use(undefined, () => Promise.reject(unreachable()));
+
+  const exchange = async <Body>(
+    config: AxiosRequestConfig,
+    token: string | undefined,
+    open: (response: AxiosResponse<Body>) => Envelope,
+  ) => {
+    const sentAt = Date.now();
+    const headers = { ...config.headers, ...(token && bearer(token)) };
+    const response = await http.request<Body>({ ...config, headers });
+    const { data, error } = open(response);
+    const refusal = error && REFUSAL_CODES.includes(error.code) ? error : undefined;
+    const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
+    if (!refusal && (data === undefined || response.status >= 300)) throw unreachable();
+
+    report({
+      reached: true,
+      clock: serverTime ? { serverTime, roundTrip: Date.now() - sentAt } : undefined,
+      endedToken: refusal?.code === 'unauthorized' ? token : undefined,
+    });
+    if (refusal) throw new Refusal(refusal.code, refusal.message, refusal.fields);
+    return data;
+  };
+
+  return {
+    urlOf: (url: string, params: object) => http.getUri({ url, params }),
+
+    json: <Data>(config: AxiosRequestConfig, token?: string) =>
+      exchange<string>({ ...config, responseType: 'text' }, token, ({ data }) =>
+        envelopeOf(data),
+      ) as Promise<Data>,
+
+    file: (config: AxiosRequestConfig, token: string) =>
+      exchange<ArrayBuffer>({ ...config, responseType: 'arraybuffer' }, token, (response) => {
+        const bytes = new Uint8Array(response.data);
+        const name = /filename="(.+?)"/.exec(String(response.headers['content-disposition']))?.[1];
+        if (!name || response.status !== 200) return envelopeOf(new TextDecoder().decode(bytes));
+        return { data: { name, mime: response.headers['content-type'], bytes } };
+      }) as Promise<Download>,
+  };
+};
+
+export type Transport = ReturnType<typeof createTransport>;
+
+export const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
