@@ -1,0 +1,44 @@
+import swagger from '@fastify/swagger';
+import { can, REFUSAL_CODES, ROLES } from '@outgate/domain';
+import plugin from 'fastify-plugin';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+
+const failureShape = z
+  .object({
+    error: z.object({
+      code: z.enum(REFUSAL_CODES),
+      message: z.string(),
+      fields: z.record(z.string(), z.string()).optional(),
+    }),
+  })
+  .meta({ id: 'Failure', description: 'Why the call was refused, in words fit to show' });
+
+/** Describes every route that is registered after it, from the route's own schemas. */
+export const openApi = plugin(async (app) => {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Outgate', version: '1' },
+      servers: [{ url: app.prefix }],
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+    transform: (document) => {
+      const { schema, route, url } = document;
+      const duty = route.config?.duty;
+      const described = {
+        ...schema,
+        hide: schema?.hide ?? !url.startsWith(app.prefix),
+        response: { ...(schema?.response as object), default: failureShape },
+        'x-roles': duty && ROLES.filter((role) => can(role, duty)),
+      };
+      return jsonSchemaTransform({ ...document, schema: described });
+    },
+    transformObject: jsonSchemaTransformObject,
+  });
+
+  app.get('/openapi.json', { schema: { summary: 'This document', security: [] } }, () =>
+    app.swagger(),
+  );
+});

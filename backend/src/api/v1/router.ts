@@ -1,0 +1,47 @@
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import { SERVER_TIME_HEADER } from '@outgate/domain';
+import { refuseUnknownAddress } from '../../middlewares/errors.ts';
+import { requireSession } from '../../middlewares/session.ts';
+import type { Routes } from '../routes.ts';
+import { boardRoutes } from './board.ts';
+import { eventRoutes } from './events.ts';
+import { openApi } from './openApi.ts';
+import { paperRoutes } from './papers.ts';
+import { photoRoutes } from './photos.ts';
+import { reportRoutes } from './reports.ts';
+import { sessionRoutes } from './sessions.ts';
+import { streamRoutes } from './stream.ts';
+import { tripImportRoutes } from './tripImport.ts';
+import { tripRoutes } from './trips.ts';
+
+const RESOURCES = [
+  sessionRoutes,
+  boardRoutes,
+  streamRoutes,
+  tripRoutes,
+  eventRoutes,
+  photoRoutes,
+  tripImportRoutes,
+  paperRoutes,
+  reportRoutes,
+];
+
+const signedInRoutes: Routes = async (app) => {
+  app.addHook('onRequest', requireSession);
+  for (const routes of RESOURCES) app.register(routes);
+};
+
+export const apiV1: Routes = async (app) => {
+  app.setNotFoundHandler(refuseUnknownAddress);
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, app.parts.clock.now().getTime());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(multipart);
+  await app.register(openApi);
+  app.register(signedInRoutes);
+};

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import type { SecureContextOptions } from 'node:tls';
+import { LIMITS, MINUTE } from '@outgate/domain';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { healthRoutes } from './api/health.ts';
+import { apiV1 } from './api/v1/router.ts';
+import type { ServerParts } from './core/parts.ts';
+import { RequestLog } from './core/requestLog.ts';
+import { trackRequests } from './middlewares/drain.ts';
+import { refuseUnknownAddress, sendRefusal } from './middlewares/errors.ts';
+import { parseWithSchemas } from './middlewares/schemas.ts';
+
+export interface ServerOptions {
+  /** The address that people use, with no trailing slash. */
+  publicUrl: string;
+  /** Where sign-in may return to, besides the phone app and this server's own web app. */
+  returnAddresses?: string[];
+  /** Without it the server speaks plain HTTP. */
+  tls?: SecureContextOptions;
+  /** Addresses of the proxies whose forwarding headers are believed. */
+  trustProxy?: string;
+  /** The folder of the web build to serve at `/`. */
+  webBuild?: string;
+  logger?: FastifyServerOptions['logger'];
+}
+
+/** The whole server, not yet listening, so that an entry point can still add to it. */
+export const buildServer = (parts: ServerParts, options: ServerOptions): FastifyInstance => {
+  const app: FastifyInstance = Fastify({
+    https: options.tls ?? null,
+    trustProxy: options.trustProxy,
+    logger: options.logger,
+    logController: new RequestLog(),
+    genReqId: () => randomUUID(),
+    bodyLimit: LIMITS.jsonBytes,
+    // Long enough for a photo on one bar of signal.
+    requestTimeout: 5 * MINUTE,
+    frameworkErrors: sendRefusal,
+    forceCloseConnections: true,
+  });
+
+  app.decorate('parts', { ...parts, publicUrl: options.publicUrl });
+  app.decorateRequest('caller');
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler(refuseUnknownAddress);
+  parseWithSchemas(app);
+  const requestsFinished = trackRequests(app);
+
+  app.register(healthRoutes);
+  app.register(apiV1, { prefix: '/api/v1' });
+  // Last, so that streams have been told to end by the time it waits.
+  app.register(async (last) => void last.addHook('preClose', requestsFinished));
+  return app;
+};

@@ -1,0 +1,7 @@
+import { hash, randomBytes } from 'node:crypto';
+
+/** 256 random bits, safe in a header or an address. */
+export const newSecret = () => randomBytes(32).toString('base64url');
+
+/** What is stored in a secret's place, so that a copy of the database signs nobody in. */
+export const digestOf = (secret: string) => hash('sha256', secret, 'buffer');

@@ -1,0 +1,47 @@
+import { invalidInput, LIMITS, Refusal, type FieldProblems } from '@outgate/domain';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ZodError } from 'zod';
+import { isOutage } from '../database/failures.ts';
+
+const UNREADABLE: Record<string, string> = {
+  FST_ERR_CTP_INVALID_JSON_BODY: 'The request body is not valid JSON',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'The request body must be sent as application/json',
+  FST_ERR_BAD_URL: 'The address is not valid',
+};
+
+/** The first message for each field, in the order of the schema's fields. */
+const problemsIn = ({ issues }: ZodError): FieldProblems => {
+  const problems: FieldProblems = {};
+  for (const { path, message } of issues) problems[String(path[0] ?? 'body')] ??= message;
+  return problems;
+};
+
+/** What to tell the caller about an error. One that is not the caller's doing is also logged. */
+export const refusalFor = (error: FastifyError, request: FastifyRequest): Refusal => {
+  if (error instanceof Refusal) return error;
+  if (error instanceof ZodError) return invalidInput(problemsIn(error));
+  if (error.statusCode === 413) {
+    return new Refusal('too_large', `A request body can be at most ${LIMITS.jsonBytes / 1024} KB`);
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal('invalid_input', UNREADABLE[error.code] ?? 'The request could not be read');
+  }
+  request.log.error({ err: error }, 'request failed');
+  return isOutage(error)
+    ? new Refusal('unavailable', 'The server cannot reach its database. Try again shortly')
+    : new Refusal('server_error', 'Something went wrong on the server. Try again shortly');
+};
+
+/** Every failure leaves in the same envelope. */
+export const sendRefusal = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
+  const { status, code, message, fields } = refusalFor(error, request);
+  // The route may already have described the file that it meant to send.
+  reply.removeHeader('content-disposition').removeHeader('etag');
+  if (status === 401) reply.header('www-authenticate', 'Bearer');
+  reply.code(status).type('application/json').header('cache-control', 'no-store');
+  reply.send({ error: { code, message, fields } });
+};
+
+export const refuseUnknownAddress = (): never => {
+  throw new Refusal('not_found', 'There is nothing at this address');
+};

@@ -1,0 +1,25 @@
+import { requireDuty, type Duty } from '@outgate/domain';
+import type { FastifyRequest } from 'fastify';
+import type { Caller } from '../services/access.ts';
+import { identify } from '../services/sessions.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route behind `requireSession`. */
+    caller: Caller;
+  }
+  interface FastifyContextConfig {
+    /** Keeps a route to the roles that have this duty. */
+    duty?: Duty;
+  }
+}
+
+export const bearerToken = ({ headers }: FastifyRequest) =>
+  /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+
+/** Runs before the body is read, so that a caller with no right to send one cannot. */
+export const requireSession = async (request: FastifyRequest) => {
+  request.caller = await identify(request.server.parts, bearerToken(request));
+  const { duty } = request.routeOptions.config;
+  if (duty) requireDuty(request.caller.user.role, duty);
+};

@@ -1,0 +1,37 @@
+import { invalidInput, LIMITS, Refusal } from '@outgate/domain';
+import type { FastifyRequest } from 'fastify';
+
+export interface ReceivedUpload {
+  /** Not yet checked: parse them with a schema. */
+  fields: Record<string, unknown>;
+  filename: string;
+  bytes: Buffer;
+}
+
+const MAX_FIELDS = 8;
+
+/** Reads a multipart body of one file and a few fields, in any order. `what` is like "A photo". */
+export const readUpload = async (
+  request: FastifyRequest,
+  what: string,
+  maxBytes: number,
+): Promise<ReceivedUpload> => {
+  const tooLarge = () =>
+    new Refusal('too_large', `${what} can be at most ${maxBytes / 1024 ** 2} MB`);
+  if (Number(request.headers['content-length']) > maxBytes + 2 * LIMITS.jsonBytes) throw tooLarge();
+
+  const limits = { files: 1, fileSize: maxBytes, fields: MAX_FIELDS, fieldSize: LIMITS.jsonBytes };
+  const fields: ReceivedUpload['fields'] = {};
+  let file: Omit<ReceivedUpload, 'fields'> | undefined;
+  try {
+    for await (const part of request.parts({ limits })) {
+      if (part.type === 'field') fields[part.fieldname] = part.value;
+      else file = { filename: part.filename, bytes: await part.toBuffer() };
+    }
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+    throw invalidInput({ file: 'Send one file, as multipart form data' });
+  }
+  if (!file) throw invalidInput({ file: 'File is required' });
+  return { fields, ...file };
+};

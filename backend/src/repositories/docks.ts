@@ -1,0 +1,19 @@
+import { byCount, type Dock } from '@outgate/domain';
+import type { Db } from '../database/pool.ts';
+
+/** Deactivated docks too, in the order that people count them. */
+export const listDocks = async (db: Db, centerId: string) => {
+  const { rows } = await db.query<Dock>('SELECT * FROM docks WHERE center_id = $1', [centerId]);
+  return rows.sort((a, b) => byCount(a.label, b.label));
+};
+
+export const findDock = async (db: Db, id: string) =>
+  (await db.query<Dock>('SELECT * FROM docks WHERE id = $1', [id])).rows[0];
+
+export const saveDocks = (db: Db, docks: Dock[]) =>
+  db.query(
+    `INSERT INTO docks SELECT * FROM json_populate_recordset(null::docks, $1)
+     ON CONFLICT (id) DO UPDATE
+       SET label = excluded.label, active = excluded.active, deactivated_at = excluded.deactivated_at`,
+    [JSON.stringify(docks)],
+  );

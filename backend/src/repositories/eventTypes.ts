@@ -1,0 +1,24 @@
+import { SYSTEM_EVENT_NAMES, type EventType } from '@outgate/domain';
+import type { Db } from '../database/pool.ts';
+
+/** Deactivated types too. The system's come first, in the order that a trip meets them. */
+export const listEventTypes = async (db: Db, centerId: string) => {
+  const { rows } = await db.query<EventType>(
+    `SELECT * FROM event_types WHERE center_id = $1
+     ORDER BY array_position($2::text[], key::text), lower(label)`,
+    [centerId, Object.keys(SYSTEM_EVENT_NAMES)],
+  );
+  return rows;
+};
+
+export const findEventType = async (db: Db, id: string) =>
+  (await db.query<EventType>('SELECT * FROM event_types WHERE id = $1', [id])).rows[0];
+
+export const saveEventTypes = (db: Db, types: EventType[]) =>
+  db.query(
+    `INSERT INTO event_types SELECT * FROM json_populate_recordset(null::event_types, $1)
+     ON CONFLICT (id) DO UPDATE SET label = excluded.label,
+       requires_photo = excluded.requires_photo, photo_required_at = excluded.photo_required_at,
+       active = excluded.active, deactivated_at = excluded.deactivated_at`,
+    [JSON.stringify(types)],
+  );

@@ -1,0 +1,59 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { AdminLogEntry, Instant } from '@outgate/domain';
+import type { Parts } from '../../core/parts.ts';
+import type { Db } from '../../database/pool.ts';
+import { inTransaction } from '../../database/transaction.ts';
+import { insertLogEntries, lockAdministration } from '../../repositories/adminLog.ts';
+import { announceSetupChange } from '../../repositories/notices.ts';
+import type { Caller } from '../access.ts';
+
+export type AdminParts = Pick<Parts, 'pool' | 'clock'>;
+
+/** Whoever runs `npm run admin`. They hold the database's password, so no center is closed to them. */
+export const OPERATOR = null;
+
+export type Author = Caller | typeof OPERATOR;
+
+type LogLine = Omit<AdminLogEntry, 'id' | 'made_at' | 'made_by_name'>;
+
+export interface AdminChange {
+  db: Db;
+  now: Instant;
+  log: (line: LogLine) => void;
+}
+
+export const added = (record: object) =>
+  ({ action: 'added', before: null, after: { ...record } }) as const;
+
+export const changed = (before: object, after: object) =>
+  ({ action: 'changed', before: { ...before }, after: { ...after } }) as const;
+
+/**
+ * Commits a change together with its lines in the log and its notice to open screens. Admin
+ * changes are few, so they all take turns: what `work` reads stays true until it is done.
+ */
+export const adminChange = <Result>(
+  { pool, clock }: AdminParts,
+  author: Author,
+  work: (change: AdminChange) => Promise<Result>,
+): Promise<Result> =>
+  inTransaction(pool, async (db) => {
+    await lockAdministration(db);
+    const now = clock.now().toISOString();
+    const lines: LogLine[] = [];
+    const log = (line: LogLine) => {
+      if (line.action !== 'changed' || !isDeepStrictEqual(line.before, line.after))
+        lines.push(line);
+    };
+
+    const result = await work({ db, now, log });
+
+    const by = { made_by: author?.user.id ?? null, made_by_name: author?.user.name ?? null };
+    await insertLogEntries(
+      db,
+      lines.map((line) => ({ ...line, ...by, made_at: now })),
+    );
+    for (const id of new Set(lines.map((line) => line.center_id)))
+      await announceSetupChange(db, id);
+    return result;
+  });
