@@ -1,0 +1,11 @@
+/* global __dirname */
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  rootDir: __dirname,
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+});
+
+/** Every test runs twice: as on an iPhone, and as on an Android phone. */
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

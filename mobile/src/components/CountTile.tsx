@@ -1,0 +1,47 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Tone } from '../theme/theme';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Txt } from './Txt';
+
+interface CountTileProps {
+  icon: IconName;
+  value: string | number;
+  caption: string;
+  /** A further line, such as how the figure compares. */
+  detail?: string;
+  tone?: Tone;
+  onPress?: () => unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** One headline figure. In a wrapping row, tiles share the width, two or more abreast. */
+export const CountTile = ({
+  icon,
+  value,
+  caption,
+  detail,
+  tone,
+  onPress,
+  style,
+}: CountTileProps) => (
+  <Card onPress={onPress} style={[styles.tile, style]}>
+    <IconTile icon={icon} tone={tone} />
+    <View accessible>
+      <Txt variant="title" tabular>
+        {value}
+      </Txt>
+      <Txt variant="small" tone="second">
+        {caption}
+      </Txt>
+      {detail ? (
+        <Txt variant="caption" tone="faint">
+          {detail}
+        </Txt>
+      ) : null}
+    </View>
+  </Card>
+);
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: 136 } });

@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { themedStyles } from '../theme/themedStyles';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Scrim } from './Scrim';
+import { Txt } from './Txt';
+
+interface DialogProps {
+  /** Leave it out where the dialog is rendered only while open. */
+  visible?: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  busy?: boolean;
+  /** Why confirming failed. */
+  error?: string;
+  onConfirm: () => unknown;
+  onClose: () => void;
+  /** Fields, beneath the message. */
+  children?: ReactNode;
+}
+
+/** A question with two answers. A stray tap outside never closes it, so nothing typed is lost. */
+export const Dialog = ({
+  visible = true,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger = false,
+  busy = false,
+  error,
+  onConfirm,
+  onClose,
+  children,
+}: DialogProps) => {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const still = useReducedMotion();
+  if (!visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={still ? 'none' : 'fade'}
+      onRequestClose={() => !busy && onClose()}
+    >
+      <Scrim onPress={() => Keyboard.dismiss()} />
+      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <View style={[styles.card, { marginTop: top + MARGIN, marginBottom: bottom + MARGIN }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.body}
+          >
+            <View style={styles.words}>
+              <Txt role="heading" aria-level={2} variant="title">
+                {title}
+              </Txt>
+              {message ? <Txt tone="second">{message}</Txt> : null}
+            </View>
+            {children}
+            {error ? <Banner tone="bad" message={error} /> : null}
+          </ScrollView>
+          <View style={styles.answers}>
+            <Button
+              label={cancelLabel}
+              variant="outline"
+              size="medium"
+              disabled={busy}
+              onPress={onClose}
+              style={styles.answer}
+            />
+            <Button
+              label={confirmLabel}
+              variant={danger ? 'danger' : 'solid'}
+              size="medium"
+              busy={busy}
+              onPress={onConfirm}
+              style={styles.answer}
+            />
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const MARGIN = 16;
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: MARGIN,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  body: { gap: space.lg, padding: space.xl },
+  words: { gap: space.sm },
+  // Long labels stack, with the confirming answer on top.
+  answers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: space.md,
+    padding: space.xl,
+    paddingTop: 0,
+  },
+  answer: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+}));

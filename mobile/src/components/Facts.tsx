@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import type { Ink } from '../theme/theme';
+import { themedStyles } from '../theme/themedStyles';
+import { Txt } from './Txt';
+
+export interface Fact {
+  label: string;
+  /** A fact with no value is left out. */
+  value: string | number | null | undefined;
+  /** Takes both columns, for long text. */
+  wide?: boolean;
+  tone?: Ink;
+}
+
+interface FactsProps {
+  facts: readonly Fact[];
+}
+
+/** Labelled values in two columns. */
+export const Facts = ({ facts }: FactsProps) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {facts
+        .filter(({ value }) => (value ?? '') !== '')
+        .map(({ label, value, wide, tone }) => (
+          <View key={label} accessible style={[styles.fact, wide && styles.wide]}>
+            <Txt variant="label" tone="faint">
+              {label}
+            </Txt>
+            <Txt variant="bodyBold" tone={tone} selectable>
+              {value}
+            </Txt>
+          </View>
+        ))}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.lg,
+  },
+  fact: { width: '48%', gap: 2 },
+  wide: { width: '100%' },
+}));

@@ -1,0 +1,54 @@
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { inkColor, type Ink } from '../theme/theme';
+import { themedStyles } from '../theme/themedStyles';
+import { useTheme } from '../theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => unknown;
+  tone?: Ink;
+  busy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A thumb-sized button that shows only an icon. */
+export const IconButton = ({
+  icon,
+  label,
+  onPress,
+  tone = 'main',
+  busy = false,
+  style,
+}: IconButtonProps) => {
+  const theme = useTheme();
+  const styles = useStyles();
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={busy}
+      onPress={onPress}
+      style={[styles.button, style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={inkColor(theme, tone)} />
+      ) : (
+        <Icon name={icon} tone={tone} size={22} />
+      )}
+    </Tappable>
+  );
+};
+
+const useStyles = themedStyles(({ radius, size }) => ({
+  button: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+}));

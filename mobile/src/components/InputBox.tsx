@@ -1,0 +1,70 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { themedStyles } from '../theme/themedStyles';
+import { useTheme } from '../theme/useTheme';
+import { FieldBox } from './FieldBox';
+import { Icon, type IconName } from './Icon';
+
+export interface InputBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  /** Sits inside the box, after the text: a unit, or an IconButton. */
+  trailing?: ReactNode;
+  invalid?: boolean;
+}
+
+/** The one text input, with no label and no form around it. */
+export const InputBox = ({
+  icon,
+  trailing,
+  invalid = false,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}: InputBoxProps) => {
+  const theme = useTheme();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldBox focused={focused} invalid={invalid} style={icon && styles.withIcon}>
+      {icon && <Icon name={icon} tone="faint" />}
+      <TextInput
+        aria-invalid={invalid}
+        placeholderTextColor={theme.text.faint}
+        cursorColor={theme.colors.accent}
+        // On iOS only a multiline input that grows with its text is kept clear of the keyboard.
+        scrollEnabled={!input.multiline}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, icon && styles.afterIcon, input.multiline && styles.multiline, style]}
+        {...input}
+      />
+      {trailing}
+    </FieldBox>
+  );
+};
+
+const useStyles = themedStyles(({ space, text, type }) => ({
+  withIcon: { paddingLeft: 14 },
+  input: {
+    ...type.input,
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    color: text.main,
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  afterIcon: { paddingLeft: space.sm },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,26 @@
+import Svg, { Path, Rect } from 'react-native-svg';
+import { mark } from '../theme/mark';
+import { useTheme } from '../theme/useTheme';
+
+interface LogoProps {
+  size?: number;
+}
+
+/** The mark on its violet tile. */
+export const Logo = ({ size = 72 }: LogoProps) => {
+  const { colors } = useTheme();
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${mark.size} ${mark.size}`}>
+      <Rect width={mark.size} height={mark.size} rx={mark.cornerRadius} fill={colors.accent} />
+      <Path d={mark.barrier} fill={colors.onAccent} fillRule="evenodd" />
+      <Path
+        d={mark.arrow}
+        fill="none"
+        stroke={colors.onAccent}
+        strokeWidth={mark.arrowWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+};

@@ -1,0 +1,100 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWideScreen } from '../hooks/useWideScreen';
+import { themedStyles } from '../theme/themedStyles';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** What every screen shows under its header, such as the offline banner. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Stays under the header while the body scrolls. */
+  banner?: ReactNode;
+  /** The main action. It stays within thumb reach, above the keyboard. */
+  footer?: ReactNode;
+  /** Lets the body fill a wide window, where otherwise it keeps to a column. */
+  wide?: boolean;
+  /** False for a body that scrolls by itself, such as a CardList. It gets no gutters. */
+  scroll?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  children: ReactNode;
+}
+
+/** The frame of every screen: header, banners, body and footer, clear of the system's bars. */
+export const Screen = ({
+  banner,
+  footer,
+  wide = false,
+  scroll = true,
+  refreshControl,
+  children,
+  ...header
+}: ScreenProps) => {
+  const styles = useStyles();
+  const appBanner = useContext(ScreenBannerContext);
+  const clearance = useClearance();
+  const column = !wide && styles.column;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.fill, clearance]}>
+        <View style={column}>
+          <ScreenHeader {...header} />
+          <View style={styles.banners}>
+            {appBanner}
+            {banner}
+            {/* Draws the gap after the last banner, and none when there is no banner. */}
+            <View />
+          </View>
+        </View>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.body, column]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column]}>{children}</View>
+        )}
+        {footer ? (
+          <View style={styles.footerBar}>
+            <View style={[styles.footer, styles.column]}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+/** The safe area, less the edge that the tab bar or the side rail already keeps clear. */
+const useClearance = () => {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const rail = useWideScreen();
+  return {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: inTabs && !rail ? 0 : bottom,
+    paddingLeft: inTabs && rail ? 0 : left,
+  };
+};
+
+const useStyles = themedStyles(({ colors, size, space }) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: size.column + 2 * space.lg, alignSelf: 'center' },
+  banners: { gap: space.sm, paddingHorizontal: space.lg },
+  body: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xxl,
+  },
+  footerBar: { borderTopWidth: 1, borderColor: colors.hairline },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

@@ -1,0 +1,69 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../theme/themedStyles';
+import { IconButton } from './IconButton';
+import { Txt } from './Txt';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Buttons at the right. A phone has room for two IconButtons. */
+  actions?: ReactNode;
+  /** Shows Back even on a stack's first screen, and replaces what it does. */
+  onBack?: () => void;
+}
+
+/** The title between Back and the screen's actions. A stack's first screen has no Back. */
+export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderProps) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const pushed = useNavigationState(
+    ({ type, routes }) => type === 'stack' && routes[0]?.key !== key,
+  );
+  const [actionsWidth, setActionsWidth] = useState(0);
+
+  return (
+    <View style={styles.header}>
+      {/* As wide as the actions opposite, which centres the title. */}
+      <View style={[styles.side, { width: actionsWidth }]}>
+        {(pushed || onBack) && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
+        )}
+      </View>
+      <View style={styles.titles}>
+        <Txt role="heading" aria-level={1} variant="heading" center numberOfLines={2}>
+          {title}
+        </Txt>
+        {subtitle ? (
+          <Txt variant="caption" tone="second" center numberOfLines={1}>
+            {subtitle}
+          </Txt>
+        ) : null}
+      </View>
+      <View
+        style={styles.side}
+        onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+      >
+        {actions}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ size, space }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.header,
+    paddingHorizontal: space.sm,
+  },
+  side: { flexDirection: 'row', alignItems: 'center', minWidth: size.touch },
+  titles: { flex: 1 },
+}));

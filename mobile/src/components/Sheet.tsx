@@ -1,0 +1,92 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useWideScreen } from '../hooks/useWideScreen';
+import { themedStyles } from '../theme/themedStyles';
+import { IconButton } from './IconButton';
+import { Scrim } from './Scrim';
+import { Txt } from './Txt';
+
+interface SheetProps {
+  /** Leave it out where the sheet is rendered only while open. */
+  visible?: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel of choices that rises from the foot of a phone, and is centred on a wide screen. */
+export const Sheet = ({ visible = true, ...sheet }: SheetProps) =>
+  visible && <OpenSheet {...sheet} />;
+
+const OpenSheet = ({ title, onClose, children }: SheetProps) => {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const wide = useWideScreen();
+  const still = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(still ? 0 : 64));
+
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    const rise = Animated.timing(translateY, { toValue: 0, duration: 200, useNativeDriver });
+    rise.start();
+    return () => rise.stop();
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={still ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, wide && styles.wideStage, { paddingTop: top }]}
+      >
+        <Animated.View
+          style={[
+            styles.panel,
+            wide && styles.widePanel,
+            { paddingBottom: bottom, transform: [{ translateY }] },
+          ]}
+        >
+          <View style={styles.head}>
+            <Txt role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {title}
+            </Txt>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  wideStage: { justifyContent: 'center' },
+  panel: {
+    width: '100%',
+    maxWidth: size.column,
+    maxHeight: '88%',
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.card,
+  },
+  widePanel: { borderRadius: radius.xl },
+  head: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+  title: { flex: 1 },
+  body: { gap: space.xs, padding: space.lg, paddingTop: space.xs },
+}));

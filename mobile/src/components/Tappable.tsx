@@ -1,0 +1,27 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of everything that can be pressed: a button by default, which dims under a finger. */
+export const Tappable = ({ role = 'button', onPress, style, ...rest }: TappableProps) => (
+  <Pressable
+    role={role}
+    onPress={() => void onPress()}
+    style={({ pressed, hovered }) => [style, hovered && styles.hovered, pressed && styles.pressed]}
+    {...rest}
+  />
+);
+
+const styles = StyleSheet.create({
+  hovered: { filter: 'brightness(0.97)' },
+  pressed: { opacity: 0.65 },
+});

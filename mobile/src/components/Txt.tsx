@@ -1,0 +1,42 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { inkColor, type Ink } from '../theme/theme';
+import { typeScale, type TextVariant } from '../theme/typeScale';
+import { useTheme } from '../theme/useTheme';
+
+interface TxtProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Ink;
+  /** Figures of equal width, for minutes, counts and money. */
+  tabular?: boolean;
+  center?: boolean;
+}
+
+/** All of the app's text. */
+export const Txt = ({
+  variant = 'body',
+  tone = 'main',
+  tabular,
+  center,
+  style,
+  ...rest
+}: TxtProps) => {
+  const color = inkColor(useTheme(), tone);
+  return (
+    <Text
+      style={[
+        styles[variant],
+        { color },
+        tabular && styles.tabular,
+        center && styles.center,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  tabular: { fontVariant: ['tabular-nums'] },
+  center: { textAlign: 'center' },
+});

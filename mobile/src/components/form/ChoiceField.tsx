@@ -1,0 +1,35 @@
+import type { FieldValues } from 'react-hook-form';
+import { useBoundText, type Binding } from './binding';
+import { ChoicePicker } from './ChoicePicker';
+import { Field, type Labelling } from './Field';
+import type { Choice } from './pickers';
+
+interface ChoiceFieldProps<Values extends FieldValues, Output>
+  extends Binding<Values, Output>, Labelling {
+  options: readonly Choice[];
+  placeholder?: string;
+}
+
+/** One of a list, chosen with the system's picker. */
+export const ChoiceField = <Values extends FieldValues, Output>({
+  control,
+  name,
+  options,
+  placeholder = 'Choose…',
+  ...labelling
+}: ChoiceFieldProps<Values, Output>) => {
+  const { text, error, onChange } = useBoundText({ control, name });
+  // A picker always shows some option, and must not show one that the form does not hold.
+  const chosen = options.some(({ value }) => value === text);
+  return (
+    <Field {...labelling} error={error}>
+      <ChoicePicker
+        label={labelling.label}
+        options={chosen ? options : [{ value: '', label: placeholder }, ...options]}
+        value={chosen ? text : ''}
+        invalid={error !== undefined}
+        onValueChange={onChange}
+      />
+    </Field>
+  );
+};

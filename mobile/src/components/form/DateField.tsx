@@ -1,0 +1,19 @@
+import type { FieldValues } from 'react-hook-form';
+import { useBoundText, type Binding } from './binding';
+import { DateInput } from './DateInput';
+import type { Labelling } from './Field';
+
+interface DateFieldProps<Values extends FieldValues, Output>
+  extends Binding<Values, Output>, Labelling {}
+
+/** A form's plain date: YYYY-MM-DD, or empty. */
+export const DateField = <Values extends FieldValues, Output>({
+  control,
+  name,
+  ...labelling
+}: DateFieldProps<Values, Output>) => {
+  const { text, error, onChange } = useBoundText({ control, name });
+  return (
+    <DateInput {...labelling} value={text} error={error} onChange={(day) => onChange(day ?? '')} />
+  );
+};

@@ -1,0 +1,44 @@
+import { IconButton } from '../IconButton';
+import { Field, type Labelling } from './Field';
+import { MomentPicker } from './MomentPicker';
+
+interface DateInputProps extends Labelling {
+  /** YYYY-MM-DD. */
+  value: string | null;
+  /** Gets null when the date is cleared, which a browser's input always allows. */
+  onChange: (day: string | null) => void;
+  placeholder?: string;
+  clearable?: boolean;
+  error?: string;
+}
+
+/** A plain date outside any form. It is picked in UTC, so no zone can move it to another day. */
+export const DateInput = ({
+  value,
+  onChange,
+  placeholder = 'Choose…',
+  clearable = false,
+  ...field
+}: DateInputProps) => (
+  <Field {...field}>
+    <MomentPicker
+      label={field.label}
+      mode="date"
+      timezone="UTC"
+      value={value ? `${value}T12:00:00.000Z` : null}
+      placeholder={placeholder}
+      invalid={field.error !== undefined}
+      onValueChange={(instant) => onChange(instant && instant.slice(0, 10))}
+      trailing={
+        clearable && value ? (
+          <IconButton
+            icon="close-circle"
+            tone="faint"
+            label={`Clear ${field.label}`}
+            onPress={() => onChange(null)}
+          />
+        ) : null
+      }
+    />
+  </Field>
+);

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles } from '../../theme/themedStyles';
+import { Txt } from '../Txt';
+
+export interface Labelling {
+  label: string;
+  required?: boolean;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface FieldProps extends Labelling {
+  error?: string;
+  children: ReactNode;
+}
+
+/** The label above any input, and its hint or error beneath. */
+export const Field = ({ label, required, hint, error, children, style }: FieldProps) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, style]}>
+      <View style={styles.head}>
+        <Txt variant="label" tone="second" style={styles.label}>
+          {label}
+        </Txt>
+        {required && (
+          <Txt aria-hidden variant="label" tone="bad">
+            *
+          </Txt>
+        )}
+      </View>
+      {children}
+      {error ? (
+        <Txt role="alert" aria-live="polite" variant="smallBold" tone="bad">
+          {error}
+        </Txt>
+      ) : null}
+      {hint && !error ? (
+        <Txt variant="small" tone="faint">
+          {hint}
+        </Txt>
+      ) : null}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  field: { gap: 6 },
+  head: { flexDirection: 'row', gap: space.xs },
+  label: { flexShrink: 1 },
+}));

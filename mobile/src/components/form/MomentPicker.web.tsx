@@ -1,0 +1,84 @@
+import { TZDate } from '@date-fns/tz/date';
+import { useState, type CSSProperties } from 'react';
+import type { Theme } from '../../theme/theme';
+import { themedStyles } from '../../theme/themedStyles';
+import { useTheme } from '../../theme/useTheme';
+import { FieldBox } from '../FieldBox';
+import { Txt } from '../Txt';
+import type { MomentPickerProps } from './pickers';
+
+// `max` keeps the year to four digits, so that typing moves on to the next part.
+const INPUTS = {
+  date: { type: 'date', max: '9999-12-31' },
+  datetime: { type: 'datetime-local', max: '9999-12-31T23:59' },
+};
+
+const instantOf = (wallClock: string, timezone: string): string => {
+  const [year = 0, month = 1, day = 1, hour = 12, minute = 0] = wallClock.split(/\D/).map(Number);
+  return new Date(+new TZDate(year, month - 1, day, hour, minute, timezone)).toISOString();
+};
+
+/** The browser's own date input, read and written as the wall clock of `timezone`. */
+export const MomentPicker = ({
+  label,
+  mode,
+  timezone,
+  value,
+  placeholder,
+  emptyIsNow = false,
+  invalid,
+  trailing,
+  onValueChange,
+}: MomentPickerProps) => {
+  const theme = useTheme();
+  const styles = useStyles();
+  // While it has the focus the input keeps its own text, so a half-typed year is not rewritten.
+  const [draft, setDraft] = useState<string | null>(null);
+  const focused = draft !== null;
+
+  const wallClock = (time: number) =>
+    new TZDate(time, timezone).toISOString().slice(0, INPUTS[mode].max.length);
+  const held = value ? wallClock(Date.parse(value)) : '';
+  const vacant = !value && !focused;
+
+  return (
+    <FieldBox focused={focused} invalid={invalid}>
+      <input
+        {...INPUTS[mode]}
+        aria-label={label}
+        aria-invalid={invalid}
+        value={draft ?? held}
+        onFocus={() => setDraft(!value && emptyIsNow ? wallClock(Date.now()) : held)}
+        onBlur={() => setDraft(null)}
+        onChange={({ target }) => {
+          if (focused) setDraft(target.value);
+          onValueChange(target.value ? instantOf(target.value, timezone) : null);
+        }}
+        style={inputStyle(theme, vacant)}
+      />
+      {vacant && (
+        <Txt variant="input" tone={emptyIsNow ? 'main' : 'faint'} style={styles.placeholder}>
+          {placeholder}
+        </Txt>
+      )}
+      {trailing}
+    </FieldBox>
+  );
+};
+
+const inputStyle = ({ dark, space, text, type }: Theme, vacant: boolean): CSSProperties => ({
+  ...type.input,
+  flex: 1,
+  alignSelf: 'stretch',
+  minWidth: 0,
+  padding: `0 ${space.md}px 0 ${space.lg}px`,
+  border: 0,
+  outline: 0,
+  background: 'none',
+  color: vacant ? 'transparent' : text.main,
+  colorScheme: dark ? 'dark' : 'light',
+});
+
+const useStyles = themedStyles(({ space }) => ({
+  placeholder: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
+}));

@@ -1,0 +1,63 @@
+import type { FieldValues } from 'react-hook-form';
+import { InputBox, type InputBoxProps } from '../InputBox';
+import { useBoundText, type Binding } from './binding';
+import { Field, type Labelling } from './Field';
+import { Suggestions } from './Suggestions';
+
+interface TextFieldProps<Values extends FieldValues, Output>
+  extends
+    Binding<Values, Output>,
+    Labelling,
+    Omit<InputBoxProps, 'value' | 'onChangeText' | 'onBlur' | 'invalid' | 'style' | 'ref'> {
+  /** Applied on leaving the field: changing text while it is typed doubles letters on Android. */
+  tidy?: (text: string) => string;
+  /** Offered beneath the field, narrowed by what has been typed. */
+  suggestions?: readonly string[];
+  onSuggestion?: (suggestion: string) => void;
+}
+
+/** A form's text input. It takes TextInput's props too, such as `inputMode` for the keypad. */
+export const TextField = <Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  required,
+  hint,
+  style,
+  tidy,
+  suggestions,
+  onSuggestion,
+  ...input
+}: TextFieldProps<Values, Output>) => {
+  const { text, error, onChange, onBlur, attach } = useBoundText({ control, name });
+
+  const leave = () => {
+    const tidied = tidy?.(text) ?? text;
+    if (tidied !== text) onChange(tidied);
+    onBlur();
+  };
+
+  const accept = (suggestion: string) => {
+    onChange(suggestion);
+    onSuggestion?.(suggestion);
+  };
+
+  return (
+    <Field label={label} required={required} hint={hint} error={error} style={style}>
+      <InputBox
+        ref={attach}
+        aria-label={label}
+        aria-required={required}
+        accessibilityHint={error ?? hint}
+        autoComplete="off"
+        autoCorrect={input.multiline ?? false}
+        invalid={error !== undefined}
+        value={text}
+        onChangeText={onChange}
+        onBlur={leave}
+        {...input}
+      />
+      {suggestions && <Suggestions all={suggestions} typed={text} onAccept={accept} />}
+    </Field>
+  );
+};

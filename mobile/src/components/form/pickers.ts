@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+export interface Choice {
+  value: string;
+  label: string;
+}
+
+export interface ChoicePickerProps {
+  label: string;
+  /** One of them has `value`. The one whose value is empty stands for no choice yet. */
+  options: readonly Choice[];
+  value: string;
+  invalid: boolean;
+  onValueChange: (value: string) => void;
+}
+
+export interface MomentPickerProps {
+  label: string;
+  mode: 'date' | 'datetime';
+  timezone: string;
+  /** An ISO instant. */
+  value: string | null;
+  /** Shown while there is no value. */
+  placeholder: string;
+  /** Whether no value stands for the present, rather than for no choice yet. */
+  emptyIsNow?: boolean;
+  invalid: boolean;
+  trailing?: ReactNode;
+  onValueChange: (instant: string | null) => void;
+}

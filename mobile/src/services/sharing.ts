@@ -1,0 +1,12 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { Download } from '../api/Api';
+
+/** Opens the phone's share sheet. The file stays in the cache, since the other app reads it later. */
+export const shareFile = async ({ name, mime, bytes }: Download): Promise<void> => {
+  // A name may hold a trip code, whose `/`, `#` or `?` would be read as part of an address.
+  const file = new File(Paths.cache, name.replace(/[^\w.-]+/g, '-'));
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType: mime.split(';')[0], dialogTitle: name });
+};
