@@ -9,6 +9,7 @@ import { RequestLog } from './core/requestLog.ts';
 import { trackRequests } from './middlewares/drain.ts';
 import { refuseUnknownAddress, sendRefusal } from './middlewares/errors.ts';
 import { parseWithSchemas } from './middlewares/schemas.ts';
+import { tripAnnouncer } from './services/live/announcer.ts';
 
 export interface ServerOptions {
   /** The address that people use, with no trailing slash. */
@@ -39,7 +40,9 @@ export const buildServer = (parts: ServerParts, options: ServerOptions): Fastify
     forceCloseConnections: true,
   });
 
-  app.decorate('parts', { ...parts, publicUrl: options.publicUrl });
+  const announcer = tripAnnouncer(parts.pool, app.log);
+  app.addHook('onClose', () => announcer.finished());
+  app.decorate('parts', { ...parts, announcer, publicUrl: options.publicUrl });
   app.decorateRequest('caller');
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(refuseUnknownAddress);

@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import type { Announcer } from '../services/live/announcer.ts';
 import type { Clock } from './clock.ts';
 import type { Mailer } from './mailer.ts';
 import type { PhotoStore } from './photoStore.ts';
@@ -15,6 +16,7 @@ export interface ServerParts {
 export interface Parts extends ServerParts {
   /** The address that people use, with no trailing slash. */
   publicUrl: string;
+  announcer: Announcer;
 }
 
 declare module 'fastify' {
