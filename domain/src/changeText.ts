@@ -1,0 +1,29 @@
+import type { FieldChange } from './model.ts';
+import { amountText } from './money.ts';
+import { dayAndClockText, dayText } from './timeText.ts';
+
+export const FIELD_NAMES: Record<FieldChange['field'], string> = {
+  destination: 'Destination',
+  carrier: 'Carrier',
+  unit_plate: 'Plate',
+  trailer_no: 'Trailer number',
+  driver_name: 'Driver name',
+  planned_load_at: 'Planned loading time',
+  notes: 'Notes',
+  document_no: 'Document number',
+  amount_minor: 'Amount',
+  currency: 'Currency',
+  document_date: 'Document date',
+};
+
+/** One side of an edit or a billing correction, as people read it. */
+export const fieldValueText = (
+  field: FieldChange['field'],
+  value: FieldChange['to'],
+  timezone: string,
+) => {
+  if (value === null) return 'none';
+  if (typeof value === 'number') return amountText(value);
+  if (field === 'planned_load_at') return dayAndClockText(value, timezone);
+  return field === 'document_date' ? dayText(value) : value;
+};
