@@ -6,7 +6,7 @@ import type { Upload } from '../api/Api';
  * label a CSV in so many ways that any filter would grey some out.
  */
 export const pickFile = async (): Promise<{ name: string; file: Upload } | null> => {
-  const { result: picked } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
+  const { result: picked } = await File.pickFileAsync();
   if (!picked) return null;
   // Android may know a document only by a number, and refuses to send one that has no type.
   const name = picked.extension ? picked.name : 'Chosen file';
