@@ -1,7 +1,5 @@
-import type { Day } from './model.ts';
-
-export interface Report {
-  center_id: string;
-  from: Day;
-  to: Day;
-}
+export type * from './reports/figures.ts';
+export * from './reports/period.ts';
+export { reportOf, tripsCsvOf } from './reports/reportOf.ts';
+export * from './reports/tallies.ts';
+export * from './reports/tripsCsv.ts';

@@ -1,0 +1,68 @@
+import { LIMITS } from '../limits.ts';
+import type { Center, Day, Instant, YardSetup } from '../model.ts';
+import { DAY, addDays, daysIn, instantAt } from '../time.ts';
+import { localDay } from '../timeText.ts';
+
+/** Whole days in a center's time zone, both ends included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+export interface EarlierPeriod extends Period {
+  /** Set while the later period is still running: this one is counted only as far. */
+  until: Instant | null;
+}
+
+/** What a report is asked of, and when. */
+export interface ReportScope extends Period, Omit<YardSetup, 'docks'> {
+  center: Center;
+  now: Instant;
+}
+
+/** Why a period cannot be reported on, if it cannot. */
+export const periodProblem = ({ from, to }: Period) => {
+  if (to < from) return 'The range cannot end before it starts';
+  return daysIn(from, to) > LIMITS.reportDays
+    ? `A report can cover at most ${LIMITS.reportDays} days`
+    : undefined;
+};
+
+export const holdsDay = ({ from, to }: Period, day: Day) => from <= day && day <= to;
+
+export const holdsToday = (scope: ReportScope) =>
+  holdsDay(scope, localDay(scope.now, scope.center.timezone));
+
+/** As many days, just before. A morning is compared with a morning, not with a whole day. */
+export const periodBefore = (scope: ReportScope): EarlierPeriod => {
+  const days = daysIn(scope.from, scope.to);
+  return {
+    from: addDays(scope.from, -days),
+    to: addDays(scope.from, -1),
+    until: holdsToday(scope) ? instantAt(Date.parse(scope.now) - days * DAY) : null,
+  };
+};
+
+/** Monday is 0. */
+export const weekdayOf = (day: Day) => (new Date(day).getUTCDay() + 6) % 7;
+
+export const weekOf = (day: Day): Period => {
+  const from = addDays(day, -weekdayOf(day));
+  return { from, to: addDays(from, 6) };
+};
+
+const firstOfMonth = (day: Day) => `${day.slice(0, 7)}-01`;
+
+export const monthOf = (day: Day): Period => {
+  const from = firstOfMonth(day);
+  return { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) };
+};
+
+export const presetPeriods = (today: Day): (Period & { label: string })[] => [
+  { label: 'Today', from: today, to: today },
+  { label: 'Yesterday', from: addDays(today, -1), to: addDays(today, -1) },
+  { label: 'This week', ...weekOf(today) },
+  { label: 'Last week', ...weekOf(addDays(today, -7)) },
+  { label: 'This month', ...monthOf(today) },
+  { label: 'Last month', ...monthOf(addDays(firstOfMonth(today), -1)) },
+];

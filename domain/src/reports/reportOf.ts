@@ -1,0 +1,146 @@
+import type { Trip, TripRecord } from '../model.ts';
+import { detentionMinutes, isLate, minutesInStatus, stageMinutes } from '../stages.ts';
+import { STEPS, isOpen } from '../statuses.ts';
+import { msBetween } from '../time.ts';
+import { localDay } from '../timeText.ts';
+import type { LateTrip } from './figures.ts';
+import { holdsDay, periodBefore, type ReportScope } from './period.ts';
+import { countsOf, groupsOf, sumOf } from './statistics.ts';
+import { MOST_LISTED, reportFrom, type VisitTally } from './tallies.ts';
+import { tripsCsvFor } from './tripsCsv.ts';
+import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';
+
+const dayOf = (trip: Trip, { center, now }: ReportScope) =>
+  localDay(countedAt(trip, now), center.timezone);
+
+const ofCenter = (records: readonly TripRecord[], { center }: ReportScope) =>
+  records.filter(({ trip }) => trip.center_id === center.id);
+
+const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
+
+/** In the order they closed, with the open ones last. */
+const countedIn = (records: readonly TripRecord[], scope: ReportScope) =>
+  ofCenter(records, scope)
+    .filter(({ trip }) => holdsDay(scope, dayOf(trip, scope)))
+    .sort(
+      ({ trip: a }, { trip: b }) =>
+        Number(isOpen(a.status)) - Number(isOpen(b.status)) ||
+        msBetween(b.status_since, a.status_since) ||
+        byId(a, b),
+    );
+
+const visitTally = (trips: Trip[], { center }: ReportScope): VisitTally => {
+  const delays = trips.flatMap((trip) => arrivalDelay(trip) ?? []);
+  const stays = trips.map((trip) => ({
+    onSite: minutesOnSite(trip),
+    detention: detentionMinutes(trip, center.free_minutes),
+  }));
+  return {
+    trips: trips.length,
+    pallets: sumOf(trips, 'pallet_count'),
+    arrivals: delays.length,
+    on_time: delays.filter((delay) => delay <= 0).length,
+    stays: stays.filter(({ onSite }) => onSite !== null).length,
+    on_site_minutes: sumOf(stays, 'onSite'),
+    detention_minutes: sumOf(stays, 'detention'),
+  };
+};
+
+const departedBefore = (records: readonly TripRecord[], scope: ReportScope) => {
+  const { until, ...period } = periodBefore(scope);
+  return countedIn(records, { ...scope, ...period })
+    .map(({ trip }) => trip)
+    .filter((trip) => trip.status === 'departed' && (!until || trip.status_since <= until));
+};
+
+const listed = ({ id, code, unit_plate, carrier }: Trip) => ({ id, code, unit_plate, carrier });
+
+const listing = <Item>(items: Item[]) => ({
+  total: items.length,
+  items: items.slice(0, MOST_LISTED.trips),
+});
+
+const longestFirst = (late: LateTrip[]) =>
+  [...late].sort((a, b) => b.minutes - a.minutes || byId(a, b));
+
+const lateNow = (trip: Trip, { thresholds, now }: ReportScope): LateTrip[] =>
+  isOpen(trip.status) && isLate(trip, thresholds, now)
+    ? [{ ...listed(trip), stage: trip.status, minutes: minutesInStatus(trip, now) }]
+    : [];
+
+const longestOverLimit = (trip: Trip): LateTrip[] =>
+  STEPS.filter((step) => trip.over_limit.includes(step.from))
+    .map((step) => ({ ...listed(trip), stage: step.from, minutes: stageMinutes(trip, step) ?? 0 }))
+    .sort((a, b) => b.minutes - a.minutes)
+    .slice(0, 1);
+
+const flaggedAmong = (trips: Trip[], scope: ReportScope) =>
+  trips
+    .filter((trip) => trip.seal_mismatch)
+    .reverse()
+    .map((trip) => ({
+      ...listed(trip),
+      day: dayOf(trip, scope),
+      expected_seal: trip.expected_seal,
+      seal_no: trip.seal_no,
+    }));
+
+const billedIn = (records: TripRecord[]) =>
+  groupsOf(
+    records.flatMap(({ trip, billing }) => (billing && trip.status !== 'cancelled' ? billing : [])),
+    ({ currency }) => currency,
+  ).map((billings) => ({
+    currency: billings[0].currency,
+    trips: billings.length,
+    amount_minor: sumOf(billings, 'amount_minor'),
+  }));
+
+const eventsIn = (records: readonly TripRecord[], scope: ReportScope) =>
+  ofCenter(records, scope)
+    .flatMap(({ events }) => events.filter((event) => !event.voided))
+    .filter((event) => holdsDay(scope, localDay(event.occurred_at, scope.center.timezone)));
+
+/** A report counted from whole records, of any centers. The server's SQL is held to agree with it. */
+export const reportOf = (records: readonly TripRecord[], scope: ReportScope) => {
+  const counted = countedIn(records, scope);
+  const trips = counted.map(({ trip }) => trip);
+  const late = trips.flatMap((trip) => lateNow(trip, scope));
+  const tallies = {
+    visits: groupsOf(trips, ({ status, carrier }) => `${status} ${carrier}`).map((group) => ({
+      carrier: group[0].carrier,
+      status: group[0].status,
+      ...visitTally(group, scope),
+    })),
+    departed_before: visitTally(departedBefore(records, scope), scope),
+    stage_minutes: Object.fromEntries(
+      STEPS.map((step) => [
+        step.from,
+        countsOf(trips.flatMap((trip) => stageMinutes(trip, step) ?? [])),
+      ]),
+    ),
+    late_now: listing(longestFirst(late)),
+    late_now_by_stage: countsOf(late.map(({ stage }) => stage)),
+    over_limit: listing(longestFirst(trips.flatMap(longestOverLimit))),
+    over_limit_by_stage: countsOf(trips.flatMap((trip) => trip.over_limit)),
+    flagged: listing(flaggedAmong(trips, scope)),
+    departures_by_day: countsOf(
+      trips.filter((trip) => trip.status === 'departed').map((trip) => dayOf(trip, scope)),
+    ),
+    events: groupsOf(eventsIn(records, scope), (event) => event.type_key).map((group) => ({
+      key: group[0].type_key,
+      events: group.length,
+    })),
+    billed: billedIn(counted),
+  };
+  return reportFrom(tallies, scope);
+};
+
+/** The whole file at once. */
+export const tripsCsvOf = (records: readonly TripRecord[], scope: ReportScope) => {
+  const { name, mime, head, lineOf } = tripsCsvFor(scope);
+  const lines = countedIn(records, scope).map(({ trip, events, billing }) => {
+    const arrival = events.find((event) => event.type_key === 'arrival' && !event.voided);
+    return lineOf({ ...trip, billing, arrival_seal: arrival?.seal_no ?? null });
+  });
+  return { name, mime, text: head + lines.join('') };
+};

@@ -1,0 +1,97 @@
+import type { Day } from '../model.ts';
+import { CURRENCIES } from '../money.ts';
+import { OPEN_STATUSES, TRIP_STATUSES, type OpenStatus, type TripStatus } from '../statuses.ts';
+import { byCount, matchKey } from '../text.ts';
+import { addDays, daysIn } from '../time.ts';
+import type { Report, VisitFigures } from './figures.ts';
+import { periodBefore, type ReportScope } from './period.ts';
+import { groupsOf, roundedRatio, spreadOf, sumOf, type Histogram } from './statistics.ts';
+
+export const MOST_LISTED = { trips: 50, carriers: 100 } as const;
+
+/** Sums over some trips. */
+export interface VisitTally {
+  trips: number;
+  pallets: number;
+  /** Trips with a live arrival, and those of them that were on time. */
+  arrivals: number;
+  on_time: number;
+  /** Trips with a live arrival and a live departure, and their minutes. */
+  stays: number;
+  on_site_minutes: number;
+  detention_minutes: number;
+}
+
+type CarrierTally = VisitTally & { carrier: string; status: TripStatus };
+
+type TripLists = Pick<Report, 'late_now' | 'over_limit' | 'flagged'>;
+
+/** The counts and sums behind a report. Whatever is missing from one counted nothing. */
+export interface ReportTallies extends TripLists, Pick<Report, 'billed'> {
+  /** One for each carrier, as spelt, and status. */
+  visits: CarrierTally[];
+  departed_before: VisitTally;
+  stage_minutes: Partial<Record<OpenStatus, Histogram>>;
+  late_now_by_stage: Partial<Record<OpenStatus, number>>;
+  over_limit_by_stage: Partial<Record<OpenStatus, number>>;
+  departures_by_day: Record<Day, number>;
+  events: { key: string; events: number }[];
+}
+
+const visitFigures = (tallies: VisitTally[]): VisitFigures => ({
+  trips: sumOf(tallies, 'trips'),
+  pallets: sumOf(tallies, 'pallets'),
+  on_time_percent: roundedRatio(100 * sumOf(tallies, 'on_time'), sumOf(tallies, 'arrivals')),
+  average_on_site_minutes: roundedRatio(sumOf(tallies, 'on_site_minutes'), sumOf(tallies, 'stays')),
+  detention_minutes: sumOf(tallies, 'detention_minutes'),
+});
+
+type CarrierTrips = Pick<CarrierTally, 'carrier' | 'trips'>;
+
+const busiestFirst = (a: CarrierTrips, b: CarrierTrips) =>
+  b.trips - a.trips || byCount(a.carrier, b.carrier);
+
+const usualSpelling = (tallies: CarrierTally[]) =>
+  groupsOf(tallies, ({ carrier }) => carrier)
+    .map((group) => ({ carrier: group[0].carrier, trips: sumOf(group, 'trips') }))
+    .reduce((usual, other) => (busiestFirst(usual, other) <= 0 ? usual : other)).carrier;
+
+/** Carriers are typed by hand, so case, spaces and hyphens do not make another one. */
+const carriersOf = (visits: CarrierTally[]) => {
+  const carriers = groupsOf(visits, ({ carrier }) => matchKey(carrier))
+    .map((tallies) => ({ carrier: usualSpelling(tallies), ...visitFigures(tallies) }))
+    .sort(busiestFirst);
+  return { total: carriers.length, items: carriers.slice(0, MOST_LISTED.carriers) };
+};
+
+/** Works out a report's averages, shares and order, whoever did the counting. */
+export const reportFrom = (tallies: ReportTallies, scope: ReportScope): Report => {
+  const { center, from, to, now, event_types } = scope;
+  const visitsIn = (status: TripStatus) => tallies.visits.filter((row) => row.status === status);
+  const days = Array.from({ length: daysIn(from, to) }, (_, index) => addDays(from, index));
+  return {
+    center_id: center.id,
+    from,
+    to,
+    as_of: now,
+    trips: sumOf(tallies.visits, 'trips'),
+    statuses: TRIP_STATUSES.map((status) => ({ status, trips: sumOf(visitsIn(status), 'trips') })),
+    stages: OPEN_STATUSES.map((stage) => ({
+      stage,
+      ...spreadOf(tallies.stage_minutes[stage] ?? {}),
+      late_now: tallies.late_now_by_stage[stage] ?? 0,
+      over_limit: tallies.over_limit_by_stage[stage] ?? 0,
+    })),
+    departures: days.map((day) => ({ day, trips: tallies.departures_by_day[day] ?? 0 })),
+    departed: visitFigures(visitsIn('departed')),
+    departed_before: { ...periodBefore(scope), ...visitFigures([tallies.departed_before]) },
+    late_now: tallies.late_now,
+    over_limit: tallies.over_limit,
+    flagged: tallies.flagged,
+    carriers: carriersOf(tallies.visits),
+    events: event_types.flatMap(({ key, label }) =>
+      tallies.events.filter((row) => row.key === key).map((row) => ({ ...row, label })),
+    ),
+    billed: CURRENCIES.flatMap((code) => tallies.billed.filter((row) => row.currency === code)),
+  };
+};

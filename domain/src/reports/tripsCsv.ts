@@ -1,0 +1,110 @@
+import type { BillingFigures, Trip } from '../model.ts';
+import { amountText } from '../money.ts';
+import { STAGE_NAMES, detentionMinutes, isLate, stageMinutes } from '../stages.ts';
+import { STATUS_NAMES, STEPS, TRIP_STATUSES } from '../statuses.ts';
+import { spreadsheetsMisread, textCell, timeCellsIn } from './csvCells.ts';
+import type { ReportScope } from './period.ts';
+import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';
+
+type Bookkeeping =
+  'id' | `${string}_id` | `created_${string}` | 'updated_at' | 'version' | 'revision';
+
+/** What one line of the file is written from. */
+export interface CsvTrip extends Omit<Trip, Bookkeeping> {
+  arrival_seal: string | null;
+  billing: BillingFigures | null;
+}
+
+interface Column {
+  title: string;
+  cell: (trip: CsvTrip) => string | number | null | undefined;
+  /** What a person typed, in the columns that hold it. */
+  text?: (trip: CsvTrip) => string | null;
+}
+
+const ours = (title: string, cell: Column['cell']): Column => ({ title, cell });
+
+const typed = (title: string, text: (trip: CsvTrip) => string | null): Column => ({
+  title,
+  text,
+  cell: (trip) => textCell(text(trip)),
+});
+
+const yesOrNo = (flag: boolean) => (flag ? 'Yes' : 'No');
+
+const columnsFor = ({ center, thresholds, now }: ReportScope) => {
+  const timeCell = timeCellsIn(center.timezone);
+  return [
+    typed('Trip code', (trip) => trip.code),
+    ours('Status', (trip) => STATUS_NAMES[trip.status]),
+    ours('Report day', (trip) => timeCell(countedAt(trip, now)).slice(0, 10)),
+    typed('Destination', (trip) => trip.destination),
+    typed('Carrier', (trip) => trip.carrier),
+    typed('Unit plate', (trip) => trip.unit_plate),
+    typed('Trailer number', (trip) => trip.trailer_no),
+    typed('Driver', (trip) => trip.driver_name),
+    typed('Dock', (trip) => trip.dock_label),
+    ours('Planned loading at', (trip) => timeCell(trip.planned_load_at)),
+    ...TRIP_STATUSES.map((status) =>
+      ours(`${STATUS_NAMES[status]} at`, (trip) => timeCell(trip[`${status}_at`])),
+    ),
+    ...STEPS.map((step) =>
+      ours(`${STAGE_NAMES[step.from]} (min)`, (trip) => stageMinutes(trip, step)),
+    ),
+    ours('Arrival after planned (min)', arrivalDelay),
+    ours('On site (min)', minutesOnSite),
+    ours('Detention (min)', (trip) => detentionMinutes(trip, center.free_minutes)),
+    ours('Late now', (trip) => yesOrNo(isLate(trip, thresholds, now))),
+    ours('Over the limit in', (trip) =>
+      trip.over_limit.map((stage) => STAGE_NAMES[stage]).join(' / '),
+    ),
+    typed('Arrival seal', (trip) => trip.arrival_seal),
+    typed('Expected seal', (trip) => trip.expected_seal),
+    typed('Outgoing seal', (trip) => trip.departed_at && trip.seal_no),
+    ours('Seal mismatch', (trip) => yesOrNo(trip.seal_mismatch)),
+    ours('Pallets', (trip) => trip.pallet_count),
+    typed('Document number', ({ billing }) => billing && billing.document_no),
+    ours('Document date', ({ billing }) => billing?.document_date),
+    ours(
+      'Amount',
+      ({ billing }) => billing && amountText(billing.amount_minor).replaceAll(',', ''),
+    ),
+    ours('Currency', ({ billing }) => billing?.currency),
+    typed('Cancel reason', (trip) => trip.cancel_reason),
+    typed('Notes', (trip) => trip.notes),
+    ours('Center', () => textCell(center.code)),
+    ours('Time zone', () => center.timezone),
+  ];
+};
+
+/**
+ * Excel drops the zeros from a seal like `00417`, quoted or not, and every way to stop it changes
+ * the value for other programs. So the cell stays exact, and is repeated among words, which Excel
+ * leaves alone.
+ */
+const numbersAsTyped = (columns: Column[]) =>
+  ours('Numbers as typed', (trip) =>
+    textCell(
+      columns
+        .filter(({ text }) => text && spreadsheetsMisread(text(trip) ?? ''))
+        .map(({ title, text }) => `${title}: ${text?.(trip)}`)
+        .join(' | '),
+    ),
+  );
+
+/** Without it Excel does not read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+const line = (cells: ReturnType<Column['cell']>[]) => `${cells.join(',')}\r\n`;
+
+/** The parts of a report's file, so that it can be written a trip at a time. */
+export const tripsCsvFor = (scope: ReportScope) => {
+  const facts = columnsFor(scope);
+  const columns = [...facts, numbersAsTyped(facts)];
+  return {
+    name: `trips-${scope.center.code}-${scope.from}-to-${scope.to}.csv`,
+    mime: 'text/csv; charset=utf-8',
+    head: BYTE_ORDER_MARK + line(columns.map(({ title }) => title)),
+    lineOf: (trip: CsvTrip) => line(columns.map(({ cell }) => cell(trip))),
+  };
+};
