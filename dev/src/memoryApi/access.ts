@@ -1,0 +1,58 @@
+import {
+  DAY,
+  Refusal,
+  instantAt,
+  invalidInput,
+  type FieldProblems,
+  type Identity,
+  type Session,
+} from '@outgate/domain';
+import type { ZodType } from 'zod';
+import { withId, type Records } from './records.ts';
+
+export const identityOf = (records: Records, token: string): Identity | undefined => {
+  const session = records.sessions.get(token);
+  if (!session || session.expires_at <= records.now()) return undefined;
+  const user = withId(records.users, session.user_id);
+  if (!user?.active) return undefined;
+  const centers = records.centers
+    .filter(({ id, active }) => active && user.center_ids.includes(id))
+    .sort((a, b) => a.name.localeCompare(b.name, 'en'));
+  return { user, centers };
+};
+
+export const identify = (records: Records, token: string) => {
+  const identity = identityOf(records, token);
+  if (!identity) throw new Refusal('unauthorized', 'Your session has ended. Sign in again');
+  return identity;
+};
+
+export const openSession = (records: Records, user_id: string): Session => {
+  const token = records.newId();
+  const expires_at = instantAt(Date.parse(records.now()) + 7 * DAY);
+  records.sessions.set(token, { user_id, expires_at });
+  return { token, expires_at, ...identify(records, token) };
+};
+
+export const requireCenter = ({ centers }: Identity, centerId: string) => {
+  const center = withId(centers, centerId);
+  if (!center) throw new Refusal('forbidden', 'You do not work in this center');
+  return center;
+};
+
+export const requireVisible = <Found extends { center_id: string }>(
+  { centers }: Identity,
+  found: Found | undefined,
+  what: string,
+) => {
+  if (found && withId(centers, found.center_id)) return found;
+  throw new Refusal('not_found', `${what} not found`);
+};
+
+export const parse = <Output>(schema: ZodType<Output>, input: unknown) => {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const fields: FieldProblems = {};
+  for (const { path, message } of result.error.issues) fields[path.join('.')] ??= message;
+  throw invalidInput(fields);
+};

@@ -1,0 +1,44 @@
+import { Refusal, requireDuty, type AdminLogEntry } from '@outgate/domain';
+import type { ZodType } from 'zod';
+import { parse } from './access.ts';
+import type { Asking } from './answers.ts';
+
+type Subject = Pick<AdminLogEntry, 'center_id' | 'subject' | 'subject_name'>;
+
+/** An admin call's input, once it is known to come from a supervisor. */
+export const adminInput = <Output>({ caller }: Asking, schema: ZodType<Output>, input: unknown) => {
+  requireDuty(caller.user.role, 'administer');
+  return parse(schema, input);
+};
+
+export const requireFreeLabel = (others: { label: string }[], label: string, what: string) => {
+  if (!others.some((other) => other.label.toLowerCase() === label.toLowerCase())) return;
+  const message = `There is already ${what} called ${label}`;
+  throw new Refusal('duplicate', message, { label: message });
+};
+
+/** Writes a change in the log and tells open screens of it, unless it changed nothing. */
+export const logChange = (
+  { records, streams, caller }: Asking,
+  subject: Subject,
+  action: AdminLogEntry['action'],
+  { before, after }: { before?: object; after?: object } = {},
+) => {
+  if (action === 'changed' && JSON.stringify(before) === JSON.stringify(after)) return;
+  records.adminLog.unshift({
+    ...subject,
+    id: String(records.adminLog.length + 1),
+    made_at: records.now(),
+    made_by_name: caller.user.name,
+    action,
+    before: before ? { ...before } : null,
+    after: after ? { ...after } : null,
+  });
+  streams.announceSetup(subject.center_id);
+};
+
+/** Edits a record in place, and gives it as it was and as it is. */
+export const amend = <Item extends object>(item: Item, edit: Partial<Item>) => ({
+  before: { ...item },
+  after: Object.assign(item, edit),
+});

@@ -1,0 +1,64 @@
+import {
+  DEFAULT_FREE_MINUTES,
+  DEFAULT_THRESHOLDS,
+  OPEN_STATUSES,
+  ROLE_NAMES,
+  STARTER_EVENT_TYPES,
+  type Center,
+  type Dock,
+  type Role,
+  type User,
+} from '@outgate/domain';
+import { copyOf, inCenter, type Records } from './records.ts';
+
+const IN_SERVICE = { active: true, deactivated_at: null };
+
+/** What the operator's command and a supervisor would have set up beforehand. */
+export const arranging = (records: Records) => ({
+  /** A center with the starter event types and default thresholds. The first is Monterrey. */
+  addCenter: (fields: Partial<Center> = {}): Center => {
+    const number = records.centers.length + 1;
+    const center = {
+      id: records.newId(),
+      code: number === 1 ? 'MTY' : `DC${number}`,
+      name: number === 1 ? 'Monterrey' : `Center ${number}`,
+      timezone: 'America/Monterrey',
+      free_minutes: DEFAULT_FREE_MINUTES,
+      active: true,
+      ...fields,
+    };
+    const center_id = center.id;
+    records.centers.push(center);
+    for (const type of STARTER_EVENT_TYPES) {
+      const id = records.newId();
+      records.event_types.push({ ...type, ...IN_SERVICE, id, center_id, photo_required_at: null });
+    }
+    for (const status of OPEN_STATUSES) {
+      records.thresholds.push({ center_id, status, max_minutes: DEFAULT_THRESHOLDS[status] });
+    }
+    return copyOf(center);
+  },
+
+  /** Left unnamed, a center's docks are D1, D2 and so on. */
+  addDock: ({ id: center_id }: Pick<Center, 'id'>, label?: string): Dock => {
+    label ??= `D${inCenter(records.docks, center_id).length + 1}`;
+    const dock = { ...IN_SERVICE, id: records.newId(), center_id, label };
+    records.docks.push(dock);
+    return copyOf(dock);
+  },
+
+  addPerson: (role: Role, centers: Center | Center[], fields: Partial<User> = {}): User => {
+    const number = records.users.length + 1;
+    const user = {
+      id: records.newId(),
+      external_subject: `${role}${number}@example.com`,
+      name: `${ROLE_NAMES[role]} ${number}`,
+      role,
+      center_ids: [centers].flat().map(({ id }) => id),
+      active: true,
+      ...fields,
+    };
+    records.users.push(user);
+    return copyOf(user);
+  },
+});

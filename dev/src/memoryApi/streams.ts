@@ -1,0 +1,48 @@
+import type { Trip } from '@outgate/domain';
+import type { Watcher } from '@outgate/mobile/src/api/Api.ts';
+import { copyOf } from './records.ts';
+
+interface Stream {
+  token: string;
+  centerId: string;
+  watcher: Watcher;
+  isOpen?: boolean;
+}
+
+/** Like a real stream, a watcher never hears anything in the middle of its own call. */
+const soon = (action: () => void) => void Promise.resolve().then(action);
+
+export const createStreams = (mayBeOpen: (token: string, centerId: string) => boolean) => {
+  const streams = new Set<Stream>();
+
+  const tell = (centerId: string, news: (watcher: Watcher) => void) =>
+    soon(() => {
+      for (const stream of streams) {
+        if (stream.isOpen && stream.centerId === centerId) news(stream.watcher);
+      }
+    });
+
+  /** Drops the streams that may no longer be open, and reopens those that may again. */
+  const review = () =>
+    soon(() => {
+      for (const stream of streams) {
+        const isOpen = mayBeOpen(stream.token, stream.centerId);
+        if (isOpen === stream.isOpen) continue;
+        stream.isOpen = isOpen;
+        stream.watcher[isOpen ? 'onOpen' : 'onDrop']();
+      }
+    });
+
+  return {
+    review,
+    open(stream: Stream) {
+      streams.add(stream);
+      review();
+      return () => void streams.delete(stream);
+    },
+    announceTrip: (trip: Trip) => tell(trip.center_id, (watcher) => watcher.onTrip(copyOf(trip))),
+    announceSetup: (centerId: string) => tell(centerId, (watcher) => watcher.onSetup()),
+  };
+};
+
+export type Streams = ReturnType<typeof createStreams>;
