@@ -1,0 +1,27 @@
+import type { Trip } from '@outgate/domain';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { PendingOp } from './pendingOp';
+import { projectTrip } from './projection';
+import { useQueue } from './queueContext';
+
+const NONE: PendingOp[] = [];
+
+/** A trip's pending and failed events, oldest first. Other trips' queues cause no redraw. */
+export const useQueuedEvents = (tripId: string) =>
+  useStore(useQueue().view, ({ byTrip }) => byTrip.get(tripId) ?? NONE);
+
+/** A trip as if its queue had gone through, from which to offer the next step. */
+export const useProjectedTrip = (trip: Trip) => {
+  const queued = useQueuedEvents(trip.id);
+  return useMemo(() => projectTrip(trip, queued), [trip, queued]);
+};
+
+/** Every one of these trips as if the queue had gone through. */
+export const useProjectedTrips = (trips: readonly Trip[] | undefined) => {
+  const byTrip = useStore(useQueue().view, (view) => view.byTrip);
+  return useMemo(
+    () => (trips ?? []).map((trip) => projectTrip(trip, byTrip.get(trip.id) ?? NONE)),
+    [trips, byTrip],
+  );
+};

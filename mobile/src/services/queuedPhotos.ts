@@ -1,0 +1,24 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { PhotoShelf } from './PhotoShelf';
+
+// An update can move the documents folder, so a photo's address is worked out afresh each time.
+const folder = () => new Directory(Paths.document, 'queued-photos');
+const fileOf = (id: string) => new File(folder(), `${id}.jpg`);
+
+/** Queued photos, in the app's documents folder: the system empties the cache when it likes. */
+export const queuedPhotos: PhotoShelf = {
+  keep: async (id, draftUri) => {
+    folder().create({ idempotent: true, intermediates: true });
+    // A copy, so that the form still has its photo if the save fails after this.
+    await new File(draftUri).copy(fileOf(id), { overwrite: true });
+  },
+  open: async (id) => {
+    const file = fileOf(id);
+    return file.exists ? { uri: file.uri, name: file.name, type: 'image/jpeg' } : undefined;
+  },
+  show: async (id) => ({ uri: fileOf(id).uri, release: () => undefined }),
+  remove: async (id) => {
+    const file = fileOf(id);
+    if (file.exists) file.delete();
+  },
+};
