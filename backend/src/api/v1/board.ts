@@ -1,3 +1,30 @@
-import type { Routes } from '../routes.ts';
+import { centerQuery } from '@outgate/domain/schemas';
+import * as z from 'zod';
+import { readBoard } from '../../services/trips/readBoard.ts';
+import { dataOf, type Routes } from '../routes.ts';
+import { tripShape } from './tripShapes.ts';
 
-export const boardRoutes: Routes = async () => {};
+// Untyped, because the reply is sent as the text that PostgreSQL wrote.
+const response: object = {
+  200: dataOf(z.object({ trips: z.array(tripShape) })),
+  304: z.undefined().describe('Nothing has changed since the ETag in If-None-Match'),
+};
+
+export const boardRoutes: Routes = async (app) => {
+  app.get(
+    '/board',
+    {
+      schema: {
+        summary: 'Open trips, and those that departed in the last 24 hours',
+        querystring: centerQuery,
+        response,
+      },
+    },
+    async ({ caller, query, headers }, reply) => {
+      const board = await readBoard(app.parts, caller, query.center, headers['if-none-match']);
+      reply.header('etag', `W/"${board.tag}"`).header('cache-control', 'private, no-cache');
+      if (board.trips === null) return reply.code(304).send();
+      return reply.type('application/json').send(`{"data":{"trips":${board.trips}}}`);
+    },
+  );
+};

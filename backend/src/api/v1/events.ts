@@ -1,3 +1,44 @@
-import type { Routes } from '../routes.ts';
+import { idParams, newEventSchema, voidSchema } from '@outgate/domain/schemas';
+import * as z from 'zod';
+import { changeTrip } from '../../services/trips/changeTrip.ts';
+import { voidEvent } from '../../services/trips/voidEvent.ts';
+import { dataOf, type Routes } from '../routes.ts';
+import { eventShape, tripShape } from './tripShapes.ts';
 
-export const eventRoutes: Routes = async () => {};
+const receipt = dataOf(z.object({ trip: tripShape, event: eventShape }));
+
+export const eventRoutes: Routes = async (app) => {
+  app.post(
+    '/events',
+    {
+      schema: {
+        summary: 'Record an event; the same id again gives the stored one',
+        body: newEventSchema,
+        response: { 200: receipt, 201: receipt },
+      },
+    },
+    async ({ caller, body }, reply) => {
+      const { changed, record, event } = await changeTrip(app.parts, caller, body.trip_id, {
+        kind: 'recordEvent',
+        input: body,
+      });
+      return reply.code(changed ? 201 : 200).send({ data: { trip: record.trip, event } });
+    },
+  );
+
+  app.post(
+    '/events/:id/void',
+    {
+      schema: {
+        summary: 'Void an event',
+        params: idParams,
+        body: voidSchema,
+        response: { 200: receipt },
+      },
+    },
+    async ({ caller, params, body }) => {
+      const { record, event } = await voidEvent(app.parts, caller, { ...params, ...body });
+      return { data: { trip: record.trip, event } };
+    },
+  );
+};

@@ -1,3 +1,47 @@
-import type { Routes } from '../routes.ts';
+import { LIMITS } from '@outgate/domain';
+import { choiceField, idField } from '@outgate/domain/schemas';
+import * as z from 'zod';
+import { PHOTO_SIZES } from '../../core/photoStore.ts';
+import { readUpload } from '../../middlewares/upload.ts';
+import { readPhoto, storePhoto } from '../../services/photos.ts';
+import { dataOf, fileOf, type Routes } from '../routes.ts';
 
-export const photoRoutes: Routes = async () => {};
+const uploadFields = z.object({ id: idField('Id'), trip_id: idField('Trip') });
+const receipt = dataOf(z.object({ path: z.string() }));
+
+export const photoRoutes: Routes = async (app) => {
+  app.post(
+    '/photos',
+    {
+      schema: {
+        summary: 'Store a photo for a trip; the same id again stores nothing',
+        description: 'Multipart form data: `id`, `trip_id`, and a JPEG, PNG or WebP `file`.',
+        response: { 200: receipt, 201: receipt },
+      },
+    },
+    async (request, reply) => {
+      const { fields, bytes } = await readUpload(request, 'A photo', LIMITS.photoBytes);
+      const photo = { ...uploadFields.parse(fields), bytes };
+      const { path, created } = await storePhoto(app.parts, request.caller, photo);
+      return reply.code(created ? 201 : 200).send({ data: { path } });
+    },
+  );
+
+  app.get(
+    '/photos/:path',
+    {
+      schema: {
+        summary: 'A stored photo',
+        params: z.object({ path: z.string() }),
+        querystring: z.object({ size: choiceField('Size', PHOTO_SIZES).default('full') }),
+        response: { 200: fileOf('image/jpeg', 'The photo') },
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      const image = await readPhoto(app.parts, caller, params.path, query.size);
+      // Devices are shared, so a cached copy is good only for the session that fetched it.
+      reply.header('cache-control', 'private, max-age=31536000, immutable');
+      return reply.header('vary', 'authorization').type('image/jpeg').send(image);
+    },
+  );
+};

@@ -1,3 +1,113 @@
-import type { Routes } from '../routes.ts';
+import {
+  cancellationSchema,
+  centerQuery,
+  idParams,
+  newTripSchema,
+  tripEditSchema,
+  tripSearchSchema,
+} from '@outgate/domain/schemas';
+import * as z from 'zod';
+import { changeTrip } from '../../services/trips/changeTrip.ts';
+import { createTrip } from '../../services/trips/createTrip.ts';
+import { readTripRecord } from '../../services/trips/readTripRecord.ts';
+import { searchTrips } from '../../services/trips/searchTrips.ts';
+import { suggestTrips } from '../../services/trips/suggestTrips.ts';
+import { dataOf, itemsOf, pageOf, type Routes } from '../routes.ts';
+import { billingRoutes } from './billing.ts';
+import { recordShape, suggestionShape, tripShape } from './tripShapes.ts';
 
-export const tripRoutes: Routes = async () => {};
+const oneTrip = dataOf(z.object({ trip: tripShape }));
+
+export const tripRoutes: Routes = async (app) => {
+  const { parts } = app;
+
+  app.get(
+    '/trips',
+    {
+      schema: {
+        summary: 'Find trips, latest planned loading first',
+        querystring: tripSearchSchema,
+        response: { 200: pageOf(tripShape) },
+      },
+    },
+    async ({ caller, query }) => ({ data: await searchTrips(parts, caller, query) }),
+  );
+
+  app.get(
+    '/trips/suggestions',
+    {
+      schema: {
+        summary: 'The plans of recent trips, without repeats',
+        querystring: centerQuery,
+        response: { 200: itemsOf(suggestionShape) },
+      },
+    },
+    async ({ caller, query }) => ({
+      data: { items: await suggestTrips(parts, caller, query.center) },
+    }),
+  );
+
+  app.get(
+    '/trips/:id',
+    {
+      schema: {
+        summary: 'A trip with its events, changes and billing',
+        params: idParams,
+        response: { 200: dataOf(recordShape) },
+      },
+    },
+    async ({ caller, params }) => ({ data: await readTripRecord(parts, caller, params.id) }),
+  );
+
+  app.post(
+    '/trips',
+    {
+      config: { duty: 'planTrips' },
+      schema: {
+        summary: 'Create a trip',
+        body: newTripSchema,
+        response: { 200: oneTrip, 201: oneTrip },
+      },
+    },
+    async ({ caller, body }, reply) => {
+      const { trip, created } = await createTrip(parts, caller, body);
+      return reply.code(created ? 201 : 200).send({ data: { trip } });
+    },
+  );
+
+  app.patch(
+    '/trips/:id',
+    {
+      config: { duty: 'planTrips' },
+      schema: {
+        summary: 'Edit a trip that is Assigned or Arrived',
+        params: idParams,
+        body: tripEditSchema,
+        response: { 200: oneTrip },
+      },
+    },
+    async ({ caller, params, body: input }) => {
+      const { record } = await changeTrip(parts, caller, params.id, { kind: 'editTrip', input });
+      return { data: { trip: record.trip } };
+    },
+  );
+
+  app.post(
+    '/trips/:id/cancel',
+    {
+      config: { duty: 'planTrips' },
+      schema: {
+        summary: 'Cancel a trip',
+        params: idParams,
+        body: cancellationSchema,
+        response: { 200: oneTrip },
+      },
+    },
+    async ({ caller, params, body: input }) => {
+      const { record } = await changeTrip(parts, caller, params.id, { kind: 'cancelTrip', input });
+      return { data: { trip: record.trip } };
+    },
+  );
+
+  app.register(billingRoutes);
+};

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { billingCorrectionSchema, idParams, newBillingSchema } from '@outgate/domain/schemas';
+import * as z from 'zod';
+import { changeTrip } from '../../services/trips/changeTrip.ts';
+import { dataOf, type Routes } from '../routes.ts';
+import { billingShape, eventShape, tripShape } from './tripShapes.ts';
+
+const billedTrip = z.object({ trip: tripShape, billing: billingShape.nullable() });
+const receipt = dataOf(billedTrip.extend({ event: eventShape }));
+
+export const billingRoutes: Routes = async (app) => {
+  app.post(
+    '/trips/:id/billing',
+    {
+      config: { duty: 'bill' },
+      schema: {
+        summary: 'Bill a trip that is Loaded',
+        params: idParams,
+        body: newBillingSchema,
+        response: { 200: receipt, 201: receipt },
+      },
+    },
+    async ({ caller, params, body }, reply) => {
+      const { changed, record, event } = await changeTrip(app.parts, caller, params.id, {
+        kind: 'recordBilling',
+        input: { ...body, id: body.id ?? randomUUID() },
+      });
+      const { trip, billing } = record;
+      return reply.code(changed ? 201 : 200).send({ data: { trip, event, billing } });
+    },
+  );
+
+  app.patch(
+    '/trips/:id/billing',
+    {
+      config: { duty: 'bill' },
+      schema: {
+        summary: 'Correct the billing of a trip that is Billed or Departed',
+        params: idParams,
+        body: billingCorrectionSchema,
+        response: { 200: dataOf(billedTrip) },
+      },
+    },
+    async ({ caller, params, body }) => {
+      const { record } = await changeTrip(app.parts, caller, params.id, {
+        kind: 'correctBilling',
+        input: body,
+      });
+      return { data: { trip: record.trip, billing: record.billing } };
+    },
+  );
+};

@@ -1,0 +1,22 @@
+import type { Center } from '@outgate/domain';
+import type { Db } from '../database/pool.ts';
+
+/** Uses up the center's next numbers, from 1001, and gives the codes among them that are free. */
+export const drawTripCodes = async (db: Db, center: Center, count: number) => {
+  const { rows } = await db.query<{ code: string }>({
+    name: 'draw-trip-codes',
+    text: `
+      WITH counter AS (
+        INSERT INTO trip_code_counters AS c VALUES ($1, 1000 + $3)
+        ON CONFLICT (center_id) DO UPDATE SET last_number = c.last_number + $3
+        RETURNING last_number
+      )
+      SELECT drawn AS code
+      FROM counter, generate_series(last_number - $3 + 1, last_number) number,
+        concat($2::text, '-', number) drawn
+      WHERE (SELECT id FROM trips WHERE center_id = $1 AND code = drawn) IS NULL
+      ORDER BY number`,
+    values: [center.id, center.code, count],
+  });
+  return rows.map(({ code }) => code);
+};

@@ -1,0 +1,105 @@
+import { liveBilling, type Outcome, type TripRecord, type YardSetup } from '@outgate/domain';
+import type { Db } from '../database/pool.ts';
+import { CHANGE_JSON, CHANGING_TRIP_COLUMNS, EVENT_JSON, TRIP_JSON } from './tripJson.ts';
+import { searchTermsOf } from './tripSearch.ts';
+
+type RecordRow = Omit<TripRecord, 'billing'>;
+
+// One statement reads all of a record, so its parts always agree.
+const RECORD_COLUMNS = `
+  ${TRIP_JSON} AS trip,
+  to_json(ARRAY(
+    SELECT ${EVENT_JSON} FROM trip_events e WHERE e.trip_id = t.id ORDER BY e.occurred_at, e.revision
+  )) AS events,
+  to_json(ARRAY(
+    SELECT ${CHANGE_JSON} FROM trip_changes c WHERE c.trip_id = t.id ORDER BY c.revision
+  )) AS changes`;
+
+const recordOf = (row: RecordRow): TripRecord => ({ ...row, billing: liveBilling(row.events) });
+
+const FIND_RECORD = `SELECT ${RECORD_COLUMNS} FROM trips t WHERE t.id = $1`;
+
+export const findTripRecord = async (db: Db, tripId: string) => {
+  const query = { name: 'find-trip-record', text: FIND_RECORD, values: [tripId] };
+  return (await db.query<RecordRow>(query)).rows.map(recordOf)[0];
+};
+
+const FIND_RECORD_AND_SETUP = `
+  SELECT ${RECORD_COLUMNS},
+    json_build_object(
+      'event_types', ARRAY(SELECT y FROM event_types y WHERE center_id = t.center_id AND key = $2),
+      'docks', ARRAY(SELECT d FROM docks d WHERE center_id = t.center_id AND id = $3),
+      'thresholds', ARRAY(SELECT h FROM thresholds h WHERE center_id = t.center_id)
+    ) AS setup
+  FROM trips t WHERE t.id = $1`;
+
+/** A trip's record, with its center's thresholds and the one event type and dock that are named. */
+export const findRecordAndSetup = async (
+  db: Db,
+  tripId: string,
+  named: { type_key?: string; dock_id?: string | null },
+) => {
+  const { rows } = await db.query<RecordRow & { setup: YardSetup }>({
+    name: 'find-record-and-setup',
+    text: FIND_RECORD_AND_SETUP,
+    values: [tripId, named.type_key, named.dock_id],
+  });
+  if (!rows[0]) return undefined;
+  const { setup, ...row } = rows[0];
+  return { center_id: row.trip.center_id, record: recordOf(row), setup };
+};
+
+const STORE_OUTCOME = `
+  WITH trip AS (
+    UPDATE trips t SET ${CHANGING_TRIP_COLUMNS.map((name) => `${name} = next.${name}`).join(', ')}
+    FROM json_populate_record(null::trips, $1) next
+    WHERE t.id = next.id AND t.revision = next.revision - 1
+    RETURNING t.id, t.planned_load_at
+  ), event AS (
+    INSERT INTO trip_events
+    SELECT e.* FROM trip, json_populate_record(null::trip_events, $2) e WHERE $2 IS NOT NULL
+    ON CONFLICT (trip_id, revision) DO UPDATE
+      SET voided = excluded.voided, void_reason = excluded.void_reason,
+        voided_at = excluded.voided_at, voided_by = excluded.voided_by,
+        voided_by_name = excluded.voided_by_name
+      WHERE excluded.voided
+  ), billing AS (
+    INSERT INTO billings
+    SELECT b.* FROM trip, json_populate_record(null::billings, $3) b WHERE $3 IS NOT NULL
+    ON CONFLICT (id) DO UPDATE
+      SET voided = excluded.voided, document_no = excluded.document_no,
+        amount_minor = excluded.amount_minor, currency = excluded.currency,
+        document_date = excluded.document_date
+  ), change AS (
+    INSERT INTO trip_changes
+    SELECT c.* FROM trip, json_populate_record(null::trip_changes, $4) c WHERE $4 IS NOT NULL
+  ), search AS (
+    UPDATE trip_search s SET terms = $5, planned_load_at = trip.planned_load_at
+    FROM trip WHERE s.id = trip.id AND $5::text IS NOT NULL
+  )
+  SELECT FROM trip`;
+
+/** Stores all that a command decided, or nothing if the trip was written since it was read. */
+export const storeOutcome = async (db: Db, { record: { trip }, event, change }: Outcome) => {
+  const { rowCount } = await db.query({
+    name: 'store-outcome',
+    text: STORE_OUTCOME,
+    values: [
+      trip,
+      event && { ...event, center_id: trip.center_id },
+      event?.billing && { ...event, ...event.billing },
+      change && { ...change, trip_id: trip.id },
+      change?.kind === 'edit' ? searchTermsOf(trip) : null,
+    ],
+  });
+  return rowCount === 1;
+};
+
+/** Waits for the trip's other writers, and keeps them waiting until the transaction ends. */
+export const lockTrip = (db: Db, tripId: string) =>
+  db.query('SELECT FROM trips WHERE id = $1 FOR NO KEY UPDATE', [tripId]);
+
+export const findEventPlace = async (db: Db, eventId: string) => {
+  const sql = 'SELECT trip_id, center_id FROM trip_events WHERE id = $1';
+  return (await db.query<{ trip_id: string; center_id: string }>(sql, [eventId])).rows[0];
+};

@@ -1,0 +1,60 @@
+import { matchKey, type Center, type Day, type Trip, type TripStatus } from '@outgate/domain';
+import type { Db } from '../database/pool.ts';
+import { TRIP_JSON } from './tripJson.ts';
+
+// A trigram index needs three letters. So each key is also stored with an x around every letter,
+// where `xAx` finds A and `AxB` finds AB. Keys are upper case, so this x is never one of theirs.
+const spread = (key: string) => Array.from(key).join('x');
+
+/** What `trip_search` holds for a trip. */
+export const searchTermsOf = ({ code, unit_plate }: Pick<Trip, 'code' | 'unit_plate'>) =>
+  [code, unit_plate]
+    .map(matchKey)
+    .map((key) => `${key} x${spread(key)}x`)
+    .join(' ');
+
+const patternFor = (key: string) => {
+  const letters = Array.from(key).length;
+  const term = letters === 1 ? `x${key}x` : letters === 2 ? spread(key) : key;
+  return `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+};
+
+export type TripPosition = Pick<Trip, 'planned_load_at' | 'id'>;
+
+export interface TripFilter {
+  status?: TripStatus;
+  q?: string;
+  from?: Day;
+  to?: Day;
+  after?: TripPosition;
+  limit: number;
+}
+
+/** Latest planned loading first. Not prepared, because the best index depends on the values. */
+export const findTrips = async (db: Db, center: Center, filter: TripFilter) => {
+  const { status, q = '', from, to, after, limit } = filter;
+  const key = matchKey(q);
+  const values: unknown[] = [];
+  const bind = (value: unknown) => `$${values.push(value)}`;
+  const midnight = (day: string) => `(${day})::timestamp AT TIME ZONE ${bind(center.timezone)}`;
+
+  const listed = key ? 's' : 't';
+  const planned = `${listed}.planned_load_at`;
+  const conditions = [
+    `${listed}.center_id = ${bind(center.id)}`,
+    key && `s.terms LIKE ${bind(patternFor(key))}`,
+    status && `t.center_id = $1 AND t.status = ${bind(status)}`,
+    from && `${planned} >= ${midnight(`${bind(from)}::date`)}`,
+    to && `${planned} < ${midnight(`${bind(to)}::date + 1`)}`,
+    after && `(${planned}, ${listed}.id) < (${bind(after.planned_load_at)}, ${bind(after.id)})`,
+  ];
+  const { rows } = await db.query<{ trip: Trip }>(
+    `SELECT ${TRIP_JSON} AS trip
+     FROM trips t ${key && 'JOIN trip_search s ON s.id = t.id'}
+     WHERE ${conditions.filter(Boolean).join(' AND ')}
+     ORDER BY ${planned} DESC, ${listed}.id DESC
+     LIMIT ${bind(limit)}`,
+    values,
+  );
+  return rows.map(({ trip }) => trip);
+};

@@ -1,0 +1,51 @@
+import type { EventOutcome, Trip, TripSuggestion } from '@outgate/domain';
+import type { Db } from '../database/pool.ts';
+import { searchTermsOf } from './tripSearch.ts';
+
+export const findTrip = async (db: Db, id: string) =>
+  (await db.query<Trip>('SELECT * FROM trips WHERE id = $1', [id])).rows[0];
+
+export const findTakenTripIds = async (db: Db, among: { id: string }[]) => {
+  const sql = 'SELECT id FROM trips WHERE id = ANY ($1)';
+  const { rows } = await db.query<{ id: string }>(sql, [among.map(({ id }) => id)]);
+  return new Set(rows.map(({ id }) => id));
+};
+
+/** Stores opened trips at one stroke, and gives them back without any whose id or code is taken. */
+export const insertTrips = async (db: Db, opened: EventOutcome[]) => {
+  const trips = opened.map(({ record }) => record.trip);
+  const events = opened.map(({ event, record }) => ({
+    ...event,
+    center_id: record.trip.center_id,
+  }));
+  const byId = <Row>(rows: Row[]) => Object.fromEntries(trips.map(({ id }, at) => [id, rows[at]]));
+  const { rows } = await db.query<{ id: string }>({
+    name: 'insert-trips',
+    // Two lists that share trips take them in the same order, so that they cannot deadlock.
+    text: `
+      WITH trip AS (
+        INSERT INTO trips SELECT * FROM json_populate_recordset(null::trips, $1) ORDER BY code
+        ON CONFLICT DO NOTHING
+        RETURNING id, center_id, planned_load_at
+      ), event AS (
+        INSERT INTO trip_events
+        SELECT e.* FROM trip, jsonb_populate_record(null::trip_events, $2::jsonb -> trip.id::text) e
+      )
+      INSERT INTO trip_search SELECT trip.*, $3::jsonb ->> trip.id::text FROM trip RETURNING id`,
+    values: [JSON.stringify(trips), byId(events), byId(trips.map(searchTermsOf))],
+  });
+  const stored = new Set(rows.map(({ id }) => id));
+  return trips.filter(({ id }) => stored.has(id));
+};
+
+/** The distinct plans among a center's latest trips, newest first. */
+export const findRecentPlans = async (db: Db, centerId: string, trips: number) => {
+  const { rows } = await db.query<TripSuggestion>(
+    `SELECT destination, carrier, unit_plate, trailer_no, driver_name
+     FROM (SELECT * FROM trips WHERE center_id = $1 ORDER BY created_at DESC LIMIT $2) recent
+     GROUP BY destination, carrier, unit_plate, trailer_no, driver_name
+     ORDER BY max(created_at) DESC, max(code) DESC`,
+    [centerId, trips],
+  );
+  return rows;
+};

@@ -1,0 +1,57 @@
+import { applyCommand, Refusal } from '@outgate/domain';
+import type { CommandKind, CommandOutcome, Outcome, TripCommand } from '@outgate/domain';
+import type { Parts } from '../../core/parts.ts';
+import { violates } from '../../database/failures.ts';
+import type { Db } from '../../database/pool.ts';
+import { inTransaction } from '../../database/transaction.ts';
+import { findRecordAndSetup, lockTrip, storeOutcome } from '../../repositories/tripRecords.ts';
+import { requireCenter, requireVisible, type Caller } from '../access.ts';
+import { requireUploadedPhotos } from '../photos.ts';
+
+export type TripParts = Pick<Parts, 'pool' | 'clock' | 'announcer'>;
+
+const setupNamedBy = ({ input }: TripCommand) => ('type_key' in input ? input : {});
+
+const store = async (db: Db, outcome: Outcome) => {
+  if (outcome.event?.revision === outcome.record.trip.revision) {
+    await requireUploadedPhotos(db, outcome.event);
+  }
+  try {
+    return await storeOutcome(db, outcome);
+  } catch (error) {
+    // The other trip may be another center's, so nothing more is said of it.
+    if (violates(error, 'trip_events_pkey')) {
+      throw new Refusal('duplicate', 'Another event has this id');
+    }
+    throw error;
+  }
+};
+
+/** Every write to an existing trip: load it, ask the domain, store the answer, announce it. */
+export const changeTrip = async <Kind extends CommandKind>(
+  { pool, clock, announcer }: TripParts,
+  caller: Caller,
+  tripId: string,
+  command: TripCommand<Kind>,
+): Promise<CommandOutcome<Kind>> => {
+  /** Gives nothing if another write came between the load and the store. */
+  const attempt = async (db: Db) => {
+    const found = await findRecordAndSetup(db, tripId, setupNamedBy(command));
+    const { record, setup, center_id } = requireVisible(caller, found, 'Trip');
+    const outcome = applyCommand(record, command, {
+      ...setup,
+      actor: caller.user,
+      now: clock.now().toISOString(),
+      timezone: requireCenter(caller, center_id).timezone,
+    });
+    return !outcome.changed || (await store(db, outcome)) ? outcome : undefined;
+  };
+
+  // Races are rare, so the first attempt takes no lock. Whoever loses one queues for their turn.
+  let outcome = await attempt(pool);
+  while (!outcome) {
+    outcome = await inTransaction(pool, (db) => lockTrip(db, tripId).then(() => attempt(db)));
+  }
+  if (outcome.changed) announcer.add([outcome.record.trip]);
+  return outcome;
+};

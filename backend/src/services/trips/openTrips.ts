@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { openTrip } from '@outgate/domain';
+import type { Actor, Center, Instant, Trip, TripOpening } from '@outgate/domain';
+import type { Db } from '../../database/pool.ts';
+import { drawTripCodes } from '../../repositories/tripCodes.ts';
+import { findTakenTripIds, insertTrips } from '../../repositories/trips.ts';
+import type { Caller } from '../access.ts';
+import type { TripParts } from './changeTrip.ts';
+
+/** A trip to open. The server makes whichever of its id and code is missing. */
+export interface TripEntry extends Omit<TripOpening, 'id' | 'event_id' | 'center_id' | 'code'> {
+  id?: string;
+  code?: string | null;
+}
+
+const withCodes = async <Entry extends TripEntry>(db: Db, center: Center, entries: Entry[]) => {
+  const typed = new Set(entries.map(({ code }) => code));
+  const needed = entries.filter(({ code }) => !code).length;
+  const free: string[] = [];
+  while (free.length < needed) {
+    const drawn = await drawTripCodes(db, center, needed - free.length);
+    free.push(...drawn.filter((code) => !typed.has(code)));
+  }
+  return entries.flatMap((entry) => {
+    const code = entry.code || free.shift();
+    return code ? { ...entry, code } : [];
+  });
+};
+
+/** Gives the trips that it stored: all but those whose id or typed code a trip already has. */
+export const storeNewTrips = async (
+  db: Db,
+  context: { actor: Actor; now: Instant; center: Center },
+  wanted: TripEntry[],
+): Promise<Trip[]> => {
+  const { actor, now, center } = context;
+  const entries = wanted.map((entry) => ({ ...entry, id: entry.id ?? randomUUID() }));
+  const opened = (await withCodes(db, center, entries)).map((entry) =>
+    openTrip(
+      { ...entry, center_id: center.id, event_id: randomUUID() },
+      { actor, now, timezone: center.timezone },
+    ),
+  );
+  const trips = await insertTrips(db, opened);
+
+  // Someone may have typed one of the drawn codes since it was drawn. Such a trip draws again.
+  const stored = new Set(trips.map(({ id }) => id));
+  const missed = entries.filter(({ id, code }) => !code && !stored.has(id));
+  if (missed.length === 0) return trips;
+  const taken = await findTakenTripIds(db, missed);
+  const unlucky = missed.filter(({ id }) => !taken.has(id));
+  return [...trips, ...(await storeNewTrips(db, context, unlucky))];
+};
+
+export const openTrips = async (
+  { pool, clock, announcer }: TripParts,
+  { user: actor }: Caller,
+  center: Center,
+  entries: TripEntry[],
+) => {
+  const now = clock.now().toISOString();
+  const trips = await storeNewTrips(pool, { actor, now, center }, entries);
+  announcer.add(trips);
+  return trips;
+};

@@ -1,0 +1,14 @@
+import type { TripRecord } from '@outgate/domain';
+import type { Parts } from '../../core/parts.ts';
+import { findTripRecord } from '../../repositories/tripRecords.ts';
+import { requireVisible, type Caller } from '../access.ts';
+
+export const readTripRecord = async (
+  { pool }: Pick<Parts, 'pool'>,
+  caller: Caller,
+  tripId: string,
+): Promise<TripRecord> => {
+  const record = await findTripRecord(pool, tripId);
+  const found = record && { record, center_id: record.trip.center_id };
+  return requireVisible(caller, found, 'Trip').record;
+};

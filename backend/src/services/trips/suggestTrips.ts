@@ -1,0 +1,9 @@
+import type { Parts } from '../../core/parts.ts';
+import { findRecentPlans } from '../../repositories/trips.ts';
+import { requireCenter, type Caller } from '../access.ts';
+
+/** A few days of a busy center, which takes in its regular runs. */
+const RECENT_TRIPS = 300;
+
+export const suggestTrips = ({ pool }: Pick<Parts, 'pool'>, caller: Caller, centerId: string) =>
+  findRecentPlans(pool, requireCenter(caller, centerId).id, RECENT_TRIPS);
