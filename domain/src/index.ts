@@ -1,3 +1,4 @@
+export * from './changeText.ts';
 export * from './commands/applyCommand.ts';
 export { canCorrectBilling } from './commands/billing.ts';
 export { differences, liveBilling } from './commands/outcome.ts';
@@ -8,6 +9,7 @@ export * from './eventFields.ts';
 export * from './eventTime.ts';
 export * from './eventTypes.ts';
 export * from './limits.ts';
+export * from './mark.ts';
 export type * from './model.ts';
 export * from './money.ts';
 export * from './people.ts';

@@ -1,0 +1,2 @@
+/** The web build is served by its own server. */
+export const serverUrl = window.location.origin;

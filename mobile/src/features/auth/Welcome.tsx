@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Logo } from '../../components/Logo';
+import { Txt } from '../../components/Txt';
+import { Wordmark } from '../../components/Wordmark';
+import { YardScene } from '../../components/YardScene';
+import { themedStyles } from '../../theme/themedStyles';
+
+interface WelcomeProps {
+  children: ReactNode;
+}
+
+/** The signed-out page. Its picture gives way on a short phone, to keep the button in sight. */
+export const Welcome = ({ children }: WelcomeProps) => {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      role="main"
+      style={styles.page}
+      contentContainerStyle={[styles.fill, { paddingBottom: bottom }]}
+    >
+      <YardScene height={Math.min(360, height * 0.36)} />
+      <View style={styles.column}>
+        <View style={styles.brand}>
+          <Logo />
+          <Wordmark />
+          <Txt tone="second" center>
+            Every trip through your yard, from assignment to the gate.
+          </Txt>
+        </View>
+        <View style={styles.actions}>{children}</View>
+      </View>
+    </ScrollView>
+  );
+};
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  page: { backgroundColor: colors.canvas },
+  fill: { flexGrow: 1 },
+  column: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'space-between',
+    gap: space.xxl,
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: 520,
+    paddingHorizontal: space.xxl,
+    paddingBottom: space.xxl,
+  },
+  brand: { alignItems: 'center', gap: space.md },
+  actions: { gap: space.md },
+}));

@@ -1,0 +1,62 @@
+import * as Crypto from 'expo-crypto';
+import type { Api } from '../../api/Api';
+import { secureStorage } from '../../services/secureStorage';
+import { returnAddress } from '../../services/signInBrowser';
+import { beginSession } from '../../store/signedIn';
+
+// Stored, because the system may stop the app while the person fetches the code from their mail.
+const ATTEMPT_KEY = 'outgate.sign-in';
+
+interface Attempt {
+  state: string;
+  verifier: string;
+}
+
+const challengeFor = async (verifier: string) => {
+  const digest = await Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, verifier, {
+    encoding: Crypto.CryptoEncoding.BASE64,
+  });
+  return digest.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
+};
+
+/** Starts a PKCE exchange, and gives the address of its sign-in page. */
+export const beginAttempt = async (api: Api) => {
+  const attempt: Attempt = {
+    state: Crypto.randomUUID(),
+    verifier: Crypto.randomUUID() + Crypto.randomUUID(),
+  };
+  await secureStorage.setItem(ATTEMPT_KEY, JSON.stringify(attempt));
+  return api.signInUrl({
+    redirect_uri: returnAddress(),
+    state: attempt.state,
+    code_challenge: await challengeFor(attempt.verifier),
+  });
+};
+
+const redeem = async (api: Api, link: string) => {
+  const answer = new URLSearchParams(link.split(/[?#]/)[1]);
+  const stored = await secureStorage.getItem(ATTEMPT_KEY);
+  const attempt = stored ? (JSON.parse(stored) as Attempt) : null;
+  if (attempt?.state !== answer.get('state')) return;
+
+  await secureStorage.removeItem(ATTEMPT_KEY);
+  const { token, user, centers } = await api.openSession({
+    grant: answer.get('grant') ?? '',
+    code_verifier: attempt.verifier,
+  });
+  // Remembering an only center keeps the picker away if the person is given another mid-shift.
+  const centerId = (centers.length === 1 && centers[0]?.id) || null;
+  await beginSession({ token, user, centers, centerId });
+};
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/**
+ * Signs in with a return link that answers the current attempt, and ignores any other. Links take
+ * turns, since the same one can arrive from both the browser and the system.
+ */
+export const finishAttempt = (api: Api, link: string) => {
+  const turn = lastTurn.then(() => redeem(api, link));
+  lastTurn = Promise.allSettled([turn]);
+  return turn;
+};

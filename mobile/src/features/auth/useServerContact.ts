@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import type { Api, Contact } from '../../api/Api';
+import { correctClock, restoreClock } from '../../services/clock';
+import { useSignal } from '../../store/signal';
+import { endSession, restoreSession, useSignedIn } from '../../store/signedIn';
+
+const learnFrom = (contact: Contact) => {
+  if (useSignal.getState().reachable !== contact.reached) {
+    useSignal.setState({ reachable: contact.reached });
+  }
+  if (!contact.reached) return;
+  if (contact.clock) void correctClock(contact.clock);
+  const token = useSignedIn.getState().session?.token;
+  if (token && contact.endedToken === token) void endSession('server');
+};
+
+/** Restores the session, then learns from every call: the signal, the time, a session's end. */
+export const useServerContact = (api: Api) => {
+  useEffect(() => void Promise.allSettled([restoreClock()]).then(restoreSession), []);
+  useEffect(() => api.observe(learnFrom), [api]);
+};

@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useApi } from '../../api/ApiContext';
+import { openSignInPage, watchReturnLinks } from '../../services/signInBrowser';
+import { beginAttempt, finishAttempt } from './signInAttempt';
+
+/** Signing in through the server's page. Success shows as the session beginning. */
+export const useSignIn = () => {
+  const api = useApi();
+  const [failed, setFailed] = useState(false);
+  const [finishing, setFinishing] = useState(0);
+
+  const finish = useCallback(
+    (link: string) => {
+      setFinishing((count) => count + 1);
+      void finishAttempt(api, link)
+        .catch(() => setFailed(true))
+        .then(() => setFinishing((count) => count - 1));
+    },
+    [api],
+  );
+
+  useEffect(() => watchReturnLinks(finish), [finish]);
+
+  const start = async () => {
+    setFailed(false);
+    try {
+      const link = await openSignInPage(await beginAttempt(api));
+      if (link) finish(link);
+    } catch {
+      setFailed(true);
+    }
+  };
+
+  return { start, failed, busy: finishing > 0 };
+};

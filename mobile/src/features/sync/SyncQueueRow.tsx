@@ -1,0 +1,5 @@
+import { ListRow } from '../../components/ListRow';
+
+export const SyncQueueRow = ({ onPress }: { onPress: () => void }) => (
+  <ListRow icon="cloud-upload-outline" title="Sync queue" onPress={onPress} />
+);

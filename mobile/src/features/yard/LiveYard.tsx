@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ScreenBannerContext } from '../../components/Screen';
+import { refreshIdentity } from '../../store/signedIn';
+import { useSyncedTrips } from '../sync/useSyncedTrips';
+import { OfflineBanner } from './OfflineBanner';
+import { useBoard } from './useBoard';
+import { useLiveYard } from './useLiveYard';
+import { useTicking } from './useNow';
+import { useYard } from './useYard';
+import { useYardSetup } from './useYardSetup';
+import { yardKeys } from './yardKeys';
+
+interface LiveYardProps {
+  token: string;
+  children: ReactNode;
+}
+
+const offlineBanner = <OfflineBanner />;
+
+/** Keeps what the gate needs current, whichever screen is open, in case the signal goes. */
+export const LiveYard = ({ token, children }: LiveYardProps) => {
+  const { api } = useYard();
+  useQuery({
+    queryKey: yardKeys.identity,
+    queryFn: async () => {
+      const identity = await api.me();
+      refreshIdentity(token, identity);
+      return identity;
+    },
+  });
+  useBoard();
+  useYardSetup();
+  useLiveYard();
+  useSyncedTrips();
+  useTicking();
+  return <ScreenBannerContext value={offlineBanner}>{children}</ScreenBannerContext>;
+};

@@ -1,0 +1,112 @@
+import {
+  inTimelineOrder,
+  isOnBoard,
+  liveBilling,
+  type Trip,
+  type TripEvent,
+  type TripRecord,
+} from '@outgate/domain';
+import { queryOptions, replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import type { YardApi } from '../../api/Api';
+import { now } from '../../services/clock';
+import { yardKeys } from './yardKeys';
+
+const byId = (trips: Trip[] = []) => new Map(trips.map((trip) => [trip.id, trip]));
+
+/** Replies and pushes overtake each other, so the higher revision wins, not the later arrival. */
+const boardWith = (board: Trip[], news: Trip[]) => {
+  const trips = byId(board);
+  for (const trip of news) {
+    if (trip.revision > (trips.get(trip.id)?.revision ?? 0)) trips.set(trip.id, trip);
+  }
+  const time = now();
+  return [...trips.values()].filter((trip) => isOnBoard(trip, time));
+};
+
+/** Keeps each unchanged trip the same object wherever it moved to, so its card is not redrawn. */
+const keepUnchangedTrips = (before: unknown, after: unknown) => {
+  const known = byId(before as Trip[] | undefined);
+  const trips = (after as Trip[]).map((trip) => replaceEqualDeep(known.get(trip.id), trip));
+  const same = trips.length === known.size && trips.every((trip) => trip === known.get(trip.id));
+  return before && same ? before : trips;
+};
+
+const recordWith = (record: TripRecord, trip: Trip, event?: TripEvent): TripRecord => {
+  if (trip.revision < record.trip.revision) return record;
+  if (!event) return { ...record, trip };
+  const events = inTimelineOrder([...record.events.filter(({ id }) => id !== event.id), event]);
+  return { ...record, trip, events, billing: liveBilling(events) };
+};
+
+/** Keeps every cached copy of a trip as new as the newest one heard of. */
+export const createTripCache = (queries: QueryClient, api: YardApi) => {
+  const readsUnderWay = new Set<Trip[]>();
+
+  /** A read's reply, and the changes heard while it travelled, which it may or may not hold. */
+  const withNews = async <Reply>(read: Promise<Reply>) => {
+    const news: Trip[] = [];
+    readsUnderWay.add(news);
+    return { reply: await read.finally(() => readsUnderWay.delete(news)), news };
+  };
+
+  const readRecord = async (tripId: string): Promise<TripRecord> => {
+    const { reply, news } = await withNews(api.tripRecord(tripId));
+    const outdated = news.some(
+      ({ id, revision }) => id === tripId && revision > reply.trip.revision,
+    );
+    if (outdated) return readRecord(tripId);
+    putOnBoard(reply.trip.center_id, [reply.trip]);
+    return reply;
+  };
+
+  const putOnBoard = (centerId: string, trips: Trip[]) => {
+    for (const news of readsUnderWay) news.push(...trips);
+    const key = yardKeys.board(centerId);
+    // News of some trips does not make the rest any fresher.
+    const updatedAt = queries.getQueryState(key)?.dataUpdatedAt;
+    queries.setQueryData<Trip[]>(key, (board) => board && boardWith(board, trips), { updatedAt });
+  };
+
+  const putInRecord = (trip: Trip, event?: TripEvent) => {
+    const queryKey = yardKeys.record(trip.id);
+    const record = queries.getQueryData<TripRecord>(queryKey);
+    if (!record) return;
+    queries.setQueryData(queryKey, recordWith(record, trip, event));
+    if (trip.revision > record.trip.revision) void queries.invalidateQueries({ queryKey });
+  };
+
+  const refreshLists = (centerId: string) =>
+    void queries.invalidateQueries({ queryKey: yardKeys.lists(centerId) });
+
+  return {
+    boardQuery: (centerId: string) =>
+      queryOptions({
+        queryKey: yardKeys.board(centerId),
+        queryFn: async () => {
+          const { reply, news } = await withNews(api.board(centerId));
+          const here = news.filter((trip) => trip.center_id === centerId);
+          return boardWith(reply, here);
+        },
+        structuralSharing: keepUnchangedTrips,
+      }),
+
+    recordQuery: (tripId: string) =>
+      queryOptions({ queryKey: yardKeys.record(tripId), queryFn: () => readRecord(tripId) }),
+
+    /** Takes in the reply to a write, so that every screen shows it at once. */
+    absorb: ({ trip, event }: { trip: Trip; event?: TripEvent }) => {
+      putOnBoard(trip.center_id, [trip]);
+      putInRecord(trip, event);
+      refreshLists(trip.center_id);
+    },
+
+    absorbPushed: (centerId: string, trips: Trip[]) => {
+      putOnBoard(centerId, trips);
+      for (const trip of trips) putInRecord(trip);
+    },
+
+    refreshLists,
+  };
+};
+
+export type TripCache = ReturnType<typeof createTripCache>;

@@ -1,0 +1,12 @@
+import type { Trip } from '@outgate/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useYard } from './useYard';
+
+/**
+ * The center's open and lately departed trips, in no order: cached, live, and there offline.
+ * `data` outlasts a failed refresh, so show `error` only where there is none.
+ */
+export const useBoard = <Selected = Trip[]>(select?: (trips: Trip[]) => Selected) => {
+  const { center, tripCache } = useYard();
+  return useQuery({ ...tripCache.boardQuery(center.id), select, refetchOnMount: false });
+};

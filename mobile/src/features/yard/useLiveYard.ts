@@ -1,0 +1,98 @@
+import type { Trip } from '@outgate/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useApi } from '../../api/ApiContext';
+import { watchForeground, watchNetwork } from '../../services/connectivity';
+import { useSignal } from '../../store/signal';
+import { useYard } from './useYard';
+
+/** A push can be lost between commit and notice, so even a live Board is read again now and then. */
+const POLL_MS = { streaming: 60_000, withoutStream: 5000 };
+/** A burst of pushes, as from an import, is drawn once. */
+const GATHER_MS = 50;
+const LISTS_MS = 2000;
+
+const LIVE_READS: unknown[] = ['identity', 'board', 'setup', 'record'];
+
+/** Runs `action` once, `ms` after the first of any number of calls. */
+const gathered = (ms: number, action: () => void) => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const run = () => {
+    timer = undefined;
+    action();
+  };
+  return { soon: () => void (timer ??= setTimeout(run, ms)), cancel: () => clearTimeout(timer) };
+};
+
+/** Keeps the center's reads current: by the stream, by catching up after a gap, and by polling. */
+export const useLiveYard = () => {
+  const { healthUrl } = useApi();
+  const { api, center, tripCache } = useYard();
+  const queries = useQueryClient();
+
+  useEffect(() => {
+    let streaming = false;
+    let nextPoll: ReturnType<typeof setTimeout> | undefined;
+    let stopStream: (() => void) | undefined;
+    const pushed: Trip[] = [];
+    const drawPushed = gathered(GATHER_MS, () =>
+      tripCache.absorbPushed(center.id, pushed.splice(0)),
+    );
+    const refreshLists = gathered(LISTS_MS, () => tripCache.refreshLists(center.id));
+
+    /** After a gap, reads under way start again: they may have been answered before it ended. */
+    const readAgain = ({ afterGap = false } = {}) => {
+      clearTimeout(nextPoll);
+      const quiet = streaming && useSignal.getState().reachable;
+      nextPoll = setTimeout(readAgain, quiet ? POLL_MS.streaming : POLL_MS.withoutStream);
+      void queries.invalidateQueries(
+        { predicate: ({ queryKey }) => LIVE_READS.includes(queryKey[0]) },
+        { cancelRefetch: afterGap },
+      );
+    };
+
+    const follow = () => {
+      stopStream?.();
+      streaming = false;
+      readAgain();
+      stopStream = api.watch(center.id, {
+        onOpen: () => {
+          streaming = true;
+          readAgain({ afterGap: true });
+          refreshLists.soon();
+        },
+        onDrop: () => {
+          streaming = false;
+          readAgain();
+        },
+        onSetup: () => readAgain({ afterGap: true }),
+        onTrip: (trip) => {
+          pushed.push(trip);
+          drawPushed.soon();
+          refreshLists.soon();
+        },
+      });
+    };
+
+    const rest = () => {
+      clearTimeout(nextPoll);
+      stopStream?.();
+      stopStream = undefined;
+    };
+
+    follow();
+    const stops = [
+      watchForeground((inFront) => (inFront ? follow() : rest())),
+      watchNetwork(healthUrl, (connected) => {
+        if (!connected) useSignal.setState({ reachable: false });
+        else if (stopStream) follow();
+      }),
+      // A stream from before the signal came or went is not to be trusted, or waited for.
+      useSignal.subscribe(() => stopStream && follow()),
+      rest,
+      drawPushed.cancel,
+      refreshLists.cancel,
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [api, center.id, healthUrl, queries, tripCache]);
+};

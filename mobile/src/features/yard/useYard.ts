@@ -1,0 +1,24 @@
+import type { Center, User } from '@outgate/domain';
+import { createContext, use } from 'react';
+import type { YardApi } from '../../api/Api';
+import type { TripCache } from './tripCache';
+
+export interface Yard {
+  api: YardApi;
+  user: User;
+  center: Center;
+  /** Every center that the person works in. */
+  centers: Center[];
+  tripCache: TripCache;
+}
+
+export const YardContext = createContext<Yard | null>(null);
+
+/** Who is working where, for every signed-in screen. */
+export const useYard = () => {
+  const yard = use(YardContext);
+  if (!yard) throw new Error('useYard needs a signed-in person with a center');
+  return yard;
+};
+
+export const useTripCache = () => useYard().tripCache;

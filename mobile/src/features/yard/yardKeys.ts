@@ -1,0 +1,9 @@
+/** Where the shared reads sit in the query cache. */
+export const yardKeys = {
+  identity: ['identity'],
+  board: (centerId: string) => ['board', centerId],
+  setup: (centerId: string) => ['setup', centerId],
+  record: (tripId: string) => ['record', tripId],
+  /** Any query whose key starts with this is read again when one of the center's trips changes. */
+  lists: (centerId: string) => ['lists', centerId],
+};

@@ -1,0 +1,24 @@
+import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ComponentProps } from 'react';
+import { useNavigationTheme } from '../theme/navigationTheme';
+import type { TabParams } from './routes';
+
+type NavigationFrameProps = ComponentProps<typeof NavigationContainer<TabParams>>;
+
+const documentTitle: NavigationFrameProps['documentTitle'] = {
+  formatter: (options) => (options?.title ? `${options.title} · Outgate` : 'Outgate'),
+};
+
+// The splash stays until the first screen is ready, so that nothing flashes while storage is read.
+void SplashScreen.preventAutoHideAsync();
+
+/** A navigation container in the app's theme. */
+export const NavigationFrame = (props: NavigationFrameProps) => (
+  <NavigationContainer
+    theme={useNavigationTheme()}
+    documentTitle={documentTitle}
+    onReady={SplashScreen.hide}
+    {...props}
+  />
+);

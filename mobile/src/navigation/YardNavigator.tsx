@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMemo } from 'react';
+import { useYard } from '../features/yard/useYard';
+import { useWideScreen } from '../hooks/useWideScreen';
+import { useLaterScreens } from './LaterScreen';
+import { linksFor } from './links';
+import { NavigationFrame } from './NavigationFrame';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+import { tabsFor } from './tabs';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const AT_BOARD = { routes: [{ name: 'BoardTab' }] };
+
+interface YardNavigatorProps {
+  /** Whether to start at the address that the app was opened by, rather than at Board. */
+  followsAddress: boolean;
+}
+
+/** The tabs of a person's role, in one center. */
+export const YardNavigator = ({ followsAddress }: YardNavigatorProps) => {
+  const { role } = useYard().user;
+  const tabs = useMemo(() => tabsFor(role), [role]);
+  const linking = useMemo(() => linksFor(tabs), [tabs]);
+  const tabBarPosition = useWideScreen() ? 'left' : 'bottom';
+  useLaterScreens();
+
+  return (
+    <NavigationFrame linking={linking} initialState={followsAddress ? undefined : AT_BOARD}>
+      <Tabs.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition }}
+        tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+      >
+        {tabs.map((tab) => (
+          <Tabs.Screen key={tab.name} name={tab.name}>
+            {() => <TabStack tab={tab} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </NavigationFrame>
+  );
+};

@@ -1,0 +1,24 @@
+import { APP_SCHEME } from '@outgate/domain';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { TabParams } from './routes';
+import type { Tab } from './tabs';
+
+/** Gives each screen an address. One that the role may not open leads to Board. */
+export const linksFor = (tabs: Tab[]): LinkingOptions<TabParams> => ({
+  prefixes: [`${APP_SCHEME}://`],
+  config: {
+    screens: Object.fromEntries(
+      tabs.map(({ name, path, stops }) => [
+        name,
+        {
+          path,
+          initialRouteName: stops[0].name,
+          screens: Object.fromEntries(stops.map((stop) => [stop.name, stop.path])),
+        },
+      ]),
+    ),
+  },
+  // A trip's QR code, read by the phone's own camera app, searches for that trip.
+  getStateFromPath: (path, config) =>
+    getStateFromPath(path.replace(/^\/?trip\/[^/]+\//, 'trips?q='), config),
+});

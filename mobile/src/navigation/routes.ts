@@ -1,0 +1,55 @@
+import type { Day, TripStatus } from '@outgate/domain';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+/**
+ * Every signed-in screen and what it takes. Params are also its address, so any of them may arrive
+ * as text that somebody typed.
+ */
+export type ScreenParams = {
+  Board: { show?: 'late' | 'flagged'; status?: TripStatus } | undefined;
+  Docks: undefined;
+  TripList: { q?: string; status?: TripStatus; from?: Day; to?: Day } | undefined;
+  TripImport: undefined;
+  Capture: undefined;
+  Reports: { center?: string; from?: Day; to?: Day } | undefined;
+  More: undefined;
+  Profile: undefined;
+  SyncQueue: undefined;
+  Admin: undefined;
+  AdminDocks: undefined;
+  AdminEventTypes: undefined;
+  AdminThresholds: undefined;
+  AdminPeople: undefined;
+  /** With no `userId`, adds a person. */
+  AdminPerson: { userId?: string } | undefined;
+  AdminLog: undefined;
+
+  // In every tab's stack, so that Back returns to where the trip was opened from.
+  TripDetail: { tripId: string };
+  NewTrip: { copyOf?: string } | undefined;
+  EditTrip: { tripId: string };
+  /** With no `typeKey`, the form for "other" events. */
+  EventForm: { tripId: string; typeKey?: string };
+  Billing: { tripId: string };
+  CorrectBilling: { tripId: string };
+};
+
+export type ScreenName = keyof ScreenParams;
+
+export type TabName = 'BoardTab' | 'TripsTab' | 'CaptureTab' | 'ReportsTab' | 'MoreTab';
+
+export type TabParams = Record<TabName, NavigatorScreenParams<ScreenParams> | undefined>;
+
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
+  ScreenParams & TabParams,
+  Name
+>;
+
+/** Navigates within the current tab's stack, or to another tab by its name. */
+export const useYardNavigation = () =>
+  useNavigation<NativeStackNavigationProp<ScreenParams & TabParams>>();

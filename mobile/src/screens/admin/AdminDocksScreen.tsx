@@ -1,0 +1,3 @@
+import { Screen } from '../../components/Screen';
+
+export const AdminDocksScreen = () => <Screen title="AdminDocks">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../../components/Screen';
+
+export const AdminPersonScreen = () => <Screen title="AdminPerson">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../../components/Screen';
+
+export const DocksScreen = () => <Screen title="Docks">{null}</Screen>;

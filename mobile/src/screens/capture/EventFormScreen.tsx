@@ -1,0 +1,3 @@
+import { Screen } from '../../components/Screen';
+
+export const EventFormScreen = () => <Screen title="EventForm">{null}</Screen>;

@@ -1,0 +1,38 @@
+import { can } from '@outgate/domain';
+import { ListGroup, ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { IdentityCard } from '../../features/auth/IdentityCard';
+import { SignOutRow } from '../../features/sync/SignOutRow';
+import { SyncQueueRow } from '../../features/sync/SyncQueueRow';
+import { useYard } from '../../features/yard/useYard';
+import type { ScreenProps } from '../../navigation/routes';
+
+/** The menu for everything that is not a tab. */
+export const MoreScreen = ({ navigation }: ScreenProps<'More'>) => {
+  const { user, center } = useYard();
+  return (
+    <Screen title="More">
+      <IdentityCard user={user} />
+      <ListGroup>
+        <ListRow
+          icon="person-outline"
+          title="Profile"
+          detail={center.name}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <SyncQueueRow onPress={() => navigation.navigate('SyncQueue')} />
+        {can(user.role, 'administer') && (
+          <ListRow
+            icon="options-outline"
+            title="Admin"
+            detail="Docks, event types, thresholds and people"
+            onPress={() => navigation.navigate('Admin')}
+          />
+        )}
+      </ListGroup>
+      <ListGroup>
+        <SignOutRow />
+      </ListGroup>
+    </Screen>
+  );
+};

@@ -1,0 +1,3 @@
+import { Screen } from '../../components/Screen';
+
+export const NewTripScreen = () => <Screen title="NewTrip">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '../../components/Screen';
+
+export const TripListScreen = () => <Screen title="TripList">{null}</Screen>;

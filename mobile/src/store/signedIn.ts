@@ -1,0 +1,69 @@
+import type { Identity } from '@outgate/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { secureStorage } from '../services/secureStorage';
+
+const TOKEN_KEY = 'outgate.token';
+const IDENTITY_KEY = 'outgate.identity';
+
+export interface SignedInSession extends Identity {
+  token: string;
+  /** The center picked, for a person who has several. */
+  centerId: string | null;
+}
+
+interface SignedIn {
+  /** Undefined until storage has been read; null when nobody is signed in. */
+  session: SignedInSession | null | undefined;
+  /** Why the last session ended. */
+  endedBy: 'signOut' | 'server' | null;
+}
+
+export const useSignedIn = create<SignedIn>(() => ({ session: undefined, endedBy: null }));
+
+/** The center that a person works in now, unless they have yet to pick one. */
+export const centerOf = ({ centers, centerId }: SignedInSession) =>
+  centers.length === 1 ? centers[0] : centers.find(({ id }) => id === centerId);
+
+// A full phone must not stop anyone working: at worst they sign in again after a restart.
+const remember = ({ token, ...identity }: SignedInSession) =>
+  AsyncStorage.setItem(IDENTITY_KEY, JSON.stringify(identity))
+    .then(() => secureStorage.setItem(TOKEN_KEY, token))
+    .catch(() => undefined);
+
+/** Needs no network, so that starting with no signal stays signed in. */
+export const restoreSession = async () => {
+  const [token, identity] = await Promise.all([
+    secureStorage.getItem(TOKEN_KEY),
+    AsyncStorage.getItem(IDENTITY_KEY),
+  ]).catch(() => []);
+  const known = identity ? (JSON.parse(identity) as Omit<SignedInSession, 'token'>) : null;
+  useSignedIn.setState({ session: token && known ? { ...known, token } : null, endedBy: null });
+};
+
+export const beginSession = async (session: SignedInSession) => {
+  await remember(session);
+  useSignedIn.setState({ session, endedBy: null });
+};
+
+const amendSession = (fields: Partial<SignedInSession>) => {
+  const before = useSignedIn.getState().session;
+  const session = before && replaceEqualDeep(before, { ...before, ...fields });
+  if (!session || session === before) return;
+  useSignedIn.setState({ session });
+  void remember(session);
+};
+
+/** Takes in what the server now says of the person whose token this is. */
+export const refreshIdentity = (token: string, { user, centers }: Identity) => {
+  if (useSignedIn.getState().session?.token === token) amendSession({ user, centers });
+};
+
+export const chooseCenter = (centerId: string) => amendSession({ centerId });
+
+/** Forgets the session on this phone. It leaves the queue alone, and does not tell the server. */
+export const endSession = async (endedBy: 'signOut' | 'server') => {
+  useSignedIn.setState({ session: null, endedBy });
+  await Promise.all([secureStorage.removeItem(TOKEN_KEY), AsyncStorage.removeItem(IDENTITY_KEY)]);
+};

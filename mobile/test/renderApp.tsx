@@ -1,0 +1,34 @@
+import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../App';
+import '../src/navigation/laterScreens';
+import { useSignal } from '../src/store/signal';
+import { beginSession, useSignedIn } from '../src/store/signedIn';
+
+beforeEach(() => AsyncStorage.clear());
+
+/** Starts the whole app, as after a restart, with whatever the phone's storage holds. */
+export const launchApp = (api, path?: string) => {
+  useSignal.setState(useSignal.getInitialState());
+  useSignedIn.setState(useSignedIn.getInitialState());
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `outgate:/${path}` : null);
+  return render(<App api={api} />);
+};
+
+/** Starts the app with a session already on the phone, at an address such as `/trips/new`. */
+export const renderApp = async (api, { token, user, centers }, path?: string) => {
+  await beginSession({ token, user, centers, centerId: centers[0].id });
+  const app = launchApp(api, path);
+  await screen.findByRole('tab', { name: 'Board' });
+  return app;
+};
+
+/** An empty center and a person in it. Arrange things through `api`, then `open` the app. */
+export const yardFor = (role) => {
+  const api = memoryApi();
+  const center = api.addCenter();
+  const session = api.signIn(role, [center]);
+  return { api, center, session, open: (path?: string) => renderApp(api, session, path) };
+};
