@@ -42,7 +42,7 @@
       #root:empty {
         background: url('/icon-192.png') center / 88px no-repeat;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid var(--focus);
         outline-offset: 2px;
       }

@@ -39,7 +39,7 @@ export const Screen = ({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.fill, clearance]}>
+      <View role="main" style={[styles.fill, clearance]}>
         <View style={column}>
           <ScreenHeader {...header} />
           <View style={styles.banners}>

@@ -12,7 +12,7 @@ export const YardScene = ({ height = 280 }: YardSceneProps) => (
     aria-hidden
     width="100%"
     height={height}
-    viewBox="0 0 1400 340"
+    viewBox="0 -24 1300 364"
     preserveAspectRatio="xMidYMax slice"
   >
     <Backdrop />
@@ -29,7 +29,7 @@ const CLOUDS = [
   [930, 84],
   [1200, 56],
 ];
-const TREES = [50, 100, 930, 975, 1170, 1310, 1352];
+const TREES = [50, 100, 930, 975, 1130, 1172];
 const LAMPS = [1060, 1245];
 const DOORS = [190, 262, 334, 406, 478, 550];
 const WHEELS = [441, 474, 604, 637, 712];
@@ -48,7 +48,7 @@ const Backdrop = () => {
           <Stop offset="1" stopColor={colors.canvas} />
         </LinearGradient>
       </Defs>
-      <Rect width={1400} height={256} fill="url(#sky)" />
+      <Rect y={-24} width={1300} height={280} fill="url(#sky)" />
       <Circle cx={770} cy={84} r={40} fill={scene.cloud} opacity={0.45} />
       <Circle cx={770} cy={84} r={24} fill={scene.trailer} />
       {CLOUDS.map(([x, y]) => (
@@ -59,8 +59,8 @@ const Backdrop = () => {
           opacity={0.85}
         />
       ))}
-      <Path d="M0 256v-56q110-52 250-20t400-6q120-36 250 8t280-4t220 10v68z" fill={scene.far} />
-      <Rect y={254} width={1400} height={86} fill="url(#ground)" />
+      <Path d="M0 256v-56q110-52 250-20t400-6q120-36 250 8t280-4t120 10v68z" fill={scene.far} />
+      <Rect y={254} width={1300} height={86} fill="url(#ground)" />
       {TREES.map((x, index) => (
         <G key={x}>
           <Rect
@@ -85,9 +85,9 @@ const Backdrop = () => {
           <Rect x={x - 32} y={122} width={18} height={5} rx={2.5} fill={scene.trailer} />
         </G>
       ))}
-      <Path d="M0 254h1400" stroke={scene.wall} strokeWidth={2} />
+      <Path d="M0 254h1300" stroke={scene.wall} strokeWidth={2} />
       <Path
-        d="M0 312h1400"
+        d="M0 312h1300"
         stroke={scene.wall}
         strokeWidth={3}
         strokeDasharray="30 26"

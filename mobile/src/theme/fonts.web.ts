@@ -1,20 +1,21 @@
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import medium from '@fontsource/inter/files/inter-latin-500-normal.woff2';
+import bold from '@fontsource/inter/files/inter-latin-700-normal.woff2';
+import heavy from '@fontsource/inter/files/inter-latin-800-normal.woff2';
 import { FontDisplay, useFonts } from 'expo-font';
 
+// Inter's Latin letters are a fourteenth of its size. The system's font draws any others.
 export const fonts = {
-  medium: 'Inter_500Medium, system-ui, sans-serif',
-  bold: 'Inter_700Bold, system-ui, sans-serif',
-  heavy: 'Inter_800ExtraBold, system-ui, sans-serif',
+  medium: 'InterMedium, system-ui, sans-serif',
+  bold: 'InterBold, system-ui, sans-serif',
+  heavy: 'InterHeavy, system-ui, sans-serif',
 };
 
 /** A browser draws text at once in the system's font, and swaps Inter in when it arrives. */
 export const useFontsReady = (): boolean => {
   useFonts({
-    Inter_500Medium: { uri: Inter_500Medium, display: FontDisplay.SWAP },
-    Inter_700Bold: { uri: Inter_700Bold, display: FontDisplay.SWAP },
-    Inter_800ExtraBold: { uri: Inter_800ExtraBold, display: FontDisplay.SWAP },
+    InterMedium: { uri: medium, display: FontDisplay.SWAP },
+    InterBold: { uri: bold, display: FontDisplay.SWAP },
+    InterHeavy: { uri: heavy, display: FontDisplay.SWAP },
   });
   return true;
 };
