@@ -3,12 +3,16 @@ import type { SecureContextOptions } from 'node:tls';
 import { LIMITS, MINUTE } from '@outgate/domain';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { healthRoutes } from './api/health.ts';
+import { signInPages } from './api/signInPages.ts';
 import { apiV1 } from './api/v1/router.ts';
+import { webApp } from './api/webApp.ts';
 import type { ServerParts } from './core/parts.ts';
 import { RequestLog } from './core/requestLog.ts';
 import { trackRequests } from './middlewares/drain.ts';
 import { refuseUnknownAddress, sendRefusal } from './middlewares/errors.ts';
 import { parseWithSchemas } from './middlewares/schemas.ts';
+import { protectiveHeaders } from './middlewares/security.ts';
+import { housekeeping } from './services/housekeeping.ts';
 import { tripAnnouncer } from './services/live/announcer.ts';
 
 export interface ServerOptions {
@@ -42,15 +46,19 @@ export const buildServer = (parts: ServerParts, options: ServerOptions): Fastify
 
   const announcer = tripAnnouncer(parts.pool, app.log);
   app.addHook('onClose', () => announcer.finished());
-  app.decorate('parts', { ...parts, announcer, publicUrl: options.publicUrl });
+  app.decorate('parts', { ...parts, announcer, publicUrl: options.publicUrl, log: app.log });
   app.decorateRequest('caller');
   app.setErrorHandler(sendRefusal);
-  app.setNotFoundHandler(refuseUnknownAddress);
+  app.addHook('onRequest', protectiveHeaders);
   parseWithSchemas(app);
   const requestsFinished = trackRequests(app);
 
   app.register(healthRoutes);
+  app.register(signInPages, { prefix: '/sign-in', returnAddresses: options.returnAddresses });
   app.register(apiV1, { prefix: '/api/v1' });
+  if (options.webBuild) app.register(webApp, { folder: options.webBuild });
+  else app.setNotFoundHandler(refuseUnknownAddress);
+  app.register(housekeeping);
   // Last, so that streams have been told to end by the time it waits.
   app.register(async (last) => void last.addHook('preClose', requestsFinished));
   return app;

@@ -17,6 +17,7 @@ export * from './refusal.ts';
 export * from './report.ts';
 export * from './roles.ts';
 export * from './scanning.ts';
+export * from './setup.ts';
 export * from './stages.ts';
 export * from './statuses.ts';
 export * from './text.ts';

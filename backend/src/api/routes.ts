@@ -18,3 +18,6 @@ export const fileOf = (mime: string, description: string) => ({
   description,
   content: { [mime]: { schema: z.unknown() } },
 });
+
+/** A route's `config` when only supervisors may call it. */
+export const FOR_SUPERVISORS = { duty: 'administer' } as const;

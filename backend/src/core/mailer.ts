@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import pLimit from 'p-limit';
 
 export interface Mail {
   to: string;
@@ -15,6 +16,9 @@ export interface Mailer {
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
+// Mail servers turn away a sender that opens many connections, as a change of shift would.
+const CONNECTIONS = 3;
+
 export const smtpMailer = (url: string, from: string): Mailer => {
   const onLoopback = LOOPBACK.test(new URL(url).hostname);
   const transport = createTransport(
@@ -29,12 +33,14 @@ export const smtpMailer = (url: string, from: string): Mailer => {
     },
     { from },
   );
+  const inTurn = pLimit(CONNECTIONS);
+  let checking: Promise<unknown> | undefined;
   return {
     async send(mail) {
-      await transport.sendMail(mail);
+      await inTurn(() => transport.sendMail(mail));
     },
     async check() {
-      await transport.verify();
+      await (checking ??= transport.verify().finally(() => (checking = undefined)));
     },
   };
 };

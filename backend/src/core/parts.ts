@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import type { Announcer } from '../services/live/announcer.ts';
 import type { Clock } from './clock.ts';
@@ -16,6 +17,7 @@ export interface ServerParts {
 export interface Parts extends ServerParts {
   /** The address that people use, with no trailing slash. */
   publicUrl: string;
+  log: FastifyBaseLogger;
   announcer: Announcer;
 }
 

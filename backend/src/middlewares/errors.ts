@@ -17,7 +17,7 @@ const problemsIn = ({ issues }: ZodError): FieldProblems => {
 };
 
 /** What to tell the caller about an error. One that is not the caller's doing is also logged. */
-export const refusalFor = (error: FastifyError, request: FastifyRequest): Refusal => {
+export const refusalFor = (error: FastifyError | ZodError, request: FastifyRequest): Refusal => {
   if (error instanceof Refusal) return error;
   if (error instanceof ZodError) return invalidInput(problemsIn(error));
   if (error.statusCode === 413) {

@@ -15,11 +15,11 @@ export const findUser = async (db: Db, id: string) =>
 export const findUserByAddress = async (db: Db, address: string) =>
   (await db.query<User>(`${USERS} WHERE u.external_subject = $1`, [address])).rows[0];
 
-/** Deactivated people too, by name. */
-export const listUsers = async (db: Db, centerId: string) => {
+/** Everyone in any of these centers, deactivated people too, by name. */
+export const listUsers = async (db: Db, ...centerIds: string[]) => {
   const { rows } = await db.query<User>(
-    `${USERS} WHERE u.id IN (SELECT user_id FROM user_centers WHERE center_id = $1)`,
-    [centerId],
+    `${USERS} WHERE u.id IN (SELECT user_id FROM user_centers WHERE center_id = ANY ($1))`,
+    [centerIds],
   );
   return rows.sort((a, b) => a.name.localeCompare(b.name, 'en'));
 };

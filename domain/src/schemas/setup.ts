@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.ts';
 import { OPEN_STATUSES } from '../statuses.ts';
-import { countText } from '../text.ts';
+import { countText, tidyCode } from '../text.ts';
 import { body, choiceField, flagField, idField, requiredText, wholeNumber } from './fields.ts';
 
 const center_id = idField('Center');
@@ -44,7 +44,18 @@ export const thresholdSchema = body({
   max_minutes: minutes('Minutes', 1).nullable(),
 });
 
-export const centerEditSchema = body({ free_minutes: minutes('Free minutes', 0) });
+export const centerSchema = body({
+  code: requiredText('Code')
+    .overwrite(tidyCode)
+    .regex(/^[A-Z0-9][A-Z0-9-]{1,7}$/, 'Code must be 2 to 8 letters, digits or hyphens'),
+  name: requiredText('Name'),
+  timezone: requiredText('Time zone'),
+  free_minutes: minutes('Free minutes', 0),
+  active,
+});
+
+/** The rest of a center is the operator's to change. */
+export const centerEditSchema = body({ free_minutes: centerSchema.shape.free_minutes });
 
 export type DockRun = z.input<typeof dockRunSchema>;
 export type DockEdit = z.input<typeof dockEditSchema>;

@@ -4,16 +4,22 @@ import { SERVER_TIME_HEADER } from '@outgate/domain';
 import { refuseUnknownAddress } from '../../middlewares/errors.ts';
 import { requireSession } from '../../middlewares/session.ts';
 import type { Routes } from '../routes.ts';
+import { adminLogRoutes } from './adminLog.ts';
 import { boardRoutes } from './board.ts';
+import { centerRoutes } from './centers.ts';
+import { dockRoutes } from './docks.ts';
 import { eventRoutes } from './events.ts';
+import { eventTypeRoutes } from './eventTypes.ts';
 import { openApi } from './openApi.ts';
 import { paperRoutes } from './papers.ts';
 import { photoRoutes } from './photos.ts';
 import { reportRoutes } from './reports.ts';
-import { sessionRoutes } from './sessions.ts';
+import { grantRoutes, sessionRoutes } from './sessions.ts';
 import { streamRoutes } from './stream.ts';
+import { thresholdRoutes } from './thresholds.ts';
 import { tripImportRoutes } from './tripImport.ts';
 import { tripRoutes } from './trips.ts';
+import { userRoutes } from './users.ts';
 
 const RESOURCES = [
   sessionRoutes,
@@ -25,10 +31,16 @@ const RESOURCES = [
   tripImportRoutes,
   paperRoutes,
   reportRoutes,
+  centerRoutes,
+  dockRoutes,
+  eventTypeRoutes,
+  thresholdRoutes,
+  userRoutes,
+  adminLogRoutes,
 ];
 
 const signedInRoutes: Routes = async (app) => {
-  app.addHook('onRequest', requireSession);
+  app.addHook('preParsing', requireSession);
   for (const routes of RESOURCES) app.register(routes);
 };
 
@@ -43,5 +55,6 @@ export const apiV1: Routes = async (app) => {
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(multipart);
   await app.register(openApi);
+  app.register(grantRoutes);
   app.register(signedInRoutes);
 };

@@ -1,10 +1,30 @@
+import { sessionRequestSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { bearerToken } from '../../middlewares/session.ts';
 import { closeSession } from '../../services/sessions.ts';
+import { redeemGrant } from '../../services/signIn/grants.ts';
 import { dataOf, type Routes } from '../routes.ts';
 import { centerShape, userShape } from './setupShapes.ts';
 
 const identityShape = z.object({ user: userShape, centers: z.array(centerShape) });
+
+const sessionShape = identityShape.extend({ token: z.string(), expires_at: z.iso.datetime() });
+
+/** The one call that needs no session. */
+export const grantRoutes: Routes = async (app) => {
+  app.post(
+    '/auth/session',
+    {
+      schema: {
+        summary: 'Exchange a sign-in grant for a session',
+        security: [],
+        body: sessionRequestSchema,
+        response: { 200: dataOf(sessionShape) },
+      },
+    },
+    async ({ body }) => ({ data: await redeemGrant(app.parts, body) }),
+  );
+};
 
 export const sessionRoutes: Routes = async (app) => {
   const response = { 200: dataOf(identityShape) };

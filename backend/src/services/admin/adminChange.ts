@@ -5,14 +5,9 @@ import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import { insertLogEntries, lockAdministration } from '../../repositories/adminLog.ts';
 import { announceSetupChange } from '../../repositories/notices.ts';
-import type { Caller } from '../access.ts';
+import type { Author } from './author.ts';
 
 export type AdminParts = Pick<Parts, 'pool' | 'clock'>;
-
-/** Whoever runs `npm run admin`. They hold the database's password, so no center is closed to them. */
-export const OPERATOR = null;
-
-export type Author = Caller | typeof OPERATOR;
 
 type LogLine = Omit<AdminLogEntry, 'id' | 'made_at' | 'made_by_name'>;
 
@@ -42,8 +37,9 @@ export const adminChange = <Result>(
     const now = clock.now().toISOString();
     const lines: LogLine[] = [];
     const log = (line: LogLine) => {
-      if (line.action !== 'changed' || !isDeepStrictEqual(line.before, line.after))
+      if (line.action !== 'changed' || !isDeepStrictEqual(line.before, line.after)) {
         lines.push(line);
+      }
     };
 
     const result = await work({ db, now, log });
@@ -53,7 +49,8 @@ export const adminChange = <Result>(
       db,
       lines.map((line) => ({ ...line, ...by, made_at: now })),
     );
-    for (const id of new Set(lines.map((line) => line.center_id)))
+    for (const id of new Set(lines.map((line) => line.center_id))) {
       await announceSetupChange(db, id);
+    }
     return result;
   });

@@ -2,19 +2,25 @@ import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_FREE_MINUTES,
   DEFAULT_THRESHOLDS,
+  invalidInput,
   OPEN_STATUSES,
   Refusal,
   STARTER_EVENT_TYPES,
   type Center,
 } from '@outgate/domain';
-import { findCenter, findCenterByCode, saveCenter } from '../../repositories/centers.ts';
+import type { Db } from '../../database/pool.ts';
+import {
+  findCenter,
+  findCenterByCode,
+  findTimeZone,
+  saveCenter,
+} from '../../repositories/centers.ts';
 import { saveEventTypes } from '../../repositories/eventTypes.ts';
 import { announceAccessChange } from '../../repositories/notices.ts';
 import { saveThresholds } from '../../repositories/thresholds.ts';
 import { listUsers } from '../../repositories/users.ts';
-import { requireVisible } from '../access.ts';
-import { added, adminChange, changed, OPERATOR } from './adminChange.ts';
-import type { AdminParts, Author } from './adminChange.ts';
+import { added, adminChange, changed, type AdminParts } from './adminChange.ts';
+import { OPERATOR, reaches, type Author } from './author.ts';
 
 export type NewCenter = Pick<Center, 'code' | 'name' | 'timezone'> & { free_minutes?: number };
 
@@ -34,6 +40,21 @@ const starterEventTypes = (center_id: string) =>
 const defaultThresholds = (center_id: string) =>
   OPEN_STATUSES.map((status) => ({ center_id, status, max_minutes: DEFAULT_THRESHOLDS[status] }));
 
+const knownToPhones = (timeZone: string) => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+};
+
+/** Only a place's name will do: PostgreSQL reads one like CET as an offset with no summer time. */
+const requireTimeZone = async (db: Db, name: string) => {
+  const zone = await findTimeZone(db, name);
+  if (zone && /\/|^UTC$/.test(zone) && knownToPhones(zone)) return zone;
+  throw invalidInput({ timezone: 'Time zone must be a name like America/Monterrey' });
+};
+
 export const addCenter = (
   parts: AdminParts,
   { free_minutes = DEFAULT_FREE_MINUTES, ...fields }: NewCenter,
@@ -42,7 +63,8 @@ export const addCenter = (
     if (await findCenterByCode(db, fields.code)) {
       throw new Refusal('duplicate', `There is already a center with the code ${fields.code}`);
     }
-    const center: Center = { id: randomUUID(), ...fields, free_minutes, active: true };
+    const timezone = await requireTimeZone(db, fields.timezone);
+    const center: Center = { id: randomUUID(), ...fields, timezone, free_minutes, active: true };
     await saveCenter(db, center);
     await saveEventTypes(db, starterEventTypes(center.id));
     await saveThresholds(db, defaultThresholds(center.id));
@@ -57,10 +79,10 @@ export const editCenter = (
   edit: Partial<Omit<Center, 'id' | 'code'>>,
 ) =>
   adminChange(parts, author, async ({ db, log }) => {
-    if (author) requireVisible(author, { center_id: id }, 'Center');
     const before = await findCenter(db, id);
-    if (!before) throw new Refusal('not_found', 'Center not found');
-    const center = { ...before, ...edit };
+    if (!before || !reaches(author, [id])) throw new Refusal('not_found', 'Center not found');
+    const timezone = edit.timezone ? await requireTimeZone(db, edit.timezone) : before.timezone;
+    const center = { ...before, ...edit, timezone };
     await saveCenter(db, center);
     log({ ...about(center), ...changed(before, center) });
     if (center.active !== before.active) {

@@ -1,0 +1,108 @@
+import { join } from 'node:path';
+import formBody from '@fastify/formbody';
+import staticFiles from '@fastify/static';
+import { Refusal } from '@outgate/domain';
+import { emailField } from '@outgate/domain/schemas';
+import type { FastifyError, FastifyReply } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import { renderPage } from '../core/views.ts';
+import { VIEWS_FOLDER } from '../folders.ts';
+import { refusalFor, refuseUnknownAddress } from '../middlewares/errors.ts';
+import { allowContent, SELF } from '../middlewares/security.ts';
+import { codeLifeLeft, redeemCode, sendCode, type Attempt } from '../services/signIn/codes.ts';
+import { CODE_LIFE } from '../services/signIn/limits.ts';
+
+const PHONE_APP = 'outgate://signed-in';
+const error = 'This sign-in link is not valid';
+
+/** What the app opened the page with. The forms carry it along, so that no cookie is needed. */
+const linkSchema = (returnAddresses: string[]) =>
+  z.object(
+    {
+      redirect_uri: z.literal(returnAddresses, { error }),
+      state: z.string({ error }).regex(/^[ -~]{1,512}$/),
+      code_challenge: z.string({ error }).regex(/^[\w-]{43}$/),
+    },
+    { error },
+  );
+
+/** An address as a content policy names it: a site by its origin, an app by its scheme. */
+const policySource = (address: string) => {
+  const { origin, protocol } = new URL(address);
+  return protocol.startsWith('http') ? origin : protocol;
+};
+
+/** Turns a refusal into a value, to be shown beside its field. */
+const orRefusal = <Result>(work: Promise<Result>) =>
+  work.catch((failure: unknown) => {
+    if (failure instanceof Refusal) return failure;
+    throw failure;
+  });
+
+const show = (reply: FastifyReply, page: string, facts: object, refusal?: Refusal | void) =>
+  reply
+    .code(refusal?.status ?? 200)
+    .type('text/html; charset=utf-8')
+    .header('cache-control', 'no-store')
+    .send(renderPage(page, { ...facts, problem: refusal?.message }));
+
+/** The organization sign-in: a work email, then a mailed code, then back to the app with a grant. */
+export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> = async (
+  app,
+  options,
+) => {
+  const { parts } = app;
+  const returns = [PHONE_APP, `${parts.publicUrl}/signed-in`, ...(options.returnAddresses ?? [])];
+  const link = linkSchema(returns);
+  const emailForm = link.extend({ email: z.string().catch('') });
+  const codeForm = link.extend({ email: emailField, code: z.string().catch('') });
+
+  const countdown = async (attempt: Attempt) => ({
+    secondsLeft: Math.ceil((await codeLifeLeft(parts, attempt)) / 1000),
+    secondsInAll: CODE_LIFE / 1000,
+  });
+
+  const own = [SELF];
+  // Browsers hold the redirect that answers a form to form-action too.
+  const formAction = [SELF, ...new Set(returns.map(policySource))];
+  app.addHook(
+    'onRequest',
+    allowContent({ styleSrc: own, fontSrc: own, imgSrc: own, scriptSrc: own, formAction }),
+  );
+  app.setErrorHandler((failure: FastifyError, request, reply) =>
+    show(reply, 'failure', {}, refusalFor(failure, request)),
+  );
+  app.setNotFoundHandler(refuseUnknownAddress);
+  await app.register(formBody);
+  await app.register(staticFiles, {
+    root: join(VIEWS_FOLDER, 'assets'),
+    prefix: '/assets',
+    maxAge: '1h',
+  });
+
+  app.get('/', { schema: { querystring: link } }, ({ query }, reply) =>
+    show(reply, 'email', query),
+  );
+
+  app.post('/', { schema: { body: emailForm } }, async ({ body }, reply) => {
+    const email = emailField.safeParse(body.email);
+    if (email.error) return show(reply, 'email', body, refusalFor(email.error, reply.request));
+    const attempt = { ...body, email: email.data };
+    const refusal = await orRefusal(sendCode(parts, attempt));
+    const time = await countdown(attempt);
+    // When a second code is refused, the first may still be entered.
+    return show(reply, time.secondsLeft ? 'code' : 'email', { ...attempt, ...time }, refusal);
+  });
+
+  app.post('/code', { schema: { body: codeForm } }, async ({ body }, reply) => {
+    const grant = await orRefusal(redeemCode(parts, body, body.code));
+    if (grant instanceof Refusal) {
+      return show(reply, 'code', { ...body, ...(await countdown(body)) }, grant);
+    }
+    const answer = new URLSearchParams({ grant, state: body.state }).toString();
+    return reply
+      .header('cache-control', 'no-store')
+      .redirect(`${body.redirect_uri}?${answer}`, 303);
+  });
+};

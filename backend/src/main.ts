@@ -1,0 +1,59 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import { buildServer } from './app.ts';
+import { systemClock } from './core/clock.ts';
+import { endpointFor } from './core/endpoint.ts';
+import { smtpMailer } from './core/mailer.ts';
+import { diskPhotoStore } from './core/photoStore.ts';
+import { readSettings, relyingOn, serverSettings, SettingsProblem } from './core/settings.ts';
+import { migrate } from './database/migrate.ts';
+import { openPool } from './database/pool.ts';
+import { WEB_BUILD_FOLDER } from './folders.ts';
+
+const start = async () => {
+  const settings = readSettings(serverSettings);
+  const { host, port, tls } = await endpointFor(settings);
+  await relyingOn('PHOTO_DIR', async () => {
+    await mkdir(settings.PHOTO_DIR, { recursive: true });
+    await access(settings.PHOTO_DIR, constants.W_OK);
+  });
+  const mailer = await relyingOn('SMTP_URL', () =>
+    smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+  );
+  const pool = openPool(settings.DATABASE_URL);
+  const migrations = await relyingOn('DATABASE_URL', () => migrate(pool));
+
+  const app = buildServer(
+    { pool, mailer, photos: diskPhotoStore(settings.PHOTO_DIR), clock: systemClock },
+    {
+      publicUrl: settings.PUBLIC_URL,
+      tls,
+      trustProxy: settings.TRUST_PROXY,
+      webBuild: WEB_BUILD_FOLDER,
+      // PostgreSQL quotes a refused row in `detail`, and pg hangs its whole client on some errors.
+      logger: { level: settings.LOG_LEVEL, redact: ['err.detail', 'err.client'] },
+    },
+  );
+  if (migrations.length > 0) app.log.info({ migrations }, 'migrations applied');
+  await app.ready();
+
+  let stopping: Promise<void> | undefined;
+  const stop = async (signal: string) => {
+    app.log.info({ signal }, 'finishing requests, then stopping');
+    await app.close();
+    await pool.end();
+  };
+  // npm passes a signal on, so the same one can come twice.
+  for (const signal of ['SIGTERM', 'SIGINT'])
+    process.on(signal, () => void (stopping ??= stop(signal)));
+
+  await relyingOn('HOST and PORT', () => app.listen({ host, port }));
+  // People who are signed in need no mail, so the gate stays open while it is down.
+  mailer
+    .check()
+    .catch((err: unknown) => app.log.error({ err }, 'SMTP_URL cannot be used: nobody can sign in'));
+};
+
+await start().catch((error: unknown) => {
+  console.error(error instanceof SettingsProblem ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,38 @@
+import type { onRequestHookHandler } from 'fastify';
+import helmet, { contentSecurityPolicy } from 'helmet';
+
+type Directives = Record<string, string[]>;
+
+export const SELF = "'self'";
+const NONE = ["'none'"];
+
+/** Everything is forbidden but what `allowed` names. */
+const policy = (allowed: Directives) => ({
+  useDefaults: false,
+  directives: {
+    defaultSrc: NONE,
+    baseUri: NONE,
+    formAction: NONE,
+    frameAncestors: NONE,
+    ...allowed,
+  },
+});
+
+const asHook =
+  (setHeaders: ReturnType<typeof helmet>): onRequestHookHandler =>
+  (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done());
+
+/** For every reply: HSTS, helmet's other headers, and a content policy that allows nothing. */
+export const protectiveHeaders = asHook(
+  helmet({
+    contentSecurityPolicy: policy({}),
+    // Other hosts under the organization's name are not ours to speak for.
+    strictTransportSecurity: { includeSubDomains: false },
+    // It would cut the web app off from the window in which a person signs in.
+    crossOriginOpenerPolicy: false,
+  }),
+);
+
+/** For pages: widens the content policy to what they need. */
+export const allowContent = (allowed: Directives) => asHook(contentSecurityPolicy(policy(allowed)));

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { customEventType, editedEventType, type EventType } from '@outgate/domain';
+import type { EventTypeEdit, newEventTypeSchema } from '@outgate/domain/schemas';
+import type * as z from 'zod';
+import { findEventType, listEventTypes, saveEventTypes } from '../../repositories/eventTypes.ts';
+import { requireCenter, requireVisible, type Caller } from '../access.ts';
+import { added, adminChange, changed, type AdminParts } from './adminChange.ts';
+
+const about = ({ center_id, label }: EventType) =>
+  ({ center_id, subject: 'event_type', subject_name: label }) as const;
+
+export const readEventTypes = ({ pool }: AdminParts, caller: Caller, centerId: string) =>
+  listEventTypes(pool, requireCenter(caller, centerId).id);
+
+export const addEventType = (
+  parts: AdminParts,
+  caller: Caller,
+  fields: z.output<typeof newEventTypeSchema>,
+) =>
+  adminChange(parts, caller, async ({ db, log }) => {
+    const siblings = await listEventTypes(db, requireCenter(caller, fields.center_id).id);
+    const type = customEventType({ id: randomUUID(), ...fields }, siblings);
+    await saveEventTypes(db, [type]);
+    log({ ...about(type), ...added(type) });
+    return type;
+  });
+
+export const editEventType = (parts: AdminParts, caller: Caller, id: string, edit: EventTypeEdit) =>
+  adminChange(parts, caller, async ({ db, now, log }) => {
+    const before = requireVisible(caller, await findEventType(db, id), 'Event type');
+    const type = editedEventType(before, edit, await listEventTypes(db, before.center_id), now);
+    await saveEventTypes(db, [type]);
+    log({ ...about(type), ...changed(before, type) });
+    return type;
+  });

@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import {
+  editedPerson,
+  joinedPerson,
+  Refusal,
+  requireRightToEdit,
+  requireSupervision,
+  requireSupervisorKept,
+  type PersonEdit,
+  type User,
+} from '@outgate/domain';
+import type { NewUser } from '@outgate/domain/schemas';
+import type { Db } from '../../database/pool.ts';
+import { announceAccessChange } from '../../repositories/notices.ts';
+import { deleteSessionsOf } from '../../repositories/sessions.ts';
+import { deleteCodesFor, spendCodesOf } from '../../repositories/signInCodes.ts';
+import { deleteGrantsOf } from '../../repositories/signInGrants.ts';
+import { findUser, findUserByAddress, listUsers, saveUser } from '../../repositories/users.ts';
+import { requireCenter, type Caller } from '../access.ts';
+import { added, adminChange, changed, type AdminChange, type AdminParts } from './adminChange.ts';
+import { reaches, type Author } from './author.ts';
+
+const about = ({ name }: User, center_id: string) =>
+  ({ center_id, subject: 'user', subject_name: name, before: null, after: null }) as const;
+
+const requirePerson = async (db: Db, author: Author, id: string) => {
+  const person = await findUser(db, id);
+  if (person && reaches(author, person.center_ids)) return person;
+  throw new Refusal('not_found', 'Person not found');
+};
+
+/** Every center that the person joins, keeps or leaves reads of the change in its own log. */
+const store = async ({ db, log }: AdminChange, before: User | undefined, after: User) => {
+  await saveUser(db, after);
+  for (const id of new Set([...(before?.center_ids ?? []), ...after.center_ids])) {
+    const what = before?.center_ids.includes(id) ? changed(before, after) : added(after);
+    log({ ...about(after, id), ...what });
+  }
+  await announceAccessChange(db, [after.id]);
+};
+
+/** Sign-ins that are half done end too, or a lost phone could finish one. */
+const signOutEverywhere = async (db: Db, userId: string) => {
+  await spendCodesOf(db, userId);
+  await deleteGrantsOf(db, userId);
+  await deleteSessionsOf(db, userId);
+  await announceAccessChange(db, [userId]);
+};
+
+export const readUsers = ({ pool }: AdminParts, caller: Caller, centerId: string) =>
+  listUsers(pool, requireCenter(caller, centerId).id);
+
+/** `joined` holds the ids of the centers that are new to the person: none, on a repeat. */
+export const addUser = (parts: AdminParts, author: Author, fields: NewUser) =>
+  adminChange(parts, author, async (change) => {
+    if (author) for (const id of fields.center_ids) requireCenter(author, id);
+    const before = await findUserByAddress(change.db, fields.external_subject);
+    const user = joinedPerson(before ?? { id: randomUUID(), ...fields, active: true }, fields);
+    await store(change, before, user);
+    return { user, joined: user.center_ids.filter((id) => !before?.center_ids.includes(id)) };
+  });
+
+export const editUser = (parts: AdminParts, author: Author, id: string, edit: PersonEdit) =>
+  adminChange(parts, author, async (change) => {
+    const { db } = change;
+    const before = await requirePerson(db, author, id);
+    const user = editedPerson(before, edit);
+    if (author) requireRightToEdit(author.user, before, user);
+    requireSupervisorKept(before, user, await listUsers(db, ...before.center_ids));
+    await store(change, before, user);
+    if (!user.active) await signOutEverywhere(db, id);
+    return user;
+  });
+
+export const endSessions = (parts: AdminParts, author: Author, id: string) =>
+  adminChange(parts, author, async ({ db, log }) => {
+    const person = await requirePerson(db, author, id);
+    if (author) requireSupervision(author.user, person);
+    await signOutEverywhere(db, id);
+    for (const center of person.center_ids) {
+      log({ ...about(person, center), action: 'sessions_ended' });
+    }
+  });
+
+export const clearSignInLimits = (parts: AdminParts, author: Author, id: string) =>
+  adminChange(parts, author, async ({ db, log }) => {
+    const person = await requirePerson(db, author, id);
+    if (author) requireSupervision(author.user, person);
+    await deleteCodesFor(db, person.external_subject);
+    for (const center of person.center_ids) {
+      log({ ...about(person, center), action: 'sign_in_limits_cleared' });
+    }
+  });

@@ -1,0 +1,98 @@
+import { isServerWritten } from './eventTypes.ts';
+import type { Dock, EventType, Instant } from './model.ts';
+import { invalidInput, Refusal } from './refusal.ts';
+
+type Labelled = Pick<Dock, 'id' | 'label' | 'active' | 'deactivated_at'>;
+
+const KEY_LENGTH = 40;
+
+/** Labels that differ only in case or accents would be taken for each other. */
+const plain = (label: string) =>
+  label
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .toUpperCase();
+
+const requireFreeLabel = (label: string, others: Labelled[]) => {
+  const holder = others.find((other) => plain(other.label) === plain(label));
+  if (!holder) return;
+  const message = `${holder.label} already exists${holder.active ? '' : ', and can be restored'}`;
+  throw new Refusal('duplicate', message, { label: message });
+};
+
+/** The labels of a run that the center lacks. A run that would add nothing is refused. */
+export const newDockLabels = (labels: string[], docks: Dock[]): string[] => {
+  const taken = new Set(docks.map(({ label }) => plain(label)));
+  const fresh = labels.filter((label) => !taken.has(plain(label)) && taken.add(plain(label)));
+  if (fresh.length > 0) return fresh;
+  if (labels.length === 1) requireFreeLabel(labels.join(), docks);
+  throw new Refusal('duplicate', 'All of these docks already exist');
+};
+
+/** Renames, deactivates or restores a dock or an event type. `siblings` are the center's. */
+export const relabelled = <Item extends Labelled>(
+  item: Item,
+  { label = item.label, active = item.active }: Partial<Pick<Labelled, 'label' | 'active'>>,
+  siblings: Item[],
+  now: Instant,
+): Item => {
+  const others = siblings.filter(({ id }) => id !== item.id);
+  requireFreeLabel(label, others);
+  return { ...item, label, active, deactivated_at: active ? null : (item.deactivated_at ?? now) };
+};
+
+/** A departure always needs a photo. A note never does, so that any failed event can become one. */
+export const hasFixedPhotoRule = (typeKey: string) =>
+  typeKey === 'departure' || typeKey === 'note' || isServerWritten(typeKey);
+
+export const editedEventType = (
+  type: EventType,
+  edit: Partial<Pick<EventType, 'label' | 'active' | 'requires_photo'>>,
+  siblings: EventType[],
+  now: Instant,
+): EventType => {
+  if (type.is_system && edit.active === false) {
+    throw invalidInput({ active: `${type.label} is a system type and cannot be deactivated` });
+  }
+  const edited = relabelled(type, edit, siblings, now);
+  const { requires_photo = type.requires_photo } = edit;
+  if (requires_photo === type.requires_photo) return edited;
+  if (hasFixedPhotoRule(type.key)) {
+    const rule = type.requires_photo ? 'always requires a photo' : 'cannot require a photo';
+    throw invalidInput({ requires_photo: `${type.label} ${rule}` });
+  }
+  return { ...edited, requires_photo, photo_required_at: requires_photo ? now : null };
+};
+
+const keyFor = (label: string, taken: Set<string>) => {
+  const words = plain(label)
+    .toLowerCase()
+    .match(/[a-z0-9]+/g);
+  const stem = words?.join('_').slice(0, KEY_LENGTH) ?? 'event';
+  let key = stem;
+  for (let copy = 2; taken.has(key); copy++) key = `${stem}_${copy}`;
+  return key;
+};
+
+/** An event type of the center's own. */
+export const customEventType = (
+  fields: Pick<EventType, 'id' | 'center_id' | 'label' | 'requires_photo'> & { key?: string },
+  siblings: EventType[],
+): EventType => {
+  requireFreeLabel(fields.label, siblings);
+  const taken = new Set(siblings.map((type) => type.key));
+  const key = fields.key ?? keyFor(fields.label, taken);
+  if (taken.has(key)) {
+    const message = `The key ${key} is already in use`;
+    throw new Refusal('duplicate', message, { key: message });
+  }
+  return {
+    ...fields,
+    key,
+    is_system: false,
+    photo_required_at: null,
+    active: true,
+    deactivated_at: null,
+  };
+};
