@@ -1,8 +1,8 @@
 // Draws the app's icons and splash from its mark. The results are committed.
 import { fileURLToPath } from 'node:url';
+import { mark } from '@outgate/domain';
 import sharp from 'sharp';
 import { lightColors } from '../src/theme/colors.ts';
-import { mark } from '../src/theme/mark.ts';
 
 const { accent, onAccent } = lightColors;
 

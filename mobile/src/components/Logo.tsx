@@ -1,5 +1,5 @@
+import { mark } from '@outgate/domain';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { mark } from '../theme/mark';
 import { useTheme } from '../theme/useTheme';
 
 interface LogoProps {

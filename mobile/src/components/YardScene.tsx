@@ -1,5 +1,5 @@
+import { mark } from '@outgate/domain';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { mark } from '../theme/mark';
 import { useTheme } from '../theme/useTheme';
 
 interface YardSceneProps {
