@@ -1,6 +1,52 @@
+import { useState } from 'react';
+import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
-import { endSession } from '../../store/signedIn';
+import { endSession, useSignedIn } from '../../store/signedIn';
+import { eventCount } from './eventCount';
+import { useQueue } from './queueContext';
+import { useAllQueued } from './queuedEvents';
 
-export const SignOutRow = () => (
-  <ListRow danger icon="log-out-outline" title="Sign out" onPress={() => endSession('signOut')} />
-);
+const STILL_SENT =
+  'What is waiting stays on this device, and is sent in your name when there is signal.';
+const STILL_FAILED =
+  'What has failed stays until you or a supervisor deal with it in the Sync queue.';
+
+/** Sign out, after a warning if the person has events unsent. */
+export const SignOutRow = () => {
+  const queue = useQueue();
+  const userId = useSignedIn(({ session }) => session?.user.id);
+  const unsent = useAllQueued().filter(({ owner }) => owner.id === userId);
+  const [asking, setAsking] = useState(false);
+  const states = new Set(unsent.map(({ state }) => state));
+
+  const signOut = async () => {
+    // The queue closes the session once it has nothing left to send, which is usually at once.
+    await Promise.allSettled([queue.keepSession()]);
+    await endSession('signOut');
+  };
+
+  return (
+    <>
+      <ListRow
+        danger
+        icon="log-out-outline"
+        title="Sign out"
+        onPress={unsent.length > 0 ? () => setAsking(true) : signOut}
+      />
+      <Dialog
+        visible={asking}
+        title={
+          unsent.length > 0 ? `${eventCount(unsent.length)} not sent yet` : 'Everything is sent now'
+        }
+        message={[states.has('pending') && STILL_SENT, states.has('failed') && STILL_FAILED]
+          .filter(Boolean)
+          .join(' ')}
+        cancelLabel="Stay signed in"
+        confirmLabel="Sign out"
+        danger
+        onConfirm={signOut}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+};

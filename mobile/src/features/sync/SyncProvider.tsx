@@ -1,3 +1,88 @@
-import type { ReactNode } from 'react';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Api } from '../../api/Api';
+import { useApi } from '../../api/ApiContext';
+import { toast } from '../../components/toasts';
+import { now } from '../../services/clock';
+import { watchForeground } from '../../services/connectivity';
+import { watchOtherTabs } from '../../services/otherTabs';
+import { queuedPhotos } from '../../services/queuedPhotos';
+import { secureStorage } from '../../services/secureStorage';
+import { useSignal } from '../../store/signal';
+import { useSignedIn } from '../../store/signedIn';
+import { QUEUE_KEYS } from './pendingOp';
+import { createQueue } from './queue';
+import { QueueContext } from './queueContext';
+import { announceReceipt } from './useSyncedTrips';
 
-export const SyncProvider = ({ children }: { children: ReactNode }) => children;
+const BLIP_MS = 2000;
+
+const queueOnDevice = (api: Api) =>
+  createQueue({
+    api,
+    storage: AsyncStorage,
+    vault: secureStorage,
+    photos: queuedPhotos,
+    now,
+    after: (ms, action) => {
+      const timer = setTimeout(action, ms);
+      return () => clearTimeout(timer);
+    },
+    onAccepted: announceReceipt,
+    onFailed: ({ type_label, trip, last_error }) =>
+      toast.bad(
+        `${type_label} for ${trip.code} failed to sync`,
+        `${last_error}. See More, Sync queue.`,
+      ),
+  });
+
+/** A blip does not count: one request that a proxy always cuts would be retried without pause. */
+const watchSignalReturn = (onReturn: () => void) => {
+  let lostAt = 0;
+  return useSignal.subscribe(({ reachable }, before) => {
+    if (reachable === before.reachable) return;
+    if (!reachable) lostAt = Date.now();
+    else if (Date.now() - lostAt > BLIP_MS) onReturn();
+  });
+};
+
+interface SyncProviderProps {
+  children: ReactNode;
+}
+
+/** Runs the queue for as long as the app does, whoever is signed in and when nobody is. */
+export const SyncProvider = ({ children }: SyncProviderProps) => {
+  const api = useApi();
+  const [queue] = useState(() => queueOnDevice(api));
+  const ownerId = useSignedIn(({ session }) => session?.user.id);
+  const token = useSignedIn(({ session }) => session?.token);
+
+  useEffect(
+    () => queue.setSession(ownerId && token ? { ownerId, token } : null),
+    [queue, ownerId, token],
+  );
+
+  useEffect(() => {
+    const load = () =>
+      void queue
+        .load()
+        .catch(() =>
+          toast.bad('The sync queue could not be read', 'Close the app and open it again.'),
+        );
+    const resume = () => {
+      queue.wake();
+      load();
+    };
+    queue.start();
+    load();
+    const stops = [
+      watchSignalReturn(queue.wake),
+      watchForeground((inFront) => inFront && resume()),
+      watchOtherTabs(QUEUE_KEYS, load),
+      queue.stop,
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [queue]);
+
+  return <QueueContext value={queue}>{children}</QueueContext>;
+};

@@ -1,5 +1,24 @@
 import { ListRow } from '../../components/ListRow';
+import { eventCount } from './eventCount';
+import { useAllQueued } from './queuedEvents';
+import { useFailedCount } from './useFailedCount';
 
-export const SyncQueueRow = ({ onPress }: { onPress: () => void }) => (
-  <ListRow icon="cloud-upload-outline" title="Sync queue" onPress={onPress} />
-);
+interface SyncQueueRowProps {
+  onPress: () => void;
+}
+
+/** The way to the Sync queue, saying what is in it. */
+export const SyncQueueRow = ({ onPress }: SyncQueueRowProps) => {
+  const unsent = useAllQueued().length;
+  const failed = useFailedCount();
+  return (
+    <ListRow
+      icon="cloud-upload-outline"
+      title="Sync queue"
+      detail={unsent ? `${eventCount(unsent)} not sent yet` : 'Everything is sent'}
+      badge={failed && `${failed} failed`}
+      badgeTone="bad"
+      onPress={onPress}
+    />
+  );
+};

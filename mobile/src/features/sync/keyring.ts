@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Api } from '../../api/Api';
+import { QUEUE_KEYS } from './pendingOp';
 
-const KEY = 'outgate.kept-sessions';
+const KEY = `${QUEUE_KEYS}sessions`;
 
 /** Where tokens are safe: the keychain, on a phone. */
 export interface Vault {

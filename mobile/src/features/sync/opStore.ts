@@ -1,9 +1,16 @@
 import { instantAt, msBetween, type Instant } from '@outgate/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
-import { OP_FORMAT, UNTROUBLED, readOp, type Capture, type PendingOp } from './pendingOp';
+import {
+  OP_FORMAT,
+  QUEUE_KEYS,
+  UNTROUBLED,
+  readOp,
+  type Capture,
+  type PendingOp,
+} from './pendingOp';
 
-export const OP_KEY_PREFIX = 'outgate.queue.';
+const OP_KEY_PREFIX = `${QUEUE_KEYS}op.`;
 
 /** The part of AsyncStorage that the queue uses. */
 export interface KeyValues {

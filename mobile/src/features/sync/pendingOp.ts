@@ -1,5 +1,8 @@
 import type { EventFields, Instant, Trip, User } from '@outgate/domain';
 
+/** How every key that the queue stores begins. */
+export const QUEUE_KEYS = 'outgate.queue.';
+
 /** Raise this when the stored shape changes, and teach `readOp` to open the older one. */
 export const OP_FORMAT = 1;
 

@@ -1,6 +1,7 @@
 import type { Trip } from '@outgate/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { tokenOf } from './keyring';
 import type { PendingOp } from './pendingOp';
 import { projectTrip } from './projection';
 import { useQueue } from './queueContext';
@@ -24,4 +25,13 @@ export const useProjectedTrips = (trips: readonly Trip[] | undefined) => {
     () => (trips ?? []).map((trip) => projectTrip(trip, byTrip.get(trip.id) ?? NONE)),
     [trips, byTrip],
   );
+};
+
+/** Everything queued on this device, whoever captured it, oldest first. */
+export const useAllQueued = () => useStore(useQueue().view, ({ ops }) => ops);
+
+/** Tells whether the queue can send as a person. */
+export const useHasSession = () => {
+  const sessions = useStore(useQueue().sessions);
+  return (ownerId: string) => !!tokenOf(sessions, ownerId);
 };

@@ -1,1 +1,17 @@
-export const useSyncedTrips = () => undefined;
+import { useEffect } from 'react';
+import type { EventReceipt } from '../../api/Api';
+import { useTripCache } from '../yard/useYard';
+
+const caches = new Set<(receipt: EventReceipt) => void>();
+
+export const announceReceipt = (receipt: EventReceipt) =>
+  caches.forEach((absorb) => absorb(receipt));
+
+/** The queue outlives any one person's cache. This feeds it what syncs while they are signed in. */
+export const useSyncedTrips = () => {
+  const { absorb } = useTripCache();
+  useEffect(() => {
+    caches.add(absorb);
+    return () => void caches.delete(absorb);
+  }, [absorb]);
+};

@@ -1,3 +1,41 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { CodeInput } from '../../features/capture/CodeInput';
+import { FoundTrip } from '../../features/capture/FoundTrip';
+import { LookupResults } from '../../features/capture/LookupResults';
+import { useLookup } from '../../features/capture/useLookup';
+import { Viewfinder } from '../../features/capture/Viewfinder';
 
-export const CaptureScreen = () => <Screen title="Capture">{null}</Screen>;
+/** The gate's quick path: find the trip, pick the event, and be ready for the next truck. */
+export const CaptureScreen = () => {
+  const lookup = useLookup();
+  const inFront = useIsFocused();
+  // Kept here, so that at night it stays on from one truck to the next.
+  const [torch, setTorch] = useState(false);
+  useFocusEffect(lookup.reset);
+  const { trip, choices, typing } = lookup;
+  const scanning = !typing && choices.length === 0;
+
+  return (
+    <Screen
+      title="Capture"
+      footer={
+        !scanning && (
+          <Button
+            label="Scan another"
+            icon="scan-outline"
+            variant="outline"
+            size="medium"
+            onPress={lookup.reset}
+          />
+        )
+      }
+    >
+      <CodeInput round={lookup.round} onType={lookup.type} onEnter={lookup.enter} />
+      {trip ? <FoundTrip trip={trip} /> : <LookupResults lookup={lookup} />}
+      {scanning && inFront && <Viewfinder onScan={lookup.scan} torch={torch} onTorch={setTorch} />}
+    </Screen>
+  );
+};

@@ -1,3 +1,56 @@
+import { can, isOtherEvent, isServerWritten, type EventType, type Role } from '@outgate/domain';
+import { Blank } from '../../components/Blank';
+import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { EventForm } from '../../features/events/EventForm';
+import { MOVE_LABELS } from '../../features/events/moveLabels';
+import { useTripRecord } from '../../features/yard/useTripRecord';
+import { useYard } from '../../features/yard/useYard';
+import { useYardSetup } from '../../features/yard/useYardSetup';
+import type { ScreenProps } from '../../navigation/routes';
 
-export const EventFormScreen = () => <Screen title="EventForm">{null}</Screen>;
+const TITLES = new Map(Object.entries(MOVE_LABELS));
+
+const mayRecord = (role: Role, typeKey: string, types: EventType[]) =>
+  types.some(({ key }) => key === typeKey) &&
+  !isServerWritten(typeKey) &&
+  (isOtherEvent(typeKey) || can(role, 'workGate'));
+
+/** Records one event for a trip, with or without a signal. */
+export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
+  const { tripId, typeKey = '' } = route.params;
+  const { role } = useYard().user;
+  const { trip, ...record } = useTripRecord(tripId);
+  const setup = useYardSetup();
+  const title = TITLES.get(typeKey) ?? 'Other event';
+
+  if (!trip || !setup.data) {
+    const { error, refetch } = trip ? setup : record;
+    return (
+      <Screen title={title}>
+        {error ? <Failure error={error} onRetry={refetch} /> : <Skeleton height={76} />}
+      </Screen>
+    );
+  }
+  if (typeKey && !mayRecord(role, typeKey, setup.data.event_types)) {
+    return (
+      <Screen title={title}>
+        <Blank
+          icon="lock-closed-outline"
+          title="You cannot record this event"
+          message="Open the trip to see what you can record for it."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <EventForm
+      key={`${tripId}/${typeKey}`}
+      title={title}
+      trip={trip}
+      typeKey={typeKey}
+      setup={setup.data}
+    />
+  );
+};

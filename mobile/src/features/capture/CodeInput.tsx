@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { InputBox } from '../../components/InputBox';
+
+interface CodeInputProps {
+  /** Changes whenever the input should empty itself and wait for the next code. */
+  round: number;
+  onType: (text: string) => void;
+  onEnter: (text: string) => void;
+}
+
+/**
+ * Takes a code from a thumb or from a handheld scanner. It holds the focus so that a scanner can
+ * type at any time, but raises the keyboard only when touched, since that would hide the camera.
+ */
+export const CodeInput = ({ round, onType, onEnter }: CodeInputProps) => {
+  // Uncontrolled: a scanner types faster than a round trip through React, and would lose keys.
+  const input = useRef<TextInput>(null);
+  const inFront = useIsFocused();
+  const [touchedIn, setTouchedIn] = useState<number>();
+  const byHand = touchedIn === round;
+
+  useEffect(() => input.current?.clear(), [round]);
+  useEffect(() => {
+    // The system decides on the keyboard as the focus arrives.
+    input.current?.blur();
+    if (inFront) input.current?.focus();
+  }, [inFront, byHand, round]);
+
+  return (
+    <View onTouchStart={() => setTouchedIn(round)}>
+      <InputBox
+        ref={input}
+        aria-label="Trip code or plate"
+        placeholder="Trip code or plate"
+        icon="search-outline"
+        inputMode={byHand ? 'text' : 'none'}
+        enterKeyHint="search"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        blurOnSubmit={false}
+        onChangeText={onType}
+        onSubmitEditing={({ nativeEvent: { text } }) => {
+          input.current?.clear();
+          setTouchedIn(undefined);
+          if (text.trim()) onEnter(text);
+        }}
+        trailing={
+          !byHand && (
+            <IconButton
+              icon="keypad-outline"
+              tone="accent"
+              label="Show the keyboard"
+              onPress={() => setTouchedIn(round)}
+            />
+          )
+        }
+      />
+    </View>
+  );
+};

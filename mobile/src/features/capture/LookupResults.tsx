@@ -1,0 +1,46 @@
+import { NO_TRIP_FOR_CODE } from '@outgate/domain';
+import { Banner } from '../../components/Banner';
+import { Section } from '../../components/Section';
+import { Txt } from '../../components/Txt';
+import { UnitCard } from '../events/UnitCard';
+import type { Lookup } from './useLookup';
+
+const MOST_SUGGESTIONS = 8;
+const MOST_ECHOED = 60;
+
+interface LookupResultsProps {
+  lookup: Lookup;
+}
+
+/** What a code turned up short of one trip: several, some like it, or none. */
+export const LookupResults = ({ lookup }: LookupResultsProps) => {
+  const { text, choices, exact, typing, searching, notFound, unasked, pick } = lookup;
+  const shown = exact ? choices : choices.slice(0, MOST_SUGGESTIONS);
+  const echo = `“${text.trim().slice(0, MOST_ECHOED)}${text.length > MOST_ECHOED ? '…' : ''}”`;
+  const similar = typing ? 'Matching trips' : 'Similar trips';
+
+  return (
+    <>
+      {searching && <Banner icon="search" message={`Looking for ${echo}…`} />}
+      {notFound && (
+        <Banner
+          tone="bad"
+          title={NO_TRIP_FOR_CODE}
+          message={`Looked for ${echo}${unasked ? ' on this device only. A trip made since the last update needs a signal.' : '.'}`}
+        />
+      )}
+      {shown.length > 0 && (
+        <Section title={exact ? `${choices.length} trips match. Choose one` : similar}>
+          {shown.map((trip) => (
+            <UnitCard key={trip.id} trip={trip} onPress={() => pick(trip)} />
+          ))}
+        </Section>
+      )}
+      {typing && (shown.length === 0 || shown.length < choices.length) && (
+        <Txt variant="small" tone="second" center>
+          Keep typing, or press Enter to search.
+        </Txt>
+      )}
+    </>
+  );
+};

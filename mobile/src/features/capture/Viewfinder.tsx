@@ -1,0 +1,123 @@
+import { useQuery } from '@tanstack/react-query';
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Banner } from '../../components/Banner';
+import { Txt } from '../../components/Txt';
+import { useCameraAccess } from '../../services/cameraAccess';
+import { loadQrDecoder } from '../../services/qrDecoder';
+import { themedStyles } from '../../theme/themedStyles';
+import { useTheme } from '../../theme/useTheme';
+import { CameraDenied } from '../events/CameraDenied';
+import { TorchButton } from '../events/LensButton';
+
+const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
+const CORNERS =
+  'M3 44V23A20 20 0 0 1 23 3H44M156 3H177A20 20 0 0 1 197 23V44M197 156V177A20 20 0 0 1 177 197H156M44 197H23A20 20 0 0 1 3 177V156';
+const TYPE_INSTEAD = 'Type the trip code or plate instead.';
+
+interface ViewfinderProps {
+  /** Called over and over for as long as a code is in view. */
+  onScan: (text: string) => void;
+  torch: boolean;
+  onTorch: (on: boolean) => void;
+}
+
+/** The camera, looking for QR codes. It scans even when hidden, so render it only while in use. */
+export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const access = useCameraAccess({ askAtOnce: true });
+  const [camera, setCamera] = useState<'starting' | 'ready' | 'broken'>('starting');
+  const decoder = useQuery({
+    queryKey: ['qr-decoder'],
+    queryFn: () => loadQrDecoder().then(() => true),
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+
+  // In a browser, the camera goes on calling the first handler that it was given.
+  const latestOnScan = useRef(onScan);
+  useEffect(() => {
+    latestOnScan.current = onScan;
+  });
+
+  const restart = () => {
+    setCamera('starting');
+    if (decoder.isError) void decoder.refetch();
+  };
+
+  if (access.denied) return <CameraDenied message={`The camera is off. ${TYPE_INSTEAD}`} />;
+  if (access.unanswered) {
+    const action = { label: 'Allow camera', onPress: access.ask };
+    return <Banner icon="camera" message="Scanning needs the camera." action={action} />;
+  }
+  if (camera === 'broken' || decoder.isError) {
+    const action = { label: 'Retry', onPress: restart };
+    return (
+      <Banner tone="bad" message={`The scanner could not start. ${TYPE_INSTEAD}`} action={action} />
+    );
+  }
+
+  return (
+    <View style={styles.window}>
+      {access.granted && decoder.isSuccess && (
+        <CameraView
+          facing="back"
+          // A torch asked for before the camera runs stays dark.
+          enableTorch={torch && camera === 'ready'}
+          barcodeScannerSettings={QR_ONLY}
+          onBarcodeScanned={({ data }) => latestOnScan.current(data)}
+          onCameraReady={() => setCamera((state) => (state === 'broken' ? state : 'ready'))}
+          onMountError={() => setCamera('broken')}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View aria-hidden style={styles.sight}>
+        <Svg width={200} height={200}>
+          <Path
+            d={CORNERS}
+            fill="none"
+            stroke={colors.white}
+            strokeWidth={5}
+            strokeLinecap="round"
+          />
+        </Svg>
+      </View>
+      <View style={styles.foot}>
+        <View style={styles.hint}>
+          <Txt variant="smallBold" tone="onAccent">
+            Point at the trip’s QR code
+          </Txt>
+        </View>
+        <TorchButton on={torch} onChange={onTorch} />
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  window: {
+    flexGrow: 1,
+    maxHeight: 640,
+    padding: space.md,
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    backgroundColor: colors.black,
+  },
+  sight: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: space.xl },
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  hint: {
+    flexShrink: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+    backgroundColor: colors.scrim,
+  },
+}));

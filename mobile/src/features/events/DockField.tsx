@@ -1,0 +1,105 @@
+import type { Dock } from '@outgate/domain';
+import { useController, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Field } from '../../components/form/Field';
+import { Tappable } from '../../components/Tappable';
+import { Txt } from '../../components/Txt';
+import { themedStyles } from '../../theme/themedStyles';
+import { DOCK_USE_NAMES, dockStates, type DockState } from '../board/dockStates';
+import { useProjectedTrips } from '../sync/queuedEvents';
+import { useBoard } from '../yard/useBoard';
+import type { EventValues } from './eventValues';
+
+interface DockFieldProps {
+  control: Control<EventValues>;
+  docks: Dock[];
+  tripId: string;
+}
+
+const WHY_BUSY = {
+  reserved: 'has been sent there',
+  loading: 'is loading there',
+  loaded: 'is loaded and has not left',
+};
+
+/** The docks as the other trips leave them, free ones first, and the one that the form holds. */
+const useDockChoice = ({ control, docks, tripId }: DockFieldProps) => {
+  const { field, fieldState } = useController({ control, name: 'dock_id' });
+  const others = useProjectedTrips(useBoard().data).filter(({ id }) => id !== tripId);
+  const isBusy = ({ use }: DockState) => Number(use !== 'free');
+  const states = dockStates(docks, others).sort((a, b) => isBusy(a) - isBusy(b));
+  const chosen = states.find(({ dock }) => dock.id === field.value);
+  return { states, chosen, choose: field.onChange, error: fieldState.error?.message };
+};
+
+/** Every dock at one tap. A busy one is never refused, since a phone with no signal cannot know. */
+export const DockField = (props: DockFieldProps) => {
+  const styles = useStyles();
+  const { states, chosen, choose, error } = useDockChoice(props);
+  return (
+    <Field label="Dock" required error={error}>
+      {states.length === 0 && (
+        <Banner message="This center has no docks yet. A supervisor adds them in Admin." />
+      )}
+      <View role="radiogroup" aria-label="Dock" style={styles.grid}>
+        {states.map((state) => {
+          const { dock, use } = state;
+          const ink = state === chosen ? 'onAccent' : undefined;
+          return (
+            <View key={dock.id} style={styles.cell}>
+              <Tappable
+                role="radio"
+                aria-label={`${dock.label}, ${DOCK_USE_NAMES[use]}`}
+                aria-checked={state === chosen}
+                onPress={() => choose(dock.id)}
+                style={[
+                  styles.tile,
+                  use !== 'free' && styles.busy,
+                  state === chosen && styles.chosen,
+                ]}
+              >
+                <Txt variant="heading" tone={ink} center>
+                  {dock.label}
+                </Txt>
+                <Txt variant="caption" tone={ink ?? (use === 'free' ? 'good' : 'second')} center>
+                  {DOCK_USE_NAMES[use]}
+                </Txt>
+              </Tappable>
+            </View>
+          );
+        })}
+      </View>
+    </Field>
+  );
+};
+
+/** Warns of a busy dock. It belongs by Save, where a long grid cannot push it out of sight. */
+export const BusyDockWarning = (props: DockFieldProps) => {
+  const { chosen } = useDockChoice(props);
+  if (!chosen || chosen.use === 'free') return null;
+  return (
+    <Banner
+      icon="warning"
+      title={`${chosen.dock.label} is busy`}
+      message={`${chosen.trips[0]?.unit_plate} ${WHY_BUSY[chosen.use]}. You can still use it.`}
+    />
+  );
+};
+
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { minWidth: '25%', maxWidth: '100%', padding: space.xs },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: size.row,
+    padding: space.xs,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.fieldEdge,
+    backgroundColor: colors.card,
+  },
+  busy: { borderColor: colors.hairline, backgroundColor: colors.panel },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,81 @@
+import { requiresField, type Trip, type YardSetup } from '@outgate/domain';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { FormProblem } from '../../components/form/FormProblem';
+import { Screen } from '../../components/Screen';
+import { useProjectedTrip } from '../sync/queuedEvents';
+import { BusyDockWarning } from './DockField';
+import { EventCaveat } from './EventCaveat';
+import { EventFields } from './EventFields';
+import { demandsOf } from './eventValues';
+import { PhotoField } from './PhotoField';
+import { SealCheckDialog } from './SealCheckDialog';
+import { UnitCard } from './UnitCard';
+import { useEventForm } from './useEventForm';
+
+const NOT_SAVED =
+  'Could not save: this device’s storage may be full. Free some space and save again. What you entered is still here.';
+
+interface EventFormProps {
+  title: string;
+  trip: Trip;
+  /** Empty for an "other" event whose type is yet to be chosen. */
+  typeKey: string;
+  setup: YardSetup;
+}
+
+/** The one form for every event that is captured in the yard. */
+export const EventForm = ({ title, trip, typeKey: openedAs, setup }: EventFormProps) => {
+  const projected = useProjectedTrip(trip);
+  const { control, stage, leaveDialog, ...form } = useEventForm(projected, openedAs, setup);
+  const [addingPhoto, setAddingPhoto] = useState(false);
+  const typeKey = useWatch({ control, name: 'type_key' });
+  const type = demandsOf(typeKey, setup.event_types);
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {requiresField(type, 'dock_id') && (
+            <BusyDockWarning control={control} docks={setup.docks} tripId={trip.id} />
+          )}
+          {stage === 'notSaved' && <FormProblem message={NOT_SAVED} />}
+          <Button
+            label="Save"
+            icon="checkmark"
+            busy={stage === 'saving' || addingPhoto}
+            onPress={form.save}
+          />
+        </>
+      }
+    >
+      <UnitCard trip={trip} />
+      {stage !== 'saving' && <EventCaveat trip={projected} typeKey={typeKey} />}
+      <EventFields
+        control={control}
+        tripId={trip.id}
+        typeKey={typeKey}
+        setup={setup}
+        photoField={
+          <PhotoField
+            control={control}
+            required={requiresField(type, 'photo_paths')}
+            busy={addingPhoto}
+            onBusy={setAddingPhoto}
+          />
+        }
+      />
+      {stage === 'checkingSeal' && (
+        <SealCheckDialog
+          control={control}
+          tripId={trip.id}
+          onSaveAnyway={form.saveAnyway}
+          onClose={form.keepEditing}
+        />
+      )}
+      {leaveDialog}
+    </Screen>
+  );
+};

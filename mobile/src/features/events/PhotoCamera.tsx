@@ -1,0 +1,93 @@
+import { CameraView } from 'expo-camera';
+import { useRef, useState } from 'react';
+import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../components/Banner';
+import { Tappable } from '../../components/Tappable';
+import { themedStyles } from '../../theme/themedStyles';
+import { useTheme } from '../../theme/useTheme';
+import { LensButton, TorchButton } from './LensButton';
+
+interface PhotoCameraProps {
+  onTaken: (uri: string) => void;
+  onClose: () => void;
+}
+
+/** The camera over the whole screen. One tap takes the photo; the form is where it is checked. */
+export const PhotoCamera = ({ onTaken, onClose }: PhotoCameraProps) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const camera = useRef<CameraView>(null);
+  const [torch, setTorch] = useState(false);
+  const [ready, setReady] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  const shoot = async () => {
+    setReady(false);
+    try {
+      const picture = await camera.current?.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
+      if (picture) onTaken(picture.uri);
+    } catch {
+      setProblem('The photo was not taken. Try again.');
+    }
+    setReady(true);
+  };
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Camera"
+      onRequestClose={onClose}
+    >
+      <View style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
+        <CameraView
+          ref={camera}
+          facing="back"
+          enableTorch={torch}
+          responsiveOrientationWhenOrientationLocked
+          onCameraReady={() => setReady(true)}
+          onMountError={() => setProblem('The camera could not be started.')}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.notice}>{problem && <Banner tone="bad" message={problem} />}</View>
+        <View style={styles.controls}>
+          <LensButton icon="close" label="Close the camera" onPress={onClose} />
+          <Tappable aria-label="Shutter" disabled={!ready} onPress={shoot} style={styles.ring}>
+            <View style={styles.shutter}>
+              {!ready && <ActivityIndicator aria-hidden color={colors.accent} />}
+            </View>
+          </Tappable>
+          <TorchButton on={torch} onChange={setTorch} />
+        </View>
+      </View>
+    </Modal>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  stage: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.black },
+  notice: { padding: space.lg },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.huge,
+    paddingVertical: space.xxxl,
+  },
+  ring: {
+    padding: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 4,
+    borderColor: colors.white,
+    backgroundColor: colors.scrim,
+  },
+  shutter: {
+    width: 68,
+    height: 68,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.white,
+  },
+}));

@@ -1,0 +1,48 @@
+import { useWatch, type Control } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { useYardNavigation } from '../../navigation/routes';
+import type { EventValues } from './eventValues';
+
+interface SealCheckDialogProps {
+  control: Control<EventValues>;
+  tripId: string;
+  onSaveAnyway: () => unknown;
+  onClose: () => void;
+}
+
+/** Says that the outgoing seal is wrong, never what it should be: that would only get copied. */
+export const SealCheckDialog = ({
+  control,
+  tripId,
+  onSaveAnyway,
+  onClose,
+}: SealCheckDialogProps) => {
+  const navigation = useYardNavigation();
+  const seal = useWatch({ control, name: 'seal_no' }).trim();
+
+  const recordReplacement = () => {
+    onClose();
+    navigation.push('EventForm', { tripId, typeKey: 'seal_replaced' });
+  };
+
+  return (
+    <Dialog
+      title="The seal does not match"
+      message={`${seal} is not the seal that this unit was closed with. Read it again on the trailer. If you save anyway, the trip is flagged.`}
+      cancelLabel="Correct it"
+      confirmLabel="Save anyway"
+      danger
+      onConfirm={onSaveAnyway}
+      onClose={onClose}
+    >
+      <Button
+        label="The seal was replaced"
+        icon="swap-horizontal"
+        variant="bare"
+        size="small"
+        onPress={recordReplacement}
+      />
+    </Dialog>
+  );
+};

@@ -1,0 +1,76 @@
+import {
+  YARD_STATUSES,
+  eventFieldProblems,
+  isOtherEvent,
+  pickedTimeProblem,
+  requiresField,
+  type EventDemands,
+  type EventType,
+  type Instant,
+  type TimeBounds,
+  type Trip,
+} from '@outgate/domain';
+import type { FieldErrors } from 'react-hook-form';
+import type { DraftPhoto } from '../sync/queue';
+
+/** An event form, as typed. */
+export interface EventValues {
+  type_key: string;
+  dock_id: string | null;
+  pallet_count: string;
+  seal_no: string;
+  photos: DraftPhoto[];
+  note: string;
+  /** Null for the moment of Save. */
+  occurred_at: Instant | null;
+}
+
+/** The types that take a seal, and what each calls it. */
+export const SEAL_LABELS = new Map([
+  ['arrival', 'Seal number'],
+  ['loading_end', 'Seal number'],
+  ['departure', 'Outgoing seal number'],
+  ['seal_replaced', 'New seal number'],
+  ['note', 'Seal number'],
+]);
+
+export const otherEventTypes = (types: readonly EventType[]) =>
+  types.filter(({ key, active }) => active && isOtherEvent(key));
+
+export const demandsOf = (key: string, types: readonly EventType[]): EventDemands =>
+  types.find((type) => type.key === key) ?? { key, requires_photo: false };
+
+/** When a trip took its last step. Cancelling is not one. */
+export const lastStepTime = (trip: Trip) =>
+  YARD_STATUSES.flatMap((status) => trip[`${status}_at`] ?? []).at(-1);
+
+/** What was typed, as an event holds it, less any field that its type does not show. */
+export const fieldsOf = (values: EventValues, type: EventDemands) => ({
+  dock_id: requiresField(type, 'dock_id') ? values.dock_id : null,
+  pallet_count: values.pallet_count.trim() ? Number(values.pallet_count) : null,
+  seal_no: (SEAL_LABELS.has(type.key) && values.seal_no.trim()) || null,
+  note: values.note.trim() || null,
+});
+
+/** What the yard's rules find wrong with a form, as react-hook-form takes it. */
+export const errorsIn = (
+  values: EventValues,
+  type: EventDemands,
+  bounds: TimeBounds,
+): FieldErrors<EventValues> => {
+  const { photo_paths: photos, ...others } = eventFieldProblems(type, {
+    ...fieldsOf(values, type),
+    photo_paths: values.photos.map(({ id }) => id),
+  });
+  const problems = {
+    ...others,
+    photos,
+    type_key: !values.type_key && 'Event type is required',
+    occurred_at: values.occurred_at && pickedTimeProblem(values.occurred_at, bounds),
+  };
+  return Object.fromEntries(
+    Object.entries(problems).flatMap(([name, message]) =>
+      message ? [[name, { type: 'validate', message }]] : [],
+    ),
+  );
+};

@@ -1,0 +1,99 @@
+import { eventName, sealDiffers, type Trip, type YardSetup } from '@outgate/domain';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { toast } from '../../components/toasts';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useYardNavigation } from '../../navigation/routes';
+import { now } from '../../services/clock';
+import { useSignal } from '../../store/signal';
+import { asSeen } from '../sync/pendingOp';
+import { expectedVersion } from '../sync/projection';
+import { useQueue } from '../sync/queueContext';
+import { useYard } from '../yard/useYard';
+import { demandsOf, errorsIn, fieldsOf, lastStepTime, type EventValues } from './eventValues';
+
+type Stage = 'editing' | 'checkingSeal' | 'saving' | 'notSaved';
+
+/** An event form's values and its way into the queue, for a trip as projected. */
+export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }: YardSetup) => {
+  const { user, center } = useYard();
+  const { timezone } = center;
+  const queue = useQueue();
+  const navigation = useYardNavigation();
+  const [stage, setStage] = useState<Stage>('editing');
+  // A second tap can land before the button has been redrawn as busy.
+  const underWay = useRef(false);
+
+  const form = useForm<EventValues>({
+    defaultValues: {
+      type_key: typeKey,
+      dock_id: docks.find(({ id, active }) => active && id === trip.dock_id)?.id ?? null,
+      pallet_count: '',
+      seal_no: '',
+      photos: [],
+      note: '',
+      occurred_at: null,
+    },
+    resolver: (values) => {
+      const bounds = { earliest: lastStepTime(trip), latest: now(), timezone };
+      const errors = errorsIn(values, demandsOf(values.type_key, event_types), bounds);
+      return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
+    },
+  });
+  const guard = useLeaveGuard(form.formState.isDirty);
+
+  const captureOf = (values: EventValues) => {
+    const { type_key } = values;
+    const fields = fieldsOf(values, demandsOf(type_key, event_types));
+    const captured_at = now();
+    return {
+      id: randomUUID(),
+      owner: { id: user.id, name: user.name },
+      center_id: trip.center_id,
+      timezone,
+      trip: asSeen(trip),
+      type_label: eventName(type_key, event_types),
+      dock_label: docks.find(({ id }) => id === fields.dock_id)?.label ?? null,
+      payload: {
+        ...fields,
+        trip_id: trip.id,
+        type_key,
+        trip_version: expectedVersion(trip, type_key),
+        occurred_at: values.occurred_at ?? captured_at,
+        captured_at,
+      },
+    };
+  };
+
+  const store = async (values: EventValues) => {
+    if (underWay.current) return;
+    underWay.current = true;
+    setStage('saving');
+    const capture = captureOf(values);
+    try {
+      await queue.save(capture, values.photos);
+    } catch {
+      underWay.current = false;
+      return setStage('notSaved');
+    }
+    const later = useSignal.getState().reachable ? '' : '. It will be sent when there is signal.';
+    toast.good('Saved', `${capture.type_label} for ${trip.code}${later}`);
+    guard.release();
+    navigation.goBack();
+  };
+
+  const checkSealThenStore = (values: EventValues) =>
+    values.type_key === 'departure' && sealDiffers(trip.expected_seal, values.seal_no)
+      ? setStage('checkingSeal')
+      : store(values);
+
+  return {
+    control: form.control,
+    stage,
+    leaveDialog: guard.dialog,
+    save: () => form.handleSubmit(checkSealThenStore)(),
+    saveAnyway: () => store(form.getValues()),
+    keepEditing: () => setStage('editing'),
+  };
+};

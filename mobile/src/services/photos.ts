@@ -1,0 +1,33 @@
+import { LIMITS } from '@outgate/domain';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+const JPEG_QUALITY = 0.75;
+
+/** Makes an upright JPEG in the cache, no longer than the limit on either edge, and never enlarged. */
+export const shrinkPhoto = async (uri: string) => {
+  const editor = ImageManipulator.manipulate(uri);
+  // Measured once decoded: a camera or gallery may give the size from before it was turned upright.
+  const upright = await editor.renderAsync();
+  const longEdge = upright.width >= upright.height ? 'width' : 'height';
+  const shrunk =
+    upright[longEdge] > LIMITS.photoLongEdge
+      ? await editor.resize({ [longEdge]: LIMITS.photoLongEdge }).renderAsync()
+      : undefined;
+  try {
+    const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
+    return (await (shrunk ?? upright).saveAsync(options)).uri;
+  } finally {
+    for (const bitmap of [editor, upright, shrunk]) bitmap?.release();
+  }
+};
+
+/** The photos chosen in the system's picker, which needs no permission. */
+export const pickPhotos = async (most: number) => {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most,
+  });
+  return (assets ?? []).map(({ uri }) => uri);
+};
