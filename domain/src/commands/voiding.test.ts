@@ -1,0 +1,77 @@
+import { expect, test } from 'vitest';
+import { agent, minute, otherAgent, refusalOf, tripUnderTest } from '../../test/tripUnderTest.ts';
+
+test('voiding the last step returns to the one before, with its dock and clock', () => {
+  const trip = tripUnderTest().at(5).reach('arrived');
+  trip.at(8).add('dock_assigned');
+  const start = trip.at(10).add('loading_start', {}, agent);
+  trip.at(20).void(start, agent);
+  expect(trip.trip).toMatchObject({
+    status: 'arrived',
+    status_since: minute(5),
+    dock_label: 'D2',
+    loading_at: null,
+    version: 4,
+  });
+});
+
+test('a later live event holds the status, until it is voided too', () => {
+  const trip = tripUnderTest().reach('arrived');
+  const start = trip.at(10).add('loading_start');
+  const note = trip.add('note');
+
+  trip.void(start);
+  expect(trip.trip).toMatchObject({
+    status: 'loading',
+    status_since: minute(10),
+    dock_label: 'D1',
+    loading_at: null,
+    version: 3,
+  });
+  trip.void(note);
+  expect(trip.trip).toMatchObject({ status: 'arrived', dock_label: null });
+});
+
+test('a step recorded again at an earlier time is the one that counts', () => {
+  const trip = tripUnderTest();
+  trip.void(trip.at(30).add('arrival'));
+  trip.add('arrival', { occurred_at: minute(10) });
+  trip.void(trip.at(40).add('note'));
+  expect(trip.trip).toMatchObject({ status: 'arrived', status_since: minute(10) });
+});
+
+test('people void their own events for 30 minutes from capture, and a repeat changes nothing', () => {
+  const trip = tripUnderTest().at(60);
+  const [first, second] = [1, 2].map(() => trip.add('note', { occurred_at: minute(1) }, agent));
+
+  expect(refusalOf(() => trip.void(first, otherAgent))).toMatch('forbidden');
+  expect(trip.at(90).void(first, agent).changed).toBe(true);
+  expect(refusalOf(() => trip.at(91).void(second, agent))).toMatch('forbidden');
+  expect(trip.void(first, agent).changed).toBe(false);
+});
+
+test('voiding the assignment changes no status or clock, and a trip can still return to it', () => {
+  const trip = tripUnderTest().at(5);
+  trip.void({ id: 'assignment' });
+  expect(trip.trip).toMatchObject({ status: 'assigned', status_since: minute(0), version: 1 });
+  trip.void(trip.add('arrival'));
+  expect(trip.trip).toMatchObject({ status: 'assigned', status_since: minute(0) });
+});
+
+test('a cancelled trip stays cancelled', () => {
+  const trip = tripUnderTest();
+  const arrival = trip.add('arrival');
+  trip.cancel();
+  expect(trip.void(arrival).record.trip.status).toBe('cancelled');
+});
+
+test('voided billing keeps its figures, and the trip can be billed again', () => {
+  const trip = tripUnderTest().reach('loaded');
+  trip.void(trip.add('billing'));
+  trip.add('billing', { document_no: 'F-2' });
+  expect(trip.record.events.flatMap(({ billing }) => billing?.document_no ?? [])).toEqual([
+    'F-1',
+    'F-2',
+  ]);
+  expect(trip.record.billing.document_no).toBe('F-2');
+});

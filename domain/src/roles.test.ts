@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { nextMoves } from './roles.ts';
+
+test.each([
+  ['assigned', [], ['arrival']],
+  ['arrived', [], ['loading_start', 'dock_assigned']],
+  ['loading', [], ['loading_end', 'dock_assigned']],
+  ['loaded', ['billing'], []],
+  ['billed', [], ['departure']],
+  ['departed', [], []],
+  ['cancelled', [], []],
+])('the moves offered when %s', (status, traffic, operations) => {
+  expect(nextMoves('traffic', status)).toEqual(traffic);
+  expect(nextMoves('operations', status)).toEqual(operations);
+  expect(nextMoves('supervisor', status)).toEqual([...traffic, ...operations]);
+});
