@@ -9,15 +9,15 @@ export interface Listing<Item> {
   items: Item[];
 }
 
-export type ListedTrip = Pick<Trip, 'id' | 'code' | 'unit_plate' | 'carrier'>;
+type TripMention = Pick<Trip, 'id' | 'code' | 'unit_plate' | 'carrier'>;
 
-export interface LateTrip extends ListedTrip {
+export interface LateTrip extends TripMention {
   /** The stage that it is late in, or the longest of those that it finished over the limit. */
   stage: OpenStatus;
   minutes: number;
 }
 
-export type FlaggedTrip = ListedTrip & Pick<Trip, 'expected_seal' | 'seal_no'> & { day: Day };
+export type FlaggedTrip = TripMention & Pick<Trip, 'expected_seal' | 'seal_no'> & { day: Day };
 
 /** Minutes are rounded to the nearest, and are null when no trip finished the stage. */
 export interface StageFigures {

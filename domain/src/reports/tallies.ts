@@ -28,7 +28,7 @@ type TripLists = Pick<Report, 'late_now' | 'over_limit' | 'flagged'>;
 
 /** The counts and sums behind a report. Whatever is missing from one counted nothing. */
 export interface ReportTallies extends TripLists, Pick<Report, 'billed'> {
-  /** One for each carrier, as spelt, and status. */
+  /** Each is of one carrier, as spelt, and one status. */
   visits: CarrierTally[];
   departed_before: VisitTally;
   stage_minutes: Partial<Record<OpenStatus, Histogram>>;

@@ -1,3 +1,38 @@
-import type { Routes } from '../routes.ts';
+import { reportRangeSchema } from '@outgate/domain/schemas';
+import { exportTrips, readReport } from '../../services/reports.ts';
+import { dataOf, fileOf, type Routes } from '../routes.ts';
+import { reportShape } from './reportShapes.ts';
 
-export const reportRoutes: Routes = async () => {};
+export const reportRoutes: Routes = async (app) => {
+  app.get(
+    '/reports',
+    {
+      config: { duty: 'readReports' },
+      schema: {
+        summary: 'A center’s figures for a range of days',
+        querystring: reportRangeSchema,
+        response: { 200: dataOf(reportShape) },
+      },
+    },
+    async ({ caller, query }) => ({ data: await readReport(app.parts, caller, query) }),
+  );
+
+  app.get(
+    '/reports/trips.csv',
+    {
+      config: { duty: 'readReports' },
+      schema: {
+        summary: 'The trips behind a report',
+        querystring: reportRangeSchema,
+        response: { 200: fileOf('text/csv', 'One row per trip, with times in the center’s zone') },
+      },
+    },
+    async ({ caller, query }, reply) => {
+      const { name, mime, body } = await exportTrips(app.parts, caller, query);
+      return reply
+        .type(mime)
+        .header('content-disposition', `attachment; filename="${name}"`)
+        .send(body);
+    },
+  );
+};

@@ -1,0 +1,113 @@
+import { MOST_LISTED, OPEN_STATUSES } from '@outgate/domain';
+import type {
+  Center,
+  EarlierPeriod,
+  OpenStatus,
+  Period,
+  ReportScope,
+  ReportTallies,
+  VisitTally,
+} from '@outgate/domain';
+import type { Db } from '../database/pool.ts';
+import { COUNTED, countedValues, onDays, periodValues } from './reportTrips.ts';
+
+const list = (rows: string) => `(SELECT coalesce(json_agg(item), '[]') FROM (${rows}) item)`;
+
+const countsBy = (key: string, source: string) => `(
+  SELECT coalesce(json_object_agg(key, count), '{}')
+  FROM (SELECT ${key} AS key, count(*) FROM ${source} GROUP BY key) counts
+)`;
+
+/** Only the trips that make the list are looked up by id. */
+const listing = (source: string, order: string, columns: string) => `json_build_object(
+  'total', (SELECT count(*) FROM ${source}),
+  'items', ${list(`
+    SELECT id, code, unit_plate, carrier, ${columns}
+    FROM (SELECT * FROM ${source} ORDER BY ${order} LIMIT ${MOST_LISTED.trips}) listed
+    JOIN trips USING (id) ORDER BY ${order}`)}
+)`;
+
+const histogramOf = (stage: OpenStatus) =>
+  `'${stage}', coalesce(json_object_agg(${stage}, count) FILTER (WHERE ${stage} IS NOT NULL), '{}')`;
+
+const STAGES = OPEN_STATUSES.join();
+
+const visitTally = (freeMinutes: string) => `
+  count(*) AS trips,
+  coalesce(sum(pallet_count), 0) AS pallets,
+  count(arrival_delay) AS arrivals,
+  count(*) FILTER (WHERE arrival_delay <= 0) AS on_time,
+  count(on_site_minutes) AS stays,
+  coalesce(sum(on_site_minutes), 0) AS on_site_minutes,
+  coalesce(sum(greatest(held_minutes - ${freeMinutes}, 0)), 0) AS detention_minutes`;
+
+const TALLY_TRIPS = `
+  WITH ${COUNTED},
+  visits AS (
+    SELECT carrier, status, currency, sum(amount_minor) AS amount_minor, ${visitTally('$6')}
+    FROM counted GROUP BY carrier, status, currency
+  ),
+  stages AS (SELECT ${STAGES}, count(*) FROM counted GROUP BY GROUPING SETS (${STAGES})),
+  late AS (
+    SELECT id, status AS stage, minutes_between(status_since, $7) AS minutes
+    FROM trips JOIN thresholds USING (center_id, status)
+    WHERE center_id = $1 AND status = ANY ($5) AND minutes_between(status_since, $7) > max_minutes
+  ),
+  overrun AS (
+    SELECT id, overrun_stage AS stage, overrun_minutes AS minutes, over_limit
+    FROM counted WHERE overrun_minutes IS NOT NULL
+  ),
+  flagged AS (
+    SELECT id, status_since AS left_at, (status_since AT TIME ZONE $2)::date AS day
+    FROM counted WHERE seal_mismatch
+  ),
+  departures AS (
+    SELECT day, (
+      SELECT count(*) FROM trips
+      WHERE center_id = $1 AND status = 'departed' AND ${onDays('status_since', 'day', 'day')}
+    )
+    FROM (SELECT $3::date + generate_series(0, $4::date - $3::date) AS day) days
+  ),
+  billed AS (
+    SELECT currency, sum(trips) AS trips, sum(amount_minor) AS amount_minor
+    FROM visits WHERE currency IS NOT NULL GROUP BY currency
+  )
+  SELECT
+    ${list('TABLE visits')} AS visits,
+    ${list('TABLE billed')} AS billed,
+    (SELECT json_build_object(${OPEN_STATUSES.map(histogramOf).join()}) FROM stages) AS stage_minutes,
+    (SELECT json_object_agg(day, count) FROM departures) AS departures_by_day,
+    ${countsBy('stage', 'late')} AS late_now_by_stage,
+    ${countsBy('unnest(over_limit)', 'overrun')} AS over_limit_by_stage,
+    ${listing('late', 'minutes DESC, id', 'stage, minutes')} AS late_now,
+    ${listing('overrun', 'minutes DESC, id', 'stage, minutes')} AS over_limit,
+    ${listing('flagged', 'left_at DESC, id DESC', 'day, expected_seal, seal_no')} AS flagged`;
+
+/** One statement, so that all that is said of the report's trips is of the same moment. */
+export const tallyTrips = async (db: Db, scope: ReportScope) => {
+  const values = [...countedValues(scope), scope.center.free_minutes, scope.now];
+  const { rows } = await db.query(TALLY_TRIPS, values);
+  return rows[0] as Omit<ReportTallies, 'events' | 'departed_before'>;
+};
+
+export const tallyDepartures = async (db: Db, center: Center, period: EarlierPeriod) => {
+  const { rows } = await db.query(
+    `SELECT ${visitTally('$5')} FROM closed_trip_figures
+     WHERE center_id = $1 AND status = 'departed' AND ${onDays('status_since')}
+       AND ($6::timestamptz IS NULL OR status_since <= $6)`,
+    [...periodValues(center, period), center.free_minutes, period.until],
+  );
+  return rows[0] as VisitTally;
+};
+
+export const tallyEvents = async (db: Db, center: Center, period: Period) => {
+  const { rows } = await db.query<ReportTallies['events'][number]>(
+    `SELECT key, (
+       SELECT count(*) FROM trip_events
+       WHERE center_id = $1 AND type_key = key AND NOT voided AND ${onDays('occurred_at')}
+     ) AS events
+     FROM event_types WHERE center_id = $1`,
+    periodValues(center, period),
+  );
+  return rows.filter(({ events }) => events > 0);
+};

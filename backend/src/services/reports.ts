@@ -1,0 +1,61 @@
+import { Readable } from 'node:stream';
+import { periodBefore, reportFrom, tripsCsvFor, type ReportScope } from '@outgate/domain';
+import type { ReportRange } from '@outgate/domain/schemas';
+import pLimit from 'p-limit';
+import type { Parts } from '../core/parts.ts';
+import { listEventTypes } from '../repositories/eventTypes.ts';
+import { tallyDepartures, tallyEvents, tallyTrips } from '../repositories/reportTallies.ts';
+import { listTripBatches, readTripBatch } from '../repositories/reportTrips.ts';
+import { listThresholds } from '../repositories/thresholds.ts';
+import { requireCenter, type Caller } from './access.ts';
+
+type ReportParts = Pick<Parts, 'pool' | 'clock'>;
+
+/** Reports share two connections, however many are asked for, and leave the rest to the gate. */
+const inTurn = pLimit(2);
+
+/** Few enough that writing their lines never holds up another request for long. */
+const TRIPS_PER_BATCH = 200;
+
+const scopeOf = async (
+  { pool, clock }: ReportParts,
+  caller: Caller,
+  { center, from, to }: ReportRange,
+): Promise<ReportScope> => ({
+  center: requireCenter(caller, center),
+  from,
+  to,
+  now: clock.now().toISOString(),
+  thresholds: await listThresholds(pool, center),
+  event_types: await listEventTypes(pool, center),
+});
+
+export const readReport = async (parts: ReportParts, caller: Caller, range: ReportRange) => {
+  const scope = await scopeOf(parts, caller, range);
+  const [trips, events, departed_before] = await Promise.all([
+    inTurn(() => tallyTrips(parts.pool, scope)),
+    inTurn(() => tallyEvents(parts.pool, scope.center, scope)),
+    inTurn(() => tallyDepartures(parts.pool, scope.center, periodBefore(scope))),
+  ]);
+  return reportFrom({ ...trips, events, departed_before }, scope);
+};
+
+/**
+ * The file's trips are settled first, so that one that moves meanwhile is neither lost nor
+ * repeated. Each batch is then read only when the reader is ready for it, and no connection is
+ * held in between: a slow reader costs the database nothing.
+ */
+export const exportTrips = async (parts: ReportParts, caller: Caller, range: ReportRange) => {
+  const scope = await scopeOf(parts, caller, range);
+  const batches = await inTurn(() => listTripBatches(parts.pool, scope, TRIPS_PER_BATCH));
+  const { name, mime, head, lineOf } = tripsCsvFor(scope);
+
+  async function* text() {
+    yield head;
+    for (const ids of batches) {
+      yield (await inTurn(() => readTripBatch(parts.pool, ids))).map(lineOf).join('');
+    }
+  }
+
+  return { name, mime, body: Readable.from(text(), { objectMode: false }) };
+};
