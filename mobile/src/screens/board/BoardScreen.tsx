@@ -1,3 +1,121 @@
+import { YARD_STATUSES, clockText } from '@outgate/domain';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ChipRow } from '../../components/ChipRow';
+import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { Txt } from '../../components/Txt';
+import { BoardBlank } from '../../features/board/BoardBlank';
+import { BoardColumns } from '../../features/board/BoardColumns';
+import { boardGroups, type BoardFilter } from '../../features/board/boardGroups';
+import { BoardList } from '../../features/board/BoardList';
+import { StatusCounts } from '../../features/board/StatusCounts';
+import { StayAwake } from '../../features/board/StayAwake';
+import { useYardPicture } from '../../features/board/useYardPicture';
+import { useNow } from '../../features/yard/useNow';
+import { useYard } from '../../features/yard/useYard';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useWideScreen } from '../../hooks/useWideScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { themedStyles } from '../../theme/themedStyles';
 
-export const BoardScreen = () => <Screen title="Board">{null}</Screen>;
+/** The live yard, by status: a list on a phone, six columns on a desk or a wall. */
+export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Board'>) => {
+  const styles = useStyles();
+  const wide = useWideScreen();
+  const now = useNow();
+  const { center } = useYard();
+  const { yard, error, reload } = useYardPicture();
+  const refresh = useRefresh(reload);
+
+  const frame = {
+    title: 'Board',
+    subtitle: center.name,
+    wide,
+    actions: (
+      <>
+        <Button
+          label="Docks"
+          variant="bare"
+          size="small"
+          onPress={() => navigation.navigate('Docks')}
+        />
+        {refresh.button}
+      </>
+    ),
+  };
+
+  if (!yard) {
+    return (
+      <Screen {...frame}>
+        {error ? <Failure error={error} onRetry={reload} /> : <Skeleton rows={4} height={124} />}
+      </Screen>
+    );
+  }
+
+  const filter = params?.show === 'late' || params?.show === 'flagged' ? params.show : 'all';
+  const only = wide ? undefined : YARD_STATUSES.find((status) => status === params?.status);
+  const { groups, counts } = boardGroups(yard.trips, yard.thresholds, filter, now);
+  const shown = groups.filter(({ status }) => !only || status === only);
+  const blank = shown.every(({ trips }) => trips.length === 0);
+
+  const header = (
+    <View style={styles.header}>
+      {!wide && (
+        <StatusCounts
+          groups={groups}
+          only={only}
+          onChange={(status) => navigation.setParams({ status })}
+        />
+      )}
+      <View style={wide && styles.toolbar}>
+        <ChipRow<BoardFilter>
+          label="Show"
+          value={filter}
+          onChange={(show) => navigation.setParams({ show: show === 'all' ? undefined : show })}
+          options={[
+            { value: 'all', label: 'All', count: counts.all },
+            { value: 'late', label: 'Late', icon: 'time-outline', count: counts.late },
+            { value: 'flagged', label: 'Flagged', icon: 'flag-outline', count: counts.flagged },
+          ]}
+        />
+        {wide && (
+          <Txt variant="headline" tabular>
+            {clockText(now, center.timezone)}
+          </Txt>
+        )}
+      </View>
+      {blank && (
+        <BoardBlank
+          filter={counts.all > 0 ? filter : null}
+          onClearFilters={() => navigation.setParams({ show: undefined, status: undefined })}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen {...frame} scroll={false}>
+      {wide && <StayAwake />}
+      {wide && !blank ? (
+        <>
+          {header}
+          <BoardColumns groups={groups} />
+        </>
+      ) : (
+        <BoardList groups={shown} header={header} refreshControl={refresh.pull} />
+      )}
+    </Screen>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  header: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+  toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+}));

@@ -1,3 +1,88 @@
+import { can } from '@outgate/domain';
+import { useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { Blank } from '../../components/Blank';
+import { CardList } from '../../components/CardList';
+import { ChipRow } from '../../components/ChipRow';
+import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { DOCK_USE_NAMES, dockStates } from '../../features/board/dockStates';
+import { DockTile } from '../../features/board/DockTile';
+import { StayAwake } from '../../features/board/StayAwake';
+import { useYardPicture } from '../../features/board/useYardPicture';
+import { useYard } from '../../features/yard/useYard';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useWideScreen } from '../../hooks/useWideScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { themedStyles } from '../../theme/themedStyles';
 
-export const DocksScreen = () => <Screen title="Docks">{null}</Screen>;
+/** Every dock, with the unit at it and its minutes. */
+export const DocksScreen = ({ navigation }: ScreenProps<'Docks'>) => {
+  const styles = useStyles();
+  const wide = useWideScreen();
+  const { fontScale } = useWindowDimensions();
+  const { center, user } = useYard();
+  const { yard, error, reload } = useYardPicture();
+  const refresh = useRefresh(reload);
+  const [only, setOnly] = useState<string>();
+
+  const frame = { title: 'Docks', subtitle: center.name, wide, actions: refresh.button };
+  const states = yard ? dockStates(yard.docks, yard.trips) : [];
+  const inUse = (use?: string) => states.filter((state) => !use || state.use === use);
+  const abreast = Math.max(1, Math.round((wide ? 6 : 2) / Math.max(1, fontScale)));
+
+  if (!yard) {
+    return (
+      <Screen {...frame}>
+        {error ? <Failure error={error} onRetry={reload} /> : <Skeleton height={132} />}
+      </Screen>
+    );
+  }
+
+  if (states.length === 0) {
+    const add = () => navigation.navigate('MoreTab', { screen: 'AdminDocks', initial: false });
+    return (
+      <Screen {...frame}>
+        <Blank
+          icon="business-outline"
+          title="No docks yet"
+          message="A supervisor adds them under More, in Admin."
+          action={can(user.role, 'administer') ? { label: 'Add docks', onPress: add } : undefined}
+        />
+      </Screen>
+    );
+  }
+
+  const chips = [[undefined, 'All'] as const, ...Object.entries(DOCK_USE_NAMES)].map(
+    ([value, label]) => ({ value, label, count: inUse(value).length }),
+  );
+
+  return (
+    <Screen {...frame} scroll={false}>
+      {wide && <StayAwake />}
+      <CardList
+        key={abreast}
+        numColumns={abreast}
+        data={inUse(only)}
+        keyExtractor={({ dock }) => dock.id}
+        renderItem={({ item }) => (
+          <View style={abreast > 1 && [styles.cell, { width: `${100 / abreast}%` }]}>
+            <DockTile state={item} />
+          </View>
+        )}
+        columnWrapperStyle={abreast > 1 && styles.row}
+        refreshControl={refresh.pull}
+        ListHeaderComponent={
+          <ChipRow label="Show" options={chips} value={only} onChange={setOnly} />
+        }
+        ListEmptyComponent={<Blank icon="business-outline" title="None right now" />}
+      />
+    </Screen>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  row: { marginHorizontal: -space.md / 2 },
+  cell: { paddingHorizontal: space.md / 2 },
+}));

@@ -1,3 +1,39 @@
+import { STATUS_NAMES, isEditable, type Trip } from '@outgate/domain';
+import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
+import { toast } from '../../components/toasts';
+import { ConflictDialog } from '../../features/trips/form/ConflictDialog';
+import { TripFields } from '../../features/trips/form/TripFields';
+import { useTripEdit } from '../../features/trips/form/useTripEdit';
+import { TripUnread } from '../../features/trips/TripUnread';
+import { useSaveAndLeave } from '../../features/trips/useSaveAndLeave';
+import { useTripRecord } from '../../features/yard/useTripRecord';
+import { useYardNavigation, type ScreenProps } from '../../navigation/routes';
 
-export const EditTripScreen = () => <Screen title="EditTrip">{null}</Screen>;
+/** Changes a trip's plan, until its loading starts. */
+export const EditTripScreen = ({ route }: ScreenProps<'EditTrip'>) => {
+  const { trip, ...read } = useTripRecord(route.params.tripId);
+  return trip ? <EditTrip key={trip.id} trip={trip} /> : <TripUnread title="Edit trip" {...read} />;
+};
+
+const EditTrip = ({ trip }: { trip: Trip }) => {
+  const navigation = useYardNavigation();
+  const { conflict, dismissConflict, ...draft } = useTripEdit(trip);
+  const { save, footer } = useSaveAndLeave('Save changes', draft, () => {
+    toast.good('Changes saved');
+    navigation.popTo('TripDetail', { tripId: trip.id });
+  });
+  const locked = `This trip is ${STATUS_NAMES[trip.status]}, so it can no longer be edited.`;
+
+  return (
+    <Screen
+      title="Edit trip"
+      subtitle={trip.code}
+      banner={!isEditable(trip.status) && <Banner message={locked} />}
+      footer={footer}
+    >
+      <TripFields form={draft.form} onSave={save} />
+      {conflict && <ConflictDialog {...conflict} onSave={save} onClose={dismissConflict} />}
+    </Screen>
+  );
+};

@@ -1,3 +1,95 @@
+import { STATUS_NAMES, TRIP_STATUSES, can } from '@outgate/domain';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
+import { DayFilter } from '../../features/trips/list/DayFilter';
+import { NO_FILTERS, readFilters } from '../../features/trips/list/tripFilters';
+import { TripResults } from '../../features/trips/list/TripResults';
+import { TripSearchBox } from '../../features/trips/list/TripSearchBox';
+import { useTripSearch } from '../../features/trips/list/useTripSearch';
+import { useYard } from '../../features/yard/useYard';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useWideScreen } from '../../hooks/useWideScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { themedStyles } from '../../theme/themedStyles';
 
-export const TripListScreen = () => <Screen title="TripList">{null}</Screen>;
+const STATUS_CHOICES = [
+  { value: undefined, label: 'All' },
+  ...TRIP_STATUSES.map((status) => ({ value: status, label: STATUS_NAMES[status] })),
+];
+
+/** Every trip of the center. The filters live in the address, so they survive Back and a reload. */
+export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'TripList'>) => {
+  const styles = useStyles();
+  const wide = useWideScreen();
+  const { user, center } = useYard();
+  const filters = readFilters(params);
+  const search = useTripSearch(filters);
+  const refresh = useRefresh(search.reload);
+  const plans = can(user.role, 'planTrips');
+  const filtered = Object.values(filters).some(Boolean);
+
+  const newTrip = plans && (
+    <Button
+      label="New trip"
+      icon="add"
+      size={wide ? 'small' : 'large'}
+      onPress={() => navigation.navigate('NewTrip')}
+      style={wide ? styles.inHeader : styles.floating}
+    />
+  );
+
+  return (
+    <Screen
+      title="Trips"
+      subtitle={center.name}
+      wide={wide}
+      scroll={false}
+      actions={
+        <>
+          {plans && (
+            <Button
+              label="Import"
+              variant="bare"
+              size="small"
+              onPress={() => navigation.navigate('TripImport')}
+            />
+          )}
+          {wide && newTrip}
+        </>
+      }
+    >
+      <View style={styles.filters}>
+        <View style={styles.searchRow}>
+          <View style={styles.search}>
+            <TripSearchBox search={params?.q} onSearch={(q) => navigation.setParams({ q })} />
+          </View>
+          <DayFilter {...filters} onChange={(days) => navigation.setParams(days)} />
+        </View>
+        <ChipRow
+          label="Status"
+          options={STATUS_CHOICES}
+          value={filters.status}
+          onChange={(status) => navigation.setParams({ status })}
+        />
+      </View>
+      <TripResults
+        // Another search starts from the top.
+        key={JSON.stringify(filters)}
+        search={search}
+        refreshControl={refresh.pull}
+        onClearFilters={filtered ? () => navigation.setParams(NO_FILTERS) : undefined}
+      />
+      {!wide && newTrip}
+    </Screen>
+  );
+};
+
+const useStyles = themedStyles(({ shadow, space }) => ({
+  filters: { gap: space.md, paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.md },
+  searchRow: { flexDirection: 'row', gap: space.sm, maxWidth: 720 },
+  search: { flex: 1 },
+  inHeader: { marginHorizontal: space.sm },
+  floating: { position: 'absolute', right: space.lg, bottom: space.lg, boxShadow: shadow },
+}));

@@ -1,0 +1,37 @@
+import { can } from '@outgate/domain';
+import { Blank } from '../../components/Blank';
+import { useYardNavigation } from '../../navigation/routes';
+import { useYard } from '../yard/useYard';
+import type { BoardFilter } from './boardGroups';
+
+const NO_MATCH = {
+  all: { icon: 'funnel-outline', title: 'No trips in this status' },
+  late: { icon: 'checkmark-circle-outline', tone: 'good', title: 'Nothing here is late' },
+  flagged: { icon: 'shield-checkmark-outline', tone: 'good', title: 'No seal here is flagged' },
+} as const;
+
+interface BoardBlankProps {
+  /** What hides the trips, when there are some. */
+  filter: BoardFilter | null;
+  onClearFilters: () => void;
+}
+
+/** A Board with no card on it, and what to do about that. */
+export const BoardBlank = ({ filter, onClearFilters }: BoardBlankProps) => {
+  const navigation = useYardNavigation();
+  const plans = can(useYard().user.role, 'planTrips');
+  if (filter) {
+    return (
+      <Blank {...NO_MATCH[filter]} action={{ label: 'Clear filters', onPress: onClearFilters }} />
+    );
+  }
+  const create = () => navigation.navigate('NewTrip');
+  return (
+    <Blank
+      icon="grid-outline"
+      title="The yard is clear"
+      message="A trip shows here from its assignment until a day after it departs."
+      action={plans ? { label: 'New trip', icon: 'add', onPress: create } : undefined}
+    />
+  );
+};

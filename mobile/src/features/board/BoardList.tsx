@@ -1,0 +1,49 @@
+import type { Trip } from '@outgate/domain';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { SectionList, View, type ScrollViewProps } from 'react-native';
+import { themedStyles } from '../../theme/themedStyles';
+import { TripCard } from '../trips/TripCard';
+import type { BoardGroup } from './boardGroups';
+import { GroupHeading } from './GroupHeading';
+
+interface BoardListProps {
+  groups: BoardGroup[];
+  /** Scrolls away with the cards. */
+  header: ReactElement;
+  refreshControl: ScrollViewProps['refreshControl'];
+}
+
+/** Board on a phone: one list, in which each status's heading stays in sight above its cards. */
+export const BoardList = ({ groups, header, refreshControl }: BoardListProps) => {
+  const styles = useStyles();
+  const list = useRef<SectionList<Trip, BoardGroup>>(null);
+  useScrollToTop(list);
+
+  return (
+    <SectionList
+      ref={list}
+      sections={groups
+        .filter(({ trips }) => trips.length > 0)
+        .map((group) => ({ ...group, key: group.status, data: group.trips }))}
+      keyExtractor={(trip) => trip.id}
+      renderSectionHeader={({ section }) => <GroupHeading group={section} />}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <TripCard trip={item} place="board" />
+        </View>
+      )}
+      stickySectionHeadersEnabled
+      initialNumToRender={7}
+      windowSize={7}
+      refreshControl={refreshControl}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  content: { paddingBottom: space.md },
+  row: { paddingHorizontal: space.lg, paddingBottom: space.md },
+}));

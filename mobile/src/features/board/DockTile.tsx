@@ -1,0 +1,87 @@
+import { STATUS_NAMES, type Trip } from '@outgate/domain';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Pill } from '../../components/Pill';
+import { Tappable } from '../../components/Tappable';
+import { Txt } from '../../components/Txt';
+import { useYardNavigation } from '../../navigation/routes';
+import type { Tone } from '../../theme/theme';
+import { themedStyles } from '../../theme/themedStyles';
+import { TripMarks } from '../trips/TripMarks';
+import { useWait } from '../trips/useWait';
+import { WaitClock } from '../trips/WaitClock';
+import { DOCK_USE_NAMES, type DockState, type DockUse } from './dockStates';
+
+const TONES: Record<DockUse, Tone> = {
+  free: 'good',
+  reserved: 'arrived',
+  loading: 'loading',
+  loaded: 'loaded',
+};
+
+interface DockTileProps {
+  state: DockState;
+}
+
+/** One dock, drawn as its bay: empty, or with each unit that holds it. */
+export const DockTile = ({ state: { dock, use, trips } }: DockTileProps) => {
+  const styles = useStyles();
+  return (
+    <Card role="group" aria-label={dock.label} style={styles.tile}>
+      <View accessible style={styles.head}>
+        <Txt variant="title" style={styles.label}>
+          {dock.label}
+        </Txt>
+        <Pill label={DOCK_USE_NAMES[use]} tone={TONES[use]} />
+      </View>
+      {trips.map((trip) => (
+        <Unit key={trip.id} trip={trip} />
+      ))}
+      {use === 'free' && <View style={[styles.bay, styles.empty]} />}
+    </Card>
+  );
+};
+
+const Unit = ({ trip }: { trip: Trip }) => {
+  const styles = useStyles();
+  const navigation = useYardNavigation();
+  const wait = useWait(trip);
+  return (
+    <Tappable
+      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+      style={[styles.bay, wait.late ? styles.late : styles.taken]}
+    >
+      <Txt variant="strong">{trip.unit_plate}</Txt>
+      <Txt variant="caption" tone="second">
+        {trip.code} · {STATUS_NAMES[trip.status]}
+      </Txt>
+      <WaitClock wait={wait} />
+      <TripMarks trip={trip} />
+    </Tappable>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
+  tile: { flexGrow: 1, gap: space.sm, padding: space.sm },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    paddingLeft: space.xs,
+    paddingTop: 2,
+  },
+  label: { flexShrink: 1 },
+  bay: {
+    flexGrow: 1,
+    gap: 3,
+    minHeight: 79,
+    padding: space.sm,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+  },
+  empty: { borderStyle: 'dashed', borderColor: colors.hairline },
+  taken: { borderColor: colors.panel, backgroundColor: colors.panel },
+  late: { borderColor: colors.lateEdge, backgroundColor: tones.late.wash },
+}));

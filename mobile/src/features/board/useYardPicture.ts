@@ -1,0 +1,13 @@
+import { useBoard } from '../yard/useBoard';
+import { useYardSetup } from '../yard/useYardSetup';
+
+/** The trips together with the setup, since without it a late trip or a busy dock would not show. */
+export const useYardPicture = () => {
+  const board = useBoard();
+  const setup = useYardSetup();
+  return {
+    yard: board.data && setup.data && { trips: board.data, ...setup.data },
+    error: board.error ?? setup.error,
+    reload: () => Promise.all([board.refetch(), setup.refetch()]),
+  };
+};

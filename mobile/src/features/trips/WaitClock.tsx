@@ -1,0 +1,24 @@
+import { minutesText } from '@outgate/domain';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Txt } from '../../components/Txt';
+import type { Wait } from './useWait';
+
+interface WaitClockProps {
+  wait: Wait;
+}
+
+/** The minutes in a status. Past the limit it says "Late", so that colour is never the only sign. */
+export const WaitClock = ({ wait: { minutes, late } }: WaitClockProps) => (
+  <View style={styles.clock}>
+    <Icon name={late ? 'time' : 'time-outline'} tone={late ? 'late' : 'second'} size={15} />
+    <Txt variant="smallStrong" tone={late ? 'late' : 'main'} tabular style={styles.text}>
+      {late ? `Late · ${minutesText(minutes)}` : minutesText(minutes)}
+    </Txt>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  clock: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%' },
+  text: { flexShrink: 1 },
+});

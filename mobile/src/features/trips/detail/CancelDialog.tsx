@@ -1,0 +1,33 @@
+import type { Trip } from '@outgate/domain';
+import { cancellationSchema } from '@outgate/domain/schemas';
+import { useOnlineAction } from '../../yard/useOnlineAction';
+import { useYard } from '../../yard/useYard';
+import { ReasonDialog } from '../ReasonDialog';
+
+interface CancelDialogProps {
+  trip: Trip;
+  onClose: () => void;
+}
+
+/** Cancels a trip, for a reason. */
+export const CancelDialog = ({ trip, onClose }: CancelDialogProps) => {
+  const { api, tripCache } = useYard();
+  const cancelling = useOnlineAction(
+    'Cancelling a trip',
+    async (reason: string) => tripCache.absorb(await api.cancelTrip(trip.id, reason)),
+    onClose,
+  );
+  const inYard = trip.status === 'assigned' ? '' : `${trip.unit_plate} is already in the yard. `;
+
+  return (
+    <ReasonDialog
+      title={`Cancel ${trip.code}?`}
+      message={`${inYard}Cancelling cannot be undone, but the trip can be copied as a new one.`}
+      confirmLabel="Cancel trip"
+      cancelLabel="Keep trip"
+      schema={cancellationSchema}
+      action={cancelling}
+      onClose={onClose}
+    />
+  );
+};

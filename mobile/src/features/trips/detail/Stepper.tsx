@@ -1,0 +1,96 @@
+import { STATUS_NAMES, YARD_STATUSES, clockText, type Trip } from '@outgate/domain';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Txt } from '../../../components/Txt';
+import { themedStyles } from '../../../theme/themedStyles';
+import { useYard } from '../../yard/useYard';
+
+/** Six names share a phone's width, so they shrink to fit. The status pill follows the text size. */
+const FITTED = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.2 };
+
+interface StepperProps {
+  trip: Trip;
+}
+
+/** How far through the yard a trip has come, and when it got to each status. */
+export const Stepper = ({ trip }: StepperProps) => {
+  const styles = useStyles();
+  const { timezone } = useYard().center;
+  const cancelled = trip.status === 'cancelled';
+  const furthest = YARD_STATUSES.findLastIndex((status) =>
+    cancelled ? status === 'assigned' || trip[`${status}_at`] : status === trip.status,
+  );
+  const filled = cancelled ? styles.stopped : styles.filled;
+  const barInto = (index: number) => [
+    styles.bar,
+    index <= furthest && filled,
+    (index === 0 || index === YARD_STATUSES.length) && styles.none,
+  ];
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${cancelled ? 'Stopped at step' : 'Step'} ${furthest + 1} of ${YARD_STATUSES.length}`}
+      style={styles.panel}
+    >
+      {YARD_STATUSES.map((status, index) => {
+        const reached = index <= furthest;
+        const at = trip[`${status}_at`];
+        return (
+          <View key={status} style={styles.step}>
+            <View style={styles.track}>
+              <View style={barInto(index)} />
+              <View style={[styles.dot, reached ? filled : styles.ahead]}>
+                {reached && <Icon name="checkmark" tone="onAccent" size={13} />}
+              </View>
+              <View style={barInto(index + 1)} />
+            </View>
+            <Txt
+              {...FITTED}
+              variant="label"
+              tone={reached ? 'main' : 'faint'}
+              center
+              style={styles.name}
+            >
+              {STATUS_NAMES[status]}
+            </Txt>
+            {reached && at !== null && (
+              <Txt {...FITTED} variant="caption" tone="second" center>
+                {clockText(at, timezone)}
+              </Txt>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  panel: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    paddingTop: space.lg,
+    paddingBottom: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: colors.panel,
+  },
+  step: { flexGrow: 1, flexShrink: 1 },
+  track: { flexDirection: 'row', alignItems: 'center', marginBottom: 6 },
+  bar: { flex: 1, height: 6, backgroundColor: colors.hairline },
+  dot: {
+    zIndex: 1,
+    width: 18,
+    height: 18,
+    marginHorizontal: -2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  ahead: { borderWidth: 2, borderColor: colors.fieldEdge, backgroundColor: colors.card },
+  filled: { backgroundColor: colors.accent },
+  stopped: { backgroundColor: colors.fieldEdge },
+  none: { opacity: 0 },
+  name: { letterSpacing: -0.3, textTransform: 'none' },
+}));

@@ -1,0 +1,93 @@
+import { can, isEditable, isOpen, type Trip } from '@outgate/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
+import { Txt } from '../../../components/Txt';
+import { useYardNavigation } from '../../../navigation/routes';
+import { themedStyles } from '../../../theme/themedStyles';
+import { useProjectedTrip } from '../../sync/queuedEvents';
+import { useYard } from '../../yard/useYard';
+import { CancelDialog } from './CancelDialog';
+import { useNextMoves } from './useNextMoves';
+
+interface TripActionsProps {
+  trip: Trip;
+}
+
+/** Whatever this person may do to the trip besides its next step. */
+export const TripActions = ({ trip }: TripActionsProps) => {
+  const styles = useStyles();
+  const navigation = useYardNavigation();
+  const plans = can(useYard().user.role, 'planTrips');
+  const { id: tripId, status } = useProjectedTrip(trip);
+  const [, ...sideMoves] = useNextMoves(trip);
+  const [cancelling, setCancelling] = useState(false);
+
+  return (
+    <View style={styles.actions}>
+      {sideMoves.map((move) => (
+        <Action key={move.label} {...move} />
+      ))}
+      <Action
+        label="Other event"
+        icon="add-circle-outline"
+        onPress={() => navigation.navigate('EventForm', { tripId })}
+      />
+      {plans && isEditable(status) && (
+        <Action
+          label="Edit trip"
+          icon="create-outline"
+          onPress={() => navigation.navigate('EditTrip', { tripId })}
+        />
+      )}
+      {plans && (
+        <Action
+          label="Copy as new trip"
+          icon="copy-outline"
+          onPress={() => navigation.navigate('NewTrip', { copyOf: tripId })}
+        />
+      )}
+      {plans && isOpen(status) && (
+        <Action
+          label="Cancel trip"
+          icon="close-circle-outline"
+          danger
+          onPress={() => setCancelling(true)}
+        />
+      )}
+      {cancelling && <CancelDialog trip={trip} onClose={() => setCancelling(false)} />}
+    </View>
+  );
+};
+
+interface ActionProps {
+  label: string;
+  icon: IconName;
+  danger?: boolean;
+  onPress: () => void;
+}
+
+const Action = ({ label, icon, danger, onPress }: ActionProps) => (
+  <Tappable onPress={onPress} style={useStyles().action}>
+    <Icon name={icon} tone={danger ? 'bad' : 'accent'} size={22} />
+    <Txt variant="caption" tone={danger ? 'bad' : 'main'} center>
+      {label}
+    </Txt>
+  </Tappable>
+);
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 10,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,44 @@
+import { countText, dayAndClockText, isOpen, type Trip } from '@outgate/domain';
+import { Card } from '../../../components/Card';
+import { Facts } from '../../../components/Facts';
+import { Section } from '../../../components/Section';
+import { useYard } from '../../yard/useYard';
+
+interface TripFactsProps {
+  trip: Trip;
+}
+
+/** What Traffic planned, and what the yard has added to it. */
+export const TripFacts = ({ trip }: TripFactsProps) => {
+  const { user, center } = useYard();
+  // The agent at the gate has to read the outgoing seal off the unit, not off this screen.
+  const sealToCheck = user.role === 'operations' && isOpen(trip.status) && trip.expected_seal;
+  return (
+    <Card>
+      <Section title="Details">
+        <Facts
+          facts={[
+            { label: 'Destination', value: trip.destination },
+            {
+              label: 'Planned loading',
+              value: dayAndClockText(trip.planned_load_at, center.timezone),
+            },
+            { label: 'Carrier', value: trip.carrier },
+            { label: 'Driver', value: trip.driver_name },
+            { label: 'Plate', value: trip.unit_plate },
+            { label: 'Trailer', value: trip.trailer_no },
+            { label: 'Dock', value: trip.dock_label },
+            { label: 'Pallets', value: trip.pallet_count && countText(trip.pallet_count) },
+            {
+              label: trip.departed_at ? 'Outgoing seal' : 'Seal',
+              value: sealToCheck ? 'Checked at departure' : trip.seal_no,
+              tone: trip.seal_mismatch ? 'bad' : 'main',
+            },
+            { label: 'Expected seal', value: trip.seal_mismatch ? trip.expected_seal : null },
+            { label: 'Notes', value: trip.notes, wide: true },
+          ]}
+        />
+      </Section>
+    </Card>
+  );
+};

@@ -1,0 +1,89 @@
+import { STATUS_NAMES, isOpen, minutesText, type Trip } from '@outgate/domain';
+import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { StatusPill } from '../../../components/StatusPill';
+import { Txt } from '../../../components/Txt';
+import { useYardNavigation } from '../../../navigation/routes';
+import { themedStyles } from '../../../theme/themedStyles';
+import { useQueuedEvents } from '../../sync/queuedEvents';
+import { TripMarks } from '../TripMarks';
+import { useWait } from '../useWait';
+import { WaitClock } from '../WaitClock';
+import { Whereabouts } from '../Whereabouts';
+
+interface TripHeadingProps {
+  trip: Trip;
+}
+
+/** Which trip this is, where it stands, and anything about it that needs attention. */
+export const TripHeading = ({ trip }: TripHeadingProps) => {
+  const styles = useStyles();
+  const navigation = useYardNavigation();
+  const wait = useWait(trip);
+  const failed = useQueuedEvents(trip.id).find(({ state }) => state === 'failed');
+  const review = () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.ends}>
+        <View accessible style={styles.code}>
+          <Txt variant="label" tone="faint">
+            Trip code
+          </Txt>
+          <Txt variant="title" selectable>
+            {trip.code}
+          </Txt>
+        </View>
+        <View accessible role="status" aria-label={`Status: ${STATUS_NAMES[trip.status]}`}>
+          <StatusPill status={trip.status} large />
+        </View>
+      </View>
+      {isOpen(trip.status) && (
+        <View accessible style={styles.ends}>
+          <Whereabouts trip={trip} />
+          <WaitClock wait={wait} />
+        </View>
+      )}
+      <TripMarks trip={trip} />
+      {wait.late && wait.limit !== null && (
+        <Banner
+          tone="late"
+          message={`${minutesText(wait.minutes - wait.limit)} over the ${minutesText(wait.limit)} limit for ${STATUS_NAMES[trip.status]}.`}
+        />
+      )}
+      {trip.seal_mismatch && (
+        <Banner
+          tone="bad"
+          message={`It left with seal ${trip.seal_no}, but was sealed with ${trip.expected_seal}.`}
+        />
+      )}
+      {trip.cancel_reason !== null && (
+        <Banner
+          tone="bad"
+          icon="close-circle"
+          title="Why it was cancelled"
+          message={trip.cancel_reason}
+        />
+      )}
+      {failed && (
+        <Banner
+          tone="bad"
+          message={`${failed.type_label} is not on the record yet.`}
+          action={{ label: 'Review', onPress: review }}
+        />
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  heading: { gap: space.sm },
+  code: { flexShrink: 1 },
+  ends: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+}));

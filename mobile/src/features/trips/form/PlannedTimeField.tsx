@@ -1,0 +1,49 @@
+import { HOUR, clockText, instantAt } from '@outgate/domain';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { Suggestions } from '../../../components/form/Suggestions';
+import { useNow } from '../../yard/useNow';
+import { useYard } from '../../yard/useYard';
+import type { TripFormState } from './useTripForm';
+
+const SLOT = HOUR / 2;
+
+interface PlannedTimeFieldProps {
+  form: TripFormState;
+}
+
+/** The planned loading time, with the next half hours a tap away. */
+export const PlannedTimeField = ({ form: { control, setValue } }: PlannedTimeFieldProps) => {
+  const { timezone } = useYard().center;
+  const chosen = useWatch({ control, name: 'planned_load_at' });
+  const nextSlot = useNow((now) => Math.ceil(Date.parse(now) / SLOT));
+  const slots = Array.from({ length: 6 }, (_, later) => instantAt((nextSlot + later) * SLOT));
+  const byClock = new Map(slots.map((slot) => [clockText(slot, timezone), slot]));
+
+  return (
+    <View style={styles.field}>
+      <DateTimeField
+        control={control}
+        name="planned_load_at"
+        label="Planned loading time"
+        required
+        timezone={timezone}
+      />
+      {!chosen && (
+        <Suggestions
+          all={[...byClock.keys()]}
+          typed=""
+          onAccept={(clock) =>
+            setValue('planned_load_at', byClock.get(clock) ?? '', {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
+          }
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

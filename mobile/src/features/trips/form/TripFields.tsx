@@ -1,0 +1,90 @@
+import { FIELD_NAMES, tidyCode, tidyPlate, type TripPlan } from '@outgate/domain';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { TextField } from '../../../components/form/TextField';
+import { useWideScreen } from '../../../hooks/useWideScreen';
+import { useYard } from '../../yard/useYard';
+import { PlannedTimeField } from './PlannedTimeField';
+import type { TripFormState } from './useTripForm';
+import { useTripSuggestions } from './useTripSuggestions';
+
+interface TripFieldsProps {
+  form: TripFormState;
+  /** Adds the two fields that can never be changed afterwards. */
+  isNew?: boolean;
+  onSave: () => void;
+}
+
+/** The fields of a new or edited trip. Enter moves on to the next. */
+export const TripFields = ({ form, isNew = false, onSave }: TripFieldsProps) => {
+  const { center } = useYard();
+  const atDesk = useWideScreen();
+  const recent = useTripSuggestions(form);
+  const { control } = form;
+
+  const bound = (name: keyof TripPlan) => ({ control, name, label: FIELD_NAMES[name] });
+  const before = (next: keyof TripPlan) =>
+    ({
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(next),
+    }) as const;
+
+  return (
+    <>
+      <TextField
+        {...bound('destination')}
+        {...before('carrier')}
+        required
+        autoFocus={atDesk && isNew}
+        autoCapitalize="words"
+        suggestions={recent.destinations}
+      />
+      <TextField
+        {...bound('carrier')}
+        {...before('unit_plate')}
+        required
+        autoCapitalize="words"
+        suggestions={recent.carriers}
+      />
+      <TextField
+        {...bound('unit_plate')}
+        {...before('trailer_no')}
+        label="Unit plate"
+        required
+        autoCapitalize="characters"
+        tidy={tidyPlate}
+        suggestions={recent.plates}
+        onSuggestion={recent.fillFromUnit}
+      />
+      <TextField {...bound('trailer_no')} {...before('driver_name')} autoCapitalize="characters" />
+      <TextField
+        {...bound('driver_name')}
+        required
+        autoCapitalize="words"
+        suggestions={recent.drivers}
+      />
+      <PlannedTimeField form={form} />
+      <TextField {...bound('notes')} multiline />
+      {isNew && (
+        <>
+          <TextField
+            control={control}
+            name="code"
+            label="Trip code"
+            hint={`Leave it blank to get the next ${center.code} number.`}
+            autoCapitalize="characters"
+            tidy={tidyCode}
+            onSubmitEditing={atDesk ? onSave : undefined}
+          />
+          <DateTimeField
+            control={control}
+            name="assigned_at"
+            label="Assigned at"
+            hint="Set it earlier if the unit is already here. Up to 24 hours back."
+            timezone={center.timezone}
+          />
+        </>
+      )}
+    </>
+  );
+};

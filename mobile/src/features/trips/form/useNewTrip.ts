@@ -1,0 +1,33 @@
+import { differences, type Trip } from '@outgate/domain';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { now } from '../../../services/clock';
+import { useOnlineAction } from '../../yard/useOnlineAction';
+import { useYard } from '../../yard/useYard';
+import { planOf, useTripForm, type TripEntry } from './useTripForm';
+
+/** A copy keeps the planned time only while that is still ahead. */
+const copyOf = (trip: Trip) => ({
+  ...planOf(trip),
+  planned_load_at: trip.planned_load_at > now() ? trip.planned_load_at : '',
+});
+
+/** Creates one trip, however many times Save has to be tried. */
+export const useNewTrip = (original?: Trip) => {
+  const { api, center, tripCache } = useYard();
+  const form = useTripForm(original && copyOf(original));
+  const [id] = useState(() => randomUUID());
+
+  const saving = useOnlineAction('Creating a trip', async (entry: TripEntry) => {
+    const { code, assigned_at, ...plan } = entry;
+    let receipt = await api.createTrip({ ...entry, id, center_id: center.id });
+    // An earlier try got through without its reply, and the form has been changed since.
+    if (differences(receipt.trip, plan).length > 0) {
+      receipt = await api.editTrip(id, { ...plan, version: 1 });
+    }
+    tripCache.absorb(receipt);
+    return receipt.trip;
+  });
+
+  return { form, saving };
+};

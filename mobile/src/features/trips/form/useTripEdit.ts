@@ -1,0 +1,58 @@
+import {
+  Refusal,
+  differences,
+  type FieldChange,
+  type Trip,
+  type TripRecord,
+} from '@outgate/domain';
+import { useState } from 'react';
+import { useOnlineAction } from '../../yard/useOnlineAction';
+import { useYard } from '../../yard/useYard';
+import { planOf, useTripForm, type TripEntry } from './useTripForm';
+
+export interface EditConflict {
+  /** The trip as the form last knew it. */
+  seen: Trip;
+  latest: TripRecord;
+  mine: FieldChange[];
+}
+
+/**
+ * Edits a trip. If someone else changed it meanwhile, nothing is saved: the form takes their values
+ * wherever this person typed none, and `conflict` says what they did.
+ */
+export const useTripEdit = (trip: Trip) => {
+  const { api, tripCache } = useYard();
+  const [seen, setSeen] = useState(trip);
+  const [conflict, setConflict] = useState<EditConflict | null>(null);
+  const form = useTripForm(planOf(seen));
+
+  const reconcile = async (mine: FieldChange[]) => {
+    const latest = await api.tripRecord(trip.id);
+    tripCache.absorb(latest);
+    const typed = Object.fromEntries(mine.map(({ field, to }) => [field, to]));
+    const merged = { ...planOf(latest.trip), ...typed };
+    // Nothing is left to save, as when the change was this very edit and its reply was lost.
+    if (differences(latest.trip, merged).length === 0) return latest.trip;
+    form.reset(merged, { keepDefaultValues: true });
+    setSeen(latest.trip);
+    setConflict({ seen, latest, mine });
+    return null;
+  };
+
+  const saving = useOnlineAction(
+    'Editing a trip',
+    async ({ code, assigned_at, ...plan }: TripEntry) => {
+      try {
+        const receipt = await api.editTrip(trip.id, { ...plan, version: seen.version });
+        tripCache.absorb(receipt);
+        return receipt.trip;
+      } catch (error) {
+        if (!(error instanceof Refusal && error.code === 'version_mismatch')) throw error;
+        return reconcile(differences(seen, plan));
+      }
+    },
+  );
+
+  return { form, saving, conflict, dismissConflict: () => setConflict(null) };
+};

@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { pickedTimeProblem, type TripPlan } from '@outgate/domain';
+import { newTripSchema, rule } from '@outgate/domain/schemas';
+import { useForm } from 'react-hook-form';
+import type * as z from 'zod';
+import { now } from '../../../services/clock';
+import { useYard } from '../../yard/useYard';
+
+const tripFormSchema = (timezone: string) =>
+  newTripSchema.omit({ id: true, center_id: true }).extend({
+    assigned_at: newTripSchema.shape.assigned_at.superRefine(
+      rule((time) =>
+        time
+          ? pickedTimeProblem(time, { earliest: undefined, latest: now(), timezone })
+          : undefined,
+      ),
+    ),
+  });
+
+export type TripEntry = z.output<ReturnType<typeof tripFormSchema>>;
+
+const BLANK = {
+  destination: '',
+  carrier: '',
+  unit_plate: '',
+  trailer_no: '',
+  driver_name: '',
+  planned_load_at: '',
+  notes: '',
+  code: '',
+  assigned_at: null,
+};
+
+export const planOf = (trip: TripPlan): TripPlan => {
+  const { destination, carrier, unit_plate, trailer_no, driver_name, planned_load_at, notes } =
+    trip;
+  return { destination, carrier, unit_plate, trailer_no, driver_name, planned_load_at, notes };
+};
+
+/** The state of the one form for new and edited trips, under the server's own rules. */
+export const useTripForm = (start?: TripPlan) =>
+  useForm({
+    resolver: zodResolver(tripFormSchema(useYard().center.timezone)),
+    defaultValues: { ...BLANK, ...start },
+  });
+
+export type TripFormState = ReturnType<typeof useTripForm>;

@@ -1,0 +1,114 @@
+import { dayAndClockText, isOpen, type Trip } from '@outgate/domain';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { StatusPill } from '../../../components/StatusPill';
+import { Tappable } from '../../../components/Tappable';
+import { Txt } from '../../../components/Txt';
+import { useYardNavigation } from '../../../navigation/routes';
+import { themedStyles } from '../../../theme/themedStyles';
+import { useYard } from '../../yard/useYard';
+import { TripMarks } from '../TripMarks';
+import { useWait } from '../useWait';
+import { WaitClock } from '../WaitClock';
+
+/** Each column's heading and its share of the width. */
+const COLUMNS = {
+  Trip: { flex: 12 },
+  Status: { flex: 13 },
+  'In status': { flex: 14 },
+  Unit: { flex: 11 },
+  'Carrier and driver': { flex: 20 },
+  Destination: { flex: 19 },
+  Dock: { flex: 6 },
+  'Planned loading': { flex: 14 },
+};
+
+/** The headings of the wide list, which stay above it as it scrolls. */
+export const TripTableHead = () => (
+  <View aria-hidden style={useStyles().head}>
+    {Object.entries(COLUMNS).map(([heading, width]) => (
+      <Txt key={heading} variant="label" tone="second" style={width}>
+        {heading}
+      </Txt>
+    ))}
+  </View>
+);
+
+interface TripTableRowProps {
+  trip: Trip;
+}
+
+/** A trip as one line of the wide list. The whole line opens it. */
+export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
+  const styles = useStyles();
+  const navigation = useYardNavigation();
+  const { timezone } = useYard().center;
+  const wait = useWait(trip);
+
+  return (
+    <Tappable
+      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+      style={[styles.row, wait.late && styles.late]}
+    >
+      <Txt variant="strong" style={COLUMNS.Trip}>
+        {trip.code}
+      </Txt>
+      <View style={[COLUMNS.Status, styles.pills]}>
+        <StatusPill status={trip.status} />
+      </View>
+      <View style={[COLUMNS['In status'], styles.pills]}>
+        {isOpen(trip.status) && <WaitClock wait={wait} />}
+        <TripMarks trip={trip} />
+      </View>
+      <View style={COLUMNS.Unit}>
+        <Txt variant="smallBold">{trip.unit_plate}</Txt>
+        <Beneath text={trip.trailer_no} />
+      </View>
+      <View style={COLUMNS['Carrier and driver']}>
+        <Txt variant="small" numberOfLines={1}>
+          {trip.carrier}
+        </Txt>
+        <Beneath text={trip.driver_name} />
+      </View>
+      <Txt variant="small" numberOfLines={2} style={COLUMNS.Destination}>
+        {trip.destination}
+      </Txt>
+      <Txt variant="smallBold" numberOfLines={2} style={COLUMNS.Dock}>
+        {trip.dock_label}
+      </Txt>
+      <Txt variant="small" tone="second" style={COLUMNS['Planned loading']}>
+        {dayAndClockText(trip.planned_load_at, timezone)}
+      </Txt>
+    </Tappable>
+  );
+});
+
+TripTableRow.displayName = 'TripTableRow';
+
+const Beneath = ({ text }: { text: string | null }) =>
+  text !== null && (
+    <Txt variant="caption" tone="second" numberOfLines={1}>
+      {text}
+    </Txt>
+  );
+
+const useStyles = themedStyles(({ colors, radius, space, tones }) => {
+  const line = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  } as const;
+  return {
+    head: {
+      ...line,
+      marginHorizontal: space.lg,
+      borderRadius: radius.md,
+      backgroundColor: colors.panel,
+    },
+    row: { ...line, minHeight: 56, backgroundColor: colors.canvas, outlineOffset: -2 },
+    late: { backgroundColor: tones.late.wash },
+    pills: { alignItems: 'flex-start', gap: space.xs },
+  };
+});

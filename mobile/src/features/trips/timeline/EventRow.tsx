@@ -1,0 +1,66 @@
+import { eventName, isBackdated, syncedLate, voidProblem, type TripEvent } from '@outgate/domain';
+import { Button } from '../../../components/Button';
+import { useNow } from '../../yard/useNow';
+import { useYard } from '../../yard/useYard';
+import { useYardSetup } from '../../yard/useYardSetup';
+import { useMomentText } from '../useMomentText';
+import { EventDetails } from './EventDetails';
+import { eventLook } from './eventLook';
+import { PhotoStrip } from './PhotoStrip';
+import { Remark } from './Remark';
+import { TimelineRow } from './TimelineRow';
+
+interface EventRowProps {
+  event: TripEvent;
+  last: boolean;
+  onVoid: () => void;
+}
+
+/** A stored event. "Void" is offered for as long as this person may void it. */
+export const EventRow = ({ event, last, onVoid }: EventRowProps) => {
+  const { user } = useYard();
+  const moment = useMomentText();
+  const name = eventName(event.type_key, useYardSetup().data?.event_types);
+  const voidable = useNow((now) => !event.voided && !voidProblem(user, event, now));
+  const { icon, tone } = eventLook(event.type_key);
+
+  return (
+    <TimelineRow
+      title={name}
+      icon={icon}
+      tone={event.voided ? 'neutral' : tone}
+      at={event.occurred_at}
+      by={event.recorded_by_name}
+      struck={event.voided}
+      last={last}
+      action={
+        voidable && (
+          <Button
+            label="Void"
+            aria-label={`Void ${name}`}
+            variant="bare"
+            size="small"
+            tone="faint"
+            onPress={onVoid}
+          />
+        )
+      }
+    >
+      <EventDetails {...event} />
+      <PhotoStrip of={name} photos={event.photo_paths.map((path) => ({ path }))} />
+      {isBackdated(event) && (
+        <Remark mark="Backdated" tone="note" text={`· entered ${moment(event.captured_at)}`} />
+      )}
+      {syncedLate(event) && (
+        <Remark mark="Synced late" tone="note" text={`· received ${moment(event.synced_at)}`} />
+      )}
+      {event.voided_at !== null && (
+        <Remark
+          mark="Voided"
+          tone="bad"
+          text={`${moment(event.voided_at)} by ${event.voided_by_name}: ${event.void_reason}`}
+        />
+      )}
+    </TimelineRow>
+  );
+};

@@ -1,0 +1,42 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { FormProblem } from '../../components/form/FormProblem';
+import { submitTo } from '../../components/form/submitTo';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+
+interface Saveable<Values extends FieldValues, Entry, Saved> {
+  form: UseFormReturn<Values, unknown, Entry>;
+  /** Comes to null when the form has to stay open. */
+  saving: UseMutationResult<Saved, Error, Entry>;
+}
+
+/** A form's way out: the footer that saves it, and the question before it is left unsaved. */
+export const useSaveAndLeave = <Values extends FieldValues, Entry, Saved>(
+  label: string,
+  { form, saving }: Saveable<Values, Entry, Saved>,
+  leave: (saved: NonNullable<Saved>) => void,
+) => {
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const guard = useLeaveGuard(isDirty);
+
+  const save = submitTo(form, (entry) =>
+    saving.mutateAsync(entry, {
+      // Given here, it is skipped if the person has already gone to another screen.
+      onSuccess: (saved) => {
+        if (!saved) return;
+        guard.release();
+        leave(saved);
+      },
+    }),
+  );
+
+  const footer = (
+    <>
+      <FormProblem message={errors.root?.message} />
+      <Button label={label} busy={isSubmitting} onPress={save} />
+      {guard.dialog}
+    </>
+  );
+  return { save, footer };
+};
