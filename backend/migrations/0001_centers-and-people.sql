@@ -88,5 +88,5 @@ CREATE TABLE admin_log (
 
 CREATE INDEX ON admin_log (center_id, id);
 
-CREATE TRIGGER keep_admin_log BEFORE UPDATE OR DELETE ON admin_log
+CREATE TRIGGER keep_admin_log BEFORE UPDATE OR DELETE OR TRUNCATE ON admin_log
   FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();

@@ -1,3 +1,4 @@
+import { config as loadEnvFile } from 'dotenv';
 import { systemClock } from './core/clock.ts';
 import { databaseSettings, readSettings, relyingOn } from './core/settings.ts';
 import { migrate } from './database/migrate.ts';
@@ -27,6 +28,7 @@ const run = async ([name = '', ...args]: string[]) => {
   }
 };
 
+loadEnvFile({ quiet: true });
 await run(process.argv.slice(2)).then(console.log, ({ message }: Error) => {
   console.error(message);
   process.exitCode = 1;

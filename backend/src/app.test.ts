@@ -46,6 +46,26 @@ describe('a failure', () => {
     expect([reply.statusCode, reply.json().error.code]).toEqual([404, 'not_found']);
   });
 
+  const post = (body, type = 'application/json') =>
+    server.anonymous.call('POST', '/auth/session', { body, headers: { 'content-type': type } });
+
+  it('of input names every field, and leads with the first', async () => {
+    expect((await post('{"code_verifier": 7}')).error).toEqual({
+      code: 'invalid_input',
+      message: 'Grant is required',
+      fields: { grant: 'Grant is required', code_verifier: 'Code verifier must be text' },
+    });
+  });
+
+  it.each([
+    [422, 'The request body is not valid JSON', '{"grant":', undefined],
+    [422, 'The request body must be a JSON object', '[]', undefined],
+    [422, 'The request body must be sent as application/json', '<grant/>', 'text/xml'],
+    [413, 'A request body can be at most 64 KB', `"${'x'.repeat(65_535)}"`, undefined],
+  ])('is a %i: %s', async (status, message, body, type) => {
+    expect(await post(body, type)).toMatchObject({ status, error: { message } });
+  });
+
   it('is a 503 while the database is gone, from /health too', async () => {
     const pool = openPool(server.database.url.replace(server.database.name, 'outgate_gone'));
     const app = buildServer({ ...server.parts, pool }, { publicUrl: PUBLIC_URL });

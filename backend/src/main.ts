@@ -1,4 +1,5 @@
 import { access, constants, mkdir } from 'node:fs/promises';
+import { config as loadEnvFile } from 'dotenv';
 import { buildServer } from './app.ts';
 import { systemClock } from './core/clock.ts';
 import { endpointFor } from './core/endpoint.ts';
@@ -43,8 +44,9 @@ const start = async () => {
     await pool.end();
   };
   // npm passes a signal on, so the same one can come twice.
-  for (const signal of ['SIGTERM', 'SIGINT'])
+  for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => void (stopping ??= stop(signal)));
+  }
 
   await relyingOn('HOST and PORT', () => app.listen({ host, port }));
   // People who are signed in need no mail, so the gate stays open while it is down.
@@ -53,6 +55,7 @@ const start = async () => {
     .catch((err: unknown) => app.log.error({ err }, 'SMTP_URL cannot be used: nobody can sign in'));
 };
 
+loadEnvFile({ quiet: true });
 await start().catch((error: unknown) => {
   console.error(error instanceof SettingsProblem ? error.message : error);
   process.exit(1);

@@ -35,10 +35,14 @@ export const databaseUrl = (name: string): string =>
 
 const configuredName = () => decodeURIComponent(configuredUrl().pathname.slice(1));
 
-const explain = (error: unknown, { host, port, user }: pg.Client): DatabaseSetupProblem => {
+const explain = (
+  error: NodeJS.ErrnoException,
+  { host, port, user }: pg.Client,
+): DatabaseSetupProblem => {
   const server = `PostgreSQL at ${host}:${port}`;
   const advice = 'Name a role that may create databases, and its password,';
-  if (error instanceof Error && /password/i.test(error.message)) {
+  // The server refuses a wrong password with a code, and pg itself notices a missing one.
+  if (error.code === '28P01' || /password/i.test(error.message)) {
     return new DatabaseSetupProblem(`${server} wants the right password for "${user}".`, advice);
   }
   if (error instanceof pg.DatabaseError) {
@@ -52,7 +56,7 @@ const onServer = async <Result>(work: (client: pg.Client) => Promise<Result>): P
   const connectionString = databaseUrl('postgres');
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 20_000 });
   try {
-    await client.connect().catch((error) => Promise.reject(explain(error, client)));
+    await client.connect().catch((error: Error) => Promise.reject(explain(error, client)));
     return await work(client);
   } finally {
     await client.end();

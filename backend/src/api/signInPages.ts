@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import formBody from '@fastify/formbody';
 import staticFiles from '@fastify/static';
-import { Refusal } from '@outgate/domain';
+import { mark, Refusal } from '@outgate/domain';
 import { emailField } from '@outgate/domain/schemas';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
@@ -80,6 +80,13 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
     prefix: '/assets',
     maxAge: '1h',
   });
+
+  app.get('/logo.svg', (_request, reply) =>
+    reply
+      .type('image/svg+xml')
+      .header('cache-control', 'max-age=3600')
+      .send(renderPage('logo', mark)),
+  );
 
   app.get('/', { schema: { querystring: link } }, ({ query }, reply) =>
     show(reply, 'email', query),

@@ -44,7 +44,8 @@ export const webApp: FastifyPluginAsync<{ folder: string }> = async (app, { fold
       ),
   });
 
-  app.setNotFoundHandler((request, reply) =>
-    asksForScreen(request) ? reply.code(200).sendFile('index.html') : refuseUnknownAddress(),
-  );
+  app.setNotFoundHandler((request, reply) => {
+    if (!asksForScreen(request)) refuseUnknownAddress();
+    reply.code(200).sendFile('index.html');
+  });
 };

@@ -1,6 +1,5 @@
 import { userInfo } from 'node:os';
 import { resolve } from 'node:path';
-import { config as loadEnvFile } from 'dotenv';
 import * as z from 'zod';
 
 /** The operator has something to correct. Each line of the message names a setting. */
@@ -70,14 +69,16 @@ export const serverSettings = z.object({
 
 export type ServerSettings = z.output<typeof serverSettings>;
 
-/** From the environment, then from .env in the working folder. A blank value counts as none. */
-export const readSettings = <Schema extends z.ZodType>(schema: Schema): z.output<Schema> => {
-  loadEnvFile({ quiet: true });
-  const given = Object.entries(process.env).filter(([, value]) => value?.trim());
+/** A blank value counts as none. */
+export const readSettings = <Schema extends z.ZodType>(
+  schema: Schema,
+  environment = process.env,
+): z.output<Schema> => {
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
   const { data, error } = schema.safeParse(Object.fromEntries(given));
   if (!error) return data;
   const lines = error.issues.map(({ path, message }) => `${path.join()} ${message}`);
-  throw new SettingsProblem(lines.join('\n'));
+  throw new SettingsProblem([...new Set(lines)].join('\n'));
 };
 
 /** Runs a step that depends on a setting, and names the setting if the step fails. */

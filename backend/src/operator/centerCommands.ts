@@ -7,7 +7,9 @@ import { addCenter, editCenter } from '../services/admin/centers.ts';
 import { activeOption, centerWithCode, command } from './command.ts';
 
 const newCenterOptions = centerSchema.pick({ code: true, name: true, timezone: true }).extend({
-  'free-minutes': z.preprocess(Number, centerSchema.shape.free_minutes).optional(),
+  'free-minutes': z
+    .preprocess((text) => text && Number(text), centerSchema.shape.free_minutes)
+    .optional(),
 });
 
 const describe = ({ code, name, timezone, free_minutes, active }: Center) =>
