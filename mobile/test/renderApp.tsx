@@ -1,11 +1,15 @@
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../App';
 import '../src/navigation/laterScreens';
 import { useSignal } from '../src/store/signal';
 import { beginSession, useSignedIn } from '../src/store/signedIn';
+
+// React Query redraws from a timer of its own, which no test could wrap.
+notifyManager.setNotifyFunction((redraw) => act(redraw));
 
 beforeEach(() => AsyncStorage.clear());
 

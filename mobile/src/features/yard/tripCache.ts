@@ -41,6 +41,8 @@ const recordWith = (record: TripRecord, trip: Trip, event?: TripEvent): TripReco
 /** Keeps every cached copy of a trip as new as the newest one heard of. */
 export const createTripCache = (queries: QueryClient, api: YardApi) => {
   const readsUnderWay = new Set<Trip[]>();
+  // These have left Board, so no revision there would stop a late reply from bringing one back.
+  const cancelled = new Set<string>();
 
   /** A read's reply, and the changes heard while it travelled, which it may or may not hold. */
   const withNews = async <Reply>(read: Promise<Reply>) => {
@@ -59,7 +61,9 @@ export const createTripCache = (queries: QueryClient, api: YardApi) => {
     return reply;
   };
 
-  const putOnBoard = (centerId: string, trips: Trip[]) => {
+  const putOnBoard = (centerId: string, heard: Trip[]) => {
+    for (const trip of heard) if (trip.status === 'cancelled') cancelled.add(trip.id);
+    const trips = heard.filter((trip) => trip.status === 'cancelled' || !cancelled.has(trip.id));
     for (const news of readsUnderWay) news.push(...trips);
     const key = yardKeys.board(centerId);
     // News of some trips does not make the rest any fresher.

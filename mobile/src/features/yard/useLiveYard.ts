@@ -11,6 +11,8 @@ const POLL_MS = { streaming: 60_000, withoutStream: 5000 };
 /** A burst of pushes, as from an import, is drawn once. */
 const GATHER_MS = 50;
 const LISTS_MS = 2000;
+/** A signal that flickers must not set off a storm of reads. */
+const SETTLE_MS = 1000;
 
 const LIVE_READS: unknown[] = ['identity', 'board', 'setup', 'record'];
 
@@ -80,6 +82,9 @@ export const useLiveYard = () => {
       stopStream = undefined;
     };
 
+    // A stream from before the signal came or went is not to be trusted, or waited for.
+    const startAfresh = gathered(SETTLE_MS, () => stopStream && follow());
+
     follow();
     const stops = [
       watchForeground((inFront) => (inFront ? follow() : rest())),
@@ -87,9 +92,9 @@ export const useLiveYard = () => {
         if (!connected) useSignal.setState({ reachable: false });
         else if (stopStream) follow();
       }),
-      // A stream from before the signal came or went is not to be trusted, or waited for.
-      useSignal.subscribe(() => stopStream && follow()),
+      useSignal.subscribe(startAfresh.soon),
       rest,
+      startAfresh.cancel,
       drawPushed.cancel,
       refreshLists.cancel,
     ];

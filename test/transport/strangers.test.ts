@@ -1,0 +1,50 @@
+import { Refusal } from '@outgate/domain';
+import { httpApi } from '@outgate/mobile/src/api/httpApi.ts';
+import { Unreachable } from '@outgate/mobile/src/api/Unreachable.ts';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { expect, onTestFinished, test } from 'vitest';
+
+/** The app's calls, answered by something that is not Outgate. */
+const answeredBy = async (answer) => {
+  const server = createServer(answer).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => server.close().closeAllConnections());
+  const api = httpApi(`http://127.0.0.1:${server.address().port}`);
+  const contacts = [];
+  api.observe((contact) => contacts.push(contact));
+  return { yard: api.actAs('token'), contacts };
+};
+
+const replying = (status, body) => answeredBy((_, reply) => reply.writeHead(status).end(body));
+
+test.each([
+  [200, '<html>Accept the terms of our guest Wi-Fi</html>'],
+  [401, '<html>Log in to continue</html>'],
+  [403, '<html>Blocked</html>'],
+  [502, ''],
+  [200, 'null'],
+  [200, '{"status":"ok"}'],
+  [401, '{"error":"login required"}'],
+  [401, '{"error":{"code":401,"message":"Proxy login required"}}'],
+  [403, '{"data":null}'],
+])('%i %s counts as unreachable, and ends no session', async (status, body) => {
+  const { yard, contacts } = await replying(status, body);
+  await expect(yard.me()).rejects.toThrow(Unreachable);
+  await expect(yard.gatePass('trip')).rejects.toThrow(Unreachable);
+  expect(contacts).toEqual([{ reached: false }, { reached: false }]);
+});
+
+test('our own 401 ends the session, on a download too', async () => {
+  const error = { code: 'unauthorized', message: 'Sign in again' };
+  const { yard, contacts } = await replying(401, JSON.stringify({ error }));
+  await expect(yard.gatePass('trip')).rejects.toThrow(Refusal);
+  expect(contacts).toEqual([{ reached: true, endedToken: 'token' }]);
+});
+
+test('a server that never answers is given up on after 15 seconds', async () => {
+  const { yard } = await answeredBy(() => {});
+  const askedAt = performance.now();
+  await expect(yard.me()).rejects.toThrow(Unreachable);
+  expect(performance.now() - askedAt).toBeGreaterThan(14_900);
+});
