@@ -11,12 +11,13 @@ export const IMPORT_FIELDS = [
   'trailer_no',
   'driver_name',
   'planned_load_at',
+  'timezone',
   'notes',
 ] as const;
 
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
-const OPTIONAL_FIELDS: ImportField[] = ['code', 'trailer_no', 'notes'];
+const OPTIONAL_FIELDS: ImportField[] = ['code', 'trailer_no', 'timezone', 'notes'];
 
 export const DATE_ORDERS = ['day_first', 'month_first'] as const;
 
@@ -36,7 +37,7 @@ export interface ImportColumn {
   heading: string;
   /** Its first value. */
   sample: string;
-  /** Null when unused. The planned loading time may take two columns: a date and a time. */
+  /** Null when unused. */
   field: ImportField | null;
 }
 
@@ -69,14 +70,23 @@ export interface ImportReading {
   undated: boolean;
 }
 
-export const importFieldName = (field: ImportField) =>
-  field === 'code' ? 'Trip code' : FIELD_NAMES[field];
+export const IMPORT_FIELD_NAMES: Record<ImportField, string> = {
+  ...FIELD_NAMES,
+  code: 'Trip code',
+  timezone: 'Time zone',
+};
 
-/** The fields that every trip needs and no column holds. */
-export const missingFields = (columns: readonly Pick<ImportColumn, 'field'>[]) =>
-  IMPORT_FIELDS.filter(
-    (field) => !OPTIONAL_FIELDS.includes(field) && !columns.some((held) => held.field === field),
+/** The planned loading time may come as a date and a time apart. */
+export const mostColumnsFor = (field: ImportField) => (field === 'planned_load_at' ? 2 : 1);
+
+/** Names what every trip needs and no column holds. */
+export const missingColumnProblem = (columns: readonly ImportColumn[]) => {
+  const held = [...OPTIONAL_FIELDS, ...columns.map(({ field }) => field)];
+  const names = IMPORT_FIELDS.flatMap((field) =>
+    held.includes(field) ? [] : IMPORT_FIELD_NAMES[field],
   );
+  return names.length > 0 ? `No column was found for ${names.join(', ')}` : undefined;
+};
 
 /** Asks for the `date_order` answer. The doubt travels in `fields`, where `dateDoubtIn` finds it. */
 export const askDateOrder = (line: number, doubt: DateDoubt) => {

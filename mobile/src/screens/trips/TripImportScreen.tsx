@@ -1,3 +1,104 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { FormProblem } from '../../components/form/FormProblem';
 import { Screen } from '../../components/Screen';
+import { DateOrderQuestion } from '../../features/tripImport/DateOrderQuestion';
+import { ImportResult } from '../../features/tripImport/ImportResult';
+import { ListPreview } from '../../features/tripImport/ListPreview';
+import { ListSource } from '../../features/tripImport/ListSource';
+import { rowsWith, tripCountText } from '../../features/tripImport/outcomes';
+import { useTripImport } from '../../features/tripImport/useTripImport';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import type { ScreenProps } from '../../navigation/routes';
+import { pickFile, textAsUpload } from '../../services/filePicker';
 
-export const TripImportScreen = () => <Screen title="TripImport">{null}</Screen>;
+const pastedList = async (text: string) => ({ name: 'Pasted rows', file: textAsUpload(text) });
+
+/** From pasted rows or a file, through a preview, to the day's trips. */
+export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
+  const { step, busy, problem, open, answer, commit, restart } = useTripImport();
+  const [pasted, setPasted] = useState('');
+  const guard = useLeaveGuard(pasted.trim() !== '' && step.at !== 'result');
+
+  const title = 'Import trips';
+  const footerWith = (button: ReactNode) => (
+    <>
+      <FormProblem message={problem} />
+      {button}
+      {guard.dialog}
+    </>
+  );
+
+  if (step.at === 'source') {
+    const button = (
+      <Button
+        label="Preview"
+        busy={busy}
+        disabled={!busy && !pasted.trim()}
+        onPress={() => open(pastedList(pasted))}
+      />
+    );
+    return (
+      <Screen title={title} footer={footerWith(button)}>
+        <ListSource
+          pasted={pasted}
+          onPaste={setPasted}
+          busy={busy}
+          onChooseFile={() => open(pickFile())}
+        />
+      </Screen>
+    );
+  }
+
+  const { draft } = step;
+  if (step.at === 'question') {
+    const button = (
+      <Button label="Choose another list" variant="bare" busy={busy} onPress={restart} />
+    );
+    return (
+      <Screen title={title} subtitle={draft.name} onBack={restart} footer={footerWith(button)}>
+        <DateOrderQuestion
+          doubt={step.doubt}
+          busy={busy}
+          onAnswer={(date_order) => answer(draft, { date_order })}
+        />
+      </Screen>
+    );
+  }
+
+  if (step.at === 'preview') {
+    const count = rowsWith('new', step.reading.rows).length;
+    const label = count > 0 ? `Import ${tripCountText(count)}` : 'Nothing new to import';
+    const button = (
+      <Button label={label} busy={busy} disabled={count === 0} onPress={() => commit(draft)} />
+    );
+    return (
+      <Screen
+        title={title}
+        subtitle={draft.name}
+        onBack={restart}
+        wide
+        scroll={false}
+        footer={footerWith(button)}
+      >
+        <ListPreview
+          reading={step.reading}
+          answers={draft.answers}
+          busy={busy}
+          onAnswer={(given) => answer(draft, given)}
+        />
+      </Screen>
+    );
+  }
+
+  const startAfresh = () => {
+    setPasted('');
+    restart();
+  };
+  const done = <Button label="Done" onPress={() => navigation.popTo('TripList')} />;
+  return (
+    <Screen title={title} subtitle={draft.name} scroll={false} footer={done}>
+      <ImportResult reading={step.reading} onImportAnother={startAfresh} />
+    </Screen>
+  );
+};

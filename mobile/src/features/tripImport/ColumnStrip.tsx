@@ -1,0 +1,99 @@
+import {
+  IMPORT_FIELD_NAMES,
+  IMPORT_FIELDS,
+  type ImportColumn,
+  type ImportField,
+} from '@outgate/domain';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { SheetRow } from '../../components/SheetRow';
+import { Txt } from '../../components/Txt';
+import { useWideScreen } from '../../hooks/useWideScreen';
+import { themedStyles } from '../../theme/themedStyles';
+import { remap } from './remap';
+
+interface ColumnStripProps {
+  columns: ImportColumn[];
+  /** A choice waits until the last one has been read, since it builds on it. */
+  busy: boolean;
+  onRemap: (fields: (ImportField | null)[]) => void;
+}
+
+const fieldName = (field: ImportField | null) => (field ? IMPORT_FIELD_NAMES[field] : 'Unused');
+
+/** How each column was read. Tapping one changes it. */
+export const ColumnStrip = ({ columns, busy, onRemap }: ColumnStripProps) => {
+  const styles = useStyles();
+  const wide = useWideScreen();
+  const [opened, setOpened] = useState<number | null>(null);
+  const titleOf = (index: number) => columns[index]?.heading || `Column ${index + 1}`;
+  const unused = columns.flatMap(({ field }, index) => (field ? [] : titleOf(index)));
+
+  const cards = columns.map(({ field, sample }, index) => (
+    <Card
+      key={index}
+      aria-label={`${titleOf(index)}: ${fieldName(field)}`}
+      onPress={() => setOpened(index)}
+      style={styles.column}
+    >
+      <Txt variant="smallStrong" numberOfLines={1}>
+        {titleOf(index)}
+      </Txt>
+      <Txt variant="caption" tone="second" numberOfLines={1}>
+        {sample || 'Empty'}
+      </Txt>
+      <View style={styles.field}>
+        <Txt variant="captionStrong" tone={field ? 'accent' : 'faint'} style={styles.fieldName}>
+          {fieldName(field)}
+        </Txt>
+        <Icon name="chevron-down" tone={field ? 'accent' : 'faint'} size={14} />
+      </View>
+    </Card>
+  ));
+
+  return (
+    <Section title="Columns">
+      {wide ? (
+        <View style={styles.grid}>{cards}</View>
+      ) : (
+        <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.stripContent}>
+          {cards}
+        </ScrollView>
+      )}
+      {unused.length > 0 && (
+        <Txt variant="small" tone="second" numberOfLines={3}>
+          Unused: {unused.join(', ')}
+        </Txt>
+      )}
+      {opened !== null && !busy && (
+        <Sheet title={`Read “${titleOf(opened)}” as`} onClose={() => setOpened(null)}>
+          {[...IMPORT_FIELDS, null].map((field) => (
+            <SheetRow
+              key={field}
+              title={fieldName(field)}
+              detail={field === 'planned_load_at' ? 'Its date, its time or both' : undefined}
+              chosen={field === columns[opened]?.field}
+              onPress={() => {
+                setOpened(null);
+                onRemap(remap(columns, opened, field));
+              }}
+            />
+          ))}
+        </Sheet>
+      )}
+    </Section>
+  );
+};
+
+const useStyles = themedStyles(({ radius, space }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  strip: { marginHorizontal: -space.lg, marginVertical: -space.xs },
+  stripContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  column: { minWidth: 104, maxWidth: 200, gap: 2, padding: space.md, borderRadius: radius.md },
+  field: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.sm },
+  fieldName: { flexShrink: 1 },
+}));

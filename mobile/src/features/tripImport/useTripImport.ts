@@ -1,0 +1,90 @@
+import {
+  dateDoubtIn,
+  type DateDoubt,
+  type ImportAnswers,
+  type ImportReading,
+} from '@outgate/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { Upload } from '../../api/Api';
+import { useOnlineAction } from '../yard/useOnlineAction';
+import { useYard } from '../yard/useYard';
+import { yardKeys } from '../yard/yardKeys';
+import { keepHabits, layoutOf, recallHabits } from './listHabits';
+
+export interface TripList {
+  name: string;
+  file: Upload;
+}
+
+interface Draft extends TripList {
+  answers: ImportAnswers;
+}
+
+type ImportStep =
+  | { at: 'source' }
+  | { at: 'question'; draft: Draft; doubt: DateDoubt }
+  | { at: 'preview' | 'result'; draft: Draft; reading: ImportReading };
+
+/** Takes a list from its file to stored trips. The server reads it afresh at every step. */
+export const useTripImport = () => {
+  const { api, center } = useYard();
+  const queries = useQueryClient();
+  const [step, setStep] = useState<ImportStep>({ at: 'source' });
+  const action = useOnlineAction('Importing', (work: () => Promise<ImportStep>) => work());
+  // Only the latest call's `onSuccess` runs, so a slow reply never replaces a newer one.
+  const advance = (work: () => Promise<ImportStep>) =>
+    action.mutate(work, { onSuccess: (next) => setStep(next) });
+
+  const send = ({ file, answers }: Draft, commit: boolean) =>
+    api.importTrips({ centerId: center.id, file, answers, commit });
+
+  const preview = async (draft: Draft): Promise<ImportStep> => {
+    try {
+      return { at: 'preview', draft, reading: await send(draft, false) };
+    } catch (error) {
+      const doubt = dateDoubtIn(error);
+      if (!doubt) throw error;
+      return { at: 'question', draft, doubt };
+    }
+  };
+
+  return {
+    step,
+    busy: action.isPending,
+    problem: action.error?.message,
+
+    /** Takes the list as it is being chosen, so that a picker's failure is shown like any other. */
+    open: (choice: Promise<TripList | null>) =>
+      advance(async () => {
+        const list = await choice;
+        if (!list) return { at: 'source' };
+        const { date_order, columns, layout } = await recallHabits(center.id);
+        const first = await preview({ ...list, answers: { date_order } });
+        const wasRemapped = first.at === 'preview' && layoutOf(first.reading) === layout;
+        return wasRemapped ? preview({ ...list, answers: { date_order, columns } }) : first;
+      }),
+
+    answer: (draft: Draft, answer: ImportAnswers) =>
+      advance(async () => {
+        if (answer.date_order) await keepHabits(center.id, { date_order: answer.date_order });
+        return preview({ ...draft, answers: { ...draft.answers, ...answer } });
+      }),
+
+    commit: (draft: Draft) =>
+      advance(async () => {
+        const reading = await send(draft, true);
+        for (const queryKey of [yardKeys.board(center.id), yardKeys.lists(center.id)]) {
+          void queries.invalidateQueries({ queryKey });
+        }
+        const { columns } = draft.answers;
+        if (columns) await keepHabits(center.id, { columns, layout: layoutOf(reading) });
+        return { at: 'result', draft, reading };
+      }),
+
+    restart: () => {
+      action.reset();
+      setStep({ at: 'source' });
+    },
+  };
+};
