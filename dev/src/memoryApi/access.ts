@@ -1,5 +1,6 @@
 import {
   DAY,
+  ROLE_NAMES,
   Refusal,
   instantAt,
   invalidInput,
@@ -34,6 +35,19 @@ export const openSession = (records: Records, user_id: string): Session => {
   return { token, expires_at, ...identify(records, token) };
 };
 
+/** With no mail to send a code by, one picks a person, and their address is the grant. */
+export const signInChoices = ({ users, centers }: Records) =>
+  users.map(({ external_subject, name, role, center_ids }) => {
+    const places = center_ids.map((id) => withId(centers, id)?.name);
+    return { grant: external_subject, name, job: `${ROLE_NAMES[role]} · ${places.join(', ')}` };
+  });
+
+export const redeemGrant = (records: Records, grant: string) => {
+  const user = records.users.find((each) => each.external_subject === grant);
+  if (!user?.active) throw new Refusal('unauthorized', 'Sign-in failed, try again');
+  return openSession(records, user.id);
+};
+
 export const requireCenter = ({ centers }: Identity, centerId: string) => {
   const center = withId(centers, centerId);
   if (!center) throw new Refusal('forbidden', 'You do not work in this center');
@@ -53,6 +67,6 @@ export const parse = <Output>(schema: ZodType<Output>, input: unknown) => {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const fields: FieldProblems = {};
-  for (const { path, message } of result.error.issues) fields[path.join('.')] ??= message;
+  for (const { path, message } of result.error.issues) fields[String(path[0])] ??= message;
   throw invalidInput(fields);
 };

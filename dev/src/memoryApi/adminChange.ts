@@ -1,4 +1,4 @@
-import { Refusal, requireDuty, type AdminLogEntry } from '@outgate/domain';
+import { requireDuty, type AdminLogEntry } from '@outgate/domain';
 import type { ZodType } from 'zod';
 import { parse } from './access.ts';
 import type { Asking } from './answers.ts';
@@ -9,12 +9,6 @@ type Subject = Pick<AdminLogEntry, 'center_id' | 'subject' | 'subject_name'>;
 export const adminInput = <Output>({ caller }: Asking, schema: ZodType<Output>, input: unknown) => {
   requireDuty(caller.user.role, 'administer');
   return parse(schema, input);
-};
-
-export const requireFreeLabel = (others: { label: string }[], label: string, what: string) => {
-  if (!others.some((other) => other.label.toLowerCase() === label.toLowerCase())) return;
-  const message = `There is already ${what} called ${label}`;
-  throw new Refusal('duplicate', message, { label: message });
 };
 
 /** Writes a change in the log and tells open screens of it, unless it changed nothing. */

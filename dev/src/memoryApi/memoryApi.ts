@@ -2,7 +2,7 @@ import { Refusal, type Center, type Role, type User } from '@outgate/domain';
 import type { Api, Contact } from '@outgate/mobile/src/api/Api.ts';
 import { Unreachable } from '@outgate/mobile/src/api/Unreachable.ts';
 import { tripMaker } from '../tripMaker.ts';
-import { identityOf, openSession } from './access.ts';
+import { identityOf, openSession, redeemGrant, signInChoices } from './access.ts';
 import { arranging } from './arranging.ts';
 import { createFaults, type Call } from './faults.ts';
 import { endSessions } from './peopleAnswers.ts';
@@ -77,13 +77,12 @@ export const memoryApi = ({
 
   const api: Api = {
     healthUrl: signInPage,
-    signInUrl: (request) => `${signInPage}?${new URLSearchParams({ ...request }).toString()}`,
+    signInUrl: (request) => {
+      const people = JSON.stringify(signInChoices(records));
+      return `${signInPage}?${new URLSearchParams({ ...request, people }).toString()}`;
+    },
     openSession: (request) =>
-      line({ name: 'openSession', args: [request] }, () => {
-        const user = records.users.find((each) => each.external_subject === request.grant);
-        if (!user?.active) throw new Refusal('unauthorized', 'Sign-in failed, try again');
-        return openSession(records, user.id);
-      }),
+      line({ name: 'openSession', args: [request] }, () => redeemGrant(records, request.grant)),
     actAs: (token) => yardApi({ records, streams, token }, line),
     observe: (listener) => {
       listeners.add(listener);

@@ -1,4 +1,14 @@
-import { ROLE_NAMES, Refusal, requireDuty, type AdminLogEntry, type User } from '@outgate/domain';
+import {
+  Refusal,
+  editedPerson,
+  joinedPerson,
+  requireDuty,
+  requireRightToEdit,
+  requireSupervision,
+  requireSupervisorKept,
+  type AdminLogEntry,
+  type User,
+} from '@outgate/domain';
 import { newUserSchema, userEditSchema } from '@outgate/domain/schemas';
 import { requireCenter } from './access.ts';
 import { adminInput, amend, logChange } from './adminChange.ts';
@@ -23,16 +33,10 @@ const logAbout = (
   }
 };
 
-const supervises = (user: User, centerId: string) =>
-  user.active && user.role === 'supervisor' && user.center_ids.includes(centerId);
-
-const requireSupervisorsKept = (records: Records, before: User, after: User) => {
-  for (const { id, name } of records.centers) {
-    const staff = [after, ...records.users.filter((user) => user !== before)];
-    if (supervises(before, id) && !staff.some((user) => supervises(user, id))) {
-      throw new Refusal('conflict', `${name} must keep one active supervisor`);
-    }
-  }
+const subordinate = (asking: Asking, userId: string) => {
+  const user = colleague(asking, userId);
+  requireSupervision(asking.caller.user, user);
+  return user;
 };
 
 export const endSessions = ({ sessions }: Records, userId?: string) => {
@@ -57,39 +61,30 @@ export const peopleAnswers = {
     const person = adminInput(asking, newUserSchema, input);
     for (const id of person.center_ids) requireCenter(caller, id);
     const known = records.users.find((user) => user.external_subject === person.external_subject);
-    if (known && known.role !== person.role) {
-      const message = `${known.name} already has the role ${ROLE_NAMES[known.role]}`;
-      throw new Refusal('conflict', message, { role: message });
-    }
-    const user = known ?? { id: records.newId(), ...person, active: true };
+    const user: User = known ?? { ...person, id: records.newId(), center_ids: [], active: true };
+    const { before } = amend(user, joinedPerson(user, person));
     if (!known) records.users.push(user);
-    user.center_ids = [...new Set([...user.center_ids, ...person.center_ids])];
-    logAbout(asking, { ...user, center_ids: person.center_ids }, 'added', { after: user });
+    const joined = user.center_ids.filter((id) => !before.center_ids.includes(id));
+    logAbout(asking, { ...user, center_ids: joined }, 'added', { after: user });
     return user;
   },
 
   editUser(asking, userId, input) {
     const edit = adminInput(asking, userEditSchema, input);
     const user = colleague(asking, userId);
-    const after = { ...user, ...edit };
-    const isPersonal = (['name', 'role', 'active'] as const).some(
-      (key) => user[key] !== after[key],
-    );
-    for (const id of [...user.center_ids, ...after.center_ids]) {
-      const joinsOrLeaves = user.center_ids.includes(id) !== after.center_ids.includes(id);
-      if (isPersonal || joinsOrLeaves) requireCenter(asking.caller, id);
-    }
-    requireSupervisorsKept(asking.records, user, after);
-    logAbout(asking, after, 'changed', amend(user, edit));
+    const after = editedPerson(user, edit);
+    requireRightToEdit(asking.caller.user, user, after);
+    requireSupervisorKept(user, after, asking.records.users);
+    logAbout(asking, after, 'changed', amend(user, after));
     return user;
   },
 
   endSessions(asking, userId) {
-    logAbout(asking, colleague(asking, userId), 'sessions_ended');
+    logAbout(asking, subordinate(asking, userId), 'sessions_ended');
     endSessions(asking.records, userId);
   },
 
   // Sign-in here has no codes to limit, so only the log hears of this.
   clearSignInLimits: (asking, userId) =>
-    logAbout(asking, colleague(asking, userId), 'sign_in_limits_cleared'),
+    logAbout(asking, subordinate(asking, userId), 'sign_in_limits_cleared'),
 } satisfies Partial<Answers>;

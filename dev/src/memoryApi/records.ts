@@ -67,6 +67,8 @@ export const pageOf = <Item extends { id: string }>(
   return { items: rest.slice(0, limit), next_cursor: last?.id ?? null };
 };
 
-/** A value as it would come off the wire, sharing nothing with the original. */
+const holdsFile = (value: unknown) => ['file', 'bytes'].some((field) => field in Object(value));
+
+/** A value as it would come off the wire, sharing nothing with the original. Files travel whole. */
 export const copyOf = <Value>(value: Value): Value =>
-  value === undefined ? value : (JSON.parse(JSON.stringify(value)) as Value);
+  value === undefined || holdsFile(value) ? value : (JSON.parse(JSON.stringify(value)) as Value);

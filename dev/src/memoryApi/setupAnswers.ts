@@ -1,4 +1,13 @@
-import { Refusal, byCount, type Dock, type EventType, type Instant } from '@outgate/domain';
+import {
+  byCount,
+  customEventType,
+  editedEventType,
+  newDockLabels,
+  Refusal,
+  relabelled,
+  type Dock,
+  type EventType,
+} from '@outgate/domain';
 import {
   centerEditSchema,
   dockEditSchema,
@@ -9,7 +18,7 @@ import {
   thresholdSchema,
 } from '@outgate/domain/schemas';
 import { requireCenter, requireVisible } from './access.ts';
-import { adminInput, amend, logChange, requireFreeLabel } from './adminChange.ts';
+import { adminInput, amend, logChange } from './adminChange.ts';
 import type { Answers, Asking } from './answers.ts';
 import { inCenter, pageOf, withId } from './records.ts';
 
@@ -21,12 +30,6 @@ const about = (subject: 'dock' | 'event_type', { center_id, label }: Dock | Even
   subject,
   subject_name: label,
 });
-
-const besides = <Item extends Dock | EventType>(items: Item[], item: Item) =>
-  inCenter(items, item.center_id).filter((other) => other !== item);
-
-const deactivatedAt = (item: Dock | EventType, now: Instant, active = item.active) =>
-  active ? null : (item.deactivated_at ?? now);
 
 const systemTypesFirst = (a: EventType, b: EventType) =>
   a.is_system || b.is_system
@@ -40,12 +43,13 @@ export const setupAnswers = {
   addDocks(asking, run) {
     const { records } = asking;
     const { center_id, labels } = adminInput(asking, dockRunSchema, run);
-    const existing = listed(asking, records.docks, center_id);
-    const added: Dock[] = [];
-    for (const label of labels) {
-      requireFreeLabel([...existing, ...added], label, 'a dock');
-      added.push({ id: records.newId(), center_id, label, active: true, deactivated_at: null });
-    }
+    const added = newDockLabels(labels, listed(asking, records.docks, center_id)).map((label) => ({
+      id: records.newId(),
+      center_id,
+      label,
+      active: true,
+      deactivated_at: null,
+    }));
     records.docks.push(...added);
     for (const dock of added) logChange(asking, about('dock', dock), 'added', { after: dock });
     return added;
@@ -55,9 +59,8 @@ export const setupAnswers = {
     const { records, caller } = asking;
     const edit = adminInput(asking, dockEditSchema, input);
     const dock = requireVisible(caller, withId(records.docks, dockId), 'Dock');
-    requireFreeLabel(besides(records.docks, dock), edit.label ?? dock.label, 'a dock');
-    const deactivated_at = deactivatedAt(dock, records.now(), edit.active);
-    const change = amend(dock, { ...edit, deactivated_at });
+    const siblings = inCenter(records.docks, dock.center_id);
+    const change = amend(dock, relabelled(dock, edit, siblings, records.now()));
     logChange(asking, about('dock', dock), 'changed', change);
     return dock;
   },
@@ -67,18 +70,9 @@ export const setupAnswers = {
 
   addEventType(asking, input) {
     const { records } = asking;
-    const { key, ...fields } = adminInput(asking, newEventTypeSchema, input);
-    const existing = listed(asking, records.event_types, fields.center_id);
-    requireFreeLabel(existing, fields.label, 'an event type');
-    const type: EventType = {
-      ...fields,
-      id: records.newId(),
-      key: key ?? fields.label.toLowerCase().replace(/[^a-z0-9]+/g, '_'),
-      is_system: false,
-      photo_required_at: null,
-      active: true,
-      deactivated_at: null,
-    };
+    const fields = adminInput(asking, newEventTypeSchema, input);
+    const siblings = listed(asking, records.event_types, fields.center_id);
+    const type = customEventType({ id: records.newId(), ...fields }, siblings);
     records.event_types.push(type);
     logChange(asking, about('event_type', type), 'added', { after: type });
     return type;
@@ -88,16 +82,8 @@ export const setupAnswers = {
     const { records, caller } = asking;
     const edit = adminInput(asking, eventTypeEditSchema, input);
     const type = requireVisible(caller, withId(records.event_types, typeId), 'Event type');
-    if (type.is_system && edit.active === false) {
-      throw new Refusal('conflict', 'System event types cannot be deactivated');
-    }
-    requireFreeLabel(besides(records.event_types, type), edit.label ?? type.label, 'an event type');
-    const change = amend(type, {
-      ...edit,
-      deactivated_at: deactivatedAt(type, records.now(), edit.active),
-      photo_required_at:
-        edit.requires_photo && !type.requires_photo ? records.now() : type.photo_required_at,
-    });
+    const siblings = inCenter(records.event_types, type.center_id);
+    const change = amend(type, editedEventType(type, edit, siblings, records.now()));
     logChange(asking, about('event_type', type), 'changed', change);
     return type;
   },

@@ -106,7 +106,10 @@ export const tripWrites = {
     const outcome = decide(asking, visibleRecord(asking, trip_id), 'recordEvent', entry);
     const isUploaded = (path: string) => asking.records.photos.get(path)?.trip_id === trip_id;
     if (!outcome.event.photo_paths.every(isUploaded)) {
-      throw invalidInput({ photo_paths: 'A photo has not been uploaded for this trip' });
+      throw invalidInput({ photo_paths: 'A photo was not uploaded for this trip' });
+    }
+    if (outcome.changed && tripHolding(asking.records, entry.id)) {
+      throw new Refusal('duplicate', 'Another event has this id');
     }
     return { trip: store(asking, outcome), event: outcome.event };
   },
@@ -120,9 +123,13 @@ export const tripWrites = {
 
   uploadPhoto(asking, { id, trip_id, file }) {
     const { photos } = asking.records;
-    const path = `${visibleRecord(asking, trip_id).trip.center_id}/${trip_id}/${id}.jpg`;
-    if (!photos.has(path)) {
+    visibleRecord(asking, trip_id);
+    const path = `${id}.jpg`;
+    const first = photos.get(path);
+    if (!first) {
       photos.set(path, { trip_id, uri: 'uri' in file ? file.uri : URL.createObjectURL(file) });
+    } else if (first.trip_id !== trip_id) {
+      throw new Refusal('duplicate', 'Another photo has this id');
     }
     return { path };
   },

@@ -5,6 +5,7 @@ import type { Answers, Asking, Requests } from './answers.ts';
 import type { Call } from './faults.ts';
 import { peopleAnswers } from './peopleAnswers.ts';
 import { copyOf } from './records.ts';
+import { reportAnswers } from './reportAnswers.ts';
 import { setupAnswers } from './setupAnswers.ts';
 import { tripReads } from './tripReads.ts';
 import { tripWrites } from './tripWrites.ts';
@@ -18,11 +19,10 @@ const needsServer = (what: string) => () => {
 
 const answers: Answers = {
   ...peopleAnswers,
+  ...reportAnswers,
   ...setupAnswers,
   ...tripReads,
   ...tripWrites,
-  report: needsServer('A report'),
-  reportCsv: needsServer('The CSV file'),
   importTrips: needsServer('Importing'),
   gatePass: needsServer('A gate pass'),
   gatePasses: needsServer('A gate pass'),
@@ -40,8 +40,7 @@ export const yardApi = (
   const request =
     (name: keyof Requests) =>
     (...given: unknown[]) => {
-      // As in JSON, undefined fields are left out. A photo is the one thing that travels whole.
-      const args = name === 'uploadPhoto' ? given : given.map(copyOf);
+      const args = given.map(copyOf);
       const answer = answers[name] as (asking: Asking, ...args: unknown[]) => unknown;
       return line({ name, args, token }, () => answer({ ...session, caller: whoAsks() }, ...args));
     };

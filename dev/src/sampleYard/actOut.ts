@@ -1,0 +1,113 @@
+import { MINUTE, instantAt, localDay, type Center, type Dock, type Trip } from '@outgate/domain';
+import type { NewEvent } from '@outgate/domain/schemas';
+import type { CallsAt, YardHost } from './host.ts';
+import type { Story, Twist } from './stories.ts';
+
+/** A center and the people who work its trips. */
+export interface Crew {
+  host: YardHost;
+  center: Center;
+  docks: Dock[];
+  traffic: CallsAt;
+  operations: CallsAt;
+}
+
+/** When something is done, how, and the twist that calls for it if it is not routine. */
+type Beat = [time: number, act: (time: number) => Promise<{ trip: Trip }>, twist?: Twist];
+
+export const assign = async ({ center, traffic }: Crew, story: Story) => {
+  const { tardiness, ...unit } = story.unit;
+  const { trip } = await traffic(story.reached.assigned).createTrip({
+    ...unit,
+    center_id: center.id,
+    destination: story.route.destination,
+    planned_load_at: instantAt(story.plannedAt),
+    notes:
+      story.route.currency === 'USD' ? 'Export load. Customs papers go with the driver.' : null,
+  });
+  return trip;
+};
+
+/** Takes an assigned trip through as much of its story as has happened by `now`. */
+export const actOut = async (crew: Crew, story: Story, trip: Trip, now: number) => {
+  const { host, center, docks, traffic, operations } = crew;
+  const { assigned, arrived, loading, loaded, billed, departed } = story.reached;
+  const serial = Number(trip.code.split('-')[1]);
+  const dock = (offset = 0) => ({ dock_id: docks[(story.dockNumber + offset) % docks.length]?.id });
+  const seal = (offset = 0) => ({ seal_no: `S-${470_000 + serial * 7 + offset}` });
+  const outgoing = seal(story.twist === 'sealReplaced' || story.twist === 'wrongSeal' ? 3 : 0);
+  const amount_minor = story.route.rate * story.pallets * 116;
+
+  const event = (type_key: string, fields: Partial<NewEvent>) => (time: number) =>
+    operations(time).recordEvent({
+      id: host.newId(),
+      trip_id: trip.id,
+      trip_version: trip.version,
+      type_key,
+      ...fields,
+    });
+
+  const photographed = (type_key: string, seal_no: string | null) => async (time: number) => {
+    const photo = {
+      id: host.newId(),
+      trip_id: trip.id,
+      file: await host.photoOf({ ...trip, seal_no }),
+    };
+    const { path } = await operations(time).uploadPhoto(photo);
+    return event(type_key, { seal_no, photo_paths: [path] })(time);
+  };
+
+  const startAtWrongDock = async (time: number) => {
+    const mistake = await event('loading_start', dock(1))(time);
+    return operations(time + 2 * MINUTE).voidEvent(mistake.event.id, 'Picked the wrong dock');
+  };
+
+  const bill = (time: number) =>
+    traffic(time).recordBilling(trip.id, {
+      document_no: `F${center.code}-${20_000 + serial}`,
+      amount_minor: story.twist === 'billingTypo' ? amount_minor * 10 : amount_minor,
+      currency: story.route.currency,
+      document_date: localDay(instantAt(time), center.timezone),
+    });
+
+  const changeDriver = (time: number) =>
+    traffic(time).editTrip(trip.id, { version: trip.version, driver_name: 'Óscar Benavides' });
+  const cancel = (time: number) =>
+    traffic(time).cancelTrip(trip.id, 'The customer moved the order');
+  const correctBill = (time: number) =>
+    traffic(time).correctBilling(trip.id, { amount_minor, reason: 'Typed one zero too many' });
+
+  // Drawing is the slow part, so of the past only departures, which need a photo, get one.
+  const arrive = departed > now ? photographed('arrival', null) : event('arrival', {});
+  const beats: Beat[] = [
+    [assigned + 15 * MINUTE, changeDriver, 'driverChanged'],
+    [assigned + 40 * MINUTE, cancel, 'cancelled'],
+    [arrived, arrive],
+    [
+      arrived + 4 * MINUTE,
+      event('inspection', { note: 'Floor dry, tires and lights good' }),
+      'inspected',
+    ],
+    [loading - 3 * MINUTE, startAtWrongDock, 'wrongDock'],
+    [loading, event('loading_start', dock())],
+    [
+      loading + 20 * MINUTE,
+      event('incident', { note: 'A pallet tipped over. Restacked' }),
+      'damage',
+    ],
+    [loaded, event('loading_end', { ...seal(), pallet_count: story.pallets })],
+    [
+      loaded + 8 * MINUTE,
+      event('seal_replaced', { ...outgoing, note: 'Reopened to recount' }),
+      'sealReplaced',
+    ],
+    [billed, bill],
+    [departed, photographed('departure', outgoing.seal_no)],
+    [departed + 45 * MINUTE, correctBill, 'billingTypo'],
+  ];
+
+  for (const [time, act, twist = story.twist] of beats) {
+    if (time > now || trip.status === 'cancelled') return;
+    if (twist === story.twist) ({ trip } = await act(time));
+  }
+};

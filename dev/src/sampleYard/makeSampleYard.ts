@@ -1,0 +1,54 @@
+import type { Center, Role } from '@outgate/domain';
+import { actOut, assign, type Crew } from './actOut.ts';
+import type { YardHost } from './host.ts';
+import { SAMPLE_CENTERS, SAMPLE_PEOPLE } from './roster.ts';
+import { storiesOf, type Story } from './stories.ts';
+
+const TRIPS_AT_ONCE = 6;
+
+const hireEveryone = async (host: YardHost, centers: Center[]) => {
+  const staff = await Promise.all(
+    SAMPLE_PEOPLE.map(async ({ address, name, role, centers: codes }) => {
+      const theirs = centers.filter(({ code }) => codes.includes(code));
+      const calls = await host.addPerson({ external_subject: address, name, role }, theirs);
+      return { role, codes, calls };
+    }),
+  );
+  return (role: Role, { code }: Center) => {
+    const person = staff.find((each) => each.role === role && each.codes.includes(code));
+    if (!person) throw new Error(`The roster has nobody for ${role} in ${code}`);
+    return person.calls;
+  };
+};
+
+const workThrough = (crew: Crew, stories: Story[], now: number) => {
+  const waiting = stories.values();
+  const lane = async () => {
+    for (const story of waiting) await actOut(crew, story, await assign(crew, story), now);
+  };
+  return Promise.all(Array.from({ length: TRIPS_AT_ONCE }, lane));
+};
+
+/** Two centers with their people and docks, a month of history, and trips in every status. */
+export const makeSampleYard = async (host: YardHost, now: number) => {
+  const sites = [];
+  for (const sample of SAMPLE_CENTERS) {
+    const { code, name, timezone } = sample;
+    const center = await host.addCenter({ code, name, timezone });
+    const labels = Array.from({ length: sample.docks }, (_, index) => `D${index + 1}`);
+    sites.push({
+      center,
+      docks: await host.addDocks(center, labels),
+      stories: storiesOf(sample, now),
+    });
+  }
+  const personFor = await hireEveryone(
+    host,
+    sites.map(({ center }) => center),
+  );
+
+  for (const { center, docks, stories } of sites) {
+    const [traffic, operations] = [personFor('traffic', center), personFor('operations', center)];
+    await workThrough({ host, center, docks, traffic, operations }, stories, now);
+  }
+};

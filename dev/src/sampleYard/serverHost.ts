@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import type { Parts } from '@outgate/backend/core/parts.ts';
+import type { Caller } from '@outgate/backend/services/access.ts';
+import { OPERATOR } from '@outgate/backend/services/admin/author.ts';
+import { addCenter } from '@outgate/backend/services/admin/centers.ts';
+import { addDocks } from '@outgate/backend/services/admin/docks.ts';
+import { addUser } from '@outgate/backend/services/admin/people.ts';
+import { tripAnnouncer } from '@outgate/backend/services/live/announcer.ts';
+import { storePhoto } from '@outgate/backend/services/photos.ts';
+import { changeTrip, type TripParts } from '@outgate/backend/services/trips/changeTrip.ts';
+import { createTrip } from '@outgate/backend/services/trips/createTrip.ts';
+import { voidEvent } from '@outgate/backend/services/trips/voidEvent.ts';
+import { DAY, type CommandInput, type CommandKind, type Outcome } from '@outgate/domain';
+import type { TripCalls, YardHost } from './host.ts';
+import { unitPhoto } from './unitPhoto.ts';
+
+type Stores = Pick<Parts, 'pool' | 'photos'>;
+
+const asReply = <Result extends Outcome>(outcome: Result) => ({ ...outcome, ...outcome.record });
+
+const serviceCalls = (parts: Stores & TripParts, caller: Caller): TripCalls => {
+  const change = <Kind extends CommandKind>(id: string, kind: Kind, input: CommandInput<Kind>) =>
+    changeTrip(parts, caller, id, { kind, input }).then(asReply);
+  return {
+    createTrip: (trip) => createTrip(parts, caller, trip),
+    editTrip: (id, edit) => change(id, 'editTrip', edit),
+    cancelTrip: (id, reason) => change(id, 'cancelTrip', { reason }),
+    recordBilling: (id, billing) => change(id, 'recordBilling', { ...billing, id: randomUUID() }),
+    correctBilling: (id, correction) => change(id, 'correctBilling', correction),
+    recordEvent: (event) => change(event.trip_id, 'recordEvent', event),
+    voidEvent: (id, reason) => voidEvent(parts, caller, { id, reason }).then(asReply),
+    uploadPhoto: async ({ file, ...photo }) =>
+      storePhoto(parts, caller, {
+        ...photo,
+        bytes: Buffer.from(await (file as Blob).arrayBuffer()),
+      }),
+  };
+};
+
+/** Makes the sample yard through the server's own services, handing each call its clock. */
+export const serverHost = (stores: Stores): YardHost => {
+  const announcer = tripAnnouncer(stores.pool, console);
+  const partsAt = (time: number) => ({
+    ...stores,
+    announcer,
+    clock: { now: () => new Date(time) },
+  });
+  const atSetup = partsAt(Date.now() - 32 * DAY);
+  return {
+    newId: randomUUID,
+    photoOf: async (look) => new Blob([await unitPhoto(look)]),
+    addCenter: (fields) => addCenter(atSetup, fields),
+    addDocks: ({ id }, labels) => addDocks(atSetup, OPERATOR, { center_id: id, labels }),
+    addPerson: async (fields, centers) => {
+      const center_ids = centers.map(({ id }) => id);
+      const { user } = await addUser(atSetup, OPERATOR, { ...fields, center_ids });
+      return (time) => serviceCalls(partsAt(time), { user, centers });
+    },
+  };
+};

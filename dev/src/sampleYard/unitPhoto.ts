@@ -1,0 +1,14 @@
+import sharp from 'sharp';
+import { unitDrawing, type UnitLook } from './unitDrawing.ts';
+
+const ANY_UNIT: UnitLook = {
+  carrier: 'Fletes del Norte',
+  unit_plate: 'NLE-201',
+  seal_no: 'S-1001',
+};
+
+/** The drawing of a unit as a JPEG file, which is what a camera would give. */
+export const unitPhoto = (look = ANY_UNIT) =>
+  sharp(Buffer.from(unitDrawing(look)))
+    .jpeg()
+    .toBuffer();
