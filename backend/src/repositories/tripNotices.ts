@@ -9,6 +9,11 @@ export const TRIP_CHANNEL = 'trip_changed';
 export const sendTripNotices = (db: Db, trips: TripNotice[]) =>
   db.query({
     name: 'send-trip-notices',
-    text: 'SELECT count(pg_notify($1, notice)) FROM json_array_elements_text($2) notice',
-    values: [TRIP_CHANNEL, JSON.stringify(trips, ['id', 'center_id'])],
+    text: 'SELECT count(pg_notify($1, notice)) FROM unnest($2::text[]) notice',
+    values: [TRIP_CHANNEL, trips.map(({ center_id, id }) => `${center_id} ${id}`)],
   });
+
+export const readTripNotice = (payload: string): TripNotice => {
+  const [center_id = '', id = ''] = payload.split(' ');
+  return { center_id, id };
+};

@@ -1,4 +1,11 @@
-import { matchKey, type Center, type Day, type Trip, type TripStatus } from '@outgate/domain';
+import {
+  addDays,
+  matchKey,
+  type Center,
+  type Day,
+  type Trip,
+  type TripStatus,
+} from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { TRIP_JSON } from './tripJson.ts';
 
@@ -36,7 +43,7 @@ export const findTrips = async (db: Db, center: Center, filter: TripFilter) => {
   const key = matchKey(q);
   const values: unknown[] = [];
   const bind = (value: unknown) => `$${values.push(value)}`;
-  const midnight = (day: string) => `(${day})::timestamp AT TIME ZONE ${bind(center.timezone)}`;
+  const startOf = (day: Day) => `day_start(${bind(day)}, ${bind(center.timezone)})`;
 
   const listed = key ? 's' : 't';
   const planned = `${listed}.planned_load_at`;
@@ -44,8 +51,8 @@ export const findTrips = async (db: Db, center: Center, filter: TripFilter) => {
     `${listed}.center_id = ${bind(center.id)}`,
     key && `s.terms LIKE ${bind(patternFor(key))}`,
     status && `t.center_id = $1 AND t.status = ${bind(status)}`,
-    from && `${planned} >= ${midnight(`${bind(from)}::date`)}`,
-    to && `${planned} < ${midnight(`${bind(to)}::date + 1`)}`,
+    from && `${planned} >= ${startOf(from)}`,
+    to && `${planned} < ${startOf(addDays(to, 1))}`,
     after && `(${planned}, ${listed}.id) < (${bind(after.planned_load_at)}, ${bind(after.id)})`,
   ];
   const { rows } = await db.query<{ trip: Trip }>(

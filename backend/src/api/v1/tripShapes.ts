@@ -14,7 +14,10 @@ export const suggestionShape = z.object({
   driver_name: text,
 });
 
-const planShape = suggestionShape.extend({ planned_load_at: instant, notes: text.nullable() });
+export const planShape = suggestionShape.extend({
+  planned_load_at: instant,
+  notes: text.nullable(),
+});
 
 export const tripShape = planShape
   .extend({
@@ -88,6 +91,8 @@ export const eventShape = z
 const changedField = z.enum([...planShape.keyof().options, ...figuresShape.keyof().options]);
 const fieldValue = z.union([text, z.number(), z.null()]);
 
+export const fieldChangeShape = z.object({ field: changedField, from: fieldValue, to: fieldValue });
+
 const changeShape = z
   .object({
     kind: z.enum(['edit', 'cancellation', 'billing_correction']),
@@ -96,7 +101,7 @@ const changeShape = z
     made_by: id,
     made_by_name: text,
     reason: text.nullable(),
-    fields: z.array(z.object({ field: changedField, from: fieldValue, to: fieldValue })),
+    fields: z.array(fieldChangeShape),
   })
   .meta({ id: 'TripChange' }) satisfies z.ZodType<TripChange>;
 

@@ -1,0 +1,67 @@
+import type pg from 'pg';
+import { inBatches } from '../core/batches.ts';
+import type { Db } from '../database/pool.ts';
+import { ACCESS_CHANNEL, SETUP_CHANNEL } from './notices.ts';
+import { TRIP_JSON } from './tripJson.ts';
+import { readTripNotice, TRIP_CHANNEL } from './tripNotices.ts';
+
+export interface Listener {
+  /** Trips are read only for the centers that someone is watching. */
+  isWatching(centerId: string): boolean;
+  /** Each is a Trip as JSON text, and never older than one given before. */
+  onTrips(centerId: string, trips: string[]): void;
+  onSetupChange(centerId: string): void;
+  onAccessChange(userId: string): void;
+  /** Nothing more will be heard, and notices may have been missed. */
+  onLost(error: unknown): void;
+}
+
+const findChangedTrips = async (db: Db, ids: string[]) => {
+  const { rows } = await db.query<{ center_id: string; trips: string[] }>({
+    name: 'find-changed-trips',
+    text: `
+      SELECT center_id, json_agg(${TRIP_JSON}::text ORDER BY updated_at) AS trips
+      FROM trips t WHERE id = ANY ($1) GROUP BY center_id`,
+    values: [ids],
+  });
+  return rows;
+};
+
+/** Hears every server's notices, on a connection of its own, until the result is called. */
+export const listen = async (pool: pg.Pool, listener: Listener) => {
+  const client = await pool.connect();
+  const channels = [TRIP_CHANNEL, SETUP_CHANNEL, ACCESS_CHANNEL];
+  let listening = true;
+  const stop = () => {
+    if (listening) client.release(true);
+    listening = false;
+  };
+  const lose = (error: unknown) => {
+    if (listening) listener.onLost(error);
+    stop();
+  };
+
+  // Read here, trips wait behind no request, and cannot overtake a notice that ends someone's access.
+  const changedTrips = inBatches<string>(async (ids) => {
+    for (const { center_id, trips } of await findChangedTrips(client, ids)) {
+      listener.onTrips(center_id, trips);
+    }
+  }, lose);
+
+  client.on('error', lose).on('notification', ({ channel, payload = '' }) => {
+    if (channel === SETUP_CHANNEL) listener.onSetupChange(payload);
+    if (channel === ACCESS_CHANNEL) listener.onAccessChange(payload);
+    if (channel === TRIP_CHANNEL) {
+      const { id, center_id } = readTripNotice(payload);
+      if (listener.isWatching(center_id)) changedTrips.add([id]);
+    }
+  });
+
+  try {
+    await client.query(channels.map((channel) => `LISTEN ${channel}`).join(';'));
+  } catch (error) {
+    stop();
+    throw error;
+  }
+  return stop;
+};
