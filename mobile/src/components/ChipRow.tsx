@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -22,8 +23,19 @@ interface ChipRowProps<Value> {
 /** One choice from a sideways row of pills. Put it inside the gutters: it scrolls out over them. */
 export const ChipRow = <Value,>({ label, options, value, onChange }: ChipRowProps<Value>) => {
   const styles = useStyles();
+  const row = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const [middles, setMiddles] = useState<Record<number, number>>({});
+  const chosenMiddle = middles[options.findIndex((chip) => chip.value === value)];
+
+  useEffect(() => {
+    if (chosenMiddle === undefined) return;
+    row.current?.scrollTo({ x: Math.max(0, chosenMiddle - width / 2), animated: false });
+  }, [chosenMiddle, width]);
+
   return (
     <ScrollView
+      ref={row}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -32,7 +44,7 @@ export const ChipRow = <Value,>({ label, options, value, onChange }: ChipRowProp
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
-      {options.map((chip) => {
+      {options.map((chip, index) => {
         const chosen = chip.value === value;
         const tone = chosen ? 'onAccent' : 'second';
         return (
@@ -41,6 +53,9 @@ export const ChipRow = <Value,>({ label, options, value, onChange }: ChipRowProp
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(chip.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setMiddles((known) => ({ ...known, [index]: layout.x + layout.width / 2 }))
+            }
             style={[styles.chip, chosen && styles.chosen]}
           >
             {chip.icon && <Icon name={chip.icon} tone={tone} size={16} />}

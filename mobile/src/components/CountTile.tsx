@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Tone } from '../theme/theme';
+import type { Ink, Tone } from '../theme/theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -11,6 +11,7 @@ interface CountTileProps {
   caption: string;
   /** A further line, such as how the figure compares. */
   detail?: string;
+  detailTone?: Ink;
   tone?: Tone;
   onPress?: () => unknown;
   style?: StyleProp<ViewStyle>;
@@ -22,6 +23,7 @@ export const CountTile = ({
   value,
   caption,
   detail,
+  detailTone = 'faint',
   tone,
   onPress,
   style,
@@ -36,7 +38,7 @@ export const CountTile = ({
         {caption}
       </Txt>
       {detail ? (
-        <Txt variant="caption" tone="faint">
+        <Txt variant="caption" tone={detailTone}>
           {detail}
         </Txt>
       ) : null}

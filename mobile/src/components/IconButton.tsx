@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress: () => unknown;
   tone?: Ink;
   busy?: boolean;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +23,7 @@ export const IconButton = ({
   onPress,
   tone = 'main',
   busy = false,
+  disabled = false,
   style,
 }: IconButtonProps) => {
   const theme = useTheme();
@@ -30,9 +32,9 @@ export const IconButton = ({
     <Tappable
       aria-label={label}
       aria-busy={busy}
-      disabled={busy}
+      disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, style]}
+      style={[styles.button, disabled && styles.disabled, style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={inkColor(theme, tone)} />
@@ -51,4 +53,5 @@ const useStyles = themedStyles(({ radius, size }) => ({
     justifyContent: 'center',
     borderRadius: radius.md,
   },
+  disabled: { opacity: 0.35 },
 }));

@@ -4,11 +4,14 @@ import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
 import { FieldBox } from './FieldBox';
 import { Icon, type IconName } from './Icon';
+import { Txt } from './Txt';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
   icon?: IconName;
-  /** Sits inside the box, after the text: a unit, or an IconButton. */
+  /** What the number counts, shown after it. */
+  unit?: string;
+  /** Sits inside the box, after the text: an IconButton, say. */
   trailing?: ReactNode;
   invalid?: boolean;
 }
@@ -16,6 +19,7 @@ export interface InputBoxProps extends TextInputProps {
 /** The one text input, with no label and no form around it. */
 export const InputBox = ({
   icon,
+  unit,
   trailing,
   invalid = false,
   onFocus,
@@ -46,6 +50,11 @@ export const InputBox = ({
         style={[styles.input, icon && styles.afterIcon, input.multiline && styles.multiline, style]}
         {...input}
       />
+      {unit ? (
+        <Txt tone="faint" style={styles.unit}>
+          {unit}
+        </Txt>
+      ) : null}
       {trailing}
     </FieldBox>
   );
@@ -65,6 +74,7 @@ const useStyles = themedStyles(({ space, text, type }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  unit: { paddingRight: space.lg },
   afterIcon: { paddingLeft: space.sm },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 }));

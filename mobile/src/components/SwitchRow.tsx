@@ -1,22 +1,25 @@
+import type { ReactNode } from 'react';
 import { Platform, Switch, View } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
 import { Txt } from './Txt';
 
-interface SwitchRowProps {
+export interface SwitchRowProps {
   label: string;
   hint?: string;
+  leading?: ReactNode;
   value: boolean;
   disabled?: boolean;
   onValueChange: (value: boolean) => void;
 }
 
 /** The system's switch, opposite what it turns on. */
-export const SwitchRow = ({ label, hint, ...toggle }: SwitchRowProps) => {
+export const SwitchRow = ({ label, hint, leading, ...toggle }: SwitchRowProps) => {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.row}>
+      {leading}
       <View style={styles.words}>
         <Txt variant="bodyBold">{label}</Txt>
         {hint ? (
@@ -40,7 +43,7 @@ export const SwitchRow = ({ label, hint, ...toggle }: SwitchRowProps) => {
 };
 
 const useStyles = themedStyles(({ size, space }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg, minHeight: size.touch },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch },
   words: { flex: 1 },
   browserSwitch: { height: 26 },
 }));

@@ -13,7 +13,9 @@ export const pickFile = async (): Promise<{ name: string; file: Upload } | null>
   input.remove();
 
   const file = input.files?.[0];
-  return file ? { name: file.name, file } : null;
+  if (!file) return null;
+  // A copy, since a browser refuses to send a file that was saved again after it was picked.
+  return { name: file.name, file: new File([await file.arrayBuffer()], file.name) };
 };
 
 export const textAsUpload = (text: string): Upload =>

@@ -14,6 +14,7 @@ export const typeScale = {
   small: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.heavy, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  tiny: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 16 },
   label: {
     fontFamily: fonts.bold,
     fontSize: 11,

@@ -2,6 +2,7 @@ import { dayAndClockText, dayText, localDay } from '@outgate/domain';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { now } from '../../services/clock';
 import { useTheme } from '../../theme/useTheme';
 import { PickerButton } from './PickerButton';
 import type { MomentPickerProps } from './pickers';
@@ -30,16 +31,16 @@ export const MomentPicker = ({
     });
 
   const press = () => {
-    const now = new Date();
+    const present = new Date(now());
     if (Platform.OS === 'android') {
-      askAndroid('date', value ? new Date(value) : now, (day) =>
+      askAndroid('date', value ? new Date(value) : present, (day) =>
         mode === 'date' ? pick(day) : askAndroid('time', day, pick),
       );
       return;
     }
     // Wheels report only a turn, so what they open on has to count as chosen.
-    if (!openedAt && !value && !emptyIsNow) pick(now);
-    setOpenedAt(openedAt ? null : now);
+    if (!openedAt && !value && !emptyIsNow) pick(present);
+    setOpenedAt(openedAt ? null : present);
   };
 
   const describe = (instant: string) =>

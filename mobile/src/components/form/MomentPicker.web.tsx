@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz/date';
 import { useState, type CSSProperties } from 'react';
+import { now } from '../../services/clock';
 import type { Theme } from '../../theme/theme';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
@@ -36,9 +37,9 @@ export const MomentPicker = ({
   const [draft, setDraft] = useState<string | null>(null);
   const focused = draft !== null;
 
-  const wallClock = (time: number) =>
-    new TZDate(time, timezone).toISOString().slice(0, INPUTS[mode].max.length);
-  const held = value ? wallClock(Date.parse(value)) : '';
+  const wallClock = (instant: string) =>
+    new TZDate(instant, timezone).toISOString().slice(0, INPUTS[mode].max.length);
+  const held = value ? wallClock(value) : '';
   const vacant = !value && !focused;
 
   return (
@@ -48,7 +49,7 @@ export const MomentPicker = ({
         aria-label={label}
         aria-invalid={invalid}
         value={draft ?? held}
-        onFocus={() => setDraft(!value && emptyIsNow ? wallClock(Date.now()) : held)}
+        onFocus={() => setDraft(!value && emptyIsNow ? wallClock(now()) : held)}
         onBlur={() => setDraft(null)}
         onChange={({ target }) => {
           if (focused) setDraft(target.value);

@@ -1,6 +1,6 @@
-import { matchKey } from '@outgate/domain';
 import { ScrollView } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
+import { looselyIncludes } from '../../utils/looselyIncludes';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
 
@@ -12,16 +12,10 @@ interface SuggestionsProps {
   onAccept: (suggestion: string) => void;
 }
 
-/** Ignores case, accents, spaces and hyphens, so that "leon" finds "León". */
-const loosely = (text: string): string =>
-  matchKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-
 /** Values to tap instead of typing. They go once the field holds one of them. */
 export const Suggestions = ({ all, typed, onAccept }: SuggestionsProps) => {
   const styles = useStyles();
-  const matches = [...new Set(all)].filter((value) => loosely(value).includes(loosely(typed)));
+  const matches = [...new Set(all)].filter((value) => looselyIncludes(value, typed));
   if (matches.length === 0 || matches.includes(typed)) return null;
 
   return (

@@ -1,12 +1,9 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import type { Binding } from './binding';
 
-interface SwitchFieldProps<Values extends FieldValues, Output> extends Binding<Values, Output> {
-  label: string;
-  hint?: string;
-  disabled?: boolean;
-}
+interface SwitchFieldProps<Values extends FieldValues, Output>
+  extends Binding<Values, Output>, Omit<SwitchRowProps, 'value' | 'onValueChange'> {}
 
 /** A form's yes or no. */
 export const SwitchField = <Values extends FieldValues, Output>({

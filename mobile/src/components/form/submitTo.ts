@@ -1,6 +1,9 @@
 import { Refusal } from '@outgate/domain';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
+/** A second tap, or Enter, can come before the button has been redrawn as busy. */
+const saving = new WeakSet<object>();
+
 /**
  * A form's Save: validates, then calls `save`. If that fails, the reason goes beside the fields
  * that it names, or else into `errors.root`. What was typed stays.
@@ -18,7 +21,9 @@ export const submitTo = <Values extends FieldValues, Output>(
     if (here.length === 0) form.setError('root', { message: error.message });
   };
   return () => {
-    if (!form.formState.isSubmitting)
-      void form.handleSubmit((values) => save(values).catch(explain))();
+    if (saving.has(form.control)) return;
+    saving.add(form.control);
+    const submit = form.handleSubmit((values) => save(values).catch(explain));
+    void submit().finally(() => saving.delete(form.control));
   };
 };

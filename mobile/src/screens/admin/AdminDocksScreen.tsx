@@ -1,3 +1,46 @@
+import type { Dock } from '@outgate/domain';
+import { useState } from 'react';
+import { Blank } from '../../components/Blank';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { AddDocksDialog } from '../../features/admin/AddDocksDialog';
+import { DockDialog } from '../../features/admin/DockDialog';
+import { DockTiles } from '../../features/admin/DockTiles';
+import { NotYetRead } from '../../features/admin/NotYetRead';
+import { SUBJECT_ICONS } from '../../features/admin/subjectIcons';
+import { useYard } from '../../features/yard/useYard';
+import { useYardSetup } from '../../features/yard/useYardSetup';
 
-export const AdminDocksScreen = () => <Screen title="AdminDocks">{null}</Screen>;
+/** The center's docks, to add to and edit. */
+export const AdminDocksScreen = () => {
+  const { center } = useYard();
+  const setup = useYardSetup();
+  const [adding, setAdding] = useState(false);
+  const [edited, setEdited] = useState<Dock | null>(null);
+  if (!setup.data) return <NotYetRead title="Docks" read={setup} />;
+
+  const { docks } = setup.data;
+  return (
+    <Screen
+      title="Docks"
+      subtitle={center.name}
+      footer={<Button label="Add docks" icon="add" onPress={() => setAdding(true)} />}
+    >
+      {docks.length === 0 && (
+        <Blank
+          icon={SUBJECT_ICONS.dock}
+          title="No docks yet"
+          message="Loading starts at a dock. You can add them all at once, as a run."
+        />
+      )}
+      <DockTiles title="Active" docks={docks.filter(({ active }) => active)} onChoose={setEdited} />
+      <DockTiles
+        title="Deactivated"
+        docks={docks.filter(({ active }) => !active)}
+        onChoose={setEdited}
+      />
+      {adding && <AddDocksDialog onClose={() => setAdding(false)} />}
+      {edited && <DockDialog dock={edited} onClose={() => setEdited(null)} />}
+    </Screen>
+  );
+};

@@ -1,3 +1,68 @@
+import { ListGroup, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { usePeople } from '../../features/admin/adminReads';
+import { SetupChecklist } from '../../features/admin/SetupChecklist';
+import { SUBJECT_ICONS } from '../../features/admin/subjectIcons';
+import { useYard } from '../../features/yard/useYard';
+import { useYardSetup } from '../../features/yard/useYardSetup';
+import type { ScreenProps } from '../../navigation/routes';
 
-export const AdminScreen = () => <Screen title="Admin">{null}</Screen>;
+const activeIn = (records: { active: boolean }[] = []) =>
+  records.filter(({ active }) => active).length;
+
+/** The way into everything that a supervisor manages for the center. */
+export const AdminScreen = ({ navigation }: ScreenProps<'Admin'>) => {
+  const { center } = useYard();
+  const { data: setup } = useYardSetup();
+  const { data: people } = usePeople();
+  return (
+    <Screen title="Admin" subtitle={center.name}>
+      <SetupChecklist />
+      <Section title="The yard">
+        <ListGroup>
+          <ListRow
+            icon={SUBJECT_ICONS.dock}
+            title="Docks"
+            detail="Where units load"
+            badge={activeIn(setup?.docks)}
+            badgeTone="neutral"
+            onPress={() => navigation.navigate('AdminDocks')}
+          />
+          <ListRow
+            icon={SUBJECT_ICONS.event_type}
+            title="Event types"
+            detail="What can be recorded"
+            badge={activeIn(setup?.event_types)}
+            badgeTone="neutral"
+            onPress={() => navigation.navigate('AdminEventTypes')}
+          />
+          <ListRow
+            icon={SUBJECT_ICONS.threshold}
+            title="Thresholds"
+            detail="Late trips and free time"
+            onPress={() => navigation.navigate('AdminThresholds')}
+          />
+        </ListGroup>
+      </Section>
+      <Section title="The team">
+        <ListGroup>
+          <ListRow
+            icon={SUBJECT_ICONS.user}
+            title="People"
+            detail="Roles and access"
+            badge={activeIn(people)}
+            badgeTone="neutral"
+            onPress={() => navigation.navigate('AdminPeople')}
+          />
+          <ListRow
+            icon="reader-outline"
+            title="Change log"
+            detail="Who changed what, and when"
+            onPress={() => navigation.navigate('AdminLog')}
+          />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+};

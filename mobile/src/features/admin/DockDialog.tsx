@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Dock } from '@outgate/domain';
+import { dockEditSchema, type DockEdit } from '@outgate/domain/schemas';
+import { useForm } from 'react-hook-form';
+import { Dialog } from '../../components/Dialog';
+import { submitTo } from '../../components/form/submitTo';
+import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
+import { useYard } from '../yard/useYard';
+import { changesTo } from './changesTo';
+import { useAdminAction } from './useAdminAction';
+
+interface DockDialogProps {
+  dock: Dock;
+  onClose: () => void;
+}
+
+/** Renames, deactivates or restores a dock. */
+export const DockDialog = ({ dock, onClose }: DockDialogProps) => {
+  const { api } = useYard();
+  const form = useForm({
+    resolver: zodResolver(dockEditSchema),
+    defaultValues: { label: dock.label, active: dock.active },
+  });
+  const save = useAdminAction(
+    (edit: DockEdit) => api.editDock(dock.id, changesTo(dock, edit)),
+    () => 'Dock saved',
+  );
+  const submit = submitTo(form, (edit) => save.mutateAsync(edit).then(onClose));
+
+  return (
+    <Dialog
+      title="Edit dock"
+      confirmLabel="Save"
+      busy={form.formState.isSubmitting}
+      error={form.formState.errors.root?.message}
+      onConfirm={submit}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="label"
+        label="Label"
+        required
+        onSubmitEditing={submit}
+      />
+      <SwitchField
+        control={form.control}
+        name="active"
+        label="Active"
+        hint="A deactivated dock is no longer offered. Its history stays."
+      />
+    </Dialog>
+  );
+};

@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  ROLE_NAMES,
+  ROLES,
+  supervisesAllOf,
+  tidyEmail,
+  type Role,
+  type User,
+} from '@outgate/domain';
+import { newUserSchema, type NewUser } from '@outgate/domain/schemas';
+import { useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormProblem } from '../../components/form/FormProblem';
+import { submitTo } from '../../components/form/submitTo';
+import { TextField } from '../../components/form/TextField';
+import { Screen } from '../../components/Screen';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useYard } from '../yard/useYard';
+import { CentersField } from './CentersField';
+import { changesTo } from './changesTo';
+import { PersonAccess } from './PersonAccess';
+import { useAdminAction } from './useAdminAction';
+
+const ROLE_CHOICES = ROLES.map((value) => ({ value, label: ROLE_NAMES[value] }));
+
+const ROLE_HINTS: Record<Role, string> = {
+  traffic: 'Creates, bills and cancels trips, and reads reports.',
+  operations: 'Records arrival, loading and departure at the gate and docks.',
+  supervisor: 'Can do everything, Admin included.',
+};
+
+interface PersonFormProps {
+  /** With none, adds a person. */
+  person?: User;
+  onDone: () => void;
+}
+
+/** Adds a person, or edits one and their access. */
+export const PersonForm = ({ person, onDone }: PersonFormProps) => {
+  const { api, center, user } = useYard();
+  const [opened] = useState(person);
+  const form = useForm<NewUser>({
+    resolver: zodResolver(newUserSchema),
+    defaultValues: opened ?? {
+      external_subject: '',
+      name: '',
+      role: 'operations',
+      center_ids: [center.id],
+    },
+  });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const guard = useLeaveGuard(isDirty);
+  const editable = !person || supervisesAllOf(user, person);
+
+  const save = useAdminAction(
+    ({ external_subject, ...fields }: NewUser) =>
+      opened
+        ? api.editUser(opened.id, changesTo(opened, fields))
+        : api.addUser({ external_subject, ...fields }),
+    ({ name, active }) => {
+      if (opened) return `${name} saved`;
+      return active ? `${name} added` : `${name} is here, but deactivated`;
+    },
+  );
+  const leave = () => {
+    guard.release();
+    onDone();
+  };
+  const submit = submitTo(form, (values) => save.mutateAsync(values).then(leave));
+
+  return (
+    <Screen
+      title={person?.name ?? 'Add person'}
+      subtitle={person?.external_subject ?? center.name}
+      footer={
+        editable && (
+          <>
+            <FormProblem message={errors.root?.message} />
+            <Button
+              label={person ? 'Save' : 'Add and invite'}
+              busy={isSubmitting}
+              onPress={submit}
+            />
+          </>
+        )
+      }
+    >
+      {person?.active === false && (
+        <Banner icon="ban" message={`${person.name} is deactivated and cannot sign in.`} />
+      )}
+      {!person && (
+        <TextField
+          control={form.control}
+          name="external_subject"
+          label="Work email"
+          required
+          inputMode="email"
+          autoCapitalize="none"
+          tidy={tidyEmail}
+          hint="They get a mail that says where to sign in."
+        />
+      )}
+      {editable ? (
+        <PersonFields control={form.control} />
+      ) : (
+        <Banner
+          message={`${person.name} also works in a center that you do not supervise, so you can only remove them from yours.`}
+        />
+      )}
+      {person && <PersonAccess person={person} onRemoved={leave} />}
+      {guard.dialog}
+    </Screen>
+  );
+};
+
+const PersonFields = ({ control }: { control: Control<NewUser> }) => {
+  const role = useWatch({ control, name: 'role' });
+  return (
+    <>
+      <TextField control={control} name="name" label="Name" required autoCapitalize="words" />
+      <ChoiceField
+        control={control}
+        name="role"
+        label="Role"
+        required
+        options={ROLE_CHOICES}
+        hint={ROLE_HINTS[role]}
+      />
+      <CentersField control={control} />
+    </>
+  );
+};

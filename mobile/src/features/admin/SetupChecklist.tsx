@@ -1,0 +1,73 @@
+import { can } from '@outgate/domain';
+import { ListGroup, ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { Txt } from '../../components/Txt';
+import { useYardNavigation } from '../../navigation/routes';
+import { useYard } from '../yard/useYard';
+import { useYardSetup } from '../yard/useYardSetup';
+import { usePeople } from './adminReads';
+import { SUBJECT_ICONS } from './subjectIcons';
+
+/** What a new center still needs before it can work. Only its supervisors see it, until it is done. */
+export const SetupChecklist = () => can(useYard().user.role, 'administer') && <Tasks />;
+
+const Tasks = () => {
+  const navigation = useYardNavigation();
+  const { center } = useYard();
+  const { data: setup } = useYardSetup();
+  const { data: people } = usePeople();
+  if (!setup || !people) return null;
+
+  const tasks = [
+    {
+      screen: 'AdminDocks',
+      icon: SUBJECT_ICONS.dock,
+      title: 'Add your docks',
+      reason: 'Loading cannot start without one',
+      done: setup.docks.some(({ active }) => active),
+    },
+    {
+      screen: 'AdminPeople',
+      icon: SUBJECT_ICONS.user,
+      title: 'Add your people',
+      reason: 'Traffic plans trips, Operations works the gate',
+      done: people.length > 1,
+    },
+  ] as const;
+  const finished = tasks.filter(({ done }) => done).length;
+  if (finished === tasks.length) return null;
+
+  const open = (screen: 'AdminDocks' | 'AdminPeople' | 'AdminThresholds') =>
+    navigation.navigate('MoreTab', { screen, initial: false });
+
+  return (
+    <Section
+      title={`Set up ${center.name}`}
+      aside={
+        <Txt variant="captionStrong" tone="accent">
+          {finished} of {tasks.length} done
+        </Txt>
+      }
+    >
+      <ListGroup>
+        {tasks.map(({ screen, icon, title, reason, done }) => (
+          <ListRow
+            key={screen}
+            icon={done ? 'checkmark' : icon}
+            tone={done ? 'good' : 'accent'}
+            title={title}
+            detail={done ? 'Done' : reason}
+            onPress={() => open(screen)}
+          />
+        ))}
+        <ListRow
+          icon={SUBJECT_ICONS.threshold}
+          tone="neutral"
+          title="Check when trips turn late"
+          detail="Optional"
+          onPress={() => open('AdminThresholds')}
+        />
+      </ListGroup>
+    </Section>
+  );
+};

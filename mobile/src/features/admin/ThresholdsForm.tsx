@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { OPEN_STATUSES, type Threshold } from '@outgate/domain';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FormProblem } from '../../components/form/FormProblem';
+import { submitTo } from '../../components/form/submitTo';
+import { TextField } from '../../components/form/TextField';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Txt } from '../../components/Txt';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useYard } from '../yard/useYard';
+import { ThresholdCard } from './ThresholdCard';
+import { thresholdsFormSchema, thresholdValues, type ThresholdSettings } from './thresholdValues';
+import { useAdminAction } from './useAdminAction';
+
+interface ThresholdsFormProps {
+  thresholds: Threshold[];
+  onDone: () => void;
+}
+
+/** Every limit of the center on one form. Only those that were changed are sent. */
+export const ThresholdsForm = ({ thresholds, onDone }: ThresholdsFormProps) => {
+  const { api, center } = useYard();
+  const [defaultValues] = useState(() => thresholdValues(center, thresholds));
+  const form = useForm({ resolver: zodResolver(thresholdsFormSchema), defaultValues });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const guard = useLeaveGuard(isDirty);
+
+  const save = useAdminAction(
+    async ({ limits, free_minutes }: ThresholdSettings) => {
+      const before = thresholdsFormSchema.parse(defaultValues);
+      for (const [index, limit] of limits.entries()) {
+        if (limit.max_minutes === before.limits[index]?.max_minutes) continue;
+        await api.setThreshold({ center_id: center.id, ...limit });
+      }
+      if (free_minutes !== before.free_minutes) await api.editCenter(center.id, { free_minutes });
+    },
+    () => 'Thresholds saved',
+  );
+  const submit = submitTo(form, (settings) =>
+    save.mutateAsync(settings).then(guard.release).then(onDone),
+  );
+
+  return (
+    <Screen
+      title="Thresholds"
+      subtitle={center.name}
+      footer={
+        <>
+          <FormProblem message={errors.root?.message} />
+          <Button label="Save" busy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <Section title="Late trips">
+        <Txt variant="small" tone="second">
+          A trip turns amber once it has spent longer than this in a status. Stages that have
+          already ended keep the limit they were judged by.
+        </Txt>
+        {OPEN_STATUSES.map((status, index) => (
+          <ThresholdCard key={status} control={form.control} status={status} index={index} />
+        ))}
+      </Section>
+      <Section title="Detention">
+        <Card>
+          <TextField
+            control={form.control}
+            name="free_minutes"
+            label="Free time"
+            unit="minutes"
+            inputMode="numeric"
+            hint="Detention starts this long after arrival or planned loading, whichever is later."
+          />
+        </Card>
+      </Section>
+      {guard.dialog}
+    </Screen>
+  );
+};
