@@ -1,6 +1,12 @@
-import type { FieldChange } from './model.ts';
+import type { FieldChange, TripChange } from './model.ts';
 import { amountText } from './money.ts';
 import { dayAndClockText, dayText } from './timeText.ts';
+
+export const CHANGE_NAMES: Record<TripChange['kind'], string> = {
+  edit: 'Trip edited',
+  cancellation: 'Trip cancelled',
+  billing_correction: 'Billing corrected',
+};
 
 export const FIELD_NAMES: Record<FieldChange['field'], string> = {
   destination: 'Destination',

@@ -1,3 +1,91 @@
-import type { Routes } from '../routes.ts';
+import {
+  DATE_ORDERS,
+  IMPORT_FIELDS,
+  invalidInput,
+  LIMITS,
+  type ImportReading,
+} from '@outgate/domain';
+import { centerQuery, choiceField, dayField } from '@outgate/domain/schemas';
+import * as z from 'zod';
+import { readUpload } from '../../middlewares/upload.ts';
+import { importTrips } from '../../services/tripImport/importTrips.ts';
+import { dataOf, type Routes } from '../routes.ts';
+import { fieldChangeShape, planShape } from './tripShapes.ts';
 
-export const tripImportRoutes: Routes = async () => {};
+const importQuery = centerQuery.extend({
+  commit: choiceField('Commit', ['true', 'false']).default('false'),
+});
+
+const NOT_AN_OBJECT = 'Answers must be a JSON object';
+
+const answersSchema = z.object(
+  {
+    date_order: choiceField('Date order', DATE_ORDERS).optional(),
+    day: dayField('Day').optional(),
+    columns: z
+      .array(choiceField('A column', IMPORT_FIELDS).nullable(), 'Columns must be a list')
+      .optional(),
+  },
+  NOT_AN_OBJECT,
+);
+
+const answersIn = (field: unknown = {}) => {
+  try {
+    return answersSchema.parse(typeof field === 'string' ? JSON.parse(field) : field);
+  } catch (error) {
+    throw error instanceof SyntaxError ? invalidInput({ answers: NOT_AN_OBJECT }) : error;
+  }
+};
+
+const line = z.int().describe('The number of the row in a spreadsheet');
+const trip = planShape.extend({ id: z.guid().nullable(), code: z.string().nullable() });
+
+const readingShape = z.object({
+  rows: z.array(
+    z.discriminatedUnion('outcome', [
+      z.object({ line, outcome: z.literal('new'), trip }),
+      z.object({
+        line,
+        outcome: z.literal('exists'),
+        trip,
+        differences: z.array(fieldChangeShape),
+      }),
+      z.object({ line, outcome: z.literal('invalid'), problem: z.string(), excerpt: z.string() }),
+    ]),
+  ),
+  columns: z.array(
+    z.object({ heading: z.string(), sample: z.string(), field: z.enum(IMPORT_FIELDS).nullable() }),
+  ),
+  skipped_lines: z.array(line),
+  date_doubt: z
+    .object({ written: z.string(), day_first: z.string(), month_first: z.string() })
+    .nullable(),
+  undated: z.boolean(),
+}) satisfies z.ZodType<ImportReading>;
+
+export const tripImportRoutes: Routes = async (app) => {
+  app.post(
+    '/trips/import',
+    {
+      config: { duty: 'planTrips' },
+      schema: {
+        summary: 'Preview or import a list of trips',
+        description:
+          'Multipart form data: `file`, and optionally `answers`, a JSON object with `date_order`, `day` or `columns`.',
+        querystring: importQuery,
+        response: { 200: dataOf(readingShape) },
+      },
+    },
+    async (request) => {
+      const { fields, bytes } = await readUpload(request, 'An import', LIMITS.importBytes);
+      const { center, commit } = request.query;
+      const order = {
+        centerId: center,
+        bytes,
+        answers: answersIn(fields.answers),
+        commit: commit === 'true',
+      };
+      return { data: await importTrips(app.parts, request.caller, order) };
+    },
+  );
+};

@@ -1,0 +1,40 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { dayText, Refusal, type Center, type Day, type Trip } from '@outgate/domain';
+import type { Parts } from '../../core/parts.ts';
+import { findTripsLoadingOn } from '../../repositories/papers.ts';
+import { findTrip } from '../../repositories/trips.ts';
+import { requireCenter, requireVisible, type Caller } from '../access.ts';
+import { drawCutLine, drawGatePass, PASS_HEIGHT } from './gatePass.ts';
+import { print, type Paper } from './paper.ts';
+
+type PassParts = Pick<Parts, 'pool' | 'clock'>;
+
+const passesFor = (center: Center, trips: Trip[]) => async (paper: Paper) => {
+  for (const [index, trip] of trips.entries()) {
+    if (index % 2 === 0) drawCutLine(paper.addPage());
+    else paper.translate(0, PASS_HEIGHT);
+    drawGatePass(paper, center, trip);
+    await letOthersRun();
+  }
+};
+
+export const printPass = async ({ pool, clock }: PassParts, caller: Caller, tripId: string) => {
+  const trip = requireVisible(caller, await findTrip(pool, tripId), 'Trip');
+  const center = requireCenter(caller, trip.center_id);
+  return print({ title: `Gate pass ${trip.code}`, now: clock.now() }, passesFor(center, [trip]));
+};
+
+export const printDayPasses = async (
+  { pool, clock }: PassParts,
+  caller: Caller,
+  centerId: string,
+  day: Day,
+) => {
+  const center = requireCenter(caller, centerId);
+  const trips = await findTripsLoadingOn(pool, center, day);
+  if (trips.length === 0) {
+    throw new Refusal('not_found', `No open trip is planned to load on ${dayText(day)}`);
+  }
+  const title = `Gate passes ${center.code} ${day}`;
+  return print({ title, now: clock.now() }, passesFor(center, trips));
+};

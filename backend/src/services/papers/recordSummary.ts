@@ -1,0 +1,123 @@
+import {
+  arrivalDelay,
+  dayAndClockText,
+  dayText,
+  detentionMinutes,
+  minutesOnSite,
+  minutesText,
+  moneyText,
+  stageMinutes,
+  STATUS_NAMES,
+  STEPS,
+  type Center,
+  type Instant,
+  type Trip,
+  type TripRecord,
+} from '@outgate/domain';
+import { COLUMN, drawFacts, startSection } from './flow.ts';
+import { INK, write, writeLabel, writeToFit, type Paper } from './paper.ts';
+
+const inMinutes = (minutes: number | null) => (minutes === null ? null : minutesText(minutes));
+
+const drawTitlePanel = (paper: Paper, trip: Trip) => {
+  const { y } = paper;
+  const inside = { x: COLUMN.x + 18, width: COLUMN.width - 36 };
+  const flagged = trip.seal_mismatch || trip.status === 'cancelled';
+  const status = STATUS_NAMES[trip.status] + (trip.seal_mismatch ? ' · Seal mismatch' : '');
+
+  paper.roundedRect(COLUMN.x, y, COLUMN.width, 66, 12).fill(flagged ? INK.badWash : INK.panel);
+  writeLabel(paper, 'Trip', { ...inside, y: y + 15 });
+  writeToFit(
+    paper,
+    trip.code,
+    { size: 22, font: 'heavy' },
+    { ...inside, y: y + 25, width: 270, height: 28 },
+  );
+  writeLabel(paper, 'Status', { ...inside, y: y + 15 }, { align: 'right' });
+  write(
+    paper,
+    status,
+    { size: 14, font: 'heavy', align: 'right', ink: flagged ? INK.bad : INK.main },
+    { ...inside, y: y + 31 },
+  );
+  paper.y = y + 84;
+};
+
+const drawPlan = (paper: Paper, trip: Trip) => {
+  drawFacts(paper, [
+    { label: 'Destination', value: trip.destination },
+    { label: 'Carrier', value: trip.carrier },
+    { label: 'Driver', value: trip.driver_name },
+  ]);
+  drawFacts(paper, [
+    { label: 'Plate', value: trip.unit_plate },
+    { label: 'Trailer', value: trip.trailer_no },
+    { label: 'Dock', value: trip.dock_label },
+  ]);
+  if (trip.notes) drawFacts(paper, [{ label: 'Notes', value: trip.notes }]);
+};
+
+const punctuality = (delay: number | null) => {
+  if (delay === null) return undefined;
+  return delay > 0 ? `${minutesText(delay)} after the planned time` : 'By the planned time';
+};
+
+const drawTimes = (paper: Paper, trip: Trip, { timezone, free_minutes }: Center) => {
+  const at = (instant: Instant | null) => instant && dayAndClockText(instant, timezone);
+  startSection(paper, 'Waiting and detention');
+  drawFacts(paper, [
+    { label: 'Planned loading', value: at(trip.planned_load_at) },
+    { label: 'Arrival', value: at(trip.arrived_at), detail: punctuality(arrivalDelay(trip)) },
+    { label: 'Departure', value: at(trip.departed_at) },
+  ]);
+  drawFacts(paper, [
+    { label: 'On site', value: inMinutes(minutesOnSite(trip)) },
+    {
+      label: 'Free time',
+      value: minutesText(free_minutes),
+      detail: 'From the later of plan and arrival',
+    },
+    {
+      label: 'Detention',
+      value: inMinutes(detentionMinutes(trip, free_minutes)),
+      detail: 'From the end of free time to departure',
+    },
+  ]);
+
+  startSection(paper, 'Time in each status');
+  drawFacts(
+    paper,
+    STEPS.map((step) => ({
+      label: STATUS_NAMES[step.from],
+      value: inMinutes(stageMinutes(trip, step)),
+      ...(trip.over_limit.includes(step.from) && { ink: INK.late, detail: 'Over the limit' }),
+    })),
+  );
+};
+
+const drawLoad = (paper: Paper, { trip, billing }: TripRecord) => {
+  startSection(paper, 'Seals and billing');
+  drawFacts(paper, [
+    { label: 'Pallets', value: trip.pallet_count },
+    { label: 'Expected seal', value: trip.expected_seal },
+    {
+      label: 'Outgoing seal',
+      value: trip.departed_at && trip.seal_no,
+      ...(trip.seal_mismatch && { ink: INK.bad, detail: 'Differs from the expected seal' }),
+    },
+  ]);
+  if (!billing) return;
+  drawFacts(paper, [
+    { label: 'Document number', value: billing.document_no },
+    { label: 'Amount', value: moneyText(billing.amount_minor, billing.currency) },
+    { label: 'Document date', value: dayText(billing.document_date) },
+  ]);
+};
+
+/** What a claim turns on, ahead of the timeline that proves it. */
+export const drawRecordSummary = (paper: Paper, record: TripRecord, center: Center) => {
+  drawTitlePanel(paper, record.trip);
+  drawPlan(paper, record.trip);
+  drawTimes(paper, record.trip, center);
+  drawLoad(paper, record);
+};

@@ -1,0 +1,128 @@
+import type { ImportField } from '@outgate/domain';
+import { plain } from './cells.ts';
+
+export interface HeadingSense {
+  field: ImportField;
+  /** Of several columns that could hold a field, the one with the lowest rank does. */
+  rank: number;
+}
+
+const list = (text: string) => text.split(', ');
+
+const LINKS = list('de, del, do, da, el, la, of, the, y, e, and, at, em, s, local');
+const NUMBER = list('#, n, no, nr, nro, num, numero, number, id');
+const NAME = list('name, full, nombre, nome, completo');
+
+/** Each field's headings, surest first, and the words that may be added to any of them. */
+const HEADINGS: { field: ImportField; extras: string[]; tiers: string[] }[] = [
+  {
+    field: 'code',
+    extras: [...NAME, ...list('#, code, codigo, cod, folio')],
+    tiers: [
+      'trip, trip code, viaje, viagem',
+      'code, codigo, folio, load, shipment, embarque, # carga, romaneio',
+      'reference, referencia, ref',
+    ],
+  },
+  {
+    field: 'destination',
+    extras: NAME,
+    tiers: [
+      'destination, destino, dest',
+      'ship to, deliver to, destination city, ciudad destino, cidade destino, lugar entrega',
+      'consignee, destinatario, customer, cliente',
+      'store, tienda, sucursal, loja',
+      'city, ciudad, cidade',
+    ],
+  },
+  {
+    field: 'carrier',
+    extras: NAME,
+    tiers: [
+      'carrier, transportista, transportadora, transportador, linea transportista, linea transporte',
+      'haulier, trucking company, empresa transporte, empresa transportista, fletera, linea',
+      'transporte',
+      'scac, carrier scac',
+    ],
+  },
+  {
+    field: 'unit_plate',
+    extras: ['#'],
+    tiers: [
+      'tractor plate, truck plate, placa tractor, placa tracto, placa camion, placa cavalo, patente tracto, patente camion',
+      'unit plate, vehicle plate, placa unidad, placa vehiculo, placa veiculo',
+      'plate, license plate, licence plate, registration, placa, patente, matricula',
+    ],
+  },
+  {
+    field: 'trailer_no',
+    extras: ['#'],
+    tiers: [
+      'trailer, remolque, caja, rampla, semirremolque, carreta, reboque',
+      'trailer plate, placa caja, placa remolque, patente rampla, placa carreta, placa reboque',
+    ],
+  },
+  {
+    field: 'driver_name',
+    extras: NAME,
+    tiers: ['driver, chofer, conductor, piloto, motorista, condutor', 'operador'],
+  },
+  { field: 'timezone', extras: [], tiers: ['time zone, zona horaria, fuso horario'] },
+  {
+    field: 'notes',
+    extras: [],
+    tiers: [
+      'notes, note, notas, nota, observaciones, observacion, observacoes, observacao, obs',
+      'comments, comment, comentarios, remarks, instructions, special instructions, instrucciones',
+    ],
+  },
+];
+
+// Headings for the planned time are too many to list, but all are made of these words.
+const LOADING = list(
+  'loading, load, pickup, pick, up, carga, cargue, carregamento, embarque, coleta',
+);
+const PLANNED = list(
+  'planned, scheduled, appointment, appt, cita, programada, programado, planeada, prevista, previsto, agendamento, agendada, agendado',
+);
+const CALENDAR = list('date, time, datetime, day, fecha, hora, dia, data, horario');
+const TIME_TIERS = [LOADING, PLANNED, CALENDAR];
+const MAYBE_WHEN = list('loading, pickup, carregamento, coleta');
+
+// Only plates come in the plural: "Cajas" counts boxes.
+const keyOf = (words: string[]) => words.join('').replace(/(placa|plate)s/, '$1');
+
+const KNOWN = HEADINGS.map(({ tiers, ...known }) => ({
+  ...known,
+  tiers: tiers.map((tier) => list(tier).map((heading) => keyOf(heading.split(' ')))),
+}));
+
+const wordsOf = (heading: string) =>
+  (plain(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).match(/[\p{L}\d]+|#/gu) ?? [])
+    .filter((word) => !LINKS.includes(word))
+    .map((word) => (NUMBER.includes(word) ? '#' : word));
+
+const senseOfWords = (words: string[]): HeadingSense | undefined => {
+  for (const { field, extras, tiers } of KNOWN) {
+    const keys = [keyOf(words), keyOf(words.filter((word) => !extras.includes(word)))];
+    const rank = tiers.findIndex((tier) => keys.some((key) => tier.includes(key)));
+    if (rank >= 0) return { field, rank };
+  }
+  const ranks = words.map((word) => TIME_TIERS.findIndex((tier) => tier.includes(word)));
+  const saysWhen = !ranks.includes(-1) && words.some((word) => !LOADING.includes(word));
+  if (saysWhen) return { field: 'planned_load_at', rank: Math.min(...ranks) };
+  return MAYBE_WHEN.includes(keyOf(words))
+    ? { field: 'planned_load_at', rank: TIME_TIERS.length }
+    : undefined;
+};
+
+const LONGEST_HEADING = 80;
+
+/** Like "(dd/mm/yyyy)" or "(optional)". Other words in brackets change what a heading means. */
+const HINT = /[([](dd|mm|yy|aa|hh|24|utc|gmt|op[ct]ional|requ|obl?r?igat).*/is;
+
+/** What a heading names, in English, Spanish or Portuguese. */
+export const senseOf = (heading: string): HeadingSense | undefined =>
+  heading.length > LONGEST_HEADING
+    ? undefined
+    : (senseOfWords(wordsOf(heading)) ?? senseOfWords(wordsOf(heading.replace(HINT, ''))));

@@ -1,0 +1,254 @@
+import type { ImportAnswers } from '@outgate/domain';
+import iconv from 'iconv-lite';
+import { describe, expect, test } from 'vitest';
+import { readList } from '../../../test/tripLists.ts';
+
+const TRIPS = [
+  {
+    id: null,
+    code: 'GDL-0710',
+    destination: 'Mazatlán',
+    carrier: 'Rápidos Cañedo',
+    unit_plate: '61-RT-9K',
+    trailer_no: '0082',
+    driver_name: 'Inés Ibáñez',
+    planned_load_at: '2027-02-05T13:00:00.000Z',
+    notes: null,
+  },
+  {
+    id: null,
+    code: 'GDL-0711',
+    destination: 'Nogales, AZ',
+    carrier: 'Saguaro Lines',
+    unit_plate: 'AZ70551',
+    trailer_no: null,
+    driver_name: 'Pat O’Hara',
+    planned_load_at: '2027-02-17T04:45:00.000Z',
+    notes: 'Frozen – hold at -18 °C',
+  },
+];
+
+const HEAD = 'Trip,Destination,Carrier,Plate,Driver,Appointment';
+const rowOf = (code: string, plate = 'JAL-100') =>
+  `${code},Colima,Rápidos,${plate},Inés,2027-02-16 08:00`;
+const lines = (...rows: string[]) => rows.join('\n');
+
+const tripsIn = (list: string | Uint8Array, answers?: ImportAnswers) =>
+  readList(list, answers).rows.map((row) => (row.outcome === 'invalid' ? row.problem : row.trip));
+
+const verdictsOn = (list: string) =>
+  readList(list).rows.map(
+    (row) => `${row.line} ${row.outcome === 'invalid' ? row.problem : row.outcome}`,
+  );
+
+const fieldsOf = (list: string) => readList(list).columns.map(({ field }) => field);
+
+describe('the same two trips', () => {
+  test('from a program', () => {
+    const list = lines(
+      'code,destination,carrier,unit_plate,trailer_no,driver_name,planned_load_at,notes',
+      'GDL-0710,Mazatlán,Rápidos Cañedo,61-RT-9K,0082,Inés Ibáñez,2027-02-05 07:00,',
+      'GDL-0711,"Nogales, AZ",Saguaro Lines,AZ70551,,Pat O’Hara,2027-02-16 22:45,Frozen – hold at -18 °C',
+    );
+    expect(tripsIn(list)).toEqual(TRIPS);
+  });
+
+  test('from Excel in Spanish, with titles and columns that are none of ours', () => {
+    const list = [
+      'SALIDAS DE LA SEMANA;;;;;;;;;',
+      ';;;;;;;;;',
+      'No. de Viaje;Destino;Fletera;Unidad;"Placas\ntractor";Remolque;Chofer;Cita de carga;Cita de entrega;Notas',
+      'gdl-0710;Mazatlán;Rápidos  Cañedo;TR-2040;61-rt-9k;0082;Inés Ibáñez ;05/02/2027 07:00 a. m.;06/02/2027 09:00 a. m.;',
+      ';;;;;;;;;',
+      'GDL–0711;Nogales, AZ;Saguaro Lines;TR-2041;AZ 70551;N/A;Pat O’Hara;16/02/2027 10:45 p. m.;18/02/2027 01:00 p. m.;Frozen – hold at -18 °C',
+    ].join('\r\n');
+    const { rows, columns } = readList(iconv.encode(list, 'windows-1252'));
+    expect(rows).toEqual([
+      { line: 4, outcome: 'new', trip: TRIPS[0] },
+      { line: 6, outcome: 'new', trip: TRIPS[1] },
+    ]);
+    expect(columns.filter(({ field }) => !field).map(({ heading }) => heading)).toEqual([
+      'Unidad',
+      'Cita de entrega',
+    ]);
+  });
+
+  const PASTED = lines(
+    'GDL-0710\tMazatlán\tRápidos Cañedo\t61-RT-9K\t="0082"\tInés\u00A0Ibáñez\t2/5/27\t7:00 AM\t',
+    'GDL-0711\tNogales, AZ\tSaguaro Lines\tAZ70551\u200B\t-\tPat O’Hara\t2/16/27\t10:45 PM\tFrozen – hold at -18 °C',
+  );
+
+  test('pasted in the United States', () => {
+    expect(
+      tripsIn(
+        lines(
+          'Shipment ID\tConsignee\tCarrier\tLicense Plate\tTrailer\tDriver\tPickup Date\tPickup Time\tRemarks',
+          PASTED,
+        ),
+      ),
+    ).toEqual(TRIPS);
+  });
+
+  test.each([
+    ['no headings', ''],
+    [
+      'headings in another language',
+      'Fahrt\tZiel\tSpedition\tKennzeichen\tAnhänger\tFahrer\tDatum\tUhrzeit\tHinweis\n',
+    ],
+  ])('pasted with %s, once the person has named the columns', (_, head) => {
+    expect(tripsIn(head + PASTED)[0]).toBe(
+      'No column was found for Destination, Carrier, Plate, Driver name, Planned loading time',
+    );
+    expect(
+      tripsIn(head + PASTED, {
+        columns: [
+          'code',
+          'destination',
+          'carrier',
+          'unit_plate',
+          'trailer_no',
+          'driver_name',
+          'planned_load_at',
+          'planned_load_at',
+          'notes',
+        ],
+      }),
+    ).toEqual(TRIPS);
+  });
+});
+
+describe('columns', () => {
+  test('the surest heading wins', () => {
+    const list = lines(
+      'Cliente,Destino,Línea,Placas,Chofer,Fecha,Cita de carga',
+      'Súper Sol,Colima,Rápidos,JAL-100,Inés,2027-02-01,2027-02-16 08:00',
+    );
+    expect(fieldsOf(list)).toEqual([
+      null,
+      'destination',
+      'carrier',
+      'unit_plate',
+      'driver_name',
+      null,
+      'planned_load_at',
+    ]);
+  });
+
+  test('between two that are alike, the person chooses', () => {
+    const list = lines(
+      'Destino,Línea,Placas,Placas,Chofer,Cita',
+      'Colima,Rápidos,CAJ-900,JAL-100,Inés,2027-02-16 08:00',
+    );
+    expect(tripsIn(list)).toEqual(['No column was found for Plate']);
+  });
+
+  test('a field cannot be read from two columns', () => {
+    expect(() => readList(lines(HEAD, rowOf('A-01')), { columns: ['carrier', 'carrier'] })).toThrow(
+      'Too many columns are read as Carrier',
+    );
+  });
+});
+
+describe('rows', () => {
+  test('each bad one says why, and the good ones stand', () => {
+    const list = lines(
+      HEAD,
+      rowOf('A-01'),
+      rowOf('A-02', 'PENDIENTE'),
+      rowOf('a-01', 'JAL-200'),
+      rowOf('A-0000000000000000004'),
+      rowOf('A-05', 'J1'),
+      rowOf('1.23457E+11'),
+      'A-07,Colima,Rápidos,JAL-100,Por asignar,2027-02-16 08:00',
+      'A-08,#N/A,Rápidos,JAL-100,Inés,2027-02-16 08:00',
+      'A-09,Colima,,JAL-100,Inés,2027-02-16 08:00',
+      'A-10,Colima,R\uFFFDpidos,JAL-100,Inés,2027-02-16 08:00',
+      'A-11',
+      rowOf('', 'jal 100'),
+      rowOf('TBD', 'JAL-300'),
+      rowOf('TBD', 'JAL-400'),
+    );
+    expect(verdictsOn(list)).toEqual([
+      '2 new',
+      '3 Plate “PENDIENTE” is a placeholder',
+      '4 Repeats the trip code of line 2',
+      '5 Trip code must be 4 to 20 characters',
+      '6 Plate must be 5 to 10 letters, digits or hyphens',
+      '7 Trip code “1.23457E+11” lost its digits. Format the column as text',
+      '8 Driver name “Por asignar” is a placeholder',
+      '9 Destination “#N/A” is a spreadsheet error',
+      '10 Carrier is required',
+      '11 Carrier “R\uFFFDpidos” has a damaged letter. Type it again',
+      '12 Planned loading time is required',
+      '13 Repeats the plate, destination and time of line 2',
+      '14 new',
+      '15 new',
+    ]);
+  });
+
+  test('an unquoted comma never shifts a name into the next field', () => {
+    const list = lines(
+      'Plate,Appt,Destination,Carrier,Driver,Notes',
+      'JAL-100,2027-02-16 08:00,Colima,Rápidos,Inés,',
+      'JAL-200,2027-02-16 08:00,Nogales, AZ,Saguaro,Pat,',
+    );
+    expect(verdictsOn(list)).toEqual([
+      '2 new',
+      expect.stringContaining('3 This row has more cells'),
+    ]);
+  });
+
+  test('totals, subtitles and repeated headings are left out, and named', () => {
+    const list = lines(
+      'Loading plan',
+      '',
+      HEAD,
+      '---,---,---,---,---,---',
+      'Morning shift',
+      rowOf('A-01'),
+      'Subtotal,,,1 trip,,',
+      HEAD,
+      'A-02,Total Wine,Total Freight,JAL-100,Inés,2027-02-16 09:00',
+      ',TOTAL DE VIAJES:,2,,,',
+    );
+    expect(verdictsOn(list)).toEqual(['6 new', '9 new']);
+    expect(readList(list).skipped_lines).toEqual([4, 5, 7, 8, 10]);
+  });
+
+  test('a note of several lines is one row', () => {
+    const list = lines(
+      `${HEAD},Notes`,
+      `${rowOf('A-01')},"Gate 2\n\nAsk for Leo"`,
+      '',
+      rowOf('A-02'),
+    );
+    expect(verdictsOn(list)).toEqual(['2 new', '4 new']);
+    expect(tripsIn(list)[0]).toMatchObject({ notes: 'Gate 2\n\nAsk for Leo' });
+  });
+});
+
+describe('a file that is refused whole', () => {
+  const manyRows = (count: number) =>
+    lines(HEAD, ...Array.from({ length: count }, (_, at) => rowOf(`A-${at + 10}`)));
+
+  test.each([
+    ['nothing', '', 'The list is empty'],
+    ['blank lines', ' \r\n\r\n', 'The list is empty'],
+    ['headings alone', HEAD, 'The list has headings, but no trips under them'],
+    ['a letter', 'Dear Inés,\nthe trucks are late.', 'No list of trips was found'],
+    ['an .xlsx', Buffer.from('504b030414000600', 'hex'), 'Paste its rows, or save it as CSV'],
+    ['an .xls', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'Paste its rows, or save it as CSV'],
+    ['a PDF', '%PDF-1.7\n"', 'This file is not text'],
+    ['a photo', Buffer.from('ffd8ffe000104a4649460001010022', 'hex'), 'This file is not text'],
+    [
+      'an open quote',
+      lines(HEAD, rowOf('A-01'), rowOf('"A-02'), rowOf('A-03')),
+      'Line 3 has a stray quotation mark',
+    ],
+    ['2,001 rows', manyRows(2001), 'An import can have at most 2,000 rows'],
+    ['20,000 rows', manyRows(20_000), 'An import can have at most 2,000 rows'],
+    ['201 columns', HEAD + ',x'.repeat(195), 'An import can have at most 200 columns'],
+  ])('%s', (_, file, message) => {
+    expect(() => readList(file)).toThrow(message);
+  });
+});

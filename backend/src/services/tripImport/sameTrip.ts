@@ -1,0 +1,20 @@
+import { matchKey, type ListedTrip } from '@outgate/domain';
+import { plain } from './cells.ts';
+
+/** A list gives times to the minute. */
+export const minuteOf = ({ planned_load_at }: ListedTrip) => planned_load_at.slice(0, 16);
+
+const outlineOf = (trip: ListedTrip) =>
+  [matchKey(trip.unit_plate), matchKey(plain(trip.destination)), minuteOf(trip)].join('\n');
+
+/** Knows a trip again by its code or, when it has none, by its plate, destination and time. */
+export const tripRegister = <Entry>() => {
+  const entries = new Map<string, Entry>();
+  return {
+    find: (trip: ListedTrip) => entries.get(trip.code ?? outlineOf(trip)),
+    add(trip: ListedTrip, entry: Entry) {
+      if (trip.code) entries.set(trip.code, entry);
+      entries.set(outlineOf(trip), entry);
+    },
+  };
+};
