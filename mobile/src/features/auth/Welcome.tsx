@@ -51,6 +51,6 @@ const useStyles = themedStyles(({ colors, space }) => ({
     paddingHorizontal: space.xxl,
     paddingBottom: space.xxl,
   },
-  brand: { alignItems: 'center', gap: space.md },
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
   actions: { gap: space.md },
 }));

@@ -13,20 +13,20 @@ import { yardKeys } from './yardKeys';
 
 const byId = (trips: Trip[] = []) => new Map(trips.map((trip) => [trip.id, trip]));
 
-/** Replies and pushes overtake each other, so the higher revision wins, not the later arrival. */
-const boardWith = (board: Trip[], news: Trip[]) => {
-  const trips = byId(board);
-  for (const trip of news) {
-    if (trip.revision > (trips.get(trip.id)?.revision ?? 0)) trips.set(trip.id, trip);
+/**
+ * Board out of these copies of its trips. Replies and pushes overtake each other, so the highest
+ * revision wins. What has not changed stays the same object, so that its card is not redrawn.
+ */
+const nextBoard = (before: Trip[] | undefined, copies: Trip[]) => {
+  const newest = byId();
+  for (const trip of copies) {
+    if (trip.revision > (newest.get(trip.id)?.revision ?? 0)) newest.set(trip.id, trip);
   }
+  const known = byId(before);
   const time = now();
-  return [...trips.values()].filter((trip) => isOnBoard(trip, time));
-};
-
-/** Keeps each unchanged trip the same object wherever it moved to, so its card is not redrawn. */
-const keepUnchangedTrips = (before: unknown, after: unknown) => {
-  const known = byId(before as Trip[] | undefined);
-  const trips = (after as Trip[]).map((trip) => replaceEqualDeep(known.get(trip.id), trip));
+  const trips = [...newest.values()]
+    .filter((trip) => isOnBoard(trip, time))
+    .map((trip) => replaceEqualDeep(known.get(trip.id), trip));
   const same = trips.length === known.size && trips.every((trip) => trip === known.get(trip.id));
   return before && same ? before : trips;
 };
@@ -68,7 +68,9 @@ export const createTripCache = (queries: QueryClient, api: YardApi) => {
     const key = yardKeys.board(centerId);
     // News of some trips does not make the rest any fresher.
     const updatedAt = queries.getQueryState(key)?.dataUpdatedAt;
-    queries.setQueryData<Trip[]>(key, (board) => board && boardWith(board, trips), { updatedAt });
+    queries.setQueryData<Trip[]>(key, (board) => board && nextBoard(board, [...board, ...trips]), {
+      updatedAt,
+    });
   };
 
   const putInRecord = (trip: Trip, event?: TripEvent) => {
@@ -86,12 +88,13 @@ export const createTripCache = (queries: QueryClient, api: YardApi) => {
     boardQuery: (centerId: string) =>
       queryOptions({
         queryKey: yardKeys.board(centerId),
-        queryFn: async () => {
+        queryFn: async ({ queryKey }) => {
           const { reply, news } = await withNews(api.board(centerId));
           const here = news.filter((trip) => trip.center_id === centerId);
-          return boardWith(reply, here);
+          return nextBoard(queries.getQueryData<Trip[]>(queryKey), [...reply, ...here]);
         },
-        structuralSharing: keepUnchangedTrips,
+        // React Query would match trips by their place in the list.
+        structuralSharing: false,
       }),
 
     recordQuery: (tripId: string) =>
