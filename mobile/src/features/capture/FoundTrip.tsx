@@ -1,40 +1,30 @@
-import { STATUS_NAMES, isOpen, nextMoves, stepOf, type MoveKey, type Trip } from '@outgate/domain';
+import { STATUS_NAMES, isOpen, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { STATUS_ICONS } from '../../components/StatusPill';
 import { useYardNavigation } from '../../navigation/routes';
-import { MOVE_LABELS } from '../events/moveLabels';
 import { UnitCard } from '../events/UnitCard';
 import { useProjectedTrip } from '../sync/queuedEvents';
-import { useYard } from '../yard/useYard';
+import { useNextMoves } from '../trips/detail/useNextMoves';
+import { TripMarks } from '../trips/TripMarks';
 import { LaterSteps } from './LaterSteps';
 
 interface FoundTripProps {
   trip: Trip;
 }
 
-const iconOf = (move: MoveKey) => {
-  const step = stepOf(move);
-  return step ? STATUS_ICONS[step.to] : 'navigate-outline';
-};
-
 /** The trip at the gate and what can be recorded for it, the likeliest first. */
 export const FoundTrip = ({ trip }: FoundTripProps) => {
   const navigation = useYardNavigation();
   const { status, dock_label } = useProjectedTrip(trip);
-  const [likely, ...others] = nextMoves(useYard().user.role, status);
+  const [likely, ...others] = useNextMoves(trip);
   const tripId = trip.id;
-
-  const open = (typeKey?: MoveKey) =>
-    typeKey === 'billing'
-      ? navigation.navigate('Billing', { tripId })
-      : navigation.navigate('EventForm', { tripId, ...(typeKey && { typeKey }) });
 
   return (
     <>
       <UnitCard trip={trip}>
+        <TripMarks trip={trip} />
         <Facts
           facts={[
             { label: 'Driver', value: trip.driver_name },
@@ -44,9 +34,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
           ]}
         />
       </UnitCard>
-      {likely && (
-        <Button label={MOVE_LABELS[likely]} icon={iconOf(likely)} onPress={() => open(likely)} />
-      )}
+      {likely && <Button {...likely} />}
       {!likely && isOpen(status) && (
         <Banner
           title="Not billed yet"
@@ -63,17 +51,19 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
       {trip.notes ? (
         <Banner icon="chatbox-ellipses" title="From Traffic" message={trip.notes} />
       ) : null}
-      <LaterSteps status={status} onChoose={open} />
+      <LaterSteps
+        status={status}
+        onChoose={(typeKey) => navigation.navigate('EventForm', { tripId, typeKey })}
+      />
       <ListGroup>
-        {others.map((move) => (
-          <ListRow
-            key={move}
-            icon={iconOf(move)}
-            title={MOVE_LABELS[move]}
-            onPress={() => open(move)}
-          />
+        {others.map(({ label, ...move }) => (
+          <ListRow key={label} title={label} {...move} />
         ))}
-        <ListRow icon="add-circle-outline" title="Other event" onPress={() => open()} />
+        <ListRow
+          icon="add-circle-outline"
+          title="Other event"
+          onPress={() => navigation.navigate('EventForm', { tripId })}
+        />
         <ListRow
           icon="document-text-outline"
           title="Trip detail"

@@ -1,4 +1,5 @@
 import { Refusal } from '@outgate/domain';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { YardApi } from '../../api/Api';
 import { Unreachable } from '../../api/Unreachable';
 import type { Keyring } from './keyring';
@@ -65,24 +66,38 @@ export const createCourier = (store: OpStore, keyring: Keyring, parts: QueuePart
     await Promise.allSettled(photo_ids.map(photos.remove));
   };
 
-  const deliver = async (op: PendingOp, yard: YardApi) => {
+  const tripOps = ({ payload }: PendingOp) =>
+    store.view.getState().byTrip.get(payload.trip_id) ?? [];
+
+  const record = async (op: PendingOp, yard: YardApi) => {
     const { id, payload } = op;
-    const tripOps = () => store.view.getState().byTrip.get(payload.trip_id) ?? [];
     const photo_paths = [];
     for (const photoId of op.photo_ids) {
       photo_paths.push(uploaded.get(photoId) ?? (await upload(yard, photoId, payload.trip_id)));
     }
-    const discarded = !tripOps().some((queued) => queued.id === id);
-    if (discarded) return;
+    const discarded = !tripOps(op).some((queued) => queued.id === id);
+    if (discarded) return undefined;
 
     // "Now" is left unsaid, so that the server can rein in a fast clock rather than refuse it.
     const occurred_at = payload.occurred_at === payload.captured_at ? null : payload.occurred_at;
-    const receipt = await yard.recordEvent({ ...payload, id, occurred_at, photo_paths });
-    if (receipt.event?.id !== id) throw new Unreachable();
+    return yard.recordEvent({ ...payload, id, occurred_at, photo_paths });
+  };
+
+  const deliver = async (op: PendingOp, yard: YardApi) => {
+    const receipt = await record(op, yard).catch(async (error: unknown) => {
+      if (!(error instanceof UnusablePhoto)) throw error;
+      // Another tab may have sent the event and cleared its photos.
+      const { trip, events } = await yard.tripRecord(op.payload.trip_id);
+      const event = events.find(({ id }) => id === op.id);
+      if (!event) throw error;
+      return { trip, event };
+    });
+    if (receipt === undefined) return;
+    if (receipt?.event?.id !== op.id) throw new Unreachable();
 
     parts.onAccepted(receipt);
     // Before the op goes: if the app dies here, the repeat brings the same version back.
-    for (const { id: laterId, trip_version } of versionsAfter(receipt.event, tripOps())) {
+    for (const { id: laterId, trip_version } of versionsAfter(receipt.event, tripOps(op))) {
       await store.amend(laterId, (later) => ({ payload: { ...later.payload, trip_version } }));
     }
     await clear(op);
@@ -98,7 +113,10 @@ export const createCourier = (store: OpStore, keyring: Keyring, parts: QueuePart
         await keyring.drop(token);
         return true;
       }
-      const amended = await store.amend(op.id, (stored) => setback(stored, error));
+      // The answer says nothing of an op that was changed while the request travelled.
+      const amended = await store.amend(op.id, (stored) =>
+        shallow(stored.payload, op.payload) ? setback(stored, error) : {},
+      );
       if (amended?.state === 'failed') {
         for (const photoId of op.photo_ids) uploaded.delete(photoId);
         parts.onFailed(amended);

@@ -1,4 +1,4 @@
-import { instantAt, msBetween, type Instant } from '@outgate/domain';
+import { instantAt, type Instant } from '@outgate/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 import {
@@ -29,7 +29,7 @@ export interface QueueView {
 }
 
 const viewOf = (unordered: PendingOp[], before: QueueView): QueueView => {
-  const ops = unordered.sort((a, b) => msBetween(b.created_at, a.created_at));
+  const ops = unordered.sort((a, b) => (a.created_at < b.created_at ? -1 : 1));
   const byTrip = new Map<string, PendingOp[]>();
   for (const op of ops) {
     byTrip.set(op.payload.trip_id, [...(byTrip.get(op.payload.trip_id) ?? []), op]);

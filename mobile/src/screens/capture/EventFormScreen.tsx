@@ -1,10 +1,9 @@
 import { can, isOtherEvent, isServerWritten, type EventType, type Role } from '@outgate/domain';
 import { Blank } from '../../components/Blank';
-import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { EventForm } from '../../features/events/EventForm';
 import { MOVE_LABELS } from '../../features/events/moveLabels';
+import { TripUnread } from '../../features/trips/TripUnread';
 import { useTripRecord } from '../../features/yard/useTripRecord';
 import { useYard } from '../../features/yard/useYard';
 import { useYardSetup } from '../../features/yard/useYardSetup';
@@ -27,11 +26,7 @@ export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
 
   if (!trip || !setup.data) {
     const { error, refetch } = trip ? setup : record;
-    return (
-      <Screen title={title}>
-        {error ? <Failure error={error} onRetry={refetch} /> : <Skeleton height={76} />}
-      </Screen>
-    );
+    return <TripUnread title={title} error={error} refetch={refetch} />;
   }
   if (typeKey && !mayRecord(role, typeKey, setup.data.event_types)) {
     return (

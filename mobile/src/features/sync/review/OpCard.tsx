@@ -1,0 +1,70 @@
+import { can, momentText } from '@outgate/domain';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { Pill } from '../../../components/Pill';
+import { Txt } from '../../../components/Txt';
+import { themedStyles } from '../../../theme/themedStyles';
+import { EventDetails } from '../../trips/timeline/EventDetails';
+import { eventLook } from '../../trips/timeline/eventLook';
+import { PhotoStrip } from '../../trips/timeline/PhotoStrip';
+import { QUEUE_MARKS } from '../../trips/TripMarks';
+import { useNow } from '../../yard/useNow';
+import { useYard } from '../../yard/useYard';
+import type { PendingOp } from '../pendingOp';
+import { OpActions } from './OpActions';
+import { OpStanding } from './OpStanding';
+
+interface OpCardProps {
+  op: PendingOp;
+}
+
+/** One unsent event. Anyone on the device sees whose it is; only its center sees what it holds. */
+export const OpCard = memo(function OpCard({ op }: OpCardProps) {
+  const styles = useStyles();
+  const { user, centers } = useYard();
+  const when = useNow((time) => momentText(op.payload.occurred_at, op.timezone, time));
+  const isOwn = op.owner.id === user.id;
+  const inCenter = centers.some(({ id }) => id === op.center_id);
+
+  return (
+    <Card>
+      <View style={styles.head}>
+        <IconTile {...eventLook(op.payload.type_key)} />
+        <View accessible style={styles.words}>
+          <View style={styles.title}>
+            <Txt variant="strong">{op.type_label}</Txt>
+            <Pill {...QUEUE_MARKS[op.state]} label={op.state === 'failed' ? 'Failed' : 'Pending'} />
+          </View>
+          <Txt variant="small" tone="second">
+            {isOwn || inCenter ? `${op.trip.code} · ${op.trip.unit_plate}` : 'In another center'}
+          </Txt>
+          <Txt variant="caption" tone="faint">
+            {when} · {op.owner.name}
+          </Txt>
+        </View>
+      </View>
+      {(isOwn || inCenter) && (
+        <>
+          <EventDetails {...op.payload} dock_label={op.dock_label} />
+          <PhotoStrip of={op.type_label} photos={op.photo_ids.map((queuedId) => ({ queuedId }))} />
+        </>
+      )}
+      <OpStanding op={op} />
+      {(isOwn || (inCenter && can(user.role, 'administer'))) && <OpActions op={op} />}
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(({ space }) => ({
+  head: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1, gap: 2 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+}));

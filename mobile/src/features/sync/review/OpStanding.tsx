@@ -1,0 +1,39 @@
+import { Banner } from '../../../components/Banner';
+import { Txt } from '../../../components/Txt';
+import { useSignal } from '../../../store/signal';
+import { heldBy } from '../order';
+import type { PendingOp } from '../pendingOp';
+import { useHasSession, useQueuedEvents } from '../queuedEvents';
+
+interface OpStandingProps {
+  op: PendingOp;
+}
+
+/** Why an event failed, in the server's words, or what it is waiting for. */
+export const OpStanding = ({ op }: OpStandingProps) => {
+  const hasSession = useHasSession();
+  const reachable = useSignal((signal) => signal.reachable);
+  const ahead = heldBy(op, useQueuedEvents(op.payload.trip_id), hasSession);
+  const { last_error, attempts, owner } = op;
+
+  if (op.state === 'failed' && last_error) {
+    return op.remedy === 'photo' ? (
+      <Banner tone="bad" title={last_error} message="Retry sends the event without that photo." />
+    ) : (
+      <Banner tone="bad" message={last_error} />
+    );
+  }
+
+  const waiting = () => {
+    if (!hasSession(owner.id)) return `Waiting for ${owner.name} to sign in on this device.`;
+    if (ahead) return `Waiting until “${ahead.type_label}” for this trip is dealt with.`;
+    if (!reachable) return 'Waiting for a signal.';
+    if (!last_error) return 'Sending…';
+    return `${last_error}. Tried ${attempts === 1 ? 'once' : `${attempts} times`}, and will keep trying.`;
+  };
+  return (
+    <Txt variant="small" tone="note">
+      {waiting()}
+    </Txt>
+  );
+};

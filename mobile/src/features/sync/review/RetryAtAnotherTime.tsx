@@ -1,0 +1,51 @@
+import { notAfter, pickedTimeProblem, type Instant } from '@outgate/domain';
+import { useForm } from 'react-hook-form';
+import { Dialog } from '../../../components/Dialog';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { now } from '../../../services/clock';
+import { lastStepTime } from '../../events/eventValues';
+import { useTripRecord } from '../../yard/useTripRecord';
+import { useQueue } from '../queueContext';
+import { useDecision, type DecisionProps } from './useDecision';
+
+/** Asks for another time for an event whose time was refused. */
+export const RetryAtAnotherTime = ({ op, onClose }: DecisionProps) => {
+  const { payload, timezone } = op;
+  const queue = useQueue();
+  const { trip } = useTripRecord(payload.trip_id);
+  const form = useForm<{ time: Instant | null }>({ defaultValues: { time: payload.occurred_at } });
+
+  const times = () => {
+    const occurred_at = form.getValues('time') ?? now();
+    // The 24 hours still count back from the capture, which cannot have come before the event.
+    return {
+      occurred_at,
+      captured_at: occurred_at > payload.captured_at ? occurred_at : payload.captured_at,
+    };
+  };
+  const decision = useDecision(() => queue.retry(op.id, { times: times() }), onClose);
+
+  const confirm = () => {
+    const { occurred_at, captured_at } = times();
+    const bounds = {
+      earliest: trip && lastStepTime(trip),
+      latest: notAfter(captured_at, now()),
+      timezone,
+    };
+    const message = pickedTimeProblem(occurred_at, bounds);
+    if (message) form.setError('time', { message });
+    else decision.onConfirm();
+  };
+
+  return (
+    <Dialog
+      title="Choose another time"
+      message={`${op.last_error}.`}
+      confirmLabel="Send again"
+      {...decision}
+      onConfirm={confirm}
+    >
+      <DateTimeField control={form.control} name="time" label="Time" timezone={timezone} />
+    </Dialog>
+  );
+};
