@@ -6,6 +6,7 @@ export type { CommandContext, EventOutcome, Outcome } from './commands/outcome.t
 export { openTrip, type TripOpening } from './commands/planning.ts';
 export { rollbackOnVoid, voidProblem } from './commands/voiding.ts';
 export * from './eventFields.ts';
+export * from './eventText.ts';
 export * from './eventTime.ts';
 export * from './eventTypes.ts';
 export * from './limits.ts';
