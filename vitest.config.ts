@@ -6,7 +6,5 @@ export default defineConfig({
     globalSetup: 'backend/test/checkDatabase.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    // Published as ES modules in a CommonJS package, which Node cannot load by itself.
-    server: { deps: { inline: ['react-native-sse'] } },
   },
 });
