@@ -4,7 +4,7 @@ import { dockRunSchema, rule } from '@outgate/domain/schemas';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { Dialog } from '../../components/Dialog';
-import { submitTo } from '../../components/form/submitTo';
+import { dialogFor } from '../../components/form/dialogFor';
 import { TextField } from '../../components/form/TextField';
 import { useYard } from '../yard/useYard';
 import { abridged, dockLabelsIn } from './dockRun';
@@ -28,7 +28,7 @@ export const AddDocksDialog = ({ onClose }: AddDocksDialogProps) => {
     (text: string) => api.addDocks({ center_id: center.id, labels: dockLabelsIn(text) }),
     (docks) => (docks.length === 1 ? 'Dock added' : `${docks.length} docks added`),
   );
-  const submit = submitTo(form, ({ label }) => add.mutateAsync(label).then(onClose));
+  const dialog = dialogFor(form, ({ label }) => add.mutateAsync(label), onClose);
   const run = labels.length > 1 && labels.length <= LIMITS.docksPerRun;
 
   return (
@@ -36,10 +36,7 @@ export const AddDocksDialog = ({ onClose }: AddDocksDialogProps) => {
       title="Add docks"
       message="Type one label, several with commas, or a run such as D1 to D24."
       confirmLabel="Add"
-      busy={form.formState.isSubmitting}
-      error={form.formState.errors.root?.message}
-      onConfirm={submit}
-      onClose={onClose}
+      {...dialog}
     >
       <TextField
         control={form.control}
@@ -49,7 +46,7 @@ export const AddDocksDialog = ({ onClose }: AddDocksDialogProps) => {
         autoFocus
         placeholder="D1 to D24"
         hint={run ? `${labels.length} docks: ${abridged(labels)}` : undefined}
-        onSubmitEditing={submit}
+        onSubmitEditing={dialog.onConfirm}
       />
     </Dialog>
   );

@@ -3,7 +3,7 @@ import type { Dock } from '@outgate/domain';
 import { dockEditSchema, type DockEdit } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
 import { Dialog } from '../../components/Dialog';
-import { submitTo } from '../../components/form/submitTo';
+import { dialogFor } from '../../components/form/dialogFor';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useYard } from '../yard/useYard';
@@ -26,23 +26,16 @@ export const DockDialog = ({ dock, onClose }: DockDialogProps) => {
     (edit: DockEdit) => api.editDock(dock.id, changesTo(dock, edit)),
     () => 'Dock saved',
   );
-  const submit = submitTo(form, (edit) => save.mutateAsync(edit).then(onClose));
+  const dialog = dialogFor(form, save.mutateAsync, onClose);
 
   return (
-    <Dialog
-      title="Edit dock"
-      confirmLabel="Save"
-      busy={form.formState.isSubmitting}
-      error={form.formState.errors.root?.message}
-      onConfirm={submit}
-      onClose={onClose}
-    >
+    <Dialog title="Edit dock" confirmLabel="Save" {...dialog}>
       <TextField
         control={form.control}
         name="label"
         label="Label"
         required
-        onSubmitEditing={submit}
+        onSubmitEditing={dialog.onConfirm}
       />
       <SwitchField
         control={form.control}

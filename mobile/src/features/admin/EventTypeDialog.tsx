@@ -3,7 +3,7 @@ import { hasFixedPhotoRule, type EventType } from '@outgate/domain';
 import { eventTypeEditSchema } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
 import { Dialog } from '../../components/Dialog';
-import { submitTo } from '../../components/form/submitTo';
+import { dialogFor } from '../../components/form/dialogFor';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useYard } from '../yard/useYard';
@@ -30,17 +30,14 @@ export const EventTypeDialog = ({ type, onClose }: EventTypeDialogProps) => {
         : api.addEventType({ center_id: center.id, ...fields }),
     () => (type ? 'Event type saved' : 'Event type added'),
   );
-  const submit = submitTo(form, (values) => save.mutateAsync(values).then(onClose));
+  const dialog = dialogFor(form, save.mutateAsync, onClose);
   const photoFixed = type !== undefined && hasFixedPhotoRule(type.key);
 
   return (
     <Dialog
       title={type ? 'Edit event type' : 'Add event type'}
       confirmLabel={type ? 'Save' : 'Add'}
-      busy={form.formState.isSubmitting}
-      error={form.formState.errors.root?.message}
-      onConfirm={submit}
-      onClose={onClose}
+      {...dialog}
     >
       <TextField
         control={form.control}
@@ -48,7 +45,7 @@ export const EventTypeDialog = ({ type, onClose }: EventTypeDialogProps) => {
         label="Label"
         required
         autoFocus={!type}
-        onSubmitEditing={submit}
+        onSubmitEditing={dialog.onConfirm}
       />
       <SwitchField
         control={form.control}

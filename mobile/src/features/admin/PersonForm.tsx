@@ -11,13 +11,10 @@ import { newUserSchema, type NewUser } from '@outgate/domain/schemas';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
-import { FormProblem } from '../../components/form/FormProblem';
-import { submitTo } from '../../components/form/submitTo';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSaveAndLeave } from '../trips/useSaveAndLeave';
 import { useYard } from '../yard/useYard';
 import { CentersField } from './CentersField';
 import { changesTo } from './changesTo';
@@ -51,11 +48,9 @@ export const PersonForm = ({ person, onDone }: PersonFormProps) => {
       center_ids: [center.id],
     },
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const guard = useLeaveGuard(isDirty);
   const editable = !person || supervisesAllOf(user, person);
 
-  const save = useAdminAction(
+  const saving = useAdminAction(
     ({ external_subject, ...fields }: NewUser) =>
       opened
         ? api.editUser(opened.id, changesTo(opened, fields))
@@ -65,28 +60,13 @@ export const PersonForm = ({ person, onDone }: PersonFormProps) => {
       return active ? `${name} added` : `${name} is here, but deactivated`;
     },
   );
-  const leave = () => {
-    guard.release();
-    onDone();
-  };
-  const submit = submitTo(form, (values) => save.mutateAsync(values).then(leave));
+  const { footer } = useSaveAndLeave(person ? 'Save' : 'Add and invite', { form, saving }, onDone);
 
   return (
     <Screen
       title={person?.name ?? 'Add person'}
       subtitle={person?.external_subject ?? center.name}
-      footer={
-        editable && (
-          <>
-            <FormProblem message={errors.root?.message} />
-            <Button
-              label={person ? 'Save' : 'Add and invite'}
-              busy={isSubmitting}
-              onPress={submit}
-            />
-          </>
-        )
-      }
+      footer={editable && footer}
     >
       {person?.active === false && (
         <Banner icon="ban" message={`${person.name} is deactivated and cannot sign in.`} />
@@ -110,8 +90,7 @@ export const PersonForm = ({ person, onDone }: PersonFormProps) => {
           message={`${person.name} also works in a center that you do not supervise, so you can only remove them from yours.`}
         />
       )}
-      {person && <PersonAccess person={person} onRemoved={leave} />}
-      {guard.dialog}
+      {person && <PersonAccess person={person} onRemoved={onDone} />}
     </Screen>
   );
 };

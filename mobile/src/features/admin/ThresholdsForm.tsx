@@ -2,15 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { OPEN_STATUSES, type Threshold } from '@outgate/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FormProblem } from '../../components/form/FormProblem';
-import { submitTo } from '../../components/form/submitTo';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSaveAndLeave } from '../trips/useSaveAndLeave';
 import { useYard } from '../yard/useYard';
 import { ThresholdCard } from './ThresholdCard';
 import { thresholdsFormSchema, thresholdValues, type ThresholdSettings } from './thresholdValues';
@@ -26,10 +23,8 @@ export const ThresholdsForm = ({ thresholds, onDone }: ThresholdsFormProps) => {
   const { api, center } = useYard();
   const [defaultValues] = useState(() => thresholdValues(center, thresholds));
   const form = useForm({ resolver: zodResolver(thresholdsFormSchema), defaultValues });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const guard = useLeaveGuard(isDirty);
 
-  const save = useAdminAction(
+  const saving = useAdminAction(
     async ({ limits, free_minutes }: ThresholdSettings) => {
       const before = thresholdsFormSchema.parse(defaultValues);
       for (const [index, limit] of limits.entries()) {
@@ -37,24 +32,14 @@ export const ThresholdsForm = ({ thresholds, onDone }: ThresholdsFormProps) => {
         await api.setThreshold({ center_id: center.id, ...limit });
       }
       if (free_minutes !== before.free_minutes) await api.editCenter(center.id, { free_minutes });
+      return limits;
     },
     () => 'Thresholds saved',
   );
-  const submit = submitTo(form, (settings) =>
-    save.mutateAsync(settings).then(guard.release).then(onDone),
-  );
+  const { footer } = useSaveAndLeave('Save', { form, saving }, onDone);
 
   return (
-    <Screen
-      title="Thresholds"
-      subtitle={center.name}
-      footer={
-        <>
-          <FormProblem message={errors.root?.message} />
-          <Button label="Save" busy={isSubmitting} onPress={submit} />
-        </>
-      }
-    >
+    <Screen title="Thresholds" subtitle={center.name} footer={footer}>
       <Section title="Late trips">
         <Txt variant="small" tone="second">
           A trip turns amber once it has spent longer than this in a status. Stages that have
@@ -76,7 +61,6 @@ export const ThresholdsForm = ({ thresholds, onDone }: ThresholdsFormProps) => {
           />
         </Card>
       </Section>
-      {guard.dialog}
     </Screen>
   );
 };

@@ -18,5 +18,6 @@ export const useAdminAction = <Input = void, Result = unknown>(
     const result = await change(input);
     await Promise.all(affected.map((queryKey) => queries.invalidateQueries({ queryKey })));
     toast.good(announce(result));
+    return result;
   });
 };
