@@ -2,7 +2,6 @@ import { defineConfig } from '@playwright/test';
 import { PHONE } from './browser/support/screens.ts';
 
 export default defineConfig({
-  testDir: 'browser',
   testMatch: '*.spec.ts',
   globalSetup: './browser/support/prepareRun.ts',
   fullyParallel: true,

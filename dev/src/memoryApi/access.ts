@@ -4,6 +4,8 @@ import {
   Refusal,
   instantAt,
   invalidInput,
+  requireDuty,
+  type Duty,
   type FieldProblems,
   type Identity,
   type Session,
@@ -69,4 +71,15 @@ export const parse = <Output>(schema: ZodType<Output>, input: unknown) => {
   const fields: FieldProblems = {};
   for (const { path, message } of result.error.issues) fields[String(path[0])] ??= message;
   throw invalidInput(fields);
+};
+
+/** A call's input, once it is known to come from someone whose job that is. */
+export const inputFor = <Output>(
+  { caller }: { caller: Identity },
+  duty: Duty,
+  schema: ZodType<Output>,
+  input: unknown,
+) => {
+  requireDuty(caller.user.role, duty);
+  return parse(schema, input);
 };

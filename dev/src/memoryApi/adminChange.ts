@@ -1,15 +1,7 @@
-import { requireDuty, type AdminLogEntry } from '@outgate/domain';
-import type { ZodType } from 'zod';
-import { parse } from './access.ts';
+import type { AdminLogEntry } from '@outgate/domain';
 import type { Asking } from './answers.ts';
 
 type Subject = Pick<AdminLogEntry, 'center_id' | 'subject' | 'subject_name'>;
-
-/** An admin call's input, once it is known to come from a supervisor. */
-export const adminInput = <Output>({ caller }: Asking, schema: ZodType<Output>, input: unknown) => {
-  requireDuty(caller.user.role, 'administer');
-  return parse(schema, input);
-};
 
 /** Writes a change in the log and tells open screens of it, unless it changed nothing. */
 export const logChange = (

@@ -10,8 +10,8 @@ import {
   type User,
 } from '@outgate/domain';
 import { newUserSchema, userEditSchema } from '@outgate/domain/schemas';
-import { requireCenter } from './access.ts';
-import { adminInput, amend, logChange } from './adminChange.ts';
+import { inputFor, requireCenter } from './access.ts';
+import { amend, logChange } from './adminChange.ts';
 import type { Answers, Asking } from './answers.ts';
 import { staffOf, withId, type Records } from './records.ts';
 
@@ -58,7 +58,7 @@ export const peopleAnswers = {
 
   addUser(asking, input) {
     const { records, caller } = asking;
-    const person = adminInput(asking, newUserSchema, input);
+    const person = inputFor(asking, 'administer', newUserSchema, input);
     for (const id of person.center_ids) requireCenter(caller, id);
     const known = records.users.find((user) => user.external_subject === person.external_subject);
     const user: User = known ?? { ...person, id: records.newId(), center_ids: [], active: true };
@@ -70,12 +70,13 @@ export const peopleAnswers = {
   },
 
   editUser(asking, userId, input) {
-    const edit = adminInput(asking, userEditSchema, input);
+    const edit = inputFor(asking, 'administer', userEditSchema, input);
     const user = colleague(asking, userId);
     const after = editedPerson(user, edit);
     requireRightToEdit(asking.caller.user, user, after);
     requireSupervisorKept(user, after, asking.records.users);
     logAbout(asking, after, 'changed', amend(user, after));
+    if (!user.active) endSessions(asking.records, userId);
     return user;
   },
 

@@ -1,12 +1,11 @@
-import { reportOf, requireDuty, tripsCsvOf } from '@outgate/domain';
+import { reportOf, tripsCsvOf } from '@outgate/domain';
 import { reportRangeSchema, type ReportRange } from '@outgate/domain/schemas';
-import { parse, requireCenter } from './access.ts';
+import { inputFor, requireCenter } from './access.ts';
 import type { Answers, Asking } from './answers.ts';
 import { inCenter, recordsIn } from './records.ts';
 
 const scopeOf = ({ records, caller }: Asking, range: ReportRange) => {
-  requireDuty(caller.user.role, 'readReports');
-  const { center, ...days } = parse(reportRangeSchema, range);
+  const { center, ...days } = inputFor({ caller }, 'readReports', reportRangeSchema, range);
   return {
     ...days,
     center: requireCenter(caller, center),

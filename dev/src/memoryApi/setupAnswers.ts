@@ -17,8 +17,8 @@ import {
   pageQuery,
   thresholdSchema,
 } from '@outgate/domain/schemas';
-import { requireCenter, requireVisible } from './access.ts';
-import { adminInput, amend, logChange } from './adminChange.ts';
+import { inputFor, requireCenter, requireVisible } from './access.ts';
+import { amend, logChange } from './adminChange.ts';
 import type { Answers, Asking } from './answers.ts';
 import { inCenter, pageOf, withId } from './records.ts';
 
@@ -42,7 +42,7 @@ export const setupAnswers = {
 
   addDocks(asking, run) {
     const { records } = asking;
-    const { center_id, labels } = adminInput(asking, dockRunSchema, run);
+    const { center_id, labels } = inputFor(asking, 'administer', dockRunSchema, run);
     const added = newDockLabels(labels, listed(asking, records.docks, center_id)).map((label) => ({
       id: records.newId(),
       center_id,
@@ -57,7 +57,7 @@ export const setupAnswers = {
 
   editDock(asking, dockId, input) {
     const { records, caller } = asking;
-    const edit = adminInput(asking, dockEditSchema, input);
+    const edit = inputFor(asking, 'administer', dockEditSchema, input);
     const dock = requireVisible(caller, withId(records.docks, dockId), 'Dock');
     const siblings = inCenter(records.docks, dock.center_id);
     const change = amend(dock, relabelled(dock, edit, siblings, records.now()));
@@ -70,7 +70,7 @@ export const setupAnswers = {
 
   addEventType(asking, input) {
     const { records } = asking;
-    const fields = adminInput(asking, newEventTypeSchema, input);
+    const fields = inputFor(asking, 'administer', newEventTypeSchema, input);
     const siblings = listed(asking, records.event_types, fields.center_id);
     const type = customEventType({ id: records.newId(), ...fields }, siblings);
     records.event_types.push(type);
@@ -80,7 +80,7 @@ export const setupAnswers = {
 
   editEventType(asking, typeId, input) {
     const { records, caller } = asking;
-    const edit = adminInput(asking, eventTypeEditSchema, input);
+    const edit = inputFor(asking, 'administer', eventTypeEditSchema, input);
     const type = requireVisible(caller, withId(records.event_types, typeId), 'Event type');
     const siblings = inCenter(records.event_types, type.center_id);
     const change = amend(type, editedEventType(type, edit, siblings, records.now()));
@@ -91,7 +91,7 @@ export const setupAnswers = {
   thresholds: (asking, centerId) => listed(asking, asking.records.thresholds, centerId),
 
   setThreshold(asking, input) {
-    const wanted = adminInput(asking, thresholdSchema, input);
+    const wanted = inputFor(asking, 'administer', thresholdSchema, input);
     const { center_id, status } = wanted;
     const subject = { center_id, subject: 'threshold', subject_name: status } as const;
     for (const stored of listed(asking, asking.records.thresholds, center_id)) {
@@ -101,7 +101,7 @@ export const setupAnswers = {
   },
 
   editCenter(asking, center_id, input) {
-    const edit = adminInput(asking, centerEditSchema, input);
+    const edit = inputFor(asking, 'administer', centerEditSchema, input);
     const center = withId(asking.caller.centers, center_id);
     if (!center) throw new Refusal('not_found', 'Center not found');
     const subject = { center_id, subject: 'center', subject_name: center.name } as const;
@@ -110,7 +110,7 @@ export const setupAnswers = {
   },
 
   adminLog(asking, query) {
-    const { center, ...page } = adminInput(asking, pageQuery, query);
+    const { center, ...page } = inputFor(asking, 'administer', pageQuery, query);
     return pageOf(listed(asking, asking.records.adminLog, center), page);
   },
 } satisfies Partial<Answers>;

@@ -3,7 +3,6 @@ import {
   applyCommand,
   invalidInput,
   openTrip,
-  requireDuty,
   type Center,
   type CommandInput,
   type CommandKind,
@@ -19,7 +18,7 @@ import {
   tripEditSchema,
   voidSchema,
 } from '@outgate/domain/schemas';
-import { parse, requireCenter } from './access.ts';
+import { inputFor, parse, requireCenter } from './access.ts';
 import type { Answers, Asking } from './answers.ts';
 import { inCenter, tripsIn, withId, type Records } from './records.ts';
 import { visibleRecord } from './tripReads.ts';
@@ -60,8 +59,11 @@ const freeCode = (center: Center, taken: Set<string>) => {
 export const tripWrites = {
   createTrip(asking, input) {
     const { records, caller } = asking;
-    requireDuty(caller.user.role, 'planTrips');
-    const { id = records.newId(), code, ...plan } = parse(newTripSchema, input);
+    const {
+      id = records.newId(),
+      code,
+      ...plan
+    } = inputFor(asking, 'planTrips', newTripSchema, input);
     const center = requireCenter(caller, plan.center_id);
     if (records.trips.has(id)) return { trip: visibleRecord(asking, id).trip };
 
@@ -78,25 +80,28 @@ export const tripWrites = {
   },
 
   editTrip(asking, tripId, edit) {
-    const input = parse(tripEditSchema, edit);
+    const input = inputFor(asking, 'planTrips', tripEditSchema, edit);
     const outcome = decide(asking, visibleRecord(asking, tripId), 'editTrip', input);
     return { trip: store(asking, outcome) };
   },
 
   cancelTrip(asking, tripId, reason) {
-    const input = parse(cancellationSchema, { reason });
+    const input = inputFor(asking, 'planTrips', cancellationSchema, { reason });
     const outcome = decide(asking, visibleRecord(asking, tripId), 'cancelTrip', input);
     return { trip: store(asking, outcome) };
   },
 
   recordBilling(asking, tripId, billing) {
-    const input = { id: asking.records.newId(), ...parse(newBillingSchema, billing) };
+    const input = {
+      id: asking.records.newId(),
+      ...inputFor(asking, 'bill', newBillingSchema, billing),
+    };
     const outcome = decide(asking, visibleRecord(asking, tripId), 'recordBilling', input);
     return { trip: store(asking, outcome), event: outcome.event, billing: outcome.record.billing };
   },
 
   correctBilling(asking, tripId, correction) {
-    const input = parse(billingCorrectionSchema, correction);
+    const input = inputFor(asking, 'bill', billingCorrectionSchema, correction);
     const outcome = decide(asking, visibleRecord(asking, tripId), 'correctBilling', input);
     return { trip: store(asking, outcome), billing: outcome.record.billing };
   },

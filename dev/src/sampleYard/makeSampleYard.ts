@@ -21,12 +21,15 @@ const hireEveryone = async (host: YardHost, centers: Center[]) => {
   };
 };
 
-const workThrough = (crew: Crew, stories: Story[], now: number) => {
+const workThrough = async (crew: Crew, stories: Story[], now: number) => {
   const waiting = stories.values();
   const lane = async () => {
     for (const story of waiting) await actOut(crew, story, await assign(crew, story), now);
   };
-  return Promise.all(Array.from({ length: TRIPS_AT_ONCE }, lane));
+  const lanes = Array.from({ length: TRIPS_AT_ONCE }, lane);
+  // A failure is reported only once nothing is still writing.
+  await Promise.allSettled(lanes);
+  await Promise.all(lanes);
 };
 
 /** Two centers with their people and docks, a month of history, and trips in every status. */

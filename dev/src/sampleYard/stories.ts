@@ -104,6 +104,11 @@ export const storiesOf = ({ docks, tripsADay }: SampleCenter, now: number): Stor
   const roll = dice(docks * 1_000_003);
   const tell = storyTeller(roll);
 
+  // A center with half the docks gets every second one.
+  const onBoard = ON_BOARD.filter((_, index) => docks > 6 || index % 2 === 0).map(
+    ([status, minutes, twist]) => pausedIn({ ...tell(now), twist }, status, now - minutes * MINUTE),
+  );
+
   const shifts = Array.from({ length: HISTORY_DAYS + 1 }, (_, day) => {
     const start = now - (now % DAY) - (HISTORY_DAYS - day) * DAY + SHIFT_START;
     const share = nth(SHARE_BY_WEEKDAY, new Date(start).getUTCDay());
@@ -112,11 +117,8 @@ export const storiesOf = ({ docks, tripsADay }: SampleCenter, now: number): Stor
       tell(start + Math.round(((turn + roll()) / length) * 11 * HOUR)),
     );
   });
-  const history = shifts.flat().filter(({ reached }) => reached.departed < now - HOUR);
+  // The past is over before Board's units arrive, so that none shares a dock or is in two places.
+  const history = shifts.flat().filter(({ reached }) => reached.departed < now - 5 * HOUR);
 
-  // A center with half the docks gets every second one.
-  const onBoard = ON_BOARD.filter((_, index) => docks > 6 || index % 2 === 0).map(
-    ([status, minutes, twist]) => pausedIn({ ...tell(now), twist }, status, now - minutes * MINUTE),
-  );
   return [...history, ...onBoard].sort((a, b) => a.reached.assigned - b.reached.assigned);
 };

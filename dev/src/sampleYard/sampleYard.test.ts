@@ -1,0 +1,65 @@
+import { HOUR, TRIP_STATUSES, isLate, isOpen } from '@outgate/domain';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { startTestServer } from '../../../backend/test/testServer.ts';
+import { inCenter, tripsIn } from '../memoryApi/records.ts';
+import { sampleApi } from './sampleApi.ts';
+import { seedDatabase } from './seedDatabase.ts';
+
+afterEach(() => vi.useRealTimers());
+
+const hasRepeats = (values) => new Set(values).size < values.length;
+
+// Each a later hour of a later weekday.
+const MOMENTS = [0, 1, 2, 3, 4, 5, 6].map(
+  (step) => new Date(Date.UTC(2027, 0, 4) + step * 27.5 * HOUR),
+);
+
+test.each(MOMENTS)('is a believable yard at %s', async (now) => {
+  vi.useFakeTimers({ now });
+  const api = sampleApi();
+  const { centers } = await api.openSession({ grant: 'supervisor@example.com', code_verifier: '' });
+  expect(centers).toHaveLength(2);
+
+  for (const { id } of centers) {
+    const trips = tripsIn(api.records, id);
+    const open = trips.filter(({ status }) => isOpen(status));
+    const late = open.filter((trip) =>
+      isLate(trip, inCenter(api.records.thresholds, id), now.toISOString()),
+    );
+
+    expect(new Set(trips.map(({ status }) => status))).toEqual(new Set(TRIP_STATUSES));
+    expect(late.length).toBeGreaterThan(0);
+    expect(late.length).toBeLessThan(open.length / 2);
+    expect(trips.some((trip) => trip.seal_mismatch)).toBe(true);
+    expect(hasRepeats(open.map((trip) => trip.unit_plate))).toBe(false);
+    expect(hasRepeats(open.flatMap((trip) => trip.dock_id ?? []))).toBe(false);
+    expect(trips.filter((trip) => trip.updated_at > now.toISOString())).toEqual([]);
+  }
+});
+
+const emptyServer = async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const count = async (table) =>
+    (await server.pool.query(`SELECT count(*) FROM ${table}`)).rows[0].count;
+  return { ...server, count };
+};
+
+test('leaves alone a database that has a center', async () => {
+  const { parts, addCenter, count } = await emptyServer();
+  await addCenter();
+  await seedDatabase(parts);
+  expect([await count('centers'), await count('users')]).toEqual([1, 0]);
+});
+
+test('starts again after a run that was cut short', { timeout: 300_000 }, async () => {
+  const { parts, count } = await emptyServer();
+  const fullDisk = { ...parts.photos, save: () => Promise.reject(new Error('Disk full')) };
+  await expect(seedDatabase({ ...parts, photos: fullDisk })).rejects.toThrow('Disk full');
+  expect(await count(`trips WHERE status = 'billed'`)).toBeGreaterThan(3);
+
+  await seedDatabase(parts);
+  expect([await count('centers'), await count('users')]).toEqual([2, 5]);
+  expect(await count(`trips WHERE status = 'billed'`)).toBe(3);
+  expect(await count(`trips WHERE status = 'departed'`)).toBeGreaterThan(200);
+});

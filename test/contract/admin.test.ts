@@ -1,0 +1,96 @@
+import { SYSTEM_EVENT_NAMES } from '@outgate/domain';
+import { expect } from 'vitest';
+import { contract, each, refusalOf } from './contract.ts';
+
+contract('admin', {
+  async 'docks are added as a run, sort as people count, and can be deactivated'({
+    supervisor,
+    agent,
+    center,
+    clock,
+  }) {
+    const add = (...labels) => supervisor.addDocks({ center_id: center.id, labels });
+    const [d10] = await add('D10');
+    expect(each(await add('D2', 'd10', 'D1'), 'label')).toEqual(['D2', 'D1']);
+    expect(await refusalOf(supervisor.editDock(d10.id, { label: 'D1' }))).toBe(
+      '409 D1 already exists',
+    );
+
+    const closed = await supervisor.editDock(d10.id, { active: false });
+    expect(closed).toEqual({ ...d10, active: false, deactivated_at: clock.now().toISOString() });
+    expect(await agent.docks(center.id)).toMatchObject([{ label: 'D1' }, { label: 'D2' }, closed]);
+  },
+
+  async 'a center adds its own event types, after the system’s'({ supervisor, agent, center }) {
+    const added = await supervisor.addEventType({ center_id: center.id, label: 'Báscula 2' });
+    const edited = await supervisor.editEventType(added.id, { requires_photo: true });
+    const types = await agent.eventTypes(center.id);
+    expect(each(types, 'key')).toEqual([
+      ...Object.keys(SYSTEM_EVENT_NAMES),
+      'bascula_2',
+      'incident',
+      'inspection',
+    ]);
+    expect(types).toContainEqual({ ...edited, requires_photo: true });
+
+    expect(await refusalOf(supervisor.editEventType(types[1].id, { active: false }))).toBe(
+      '422 Arrival is a system type and cannot be deactivated',
+    );
+  },
+
+  async 'thresholds and free time reach everyone'({ supervisor, agent, center }) {
+    const threshold = { center_id: center.id, status: 'arrived', max_minutes: null };
+    expect(await supervisor.setThreshold(threshold)).toEqual(threshold);
+    expect(each(await agent.thresholds(center.id), 'max_minutes')).toEqual([120, null, 90, 60, 30]);
+
+    await supervisor.editCenter(center.id, { free_minutes: 45 });
+    expect((await agent.me()).centers).toEqual([{ ...center, free_minutes: 45 }]);
+  },
+
+  async 'a known address joins the center, in the role that it has'({
+    supervisor,
+    center,
+    elsewhere,
+  }) {
+    const { user } = (await elsewhere()).traffic;
+    const add = (fields) => supervisor.addUser({ ...user, center_ids: [center.id], ...fields });
+    expect(await refusalOf(add({ role: 'operations' }))).toBe(
+      `409 ${user.external_subject} already has the Traffic role`,
+    );
+    expect(await add({})).toEqual({ ...user, center_ids: [...user.center_ids, center.id].sort() });
+
+    await add({ name: 'Ana', external_subject: ' Ana@Example.com' });
+    const staff = await supervisor.users(center.id);
+    expect(each(staff, 'name')).toEqual(['Ana', 'Omar', 'Sofía', 'Teresa', 'Teresa']);
+    expect(staff[0].external_subject).toBe('ana@example.com');
+  },
+
+  async 'a change to a person applies from their next call'({ supervisor, agent }) {
+    await supervisor.editUser(agent.user.id, { role: 'traffic' });
+    expect((await agent.me()).user.role).toBe('traffic');
+    await supervisor.editUser(agent.user.id, { active: false });
+    await supervisor.editUser(agent.user.id, { active: true });
+    expect(await refusalOf(agent.me())).toMatch(/^401/);
+  },
+
+  async 'a center keeps a supervisor'({ supervisor }) {
+    expect(await refusalOf(supervisor.editUser(supervisor.user.id, { active: false }))).toBe(
+      '409 A center needs an active supervisor, and Sofía is the last. Add another first',
+    );
+  },
+
+  async 'the log has each change, newest first'({ supervisor, agent, center }) {
+    await supervisor.editCenter(center.id, { free_minutes: 45 });
+    await supervisor.editCenter(center.id, { free_minutes: 45 });
+    await supervisor.clearSignInLimits(agent.user.id);
+
+    const page = (cursor?) => supervisor.adminLog({ center: center.id, limit: 1, cursor });
+    const { items, next_cursor } = await page();
+    expect(items).toMatchObject([
+      { made_by_name: 'Sofía', subject_name: 'Omar', action: 'sign_in_limits_cleared' },
+    ]);
+    expect((await page(next_cursor)).items).toMatchObject([
+      { subject: 'center', before: { free_minutes: 120 }, after: { free_minutes: 45 } },
+    ]);
+  },
+});
