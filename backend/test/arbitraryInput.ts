@@ -50,6 +50,11 @@ const fitting = (schema: any): fc.Arbitrary<unknown> => {
 
 const anyJson = fc.jsonValue({ maxDepth: 2 });
 
+export const anyText = fc.oneof(
+  awkward.filter((value) => typeof value === 'string'),
+  fc.string({ unit: 'binary' }),
+);
+
 export const anyValue = fc.oneof(awkward, awkward, anyJson);
 
 /** For each field of a zod object, values of every kind: fitting, awkward and arbitrary. */

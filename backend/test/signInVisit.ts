@@ -36,6 +36,7 @@ export const signInVisit = (
 
   return {
     link,
+    verifier,
     ask,
     enter,
     getCode,

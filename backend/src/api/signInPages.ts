@@ -7,7 +7,7 @@ import type { FastifyError, FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { renderPage } from '../core/views.ts';
-import { VIEWS_FOLDER } from '../folders.ts';
+import { VIEWS_FOLDER, WEB_FONTS_FOLDER } from '../folders.ts';
 import { refusalFor, refuseUnknownAddress } from '../middlewares/errors.ts';
 import { allowContent, SELF } from '../middlewares/security.ts';
 import { codeLifeLeft, redeemCode, sendCode, type Attempt } from '../services/signIn/codes.ts';
@@ -76,7 +76,7 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
   app.setNotFoundHandler(refuseUnknownAddress);
   await app.register(formBody);
   await app.register(staticFiles, {
-    root: join(VIEWS_FOLDER, 'assets'),
+    root: [join(VIEWS_FOLDER, 'assets'), WEB_FONTS_FOLDER],
     prefix: '/assets',
     maxAge: '1h',
   });

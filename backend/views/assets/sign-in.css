@@ -2,21 +2,21 @@
   font-family: Inter;
   font-weight: 500;
   font-display: swap;
-  src: url(inter-500.woff2);
+  src: url(inter-latin-500-normal.woff2);
 }
 
 @font-face {
   font-family: Inter;
   font-weight: 700;
   font-display: swap;
-  src: url(inter-700.woff2);
+  src: url(inter-latin-700-normal.woff2);
 }
 
 @font-face {
   font-family: Inter;
   font-weight: 800;
   font-display: swap;
-  src: url(inter-800.woff2);
+  src: url(inter-latin-800-normal.woff2);
 }
 
 :root {
