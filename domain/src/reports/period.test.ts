@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { presetPeriods } from './period.ts';
+import { periodBefore, presetPeriods, type ReportScope } from './period.ts';
 
 const presetsOn = (today: string) =>
   Object.fromEntries(presetPeriods(today).map(({ label, from, to }) => [label, `${from} ${to}`]));
@@ -22,4 +22,14 @@ test('a week runs from Monday to Sunday', () => {
 
 test('February has its leap day', () => {
   expect(presetsOn('2028-03-31')['Last month']).toBe('2028-02-01 2028-02-29');
+});
+
+test.each([
+  ['2027-03-10', '2027-02-10T12:00:00.000Z'],
+  ['2027-03-30', null],
+  ['2027-04-02', null],
+])('on %s, March is compared with February up to %s', (today, until) => {
+  const march = { from: '2027-03-01', to: '2027-03-31', center: { timezone: 'UTC' } };
+  const before = periodBefore({ ...march, now: `${today}T12:00:00.000Z` } as ReportScope);
+  expect(before).toEqual({ from: '2027-02-01', to: '2027-02-28', until });
 });

@@ -33,16 +33,6 @@ export const holdsDay = ({ from, to }: Period, day: Day) => from <= day && day <
 export const holdsToday = (scope: ReportScope) =>
   holdsDay(scope, localDay(scope.now, scope.center.timezone));
 
-/** As many days, just before. A morning is compared with a morning, not with a whole day. */
-export const periodBefore = (scope: ReportScope): EarlierPeriod => {
-  const days = daysIn(scope.from, scope.to);
-  return {
-    from: addDays(scope.from, -days),
-    to: addDays(scope.from, -1),
-    until: holdsToday(scope) ? instantAt(Date.parse(scope.now) - days * DAY) : null,
-  };
-};
-
 /** Monday is 0. */
 export const weekdayOf = (day: Day) => (new Date(day).getUTCDay() + 6) % 7;
 
@@ -66,3 +56,16 @@ export const presetPeriods = (today: Day): (Period & { label: string })[] => [
   { label: 'This month', ...monthOf(today) },
   { label: 'Last month', ...monthOf(addDays(firstOfMonth(today), -1)) },
 ];
+
+/** The month before a month, or else as many days just before. A morning is set against a morning. */
+export const periodBefore = (scope: ReportScope): EarlierPeriod => {
+  const month = monthOf(scope.from);
+  const to = addDays(scope.from, -1);
+  const from =
+    month.from === scope.from && month.to === scope.to
+      ? firstOfMonth(to)
+      : addDays(scope.from, -daysIn(scope.from, scope.to));
+  const asFar = instantAt(Date.parse(scope.now) - daysIn(from, to) * DAY);
+  const cutShort = holdsToday(scope) && localDay(asFar, scope.center.timezone) <= to;
+  return { from, to, until: cutShort ? asFar : null };
+};

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { Txt } from '../../components/Txt';
+import type { Tone } from '../../theme/theme';
+import { themedStyles } from '../../theme/themedStyles';
+import { useTheme } from '../../theme/useTheme';
+
+const THICKNESS = 8;
+
+export interface Bar {
+  label: string;
+  value: number;
+  /** The value in words. */
+  text: string;
+  /** Where a paler bar behind it ends. */
+  reach?: number;
+  detail?: string;
+  tone?: Tone;
+}
+
+interface BarChartProps {
+  bars: Bar[];
+  /** The value that fills the width, where that is more than the longest bar's. */
+  outOf?: number;
+}
+
+/** Bars on one scale, each under its label and value, which are real text and so wrap and grow. */
+export const BarChart = ({ bars, outOf = 1 }: BarChartProps) => {
+  const styles = useStyles();
+  const { colors, tones } = useTheme();
+  const longest = Math.max(outOf, ...bars.flatMap(({ value, reach = 0 }) => [value, reach]));
+  // One among thousands still shows.
+  const widthOf = (value: number) => `${value > 0 ? Math.max(2, (100 * value) / longest) : 0}%`;
+  const shape = { height: THICKNESS, rx: THICKNESS / 2 };
+
+  return (
+    <View role="list" style={styles.chart}>
+      {bars.map(({ label, value, text, reach, detail, tone = 'accent' }) => {
+        const fill = tone === 'late' ? colors.lateEdge : tones[tone].ink;
+        return (
+          <View
+            key={label}
+            accessible
+            role="listitem"
+            aria-label={`${label}: ${text}${detail ? `. ${detail}` : ''}`}
+            style={styles.bar}
+          >
+            <View style={styles.words}>
+              <Txt variant="small" tone={detail ? 'main' : 'second'} style={styles.label}>
+                {label}
+              </Txt>
+              <Txt variant="smallStrong" tone={value ? 'main' : 'faint'} tabular>
+                {text}
+              </Txt>
+            </View>
+            <Svg aria-hidden width="100%" height={THICKNESS}>
+              <Rect {...shape} width="100%" fill={tones.neutral.wash} />
+              {reach ? <Rect {...shape} width={widthOf(reach)} fill={fill} opacity={0.3} /> : null}
+              <Rect {...shape} width={widthOf(value)} fill={fill} />
+            </Svg>
+            {detail ? (
+              <Txt variant="caption" tone="faint">
+                {detail}
+              </Txt>
+            ) : null}
+          </View>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  chart: { gap: space.md },
+  bar: { gap: space.xs },
+  words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  label: { flex: 1 },
+}));

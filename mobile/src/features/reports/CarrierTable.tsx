@@ -1,0 +1,127 @@
+import { countText, type CarrierFigures, type Report, type VisitFigures } from '@outgate/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { Txt } from '../../components/Txt';
+import { useWideScreen } from '../../hooks/useWideScreen';
+import { themedStyles } from '../../theme/themedStyles';
+import { ChartCard } from './ChartCard';
+import { VISIT_MEASURES, measureText } from './visitMeasures';
+
+const ROWS_AT_FIRST = 8;
+
+const spoken = (row: CarrierFigures) =>
+  `${row.carrier}: ${VISIT_MEASURES.map((measure) => `${measure.heading} ${measureText(measure, row)}`).join(', ')}`;
+
+interface CarrierTableProps {
+  carriers: Report['carriers'];
+}
+
+/** Who kept whom waiting, sorted by any column. On a phone each name takes a line of its own. */
+export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) => {
+  const styles = useStyles();
+  const wide = useWideScreen();
+  const [sortedBy, sortBy] = useState<keyof VisitFigures>('trips');
+  const [whole, setWhole] = useState(false);
+  const rows = [...items].sort((a, b) => (b[sortedBy] ?? -1) - (a[sortedBy] ?? -1));
+
+  return (
+    <ChartCard
+      title="Carriers"
+      note="On time is by planned loading. On site is an average; detention is a total."
+      columns={2}
+    >
+      <View role="table" aria-label="Figures by carrier" style={styles.table}>
+        <View role="row" style={styles.line}>
+          <View role="columnheader" aria-label="Carrier" style={wide && styles.nameBeside}>
+            {wide && (
+              <Txt variant="captionStrong" tone="second">
+                Carrier
+              </Txt>
+            )}
+          </View>
+          {VISIT_MEASURES.map(({ key, heading, width }) => (
+            <View key={key} role="columnheader" style={[styles.cell, { width }]}>
+              <Tappable
+                aria-label={`${heading}: ${key === sortedBy ? 'highest first' : 'sort by this'}`}
+                onPress={() => sortBy(key)}
+                style={styles.heading}
+              >
+                {key === sortedBy && <Icon name="arrow-down" tone="accent" size={12} />}
+                <Txt
+                  variant="captionStrong"
+                  tone={key === sortedBy ? 'accent' : 'second'}
+                  style={[styles.cell, styles.figure]}
+                >
+                  {heading}
+                </Txt>
+              </Tappable>
+            </View>
+          ))}
+        </View>
+        {(whole ? rows : rows.slice(0, ROWS_AT_FIRST)).map((row) => (
+          <View
+            key={row.carrier}
+            accessible
+            role="row"
+            aria-label={spoken(row)}
+            style={[styles.line, styles.row, !wide && styles.twoLines]}
+          >
+            <Txt
+              role="rowheader"
+              variant="smallBold"
+              style={wide ? styles.nameBeside : styles.nameAbove}
+            >
+              {row.carrier}
+            </Txt>
+            {VISIT_MEASURES.map((measure) => (
+              <Txt
+                key={measure.key}
+                role="cell"
+                variant="small"
+                tone={measure.key === sortedBy ? 'main' : 'second'}
+                tabular
+                style={[styles.cell, styles.figure, { width: measure.width }]}
+              >
+                {measureText(measure, row)}
+              </Txt>
+            ))}
+          </View>
+        ))}
+      </View>
+      {total > items.length && (
+        <Txt variant="small" tone="second">
+          These are the {items.length} busiest of {countText(total)}. The CSV has them all.
+        </Txt>
+      )}
+      {items.length > ROWS_AT_FIRST && (
+        <Button
+          variant="bare"
+          size="small"
+          label={whole ? 'Show fewer' : `Show ${items.length - ROWS_AT_FIRST} more`}
+          onPress={() => setWhole(!whole)}
+          style={styles.table}
+        />
+      )}
+    </ChartCard>
+  );
+};
+
+const useStyles = themedStyles(({ colors, size, space }) => ({
+  table: { marginVertical: -space.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  twoLines: { flexWrap: 'wrap', rowGap: space.xs },
+  row: { paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: size.touch,
+  },
+  nameBeside: { flexShrink: 1, width: '70%' },
+  nameAbove: { width: '100%' },
+  cell: { flexShrink: 1 },
+  figure: { paddingLeft: space.xs, textAlign: 'right' },
+}));

@@ -1,0 +1,96 @@
+import { presetPeriods, type Center, type Period } from '@outgate/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ChipRow } from '../../components/ChipRow';
+import { Sheet } from '../../components/Sheet';
+import { SheetRow } from '../../components/SheetRow';
+import { useWideScreen } from '../../hooks/useWideScreen';
+import { themedStyles } from '../../theme/themedStyles';
+import { useYard } from '../yard/useYard';
+import { RangeDialog } from './RangeDialog';
+import type { ReportChoice } from './useReportChoice';
+import { periodText } from './wording';
+
+interface ReportControlsProps {
+  choice: ReportChoice;
+  onChoose: (center: Center, period: Period) => void;
+}
+
+/** The presets, the dates, and the center for those who work in several. */
+export const ReportControls = ({ choice, onChoose }: ReportControlsProps) => {
+  const { center, period, today } = choice;
+  const styles = useStyles();
+  const wide = useWideScreen();
+  const { centers } = useYard();
+  const [asking, setAsking] = useState<'dates' | 'center'>();
+  const presets = presetPeriods(today);
+
+  const close = () => setAsking(undefined);
+  const choose: typeof onChoose = (...chosen) => {
+    close();
+    onChoose(...chosen);
+  };
+
+  return (
+    <View style={[styles.controls, wide && styles.inOneRow]}>
+      <View style={wide && styles.presets}>
+        <ChipRow<Period>
+          label="Range"
+          options={presets.map((preset) => ({ value: preset, label: preset.label }))}
+          value={presets.find(({ from, to }) => from === period.from && to === period.to) ?? period}
+          onChange={(preset) => choose(center, preset)}
+        />
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          variant="outline"
+          size="small"
+          icon="calendar-outline"
+          label={periodText(period)}
+          aria-label={`Dates: ${periodText(period)}`}
+          onPress={() => setAsking('dates')}
+          style={styles.button}
+        />
+        {centers.length > 1 && (
+          <Button
+            variant="outline"
+            size="small"
+            icon="business-outline"
+            label={center.code}
+            aria-label={`Center: ${center.code}`}
+            onPress={() => setAsking('center')}
+            style={styles.button}
+          />
+        )}
+      </View>
+
+      {asking === 'dates' && (
+        <RangeDialog
+          range={{ center: center.id, ...period }}
+          onChoose={(dates) => choose(center, dates)}
+          onClose={close}
+        />
+      )}
+      <Sheet visible={asking === 'center'} title="Report on" onClose={close}>
+        {centers.map((other) => (
+          <SheetRow
+            key={other.id}
+            title={other.name}
+            detail={other.code}
+            chosen={other.id === center.id}
+            onPress={() => choose(other, period)}
+          />
+        ))}
+      </Sheet>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  controls: { gap: space.sm },
+  inOneRow: { flexDirection: 'row', alignItems: 'center', gap: space.xxl },
+  presets: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+}));

@@ -1,0 +1,31 @@
+import { localDay, weekOf, type Center, type Day, type Period } from '@outgate/domain';
+import { reportRangeSchema } from '@outgate/domain/schemas';
+import type { ScreenParams } from '../../navigation/routes';
+import { useNow } from '../yard/useNow';
+import { useYard } from '../yard/useYard';
+
+export interface ReportChoice {
+  center: Center;
+  period: Period;
+  /** In that center. */
+  today: Day;
+  /** Why the address asked for something else, if it did. */
+  problem?: string;
+}
+
+/** What an address asks for. By default, or where it cannot be had, this week in one's own center. */
+export const useReportChoice = (params: ScreenParams['Reports'] = {}): ReportChoice => {
+  const yard = useYard();
+  const { center: code = yard.center.code, from, to } = params;
+  const named = yard.centers.find((center) => center.code === code);
+  const center = named ?? yard.center;
+  const today = useNow((time) => localDay(time, center.timezone));
+  const usual = { center, today, period: weekOf(today) };
+
+  if (!named) return { ...usual, problem: 'You do not work in the center that this link names' };
+  if (!from && !to) return usual;
+  const { data, error } = reportRangeSchema.safeParse({ center: center.id, from, to });
+  return data
+    ? { ...usual, period: { from: data.from, to: data.to } }
+    : { ...usual, problem: error.issues[0]?.message };
+};

@@ -1,0 +1,140 @@
+import { readFile } from 'node:fs/promises';
+import { addDays, localDay, type Center } from '@outgate/domain';
+import type { Page } from '@playwright/test';
+import { csvRows } from '../../backend/test/csvRows.ts';
+import {
+  DESK,
+  SMALL_PHONE,
+  cutSignal,
+  expect,
+  expectAccessible,
+  openTab,
+  restoreSignal,
+  shown,
+  test,
+} from './support/journey.ts';
+
+/** Days that hold all that a journey does, even if it runs across midnight. */
+const daysAroundNow = ({ timezone }: Center, days: number) => {
+  const to = addDays(localDay(new Date().toISOString(), timezone), 1);
+  return { from: addDays(to, 1 - days), to };
+};
+
+const addressFor = (center: Center, days: number) =>
+  `/reports?${new URLSearchParams({ center: center.code, ...daysAroundNow(center, days) })}`;
+
+const card = (page: Page, name: string) => page.getByRole('group', { name });
+
+const bar = (page: Page, name: string | RegExp) =>
+  page.getByRole('listitem', { name, exact: true });
+
+test('a week’s report is shared as a file with a row of stage minutes for each trip', async ({
+  openAs,
+  makeTrip,
+  center,
+}) => {
+  const trips = [
+    await makeTrip({ status: 'departed', minutesAgo: 30, stepMinutes: 10 }),
+    await makeTrip({
+      status: 'departed',
+      minutesAgo: 20,
+      stepMinutes: 20,
+      carrier: 'Muñoz, "Norte"',
+    }),
+    await makeTrip({ status: 'departed', minutesAgo: 10, stepMinutes: 45, carrier: '=1+1' }),
+  ];
+  const { from, to } = daysAroundNow(center, 7);
+  const page = await openAs('traffic');
+  await openTab(page, 'Reports');
+  await page.getByRole('button', { name: /^Dates/ }).click();
+  await page.getByLabel('From', { exact: true }).fill(from);
+  await page.getByLabel('To', { exact: true }).fill(to);
+  await page.getByRole('button', { name: 'Run report' }).click();
+  await expect(bar(page, 'Departed: 3')).toBeVisible();
+  await expect(bar(page, 'Loading: 25 min. Median 20 · 90th percentile 40')).toBeVisible();
+
+  const downloading = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share CSV' }).click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe(`trips-${center.code}-${from}-to-${to}.csv`);
+  const rows = csvRows(await readFile(await download.path(), 'utf8'));
+  expect(rows.map((row) => row.Carrier)).toEqual([trips[0].carrier, 'Muñoz, "Norte"', "'=1+1"]);
+  expect(rows).toMatchObject(
+    ['10', '20', '45'].map((minutes, place) => ({
+      'Trip code': trips[place].code,
+      'Assigned to arrival (min)': minutes,
+      'Arrival to loading start (min)': minutes,
+      'Loading (min)': minutes,
+      'Loaded to billed (min)': minutes,
+      'Billed to departure (min)': minutes,
+    })),
+  );
+});
+
+test('the center and the dates survive a reload, and a visit to a flagged trip', async ({
+  openAs,
+  makeTrip,
+  center,
+}) => {
+  const trip = await makeTrip({ status: 'departed', outgoingSeal: 'S-666' });
+  const path = addressFor(center, 10);
+  const page = await openAs('supervisor', { path, ...DESK });
+  const flagged = card(page, 'Seal mismatches').getByRole('button', { name: trip.code });
+  await expect(flagged).toContainText('Expected S-1001, left with S-666');
+  await flagged.click();
+  await expect(page).toHaveURL(`/reports/${trip.id}`);
+  await page.goBack();
+  await expect(page).toHaveURL(path);
+  await expect(flagged).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Last month' }).click();
+  await expect(page).not.toHaveURL(path);
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Last month' })).toBeChecked();
+});
+
+test('with no signal a report fails in plain sight, and loads by itself once there is one', async ({
+  openAs,
+  makeTrip,
+  center,
+}) => {
+  await makeTrip();
+  const page = await openAs('traffic', { path: addressFor(center, 10) });
+  await expect(bar(page, 'Assigned: 1')).toBeVisible();
+  await cutSignal(page);
+  await page.getByRole('radio', { name: 'This month' }).click();
+  await expect(shown(page, 'The report could not be loaded')).toBeVisible();
+  await expect(card(page, 'Trips per status')).toBeHidden();
+  await expectAccessible(page);
+  await restoreSignal(page);
+  await expect(bar(page, 'Assigned: 1')).toBeVisible();
+});
+
+for (const screen of [SMALL_PHONE, DESK]) {
+  test(`a year can be read at ${screen.viewport.width} wide`, async ({
+    openAs,
+    makeTrip,
+    center,
+  }) => {
+    for (const minutesAgo of [70, 80, 90, 100]) await makeTrip({ status: 'arrived', minutesAgo });
+    await makeTrip({ status: 'departed', stepMinutes: 95, outgoingSeal: 'S-666' });
+    const page = await openAs('supervisor', { path: addressFor(center, 366), ...screen });
+    const chart = card(page, 'Departures per day');
+    await expect(bar(page, /: 1 departed$/)).toBeVisible();
+    await expectAccessible(page);
+
+    await chart.getByRole('button', { name: 'Earlier days' }).press('Enter');
+    await expect(bar(page, /: 1 departed$/)).toBeHidden();
+    await chart
+      .locator('svg')
+      .last()
+      .click({ position: { x: 1, y: 20 }, force: true });
+    await expect(chart.getByRole('button', { name: 'Earlier days' })).toBeDisabled();
+
+    await page.getByRole('button', { name: 'See all 4: Late now' }).click();
+    await expect(page.getByRole('dialog').getByRole('button', { name: center.code })).toHaveCount(
+      4,
+    );
+    await expectAccessible(page);
+  });
+}
