@@ -47,9 +47,7 @@ CREATE TABLE trips (
     num_nonnulls(cancelled_at, cancel_reason) = CASE status WHEN 'cancelled' THEN 2 ELSE 0 END
   ),
   FOREIGN KEY (center_id, dock_id) REFERENCES docks (center_id, id),
-  UNIQUE (center_id, code),
-  -- Lets an event's foreign key insist on its trip's center.
-  UNIQUE (id, center_id)
+  UNIQUE (center_id, code)
 ) WITH (
   -- Every dead row was an open trip, so it lies in Board's way however large the table has grown.
   autovacuum_vacuum_scale_factor = 0,
@@ -83,7 +81,8 @@ CREATE TABLE trip_code_counters (
 -- Names and labels are kept as they were at the time.
 CREATE TABLE trip_events (
   id uuid PRIMARY KEY,
-  trip_id uuid NOT NULL,
+  trip_id uuid NOT NULL REFERENCES trips,
+  -- The trip's, repeated so that a report can count events without reading trips.
   center_id uuid NOT NULL,
   occurred_at timestamptz NOT NULL,
   captured_at timestamptz NOT NULL,
@@ -116,7 +115,6 @@ CREATE TABLE trip_events (
       WHEN 'departure' THEN seal_no IS NOT NULL AND photo_paths <> '{}'
     END
   ),
-  FOREIGN KEY (trip_id, center_id) REFERENCES trips (id, center_id),
   FOREIGN KEY (center_id, type_key) REFERENCES event_types (center_id, key),
   FOREIGN KEY (center_id, dock_id) REFERENCES docks (center_id, id),
   UNIQUE (trip_id, revision)

@@ -6,8 +6,9 @@ type Columns<Row> = Record<keyof Row, (column: string) => string>;
 
 const plain = (column: string) => column;
 
+/** The colons are quoted so that pgbench, which the benchmarks run this in, sees no variables. */
 const instant = (column: string) =>
-  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24":"MI":"SS.MS"Z"')`;
 
 const jsonOf = <Row>(table: string, columns: Columns<Row>) => {
   const fields = Object.entries<typeof plain>(columns).map(

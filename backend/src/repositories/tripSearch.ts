@@ -55,12 +55,17 @@ export const findTrips = async (db: Db, center: Center, filter: TripFilter) => {
     to && `${planned} < ${startOf(addDays(to, 1))}`,
     after && `(${planned}, ${listed}.id) < (${bind(after.planned_load_at)}, ${bind(after.id)})`,
   ];
+  const order = `ORDER BY ${planned} DESC, ${listed}.id DESC`;
+  const withTrips = 'JOIN trips t ON t.id = s.id';
+  const source = key ? `trip_search s ${status ? withTrips : ''}` : 'trips t';
+
+  // The page is chosen first, so that of a search's many matches only those are read in full.
   const { rows } = await db.query<{ trip: Trip }>(
     `SELECT ${TRIP_JSON} AS trip
-     FROM trips t ${key && 'JOIN trip_search s ON s.id = t.id'}
-     WHERE ${conditions.filter(Boolean).join(' AND ')}
-     ORDER BY ${planned} DESC, ${listed}.id DESC
-     LIMIT ${bind(limit)}`,
+     FROM (
+       SELECT ${listed}.* FROM ${source}
+       WHERE ${conditions.filter(Boolean).join(' AND ')} ${order} LIMIT ${bind(limit)}
+     ) ${listed} ${key && withTrips} ${order}`,
     values,
   );
   return rows.map(({ trip }) => trip);

@@ -49,7 +49,7 @@ const insert = (table, row) =>
   ]);
 
 it.each([
-  ['another center', { center_id: elsewhere.center.id }, 'trip_id_center_id_fkey'],
+  ['another center’s dock', { dock_id: elsewhere.dock.id }, 'dock_id_fkey'],
   ['an unknown type', { type_key: 'party' }, 'type_key_fkey'],
   ['a revision already used', { revision: 1 }, 'trip_id_revision_key'],
   ['no photo', { photo_paths: [] }, 'evidence_check'],

@@ -22,9 +22,9 @@ export const boardRoutes: Routes = async (app) => {
     },
     async ({ caller, query, headers }, reply) => {
       const board = await readBoard(app.parts, caller, query.center, headers['if-none-match']);
-      reply.header('etag', `W/"${board.tag}"`).header('cache-control', 'private, no-cache');
-      if (board.trips === null) return reply.code(304).send();
-      return reply.type('application/json').send(`{"data":{"trips":${board.trips}}}`);
+      reply.header('etag', board.etag).header('cache-control', 'private, no-cache');
+      if (!board.json) return reply.code(304).send();
+      return reply.type('application/json; charset=utf-8').send(board.json);
     },
   );
 };

@@ -1,14 +1,37 @@
 import { DEPARTED_STAYS_ON_BOARD, instantAt } from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
-import { findBoard } from '../../repositories/board.ts';
+import { findBoard, findBoardTag } from '../../repositories/board.ts';
 import { requireCenter, type Caller } from '../access.ts';
 
-export const readBoard = (
+interface Board {
+  etag: string;
+  /** The whole reply, ready to send. Left out when the caller already has it. */
+  json?: Buffer;
+}
+
+const etagOf = (tag: string) => `W/"${tag}"`;
+
+/** All of a center's phones ask for the same board, so it is built once for each state it is in. */
+const lastBuilt = new Map<string, Promise<Board>>();
+
+export const readBoard = async (
   { pool, clock }: Pick<Parts, 'pool' | 'clock'>,
   caller: Caller,
   centerId: string,
-  seenTags = '',
-) => {
+  seenEtags = '',
+): Promise<Board> => {
+  requireCenter(caller, centerId);
   const departedSince = instantAt(clock.now().getTime() - DEPARTED_STAYS_ON_BOARD);
-  return findBoard(pool, requireCenter(caller, centerId).id, departedSince, seenTags);
+  const etag = etagOf(await findBoardTag(pool, centerId, departedSince));
+  if (seenEtags.includes(etag)) return { etag };
+
+  const last = await lastBuilt.get(centerId)?.catch(() => undefined);
+  if (last?.etag === etag) return last;
+
+  const building = findBoard(pool, centerId, departedSince).then(({ tag, trips }) => ({
+    etag: etagOf(tag),
+    json: Buffer.from(`{"data":{"trips":${trips}}}`),
+  }));
+  lastBuilt.set(centerId, building);
+  return building;
 };
