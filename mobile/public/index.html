@@ -23,6 +23,9 @@
           --focus: #9286ff;
         }
       }
+      * {
+        text-rendering: geometricPrecision;
+      }
       html,
       body,
       #root {

@@ -119,9 +119,10 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   answers: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
-    gap: space.md,
+    rowGap: space.sm,
+    columnGap: '3.5%',
     padding: space.xl,
     paddingTop: 0,
   },
-  answer: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  answer: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 }));

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollingBody } from './ScrollingBody';
 
 /** What every screen shows under its header, such as the offline banner. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -50,13 +51,9 @@ export const Screen = ({
           </View>
         </View>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={[styles.body, column]}
-          >
+          <ScrollingBody refreshControl={refreshControl} style={column}>
             {children}
-          </ScrollView>
+          </ScrollingBody>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}
@@ -88,13 +85,6 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: size.column + 2 * space.lg, alignSelf: 'center' },
   banners: { gap: space.sm, paddingHorizontal: space.lg },
-  body: {
-    flexGrow: 1,
-    gap: space.lg,
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.xxl,
-  },
   footerBar: { borderTopWidth: 1, borderColor: colors.hairline },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -1,5 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useWideScreen } from '../hooks/useWideScreen';
@@ -25,14 +33,15 @@ const OpenSheet = ({ title, onClose, children }: SheetProps) => {
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWideScreen();
   const still = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(still ? 0 : 64));
+  const [risen] = useState(() => new Animated.Value(still ? 1 : 0));
+  const translateY = risen.interpolate({ inputRange: [0, 1], outputRange: [64, 0] });
 
   useEffect(() => {
     const useNativeDriver = Platform.OS !== 'web';
-    const rise = Animated.timing(translateY, { toValue: 0, duration: 200, useNativeDriver });
+    const rise = Animated.timing(risen, { toValue: 1, duration: 200, useNativeDriver });
     rise.start();
     return () => rise.stop();
-  }, [translateY]);
+  }, [risen]);
 
   return (
     <Modal
@@ -40,10 +49,13 @@ const OpenSheet = ({ title, onClose, children }: SheetProps) => {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={still ? 'none' : 'fade'}
+      // iOS shows no dialog or share sheet while a modal is still fading out.
+      animationType="none"
       onRequestClose={onClose}
     >
-      <Scrim onPress={onClose} />
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity: risen }]}>
+        <Scrim onPress={onClose} />
+      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, wide && styles.wideStage, { paddingTop: top }]}

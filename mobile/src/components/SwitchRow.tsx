@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Platform, Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
-import { useTheme } from '../theme/useTheme';
+import { SwitchFace } from './SwitchFace';
+import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
 export interface SwitchRowProps {
@@ -13,12 +14,26 @@ export interface SwitchRowProps {
   onValueChange: (value: boolean) => void;
 }
 
-/** The system's switch, opposite what it turns on. */
-export const SwitchRow = ({ label, hint, leading, ...toggle }: SwitchRowProps) => {
-  const { colors } = useTheme();
+/** A switch opposite what it turns on. The whole row takes the tap. */
+export const SwitchRow = ({
+  label,
+  hint,
+  leading,
+  value,
+  disabled,
+  onValueChange,
+}: SwitchRowProps) => {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+      style={styles.row}
+    >
       {leading}
       <View style={styles.words}>
         <Txt variant="bodyBold">{label}</Txt>
@@ -28,22 +43,22 @@ export const SwitchRow = ({ label, hint, leading, ...toggle }: SwitchRowProps) =
           </Txt>
         ) : null}
       </View>
-      <Switch
-        aria-label={label}
-        trackColor={{ false: colors.fieldEdge, true: colors.accent }}
-        ios_backgroundColor={colors.fieldEdge}
-        thumbColor={colors.white}
-        {...Platform.select({
-          web: { activeThumbColor: colors.white, style: styles.browserSwitch },
-        })}
-        {...toggle}
-      />
-    </View>
+      <View aria-hidden style={[styles.face, disabled && styles.disabled]}>
+        <SwitchFace on={value} />
+      </View>
+    </Tappable>
   );
 };
 
-const useStyles = themedStyles(({ size, space }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch },
+const useStyles = themedStyles(({ radius, size, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.touch,
+    borderRadius: radius.sm,
+  },
   words: { flex: 1 },
-  browserSwitch: { height: 26 },
+  face: { pointerEvents: 'none' },
+  disabled: { opacity: 0.45 },
 }));

@@ -30,7 +30,7 @@ export const Tappable = ({ role = 'button', onPress, style, ...rest }: TappableP
     role={role}
     onPress={() => void onPress()}
     style={({ pressed, hovered }) => [style, hovered && styles.hovered, pressed && styles.pressed]}
-    {...(role !== 'button' && spacePresses(onPress))}
+    {...(role !== 'button' && !rest.disabled && spacePresses(onPress))}
     {...rest}
   />
 );

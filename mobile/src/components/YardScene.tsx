@@ -12,7 +12,7 @@ export const YardScene = ({ height = 280 }: YardSceneProps) => (
     aria-hidden
     width="100%"
     height={height}
-    viewBox="0 -24 1300 364"
+    viewBox="0 -68 1300 408"
     preserveAspectRatio="xMidYMax slice"
   >
     <Backdrop />
@@ -24,9 +24,10 @@ export const YardScene = ({ height = 280 }: YardSceneProps) => (
 
 const CLOUDS = [
   [150, 62],
-  [410, 70],
-  [610, 44],
-  [930, 84],
+  [420, 64],
+  [580, 8],
+  [846, 24],
+  [960, 100],
   [1200, 56],
 ];
 const TREES = [50, 100, 930, 975, 1130, 1172];
@@ -48,7 +49,7 @@ const Backdrop = () => {
           <Stop offset="1" stopColor={colors.canvas} />
         </LinearGradient>
       </Defs>
-      <Rect y={-24} width={1300} height={280} fill="url(#sky)" />
+      <Rect y={-68} width={1300} height={324} fill="url(#sky)" />
       <Circle cx={770} cy={84} r={40} fill={scene.cloud} opacity={0.45} />
       <Circle cx={770} cy={84} r={24} fill={scene.trailer} />
       {CLOUDS.map(([x, y]) => (

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Dialog } from '../components/Dialog';
+import { askBeforeExit } from '../services/pageExit';
 
 interface LeaveGuard {
   /** The question. Render it anywhere in the screen. */
@@ -9,12 +10,13 @@ interface LeaveGuard {
   release: () => void;
 }
 
-/** Asks before a screen with unsaved input is left, by any route: Back, a swipe or a tab. */
+/** Asks before a screen with unsaved input is left, by Back, a swipe or a browser's Reload. */
 export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
   const navigation = useNavigation();
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
+  useEffect(() => (unsaved ? askBeforeExit() : undefined), [unsaved]);
   usePreventRemove(unsaved, ({ data }) => {
     if (released.current) navigation.dispatch(data.action);
     else setHeld(data.action);

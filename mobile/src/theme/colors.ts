@@ -8,6 +8,7 @@ export const lightColors = {
   panel: '#F5F3FF',
   hairline: '#D9DDF0',
   fieldEdge: '#8690CA',
+  switchOff: '#8E93A1',
   lateEdge: '#C27803',
   scrim: 'rgba(11, 11, 18, 0.55)',
   shadow: 'rgba(17, 24, 39, 0.06)',
@@ -25,6 +26,7 @@ export const darkColors: typeof lightColors = {
   panel: '#1B1E31',
   hairline: '#343A55',
   fieldEdge: '#586390',
+  switchOff: '#63677C',
   lateEdge: '#FBBF24',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };

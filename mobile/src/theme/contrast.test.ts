@@ -28,7 +28,7 @@ describe.each([
   ['light', lightTheme],
   ['dark', darkTheme],
 ])('the %s theme', (_, { colors, text, tones }) => {
-  const { canvas, card, panel, accent, fieldEdge, lateEdge, onAccent, onBad } = colors;
+  const { canvas, card, panel, accent, fieldEdge, switchOff, lateEdge, onAccent, onBad } = colors;
   const each = (part) =>
     Object.fromEntries(Object.entries(tones).map(([name, tone]) => [name, tone[part]]));
 
@@ -50,6 +50,6 @@ describe.each([
   });
 
   it('has edges and fills that can be made out', () => {
-    expect(shortOf(3, { accent, fieldEdge, lateEdge }, { canvas, card })).toEqual([]);
+    expect(shortOf(3, { accent, fieldEdge, switchOff, lateEdge }, { canvas, card })).toEqual([]);
   });
 });

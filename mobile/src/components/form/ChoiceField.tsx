@@ -18,11 +18,11 @@ export const ChoiceField = <Values extends FieldValues, Output>({
   placeholder = 'Choose…',
   ...labelling
 }: ChoiceFieldProps<Values, Output>) => {
-  const { text, error, onChange } = useBoundText({ control, name });
+  const { text, error, onChange, attach } = useBoundText({ control, name });
   // A picker always shows some option, and must not show one that the form does not hold.
   const chosen = options.some(({ value }) => value === text);
   return (
-    <Field {...labelling} error={error}>
+    <Field ref={attach} {...labelling} error={error}>
       <ChoicePicker
         label={labelling.label}
         options={chosen ? options : [{ value: '', label: placeholder }, ...options]}

@@ -12,8 +12,14 @@ export const DateField = <Values extends FieldValues, Output>({
   name,
   ...labelling
 }: DateFieldProps<Values, Output>) => {
-  const { text, error, onChange } = useBoundText({ control, name });
+  const { text, error, onChange, attach } = useBoundText({ control, name });
   return (
-    <DateInput {...labelling} value={text} error={error} onChange={(day) => onChange(day ?? '')} />
+    <DateInput
+      ref={attach}
+      {...labelling}
+      value={text}
+      error={error}
+      onChange={(day) => onChange(day ?? '')}
+    />
   );
 };

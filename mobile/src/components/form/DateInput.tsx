@@ -1,15 +1,14 @@
 import { IconButton } from '../IconButton';
-import { Field, type Labelling } from './Field';
+import { Field, type FieldProps } from './Field';
 import { MomentPicker } from './MomentPicker';
 
-interface DateInputProps extends Labelling {
+interface DateInputProps extends Omit<FieldProps, 'children'> {
   /** YYYY-MM-DD. */
   value: string | null;
   /** Gets null when the date is cleared, which a browser's input always allows. */
   onChange: (day: string | null) => void;
   placeholder?: string;
   clearable?: boolean;
-  error?: string;
 }
 
 /** A plain date outside any form. It is picked in UTC, so no zone can move it to another day. */

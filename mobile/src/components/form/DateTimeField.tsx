@@ -20,10 +20,10 @@ export const DateTimeField = <Values extends FieldValues, Output>({
   timezone,
   ...labelling
 }: DateTimeFieldProps<Values, Output>) => {
-  const { text, error, onChange } = useBoundText({ control, name });
+  const { text, error, onChange, attach } = useBoundText({ control, name });
   const emptyIsNow = !labelling.required;
   return (
-    <Field {...labelling} error={error}>
+    <Field ref={attach} {...labelling} error={error}>
       <MomentPicker
         label={labelling.label}
         mode="datetime"

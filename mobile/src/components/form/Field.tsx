@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
+import { RevealContext } from '../ScrollingBody';
 import { Txt } from '../Txt';
 
 export interface Labelling {
@@ -10,16 +11,22 @@ export interface Labelling {
   style?: StyleProp<ViewStyle>;
 }
 
-interface FieldProps extends Labelling {
+export interface FieldProps extends Labelling {
+  /** For a field with no text to focus. Given the form's ref, it scrolls into view when wrong. */
+  ref?: Ref<{ focus: () => void }>;
   error?: string;
   children: ReactNode;
 }
 
 /** The label above any input, and its hint or error beneath. */
-export const Field = ({ label, required, hint, error, children, style }: FieldProps) => {
+export const Field = ({ ref, label, required, hint, error, children, style }: FieldProps) => {
   const styles = useStyles();
+  const reveal = use(RevealContext);
+  const field = useRef<View>(null);
+  useImperativeHandle(ref, () => ({ focus: () => reveal?.(field.current) }), [reveal]);
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={field} collapsable={false} style={[styles.field, style]}>
       <View style={styles.head}>
         <Txt variant="label" tone="second" style={styles.label}>
           {label}

@@ -1,10 +1,12 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { looselyIncludes } from '../../utils/looselyIncludes';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
 
-const MOST_SHOWN = 6;
+/** A thumb can scroll sideways. A mouse cannot, so a desk gets only as many as fit. */
+const MOST_SHOWN = { phone: 6, desk: 3 };
 
 interface SuggestionsProps {
   all: readonly string[];
@@ -15,6 +17,7 @@ interface SuggestionsProps {
 /** Values to tap instead of typing. They go once the field holds one of them. */
 export const Suggestions = ({ all, typed, onAccept }: SuggestionsProps) => {
   const styles = useStyles();
+  const desk = useWideScreen();
   const matches = [...new Set(all)].filter((value) => looselyIncludes(value, typed));
   if (matches.length === 0 || matches.includes(typed)) return null;
 
@@ -24,28 +27,42 @@ export const Suggestions = ({ all, typed, onAccept }: SuggestionsProps) => {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={styles.values}
+      contentContainerStyle={[styles.values, desk && styles.fitted]}
     >
-      {matches.slice(0, MOST_SHOWN).map((value) => (
-        <Tappable key={value} onPress={() => onAccept(value)} style={styles.value}>
-          <Txt variant="smallBold" tone="accent" numberOfLines={1}>
-            {value}
-          </Txt>
+      {matches.slice(0, desk ? MOST_SHOWN.desk : MOST_SHOWN.phone).map((value) => (
+        <Tappable
+          key={value}
+          // From an empty field, Tab goes straight on to the next one.
+          tabIndex={desk && typed === '' ? -1 : 0}
+          onPress={() => onAccept(value)}
+          style={styles.target}
+        >
+          <View style={styles.value}>
+            <Txt variant="smallBold" tone="accent" numberOfLines={1}>
+              {value}
+            </Txt>
+          </View>
         </Tappable>
       ))}
     </ScrollView>
   );
 };
 
-const useStyles = themedStyles(({ radius, size, space, tones }) => ({
-  row: { flexGrow: 0, marginHorizontal: -space.lg, marginBottom: -space.xs },
-  values: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  value: {
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+  row: { flexGrow: 0, marginHorizontal: -space.lg, marginTop: -6, marginBottom: -space.sm },
+  values: { gap: 6, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  fitted: { width: '100%' },
+  target: {
+    flexShrink: 1,
     justifyContent: 'center',
     maxWidth: 240,
     minHeight: size.touch,
-    paddingHorizontal: 14,
+    borderRadius: radius.md,
+  },
+  value: {
+    paddingHorizontal: space.md,
+    paddingVertical: 7,
     borderRadius: radius.pill,
-    backgroundColor: tones.accent.wash,
+    backgroundColor: colors.panel,
   },
 }));

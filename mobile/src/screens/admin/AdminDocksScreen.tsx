@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { Txt } from '../../components/Txt';
 import { AddDocksDialog } from '../../features/admin/AddDocksDialog';
 import { DockDialog } from '../../features/admin/DockDialog';
 import { DockTiles } from '../../features/admin/DockTiles';
@@ -26,7 +27,11 @@ export const AdminDocksScreen = () => {
       subtitle={center.name}
       footer={<Button label="Add docks" icon="add" onPress={() => setAdding(true)} />}
     >
-      {docks.length === 0 && (
+      {docks.length > 0 ? (
+        <Txt variant="small" tone="second">
+          Choose a dock to rename, deactivate or restore it.
+        </Txt>
+      ) : (
         <Blank
           icon={SUBJECT_ICONS.dock}
           title="No docks yet"
