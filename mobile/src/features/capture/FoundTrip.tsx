@@ -35,6 +35,9 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
         />
       </UnitCard>
       {likely && <Button {...likely} />}
+      {others.map((move) => (
+        <Button key={move.label} variant="outline" size="medium" {...move} />
+      ))}
       {!likely && isOpen(status) && (
         <Banner
           title="Not billed yet"
@@ -56,9 +59,6 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
         onChoose={(typeKey) => navigation.navigate('EventForm', { tripId, typeKey })}
       />
       <ListGroup>
-        {others.map(({ label, ...move }) => (
-          <ListRow key={label} title={label} {...move} />
-        ))}
         <ListRow
           icon="add-circle-outline"
           title="Other event"

@@ -75,14 +75,9 @@ export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
         />
       )}
       <View aria-hidden style={styles.sight}>
-        <Svg width={200} height={200}>
-          <Path
-            d={CORNERS}
-            fill="none"
-            stroke={colors.white}
-            strokeWidth={5}
-            strokeLinecap="round"
-          />
+        <Svg viewBox="-4 -4 208 208" width={184} height={184} fill="none" strokeLinecap="round">
+          <Path d={CORNERS} stroke={colors.white} strokeWidth={12} />
+          <Path d={CORNERS} stroke={colors.accent} strokeWidth={6} />
         </Svg>
       </View>
       <View style={styles.foot}>

@@ -14,6 +14,8 @@ import { CameraDenied } from './CameraDenied';
 import type { EventValues } from './eventValues';
 import { PhotoCamera } from './PhotoCamera';
 
+const NOT_ADDED = 'That photo could not be added. It may be damaged, or storage may be full.';
+
 interface PhotoFieldProps {
   control: Control<EventValues>;
   required: boolean;
@@ -42,7 +44,7 @@ export const PhotoField = ({ control, required, busy, onBusy }: PhotoFieldProps)
       try {
         added.push({ id: randomUUID(), uri: await shrinkPhoto(uri) });
       } catch {
-        setProblem('That photo could not be added. It may be damaged, or storage may be full.');
+        setProblem(NOT_ADDED);
       }
     }
     onChange([...photos, ...added]);
@@ -108,7 +110,7 @@ export const PhotoField = ({ control, required, busy, onBusy }: PhotoFieldProps)
             icon="images-outline"
             variant="outline"
             disabled={busy}
-            onPress={async () => add(await pickPhotos(room))}
+            onPress={() => pickPhotos(room).then(add, () => setProblem(NOT_ADDED))}
             style={styles.pick}
           />
         </View>

@@ -44,10 +44,13 @@ export const demandsOf = (key: string, types: readonly EventType[]): EventDemand
 export const lastStepTime = (trip: Trip) =>
   YARD_STATUSES.flatMap((status) => trip[`${status}_at`] ?? []).at(-1);
 
+/** Digits only: `Number` would read `1.000` as one pallet. */
+const countIn = (text: string) => (text ? Number(/^-?\d+$/.exec(text)?.[0]) : null);
+
 /** What was typed, as an event holds it, less any field that its type does not show. */
 export const fieldsOf = (values: EventValues, type: EventDemands) => ({
   dock_id: requiresField(type, 'dock_id') ? values.dock_id : null,
-  pallet_count: values.pallet_count.trim() ? Number(values.pallet_count) : null,
+  pallet_count: countIn(values.pallet_count.trim()),
   seal_no: (SEAL_LABELS.has(type.key) && values.seal_no.trim()) || null,
   note: values.note.trim() || null,
 });

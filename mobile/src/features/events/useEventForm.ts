@@ -2,6 +2,7 @@ import { eventName, sealDiffers, type Trip, type YardSetup } from '@outgate/doma
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { toast } from '../../components/toasts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useYardNavigation } from '../../navigation/routes';
@@ -21,6 +22,8 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
   const { timezone } = center;
   const queue = useQueue();
   const navigation = useYardNavigation();
+  // One id however many tries it takes, in case a write that reported failure did go through.
+  const [eventId] = useState(randomUUID);
   const [stage, setStage] = useState<Stage>('editing');
   // A second tap can land before the button has been redrawn as busy.
   const underWay = useRef(false);
@@ -48,7 +51,7 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
     const fields = fieldsOf(values, demandsOf(type_key, event_types));
     const captured_at = now();
     return {
-      id: randomUUID(),
+      id: eventId,
       owner: { id: user.id, name: user.name },
       center_id: trip.center_id,
       timezone,
@@ -77,7 +80,7 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
       underWay.current = false;
       return setStage('notSaved');
     }
-    const later = useSignal.getState().reachable ? '' : '. It will be sent when there is signal.';
+    const later = useSignal.getState().reachable ? '' : ', to send later';
     toast.good('Saved', `${capture.type_label} for ${trip.code}${later}`);
     guard.release();
     navigation.goBack();
@@ -92,7 +95,11 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
     control: form.control,
     stage,
     leaveDialog: guard.dialog,
-    save: () => form.handleSubmit(checkSealThenStore)(),
+    save: () => {
+      // The keyboard could hide a message. A text field that is wrong brings it back.
+      Keyboard.dismiss();
+      return form.handleSubmit(checkSealThenStore)();
+    },
     saveAnyway: () => store(form.getValues()),
     keepEditing: () => setStage('editing'),
   };

@@ -118,7 +118,6 @@ export const createQueue = (parts: QueueParts) => {
 
     /** Resolves once the event and its photos are safe on the phone. It never waits for a signal. */
     save: async (capture: Omit<Capture, 'photo_ids'>, drafts: readonly DraftPhoto[]) => {
-      if (store.view.getState().ops.some(({ id }) => id === capture.id)) return;
       const photo_ids = drafts.map(({ id }) => id);
       try {
         for (const { id, uri } of drafts) await photos.keep(id, uri);

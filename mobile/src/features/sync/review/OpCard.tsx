@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Pill } from '../../../components/Pill';
+import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
+import { useYardNavigation } from '../../../navigation/routes';
 import { themedStyles } from '../../../theme/themedStyles';
 import { EventDetails } from '../../trips/timeline/EventDetails';
 import { eventLook } from '../../trips/timeline/eventLook';
@@ -23,16 +25,18 @@ interface OpCardProps {
 /** One unsent event. Anyone on the device sees whose it is; only its center sees what it holds. */
 export const OpCard = memo(function OpCard({ op }: OpCardProps) {
   const styles = useStyles();
+  const navigation = useYardNavigation();
   const { user, centers } = useYard();
   const when = useNow((time) => momentText(op.payload.occurred_at, op.timezone, time));
   const isOwn = op.owner.id === user.id;
   const inCenter = centers.some(({ id }) => id === op.center_id);
+  const openTrip = () => navigation.navigate('TripDetail', { tripId: op.payload.trip_id });
 
   return (
     <Card>
-      <View style={styles.head}>
+      <Tappable disabled={!inCenter} onPress={openTrip} style={styles.head}>
         <IconTile {...eventLook(op.payload.type_key)} />
-        <View accessible style={styles.words}>
+        <View style={styles.words}>
           <View style={styles.title}>
             <Txt variant="strong">{op.type_label}</Txt>
             <Pill {...QUEUE_MARKS[op.state]} label={op.state === 'failed' ? 'Failed' : 'Pending'} />
@@ -44,7 +48,7 @@ export const OpCard = memo(function OpCard({ op }: OpCardProps) {
             {when} · {op.owner.name}
           </Txt>
         </View>
-      </View>
+      </Tappable>
       {(isOwn || inCenter) && (
         <>
           <EventDetails {...op.payload} dock_label={op.dock_label} />

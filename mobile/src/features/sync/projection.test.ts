@@ -1,0 +1,54 @@
+import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
+import { nextMoves } from '@outgate/domain';
+import { randomUUID } from 'expo-crypto';
+import fc from 'fast-check';
+import { expectedVersion, projectTrip } from './projection';
+
+const NOW = '2027-01-07T16:00:00.000Z';
+
+test('a projected trip is the trip that the server makes of the same events', async () => {
+  const play = async (status, picks) => {
+    const api = memoryApi({ now: () => Date.parse(NOW) });
+    const center = api.addCenter();
+    const docks = [api.addDock(center), api.addDock(center)];
+    const { yard } = api.signIn('operations', center);
+    const seen = await api.makeTrip(center, { status });
+    const { path } = await yard.uploadPhoto({
+      id: randomUUID(),
+      trip_id: seen.id,
+      file: { uri: '' },
+    });
+    const ops = [];
+
+    for (const pick of picks) {
+      const before = projectTrip(seen, ops);
+      const choices = [...nextMoves('operations', before.status), 'seal_replaced', 'note'];
+      const type_key = choices[pick % choices.length];
+      const dock = ['loading_start', 'dock_assigned'].includes(type_key)
+        ? docks[pick % 2]
+        : undefined;
+      const payload = {
+        trip_id: seen.id,
+        type_key,
+        trip_version: expectedVersion(before, type_key),
+        occurred_at: NOW,
+        note: 'Checked',
+        seal_no: `S-${pick}`,
+        pallet_count: type_key === 'loading_end' ? 12 : null,
+        dock_id: dock?.id,
+      };
+      ops.push({ state: 'pending', payload, dock_label: dock?.label });
+
+      const { trip } = await yard.recordEvent({
+        ...payload,
+        id: randomUUID(),
+        photo_paths: [path],
+      });
+      expect(projectTrip(seen, ops)).toEqual({ ...trip, revision: seen.revision });
+      // A push can bring the result before the reply clears the op.
+      expect(projectTrip(trip, ops.slice(-1))).toEqual(trip);
+    }
+  };
+  const statuses = fc.constantFrom('assigned', 'arrived', 'loading', 'billed');
+  await fc.assert(fc.asyncProperty(statuses, fc.array(fc.nat(23)), play), { seed: 1, numRuns: 60 });
+});

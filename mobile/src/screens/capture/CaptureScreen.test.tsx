@@ -1,0 +1,142 @@
+import { camera, sizeOfPhoto } from '../../../test/fakeCamera';
+import { NO_TRIP_FOR_CODE, tripLink } from '@outgate/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+import { yardFor } from '../../../test/renderApp';
+import { press, type } from '../../../test/taps';
+
+const atTheGate = async (...wanted) => {
+  const yard = yardFor('operations');
+  const trips = [];
+  for (const trip of wanted) trips.push(await yard.api.makeTrip(yard.center, trip));
+  await yard.open('/capture');
+  if (camera.permission === 'granted') await scannerReady();
+  return { ...yard, trips, recordOf: (trip) => yard.api.records.trips.get(trip.id) };
+};
+
+const scannerReady = () => waitFor(() => expect(camera.view?.onBarcodeScanned).toBeDefined());
+
+const enter = async (text, label = 'Trip code or plate') => {
+  await type(label, text);
+  await act(async () =>
+    fireEvent(screen.getByLabelText(label), 'submitEditing', { nativeEvent: { text } }),
+  );
+};
+
+const T1042 = { code: 'T-1042', unit_plate: 'ABC-123' };
+const T1043 = { code: 'T-1043', unit_plate: 'XYZ-987', status: 'arrived' };
+
+test('a scan and four taps save an arrival with a photo, with the server yet to answer', async () => {
+  const { api, trips, recordOf } = await atTheGate(T1042);
+  const release = api.hold({ only: ['uploadPhoto', 'recordEvent', 'tripRecord'] });
+  await press('Turn the torch on');
+
+  await camera.sees(tripLink('MTY', 'T-1042'));
+  for (const tap of ['Register arrival', 'Take photo', 'Shutter', 'Save']) await press(tap);
+  await screen.findByText('Saved');
+  await scannerReady();
+  await waitFor(() => expect(camera.view.enableTorch).toBe(true));
+
+  const { file } = api.calls.find(({ name }) => name === 'uploadPhoto').args[0];
+  expect(sizeOfPhoto(file.uri)).toBe('1200x1600');
+  await act(async () => release());
+  expect(recordOf(trips[0]).events[1]).toMatchObject({
+    type_key: 'arrival',
+    photo_paths: [expect.any(String)],
+  });
+});
+
+test('a code reported 30 times opens one form, and the next scan works after Back', async () => {
+  await atTheGate(T1042, T1043);
+  await camera.sees(...Array(30).fill(tripLink('MTY', 'T-1042')));
+  await press('Register arrival');
+  expect(screen.getAllByLabelText('Seal number', { includeHiddenElements: true })).toHaveLength(1);
+  expect(camera.view).toBeUndefined();
+
+  await press('Back');
+  await scannerReady();
+  await camera.sees(tripLink('MTY', 'T-1043'));
+  expect(screen.getByText('XYZ-987')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start loading' })).toBeOnTheScreen();
+});
+
+test('a handheld scanner gives two right matches in a row, and its Enter saves no form', async () => {
+  const { api } = await atTheGate(T1042, { ...T1043, status: 'assigned' });
+  await enter("t'1042");
+  expect(screen.getByText('ABC-123')).toBeOnTheScreen();
+  await enter('T-1043');
+  expect([screen.queryByText('ABC-123'), screen.queryByText('XYZ-987')]).toEqual([
+    null,
+    expect.anything(),
+  ]);
+
+  await press('Register arrival');
+  await enter('S-77', 'Seal number');
+  expect(screen.getByDisplayValue('S-77')).toBeOnTheScreen();
+  expect(api.calls.map(({ name }) => name)).not.toContain('recordEvent');
+});
+
+test('a web address finds no trip, is never opened, and does not displace a trip’s code', async () => {
+  const { api } = await atTheGate(T1042);
+  await camera.sees('https://freight.example/T-1042');
+  expect(screen.getByText('No trip found for this code in your center')).toBeOnTheScreen();
+  expect(Linking.openURL).not.toHaveBeenCalled();
+  expect(api.calls.map(({ name }) => name)).not.toContain('searchTrips');
+
+  await camera.sees(tripLink('MTY', 'T-1042'), 'https://freight.example/T-1042');
+  expect(screen.getByText('ABC-123')).toBeOnTheScreen();
+});
+
+test('several matches are listed, and none is chosen', async () => {
+  await atTheGate(T1042, { ...T1043, unit_plate: 'ABC-123' });
+  await enter('abc123');
+  expect(screen.getByText('2 trips match. Choose one')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Register arrival' })).toBeNull();
+
+  await press(/T-1043/);
+  expect(screen.getByRole('button', { name: 'Start loading' })).toBeOnTheScreen();
+});
+
+test('a miss on the phone is put to the server, which knows of a cancelled trip', async () => {
+  await atTheGate({ ...T1042, status: 'cancelled' });
+  await camera.sees(tripLink('MTY', 'T-1042'));
+  expect(await screen.findByText('This trip is cancelled')).toBeOnTheScreen();
+
+  await enter('T-9999');
+  expect(await screen.findByText(NO_TRIP_FOR_CODE)).toBeOnTheScreen();
+});
+
+test('later steps are offered only with no signal, after a warning', async () => {
+  const { api, trips, recordOf } = await atTheGate({ ...T1042, status: 'loaded' });
+  await enter('T-1042');
+  expect(screen.queryByText('Register departure')).toBeNull();
+
+  await act(async () => void api.fail('unreachable'));
+  await api.advanceTrip(trips[0], 'billed');
+  await press('Register departure');
+  expect(screen.getByText(/^Not billed at the last update, .*\d\d:\d\d$/)).toBeOnTheScreen();
+  await press('Go on');
+  await type('Outgoing seal number', 'S-1001');
+  for (const tap of ['Take photo', 'Shutter', 'Save']) await press(tap);
+  await screen.findByText('Saved');
+
+  await act(async () => api.recover());
+  await waitFor(() => expect(recordOf(trips[0]).trip.status).toBe('departed'));
+});
+
+test('with the camera denied a code can be typed, and allowing it in Settings starts the scanner', async () => {
+  camera.permission = 'denied';
+  AppState.addEventListener.mockClear();
+  await atTheGate(T1042);
+  await enter('T-1042');
+  expect(await screen.findByRole('button', { name: 'Register arrival' })).toBeOnTheScreen();
+
+  await press('Scan another');
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  camera.permission = 'granted';
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+  );
+  await scannerReady();
+});

@@ -1,0 +1,216 @@
+import { camera, photoFile } from '../../../test/fakeCamera';
+import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
+import { MINUTE } from '@outgate/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { renderApp } from '../../../test/renderApp';
+import { choose, press, type } from '../../../test/taps';
+
+/** Noon in Monterrey. */
+const NOON = Date.parse('2027-01-07T18:00:00Z');
+
+const openForm = async (typeKey, wanted = {}, { role = 'operations', now, arrange } = {}) => {
+  const api = memoryApi({ now });
+  const center = api.addCenter();
+  await arrange?.(api, center);
+  const trip = await api.makeTrip(center, wanted);
+  await renderApp(api, api.signIn(role, center), `/trips/${trip.id}/record/${typeKey}`);
+  const added = () =>
+    api.records.trips.get(trip.id).events.filter(({ revision }) => revision > trip.revision);
+  const recorded = async () => {
+    await waitFor(() => expect(added()).not.toEqual([]));
+    return { ...api.records.trips.get(trip.id), event: added().at(-1) };
+  };
+  return { api, added, recorded };
+};
+
+const takePhoto = async () => {
+  await press('Take photo');
+  await press('Shutter');
+};
+
+test('Save tapped twice records one event', async () => {
+  const { api, recorded } = await openForm('arrival');
+  const save = await screen.findByRole('button', { name: 'Save' });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(save)));
+  await recorded();
+  expect(api.calls.filter(({ name }) => name === 'recordEvent')).toHaveLength(1);
+});
+
+test('loading end says beside each field what is wrong with it', async () => {
+  const { added, recorded } = await openForm('loading_end', { status: 'loading' });
+  for (const [count, message] of [
+    ['0', 'Pallet count must be at least 1'],
+    ['ten', 'Pallet count must be a whole number'],
+    ['1.000', 'Pallet count must be a whole number'],
+    ['10000', 'Pallet count can be at most 9,999'],
+  ]) {
+    await type('Pallet count', count);
+    await press('Save');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  }
+  expect([screen.getByText('Seal number is required'), added()]).toEqual([expect.anything(), []]);
+
+  await type('Pallet count', '22');
+  await type('Seal number', ' S-500 ');
+  await press('Save');
+  expect((await recorded()).trip).toMatchObject({
+    status: 'loaded',
+    pallet_count: 22,
+    seal_no: 'S-500',
+  });
+});
+
+test('a picked time is refused past any bound, which is named, and kept within them', async () => {
+  const wanted = { status: 'arrived', minutesAgo: 120 };
+  const arrange = (api, center) => api.addDock(center);
+  const { recorded } = await openForm('loading_start', wanted, { now: () => NOON, arrange });
+  fireEvent.press(await screen.findByRole('radio', { name: 'D1, Free' }));
+  for (const [time, message] of [
+    ['2027-01-07T15:50:00.000Z', 'Time cannot be before the previous step, at 10:00'],
+    ['2027-01-05T18:00:00.000Z', 'Time can be at most 24 hours ago'],
+    ['2027-01-07T19:00:00.000Z', /^Time cannot be in the future/],
+  ]) {
+    await choose('Time', time);
+    await press('Save');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  }
+  await choose('Time', '2027-01-07T16:30:00.000Z');
+  await press('Save');
+  expect((await recorded()).trip.loading_at).toBe('2027-01-07T16:30:00.000Z');
+});
+
+test.each([10, -10])(
+  'on a phone %d minutes fast, an offline event gets the true time',
+  async (minutes) => {
+    let later = 0;
+    const now = () => Date.now() - minutes * MINUTE + later;
+    const { api, recorded } = await openForm('arrival', { minutesAgo: 60 }, { now });
+    await screen.findByLabelText('Seal number');
+    await act(async () => void api.fail('unreachable'));
+    const savedAt = now();
+    await press('Save');
+    await screen.findByText('Saved');
+
+    later = 30 * MINUTE;
+    await act(async () => api.recover());
+    expect(Math.abs(Date.parse((await recorded()).event.occurred_at) - savedAt)).toBeLessThan(
+      MINUTE,
+    );
+  },
+);
+
+test('with storage full the form says so and keeps everything, and saves once there is room', async () => {
+  const { added, recorded } = await openForm('arrival');
+  await type('Seal number', 'S-77');
+  await takePhoto();
+  jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('No space left on device'));
+  await press('Save');
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  expect([screen.queryByText('Saved'), added()]).toEqual([null, []]);
+
+  await press('Save');
+  expect((await recorded()).event).toMatchObject({
+    seal_no: 'S-77',
+    photo_paths: [expect.any(String)],
+  });
+});
+
+test('free docks come first, and a busy one is warned of but allowed', async () => {
+  const arrange = async (api, center) => {
+    const [first] = ['D1', 'D10', 'D2'].map((label) => api.addDock(center, label));
+    await api.makeTrip(center, { status: 'loading', dock_id: first.id, unit_plate: 'BSY-001' });
+  };
+  const { recorded } = await openForm('dock_assigned', { status: 'arrived' }, { arrange });
+  const busy = await screen.findByRole('radio', { name: 'D1, Loading' });
+  const offered = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
+  expect(offered).toEqual(['D2, Free', 'D10, Free', 'D1, Loading']);
+
+  fireEvent.press(busy);
+  expect(
+    await screen.findByText('BSY-001 is loading there. You can still use it.'),
+  ).toBeOnTheScreen();
+  await press('Save');
+  expect((await recorded()).trip).toMatchObject({ status: 'arrived', dock_label: 'D1' });
+});
+
+describe('the seal check', () => {
+  const departWith = async (seal) => {
+    const form = await openForm('departure', { status: 'billed', seal_no: 'AB-1001' });
+    await type('Outgoing seal number', seal);
+    await takePhoto();
+    await press('Save');
+    return form;
+  };
+
+  test('stops a wrong seal without showing the right one, and passes it however it is spelt', async () => {
+    const { added, recorded } = await departWith('AB-1007');
+    expect(screen.getByText('The seal does not match')).toBeOnTheScreen();
+    expect([screen.queryByText(/AB-1001/), added()]).toEqual([null, []]);
+
+    await press('Correct it');
+    await type('Outgoing seal number', 'ab 1001');
+    await press('Save');
+    expect((await recorded()).trip).toMatchObject({ status: 'departed', seal_mismatch: false });
+  });
+
+  test('knows of a replacement that is still in the queue', async () => {
+    const { api, added, recorded } = await departWith('NEW-5');
+    const release = api.hold({ only: 'recordEvent' });
+    await press('The seal was replaced');
+    await type('New seal number', 'NEW-5');
+    await type('Note', 'Opened by customs');
+    await press('Save');
+    await screen.findByLabelText('Outgoing seal number');
+    await press('Save');
+
+    await act(async () => release());
+    await waitFor(() => expect(added()).toHaveLength(2));
+    expect((await recorded()).trip).toMatchObject({ status: 'departed', seal_mismatch: false });
+  });
+});
+
+test('with the camera denied, a departure says so and takes up to three photos from the gallery', async () => {
+  camera.permission = 'denied';
+  const { recorded } = await openForm('departure', { status: 'billed' });
+  expect(await screen.findByText('Camera access is needed for this event')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  await type('Outgoing seal number', 'S-1001');
+  await press('Save');
+  expect(screen.getByText('A photo is required')).toBeOnTheScreen();
+
+  camera.gallery = [photoFile('not', 'an image')];
+  await press('Gallery');
+  expect(await screen.findByText(/^That photo could not be added/)).toBeOnTheScreen();
+  camera.gallery = [1, 2, 3, 4].map(() => photoFile());
+  await press('Gallery');
+  expect(await screen.findByText('An event can have at most 3 photos')).toBeOnTheScreen();
+  await press('Remove photo 3');
+  await press('Save');
+  expect((await recorded()).event.photo_paths).toHaveLength(2);
+});
+
+test('any role adds an other event to a closed trip, without fields that its type hides', async () => {
+  const { recorded } = await openForm('', { status: 'cancelled' }, { role: 'traffic' });
+  await press('Save');
+  expect(screen.getByText('Event type is required')).toBeOnTheScreen();
+  await choose('Event type', 'seal_replaced');
+  await type('New seal number', 'S-9');
+  await choose('Event type', 'incident');
+  await type('Note', 'Hit the barrier');
+  await press('Save');
+  expect((await recorded()).event).toMatchObject({
+    type_key: 'incident',
+    note: 'Hit the barrier',
+    seal_no: null,
+  });
+});
+
+test.each([
+  ['traffic', 'arrival'],
+  ['supervisor', 'billing'],
+  ['operations', 'constructor'],
+])('an address gives %s no form for %s', async (role, typeKey) => {
+  await openForm(typeKey, {}, { role });
+  expect(await screen.findByText('You cannot record this event')).toBeOnTheScreen();
+});

@@ -1,0 +1,158 @@
+import '../../../test/fakeCamera';
+import { MINUTE, instantAt } from '@outgate/domain';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp, yardFor } from '../../../test/renderApp';
+import { choose, press, type } from '../../../test/taps';
+
+const openMore = async () => fireEvent.press(await screen.findByRole('tab', { name: /^More/ }));
+
+const openQueue = async () => {
+  await openMore();
+  await press(/^Sync queue/);
+};
+
+/** An agent saves an event for T-1042 with the server out of reach. */
+const savedOffline = async (typeKey = 'arrival', fillIn = () => type('Seal number', 'S-77')) => {
+  const yard = yardFor('operations');
+  const { api, center } = yard;
+  api.addDock(center);
+  const trip = await api.makeTrip(center, {
+    code: 'T-1042',
+    unit_plate: 'ABC-123',
+    minutesAgo: 120,
+  });
+  await yard.open(`/trips/${trip.id}/record/${typeKey}`);
+  await fillIn();
+  await act(async () => void api.fail('unreachable'));
+  for (const tap of ['Take photo', 'Shutter', 'Save']) await press(tap);
+  await screen.findByText(/to send later/);
+  return {
+    ...yard,
+    trip,
+    record: () => api.records.trips.get(trip.id),
+    reconnect: () => act(async () => api.recover()),
+    handPhoneTo: (role) => {
+      screen.unmount();
+      return renderApp(api, api.signIn(role, center, { name: 'Next shift' }), '/more/sync-queue');
+    },
+  };
+};
+
+test('the queue sends while the system says that there is no network', async () => {
+  NetInfo.addEventListener.mockClear();
+  const { api, center, open } = yardFor('operations');
+  const trip = await api.makeTrip(center);
+  await open(`/trips/${trip.id}/record/arrival`);
+  await screen.findByLabelText('Seal number');
+  api.hold({ when: ({ name }) => name !== 'recordEvent' });
+  await act(async () => NetInfo.addEventListener.mock.calls[0][0]({ isConnected: false }));
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+
+  await press('Save');
+  await waitFor(() => expect(api.records.trips.get(trip.id).trip.status).toBe('arrived'));
+});
+
+test('a pending event is listed under the banner, and is discarded only after a confirmation', async () => {
+  const { reconnect, record } = await savedOffline();
+  await openQueue();
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+  await press(/^Discard:/);
+  await press('Cancel');
+  expect(screen.getByText('Waiting for a signal.')).toBeOnTheScreen();
+
+  await press(/^Discard:/);
+  await press('Discard event');
+  await screen.findByText('Everything is sent');
+  await reconnect();
+  expect(record().events).toHaveLength(1);
+});
+
+test('a failure raises a toast and a badge, and can be kept as a note with its evidence', async () => {
+  const { api, trip, session, reconnect, record } = await savedOffline();
+  await api.advanceTrip(trip, 'cancelled');
+  await reconnect();
+  expect(await screen.findByText('Arrival for T-1042 failed to sync')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'More, 1 failed to sync' })).toBeOnTheScreen();
+
+  await openQueue();
+  expect(screen.getByText('Trip is cancelled')).toBeOnTheScreen();
+  await press(/^Keep as note/);
+  await press('Add the note');
+  await screen.findByText('Everything is sent');
+  expect(record().events.at(-1)).toMatchObject({
+    type_key: 'note',
+    seal_no: 'S-77',
+    photo_paths: [expect.any(String)],
+    note: expect.stringMatching(`^Arrival on .* \\d\\d:\\d\\d, captured by ${session.user.name}`),
+  });
+});
+
+test('Retry after a mismatch shows what changed, then sends the event', async () => {
+  const { api, center, trip, reconnect, record } = await savedOffline();
+  await api.signIn('traffic', center).yard.editTrip(trip.id, { version: 1, unit_plate: 'NEW-999' });
+  await reconnect();
+  await openQueue();
+  await screen.findByText('Trip has changed since you last saw it');
+
+  await press(/^Retry/);
+  expect(await screen.findByText(/ABC-123 → NEW-999/)).toBeOnTheScreen();
+  expect(record().trip.status).toBe('assigned');
+  await press('Send again');
+  await screen.findByText('Everything is sent');
+  expect(record().trip.status).toBe('arrived');
+});
+
+test('an event refused for its time is retried with another', async () => {
+  const minutesAgo = (minutes) => instantAt(Date.now() - minutes * MINUTE);
+  const { api, trip, reconnect, record } = await savedOffline('loading_start', async () => {
+    fireEvent.press(await screen.findByRole('radio'));
+    await choose('Time', minutesAgo(60));
+  });
+  await api.advanceTrip(trip, 'arrived', { minutesAgo: 30 });
+  await reconnect();
+  await openQueue();
+  await screen.findByText('Failed');
+
+  await press(/^Retry/);
+  await choose('Time', minutesAgo(-60));
+  await press('Send again');
+  expect(screen.getByText(/^Time cannot be in the future/)).toBeOnTheScreen();
+  const time = minutesAgo(20);
+  await choose('Time', time);
+  await press('Send again');
+  await waitFor(() => expect(record().trip.loading_at).toBe(time));
+});
+
+test('Sign out warns of an unsent event, which still goes out in its owner’s name', async () => {
+  const { session, reconnect, record } = await savedOffline();
+  await openMore();
+  await press('Sign out');
+  expect(screen.getByRole('heading', { name: '1 event not sent yet' })).toBeOnTheScreen();
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)),
+  );
+  await screen.findByRole('button', { name: 'Sign in' });
+
+  await reconnect();
+  await waitFor(() => expect(record().events[1]?.recorded_by).toBe(session.user.id));
+  await waitFor(() => expect(session.yard.me()).rejects.toMatchObject({ status: 401 }));
+});
+
+test('events of an ended session show whose they are, and only a supervisor can act on them', async () => {
+  const { api, session, reconnect, record, handPhoneTo } = await savedOffline();
+  api.expireSessions();
+  await reconnect();
+  await screen.findByRole('button', { name: 'Sign in' });
+
+  await handPhoneTo('operations');
+  await screen.findByText(`Waiting for ${session.user.name} to sign in on this device.`);
+  expect(screen.queryByRole('button', { name: /Retry|Keep as note|Discard/ })).toBeNull();
+
+  await handPhoneTo('supervisor');
+  await press(/^Keep as note/);
+  expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
+  await press('Add the note');
+  await screen.findByText('Everything is sent');
+  expect(record().events[1]).toMatchObject({ type_key: 'note', recorded_by_name: 'Next shift' });
+});
