@@ -14,7 +14,7 @@ import { Banner } from '../../components/Banner';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
-import { useSaveAndLeave } from '../trips/useSaveAndLeave';
+import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { useYard } from '../yard/useYard';
 import { CentersField } from './CentersField';
 import { changesTo } from './changesTo';

@@ -7,7 +7,7 @@ import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
-import { useSaveAndLeave } from '../trips/useSaveAndLeave';
+import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { useYard } from '../yard/useYard';
 import { ThresholdCard } from './ThresholdCard';
 import { thresholdsFormSchema, thresholdValues, type ThresholdSettings } from './thresholdValues';

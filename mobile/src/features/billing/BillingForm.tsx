@@ -22,7 +22,7 @@ import { toast } from '../../components/toasts';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import { useYardNavigation } from '../../navigation/routes';
 import { themedStyles } from '../../theme/themedStyles';
-import { useSaveAndLeave } from '../trips/useSaveAndLeave';
+import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { useYard } from '../yard/useYard';
 import { useBillingForm } from './useBillingForm';
 

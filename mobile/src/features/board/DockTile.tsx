@@ -1,6 +1,7 @@
 import { STATUS_NAMES, type Trip } from '@outgate/domain';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
@@ -37,7 +38,11 @@ export const DockTile = ({ state: { dock, use, trips } }: DockTileProps) => {
       {trips.map((trip) => (
         <Unit key={trip.id} trip={trip} />
       ))}
-      {use === 'free' && <View style={[styles.bay, styles.empty]} />}
+      {use === 'free' && (
+        <View style={[styles.bay, styles.empty]}>
+          <Icon name="checkmark-circle-outline" tone="good" size={26} />
+        </View>
+      )}
     </Card>
   );
 };
@@ -62,15 +67,15 @@ const Unit = ({ trip }: { trip: Trip }) => {
 };
 
 const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
-  tile: { flexGrow: 1, gap: space.sm, padding: space.sm },
+  tile: { flexGrow: 1, gap: space.xs, padding: space.xs },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.xs,
-    paddingLeft: space.xs,
-    paddingTop: 2,
+    padding: space.xs,
+    paddingLeft: space.sm,
   },
   label: { flexShrink: 1 },
   bay: {
@@ -78,10 +83,17 @@ const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
     gap: 3,
     minHeight: 79,
     padding: space.sm,
-    borderRadius: radius.sm,
+    paddingRight: 0,
+    borderRadius: radius.md,
     borderWidth: 1,
   },
-  empty: { borderStyle: 'dashed', borderColor: colors.hairline },
+  empty: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: 0,
+    borderColor: tones.good.wash,
+    backgroundColor: tones.good.wash,
+  },
   taken: { borderColor: colors.panel, backgroundColor: colors.panel },
   late: { borderColor: colors.lateEdge, backgroundColor: tones.late.wash },
 }));

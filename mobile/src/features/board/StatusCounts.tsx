@@ -41,7 +41,7 @@ export const StatusCounts = ({ groups, only, onChange }: StatusCountsProps) => {
               </Txt>
               {lateCount > 0 && !chosen && <View style={styles.lateDot} />}
             </View>
-            <Txt variant="label" tone={chosen ? 'onAccent' : 'second'} style={styles.name}>
+            <Txt variant="tiny" tone={chosen ? 'onAccent' : 'second'} style={styles.name}>
               {STATUS_NAMES[status]}
             </Txt>
           </Tappable>
@@ -63,7 +63,7 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     borderRadius: radius.lg,
   },
   chosen: { backgroundColor: colors.accent },
-  name: { letterSpacing: -0.3, textTransform: 'none' },
+  name: { letterSpacing: -0.3 },
   lateDot: {
     position: 'absolute',
     top: 2,

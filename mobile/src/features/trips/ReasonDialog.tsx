@@ -1,44 +1,41 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Trip } from '@outgate/domain';
 import type { voidSchema } from '@outgate/domain/schemas';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { Dialog } from '../../components/Dialog';
+import { dialogFor } from '../../components/form/dialogFor';
 import { TextField } from '../../components/form/TextField';
+import { useOnlineAction } from '../yard/useOnlineAction';
+import { useYard } from '../yard/useYard';
 
 interface ReasonDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel: string;
+  /** Names the action where it is refused for lack of signal. */
+  what: string;
   schema: typeof voidSchema;
-  action: Pick<UseMutationResult<unknown, Error, string>, 'mutate' | 'isPending' | 'error'>;
+  send: (reason: string) => Promise<{ trip: Trip }>;
   onClose: () => void;
 }
 
-/** Asks why, before something that cannot be undone. A failure keeps what was typed. */
-export const ReasonDialog = ({ schema, action, ...dialog }: ReasonDialogProps) => {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { reason: '' },
-  });
-  const confirm = handleSubmit(({ reason }) => !action.isPending && action.mutate(reason));
+/** Asks why, before a change to a trip that cannot be undone. A failure keeps what was typed. */
+export const ReasonDialog = ({ what, schema, send, onClose, ...words }: ReasonDialogProps) => {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
+  const action = useOnlineAction(what, send, useYard().tripCache.absorb);
+  const dialog = dialogFor(form, ({ reason }) => action.mutateAsync(reason), onClose);
 
   return (
-    <Dialog
-      {...dialog}
-      danger
-      busy={action.isPending}
-      error={action.error?.message}
-      onConfirm={confirm}
-    >
+    <Dialog {...words} {...dialog} danger>
       <TextField
-        control={control}
+        control={form.control}
         name="reason"
         label="Reason"
         required
         autoFocus
         autoCorrect
-        onSubmitEditing={() => void confirm()}
+        onSubmitEditing={dialog.onConfirm}
       />
     </Dialog>
   );

@@ -41,13 +41,10 @@ export const TripCard = memo(({ trip, place }: TripCardProps) => {
           {!narrow && <StatusPill status={trip.status} />}
         </View>
         <Txt variant="small" tone="second" numberOfLines={1}>
-          <Txt variant="smallBold">{trip.unit_plate}</Txt> · {trip.carrier}
+          <Txt variant="smallBold">{trip.unit_plate}</Txt> ·{' '}
+          {narrow ? trip.destination : trip.carrier}
         </Txt>
-        <IconLine
-          icon="location-outline"
-          tone={wait.late ? 'second' : 'faint'}
-          text={trip.destination}
-        />
+        {!narrow && <IconLine icon="location-outline" text={trip.destination} />}
       </View>
       <TripMarks trip={trip} />
       <View style={[styles.ends, styles.footer, wait.late && styles.lateFooter]}>
@@ -57,7 +54,9 @@ export const TripCard = memo(({ trip, place }: TripCardProps) => {
             text={dayAndClockText(trip.planned_load_at, timezone)}
           />
         ) : (
-          <Whereabouts trip={trip} />
+          <View style={styles.whereabouts}>
+            <Whereabouts trip={trip} />
+          </View>
         )}
         {(place !== 'list' || isOpen(trip.status)) && <WaitClock wait={wait} />}
       </View>
@@ -72,6 +71,8 @@ const useStyles = themedStyles(({ colors, space }) => ({
   narrow: { paddingHorizontal: space.md },
   facts: { gap: 2 },
   code: { flexShrink: 1 },
+  // Wide enough that a column's footers all take two lines, or all take one.
+  whereabouts: { minWidth: 112, maxWidth: '100%' },
   ends: {
     flexDirection: 'row',
     flexWrap: 'wrap',

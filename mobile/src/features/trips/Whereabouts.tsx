@@ -1,4 +1,4 @@
-import { minutesBetween, minutesText, momentText, type Trip } from '@outgate/domain';
+import { dockText, minutesBetween, minutesText, momentText, type Trip } from '@outgate/domain';
 import { useNow } from '../yard/useNow';
 import { useYard } from '../yard/useYard';
 import { IconLine } from './IconLine';
@@ -6,9 +6,6 @@ import { IconLine } from './IconLine';
 interface WhereaboutsProps {
   trip: Trip;
 }
-
-/** Some centers call a dock "D4" and others "Dock 4". */
-export const dockText = (label: string) => (/^dock\b/i.test(label) ? label : `Dock ${label}`);
 
 /** Where a unit is: at which dock or, before it arrives, when it is due. */
 export const Whereabouts = ({ trip }: WhereaboutsProps) => {

@@ -6,6 +6,7 @@ import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Txt } from '../../components/Txt';
+import { SetupChecklist } from '../../features/admin/SetupChecklist';
 import { BoardBlank } from '../../features/board/BoardBlank';
 import { BoardColumns } from '../../features/board/BoardColumns';
 import { boardGroups, type BoardFilter } from '../../features/board/boardGroups';
@@ -58,10 +59,11 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
   const only = wide ? undefined : YARD_STATUSES.find((status) => status === params?.status);
   const { groups, counts } = boardGroups(yard.trips, yard.thresholds, filter, now);
   const shown = groups.filter(({ status }) => !only || status === only);
-  const blank = shown.every(({ trips }) => trips.length === 0);
+  const blank = wide ? counts.all === 0 : shown.every(({ trips }) => trips.length === 0);
 
   const header = (
     <View style={styles.header}>
+      <SetupChecklist />
       {!wide && (
         <StatusCounts
           groups={groups}

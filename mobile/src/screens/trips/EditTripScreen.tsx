@@ -6,7 +6,7 @@ import { ConflictDialog } from '../../features/trips/form/ConflictDialog';
 import { TripFields } from '../../features/trips/form/TripFields';
 import { useTripEdit } from '../../features/trips/form/useTripEdit';
 import { TripUnread } from '../../features/trips/TripUnread';
-import { useSaveAndLeave } from '../../features/trips/useSaveAndLeave';
+import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { useTripRecord } from '../../features/yard/useTripRecord';
 import { useYardNavigation, type ScreenProps } from '../../navigation/routes';
 

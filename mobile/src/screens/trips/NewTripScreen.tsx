@@ -4,7 +4,7 @@ import { toast } from '../../components/toasts';
 import { TripFields } from '../../features/trips/form/TripFields';
 import { useNewTrip } from '../../features/trips/form/useNewTrip';
 import { TripUnread } from '../../features/trips/TripUnread';
-import { useSaveAndLeave } from '../../features/trips/useSaveAndLeave';
+import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { InTripsCenter } from '../../features/yard/InTripsCenter';
 import { useTripRecord } from '../../features/yard/useTripRecord';
 import { useYard } from '../../features/yard/useYard';

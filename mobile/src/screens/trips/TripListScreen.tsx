@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
+import { DayPassesButton } from '../../features/papers/DayPassesButton';
 import { DayFilter } from '../../features/trips/list/DayFilter';
 import { NO_FILTERS, readFilters } from '../../features/trips/list/tripFilters';
 import { TripResults } from '../../features/trips/list/TripResults';
@@ -56,6 +57,7 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
               onPress={() => navigation.navigate('TripImport')}
             />
           )}
+          <DayPassesButton day={filters.from} />
           {wide && newTrip}
         </>
       }

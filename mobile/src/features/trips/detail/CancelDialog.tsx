@@ -1,6 +1,5 @@
 import type { Trip } from '@outgate/domain';
 import { cancellationSchema } from '@outgate/domain/schemas';
-import { useOnlineAction } from '../../yard/useOnlineAction';
 import { useYard } from '../../yard/useYard';
 import { ReasonDialog } from '../ReasonDialog';
 
@@ -11,12 +10,7 @@ interface CancelDialogProps {
 
 /** Cancels a trip, for a reason. */
 export const CancelDialog = ({ trip, onClose }: CancelDialogProps) => {
-  const { api, tripCache } = useYard();
-  const cancelling = useOnlineAction(
-    'Cancelling a trip',
-    async (reason: string) => tripCache.absorb(await api.cancelTrip(trip.id, reason)),
-    onClose,
-  );
+  const { api } = useYard();
   const inYard = trip.status === 'assigned' ? '' : `${trip.unit_plate} is already in the yard. `;
 
   return (
@@ -26,7 +20,8 @@ export const CancelDialog = ({ trip, onClose }: CancelDialogProps) => {
       confirmLabel="Cancel trip"
       cancelLabel="Keep trip"
       schema={cancellationSchema}
-      action={cancelling}
+      what="Cancelling a trip"
+      send={(reason) => api.cancelTrip(trip.id, reason)}
       onClose={onClose}
     />
   );

@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { Txt } from '../../../components/Txt';
 import { themedStyles } from '../../../theme/themedStyles';
+import { TripPapers } from '../../papers/TripPapers';
 import { useYard } from '../../yard/useYard';
 
 interface GateCodeProps {
@@ -24,6 +25,7 @@ export const GateCode = ({ trip }: GateCodeProps) => {
         <Txt variant="small" tone="second" center>
           Scan it at the gate to find this trip.
         </Txt>
+        <TripPapers trip={trip} />
       </Section>
     </Card>
   );

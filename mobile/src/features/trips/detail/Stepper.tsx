@@ -48,7 +48,7 @@ export const Stepper = ({ trip }: StepperProps) => {
             </View>
             <Txt
               {...FITTED}
-              variant="label"
+              variant="tiny"
               tone={reached ? 'main' : 'faint'}
               center
               style={styles.name}
@@ -92,5 +92,5 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   filled: { backgroundColor: colors.accent },
   stopped: { backgroundColor: colors.fieldEdge },
   none: { opacity: 0 },
-  name: { letterSpacing: -0.3, textTransform: 'none' },
+  name: { letterSpacing: -0.3 },
 }));

@@ -1,6 +1,6 @@
 import { can, isEditable, isOpen, type Trip } from '@outgate/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
@@ -68,22 +68,26 @@ interface ActionProps {
   onPress: () => void;
 }
 
-const Action = ({ label, icon, danger, onPress }: ActionProps) => (
-  <Tappable onPress={onPress} style={useStyles().action}>
-    <Icon name={icon} tone={danger ? 'bad' : 'accent'} size={22} />
-    <Txt variant="caption" tone={danger ? 'bad' : 'main'} center>
-      {label}
-    </Txt>
-  </Tappable>
-);
+const Action = ({ label, icon, danger, onPress }: ActionProps) => {
+  const styles = useStyles();
+  const flexBasis = 48 * useWindowDimensions().fontScale;
+  return (
+    <Tappable onPress={onPress} style={[styles.action, { flexBasis }]}>
+      <Icon name={icon} tone={danger ? 'bad' : 'accent'} size={22} />
+      <Txt variant="tiny" tone={danger ? 'bad' : 'main'} center>
+        {label}
+      </Txt>
+    </Tappable>
+  );
+};
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   action: {
     flexGrow: 1,
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: 3,
     paddingVertical: 10,
     borderRadius: radius.lg,
     borderWidth: 1,

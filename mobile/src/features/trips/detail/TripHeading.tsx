@@ -1,12 +1,13 @@
 import { STATUS_NAMES, isOpen, minutesText, type Trip } from '@outgate/domain';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
+import { Pill } from '../../../components/Pill';
 import { StatusPill } from '../../../components/StatusPill';
 import { Txt } from '../../../components/Txt';
 import { useYardNavigation } from '../../../navigation/routes';
 import { themedStyles } from '../../../theme/themedStyles';
 import { useQueuedEvents } from '../../sync/queuedEvents';
-import { TripMarks } from '../TripMarks';
+import { QUEUE_MARKS } from '../TripMarks';
 import { useWait } from '../useWait';
 import { WaitClock } from '../WaitClock';
 import { Whereabouts } from '../Whereabouts';
@@ -20,7 +21,8 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
   const styles = useStyles();
   const navigation = useYardNavigation();
   const wait = useWait(trip);
-  const failed = useQueuedEvents(trip.id).find(({ state }) => state === 'failed');
+  const queued = useQueuedEvents(trip.id);
+  const failed = queued.find(({ state }) => state === 'failed');
   const review = () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
 
   return (
@@ -44,7 +46,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
           <WaitClock wait={wait} />
         </View>
       )}
-      <TripMarks trip={trip} />
+      {queued.length > 0 && !failed && <Pill {...QUEUE_MARKS.pending} style={styles.mark} />}
       {wait.late && wait.limit !== null && (
         <Banner
           tone="late"
@@ -54,6 +56,8 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
       {trip.seal_mismatch && (
         <Banner
           tone="bad"
+          icon="flag"
+          title="Seal mismatch"
           message={`It left with seal ${trip.seal_no}, but was sealed with ${trip.expected_seal}.`}
         />
       )}
@@ -68,6 +72,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
       {failed && (
         <Banner
           tone="bad"
+          title={QUEUE_MARKS.failed.label}
           message={`${failed.type_label} is not on the record yet.`}
           action={{ label: 'Review', onPress: review }}
         />
@@ -79,6 +84,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
 const useStyles = themedStyles(({ space }) => ({
   heading: { gap: space.sm },
   code: { flexShrink: 1 },
+  mark: { alignSelf: 'flex-start' },
   ends: {
     flexDirection: 'row',
     flexWrap: 'wrap',

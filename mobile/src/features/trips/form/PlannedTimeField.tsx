@@ -11,15 +11,27 @@ const SLOT = HOUR / 2;
 
 interface PlannedTimeFieldProps {
   form: TripFormState;
+  onSuggestion: () => void;
 }
 
 /** The planned loading time, with the next half hours a tap away. */
-export const PlannedTimeField = ({ form: { control, setValue } }: PlannedTimeFieldProps) => {
+export const PlannedTimeField = ({
+  form: { control, setValue },
+  onSuggestion,
+}: PlannedTimeFieldProps) => {
   const { timezone } = useYard().center;
   const chosen = useWatch({ control, name: 'planned_load_at' });
   const nextSlot = useNow((now) => Math.ceil(Date.parse(now) / SLOT));
   const slots = Array.from({ length: 6 }, (_, later) => instantAt((nextSlot + later) * SLOT));
   const byClock = new Map(slots.map((slot) => [clockText(slot, timezone), slot]));
+
+  const accept = (clock: string) => {
+    setValue('planned_load_at', byClock.get(clock) ?? '', {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    onSuggestion();
+  };
 
   return (
     <View style={styles.field}>
@@ -30,18 +42,7 @@ export const PlannedTimeField = ({ form: { control, setValue } }: PlannedTimeFie
         required
         timezone={timezone}
       />
-      {!chosen && (
-        <Suggestions
-          all={[...byClock.keys()]}
-          typed=""
-          onAccept={(clock) =>
-            setValue('planned_load_at', byClock.get(clock) ?? '', {
-              shouldDirty: true,
-              shouldValidate: true,
-            })
-          }
-        />
-      )}
+      {!chosen && <Suggestions all={[...byClock.keys()]} typed="" onAccept={accept} />}
     </View>
   );
 };

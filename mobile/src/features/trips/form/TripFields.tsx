@@ -1,7 +1,17 @@
-import { FIELD_NAMES, tidyCode, tidyPlate, type TripPlan } from '@outgate/domain';
+import {
+  FIELD_NAMES,
+  STATUS_NAMES,
+  isOpen,
+  matchKey,
+  tidyCode,
+  tidyPlate,
+  type TripPlan,
+} from '@outgate/domain';
+import { useWatch } from 'react-hook-form';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { TextField } from '../../../components/form/TextField';
 import { useWideScreen } from '../../../hooks/useWideScreen';
+import { useBoard } from '../../yard/useBoard';
 import { useYard } from '../../yard/useYard';
 import { PlannedTimeField } from './PlannedTimeField';
 import type { TripFormState } from './useTripForm';
@@ -20,13 +30,20 @@ export const TripFields = ({ form, isNew = false, onSave }: TripFieldsProps) => 
   const atDesk = useWideScreen();
   const recent = useTripSuggestions(form);
   const { control } = form;
+  const typedPlate = matchKey(useWatch({ control, name: 'unit_plate' }));
+  const sameUnit = useBoard().data?.find(
+    (trip) => isOpen(trip.status) && matchKey(trip.unit_plate) === typedPlate,
+  );
 
   const bound = (name: keyof TripPlan) => ({ control, name, label: FIELD_NAMES[name] });
+  // On a phone that would raise the keyboard over the next field's suggestions.
+  const moveOnTo = (next: keyof TripPlan) => atDesk && form.setFocus(next);
   const before = (next: keyof TripPlan) =>
     ({
       enterKeyHint: 'next',
       submitBehavior: 'submit',
       onSubmitEditing: () => form.setFocus(next),
+      onSuggestion: () => moveOnTo(next),
     }) as const;
 
   return (
@@ -54,16 +71,25 @@ export const TripFields = ({ form, isNew = false, onSave }: TripFieldsProps) => 
         autoCapitalize="characters"
         tidy={tidyPlate}
         suggestions={recent.plates}
-        onSuggestion={recent.fillFromUnit}
+        onSuggestion={(plate) => {
+          recent.fillFromUnit(plate);
+          moveOnTo('trailer_no');
+        }}
+        hint={
+          isNew && sameUnit
+            ? `This unit is also on ${sameUnit.code}, which is ${STATUS_NAMES[sameUnit.status]}.`
+            : undefined
+        }
       />
       <TextField {...bound('trailer_no')} {...before('driver_name')} autoCapitalize="characters" />
       <TextField
         {...bound('driver_name')}
+        {...(atDesk && before('planned_load_at'))}
         required
         autoCapitalize="words"
         suggestions={recent.drivers}
       />
-      <PlannedTimeField form={form} />
+      <PlannedTimeField form={form} onSuggestion={() => moveOnTo('notes')} />
       <TextField {...bound('notes')} multiline />
       {isNew && (
         <>

@@ -27,7 +27,7 @@ export const TripSearchBox = ({ search = '', onSearch }: TripSearchBoxProps) => 
   return (
     <SearchBox
       label="Search by trip code or plate"
-      placeholder="Trip code or plate"
+      placeholder="Code or plate"
       maxLength={LIMITS.nameLength}
       value={typing ?? search}
       onChangeText={setTyping}

@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { Unreachable } from '../../../api/Unreachable';
 import { useSignal } from '../../../store/signal';
 import { useBoard } from '../../yard/useBoard';
 import { useYard } from '../../yard/useYard';
 import { yardKeys } from '../../yard/yardKeys';
 import { searchHeldTrips, type TripFilters } from './tripFilters';
+
+const RETRY_MS = 5000;
 
 /** The trips that match, a page at a time. With no signal, Board's trips are searched instead. */
 export const useTripSearch = (filters: TripFilters) => {
@@ -18,11 +21,13 @@ export const useTripSearch = (filters: TripFilters) => {
     initialPageParam: '',
     getNextPageParam: (page) => page.next_cursor,
     placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) => state.error instanceof Unreachable && RETRY_MS,
     // Every change in the yard rereads the list, which is wasted on one that nobody is looking at.
     subscribed: useIsFocused(),
   });
 
-  const held = !reachable && board && searchHeldTrips(board, filters, center.timezone);
+  const cutOff = !reachable || search.error instanceof Unreachable;
+  const held = cutOff && board && searchHeldTrips(board, filters, center.timezone);
   // A trip whose planned time is edited between two pages can be on both.
   const found = search.data?.pages.flatMap(({ items }) =>
     items.map((trip) => [trip.id, trip] as const),

@@ -1,12 +1,12 @@
-import { FIELD_NAMES, fieldValueText, type TripChange } from '@outgate/domain';
+import { CHANGE_NAMES, FIELD_NAMES, fieldValueText, type TripChange } from '@outgate/domain';
 import { Txt } from '../../../components/Txt';
 import { useYard } from '../../yard/useYard';
 import { TimelineRow } from './TimelineRow';
 
 const LOOKS = {
-  edit: { title: 'Trip edited', icon: 'create-outline', tone: 'note' },
-  billing_correction: { title: 'Billing corrected', icon: 'create-outline', tone: 'billed' },
-  cancellation: { title: 'Trip cancelled', icon: 'close-circle-outline', tone: 'cancelled' },
+  edit: { icon: 'create-outline', tone: 'note' },
+  billing_correction: { icon: 'create-outline', tone: 'billed' },
+  cancellation: { icon: 'close-circle-outline', tone: 'cancelled' },
 } as const;
 
 interface ChangeRowProps {
@@ -18,7 +18,13 @@ interface ChangeRowProps {
 export const ChangeRow = ({ change, last }: ChangeRowProps) => {
   const { timezone } = useYard().center;
   return (
-    <TimelineRow {...LOOKS[change.kind]} at={change.made_at} by={change.made_by_name} last={last}>
+    <TimelineRow
+      title={CHANGE_NAMES[change.kind]}
+      {...LOOKS[change.kind]}
+      at={change.made_at}
+      by={change.made_by_name}
+      last={last}
+    >
       {change.fields.map(({ field, from, to }) => (
         <Txt key={field} variant="small" tone="second" selectable>
           {FIELD_NAMES[field]}: {fieldValueText(field, from, timezone)} →{' '}

@@ -7,7 +7,6 @@ import {
   type TripRecord,
 } from '@outgate/domain';
 import { voidSchema } from '@outgate/domain/schemas';
-import { useOnlineAction } from '../../yard/useOnlineAction';
 import { useYard } from '../../yard/useYard';
 import { useYardSetup } from '../../yard/useYardSetup';
 import { ReasonDialog } from '../ReasonDialog';
@@ -28,13 +27,8 @@ interface VoidDialogProps {
 
 /** Voids an event, after saying what that will do to the trip. */
 export const VoidDialog = ({ record, event, onClose }: VoidDialogProps) => {
-  const { api, tripCache } = useYard();
+  const { api } = useYard();
   const name = eventName(event.type_key, useYardSetup().data?.event_types);
-  const voiding = useOnlineAction(
-    'Voiding',
-    async (reason: string) => tripCache.absorb(await api.voidEvent(event.id, reason)),
-    onClose,
-  );
 
   return (
     <ReasonDialog
@@ -43,7 +37,8 @@ export const VoidDialog = ({ record, event, onClose }: VoidDialogProps) => {
       confirmLabel="Void event"
       cancelLabel="Keep event"
       schema={voidSchema}
-      action={voiding}
+      what="Voiding"
+      send={(reason) => api.voidEvent(event.id, reason)}
       onClose={onClose}
     />
   );

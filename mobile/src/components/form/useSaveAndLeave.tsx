@@ -1,8 +1,8 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { Button } from '../../components/Button';
-import { FormProblem } from '../../components/form/FormProblem';
-import { submitTo } from '../../components/form/submitTo';
+import { Button } from '../Button';
+import { FormProblem } from './FormProblem';
+import { submitTo } from './submitTo';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
 interface Saveable<Values extends FieldValues, Entry, Saved> {
@@ -31,9 +31,11 @@ export const useSaveAndLeave = <Values extends FieldValues, Entry, Saved>(
     }),
   );
 
+  // The field at fault may have scrolled out of sight.
+  const inFields = Object.keys(errors).length > 0 ? 'Check the fields marked in red.' : null;
   const footer = (
     <>
-      <FormProblem message={errors.root?.message} />
+      <FormProblem message={errors.root?.message ?? inFields} />
       <Button label={label} busy={isSubmitting} onPress={save} />
       {guard.dialog}
     </>

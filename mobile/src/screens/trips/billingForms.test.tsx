@@ -1,0 +1,119 @@
+import { MINUTE, instantAt } from '@outgate/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { yardFor } from '../../../test/renderApp';
+import { choose, press, type } from '../../../test/taps';
+
+const billing = async (wanted = {}) => {
+  const yard = yardFor('traffic');
+  const trip = await yard.api.makeTrip(yard.center, { status: 'loaded', ...wanted });
+  await yard.open(`/trips/${trip.id}`);
+  await press('Record billing');
+  await type('Document number', 'F-77');
+  await type('Amount', '1250.00');
+  return { ...yard, trip, stored: () => yard.api.records.trips.get(trip.id) };
+};
+
+const backOnline = () =>
+  waitFor(() => expect(screen.queryAllByText(/You’re offline/).length).toBe(0));
+
+const save = async () => {
+  await press('Save billing');
+  await screen.findByLabelText('Status: Billed');
+};
+
+test('shows the amount to 2 decimals, and the document’s date as picked, in any zone', async () => {
+  const { stored } = await billing();
+  await choose('Document date', '2026-01-07T00:00:00.000Z');
+  await save();
+  expect(screen.getByText('1,250.00 MXN')).toBeOnTheScreen();
+  expect(screen.getByText('7 Jan 2026')).toBeOnTheScreen();
+  expect(stored().billing).toMatchObject({ amount_minor: 125_000, document_date: '2026-01-07' });
+});
+
+test('echoes the amount that it read, and asks about one that could be read two ways', async () => {
+  const { stored } = await billing();
+  await type('Amount', '1.250,5');
+  expect(screen.getByText('Read as 1,250.50 MXN')).toBeOnTheScreen();
+
+  await type('Amount', '1.250');
+  await press('Save billing');
+  await screen.findByText('1.250 is ambiguous. Type 1250 or 1.25');
+  await type('Amount', '0');
+  await screen.findByText('Amount must be above 0');
+  expect(stored().billing).toBeNull();
+});
+
+test('the next billing starts in the last currency used', async () => {
+  const { api, center } = await billing();
+  await choose('Currency', 'COP');
+  await save();
+  expect(screen.getByText('1,250.00 COP')).toBeOnTheScreen();
+
+  const next = await api.makeTrip(center, { status: 'loaded' });
+  fireEvent.press(screen.getByRole('tab', { name: 'Board' }));
+  await press(new RegExp(next.code));
+  await press('Record billing');
+  await type('Amount', '9');
+  expect(screen.getByText('Read as 9.00 COP')).toBeOnTheScreen();
+});
+
+test('can be backdated, as far as the end of loading', async () => {
+  const { stored } = await billing({ minutesAgo: 40 });
+  await choose('Billed at', instantAt(Date.now() - 50 * MINUTE));
+  await press('Save billing');
+  await screen.findByText(/Time cannot be before the previous step/);
+
+  const earlier = instantAt(Date.now() - 20 * MINUTE);
+  await choose('Billed at', earlier);
+  await save();
+  expect(stored().trip.billed_at).toBe(earlier);
+  expect(screen.getAllByText('Backdated')).toHaveLength(2);
+});
+
+test('with no signal it says “online only” at once, and sends nothing later', async () => {
+  const { api } = await billing();
+  await act(async () => void api.fail('unreachable'));
+  await screen.findByText(/You’re offline/);
+  await press('Save billing');
+  await screen.findByText(/Billing is online only/);
+
+  await act(async () => api.recover());
+  await backOnline();
+  expect(api.calls.map(({ name }) => name)).not.toContain('recordBilling');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1250.00');
+});
+
+test('a lost reply bills once, and a figure changed before trying again is not lost', async () => {
+  const { api, stored } = await billing();
+  api.fail('lostReply', { only: 'recordBilling', times: 1 });
+  await press('Save billing');
+  await screen.findByText(/the server did not answer/);
+  await backOnline();
+
+  await type('Amount', '1300');
+  await save();
+  expect(stored().events.filter((event) => event.billing)).toHaveLength(1);
+  expect(stored().billing.amount_minor).toBe(130_000);
+});
+
+test('a correction needs a reason and a change, and leaves another’s correction standing', async () => {
+  const { api, center, open } = yardFor('traffic');
+  const trip = await api.makeTrip(center, { status: 'departed' });
+  await open(`/trips/${trip.id}`);
+  await press('Correct billing');
+  await press('Save correction');
+  await screen.findByText('Reason is required');
+  await type('Reason', 'Typo');
+  await press('Save correction');
+  await screen.findByText(/Change at least one figure/);
+
+  const { yard } = api.signIn('traffic', center);
+  await yard.correctBilling(trip.id, { document_no: 'F-2', reason: 'Reissued' });
+  await type('Amount', '1520');
+  await press('Save correction');
+  await screen.findByText('Amount: 1,250.00 → 1,520.00');
+  expect(api.records.trips.get(trip.id)).toMatchObject({
+    trip: { status: 'departed' },
+    billing: { document_no: 'F-2', amount_minor: 152_000 },
+  });
+});
