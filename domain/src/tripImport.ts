@@ -76,8 +76,11 @@ export const IMPORT_FIELD_NAMES: Record<ImportField, string> = {
   timezone: 'Time zone',
 };
 
-/** The planned loading time may come as a date and a time apart. */
-export const mostColumnsFor = (field: ImportField) => (field === 'planned_load_at' ? 2 : 1);
+/** Notes may be gathered from any number of columns, and a date and its time from two. */
+export const mostColumnsFor = (field: ImportField) => {
+  if (field === 'notes') return Infinity;
+  return field === 'planned_load_at' ? 2 : 1;
+};
 
 /** Names what every trip needs and no column holds. */
 export const missingColumnProblem = (columns: readonly ImportColumn[]) => {

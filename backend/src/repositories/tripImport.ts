@@ -11,13 +11,14 @@ const COLUMNS =
 /** The center's trips that have a listed code, or load in the same minute as a trip without one. */
 export const findTripsLike = async (db: Db, centerId: string, listed: ListedTrip[]) => {
   const codes = listed.flatMap(({ code }) => code ?? []);
-  const minutes = new Set(listed.flatMap((trip) => (trip.code ? [] : trip.planned_load_at)));
+  const minutes = listed.flatMap((trip) => (trip.code ? [] : trip.planned_load_at)).sort();
   const { rows } = await db.query<ListedTrip>(
     `SELECT ${COLUMNS} FROM trips WHERE center_id = $1 AND code = ANY ($2)
      UNION ALL
-     SELECT ${COLUMNS} FROM unnest($3::timestamptz[]) listed JOIN trips
-       ON center_id = $1 AND planned_load_at >= listed AND planned_load_at < listed + '1 minute'`,
-    [centerId, codes, [...minutes]],
+     SELECT ${COLUMNS} FROM trips
+     WHERE center_id = $1 AND planned_load_at BETWEEN $3 AND $4::timestamptz + '1 minute'
+       AND date_trunc('minute', planned_load_at) = ANY ($5)`,
+    [centerId, codes, minutes[0], minutes.at(-1), minutes],
   );
   return rows;
 };

@@ -1,12 +1,11 @@
 import {
   CHANGE_NAMES,
   dayAndClockText,
-  dayText,
+  eventFiguresText,
   eventName,
   FIELD_NAMES,
   fieldValueText,
   isBackdated,
-  moneyText,
   msBetween,
   syncedLate,
   type EventType,
@@ -32,18 +31,14 @@ const present = (lines: (string | false | null)[]) => lines.flatMap((line) => li
 
 const eventEntry = (event: TripEvent, types: EventType[], timezone: string): RecordEntry => {
   const at = (instant: Instant) => dayAndClockText(instant, timezone);
-  const { billing, occurred_at, captured_at, synced_at, voided_at } = event;
+  const { occurred_at, captured_at, synced_at, voided_at } = event;
   return {
     at: occurred_at,
     revision: event.revision,
     title: eventName(event.type_key, types),
     person: event.recorded_by_name,
     details: present([
-      event.dock_label && `Dock ${event.dock_label}`,
-      event.pallet_count !== null && `Pallets ${event.pallet_count}`,
-      event.seal_no && `Seal ${event.seal_no}`,
-      billing &&
-        `${billing.document_no} · ${moneyText(billing.amount_minor, billing.currency)} · ${dayText(billing.document_date)}`,
+      eventFiguresText(event),
       event.note,
       isBackdated(event) && `Backdated: entered ${at(captured_at)}`,
       syncedLate(event) && `Synced late: received ${at(synced_at)}`,

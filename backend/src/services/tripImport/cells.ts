@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 /** In lower case and without accents, for comparing. */
 export const plain = (text: string) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 
@@ -12,7 +14,7 @@ export const excerptOf = (text: string, length = 40) =>
 
 /** What a person sees in a cell: no invisible characters, and no guard against formulas. */
 export const tidyCell = (cell: string) =>
-  cell
+  stripVTControlCharacters(cell)
     .normalize('NFC')
     .replace(/[^\S\n]/g, ' ')
     .replace(/(?!\n)[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060]/gu, '')

@@ -49,7 +49,9 @@ const timeColumns = (candidates: Candidate[], today: Day): Candidate[] => {
 
   const [date] = likeliest(dated.length > 0 ? dated : unread);
   if (dated.length > 0 && !date) return [];
-  if (date?.hasClocks) return [date, ...likeliest(clocks.filter(({ rank }) => rank < date.rank))];
+  // A column of times that is as likely still counts, so that a disagreement comes to light.
+  if (date?.hasClocks)
+    return [date, ...likeliest(clocks.filter(({ rank }) => rank <= Math.ceil(date.rank)))];
   return [...(date ? [date] : []), ...likeliest(clocks.length > 0 ? clocks : unread)];
 };
 
@@ -60,9 +62,9 @@ const suggestFields = (columns: { heading: string; values: string[] }[], today: 
   });
   const fields: (ImportField | null)[] = [];
   for (const field of IMPORT_FIELDS) {
-    const candidates = sensed.filter((column) => column.field === field);
-    const chosen =
-      field === 'planned_load_at' ? timeColumns(candidates, today) : likeliest(candidates);
+    let chosen: Candidate[] = sensed.filter((column) => column.field === field);
+    if (field === 'planned_load_at') chosen = timeColumns(chosen, today);
+    else if (mostColumnsFor(field) === 1) chosen = likeliest(chosen);
     for (const { index } of chosen) fields[index] = field;
   }
   return fields;

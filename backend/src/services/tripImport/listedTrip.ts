@@ -32,7 +32,7 @@ export const listedTrip = (
   if ('problem' in planned) return planned;
 
   const cellOf = (wanted: ImportField) =>
-    cells[columns.findIndex(({ field }) => field === wanted)] ?? '';
+    cells.filter((cell, index) => cell && columns[index]?.field === wanted).join('\n');
   const nameIn = (field: ImportField) => oneLine(cellOf(field));
   const numberIn = (field: ImportField) =>
     isPlaceholder(cellOf(field)) ? '' : withHyphens(nameIn(field));

@@ -123,7 +123,7 @@ describe('a date and a time apart', () => {
   });
 
   test('two columns that disagree are refused', () => {
-    expect(timesOf(['2027-02-16 07:12\t14:30'], { heading: 'Fecha\tHora de carga' })).toEqual([
+    expect(timesOf(['2027-02-16 07:12\t14:30'], { heading })).toEqual([
       '“2027-02-16 07:12 14:30” gives two different loading times',
     ]);
   });

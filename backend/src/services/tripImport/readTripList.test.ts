@@ -142,6 +142,11 @@ describe('columns', () => {
     expect(tripsIn(list)).toEqual(['No column was found for Plate']);
   });
 
+  test('every column of notes is kept', () => {
+    const list = lines(`${HEAD},Comments,Remarks`, `${rowOf('A-01')},Gate 2,Ask for Leo`);
+    expect(tripsIn(list)).toMatchObject([{ notes: 'Gate 2\nAsk for Leo' }]);
+  });
+
   test('a field cannot be read from two columns', () => {
     expect(() => readList(lines(HEAD, rowOf('A-01')), { columns: ['carrier', 'carrier'] })).toThrow(
       'Too many columns are read as Carrier',
@@ -215,6 +220,13 @@ describe('rows', () => {
     expect(readList(list).skipped_lines).toEqual([4, 5, 7, 8, 10]);
   });
 
+  test.each(['Date:,2027-02-15,Carrier:,Rápidos,City:,Colima', 'Printed,2027-02-15,by,Leo,page,1'])(
+    'the title %s is neither the header nor a trip',
+    (title) => {
+      expect(verdictsOn(lines(title, HEAD, rowOf('A-01')))).toEqual(['3 new']);
+    },
+  );
+
   test('a note of several lines is one row', () => {
     const list = lines(
       `${HEAD},Notes`,
@@ -244,6 +256,16 @@ describe('a file that is refused whole', () => {
       'an open quote',
       lines(HEAD, rowOf('A-01'), rowOf('"A-02'), rowOf('A-03')),
       'Line 3 has a stray quotation mark',
+    ],
+    [
+      'two tables',
+      lines(
+        HEAD,
+        rowOf('A-01'),
+        'Trip,Carrier,Destination,Plate,Driver,Appointment,Notes',
+        rowOf('A-02'),
+      ),
+      'Line 3 starts a table with other columns',
     ],
     ['2,001 rows', manyRows(2001), 'An import can have at most 2,000 rows'],
     ['20,000 rows', manyRows(20_000), 'An import can have at most 2,000 rows'],

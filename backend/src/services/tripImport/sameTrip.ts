@@ -1,11 +1,13 @@
-import { matchKey, type ListedTrip } from '@outgate/domain';
+import type { ListedTrip } from '@outgate/domain';
 import { plain } from './cells.ts';
 
 /** A list gives times to the minute. */
 export const minuteOf = ({ planned_load_at }: ListedTrip) => planned_load_at.slice(0, 16);
 
+const lettersOf = (text: string) => plain(text).replace(/[\p{P}\s]/gu, '');
+
 const outlineOf = (trip: ListedTrip) =>
-  [matchKey(trip.unit_plate), matchKey(plain(trip.destination)), minuteOf(trip)].join('\n');
+  [lettersOf(trip.unit_plate), lettersOf(trip.destination), minuteOf(trip)].join('\n');
 
 /** Knows a trip again by its code or, when it has none, by its plate, destination and time. */
 export const tripRegister = <Entry>() => {

@@ -16,26 +16,33 @@ const ROWS_ABOVE_A_TABLE = 50;
 
 const filled = ({ cells }: SheetRow) => cells.filter(Boolean);
 
+const isWide = (row: SheetRow) => filled(row).length >= FEWEST_CELLS;
+
+const hasDigit = ({ cells }: SheetRow) => /\d/.test(cells.join());
+
 const fieldsNamedIn = ({ cells }: SheetRow) =>
   new Set(cells.flatMap((cell) => senseOf(cell)?.field ?? [])).size;
+
+const isHeader = (row: SheetRow) => fieldsNamedIn(row) >= 3;
 
 /** Where the trips begin, and the row that heads them if one does. */
 const findStart = (rows: SheetRow[], today: Day) => {
   const top = rows.slice(0, ROWS_ABOVE_A_TABLE);
-  const named = top.map(fieldsNamedIn);
-  const most = Math.max(0, ...named);
-  if (most >= 3) return { header: top[named.indexOf(most)], start: named.indexOf(most) + 1 };
+  const hasTime = ({ cells }: SheetRow) => cells.some((cell) => readWrittenTime(cell, today));
+  const firstTrip = top.findIndex((row) => isWide(row) && hasTime(row) && !isHeader(row));
+
+  // A title can pass for a trip, so failing the rows above that one, any of them may be the header.
+  const above = firstTrip < 0 ? top : top.slice(0, firstTrip);
+  const [header = top.find(isHeader)] = above
+    .filter(isHeader)
+    .sort((a, b) => fieldsNamedIn(b) - fieldsNamedIn(a));
+  if (header) return { header, start: top.indexOf(header) + 1 };
 
   // The headings are strange to us, or were not copied: the person will say what each column is.
-  const isWide = (row: SheetRow) => filled(row).length >= FEWEST_CELLS;
-  const hasTime = ({ cells }: SheetRow) => cells.some((cell) => readWrittenTime(cell, today));
-  const start = top.findIndex((row) => isWide(row) && hasTime(row));
-  if (start < 0) {
-    throw unreadable(
-      'No list of trips was found. It needs columns for destination, carrier, plate, driver and planned loading time',
-    );
-  }
-  return { header: top.slice(0, start).findLast(isWide), start };
+  if (firstTrip >= 0) return { header: above.findLast(isWide), start: firstTrip };
+  throw unreadable(
+    'No list of trips was found. It needs columns for destination, carrier, plate, driver and planned loading time',
+  );
 };
 
 const isTotal = (row: SheetRow) => {
@@ -44,7 +51,7 @@ const isTotal = (row: SheetRow) => {
 };
 
 /** Like "Night shift". With a digit in it, it may be a trip that someone left unfinished. */
-const isSubtitle = (row: SheetRow) => filled(row).length === 1 && !/\d/.test(row.cells.join());
+const isSubtitle = (row: SheetRow) => filled(row).length === 1 && !hasDigit(row);
 
 const isRuledLine = ({ cells }: SheetRow) => !/[\p{L}\d]/u.test(cells.join());
 
@@ -64,6 +71,12 @@ export const findTripTable = (sheet: SheetRow[], today: Day): TripTable => {
   const rows = body.filter((row) => !skipped.has(row));
   if (rows.length === 0) throw unreadable('The list has headings, but no trips under them');
   if (rows.length > LIMITS.importRows) throw tooManyRows();
+  const otherHeader = rows.find((row) => !hasDigit(row) && isHeader(row));
+  if (otherHeader) {
+    throw unreadable(
+      `Line ${otherHeader.line} starts a table with other columns. Import one table at a time`,
+    );
+  }
 
   const usual = usualWidth(rows);
   const headings = header?.cells.map(oneLine) ?? Array<string>(usual).fill('');
@@ -73,6 +86,9 @@ export const findTripTable = (sheet: SheetRow[], today: Day): TripTable => {
   return {
     headings,
     rows: rows.map((row) => ({ ...row, spills: spills(row) })),
-    skippedLines: [...skipped].map(({ line }) => line),
+    skippedLines: [
+      ...tidied.slice(0, start).filter((row) => row !== header && isWide(row)),
+      ...skipped,
+    ].map(({ line }) => line),
   };
 };

@@ -56,8 +56,8 @@ export const ListSource = ({ pasted, onPaste, onChooseFile, busy }: ListSourcePr
             trailer and notes are optional.
           </Txt>
           <Txt variant="small" tone="second">
-            Headings can be in English, Spanish or Portuguese, over as many as{' '}
-            {countText(LIMITS.importRows)} rows. Nothing is saved until you have seen the preview.
+            Up to {countText(LIMITS.importRows)} rows, under headings in English, Spanish or
+            Portuguese. Nothing is saved until you have seen the preview.
           </Txt>
         </Section>
       </Card>

@@ -1,7 +1,13 @@
-import type { ImportRow } from '@outgate/domain';
-import type { ReactElement } from 'react';
+import { dayAndClockText, FIELD_NAMES, fieldValueText, type ImportRow } from '@outgate/domain';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
-import { ReadRow } from './ReadRow';
+import { Pill } from '../../components/Pill';
+import { Txt } from '../../components/Txt';
+import { themedStyles } from '../../theme/themedStyles';
+import { useYard } from '../yard/useYard';
+import { OUTCOME_LOOKS } from './outcomes';
 
 interface ReadRowsProps {
   rows: ImportRow[];
@@ -9,7 +15,7 @@ interface ReadRowsProps {
   children: ReactElement;
 }
 
-/** A list's rows, of which only those near the window are drawn. */
+/** A list's rows as they were read: each one's trip, or why it is none. */
 export const ReadRows = ({ rows, children }: ReadRowsProps) => (
   <CardList
     data={rows}
@@ -18,3 +24,84 @@ export const ReadRows = ({ rows, children }: ReadRowsProps) => (
     ListHeaderComponent={children}
   />
 );
+
+const ReadRow = memo(function ReadRow({ row }: { row: ImportRow }) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.head}>
+        <View style={[styles.phrases, styles.title]}>
+          <Txt variant="label" tone="faint" tabular>
+            Line {row.line}
+          </Txt>
+          {row.outcome !== 'invalid' && (
+            <Txt variant="strong" tone={row.trip.code ? 'main' : 'faint'}>
+              {row.trip.code ?? 'Automatic code'}
+            </Txt>
+          )}
+        </View>
+        <Pill {...OUTCOME_LOOKS[row.outcome]} />
+      </View>
+      {row.outcome === 'invalid' ? (
+        <>
+          <Txt variant="smallBold" tone="bad">
+            {row.problem}
+          </Txt>
+          <Txt variant="small" tone="second">
+            {row.excerpt}
+          </Txt>
+        </>
+      ) : (
+        <TripLines row={row} />
+      )}
+    </Card>
+  );
+});
+
+const TripLines = ({ row }: { row: Exclude<ImportRow, { outcome: 'invalid' }> }) => {
+  const styles = useStyles();
+  const { timezone } = useYard().center;
+  const { trip } = row;
+  const unit = [trip.unit_plate, trip.trailer_no && `Trailer ${trip.trailer_no}`, trip.driver_name];
+  return (
+    <>
+      <View style={styles.phrases}>
+        <Txt variant="smallBold" tabular>
+          {dayAndClockText(trip.planned_load_at, timezone)}
+        </Txt>
+        <Txt variant="small">
+          {trip.destination} · {trip.carrier}
+        </Txt>
+        <Txt variant="small" tone="second">
+          {unit.filter(Boolean).join(' · ')}
+        </Txt>
+      </View>
+      {trip.notes ? (
+        <Txt variant="small" tone="faint" numberOfLines={2}>
+          {trip.notes}
+        </Txt>
+      ) : null}
+      {row.outcome === 'exists' &&
+        row.differences.map(({ field, from, to }) => (
+          <Txt key={field} variant="small" tone="note" numberOfLines={4}>
+            {FIELD_NAMES[field]} stays {fieldValueText(field, from, timezone)}; the list says{' '}
+            {fieldValueText(field, to, timezone)}
+          </Txt>
+        ))}
+    </>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  card: { gap: space.xs, paddingVertical: space.md },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+  // Side by side at a desk, and one to a line on a phone.
+  phrases: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+    rowGap: 2,
+  },
+}));

@@ -68,7 +68,7 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
 
   if (step.at === 'preview') {
     const count = rowsWith('new', step.reading.rows).length;
-    const label = count > 0 ? `Import ${tripCountText(count)}` : 'Nothing new to import';
+    const label = count > 0 ? `Import ${tripCountText(count)}` : 'Import';
     const button = (
       <Button label={label} busy={busy} disabled={count === 0} onPress={() => commit(draft)} />
     );

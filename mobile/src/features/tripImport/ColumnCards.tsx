@@ -12,12 +12,13 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
 import { Txt } from '../../components/Txt';
-import { useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { remap } from './remap';
 
-interface ColumnStripProps {
+interface ColumnCardsProps {
   columns: ImportColumn[];
+  /** One row that scrolls, which leaves a phone room for the trips. */
+  sideways: boolean;
   /** A choice waits until the last one has been read, since it builds on it. */
   busy: boolean;
   onRemap: (fields: (ImportField | null)[]) => void;
@@ -26,19 +27,20 @@ interface ColumnStripProps {
 const fieldName = (field: ImportField | null) => (field ? IMPORT_FIELD_NAMES[field] : 'Unused');
 
 /** How each column was read. Tapping one changes it. */
-export const ColumnStrip = ({ columns, busy, onRemap }: ColumnStripProps) => {
+export const ColumnCards = ({ columns, sideways, busy, onRemap }: ColumnCardsProps) => {
   const styles = useStyles();
-  const wide = useWideScreen();
   const [opened, setOpened] = useState<number | null>(null);
   const titleOf = (index: number) => columns[index]?.heading || `Column ${index + 1}`;
-  const unused = columns.flatMap(({ field }, index) => (field ? [] : titleOf(index)));
+  const titlesOf = (wanted: ImportField | null) =>
+    columns.flatMap(({ field }, index) => (field === wanted ? titleOf(index) : [])).join(', ');
+  const unused = titlesOf(null);
 
   const cards = columns.map(({ field, sample }, index) => (
     <Card
       key={index}
       aria-label={`${titleOf(index)}: ${fieldName(field)}`}
       onPress={() => setOpened(index)}
-      style={styles.column}
+      style={[styles.column, sideways ? styles.inStrip : styles.inGrid]}
     >
       <Txt variant="smallStrong" numberOfLines={1}>
         {titleOf(index)}
@@ -57,16 +59,16 @@ export const ColumnStrip = ({ columns, busy, onRemap }: ColumnStripProps) => {
 
   return (
     <Section title="Columns">
-      {wide ? (
+      {!sideways ? (
         <View style={styles.grid}>{cards}</View>
       ) : (
         <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.stripContent}>
           {cards}
         </ScrollView>
       )}
-      {unused.length > 0 && (
+      {sideways && unused !== '' && (
         <Txt variant="small" tone="second" numberOfLines={3}>
-          Unused: {unused.join(', ')}
+          Unused: {unused}
         </Txt>
       )}
       {opened !== null && !busy && (
@@ -75,7 +77,7 @@ export const ColumnStrip = ({ columns, busy, onRemap }: ColumnStripProps) => {
             <SheetRow
               key={field}
               title={fieldName(field)}
-              detail={field === 'planned_load_at' ? 'Its date, its time or both' : undefined}
+              detail={field && titlesOf(field) ? `Now read from ${titlesOf(field)}` : undefined}
               chosen={field === columns[opened]?.field}
               onPress={() => {
                 setOpened(null);
@@ -93,7 +95,9 @@ const useStyles = themedStyles(({ radius, space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   strip: { marginHorizontal: -space.lg, marginVertical: -space.xs },
   stripContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  column: { minWidth: 104, maxWidth: 200, gap: 2, padding: space.md, borderRadius: radius.md },
+  inStrip: { minWidth: 104, maxWidth: 200 },
+  inGrid: { flexGrow: 1, flexBasis: '45%', maxWidth: '50%' },
+  column: { gap: 2, padding: space.md, borderRadius: radius.md },
   field: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.sm },
   fieldName: { flexShrink: 1 },
 }));
