@@ -2,6 +2,7 @@ import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { App } from '../App';
 import '../src/navigation/laterScreens';
@@ -31,7 +32,8 @@ export const renderApp = async (api, { token, user, centers }, path?: string) =>
 
 /** An empty center and a person in it. Arrange things through `api`, then `open` the app. */
 export const yardFor = (role) => {
-  const api = memoryApi();
+  // Ids that counted from 1 would let a test restore the reads that the one before it saved last.
+  const api = memoryApi({ newId: randomUUID });
   const center = api.addCenter();
   const session = api.signIn(role, [center]);
   return { api, center, session, open: (path?: string) => renderApp(api, session, path) };
