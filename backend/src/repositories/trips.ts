@@ -21,10 +21,9 @@ export const insertTrips = async (db: Db, opened: EventOutcome[]) => {
   const byId = <Row>(rows: Row[]) => Object.fromEntries(trips.map(({ id }, at) => [id, rows[at]]));
   const { rows } = await db.query<{ id: string }>({
     name: 'insert-trips',
-    // Two lists that share trips take them in the same order, so that they cannot deadlock.
     text: `
       WITH trip AS (
-        INSERT INTO trips SELECT * FROM json_populate_recordset(null::trips, $1) ORDER BY code
+        INSERT INTO trips SELECT * FROM json_populate_recordset(null::trips, $1)
         ON CONFLICT DO NOTHING
         RETURNING id, center_id, planned_load_at
       ), event AS (

@@ -13,6 +13,9 @@ export interface TripEntry extends Omit<TripOpening, 'id' | 'event_id' | 'center
   code?: string | null;
 }
 
+/** Few enough that getting them ready never holds up another request for long. */
+const TRIPS_PER_STATEMENT = 100;
+
 const withCodes = async <Entry extends TripEntry>(db: Db, center: Center, entries: Entry[]) => {
   const typed = new Set(entries.map(({ code }) => code));
   const needed = entries.filter(({ code }) => !code).length;
@@ -27,7 +30,10 @@ const withCodes = async <Entry extends TripEntry>(db: Db, center: Center, entrie
   });
 };
 
-/** Gives the trips that it stored: all but those whose id or typed code a trip already has. */
+/**
+ * Gives the trips that it stored: all but those whose id or typed code a trip already has. A long
+ * list takes several statements, so `db` must be a transaction if it is to be all or nothing.
+ */
 export const storeNewTrips = async (
   db: Db,
   context: { actor: Actor; now: Instant; center: Center },
@@ -35,13 +41,15 @@ export const storeNewTrips = async (
 ): Promise<Trip[]> => {
   const { actor, now, center } = context;
   const entries = wanted.map((entry) => ({ ...entry, id: entry.id ?? randomUUID() }));
-  const opened = (await withCodes(db, center, entries)).map((entry) =>
-    openTrip(
-      { ...entry, center_id: center.id, event_id: randomUUID() },
-      { actor, now, timezone: center.timezone },
-    ),
-  );
-  const trips = await insertTrips(db, opened);
+  const waiting = await withCodes(db, center, entries);
+  const trips: Trip[] = [];
+  while (waiting.length > 0) {
+    const opened = waiting
+      .splice(0, TRIPS_PER_STATEMENT)
+      .map((entry) => ({ event_id: randomUUID(), ...entry, center_id: center.id }))
+      .map((opening) => openTrip(opening, { actor, now, timezone: center.timezone }));
+    trips.push(...(await insertTrips(db, opened)));
+  }
 
   // Someone may have typed one of the drawn codes since it was drawn. Such a trip draws again.
   const stored = new Set(trips.map(({ id }) => id));
