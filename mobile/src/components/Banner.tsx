@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
@@ -31,6 +32,13 @@ export const Banner = ({
 }: BannerProps) => {
   const styles = useStyles();
   const backgroundColor = useTheme().tones[tone].wash;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && tone === 'bad')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <View

@@ -24,6 +24,7 @@ export const Txt = ({
   return (
     <Text
       style={[
+        styles.text,
         styles[variant],
         { color },
         tabular && styles.tabular,
@@ -37,6 +38,8 @@ export const Txt = ({
 
 const styles = StyleSheet.create({
   ...typeScale,
+  // Lets a browser break one long word in a row, as a phone does.
+  text: { minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
 import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 import { RevealContext } from '../ScrollingBody';
 import { Txt } from '../Txt';
@@ -15,15 +15,40 @@ export interface FieldProps extends Labelling {
   /** For a field with no text to focus. Given the form's ref, it scrolls into view when wrong. */
   ref?: Ref<{ focus: () => void }>;
   error?: string;
+  /** The id of the hint or error, for the input's `aria-describedby`. */
+  noteId?: string;
   children: ReactNode;
 }
 
+const focusFirstControl = (field: unknown) => {
+  if (field instanceof HTMLElement)
+    field.querySelector<HTMLElement>('input, select, [tabindex="0"]')?.focus();
+};
+
 /** The label above any input, and its hint or error beneath. */
-export const Field = ({ ref, label, required, hint, error, children, style }: FieldProps) => {
+export const Field = ({
+  ref,
+  label,
+  required,
+  hint,
+  error,
+  noteId,
+  children,
+  style,
+}: FieldProps) => {
   const styles = useStyles();
   const reveal = use(RevealContext);
   const field = useRef<View>(null);
-  useImperativeHandle(ref, () => ({ focus: () => reveal?.(field.current) }), [reveal]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus: () => {
+        if (Platform.OS === 'web') focusFirstControl(field.current);
+        reveal?.(field.current);
+      },
+    }),
+    [reveal],
+  );
 
   return (
     <View ref={field} collapsable={false} style={[styles.field, style]}>
@@ -39,12 +64,12 @@ export const Field = ({ ref, label, required, hint, error, children, style }: Fi
       </View>
       {children}
       {error ? (
-        <Txt role="alert" aria-live="polite" variant="smallBold" tone="bad">
+        <Txt id={noteId} role="alert" aria-live="polite" variant="smallBold" tone="bad">
           {error}
         </Txt>
       ) : null}
       {hint && !error ? (
-        <Txt variant="small" tone="faint">
+        <Txt id={noteId} variant="small" tone="faint">
           {hint}
         </Txt>
       ) : null}

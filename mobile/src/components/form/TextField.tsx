@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { InputBox, type InputBoxProps } from '../InputBox';
 import { useBoundText, type Binding } from './binding';
@@ -30,6 +31,7 @@ export const TextField = <Values extends FieldValues, Output>({
   ...input
 }: TextFieldProps<Values, Output>) => {
   const { text, error, onChange, onBlur, attach } = useBoundText({ control, name });
+  const noteId = useId();
 
   const leave = () => {
     const tidied = tidy?.(text) ?? text;
@@ -43,11 +45,19 @@ export const TextField = <Values extends FieldValues, Output>({
   };
 
   return (
-    <Field label={label} required={required} hint={hint} error={error} style={style}>
+    <Field
+      label={label}
+      required={required}
+      hint={hint}
+      error={error}
+      noteId={noteId}
+      style={style}
+    >
       <InputBox
         ref={attach}
         aria-label={label}
         aria-required={required}
+        aria-describedby={(error ?? hint) && noteId}
         accessibilityHint={error ?? hint}
         autoComplete="off"
         autoCorrect={input.multiline ?? false}
