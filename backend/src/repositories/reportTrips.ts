@@ -1,6 +1,7 @@
 import { OPEN_STATUSES, holdsToday } from '@outgate/domain';
-import type { Center, CsvTrip, Period, ReportScope } from '@outgate/domain';
+import type { Center, CsvTrip, Period, ReportScope, Trip } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
+import { TRIP_JSON } from './tripJson.ts';
 
 /** $1 to $4 of a statement that uses `onDays`. */
 export const periodValues = ({ id, timezone }: Center, { from, to }: Period) => [
@@ -46,21 +47,18 @@ export const listTripBatches = async (db: Db, scope: ReportScope, batchSize: num
 };
 
 export const readTripBatch = async (db: Db, ids: IdList) => {
-  const { rows } = await db.query<CsvTrip>(
-    `SELECT code, status, status_since, destination, carrier, unit_plate, trailer_no, driver_name,
-       dock_label, planned_load_at, assigned_at, arrived_at, loading_at, loaded_at, billed_at,
-       departed_at, cancelled_at, over_limit, expected_seal, seal_no, seal_mismatch, pallet_count,
-       cancel_reason, notes,
+  const { rows } = await db.query<Omit<CsvTrip, keyof Trip> & { trip: Trip }>(
+    `SELECT ${TRIP_JSON} AS trip,
        (SELECT seal_no FROM trip_events
-        WHERE trip_id = trips.id AND type_key = 'arrival' AND NOT voided
+        WHERE trip_id = t.id AND type_key = 'arrival' AND NOT voided
         ORDER BY revision LIMIT 1) AS arrival_seal,
        (SELECT to_json(figures) FROM (
           SELECT document_no, amount_minor, currency, document_date FROM billings
-          WHERE trip_id = trips.id AND NOT voided
+          WHERE trip_id = t.id AND NOT voided
         ) figures) AS billing
-     FROM unnest($1::uuid[]) WITH ORDINALITY AS batch (id, place) JOIN trips USING (id)
+     FROM unnest($1::uuid[]) WITH ORDINALITY AS batch (id, place) JOIN trips t USING (id)
      ORDER BY place`,
     [ids],
   );
-  return rows;
+  return rows.map(({ trip, ...more }): CsvTrip => Object.assign(trip, more));
 };

@@ -11,11 +11,12 @@ import { requireCenter, type Caller } from './access.ts';
 
 type ReportParts = Pick<Parts, 'pool' | 'clock'>;
 
-/** Reports share two connections, however many are asked for, and leave the rest to the gate. */
-const inTurn = pLimit(2);
+// However many are asked for, reports share two connections and files one. The rest are the yard's.
+const reportTurn = pLimit(2);
+const fileTurn = pLimit(1);
 
 /** Few enough that writing their lines never holds up another request for long. */
-const TRIPS_PER_BATCH = 200;
+const TRIPS_PER_BATCH = 100;
 
 const scopeOf = async (
   { pool, clock }: ReportParts,
@@ -33,9 +34,9 @@ const scopeOf = async (
 export const readReport = async (parts: ReportParts, caller: Caller, range: ReportRange) => {
   const scope = await scopeOf(parts, caller, range);
   const [trips, events, departed_before] = await Promise.all([
-    inTurn(() => tallyTrips(parts.pool, scope)),
-    inTurn(() => tallyEvents(parts.pool, scope.center, scope)),
-    inTurn(() => tallyDepartures(parts.pool, scope.center, periodBefore(scope))),
+    reportTurn(() => tallyTrips(parts.pool, scope)),
+    reportTurn(() => tallyEvents(parts.pool, scope.center, scope)),
+    reportTurn(() => tallyDepartures(parts.pool, scope.center, periodBefore(scope))),
   ]);
   return reportFrom({ ...trips, events, departed_before }, scope);
 };
@@ -47,13 +48,13 @@ export const readReport = async (parts: ReportParts, caller: Caller, range: Repo
  */
 export const exportTrips = async (parts: ReportParts, caller: Caller, range: ReportRange) => {
   const scope = await scopeOf(parts, caller, range);
-  const batches = await inTurn(() => listTripBatches(parts.pool, scope, TRIPS_PER_BATCH));
+  const batches = await fileTurn(() => listTripBatches(parts.pool, scope, TRIPS_PER_BATCH));
   const { name, mime, head, lineOf } = tripsCsvFor(scope);
 
   async function* text() {
     yield head;
     for (const ids of batches) {
-      yield (await inTurn(() => readTripBatch(parts.pool, ids))).map(lineOf).join('');
+      yield (await fileTurn(() => readTripBatch(parts.pool, ids))).map(lineOf).join('');
     }
   }
 

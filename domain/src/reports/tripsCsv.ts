@@ -6,11 +6,8 @@ import { spreadsheetsMisread, textCell, timeCellsIn } from './csvCells.ts';
 import type { ReportScope } from './period.ts';
 import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';
 
-type Bookkeeping =
-  'id' | `${string}_id` | `created_${string}` | 'updated_at' | 'version' | 'revision';
-
 /** What one line of the file is written from. */
-export interface CsvTrip extends Omit<Trip, Bookkeeping> {
+export interface CsvTrip extends Trip {
   arrival_seal: string | null;
   billing: BillingFigures | null;
 }

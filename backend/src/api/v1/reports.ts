@@ -21,6 +21,8 @@ export const reportRoutes: Routes = async (app) => {
     '/reports/trips.csv',
     {
       config: { duty: 'readReports' },
+      // Brotli makes this file no smaller, and takes far more memory over it.
+      compress: { encodings: ['gzip'] },
       schema: {
         summary: 'The trips behind a report',
         querystring: reportRangeSchema,
