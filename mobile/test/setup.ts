@@ -1,8 +1,12 @@
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // A lazily loaded screen is compiled when it is first opened, which takes a slow machine a while.
 configure({ asyncUtilTimeout: 15_000 });
+
+// Animations end at once, and not after a test has stopped looking.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -9,7 +9,7 @@ interface AvatarProps {
 
 const monogram = (name: string): string =>
   (name.match(/\S+/g) ?? [])
-    .slice(0, 2)
+    .filter((_, index, words) => index === 0 || index === words.length - 1)
     .map(([letter]) => letter)
     .join('')
     .toUpperCase();

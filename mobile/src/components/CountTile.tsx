@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Ink, Tone } from '../theme/theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -13,8 +13,6 @@ interface CountTileProps {
   detail?: string;
   detailTone?: Ink;
   tone?: Tone;
-  onPress?: () => unknown;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** One headline figure. In a wrapping row, tiles share the width, two or more abreast. */
@@ -25,25 +23,24 @@ export const CountTile = ({
   detail,
   detailTone = 'faint',
   tone,
-  onPress,
-  style,
-}: CountTileProps) => (
-  <Card onPress={onPress} style={[styles.tile, style]}>
-    <IconTile icon={icon} tone={tone} />
-    <View accessible>
-      <Txt variant="title" tabular>
-        {value}
-      </Txt>
-      <Txt variant="small" tone="second">
-        {caption}
-      </Txt>
-      {detail ? (
-        <Txt variant="caption" tone={detailTone}>
-          {detail}
+}: CountTileProps) => {
+  const flexBasis = 136 * useWindowDimensions().fontScale;
+  return (
+    <Card style={{ flexGrow: 1, flexBasis }}>
+      <IconTile icon={icon} tone={tone} />
+      <View accessible>
+        <Txt variant="title" tabular>
+          {value}
         </Txt>
-      ) : null}
-    </View>
-  </Card>
-);
-
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: 136 } });
+        <Txt variant="small" tone="second">
+          {caption}
+        </Txt>
+        {detail ? (
+          <Txt variant="caption" tone={detailTone}>
+            {detail}
+          </Txt>
+        ) : null}
+      </View>
+    </Card>
+  );
+};

@@ -68,8 +68,12 @@ export const Dialog = ({
               {message ? <Txt tone="second">{message}</Txt> : null}
             </View>
             {children}
-            {error ? <Banner tone="bad" message={error} /> : null}
           </ScrollView>
+          {error ? (
+            <View style={styles.problem}>
+              <Banner tone="bad" message={error} />
+            </View>
+          ) : null}
           <View style={styles.answers}>
             <Button
               label={cancelLabel}
@@ -114,6 +118,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.card,
   },
   body: { gap: space.lg, padding: space.xl },
+  problem: { paddingHorizontal: space.xl, paddingBottom: space.lg },
   words: { gap: space.sm },
   // Long labels stack, with the confirming answer on top.
   answers: {

@@ -1,13 +1,15 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Ink } from '../theme/theme';
 import { themedStyles } from '../theme/themedStyles';
 import { Txt } from './Txt';
+
+const FITS_A_COLUMN = 30;
 
 export interface Fact {
   label: string;
   /** A fact with no value is left out. */
   value: string | number | null | undefined;
-  /** Takes both columns, for long text. */
+  /** Takes both columns, as any long value does. */
   wide?: boolean;
   tone?: Ink;
 }
@@ -19,12 +21,18 @@ interface FactsProps {
 /** Labelled values in two columns. */
 export const Facts = ({ facts }: FactsProps) => {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const isLong = (value: Fact['value']) => String(value).length * fontScale > FITS_A_COLUMN;
   return (
     <View style={styles.grid}>
       {facts
         .filter(({ value }) => (value ?? '') !== '')
         .map(({ label, value, wide, tone }) => (
-          <View key={label} accessible style={[styles.fact, wide && styles.wide]}>
+          <View
+            key={label}
+            accessible
+            style={[styles.fact, (wide || isLong(value)) && styles.wide]}
+          >
             <Txt variant="label" tone="faint">
               {label}
             </Txt>

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Pill } from './Pill';
 import { Tappable } from './Tappable';
-import { Txt } from './Txt';
+import { RowWords } from './RowWords';
 
 interface ListRowProps {
   title: string;
@@ -41,16 +41,7 @@ export const ListRow = ({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={danger ? 'bad' : tone} size={36} /> : leading}
-      <View style={styles.words}>
-        <Txt variant="bodyBold" tone={danger ? 'bad' : 'main'}>
-          {title}
-        </Txt>
-        {detail ? (
-          <Txt variant="small" tone="second">
-            {detail}
-          </Txt>
-        ) : null}
-      </View>
+      <RowWords title={title} detail={detail} tone={danger ? 'bad' : 'main'} />
       {badge ? <Pill label={String(badge)} tone={badgeTone} /> : null}
       {onPress && !danger && <Icon name="chevron-forward" tone="faint" size={18} />}
     </>
@@ -94,5 +85,4 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.card,
   },
-  words: { flex: 1 },
 }));

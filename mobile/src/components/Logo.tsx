@@ -2,6 +2,21 @@ import { mark } from '@outgate/domain';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme';
 
+/** The mark alone, for use inside an Svg. */
+export const MarkShapes = ({ color }: { color: string }) => (
+  <>
+    <Path d={mark.barrier} fill={color} fillRule="evenodd" />
+    <Path
+      d={mark.arrow}
+      fill="none"
+      stroke={color}
+      strokeWidth={mark.arrowWidth}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  </>
+);
+
 interface LogoProps {
   size?: number;
 }
@@ -12,15 +27,7 @@ export const Logo = ({ size = 72 }: LogoProps) => {
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${mark.size} ${mark.size}`}>
       <Rect width={mark.size} height={mark.size} rx={mark.cornerRadius} fill={colors.accent} />
-      <Path d={mark.barrier} fill={colors.onAccent} fillRule="evenodd" />
-      <Path
-        d={mark.arrow}
-        fill="none"
-        stroke={colors.onAccent}
-        strokeWidth={mark.arrowWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <MarkShapes color={colors.onAccent} />
     </Svg>
   );
 };

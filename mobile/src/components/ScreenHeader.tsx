@@ -1,9 +1,12 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
+
+/** The header never scrolls away, so its text grows only so far. */
+const LARGEST_TEXT = 1.5;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -23,11 +26,12 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
     ({ type, routes }) => type === 'stack' && routes[0]?.key !== key,
   );
   const [actionsWidth, setActionsWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.header}>
-      {/* As wide as the actions opposite, which centres the title. */}
-      <View style={[styles.side, { width: actionsWidth }]}>
+      {/* As wide as the actions opposite, which centres the title, unless the title needs the room. */}
+      <View style={[styles.side, styles.yielding, { width: actionsWidth }]}>
         {(pushed || onBack) && (
           <IconButton
             icon="chevron-back"
@@ -36,12 +40,25 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
           />
         )}
       </View>
-      <View style={styles.titles}>
-        <Txt role="heading" aria-level={1} variant="heading" center numberOfLines={2}>
+      <View style={[styles.titles, { minWidth: 72 * Math.min(fontScale, LARGEST_TEXT) }]}>
+        <Txt
+          role="heading"
+          aria-level={1}
+          variant="heading"
+          center
+          numberOfLines={2}
+          maxFontSizeMultiplier={LARGEST_TEXT}
+        >
           {title}
         </Txt>
         {subtitle ? (
-          <Txt variant="caption" tone="second" center numberOfLines={1}>
+          <Txt
+            variant="caption"
+            tone="second"
+            center
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGEST_TEXT}
+          >
             {subtitle}
           </Txt>
         ) : null}
@@ -65,5 +82,6 @@ const useStyles = themedStyles(({ size, space }) => ({
     paddingHorizontal: space.sm,
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: size.touch },
-  titles: { flex: 1 },
+  yielding: { flexShrink: 1 },
+  titles: { flex: 1, paddingVertical: space.xs },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
 import { Txt } from './Txt';
 
@@ -8,14 +8,13 @@ interface SectionProps {
   /** Sits opposite the title: a count, or a small button. */
   aside?: ReactNode;
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A part of a screen or card, under a title in capitals. */
-export const Section = ({ title, aside, children, style }: SectionProps) => {
+export const Section = ({ title, aside, children }: SectionProps) => {
   const styles = useStyles();
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <View style={styles.head}>
         <Txt role="heading" aria-level={2} variant="label" tone="second" style={styles.title}>
           {title}

@@ -97,7 +97,7 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.card,
   },
-  widePanel: { borderRadius: radius.xl },
+  widePanel: { maxWidth: 440, borderRadius: radius.xl },
   head: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
   title: { flex: 1 },
   body: { gap: space.xs, padding: space.lg, paddingTop: space.xs },

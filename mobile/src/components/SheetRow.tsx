@@ -1,42 +1,26 @@
-import { View } from 'react-native';
-import type { Tone } from '../theme/theme';
 import { themedStyles } from '../theme/themedStyles';
-import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
-import { Txt } from './Txt';
+import { RowWords } from './RowWords';
 
 interface SheetRowProps {
   title: string;
   detail?: string;
-  icon?: IconName;
-  tone?: Tone;
-  /** Makes the row one of a set of choices, ticked when true. Without it, it is an action. */
-  chosen?: boolean;
+  chosen: boolean;
   onPress: () => unknown;
 }
 
-/** A choice or an action in a Sheet. */
-export const SheetRow = ({ title, detail, icon, tone, chosen, onPress }: SheetRowProps) => {
+/** A choice in a Sheet, ticked while it is the current one. */
+export const SheetRow = ({ title, detail, chosen, onPress }: SheetRowProps) => {
   const styles = useStyles();
   return (
     <Tappable
-      role={chosen === undefined ? 'button' : 'radio'}
+      role="radio"
       aria-checked={chosen}
       onPress={onPress}
       style={[styles.row, chosen && styles.chosen]}
     >
-      {icon && <IconTile icon={icon} tone={tone} size={36} />}
-      <View style={styles.words}>
-        <Txt variant="bodyBold" tone={tone === 'bad' ? 'bad' : 'main'}>
-          {title}
-        </Txt>
-        {detail ? (
-          <Txt variant="small" tone="second">
-            {detail}
-          </Txt>
-        ) : null}
-      </View>
+      <RowWords title={title} detail={detail} />
       {chosen && <Icon name="checkmark" tone="accent" size={22} />}
     </Tappable>
   );
@@ -54,5 +38,4 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.card,
   },
   chosen: { backgroundColor: colors.panel },
-  words: { flex: 1 },
 }));

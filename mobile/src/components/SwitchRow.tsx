@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
 import { SwitchFace } from './SwitchFace';
 import { Tappable } from './Tappable';
-import { Txt } from './Txt';
+import { RowWords } from './RowWords';
 
 export interface SwitchRowProps {
   label: string;
@@ -35,14 +35,7 @@ export const SwitchRow = ({
       style={styles.row}
     >
       {leading}
-      <View style={styles.words}>
-        <Txt variant="bodyBold">{label}</Txt>
-        {hint ? (
-          <Txt variant="small" tone="second">
-            {hint}
-          </Txt>
-        ) : null}
-      </View>
+      <RowWords title={label} detail={hint} />
       <View aria-hidden style={[styles.face, disabled && styles.disabled]}>
         <SwitchFace on={value} />
       </View>
@@ -58,7 +51,6 @@ const useStyles = themedStyles(({ radius, size, space }) => ({
     minHeight: size.touch,
     borderRadius: radius.sm,
   },
-  words: { flex: 1 },
   face: { pointerEvents: 'none' },
   disabled: { opacity: 0.45 },
 }));

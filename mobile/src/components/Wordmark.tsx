@@ -1,14 +1,10 @@
 import { Txt } from './Txt';
 
-interface WordmarkProps {
-  variant?: 'display' | 'title';
-}
-
 /** The name, in two tones. */
-export const Wordmark = ({ variant = 'display' }: WordmarkProps) => (
-  <Txt variant={variant} role={variant === 'display' ? 'heading' : undefined}>
+export const Wordmark = () => (
+  <Txt variant="display" role="heading">
     Out
-    <Txt variant={variant} tone="accent">
+    <Txt variant="display" tone="accent">
       gate
     </Txt>
   </Txt>

@@ -1,6 +1,6 @@
-import { mark } from '@outgate/domain';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme';
+import { MarkShapes } from './Logo';
 
 interface YardSceneProps {
   height?: number;
@@ -131,15 +131,7 @@ const Truck = () => {
       <Rect x={406} y={162} width={246} height={96} rx={8} fill={scene.trailer} />
       <Path d="M406 238h246v8H406z" fill={colors.accent} />
       <G transform="translate(497 169)">
-        <Path d={mark.barrier} fill={colors.accent} fillRule="evenodd" />
-        <Path
-          d={mark.arrow}
-          fill="none"
-          stroke={colors.accent}
-          strokeWidth={mark.arrowWidth}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <MarkShapes color={colors.accent} />
       </G>
       <Path d="M660 192v-20q0-6 7-5q36 5 54 25z" fill={scene.deep} />
       <Path d="M660 190h60q9 0 12 9l10 30q2 6 2 12v29q0 6-6 6h-72q-6 0-6-6z" fill={colors.accent} />

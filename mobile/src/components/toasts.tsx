@@ -1,10 +1,11 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { themedStyles } from '../theme/themedStyles';
 import { NOTICE_ICONS } from './Banner';
 import { IconTile } from './IconTile';
-import { Txt } from './Txt';
+import { RowWords } from './RowWords';
 
 interface Notice {
   tone: 'good' | 'bad' | 'note';
@@ -25,14 +26,7 @@ const NoticeCard = ({ tone, title, detail }: Notice) => {
   return (
     <View role="alert" style={styles.card}>
       <IconTile icon={NOTICE_ICONS[tone]} tone={tone} size={36} />
-      <View style={styles.words}>
-        <Txt variant="bodyBold">{title}</Txt>
-        {detail ? (
-          <Txt variant="small" tone="second">
-            {detail}
-          </Txt>
-        ) : null}
-      </View>
+      <RowWords title={title} detail={detail} />
     </View>
   );
 };
@@ -44,7 +38,12 @@ const config: ToastConfig = {
 
 /** Where toasts appear. Render it once, after the navigator. */
 export const Toaster = () => (
-  <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + 6} />
+  <Toast
+    config={config}
+    swipeable={false}
+    animationConfig={{ type: 'timing', duration: useReducedMotion() ? 0 : 200 }}
+    topOffset={useSafeAreaInsets().top + 6}
+  />
 );
 
 const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
@@ -63,5 +62,4 @@ const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
     // The header beneath stays usable.
     pointerEvents: 'none',
   },
-  words: { flex: 1 },
 }));

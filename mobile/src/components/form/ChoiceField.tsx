@@ -7,7 +7,6 @@ import type { Choice } from './pickers';
 interface ChoiceFieldProps<Values extends FieldValues, Output>
   extends Binding<Values, Output>, Labelling {
   options: readonly Choice[];
-  placeholder?: string;
 }
 
 /** One of a list, chosen with the system's picker. */
@@ -15,7 +14,6 @@ export const ChoiceField = <Values extends FieldValues, Output>({
   control,
   name,
   options,
-  placeholder = 'Choose…',
   ...labelling
 }: ChoiceFieldProps<Values, Output>) => {
   const { text, error, onChange, attach } = useBoundText({ control, name });
@@ -25,7 +23,7 @@ export const ChoiceField = <Values extends FieldValues, Output>({
     <Field ref={attach} {...labelling} error={error}>
       <ChoicePicker
         label={labelling.label}
-        options={chosen ? options : [{ value: '', label: placeholder }, ...options]}
+        options={chosen ? options : [{ value: '', label: 'Choose…' }, ...options]}
         value={chosen ? text : ''}
         invalid={error !== undefined}
         onValueChange={onChange}

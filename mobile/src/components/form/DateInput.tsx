@@ -7,25 +7,18 @@ interface DateInputProps extends Omit<FieldProps, 'children'> {
   value: string | null;
   /** Gets null when the date is cleared, which a browser's input always allows. */
   onChange: (day: string | null) => void;
-  placeholder?: string;
   clearable?: boolean;
 }
 
 /** A plain date outside any form. It is picked in UTC, so no zone can move it to another day. */
-export const DateInput = ({
-  value,
-  onChange,
-  placeholder = 'Choose…',
-  clearable = false,
-  ...field
-}: DateInputProps) => (
+export const DateInput = ({ value, onChange, clearable = false, ...field }: DateInputProps) => (
   <Field {...field}>
     <MomentPicker
       label={field.label}
       mode="date"
       timezone="UTC"
       value={value ? `${value}T12:00:00.000Z` : null}
-      placeholder={placeholder}
+      placeholder="Choose…"
       invalid={field.error !== undefined}
       onValueChange={(instant) => onChange(instant && instant.slice(0, 10))}
       trailing={

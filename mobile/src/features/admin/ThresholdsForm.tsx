@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { OPEN_STATUSES, type Threshold } from '@outgate/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/TextField';
@@ -23,15 +23,18 @@ export const ThresholdsForm = ({ thresholds, onDone }: ThresholdsFormProps) => {
   const { api, center } = useYard();
   const [defaultValues] = useState(() => thresholdValues(center, thresholds));
   const form = useForm({ resolver: zodResolver(thresholdsFormSchema), defaultValues });
+  // Kept current call by call, since a save can fail half way.
+  const stored = useRef(thresholdsFormSchema.parse(defaultValues));
 
   const saving = useAdminAction(
     async ({ limits, free_minutes }: ThresholdSettings) => {
-      const before = thresholdsFormSchema.parse(defaultValues);
       for (const [index, limit] of limits.entries()) {
-        if (limit.max_minutes === before.limits[index]?.max_minutes) continue;
+        if (limit.max_minutes === stored.current.limits[index]?.max_minutes) continue;
         await api.setThreshold({ center_id: center.id, ...limit });
+        stored.current.limits[index] = limit;
       }
-      if (free_minutes !== before.free_minutes) await api.editCenter(center.id, { free_minutes });
+      if (free_minutes !== stored.current.free_minutes)
+        await api.editCenter(center.id, { free_minutes });
       return limits;
     },
     () => 'Thresholds saved',

@@ -1,5 +1,5 @@
 import { limitFor, Refusal } from '@outgate/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { yardFor } from '../../../test/renderApp';
 import { choose, press, type } from '../../../test/taps';
 
@@ -129,16 +129,22 @@ describe('thresholds', () => {
     expect(callsOf(api, 'setThreshold')).toEqual([]);
   });
 
-  it('are online only, and keep what was typed', async () => {
-    const { api, open } = yardFor('supervisor');
+  it('are online only, and a save that got half way can still be undone', async () => {
+    const { api, center, session, open } = yardFor('supervisor');
     await open('/more/admin/thresholds');
 
     await type('Arrived is late after', '45');
-    api.fail('unreachable', { only: 'setThreshold' });
+    await type('Free time', '90');
+    api.fail('unreachable', { only: 'editCenter', times: 1 });
     await press('Save');
-
     await screen.findByText(/Admin is online only/);
-    expect(screen.getByLabelText('Arrived is late after')).toHaveDisplayValue('45');
+    expect(screen.getByLabelText('Free time')).toHaveDisplayValue('90');
+
+    await type('Arrived is late after', '60');
+    await waitFor(() => expect(screen.queryByText(/offline/i)).toBeNull());
+    await press('Save');
+    await screen.findByRole('heading', { name: 'Admin' });
+    expect(limitFor('arrived', await session.yard.thresholds(center.id))).toBe(60);
   });
 });
 
