@@ -65,7 +65,7 @@ export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
       {access.granted && decoder.isSuccess && (
         <CameraView
           facing="back"
-          // A torch asked for before the camera runs stays dark.
+          // Starting the camera can put out a torch that was lit before it.
           enableTorch={torch && camera === 'ready'}
           barcodeScannerSettings={QR_ONLY}
           onBarcodeScanned={({ data }) => latestOnScan.current(data)}

@@ -30,15 +30,21 @@ const useDockChoice = ({ control, docks, tripId }: DockFieldProps) => {
   const isBusy = ({ use }: DockState) => Number(use !== 'free');
   const states = dockStates(docks, others).sort((a, b) => isBusy(a) - isBusy(b));
   const chosen = states.find(({ dock }) => dock.id === field.value);
-  return { states, chosen, choose: field.onChange, error: fieldState.error?.message };
+  return {
+    states,
+    chosen,
+    choose: field.onChange,
+    attach: field.ref,
+    error: fieldState.error?.message,
+  };
 };
 
 /** Every dock at one tap. A busy one is never refused, since a phone with no signal cannot know. */
 export const DockField = (props: DockFieldProps) => {
   const styles = useStyles();
-  const { states, chosen, choose, error } = useDockChoice(props);
+  const { states, chosen, choose, attach, error } = useDockChoice(props);
   return (
-    <Field label="Dock" required error={error}>
+    <Field ref={attach} label="Dock" required error={error}>
       {states.length === 0 && (
         <Banner message="This center has no docks yet. A supervisor adds them in Admin." />
       )}

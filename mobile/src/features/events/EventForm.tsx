@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { FormProblem } from '../../components/form/FormProblem';
 import { Screen } from '../../components/Screen';
 import { useProjectedTrip } from '../sync/queuedEvents';
+import { TripMarks } from '../trips/TripMarks';
 import { BusyDockWarning } from './DockField';
 import { EventCaveat } from './EventCaveat';
 import { EventFields } from './EventFields';
@@ -51,7 +52,9 @@ export const EventForm = ({ title, trip, typeKey: openedAs, setup }: EventFormPr
         </>
       }
     >
-      <UnitCard trip={trip} />
+      <UnitCard trip={trip}>
+        <TripMarks trip={trip} />
+      </UnitCard>
       {stage !== 'saving' && <EventCaveat trip={projected} typeKey={typeKey} />}
       <EventFields
         control={control}

@@ -28,7 +28,7 @@ interface PhotoFieldProps {
 export const PhotoField = ({ control, required, busy, onBusy }: PhotoFieldProps) => {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name: 'photos' });
-  const { value: photos, onChange } = field;
+  const { value: photos, onChange, ref: attach } = field;
   const access = useCameraAccess({ askAtOnce: required });
   const [camera, setCamera] = useState<'unused' | 'open' | 'closed'>('unused');
   const [problem, setProblem] = useState<string>();
@@ -63,6 +63,7 @@ export const PhotoField = ({ control, required, busy, onBusy }: PhotoFieldProps)
 
   return (
     <Field
+      ref={attach}
       label={photos.length ? `Photos (${photos.length} of ${LIMITS.photosPerEvent})` : 'Photos'}
       required={required}
       error={problem ?? fieldState.error?.message}

@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { CodeInput } from '../../features/capture/CodeInput';
@@ -14,8 +14,9 @@ export const CaptureScreen = () => {
   const inFront = useIsFocused();
   // Kept here, so that at night it stays on from one truck to the next.
   const [torch, setTorch] = useState(false);
-  useFocusEffect(lookup.reset);
-  const { trip, choices, typing } = lookup;
+  const { trip, choices, typing, reset } = lookup;
+  // Cleared on leaving, so that the way back from Save leads straight to the scanner.
+  useFocusEffect(useCallback(() => reset, [reset]));
   const scanning = !typing && choices.length === 0;
 
   return (
@@ -28,7 +29,7 @@ export const CaptureScreen = () => {
             icon="scan-outline"
             variant="outline"
             size="medium"
-            onPress={lookup.reset}
+            onPress={reset}
           />
         )
       }

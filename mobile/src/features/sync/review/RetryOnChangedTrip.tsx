@@ -16,12 +16,11 @@ export const RetryOnChangedTrip = ({ op, onClose }: DecisionProps) => {
   });
   const record = read.isFetchedAfterMount && read.isSuccess ? read.data : undefined;
   const decision = useDecision(() => queue.retry(op.id, { trip: record?.trip }), onClose);
-  const title = `What changed on ${op.trip.code}`;
 
   if (!record) {
     return (
       <Dialog
-        title={title}
+        title="What changed"
         confirmLabel="Look again"
         busy={read.isFetching}
         error={read.error?.message}
@@ -35,10 +34,10 @@ export const RetryOnChangedTrip = ({ op, onClose }: DecisionProps) => {
 
   const { status } = record.trip;
   const message = statusesAccepting(op.payload.type_key).includes(status)
-    ? `If “${op.type_label}” still stands, send it again. It keeps its original time.`
-    : `The trip is ${STATUS_NAMES[status]}, so “${op.type_label}” would be refused again. You can keep it as a note instead.`;
+    ? `If “${op.type_label}” still stands for ${op.trip.code}, send it again. It keeps its original time.`
+    : `${op.trip.code} is ${STATUS_NAMES[status]}, so “${op.type_label}” would be refused again. You can keep it as a note instead.`;
   return (
-    <Dialog title={title} message={message} confirmLabel="Send again" {...decision}>
+    <Dialog title="What changed" message={message} confirmLabel="Send again" {...decision}>
       <WhatChanged record={record} since={op.trip} />
     </Dialog>
   );
