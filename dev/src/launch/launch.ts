@@ -20,8 +20,8 @@ const answers = (url: string) =>
   );
 
 /**
- * Starts a package's program and waits until it answers at `readyAt`. Its chatter is shown only
- * from then on, its errors always. If it ends, everything else does too.
+ * Starts a package's program and waits until it answers at `readyAt`. Its chatter is shown from
+ * then until it is stopped, its errors always. If it ends, everything else does too.
  */
 export const keepRunning = async (
   [program, ...args]: [string, ...string[]],
@@ -41,7 +41,7 @@ export const keepRunning = async (
 
   child.stdout.resume();
   while (!(await answers(readyAt))) await pause(200);
-  child.stdout.pipe(process.stdout);
+  child.stdout.on('data', (text: Buffer) => void (stopping ?? process.stdout.write(text)));
 };
 
 /** Runs a development entry point until Ctrl-C. */

@@ -1,4 +1,12 @@
-import { MINUTE, instantAt, localDay, type Center, type Dock, type Trip } from '@outgate/domain';
+import {
+  DAY,
+  MINUTE,
+  instantAt,
+  localDay,
+  type Center,
+  type Dock,
+  type Trip,
+} from '@outgate/domain';
 import type { NewEvent } from '@outgate/domain/schemas';
 import type { CallsAt, YardHost } from './host.ts';
 import type { Story, Twist } from './stories.ts';
@@ -14,6 +22,9 @@ export interface Crew {
 
 /** When something is done, how, and the twist that calls for it if it is not routine. */
 type Beat = [time: number, act: (time: number) => Promise<{ trip: Trip }>, twist?: Twist];
+
+/** Photos take most of the time, so older trips share one small picture of their unit. */
+const OLD_PHOTO = { seal_no: null, width: 320 };
 
 export const assign = async ({ center, traffic }: Crew, story: Story) => {
   const { tardiness, ...unit } = story.unit;
@@ -51,7 +62,7 @@ export const actOut = async (crew: Crew, story: Story, trip: Trip, now: number) 
     const photo = {
       id: host.newId(),
       trip_id: trip.id,
-      file: await host.photoOf({ ...trip, seal_no }),
+      file: await host.photoOf({ ...story.unit, ...(time < now - DAY ? OLD_PHOTO : { seal_no }) }),
     };
     const { path } = await operations(time).uploadPhoto(photo);
     return event(type_key, { seal_no, photo_paths: [path] })(time);
@@ -77,8 +88,7 @@ export const actOut = async (crew: Crew, story: Story, trip: Trip, now: number) 
   const correctBill = (time: number) =>
     traffic(time).correctBilling(trip.id, { amount_minor, reason: 'Typed one zero too many' });
 
-  // Drawing is the slow part, so of the past only departures, which need a photo, get one.
-  const arrive = departed > now ? photographed('arrival', null) : event('arrival', {});
+  const arrive = departed > now - DAY ? photographed('arrival', null) : event('arrival', {});
   const beats: Beat[] = [
     [assigned + 15 * MINUTE, changeDriver, 'driverChanged'],
     [assigned + 40 * MINUTE, cancel, 'cancelled'],

@@ -5,7 +5,6 @@ import { OPERATOR } from '@outgate/backend/services/admin/author.ts';
 import { addCenter } from '@outgate/backend/services/admin/centers.ts';
 import { addDocks } from '@outgate/backend/services/admin/docks.ts';
 import { addUser } from '@outgate/backend/services/admin/people.ts';
-import { tripAnnouncer } from '@outgate/backend/services/live/announcer.ts';
 import { storePhoto } from '@outgate/backend/services/photos.ts';
 import { changeTrip, type TripParts } from '@outgate/backend/services/trips/changeTrip.ts';
 import { createTrip } from '@outgate/backend/services/trips/createTrip.ts';
@@ -39,7 +38,8 @@ const serviceCalls = (parts: Stores & TripParts, caller: Caller): TripCalls => {
 
 /** Makes the sample yard through the server's own services, handing each call its clock. */
 export const serverHost = (stores: Stores): YardHost => {
-  const announcer = tripAnnouncer(stores.pool, console);
+  // Nobody is watching yet.
+  const announcer = { add: () => {}, finished: async () => {} };
   const partsAt = (time: number) => ({
     ...stores,
     announcer,

@@ -29,7 +29,7 @@ export interface Story {
 
 /** The yard as it stands: each trip's status, its minutes in it, and what befell it. */
 const ON_BOARD: [YardStatus, number, Twist?][] = [
-  ['loading', 38, 'wrongDock'],
+  ['loading', 28, 'wrongDock'],
   ['loading', 104, 'damage'],
   ['loaded', 12, 'sealReplaced'],
   ['loading', 9],
@@ -43,7 +43,7 @@ const ON_BOARD: [YardStatus, number, Twist?][] = [
   ['assigned', 138],
   ['departed', 35, 'wrongSeal'],
   ['assigned', 4],
-  ['departed', 80, 'billingTypo'],
+  ['departed', 130, 'billingTypo'],
   ['arrived', 3],
   ['assigned', 95, 'cancelled'],
 ];

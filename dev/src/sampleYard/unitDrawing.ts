@@ -2,6 +2,7 @@ export interface UnitLook {
   carrier: string;
   unit_plate: string;
   seal_no: string | null;
+  width?: number;
 }
 
 const LIVERIES = ['#B42318', '#175CD3', '#067647', '#DC6803', '#344054', '#6941C6'];
@@ -42,10 +43,10 @@ const DOORS = [
 ].join('');
 
 /** The back of a trailer in a yard, with its carrier, plate and seal, as an SVG picture. */
-export const unitDrawing = ({ carrier, unit_plate, seal_no }: UnitLook) =>
+export const unitDrawing = ({ carrier, unit_plate, seal_no, width = 640 }: UnitLook) =>
   [
-    '<svg xmlns="http://www.w3.org/2000/svg" width="640" height="480" viewBox="0 0 640 480"',
-    ' font-family="sans-serif" font-weight="bold" text-anchor="middle">',
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width * 0.75}"`,
+    ' viewBox="0 0 640 480" font-family="sans-serif" font-weight="bold" text-anchor="middle">',
     YARD,
     UNDERCARRIAGE,
     DOORS,

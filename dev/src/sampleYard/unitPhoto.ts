@@ -7,8 +7,12 @@ const ANY_UNIT: UnitLook = {
   seal_no: 'S-1001',
 };
 
+const taken = new Map<string, Promise<Buffer<ArrayBuffer>>>();
+
 /** The drawing of a unit as a JPEG file, which is what a camera would give. */
-export const unitPhoto = (look = ANY_UNIT) =>
-  sharp(Buffer.from(unitDrawing(look)))
-    .jpeg()
-    .toBuffer();
+export const unitPhoto = (look = ANY_UNIT) => {
+  const drawing = unitDrawing(look);
+  const photo = taken.get(drawing) ?? sharp(Buffer.from(drawing)).jpeg().toBuffer();
+  taken.set(drawing, photo);
+  return photo;
+};
