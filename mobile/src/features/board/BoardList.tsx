@@ -34,6 +34,8 @@ export const BoardList = ({ groups, header, refreshControl }: BoardListProps) =>
         </View>
       )}
       stickySectionHeadersEnabled
+      // Android's clipping and sticky headings do not work together.
+      removeClippedSubviews={false}
       initialNumToRender={7}
       windowSize={7}
       refreshControl={refreshControl}

@@ -30,7 +30,7 @@ export const DockTile = ({ state: { dock, use, trips } }: DockTileProps) => {
   return (
     <Card role="group" aria-label={dock.label} style={styles.tile}>
       <View accessible style={styles.head}>
-        <Txt variant="title" style={styles.label}>
+        <Txt variant={dock.label.length > 8 ? 'strong' : 'title'} style={styles.label}>
           {dock.label}
         </Txt>
         <Pill label={DOCK_USE_NAMES[use]} tone={TONES[use]} />
@@ -77,7 +77,7 @@ const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
     padding: space.xs,
     paddingLeft: space.sm,
   },
-  label: { flexShrink: 1 },
+  label: { maxWidth: '100%' },
   bay: {
     flexGrow: 1,
     gap: 3,

@@ -70,7 +70,7 @@ const useStyles = themedStyles(({ colors, space }) => ({
   card: { gap: space.sm, paddingVertical: space.md },
   narrow: { paddingHorizontal: space.md },
   facts: { gap: 2 },
-  code: { flexShrink: 1 },
+  code: { maxWidth: '100%' },
   // Wide enough that a column's footers all take two lines, or all take one.
   whereabouts: { minWidth: 112, maxWidth: '100%' },
   ends: {

@@ -160,7 +160,7 @@ describe('an edit', () => {
 
     await screen.findByText(/Irene edited it while you had it open/);
     expect(screen.getByText('Theirs')).toBeOnTheScreen();
-    expect(screen.getAllByText('Yours will replace it')).toHaveLength(1);
+    expect(screen.getByText(/Yours will replace it/)).toHaveTextContent(/Mine$/);
     expect(stored(api)[0].trip.carrier).toBe('Theirs');
 
     await press('Save my changes');

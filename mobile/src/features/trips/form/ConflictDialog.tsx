@@ -1,9 +1,9 @@
-import { FIELD_NAMES, STATUS_NAMES, differences, fieldValueText } from '@outgate/domain';
+import { STATUS_NAMES, differences, fieldValueText } from '@outgate/domain';
 import { Card } from '../../../components/Card';
 import { Dialog } from '../../../components/Dialog';
-import { Facts } from '../../../components/Facts';
 import { Txt } from '../../../components/Txt';
 import { useYard } from '../../yard/useYard';
+import { FieldChangeLine } from '../FieldChangeLine';
 import type { EditConflict } from './useTripEdit';
 import { planOf } from './useTripForm';
 
@@ -35,24 +35,16 @@ export const ConflictDialog = ({ seen, latest, mine, onSave, onClose }: Conflict
       }}
       onClose={onClose}
     >
-      {differences(seen, planOf(latest.trip)).map(({ field, from, to }) => {
-        const clash = mine.find((change) => change.field === field && change.to !== to);
-        const text = (value: typeof to) => fieldValueText(field, value, timezone);
+      {differences(seen, planOf(latest.trip)).map((theirs) => {
+        const clash = mine.find(({ field, to }) => field === theirs.field && to !== theirs.to);
         return (
-          <Card key={field} variant="quiet">
-            <Txt variant="strong">{FIELD_NAMES[field]}</Txt>
-            <Facts
-              facts={[
-                { label: 'Was', value: text(from) },
-                { label: 'Now', value: text(to) },
-                {
-                  label: 'Yours will replace it',
-                  value: clash && text(clash.to),
-                  tone: 'accent',
-                  wide: true,
-                },
-              ]}
-            />
+          <Card key={theirs.field} variant="quiet">
+            <FieldChangeLine {...theirs} />
+            {clash && (
+              <Txt variant="smallBold" tone="accent">
+                Yours will replace it: {fieldValueText(clash.field, clash.to, timezone)}
+              </Txt>
+            )}
           </Card>
         );
       })}

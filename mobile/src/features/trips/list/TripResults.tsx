@@ -36,7 +36,7 @@ export const TripResults = ({ search, refreshControl, onClearFilters }: TripResu
   );
   const partial = (
     <Txt variant="small" tone="second">
-      With no signal, only the trips on Board can be found.
+      Showing only the trips on Board.
     </Txt>
   );
   const more = (

@@ -13,14 +13,14 @@ import { WaitClock } from '../WaitClock';
 
 /** Each column's heading and its share of the width. */
 const COLUMNS = {
-  Trip: { flex: 12 },
-  Status: { flex: 13 },
-  'In status': { flex: 14 },
-  Unit: { flex: 11 },
-  'Carrier and driver': { flex: 20 },
-  Destination: { flex: 19 },
-  Dock: { flex: 6 },
-  'Planned loading': { flex: 14 },
+  Trip: { flex: 12, minWidth: 88 },
+  Status: { flex: 13, minWidth: 100 },
+  'In status': { flex: 14, minWidth: 120 },
+  Unit: { flex: 11, minWidth: 84 },
+  'Carrier and driver': { flex: 19 },
+  Destination: { flex: 19, minWidth: 84 },
+  Dock: { flex: 7, minWidth: 40 },
+  'Planned loading': { flex: 14, minWidth: 80 },
 };
 
 /** The headings of the wide list, which stay above it as it scrolls. */
@@ -73,7 +73,7 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
       <Txt variant="small" numberOfLines={2} style={COLUMNS.Destination}>
         {trip.destination}
       </Txt>
-      <Txt variant="smallBold" numberOfLines={2} style={COLUMNS.Dock}>
+      <Txt variant="smallBold" numberOfLines={1} style={COLUMNS.Dock}>
         {trip.dock_label}
       </Txt>
       <Txt variant="small" tone="second" style={COLUMNS['Planned loading']}>

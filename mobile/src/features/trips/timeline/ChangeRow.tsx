@@ -1,6 +1,6 @@
-import { CHANGE_NAMES, FIELD_NAMES, fieldValueText, type TripChange } from '@outgate/domain';
+import { CHANGE_NAMES, type TripChange } from '@outgate/domain';
 import { Txt } from '../../../components/Txt';
-import { useYard } from '../../yard/useYard';
+import { FieldChangeLine } from '../FieldChangeLine';
 import { TimelineRow } from './TimelineRow';
 
 const LOOKS = {
@@ -15,27 +15,24 @@ interface ChangeRowProps {
 }
 
 /** An edit or a correction with each field before and after, or the cancellation. */
-export const ChangeRow = ({ change, last }: ChangeRowProps) => {
-  const { timezone } = useYard().center;
-  return (
-    <TimelineRow
-      title={CHANGE_NAMES[change.kind]}
-      {...LOOKS[change.kind]}
-      at={change.made_at}
-      by={change.made_by_name}
-      last={last}
-    >
-      {change.fields.map(({ field, from, to }) => (
-        <Txt key={field} variant="small" tone="second" selectable>
-          {FIELD_NAMES[field]}: {fieldValueText(field, from, timezone)} →{' '}
-          <Txt variant="smallBold">{fieldValueText(field, to, timezone)}</Txt>
-        </Txt>
-      ))}
-      {change.reason !== null && (
-        <Txt variant="small" tone="second" selectable>
-          Reason: {change.reason}
-        </Txt>
-      )}
-    </TimelineRow>
-  );
-};
+export const ChangeRow = ({
+  change: { kind, fields, reason, made_at, made_by_name },
+  last,
+}: ChangeRowProps) => (
+  <TimelineRow
+    title={CHANGE_NAMES[kind]}
+    {...LOOKS[kind]}
+    at={made_at}
+    by={made_by_name}
+    last={last}
+  >
+    {fields.map((change) => (
+      <FieldChangeLine key={change.field} {...change} />
+    ))}
+    {reason !== null && (
+      <Txt variant="small" tone="second" selectable>
+        Reason: {reason}
+      </Txt>
+    )}
+  </TimelineRow>
+);
