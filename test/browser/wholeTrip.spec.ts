@@ -1,13 +1,7 @@
+import { takePhoto, tap } from './support/gate.ts';
 import { DESK, expect, openTab, test } from './support/journey.ts';
 
-const press = (page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const type = (page, name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
-
-const takePhoto = async (page) => {
-  await press(page, 'Take photo');
-  await press(page, 'Shutter');
-  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
-};
 
 test('Traffic and Operations take a trip through all six statuses, while a supervisor watches', async ({
   openAs,
@@ -30,46 +24,46 @@ test('Traffic and Operations take a trip through all six statuses, while a super
     await type(office, 'Unit plate', 'abc-123');
     await type(office, 'Driver name', 'Lucía Herrera');
     await office.getByLabel('Planned loading time').fill('2030-01-07T10:00');
-    await press(office, 'Create trip');
+    await tap(office, 'Create trip');
     await expectOnWall('Assigned');
   });
 
   await test.step('Arrived', async () => {
     await gate.getByRole('button', card).click();
-    await press(gate, 'Register arrival');
+    await tap(gate, 'Register arrival');
     await takePhoto(gate);
-    await press(gate, 'Save');
+    await tap(gate, 'Save');
     await expectOnWall('Arrived');
   });
 
   await test.step('Loading', async () => {
-    await press(gate, 'Start loading');
+    await tap(gate, 'Start loading');
     await gate.getByRole('radio', { name: 'D2' }).click();
-    await press(gate, 'Save');
+    await tap(gate, 'Save');
     await expectOnWall('Loading');
   });
 
   await test.step('Loaded', async () => {
-    await press(gate, 'End loading');
+    await tap(gate, 'End loading');
     await type(gate, 'Pallet count', '24');
     await type(gate, 'Seal number', 'S-7781');
-    await press(gate, 'Save');
+    await tap(gate, 'Save');
     await expectOnWall('Loaded');
   });
 
   await test.step('Billed', async () => {
-    await press(office, 'Record billing');
+    await tap(office, 'Record billing');
     await type(office, 'Document number', 'F-2031');
     await type(office, 'Amount', '1250');
-    await press(office, 'Save billing');
+    await tap(office, 'Save billing');
     await expectOnWall('Billed');
   });
 
   await test.step('Departed', async () => {
-    await press(gate, 'Register departure');
+    await tap(gate, 'Register departure');
     await type(gate, 'Outgoing seal number', 's 7781');
     await takePhoto(gate);
-    await press(gate, 'Save');
+    await tap(gate, 'Save');
     await expectOnWall('Departed');
   });
 
