@@ -30,8 +30,10 @@ export const createLedger = (server: MemoryApi) => {
     const lostItsFooting = earlierThan(entry).some(
       (earlier) => earlier.withdrawn || copiesOf(earlier)[0]?.voided,
     );
-    const capturedAgain = earlierThan(entry).some(
-      ({ everFailed, typeKey }) => everFailed && typeKey === entry.typeKey,
+    // A person retried a failed event after they had captured it again, or gone back a step.
+    const wentBack = recordOf(entry).events.some(({ voided }) => voided);
+    const overtakenByRetry = earlierThan(entry).some(
+      ({ everFailed, typeKey }) => everFailed && (typeKey === entry.typeKey || wentBack),
     );
     const impossibleTime =
       ofTrip.some(({ clockError }) => clockError !== 0) ||
@@ -39,7 +41,7 @@ export const createLedger = (server: MemoryApi) => {
     const isReal =
       op.remedy === 'time'
         ? impossibleTime
-        : changedUnseen || lostItsFooting || capturedAgain || entry.guessed;
+        : changedUnseen || lostItsFooting || overtakenByRetry || entry.guessed;
     assert(
       isReal && op.remedy !== 'photo',
       `${entry.typeKey} failed over no conflict: ${op.last_error}`,
@@ -75,11 +77,12 @@ export const createLedger = (server: MemoryApi) => {
     const photos = op.photo_ids.map((id) => entry.phone.disk.photos.get(id)?.uri);
     assert.deepEqual(photos, entry.photos, 'queued without its photos');
     if (op.state === 'failed') requireRealConflict(op);
-    else
+    else {
       assert(
         lane[0].state === 'failed' && !isOtherEvent(entry.typeKey),
         'left waiting for nothing',
       );
+    }
     count(op.state === 'failed' ? 'failed' : 'waitingBehindFailure');
   };
 
@@ -96,11 +99,15 @@ export const createLedger = (server: MemoryApi) => {
       if (!entry || !stepOf(event.type_key)) return;
       writes.push({ tripId: entry.tripId, version: event.trip_version, by: entry.phone });
       // The rest of that phone's queue for the trip follows on from here.
-      for (const other of laneOf(entry))
+      for (const other of laneOf(entry)) {
         other.versionKnown = Math.max(other.versionKnown, event.trip_version);
+      }
     },
 
-    failed: requireRealConflict,
+    failed: (op) => {
+      entries.get(op.id).everFailed = true;
+      requireRealConflict(op);
+    },
 
     /** Every saved event is stored once with its photos, or in plain sight over a real conflict. */
     audit: () => {

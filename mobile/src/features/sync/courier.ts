@@ -33,7 +33,7 @@ const setback = (op: PendingOp, error: unknown): Partial<PendingOp> => {
     last_error: error instanceof Error ? error.message : String(error),
   };
   if (error instanceof UnusablePhoto) {
-    const photo_ids = op.photo_ids.filter((id) => id !== error.photoId);
+    const photo_ids = [...op.photo_ids.filter((id) => id !== error.photoId), error.photoId];
     return { ...tried, state: 'failed', remedy: 'photo', photo_ids };
   }
   return isFinal(error) ? { ...tried, state: 'failed', remedy: remedyFor(error) } : tried;

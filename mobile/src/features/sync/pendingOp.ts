@@ -35,7 +35,7 @@ export interface PendingOp {
   state: 'pending' | 'failed';
   attempts: number;
   last_error: string | null;
-  /** What a retry has to change, when the same request would only fail again. */
+  /** What a retry must change not to fail again. The photo to leave out is put last in its list. */
   remedy: 'version' | 'time' | 'photo' | null;
   /** Rises from each op to the next, whatever the clock does, and so gives the queue its order. */
   created_at: Instant;

@@ -85,7 +85,11 @@ export const createQueue = (parts: QueueParts) => {
   };
 
   const revive = async (id: string, change: (op: PendingOp) => Partial<PendingOp>) => {
-    await store.amend(id, (op) => ({ ...UNTROUBLED, ...change(op) }));
+    await store.amend(id, (op) => ({
+      ...UNTROUBLED,
+      photo_ids: op.remedy === 'photo' ? op.photo_ids.slice(0, -1) : op.photo_ids,
+      ...change(op),
+    }));
     wake();
   };
 
