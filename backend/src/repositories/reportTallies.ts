@@ -27,11 +27,6 @@ const listing = (source: string, order: string, columns: string) => `json_build_
     JOIN trips USING (id) ORDER BY ${order}`)}
 )`;
 
-const histogramOf = (stage: OpenStatus) =>
-  `'${stage}', coalesce(json_object_agg(${stage}, count) FILTER (WHERE ${stage} IS NOT NULL), '{}')`;
-
-const STAGES = OPEN_STATUSES.join();
-
 const visitTally = (freeMinutes: string) => `
   count(*) AS trips,
   coalesce(sum(pallet_count), 0) AS pallets,
@@ -47,7 +42,6 @@ const TALLY_TRIPS = `
     SELECT carrier, status, currency, sum(amount_minor) AS amount_minor, ${visitTally('$6')}
     FROM counted GROUP BY carrier, status, currency
   ),
-  stages AS (SELECT ${STAGES}, count(*) FROM counted GROUP BY GROUPING SETS (${STAGES})),
   late AS (
     SELECT id, status AS stage, minutes_between(status_since, $7) AS minutes
     FROM trips JOIN thresholds USING (center_id, status)
@@ -75,7 +69,6 @@ const TALLY_TRIPS = `
   SELECT
     ${list('TABLE visits')} AS visits,
     ${list('TABLE billed')} AS billed,
-    (SELECT json_build_object(${OPEN_STATUSES.map(histogramOf).join()}) FROM stages) AS stage_minutes,
     (SELECT json_object_agg(day, count) FROM departures) AS departures_by_day,
     ${countsBy('stage', 'late')} AS late_now_by_stage,
     ${countsBy('unnest(over_limit)', 'overrun')} AS over_limit_by_stage,
@@ -83,11 +76,26 @@ const TALLY_TRIPS = `
     ${listing('overrun', 'minutes DESC, id', 'stage, minutes')} AS over_limit,
     ${listing('flagged', 'left_at DESC, id DESC', 'day, expected_seal, seal_no')} AS flagged`;
 
-/** One statement, so that all that is said of the report's trips is of the same moment. */
+/** One statement, so that these counts agree with each other while trips move. */
 export const tallyTrips = async (db: Db, scope: ReportScope) => {
   const values = [...countedValues(scope), scope.center.free_minutes, scope.now];
   const { rows } = await db.query(TALLY_TRIPS, values);
-  return rows[0] as Omit<ReportTallies, 'events' | 'departed_before'>;
+  return rows[0] as Omit<ReportTallies, 'stage_minutes' | 'events' | 'departed_before'>;
+};
+
+const histogramOf = (stage: OpenStatus) =>
+  `'${stage}', coalesce(json_object_agg(${stage}, count) FILTER (WHERE ${stage} IS NOT NULL), '{}')`;
+
+const STAGES = OPEN_STATUSES.join();
+
+export const tallyStages = async (db: Db, scope: ReportScope) => {
+  const { rows } = await db.query(
+    `WITH ${COUNTED}
+     SELECT json_build_object(${OPEN_STATUSES.map(histogramOf).join()}) AS stage_minutes
+     FROM (SELECT ${STAGES}, count(*) FROM counted GROUP BY GROUPING SETS (${STAGES})) stages`,
+    countedValues(scope),
+  );
+  return rows[0] as Pick<ReportTallies, 'stage_minutes'>;
 };
 
 export const tallyDepartures = async (db: Db, center: Center, period: EarlierPeriod) => {

@@ -4,15 +4,20 @@ import type { ReportRange } from '@outgate/domain/schemas';
 import pLimit from 'p-limit';
 import type { Parts } from '../core/parts.ts';
 import { listEventTypes } from '../repositories/eventTypes.ts';
-import { tallyDepartures, tallyEvents, tallyTrips } from '../repositories/reportTallies.ts';
+import {
+  tallyDepartures,
+  tallyEvents,
+  tallyStages,
+  tallyTrips,
+} from '../repositories/reportTallies.ts';
 import { listTripBatches, readTripBatch } from '../repositories/reportTrips.ts';
 import { listThresholds } from '../repositories/thresholds.ts';
 import { requireCenter, type Caller } from './access.ts';
 
 type ReportParts = Pick<Parts, 'pool' | 'clock'>;
 
-// However many are asked for, reports share two connections and files one. The rest are the yard's.
-const reportTurn = pLimit(2);
+// However many are asked for, reports share three of the pool's connections, and files one.
+const reportTurn = pLimit(3);
 const fileTurn = pLimit(1);
 
 /** Few enough that writing their lines never holds up another request for long. */
@@ -33,12 +38,13 @@ const scopeOf = async (
 
 export const readReport = async (parts: ReportParts, caller: Caller, range: ReportRange) => {
   const scope = await scopeOf(parts, caller, range);
-  const [trips, events, departed_before] = await Promise.all([
+  const [trips, stages, events, departed_before] = await Promise.all([
     reportTurn(() => tallyTrips(parts.pool, scope)),
+    reportTurn(() => tallyStages(parts.pool, scope)),
     reportTurn(() => tallyEvents(parts.pool, scope.center, scope)),
     reportTurn(() => tallyDepartures(parts.pool, scope.center, periodBefore(scope))),
   ]);
-  return reportFrom({ ...trips, events, departed_before }, scope);
+  return reportFrom({ ...trips, ...stages, events, departed_before }, scope);
 };
 
 /**
