@@ -142,13 +142,15 @@ describe('a stranger or a deactivated person', () => {
     expect([...mailsTo('nobody@example.com'), ...mailsTo(former.email)]).toEqual([]);
   });
 
-  it('cannot be told by the wait, since the page does not wait for a colleague’s mail', async () => {
-    const stalled = await startTestServer({
-      parts: { mailer: { check: async () => {}, send: () => new Promise(() => {}) } },
-    });
-    onTestFinished(stalled.close);
-    const { user } = await stalled.signIn('traffic', await stalled.addCenter());
-    expect((await signInVisit(stalled, user.external_subject).ask()).status).toBe(200);
+  it('cannot be told by the wait, since a colleague’s mail is begun only after the page', async () => {
+    const steps = [];
+    const mailer = { check: async () => {}, send: async () => void steps.push('mail') };
+    const watched = await startTestServer({ parts: { mailer } });
+    onTestFinished(watched.close);
+    watched.app.addHook('onSend', async () => void steps.push('page'));
+    const { user } = await watched.signIn('traffic', await watched.addCenter());
+    await signInVisit(watched, user.external_subject).ask();
+    await expect.poll(() => steps).toEqual(['page', 'mail']);
   });
 
   it('is told, like everyone, when the mail server is down', async () => {

@@ -10,7 +10,7 @@ import { renderPage } from '../core/views.ts';
 import { VIEWS_FOLDER, WEB_FONTS_FOLDER } from '../folders.ts';
 import { refusalFor, refuseUnknownAddress } from '../middlewares/errors.ts';
 import { allowContent, SELF } from '../middlewares/security.ts';
-import { codeLifeLeft, redeemCode, sendCode, type Attempt } from '../services/signIn/codes.ts';
+import { codeLifeLeft, redeemCode, sendCode } from '../services/signIn/codes.ts';
 import { CODE_LIFE } from '../services/signIn/limits.ts';
 
 const PHONE_APP = 'outgate://signed-in';
@@ -40,7 +40,12 @@ const orRefusal = <Result>(work: Promise<Result>) =>
     throw failure;
   });
 
-const show = (reply: FastifyReply, page: string, facts: object, refusal?: Refusal | void) =>
+const countdown = (lifeLeft: number) => ({
+  secondsLeft: Math.ceil(lifeLeft / 1000),
+  secondsInAll: CODE_LIFE / 1000,
+});
+
+const show = (reply: FastifyReply, page: string, facts: object, refusal?: Refusal) =>
   reply
     .code(refusal?.status ?? 200)
     .type('text/html; charset=utf-8')
@@ -57,11 +62,6 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
   const link = linkSchema(returns);
   const emailForm = link.extend({ email: z.string().catch('') });
   const codeForm = link.extend({ email: emailField, code: z.string().catch('') });
-
-  const countdown = async (attempt: Attempt) => ({
-    secondsLeft: Math.ceil((await codeLifeLeft(parts, attempt)) / 1000),
-    secondsInAll: CODE_LIFE / 1000,
-  });
 
   const own = [SELF];
   // Browsers hold the redirect that answers a form to form-action too.
@@ -97,7 +97,10 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
     if (email.error) return show(reply, 'email', body, refusalFor(email.error, reply.request));
     const attempt = { ...body, email: email.data };
     const refusal = await orRefusal(sendCode(parts, attempt));
-    const time = await countdown(attempt);
+    // With no further wait, so that the page has left before any mail is begun.
+    if (!refusal) return show(reply, 'code', { ...attempt, ...countdown(CODE_LIFE) });
+
+    const time = countdown(await codeLifeLeft(parts, attempt));
     // When a second code is refused, the first may still be entered.
     return show(reply, time.secondsLeft ? 'code' : 'email', { ...attempt, ...time }, refusal);
   });
@@ -105,7 +108,7 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
   app.post('/code', { schema: { body: codeForm } }, async ({ body }, reply) => {
     const grant = await orRefusal(redeemCode(parts, body, body.code));
     if (grant instanceof Refusal) {
-      return show(reply, 'code', { ...body, ...(await countdown(body)) }, grant);
+      return show(reply, 'code', { ...body, ...countdown(await codeLifeLeft(parts, body)) }, grant);
     }
     const answer = new URLSearchParams({ grant, state: body.state }).toString();
     return reply

@@ -12,13 +12,21 @@ types.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 
+const SESSION_SETTINGS = [
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  // Compiling a plan takes longer than any of our queries takes to run.
+  'jit=off',
+  // Frees the locks of a server that vanished from the network in mid-transaction.
+  'idle_in_transaction_session_timeout=60s',
+];
+
 export const openPool = (connectionString: string): pg.Pool => {
   const pool = new pg.Pool({
     connectionString,
     types,
     application_name: 'outgate',
-    // Compiling a plan takes longer than any of our queries takes to run.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     // Under the app's 15 s, so that it hears a 503 rather than silence.
     connectionTimeoutMillis: 10_000,
     // Prepared statements live in their connection, so keep it through a quiet spell.

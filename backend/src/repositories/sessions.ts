@@ -1,25 +1,25 @@
-import type { Center, Identity, Instant, User } from '@outgate/domain';
+import type { Identity, Instant } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 
-export const findIdentity = async (
-  db: Db,
-  tokenHash: Buffer,
-  now: Date,
-): Promise<Identity | undefined> => {
-  const { rows } = await db.query<Omit<User, 'center_ids'> & { centers: Center[] }>({
+/** Runs on every request, so it is prepared, and comes back as one value to parse. */
+export const findIdentity = async (db: Db, tokenHash: Buffer, now: Date) => {
+  const { rows } = await db.query<{ identity: Identity }>({
     name: 'find-identity',
     text: `
-      SELECT u.id, u.external_subject, u.name, u.role, u.active,
-        (SELECT coalesce(json_agg(c ORDER BY c.name), '[]')
-         FROM user_centers m JOIN centers c ON c.id = m.center_id
-         WHERE m.user_id = u.id AND c.active) AS centers
-      FROM sessions s JOIN users u ON u.id = s.user_id
+      SELECT json_build_object(
+        'user', json_build_object('id', u.id, 'external_subject', u.external_subject,
+          'name', u.name, 'role', u.role, 'active', u.active, 'center_ids', coalesce(own.ids, '[]')),
+        'centers', coalesce(own.centers, '[]')
+      ) AS identity
+      FROM sessions s JOIN users u ON u.id = s.user_id, LATERAL (
+        SELECT json_agg(c.id ORDER BY c.name) AS ids, json_agg(c ORDER BY c.name) AS centers
+        FROM user_centers m JOIN centers c ON c.id = m.center_id
+        WHERE m.user_id = u.id AND c.active
+      ) own
       WHERE s.token_hash = $1 AND s.expires_at > $2 AND u.active`,
     values: [tokenHash, now],
   });
-  if (!rows[0]) return undefined;
-  const { centers, ...person } = rows[0];
-  return { user: { ...person, center_ids: centers.map(({ id }) => id) }, centers };
+  return rows[0]?.identity;
 };
 
 export const insertSession = (db: Db, tokenHash: Buffer, userId: string, expiresAt: Instant) =>

@@ -1,6 +1,7 @@
 import { MINUTE } from '@outgate/domain';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { START, startTestServer } from '../../../test/testServer.ts';
+import { openStream } from '../../../test/testStream.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -116,6 +117,15 @@ it('starts thresholds at their defaults, and changes or deactivates each', async
 it('lets a supervisor set a center’s free time, and nothing else of it', async () => {
   await supervisor.patch(`/centers/${center.id}`, { free_minutes: 0, name: 'Mine', active: false });
   expect((await supervisor.get('/me')).data.centers).toEqual([{ ...center, free_minutes: 0 }]);
+});
+
+it('tells the center’s open screens of a change', async () => {
+  const stream = await openStream(await server.listen(), supervisor, center.id);
+  await add('/docks', { label: 'D1' });
+  expect([await stream.next(), await stream.next()]).toMatchObject([
+    { kind: 'ping' },
+    { kind: 'setup' },
+  ]);
 });
 
 describe('the admin log', () => {

@@ -1,11 +1,13 @@
 import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { signInVisit } from '../../../test/signInVisit.ts';
 import { PUBLIC_URL, startTestServer } from '../../../test/testServer.ts';
+import { openStream } from '../../../test/testStream.ts';
 import { OPERATOR } from '../../services/admin/author.ts';
 import { editCenter } from '../../services/admin/centers.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
+const origin = await server.listen();
 
 let north, south, supervisor;
 beforeEach(async () => {
@@ -25,8 +27,9 @@ describe('adding a person', () => {
     expect([added.status, added.data.external_subject]).toEqual([201, 'nora@example.com']);
 
     const { text, html } = await server.mailbox.nextMail('nora@example.com');
-    for (const words of ['Nora <b>& Co', 'North', 'Traffic', PUBLIC_URL])
+    for (const words of ['Nora <b>& Co', 'North', 'Traffic', PUBLIC_URL]) {
       expect(text).toContain(words);
+    }
     expect(html).toContain('Nora &lt;b&gt;&amp; Co');
 
     const visit = signInVisit(server, 'nora@example.com');
@@ -82,6 +85,18 @@ describe('a change to a person', () => {
     expect((await person.get('/me')).status).toBe(401);
     expect((await edit(person, { active: true })).data).toEqual(person.user);
     expect((await person.get('/me')).status).toBe(401);
+  });
+
+  it.each([
+    ['a new role', (person) => edit(person, { role: 'traffic' })],
+    ['removal', (person) => edit(person, { center_ids: [] })],
+    ['ended sessions', ({ user }) => supervisor.delete(`/users/${user.id}/sessions`)],
+    ['their center closing', () => editCenter(server.parts, OPERATOR, north.id, { active: false })],
+  ])('ends their open stream, on %s', async (_, change) => {
+    const person = await server.signIn('operations', north);
+    const stream = await openStream(origin, person, north.id);
+    await change(person);
+    expect(await stream.rest()).toEqual(['ping', 'end']);
   });
 
   it('is logged in every center that it touches', async () => {
