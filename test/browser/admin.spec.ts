@@ -105,6 +105,10 @@ test('the free time sets the detention in another person’s report', async ({
   const trip = await makeTrip({ status: 'departed', stepMinutes: 20, planned_load_at });
   const page = await openAs('supervisor', { path: '/more/admin/thresholds' });
 
+  await page.getByLabel('Free time').fill('an hour');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Free minutes must be a whole number')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Free time')).toBeFocused();
   await page.getByLabel('Free time').fill('43');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Admin' })).toBeVisible();

@@ -63,6 +63,8 @@ describe('the Android project', () => {
       permissions.map(({ name }) => name).filter((name) => !blocked.includes(name)),
     );
 
+    // These two come with the keychain's biometric library, which Gradle downloads.
+    expect(blocked).toEqual(expect.arrayContaining(['USE_BIOMETRIC', 'USE_FINGERPRINT']));
     expect([...asked].sort()).toEqual([
       'ACCESS_NETWORK_STATE',
       'ACCESS_WIFI_STATE',

@@ -40,7 +40,7 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
           />
         )}
       </View>
-      <View style={[styles.titles, { minWidth: 72 * Math.min(fontScale, LARGEST_TEXT) }]}>
+      <View style={[styles.titles, { minWidth: 88 * Math.min(fontScale, LARGEST_TEXT) }]}>
         <Txt
           role="heading"
           aria-level={1}

@@ -1,5 +1,13 @@
-import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
+import { Platform, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 import { RevealContext } from '../ScrollingBody';
 import { Txt } from '../Txt';
@@ -12,42 +20,55 @@ export interface Labelling {
 }
 
 export interface FieldProps extends Labelling {
-  /** For a field with no text to focus. Given the form's ref, it scrolls into view when wrong. */
+  /** Given the form's ref, the field takes the focus and scrolls into view when it is wrong. */
   ref?: Ref<{ focus: () => void }>;
+  inputRef?: RefObject<TextInput | null>;
   error?: string;
   /** The id of the hint or error, for the input's `aria-describedby`. */
   noteId?: string;
   children: ReactNode;
+  /** Follows the hint or error, which stays next to the input. */
+  after?: ReactNode;
 }
 
 const focusFirstControl = (field: unknown) => {
-  if (field instanceof HTMLElement)
+  if (field instanceof HTMLElement) {
     field.querySelector<HTMLElement>('input, select, [tabindex="0"]')?.focus();
+  }
 };
 
 /** The label above any input, and its hint or error beneath. */
 export const Field = ({
   ref,
+  inputRef,
   label,
   required,
   hint,
   error,
   noteId,
   children,
+  after,
   style,
 }: FieldProps) => {
   const styles = useStyles();
   const reveal = use(RevealContext);
   const field = useRef<View>(null);
+  const wrong = useRef(false);
+  useEffect(() => {
+    wrong.current = Boolean(error);
+  }, [error]);
+
   useImperativeHandle(
     ref,
     () => ({
       focus: () => {
-        if (Platform.OS === 'web') focusFirstControl(field.current);
-        reveal?.(field.current);
+        if (inputRef) inputRef.current?.focus();
+        else if (Platform.OS === 'web') focusFirstControl(field.current);
+        // Once the error is drawn, and the footer has grown to point at it.
+        requestAnimationFrame(() => wrong.current && reveal?.(field.current));
       },
     }),
-    [reveal],
+    [inputRef, reveal],
   );
 
   return (
@@ -73,6 +94,7 @@ export const Field = ({
           {hint}
         </Txt>
       ) : null}
+      {after}
     </View>
   );
 };

@@ -1,5 +1,6 @@
-import { useId } from 'react';
+import { useId, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { InputBox, type InputBoxProps } from '../InputBox';
 import { useBoundText, type Binding } from './binding';
 import { Field, type Labelling } from './Field';
@@ -32,6 +33,7 @@ export const TextField = <Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output>) => {
   const { text, error, onChange, onBlur, attach } = useBoundText({ control, name });
   const noteId = useId();
+  const inputRef = useRef<TextInput>(null);
 
   const leave = () => {
     const tidied = tidy?.(text) ?? text;
@@ -46,15 +48,18 @@ export const TextField = <Values extends FieldValues, Output>({
 
   return (
     <Field
+      ref={attach}
+      inputRef={inputRef}
       label={label}
       required={required}
       hint={hint}
       error={error}
       noteId={noteId}
+      after={suggestions && <Suggestions all={suggestions} typed={text} onAccept={accept} />}
       style={style}
     >
       <InputBox
-        ref={attach}
+        ref={inputRef}
         aria-label={label}
         aria-required={required}
         aria-describedby={(error ?? hint) && noteId}
@@ -67,7 +72,6 @@ export const TextField = <Values extends FieldValues, Output>({
         onBlur={leave}
         {...input}
       />
-      {suggestions && <Suggestions all={suggestions} typed={text} onAccept={accept} />}
     </Field>
   );
 };
