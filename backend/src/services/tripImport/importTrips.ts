@@ -59,7 +59,7 @@ export const importTrips = async (
 ): Promise<ImportReading> => {
   const center = requireCenter(caller, centerId);
   const now = clock.now().toISOString();
-  const list = readTripList(bytes, answers, { timezone: center.timezone, now });
+  const list = await readTripList(bytes, answers, { timezone: center.timezone, now });
   if (!commit) return withStoredTrips(pool, center.id, list);
 
   const missing = missingColumnProblem(list.columns);

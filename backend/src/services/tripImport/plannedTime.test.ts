@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { readList } from '../../../test/tripLists.ts';
 
 /** Each row's instant in UTC, to the minute, or its problem. A tab parts a date from its time. */
-const timesOf = (
+const timesOf = async (
   cells: string[],
   {
     heading = 'Appointment',
@@ -13,7 +13,7 @@ const timesOf = (
 ) => {
   const rows = cells.map((cell, at) => `Colima\tRápidos\tJAL-${100 + at}\tInés\t${cell}`);
   const list = [`Destination\tCarrier\tPlate\tDriver\t${heading}`, ...rows].join('\n');
-  return readList(list, answers, timezone).rows.map((row) =>
+  return (await readList(list, answers, timezone)).rows.map((row) =>
     row.outcome === 'invalid' ? row.problem : row.trip.planned_load_at.slice(0, 16),
   );
 };
@@ -52,8 +52,8 @@ describe('one cell', () => {
     '2027-02-17 02:00 +05:30',
     '16/02/2027 20:30 UTC',
     '16/02/2027 17:30 GMT-3',
-  ])('%s is half past two on 16 February', (cell) => {
-    expect(timesOf([cell])).toEqual(['2027-02-16T20:30']);
+  ])('%s is half past two on 16 February', async (cell) => {
+    expect(await timesOf([cell])).toEqual(['2027-02-16T20:30']);
   });
 
   test.each([
@@ -66,8 +66,8 @@ describe('one cell', () => {
     ['2027-02-16 24:00', '2027-02-17T06:00'],
     ['46434.25', '2027-02-16T12:00'],
     ['30-dic 08:00', '2026-12-30T14:00'],
-  ])('%s is %s in UTC', (cell, instant) => {
-    expect(timesOf([cell])).toEqual([instant]);
+  ])('%s is %s in UTC', async (cell, instant) => {
+    expect(await timesOf([cell])).toEqual([instant]);
   });
 
   test.each([
@@ -88,8 +88,8 @@ describe('one cell', () => {
       '46434.33',
       '90210.5',
     ].map((cell) => [cell, `“${cell}” is not one date or time`]),
-  ])('“%s” is refused: %s', (cell, problem) => {
-    expect(timesOf([cell, '2027-02-16 14:30'])).toEqual([
+  ])('“%s” is refused: %s', async (cell, problem) => {
+    expect(await timesOf([cell, '2027-02-16 14:30'])).toEqual([
       expect.stringContaining(problem),
       '2027-02-16T20:30',
     ]);
@@ -105,79 +105,76 @@ describe('a date and a time apart', () => {
     '16-feb\t1430',
     '46434\t0.604166667',
     '2027-02-16\t30/12/1899 14:30:00',
-  ])('%j', (cells) => {
-    expect(timesOf([cells], { heading })).toEqual(['2027-02-16T20:30']);
+  ])('%j', async (cells) => {
+    expect(await timesOf([cells], { heading })).toEqual(['2027-02-16T20:30']);
   });
 
-  test('AM and PM in a column of their own still count', () => {
+  test('AM and PM in a column of their own still count', async () => {
     expect(
-      timesOf(['2/16/27\t2:30\tPM', '2/16/27\t8:00\tAM'], { heading: 'Date\tTime\t' }),
+      await timesOf(['2/16/27\t2:30\tPM', '2/16/27\t8:00\tAM'], { heading: 'Date\tTime\t' }),
     ).toEqual(['2027-02-16T20:30', '2027-02-16T14:00']);
   });
 
-  test('a row with half of its time is refused, not filled in from the row above', () => {
-    expect(timesOf(['2027-02-16\t', '\t09:00'], { heading, day: '2027-02-16' })).toEqual([
+  test('a row with half of its time is refused, not filled in from the row above', async () => {
+    expect(await timesOf(['2027-02-16\t', '\t09:00'], { heading, day: '2027-02-16' })).toEqual([
       'Planned loading time “2027-02-16” has no time of day',
       'Planned loading time “09:00” has no date',
     ]);
   });
 
-  test('two columns that disagree are refused', () => {
-    expect(timesOf(['2027-02-16 07:12\t14:30'], { heading })).toEqual([
+  test('two columns that disagree are refused', async () => {
+    expect(await timesOf(['2027-02-16 07:12\t14:30'], { heading })).toEqual([
       '“2027-02-16 07:12 14:30” gives two different loading times',
     ]);
   });
 
-  test('a list with only times takes its day from the person', () => {
-    expect(timesOf(['14:30'], { heading: 'Hora' })).toEqual([
+  test('a list with only times takes its day from the person', async () => {
+    expect(await timesOf(['14:30'], { heading: 'Hora' })).toEqual([
       'Planned loading time “14:30” has no date',
     ]);
-    expect(timesOf(['14:30'], { heading: 'Hora', day: '2027-02-16' })).toEqual([
+    expect(await timesOf(['14:30'], { heading: 'Hora', day: '2027-02-16' })).toEqual([
       '2027-02-16T20:30',
     ]);
   });
 });
 
 describe('day or month first', () => {
-  const doubtOver = (cells: string[]) => {
-    try {
-      timesOf(cells);
-    } catch (error) {
-      return dateDoubtIn(error);
-    }
-  };
+  const doubtOver = (cells: string[]) => timesOf(cells).catch(dateDoubtIn);
 
-  test('one date that reads a single way settles the others, whatever was answered before', () => {
+  test('one date that reads a single way settles the others, whatever was answered before', async () => {
     expect(
-      timesOf(['05/02/2027 08:00', '16/02/2027 08:00'], { date_order: 'month_first' })[0],
+      (await timesOf(['05/02/2027 08:00', '16/02/2027 08:00'], { date_order: 'month_first' }))[0],
     ).toBe('2027-02-05T14:00');
-    expect(timesOf(['05/02/2027 08:00', '05/16/2027 08:00'], { date_order: 'day_first' })[0]).toBe(
-      '2027-05-02T14:00',
-    );
+    expect(
+      (await timesOf(['05/02/2027 08:00', '05/16/2027 08:00'], { date_order: 'day_first' }))[0],
+    ).toBe('2027-05-02T14:00');
   });
 
-  test('with none, the person is asked', () => {
+  test('with none, the person is asked', async () => {
     const cells = ['02/02/2027 08:00', '05/02/2027 08:00'];
-    expect(() => timesOf(cells)).toThrow(
+    await expect(timesOf(cells)).rejects.toThrow(
       'The date 05/02/2027 on line 3 is ambiguous: 5 February or May 2?',
     );
-    expect(doubtOver(cells)).toEqual({
+    expect(await doubtOver(cells)).toEqual({
       written: '05/02/2027',
       day_first: '5 February',
       month_first: 'May 2',
     });
-    expect(timesOf(cells, { date_order: 'day_first' })[1]).toBe('2027-02-05T14:00');
-    expect(timesOf(cells, { date_order: 'month_first' })[1]).toBe('2027-05-02T14:00');
+    expect((await timesOf(cells, { date_order: 'day_first' }))[1]).toBe('2027-02-05T14:00');
+    expect((await timesOf(cells, { date_order: 'month_first' }))[1]).toBe('2027-05-02T14:00');
   });
 
-  test('a date that is the same either way asks nothing', () => {
-    expect(timesOf(['02/02/2027 08:00'])).toEqual(['2027-02-02T14:00']);
+  test('a date that is the same either way asks nothing', async () => {
+    expect(await timesOf(['02/02/2027 08:00'])).toEqual(['2027-02-02T14:00']);
   });
 
-  test('a list that mixes the two is asked about, and the rows of the other order are refused', () => {
+  test('a list that mixes the two is asked about, and the rows of the other order are refused', async () => {
     const cells = ['16/02/2027 08:00', '02/17/2027 08:00'];
-    expect(doubtOver(cells)).toMatchObject({ day_first: '16 February', month_first: 'a mistake' });
-    expect(timesOf(cells, { date_order: 'day_first' })).toEqual([
+    expect(await doubtOver(cells)).toMatchObject({
+      day_first: '16 February',
+      month_first: 'a mistake',
+    });
+    expect(await timesOf(cells, { date_order: 'day_first' })).toEqual([
       '2027-02-16T14:00',
       'There is no such date as 02/17/2027 with the day first',
     ]);
@@ -185,7 +182,7 @@ describe('day or month first', () => {
 });
 
 describe('zones', () => {
-  test('times around a change of the clocks are right, and those within it are refused', () => {
+  test('times around a change of the clocks are right, and those within it are refused', async () => {
     const cells = [
       '03-14 01:30',
       '03-14 02:30',
@@ -195,7 +192,7 @@ describe('zones', () => {
       '11-07 02:00',
     ];
     expect(
-      timesOf(
+      await timesOf(
         cells.map((cell) => `2027-${cell}`),
         { timezone: 'America/Tijuana' },
       ),
@@ -209,20 +206,20 @@ describe('zones', () => {
     ]);
   });
 
-  test('a zone in the heading outranks the center’s', () => {
-    expect(timesOf(['2027-02-16 20:30'], { heading: 'Pickup time (UTC)' })).toEqual([
+  test('a zone in the heading outranks the center’s', async () => {
+    expect(await timesOf(['2027-02-16 20:30'], { heading: 'Pickup time (UTC)' })).toEqual([
       '2027-02-16T20:30',
     ]);
-    expect(timesOf(['2027-02-16 17:30'], { heading: 'Horário (GMT-3)' })).toEqual([
+    expect(await timesOf(['2027-02-16 17:30'], { heading: 'Horário (GMT-3)' })).toEqual([
       '2027-02-16T20:30',
     ]);
   });
 
-  test('so does a column of zones', () => {
+  test('so does a column of zones', async () => {
     const cells = ['Asia/Kolkata', '', 'CST', 'Mars/Olympus'].map(
       (zone) => `2027-02-16 14:30\t${zone}`,
     );
-    expect(timesOf(cells, { heading: 'Appt\tTime zone' })).toEqual([
+    expect(await timesOf(cells, { heading: 'Appt\tTime zone' })).toEqual([
       '2027-02-16T09:00',
       '2027-02-16T20:30',
       'Time zone “CST” must be written like America/Chicago',

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   localDay,
   missingColumnProblem,
@@ -6,7 +7,7 @@ import {
   type ImportRow,
   type Instant,
 } from '@outgate/domain';
-import { excerptOf } from './cells.ts';
+import { excerptOf, tidyCell } from './cells.ts';
 import { readColumns } from './columns.ts';
 import { settleDateOrder } from './dateOrder.ts';
 import { listedTrip } from './listedTrip.ts';
@@ -18,18 +19,32 @@ import { findTripTable } from './table.ts';
 const SPILLS =
   'This row has more cells than the list has columns. Put quotes around a value that holds the separator';
 
+/** Like `map`, but other requests are served between every hundred rows. */
+const mapInTurns = async <Row, Result>(rows: Row[], read: (row: Row) => Result) => {
+  const results: Result[] = [];
+  for (const row of rows) {
+    if (results.length % 100 === 0) await letOthersRun();
+    results.push(read(row));
+  }
+  return results;
+};
+
 /** Reads a list on its own, so each row comes out new or invalid. */
-export const readTripList = (
+export const readTripList = async (
   bytes: Buffer,
   answers: ImportAnswers,
   { timezone, now }: { timezone: string; now: Instant },
-): ImportReading => {
+): Promise<ImportReading> => {
   const today = localDay(now, timezone);
-  const table = findTripTable(readSheet(bytes), today);
+  const sheet = await mapInTurns(readSheet(bytes), ({ line, cells }) => ({
+    line,
+    cells: cells.map(tidyCell),
+  }));
+  const table = findTripTable(sheet, today);
   const columns = readColumns(table, answers.columns, today);
   const missing = missingColumnProblem(columns);
 
-  const timedRows = table.rows.map((row) => ({
+  const timedRows = await mapInTurns(table.rows, (row) => ({
     ...row,
     times: timeCellsOf(row.cells, columns, today),
   }));
@@ -43,7 +58,7 @@ export const readTripList = (
   const zoneColumn = columns.findIndex(({ field }) => field === 'timezone');
 
   const earlierLines = tripRegister<number>();
-  const rows = timedRows.map(({ line, cells, spills, times }): ImportRow => {
+  const rows = await mapInTurns(timedRows, ({ line, cells, spills, times }): ImportRow => {
     const invalid = (problem: string): ImportRow => {
       const excerpt = excerptOf(cells.filter(Boolean).join(' · '), 120);
       return { line, outcome: 'invalid', problem, excerpt };

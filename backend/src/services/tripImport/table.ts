@@ -1,5 +1,5 @@
 import { LIMITS, type Day } from '@outgate/domain';
-import { oneLine, plain, tidyCell } from './cells.ts';
+import { oneLine, plain } from './cells.ts';
 import { senseOf } from './headings.ts';
 import { FEWEST_CELLS, tooManyRows, unreadable, type SheetRow } from './sheet.ts';
 import { readWrittenTime } from './writtenTime.ts';
@@ -60,11 +60,10 @@ const usualWidth = (rows: SheetRow[]) =>
 
 /** Finds the trips among a sheet's titles, headings and totals. */
 export const findTripTable = (sheet: SheetRow[], today: Day): TripTable => {
-  const tidied = sheet.map(({ line, cells }) => ({ line, cells: cells.map(tidyCell) }));
-  const { header, start } = findStart(tidied, today);
+  const { header, start } = findStart(sheet, today);
   const repeatsHeader = (row: SheetRow) => header && filled(row).join() === filled(header).join();
 
-  const body = tidied.slice(start);
+  const body = sheet.slice(start);
   const skipped = new Set(
     body.filter((row) => isRuledLine(row) || isSubtitle(row) || isTotal(row) || repeatsHeader(row)),
   );
@@ -87,7 +86,7 @@ export const findTripTable = (sheet: SheetRow[], today: Day): TripTable => {
     headings,
     rows: rows.map((row) => ({ ...row, spills: spills(row) })),
     skippedLines: [
-      ...tidied.slice(0, start).filter((row) => row !== header && isWide(row)),
+      ...sheet.slice(0, start).filter((row) => row !== header && isWide(row)),
       ...skipped,
     ].map(({ line }) => line),
   };

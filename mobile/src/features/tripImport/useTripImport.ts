@@ -31,6 +31,8 @@ export const useTripImport = () => {
   const { api, center } = useYard();
   const queries = useQueryClient();
   const [step, setStep] = useState<ImportStep>({ at: 'source' });
+  // An answer given while another is on its way builds on that one.
+  const [lastSent, setLastSent] = useState<ImportAnswers>({});
   const action = useOnlineAction('Importing', (work: () => Promise<ImportStep>) => work());
   // Only the latest call's `onSuccess` runs, so a slow reply never replaces a newer one.
   const advance = (work: () => Promise<ImportStep>) =>
@@ -65,11 +67,14 @@ export const useTripImport = () => {
         return wasRemapped ? preview({ ...list, answers: { date_order, columns } }) : first;
       }),
 
-    answer: (draft: Draft, answer: ImportAnswers) =>
+    answer: (draft: Draft, answer: ImportAnswers) => {
+      const answers = { ...draft.answers, ...(action.isPending && lastSent), ...answer };
+      setLastSent(answers);
       advance(async () => {
         if (answer.date_order) await keepHabits(center.id, { date_order: answer.date_order });
-        return preview({ ...draft, answers: { ...draft.answers, ...answer } });
-      }),
+        return preview({ ...draft, answers });
+      });
+    },
 
     commit: (draft: Draft) =>
       advance(async () => {

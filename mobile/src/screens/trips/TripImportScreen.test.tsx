@@ -144,6 +144,19 @@ it('asks for the day of a list that has only times', async () => {
   expect(lastRequest().answers.day).toBe('2027-02-05');
 });
 
+it('loses no answer that is given before the last one has been read', async () => {
+  const lastRequest = await openImport(({ answers }) =>
+    answers.columns && !answers.day ? new Promise(() => {}) : { ...READING, undated: true },
+  );
+  await previewPasted();
+  await press('Unidad: Unused');
+  await pick('Notes');
+  await choose('Loading day', '2027-02-05T12:00:00.000Z');
+
+  await screen.findByText('GDL-0710');
+  expect(lastRequest().answers.columns[2]).toBe('notes');
+});
+
 it('says why a chosen file was refused', async () => {
   jest
     .spyOn(File, 'pickFileAsync')
