@@ -20,10 +20,13 @@ interface Candidate {
 
 const VALUES_TO_JUDGE_BY = 50;
 
+const bestRanked = <Column extends Candidate>(candidates: Column[]) =>
+  candidates.filter(({ rank }) => candidates.every((other) => rank <= other.rank));
+
 /** With two that are equally likely, neither: the person chooses. */
 const likeliest = <Column extends Candidate>(candidates: Column[]) => {
-  const [first, second] = candidates.toSorted((a, b) => a.rank - b.rank);
-  return first && first.rank !== second?.rank ? [first] : [];
+  const best = bestRanked(candidates);
+  return best.length === 1 ? best : [];
 };
 
 /** The column with the date and the one with the time, which may be the same. */
@@ -50,8 +53,9 @@ const timeColumns = (candidates: Candidate[], today: Day): Candidate[] => {
   const [date] = likeliest(dated.length > 0 ? dated : unread);
   if (dated.length > 0 && !date) return [];
   // A column of times that is as likely still counts, so that a disagreement comes to light.
-  if (date?.hasClocks)
+  if (date?.hasClocks) {
     return [date, ...likeliest(clocks.filter(({ rank }) => rank <= Math.ceil(date.rank)))];
+  }
   return [...(date ? [date] : []), ...likeliest(clocks.length > 0 ? clocks : unread)];
 };
 
@@ -64,7 +68,7 @@ const suggestFields = (columns: { heading: string; values: string[] }[], today: 
   for (const field of IMPORT_FIELDS) {
     let chosen: Candidate[] = sensed.filter((column) => column.field === field);
     if (field === 'planned_load_at') chosen = timeColumns(chosen, today);
-    else if (mostColumnsFor(field) === 1) chosen = likeliest(chosen);
+    else chosen = field === 'notes' ? bestRanked(chosen) : likeliest(chosen);
     for (const { index } of chosen) fields[index] = field;
   }
   return fields;

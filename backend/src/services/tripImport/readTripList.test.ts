@@ -144,7 +144,7 @@ describe('columns', () => {
     expect(await tripsIn(list)).toEqual(['No column was found for Plate']);
   });
 
-  test('every column of notes is kept', async () => {
+  test('columns of notes that are equally likely are all kept', async () => {
     const list = lines(`${HEAD},Comments,Remarks`, `${rowOf('A-01')},Gate 2,Ask for Leo`);
     expect(await tripsIn(list)).toMatchObject([{ notes: 'Gate 2\nAsk for Leo' }]);
   });
