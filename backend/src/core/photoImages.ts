@@ -11,6 +11,9 @@ const ALLOWED_START = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 /** Node has four threads for such work. The others stay free to compress replies and read files. */
 const twoAtOnce = pLimit(2);
 
+// No image is decoded twice, so a cache would only hold on to memory.
+sharp.cache(false);
+
 const refuseDamaged = (): never => {
   throw invalidInput({ file: 'The photo is damaged or incomplete' });
 };
