@@ -16,9 +16,10 @@ test('with the server gone the app starts signed in, and catches up when it retu
   const trip = await makeTrip({ status: 'arrived' });
   const page = await openAs('operations');
   await readyForOffline(page);
+  // Board and the center's setup are each saved a moment after they are read.
   await page.waitForFunction(
-    (code) => localStorage.getItem('outgate.reads')?.includes(code),
-    trip.code,
+    (words) => words.every((word) => localStorage.getItem('outgate.reads')?.includes(word)),
+    [trip.code, 'thresholds'],
   );
 
   await server.stop();
