@@ -32,6 +32,11 @@ const drawFooters = (paper: Paper, provenance: string) => {
   }
 };
 
+const nullIfGone = (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'ENOENT') throw error;
+  return null;
+};
+
 /** Everything recorded about a trip, to settle a claim. */
 export const printRecord = async (
   parts: Pick<Parts, 'pool' | 'photos' | 'clock'>,
@@ -51,7 +56,9 @@ export const printRecord = async (
     drawMasthead(paper, 'Trip record', center, { ...COLUMN, y });
     paper.y = y + MASTHEAD_HEIGHT + 16;
     drawRecordSummary(paper, record, center);
-    await drawTimeline(paper, entries, timezone, (path) => readPhoto(parts, caller, path, 'full'));
+    await drawTimeline(paper, entries, timezone, (path) =>
+      readPhoto(parts, caller, path, 'full').catch(nullIfGone),
+    );
     drawFooters(paper, `${code} · Times are in ${timezone} · ${issued}`);
   });
 };

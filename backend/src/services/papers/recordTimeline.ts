@@ -14,8 +14,9 @@ const PHOTO_HEIGHT = PHOTO_WIDTH * 0.75;
 /** An entry taller than this may be split between pages. */
 const KEPT_WHOLE = 240;
 
-type PhotoReader = (path: string) => Promise<Buffer>;
-type Photo = PromiseSettledResult<Buffer>;
+/** Null when its file is gone. */
+type Photo = Buffer | null;
+type PhotoReader = (path: string) => Promise<Photo>;
 
 const linesOf = ({
   title,
@@ -35,8 +36,8 @@ const drawPhotos = (paper: Paper, photos: Photo[]) => {
   for (const [index, photo] of photos.entries()) {
     const x = WHAT.x + index * (PHOTO_WIDTH + PHOTO_GAP);
     paper.rect(x, y, PHOTO_WIDTH, PHOTO_HEIGHT).fill(INK.panel);
-    if (photo.status === 'fulfilled') {
-      paper.image(photo.value, x, y, {
+    if (photo) {
+      paper.image(photo, x, y, {
         fit: [PHOTO_WIDTH, PHOTO_HEIGHT],
         align: 'center',
         valign: 'center',
@@ -79,7 +80,7 @@ export const drawTimeline = async (
 ) => {
   startSection(paper, 'Timeline');
   for (const entry of entries) {
-    drawEntry(paper, entry, await Promise.allSettled(entry.photoPaths.map(photoAt)), timezone);
+    drawEntry(paper, entry, await Promise.all(entry.photoPaths.map(photoAt)), timezone);
     await letOthersRun();
   }
 };

@@ -17,7 +17,7 @@ export const tidyCell = (cell: string) =>
   stripVTControlCharacters(cell)
     .normalize('NFC')
     .replace(/[^\S\n]/g, ' ')
-    .replace(/(?!\n)[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060]/gu, '')
+    .replace(/(?!\n)[\p{Cc}\u200B\u200E\u200F\u202A-\u202E\u2060]/gu, '')
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[=+@-]|\d+$)/, '');
@@ -28,10 +28,13 @@ const PLACEHOLDER =
 /** Whether a cell only says that its value is not known yet. An empty one says so too. */
 export const isPlaceholder = (cell: string) => PLACEHOLDER.test(plain(withHyphens(cell)));
 
+/** What becomes of León in the wrong encoding: LeÃ³n, or a mark in place of the ó. */
+const GARBLED_LETTER = /\uFFFD|[ÂÃ][¡-¿‘“‰š‡ƒ•]|â€/;
+
 /** What was done to a cell before it reached us, if its value did not survive. */
 export const damageTo = (cell: string) => {
   if (/^#(#+|N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?])$/u.test(cell)) return 'is a spreadsheet error';
   if (/^\d([.,]\d+)?E\+\d\d$/.test(cell)) return 'lost its digits. Format the column as text';
-  if (cell.includes('\uFFFD')) return 'has a damaged letter. Type it again';
+  if (GARBLED_LETTER.test(cell)) return 'has a damaged letter. Type it again';
   return undefined;
 };

@@ -193,6 +193,15 @@ describe('rows', () => {
     ]);
   });
 
+  test('a garbled accent is refused, and a real one that looks like it is not', async () => {
+    const to = (place: string, at: number) => rowOf(`A-0${at}`).replace('Colima', place);
+    const garbled = ['León', 'Bajío', 'PEÑA'].map((place) =>
+      iconv.decode(Buffer.from(place), 'windows-1252'),
+    );
+    const { rows } = await readList(lines(HEAD, ...[...garbled, 'SÃO JOÃO'].map(to)));
+    expect(rows.map(({ outcome }) => outcome)).toEqual(['invalid', 'invalid', 'invalid', 'new']);
+  });
+
   test('an unquoted comma never shifts a name into the next field', async () => {
     const list = lines(
       'Plate,Appt,Destination,Carrier,Driver,Notes',
