@@ -49,7 +49,7 @@ CREATE UNIQUE INDEX docks_label_key ON docks (center_id, lower(label));
 CREATE TABLE event_types (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   center_id uuid NOT NULL REFERENCES centers,
-  key short_text NOT NULL CHECK (key ~ '^[a-z0-9_]+$'),
+  key short_text NOT NULL CHECK (key ~ '^[A-Za-z0-9_.-]+$'),
   label short_text NOT NULL,
   is_system boolean NOT NULL DEFAULT false,
   requires_photo boolean NOT NULL DEFAULT false,

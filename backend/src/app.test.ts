@@ -83,3 +83,24 @@ it('describes its calls to anyone, with no envelope', async () => {
   expect(document.paths).not.toHaveProperty('/health');
   expect(document.components.schemas).toHaveProperty('Center');
 });
+
+describe('behind a proxy', () => {
+  const options = { publicUrl: PUBLIC_URL, trustProxy: '10.0.0.1,127.0.0.1' };
+  const app = buildServer(server.parts, options);
+  afterAll(() => app.close());
+
+  it.each([
+    [200, '10.0.0.1', 'https'],
+    [200, '127.0.0.1', undefined],
+    [403, '10.0.0.1', 'http'],
+    [403, '127.0.0.1', 'http'],
+    [403, '10.0.0.2', 'https'],
+    [403, '10.0.0.2', undefined],
+  ])('answers %i to %s forwarding %s, and tells it its health', async (status, peer, protocol) => {
+    const headers = protocol ? { 'x-forwarded-proto': protocol } : {};
+    const statusAt = async (url) =>
+      (await app.inject({ url, headers, remoteAddress: peer })).statusCode;
+    expect(await statusAt('/api/v1/openapi.json')).toBe(status);
+    expect(await statusAt('/health')).toBe(200);
+  });
+});

@@ -11,7 +11,7 @@ import { RequestLog } from './core/requestLog.ts';
 import { trackRequests } from './middlewares/drain.ts';
 import { refuseUnknownAddress, sendRefusal } from './middlewares/errors.ts';
 import { parseWithSchemas } from './middlewares/schemas.ts';
-import { protectiveHeaders } from './middlewares/security.ts';
+import { protectiveHeaders, requireHttps } from './middlewares/security.ts';
 import { housekeeping } from './services/housekeeping.ts';
 import { tripAnnouncer } from './services/live/announcer.ts';
 
@@ -50,6 +50,7 @@ export const buildServer = (parts: ServerParts, options: ServerOptions): Fastify
   app.decorateRequest('caller');
   app.setErrorHandler(sendRefusal);
   app.addHook('onRequest', protectiveHeaders);
+  if (options.trustProxy) app.addHook('onRequest', requireHttps);
   parseWithSchemas(app);
   const requestsFinished = trackRequests(app);
 

@@ -61,11 +61,9 @@ export const earliestTimeFor = (
   capturedAt: Instant,
   events: readonly TripEvent[],
 ) =>
-  standingStatusEvents(events)
-    .filter(
-      (event, index) => index === 0 || statusSetBy(typeKey) || event.occurred_at <= capturedAt,
-    )
-    .at(-1)?.occurred_at;
+  standingStatusEvents(events).findLast(
+    (event) => statusSetBy(typeKey) || event.occurred_at <= capturedAt,
+  )?.occurred_at;
 
 export const isBackdated = (event: Pick<TripEvent, 'occurred_at' | 'captured_at'>) =>
   msBetween(event.occurred_at, event.captured_at) > CLOCK_DRIFT;

@@ -26,7 +26,7 @@ export const FIGURES = {
   document_date: '2027-01-07',
 };
 
-export const GOOD_FIELDS = {
+const GOOD_FIELDS = {
   dock_assigned: { dock_id: 'D2' },
   loading_start: { dock_id: 'D1' },
   loading_end: { pallet_count: 20, seal_no: 'S-100' },

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import formBody from '@fastify/formbody';
 import staticFiles from '@fastify/static';
-import { mark, Refusal } from '@outgate/domain';
+import { APP_SCHEME, mark, Refusal } from '@outgate/domain';
 import { emailField } from '@outgate/domain/schemas';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
@@ -13,7 +13,7 @@ import { allowContent, SELF } from '../middlewares/security.ts';
 import { codeLifeLeft, redeemCode, sendCode } from '../services/signIn/codes.ts';
 import { CODE_LIFE } from '../services/signIn/limits.ts';
 
-const PHONE_APP = 'outgate://signed-in';
+const PHONE_APP = `${APP_SCHEME}://signed-in`;
 const error = 'This sign-in link is not valid';
 
 /** What the app opened the page with. The forms carry it along, so that no cookie is needed. */

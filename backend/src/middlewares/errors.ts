@@ -42,6 +42,8 @@ export const sendRefusal = (error: FastifyError, request: FastifyRequest, reply:
   reply.send({ error: { code, message, fields } });
 };
 
+export const unknownAddress = () => new Refusal('not_found', 'There is nothing at this address');
+
 export const refuseUnknownAddress = (): never => {
-  throw new Refusal('not_found', 'There is nothing at this address');
+  throw unknownAddress();
 };

@@ -1,11 +1,21 @@
 import type { FastifyInstance } from 'fastify';
 import type { ZodType } from 'zod';
+import { unknownAddress } from './errors.ts';
+
+/** In an edit, a blank clears its field. Anywhere else it is how many programs leave one out. */
+const EDITS = ['PATCH', 'PUT'];
+
+const withoutBlanks = (input: unknown) =>
+  input && typeof input === 'object' && !Array.isArray(input)
+    ? Object.fromEntries(Object.entries(input).filter(([, value]) => (value ?? '') !== ''))
+    : input;
 
 /** Input passes through its route's zod schemas. A reply's schema only types and documents it. */
 export const parseWithSchemas = (app: FastifyInstance) => {
-  app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input);
-    return error ? { error } : { value: data };
+  app.setValidatorCompiler<ZodType>(({ schema, method, httpPart }) => (input) => {
+    const { data, error } = schema.safeParse(EDITS.includes(method) ? input : withoutBlanks(input));
+    if (!error) return { value: data };
+    return { error: httpPart === 'params' ? unknownAddress() : error };
   });
   app.setSerializerCompiler(() => JSON.stringify);
 

@@ -1,4 +1,5 @@
-import type { onRequestHookHandler } from 'fastify';
+import { Refusal } from '@outgate/domain';
+import type { FastifyRequest, onRequestHookHandler } from 'fastify';
 import helmet, { contentSecurityPolicy } from 'helmet';
 
 type Directives = Record<string, string[]>;
@@ -36,3 +37,13 @@ export const protectiveHeaders = asHook(
 
 /** For pages: widens the content policy to what they need. */
 export const allowContent = (allowed: Directives) => asHook(contentSecurityPolicy(policy(allowed)));
+
+const THIS_HOST = /^((::ffff:)?127\.|::1$)/;
+
+/** Behind a proxy, refuses whatever crossed a network unencrypted, to the proxy or around it. */
+export const requireHttps = async (request: FastifyRequest) => {
+  const { protocol, headers, socket, routeOptions, server } = request;
+  const stayedHere = !headers['x-forwarded-proto'] && THIS_HOST.test(socket.remoteAddress ?? '');
+  if (protocol === 'https' || stayedHere || routeOptions.url === '/health') return;
+  throw new Refusal('forbidden', `Outgate is served only over HTTPS, at ${server.parts.publicUrl}`);
+};

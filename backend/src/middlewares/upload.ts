@@ -1,10 +1,9 @@
 import { invalidInput, LIMITS, Refusal } from '@outgate/domain';
 import type { FastifyRequest } from 'fastify';
 
-export interface ReceivedUpload {
+interface ReceivedUpload {
   /** Not yet checked: parse them with a schema. */
   fields: Record<string, unknown>;
-  filename: string;
   bytes: Buffer;
 }
 
@@ -22,16 +21,16 @@ export const readUpload = async (
 
   const limits = { files: 1, fileSize: maxBytes, fields: MAX_FIELDS, fieldSize: LIMITS.jsonBytes };
   const fields: ReceivedUpload['fields'] = {};
-  let file: Omit<ReceivedUpload, 'fields'> | undefined;
+  let bytes: Buffer | undefined;
   try {
     for await (const part of request.parts({ limits })) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else file = { filename: part.filename, bytes: await part.toBuffer() };
+      else bytes = await part.toBuffer();
     }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
     throw invalidInput({ file: 'Send one file, as multipart form data' });
   }
-  if (!file) throw invalidInput({ file: 'File is required' });
-  return { fields, ...file };
+  if (!bytes) throw invalidInput({ file: 'File is required' });
+  return { fields, bytes };
 };

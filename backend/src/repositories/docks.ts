@@ -1,5 +1,6 @@
-import { byCount, type Dock } from '@outgate/domain';
+import { byCount, OPEN_STATUSES, type Dock } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
+import type { TripNotice } from './tripNotices.ts';
 
 /** Deactivated docks too, in the order that people count them. */
 export const listDocks = async (db: Db, centerId: string) => {
@@ -17,3 +18,14 @@ export const saveDocks = (db: Db, docks: Dock[]) =>
        SET label = excluded.label, active = excluded.active, deactivated_at = excluded.deactivated_at`,
     [JSON.stringify(docks)],
   );
+
+/** Gives a dock's label to the open trips at it, and names those that had another. */
+export const relabelTripsAt = async (db: Db, { id, center_id, label }: Dock) => {
+  const { rows } = await db.query<TripNotice>(
+    `UPDATE trips SET dock_label = $4::text, revision = revision + 1
+     WHERE center_id = $1 AND status = ANY ($2) AND dock_id = $3 AND dock_label <> $4
+     RETURNING id, center_id`,
+    [center_id, OPEN_STATUSES, id, label],
+  );
+  return rows;
+};

@@ -32,14 +32,14 @@
   --text: #111827;
   --second: #4b5563;
   --faint: #656d7c;
-  --bad: #c81111;
+  --bad: #da1212;
   --bad-wash: #fef2f2;
 }
 
 @media (prefers-color-scheme: dark) {
   :root {
     --accent: #6b5cff;
-    --accent-text: #8a7cff;
+    --accent-text: #9286ff;
     --wash: #26204a;
     --canvas: #0b0b12;
     --field: #141625;
@@ -48,7 +48,7 @@
     --field-edge: #586390;
     --text: #f2f3f8;
     --second: #a7adc6;
-    --faint: #878ca4;
+    --faint: #9095ac;
     --bad: #f87171;
     --bad-wash: #3a1216;
   }

@@ -84,6 +84,12 @@ describe('time', () => {
     expect(trip.record.events[1].type_key).toBe('note');
     expect(refusalOf(() => trip.at(50).add('note', { occurred_at: minute(20) }))).toMatch('10:40');
   });
+
+  test('a note with no step before its capture is kept, though a step would be refused', () => {
+    const early = { captured_at: minute(-3000) };
+    expect(tripUnderTest().add('note', early).occurred_at).toBe(early.captured_at);
+    expect(() => tripUnderTest().add('arrival', early)).toThrow('before the previous step');
+  });
 });
 
 test.each([

@@ -43,7 +43,7 @@ export const weekOf = (day: Day): Period => {
 
 const firstOfMonth = (day: Day) => `${day.slice(0, 7)}-01`;
 
-export const monthOf = (day: Day): Period => {
+const monthOf = (day: Day): Period => {
   const from = firstOfMonth(day);
   return { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) };
 };

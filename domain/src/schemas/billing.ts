@@ -12,7 +12,7 @@ import {
   rule,
 } from './fields.ts';
 
-export const billingFiguresSchema = body({
+const billingFiguresSchema = body({
   document_no: requiredText('Document number'),
   amount_minor: z
     .number({ error: requiredOr('Amount', 'must be a number') })

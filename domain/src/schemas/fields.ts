@@ -38,15 +38,21 @@ export const idField = (label: string) =>
 const inThisEra = (text: string) => text >= '2000' && text < '2200';
 const ERA = 'must be between the years 2000 and 2199';
 
-export const instantField = (label: string) =>
-  z.iso
-    .datetime({
-      offset: true,
-      abort: true,
-      error: requiredOr(label, 'must be an ISO 8601 time, like 2027-01-07T14:05:00Z'),
-    })
+/** ISO 8601 lets a time leave out its seconds, and an offset its colon or minutes. zod does not. */
+const writtenInFull = (instant: string) =>
+  instant
+    .replace(/(T\d\d:\d\d)(?!:)/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)?$/, (_, hours: string, minutes = '00') => `${hours}:${minutes}`);
+
+export const instantField = (label: string) => {
+  const error = requiredOr(label, 'must be an ISO 8601 time, like 2027-01-07T14:05:00Z');
+  return z
+    .string({ error })
+    .overwrite(writtenInFull)
+    .check(z.iso.datetime({ offset: true, abort: true, error }))
     .refine(inThisEra, `${label} ${ERA}`)
     .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()));
+};
 
 export const dayField = (label: string) =>
   z.iso

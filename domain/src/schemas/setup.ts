@@ -30,7 +30,7 @@ export const newEventTypeSchema = body({
   center_id,
   /** Made from the label when left out. */
   key: requiredText('Key')
-    .regex(/^[a-z0-9_]+$/, 'Key must be lower-case letters, digits or underscores')
+    .regex(/^[\w.-]+$/, 'Key must be letters, digits, underscores, dots or hyphens')
     .optional(),
   label,
   requires_photo: requires_photo.default(false),

@@ -25,6 +25,16 @@ test('a trip is tidied as it is read', () => {
 });
 
 test.each([
+  '2027-01-07T16:00Z',
+  '2027-01-07T10:00-06:00',
+  '2027-01-07T10:00:00-06',
+  '2027-01-07T21:30:00+0530',
+  '2027-01-07T16:00:00.000400+00:00',
+])('%s is an ISO 8601 time', (planned_load_at) => {
+  expect(newTripSchema.parse({ ...typed, planned_load_at })).toEqual(newTripSchema.parse(typed));
+});
+
+test.each([
   [{ destination: '  ' }, 'Destination is required'],
   [{ carrier: undefined }, 'Carrier is required'],
   [{ carrier: 7 }, 'Carrier must be text'],
@@ -35,6 +45,7 @@ test.each([
   [{ code: 'T-1' }, 'Trip code must be 4 to 20 characters'],
   [{ code: 'T'.repeat(21) }, 'Trip code must be 4 to 20 characters'],
   [{ planned_load_at: '2027-02-30T10:00:00Z' }, 'Planned loading time must be an ISO 8601 time'],
+  [{ planned_load_at: '2027-01-07T10:00' }, 'Planned loading time must be an ISO 8601 time'],
   [{ planned_load_at: '0027-01-07T10:00:00Z' }, 'must be between the years 2000 and 2199'],
 ])('%j is refused', (fields, message) => {
   expect(newTripSchema.safeParse({ ...typed, ...fields }).error.issues[0].message).toMatch(message);

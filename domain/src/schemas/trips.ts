@@ -16,7 +16,7 @@ import {
   wholeNumber,
 } from './fields.ts';
 
-export const tripPlanSchema = body({
+const tripPlanSchema = body({
   destination: requiredText('Destination'),
   carrier: requiredText('Carrier'),
   unit_plate: trimmedText('Plate')

@@ -2,6 +2,7 @@ import { MINUTE } from '@outgate/domain';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { START, startTestServer } from '../../../test/testServer.ts';
 import { openStream } from '../../../test/testStream.ts';
+import { testYard } from '../../../test/testTrips.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -52,6 +53,19 @@ describe('docks', () => {
     });
     expect(await edit({ active: true })).toEqual({ ...dock, label: 'North' });
   });
+
+  it('take their open trips along when renamed, and leave the past as it was', async () => {
+    const yard = await testYard(server);
+    const [loading, gone] = [await yard.addTrip('loading'), await yard.addTrip('departed')];
+    await yard.supervisor.patch(`/docks/${yard.dock.id}`, { label: 'North' });
+
+    const { trips } = (await yard.agent.get('/board', { center: yard.center.id })).data;
+    const renamed = { ...loading, dock_label: 'North', revision: loading.revision + 1 };
+    expect(new Set(trips)).toEqual(new Set([renamed, gone]));
+    await yard.advance(loading);
+    const { trip, events } = await yard.recordOf(loading);
+    expect([trip.dock_label, events[2].dock_label]).toEqual(['North', 'D1']);
+  });
 });
 
 describe('event types', () => {
@@ -77,6 +91,11 @@ describe('event types', () => {
       is_system: false,
       active: true,
     });
+  });
+
+  it('keep the key that another system knows them by', async () => {
+    const { data } = await add('/event-types', { label: 'Tyres', key: 'WMS.tyre-check' });
+    expect(data.key).toBe('WMS.tyre-check');
   });
 
   it('never take a key or a label that is in use', async () => {

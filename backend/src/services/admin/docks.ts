@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { newDockLabels, relabelled } from '@outgate/domain';
 import type { DockEdit, DockRun } from '@outgate/domain/schemas';
-import { findDock, listDocks, saveDocks } from '../../repositories/docks.ts';
+import { findDock, listDocks, relabelTripsAt, saveDocks } from '../../repositories/docks.ts';
+import { sendTripNotices } from '../../repositories/tripNotices.ts';
 import { requireCenter, requireVisible, type Caller } from '../access.ts';
 import { added, adminChange, changed, type AdminParts } from './adminChange.ts';
 import type { Author } from './author.ts';
@@ -33,6 +34,7 @@ export const editDock = (parts: AdminParts, caller: Caller, id: string, edit: Do
     const { center_id } = before;
     const dock = relabelled(before, edit, await listDocks(db, center_id), now);
     await saveDocks(db, [dock]);
+    await sendTripNotices(db, await relabelTripsAt(db, dock));
     log({ center_id, subject: 'dock', subject_name: dock.label, ...changed(before, dock) });
     return dock;
   });
