@@ -76,6 +76,11 @@ export default defineConfig(
   layer(
     'domain',
     [...tooling, 'mobile', 'backend'],
-    [{ regex: '^(?!\\.|zod$)', message: 'domain is pure: it imports only zod.' }],
+    [
+      {
+        regex: '^(?!\\.|zod$|date-fns/)',
+        message: 'domain is pure: it imports only zod and date-fns.',
+      },
+    ],
   ),
 );

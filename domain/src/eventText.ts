@@ -1,6 +1,6 @@
 import type { TripEvent } from './model.ts';
 import { moneyText } from './money.ts';
-import { countText } from './text.ts';
+import { countOf } from './text.ts';
 import { dayText } from './timeText.ts';
 
 export const dockText = (label: string) => (/^dock\b/i.test(label) ? label : `Dock ${label}`);
@@ -12,7 +12,7 @@ export type EventFigures = Pick<TripEvent, 'dock_label' | 'pallet_count' | 'seal
 export const eventFiguresText = ({ dock_label, pallet_count, seal_no, billing }: EventFigures) =>
   [
     dock_label && dockText(dock_label),
-    pallet_count && `${countText(pallet_count)} ${pallet_count === 1 ? 'pallet' : 'pallets'}`,
+    pallet_count && countOf(pallet_count, 'pallet'),
     seal_no && `Seal ${seal_no}`,
     billing && moneyText(billing.amount_minor, billing.currency),
     billing && `${billing.document_no} of ${dayText(billing.document_date)}`,

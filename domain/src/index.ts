@@ -1,7 +1,7 @@
 export * from './changeText.ts';
 export * from './commands/applyCommand.ts';
 export { canCorrectBilling } from './commands/billing.ts';
-export { differences, liveBilling } from './commands/outcome.ts';
+export { differences, liveBilling, newValues } from './commands/outcome.ts';
 export type { CommandContext, EventOutcome, Outcome } from './commands/outcome.ts';
 export { openTrip, type TripOpening } from './commands/planning.ts';
 export { rollbackOnVoid, voidProblem } from './commands/voiding.ts';

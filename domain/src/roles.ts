@@ -31,8 +31,11 @@ export const requireDuty = (role: Role, duty: Duty) => {
 
 const dutyToRecord = (typeKey: string): Duty => (typeKey === 'billing' ? 'bill' : 'workGate');
 
+export const mayRecord = (role: Role, typeKey: string) =>
+  isOtherEvent(typeKey) || can(role, dutyToRecord(typeKey));
+
 export const requireRightToRecord = (role: Role, typeKey: string) => {
-  if (!isOtherEvent(typeKey)) requireDuty(role, dutyToRecord(typeKey));
+  if (!mayRecord(role, typeKey)) requireDuty(role, dutyToRecord(typeKey));
 };
 
 export type MoveKey = Step['key'] | 'dock_assigned';
@@ -41,4 +44,4 @@ const MOVES: MoveKey[] = [...STEPS.map((step) => step.key), 'dock_assigned'];
 
 /** The events that would move a trip on and that this role may record, likeliest first. */
 export const nextMoves = (role: Role, status: TripStatus) =>
-  MOVES.filter((key) => statusesAccepting(key).includes(status) && can(role, dutyToRecord(key)));
+  MOVES.filter((key) => statusesAccepting(key).includes(status) && mayRecord(role, key));

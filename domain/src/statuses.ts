@@ -38,6 +38,12 @@ export const isEditable = (status: TripStatus) => status === 'assigned' || statu
 export const stepOf = (typeKey: string): Step | undefined =>
   STEPS.find((step) => step.key === typeKey);
 
+/** How many steps an event would skip from a status. Below zero, it does not lie ahead. */
+export const stepsSkipped = (status: TripStatus, typeKey: string) => {
+  const next = STEPS.findIndex((step) => step.from === status);
+  return next < 0 ? -1 : STEPS.findIndex((step) => step.key === typeKey) - next;
+};
+
 /** The status that an event of this type puts a trip in, if it is a status event. */
 export const statusSetBy = (typeKey: string): YardStatus | undefined =>
   typeKey === 'trip_assigned' ? 'assigned' : stepOf(typeKey)?.to;

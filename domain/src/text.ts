@@ -1,6 +1,10 @@
 /** `12345` as `12,345`. */
 export const countText = (count: number) => count.toLocaleString('en-US');
 
+/** `1 trip`, `1,200 trips` */
+export const countOf = (count: number, noun: string) =>
+  `${countText(count)} ${noun}${count === 1 ? '' : 's'}`;
+
 /** What codes, plates and seals are compared by: case, spaces and hyphens are no difference. */
 export const matchKey = (text: string) => text.toUpperCase().replace(/[\s\u2010-\u2015-]/g, '');
 

@@ -1,19 +1,26 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Day, Instant } from './model.ts';
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+export const MINUTE = millisecondsInMinute;
+export const HOUR = millisecondsInHour;
+export const DAY = millisecondsInDay;
 
 /** The reply header with the server's clock in epoch milliseconds, by which phones correct theirs. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
 export const instantAt = (epochMs: number): Instant => new Date(epochMs).toISOString();
 
-export const msBetween = (from: Instant, to: Instant) => Date.parse(to) - Date.parse(from);
+export const msBetween = (from: Instant, to: Instant) => differenceInMilliseconds(to, from);
 
 /** Whole minutes, rounded down. */
 export const minutesBetween = (from: Instant, to: Instant) =>
-  Math.floor(msBetween(from, to) / MINUTE);
+  differenceInMinutes(to, from, { roundingMethod: 'floor' });
+
+/** By arithmetic: Date's setters go through the device's own zone, where an hour can repeat. */
+export const minuteOf = (instant: Instant) =>
+  instantAt(Math.floor(Date.parse(instant) / MINUTE) * MINUTE);
 
 export const addDays = (day: Day, days: number): Day =>
   instantAt(Date.parse(day) + days * DAY).slice(0, 10);

@@ -32,7 +32,8 @@ export const localDay = (instant: Instant, timezone: string): Day => {
 /** `14:05` */
 export const clockText = (instant: Instant, timezone: string) => {
   const { hour, minute } = wallClock(instant, timezone);
-  return `${hour}:${minute}`;
+  // Hermes on Android can count the hours from 1 to 24.
+  return `${hour === '24' ? '00' : hour}:${minute}`;
 };
 
 /** `7 Jan` */
