@@ -35,13 +35,20 @@ export const createLedger = (server: MemoryApi) => {
     const overtakenByRetry = earlierThan(entry).some(
       ({ everFailed, typeKey }) => everFailed && (typeKey === entry.typeKey || wentBack),
     );
+    const overtakenByNextShift = laneOf(entry)
+      .slice(earlierThan(entry).length)
+      .some((later) => later.ownerId !== entry.ownerId && stepOf(copiesOf(later)[0]?.type_key));
     const impossibleTime =
       ofTrip.some(({ clockError }) => clockError !== 0) ||
       recordOf(entry).events.some(({ occurred_at }) => occurred_at > op.payload.occurred_at);
     const isReal =
       op.remedy === 'time'
         ? impossibleTime
-        : changedUnseen || lostItsFooting || overtakenByRetry || entry.guessed;
+        : changedUnseen ||
+          lostItsFooting ||
+          overtakenByRetry ||
+          overtakenByNextShift ||
+          entry.guessed;
     assert(
       isReal && op.remedy !== 'photo',
       `${entry.typeKey} failed over no conflict: ${op.last_error}`,
@@ -58,8 +65,9 @@ export const createLedger = (server: MemoryApi) => {
       const drift = Math.abs(Date.parse(event.occurred_at) - entry.trueTime);
       assert(drift <= 2 * MINUTE, 'stored at the wrong time');
     }
-    const lane = earlierThan(entry);
-    const mayOvertake = lane.some(
+    // Another person's event may have been left waiting for their next sign-in.
+    const lane = earlierThan(entry).filter(({ ownerId }) => ownerId === entry.ownerId);
+    const mayOvertake = earlierThan(entry).some(
       (earlier) => earlier.everFailed || earlier.withdrawn || earlier.ownerId !== entry.ownerId,
     );
     if (isOtherEvent(entry.typeKey) && mayOvertake) return;

@@ -6,8 +6,8 @@ import {
   nextMoves,
   statusesAccepting,
   stepOf,
+  stepsSkipped,
 } from '@outgate/domain';
-import { stepsSkipped } from '@outgate/mobile/src/features/sync/order.ts';
 import { asSeen } from '@outgate/mobile/src/features/sync/pendingOp.ts';
 import { expectedVersion, projectTrip } from '@outgate/mobile/src/features/sync/projection.ts';
 import { DiskFull } from './phone.ts';
@@ -72,7 +72,7 @@ export const agentActs = async ({ world, server, ledger, center, dock, staff }, 
     const labels = { type_label: typeKey, dock_label: null, timezone: center.timezone };
     try {
       await queue.save(
-        { ...labels, id, payload, owner: session.user, center_id: center.id, trip: asSeen(trip) },
+        { ...labels, id, payload, owner: session.user, center_id: center.id, trip: asSeen(seen) },
         drafts,
       );
       entry.save = 'done';
@@ -104,8 +104,9 @@ export const agentActs = async ({ world, server, ledger, center, dock, staff }, 
   };
 
   if (!queue) return;
-  if (!session)
+  if (!session) {
     return phone.setSession(phone.hasSignal ? server.sessionFor(world.oneOf(staff)) : null);
+  }
   if (world.chance(0.04)) {
     await queue.keepSession().catch(unless(DiskFull));
     return phone.setSession(null);

@@ -45,6 +45,7 @@ test('our own 401 ends the session, on a download too', async () => {
 test('a server that never answers is given up on after 15 seconds', async () => {
   const { yard } = await answeredBy(() => {});
   const askedAt = performance.now();
-  await expect(yard.me()).rejects.toThrow(Unreachable);
+  const calls = [yard.me(), yard.gatePass('trip')];
+  await Promise.all(calls.map((call) => expect(call).rejects.toThrow(Unreachable)));
   expect(performance.now() - askedAt).toBeGreaterThan(14_900);
 });

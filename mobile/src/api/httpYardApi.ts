@@ -4,8 +4,8 @@ import type { Upload, YardApi } from './Api';
 import { watchStream } from './liveStream';
 import { bearer, type Transport } from './transport';
 
-/** Files are slow on a weak signal, so they get longer than other calls before we give up. */
-const FILE_TIMEOUT_MS = 120_000;
+/** On one bar of signal a photo could never be sent in the time that other calls get. */
+const PHOTO_TIMEOUT_MS = 120_000;
 
 const formWith = (fields: Record<string, string>, file: Upload) => {
   const form = new FormData();
@@ -25,15 +25,13 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
   const patch = <Data>(url: string, data: object) => call<Data>('PATCH', url, { data });
   const remove = async (url: string) => void (await call('DELETE', url));
   const itemsOf = async <Item>(reply: Promise<{ items: Item[] }>) => (await reply).items;
-  const upload = <Data>(url: string, data: FormData, params?: object) =>
+  const upload = <Data>(url: string, data: FormData, config: AxiosRequestConfig) =>
     call<Data>('POST', url, {
       data,
-      params,
       headers: { 'Content-Type': 'multipart/form-data' },
-      timeout: FILE_TIMEOUT_MS,
+      ...config,
     });
-  const download = (url: string, params?: object) =>
-    transport.file({ url, params, timeout: FILE_TIMEOUT_MS }, token);
+  const download = (url: string, params?: object) => transport.file({ url, params }, token);
 
   return {
     me: () => get('/me'),
@@ -43,7 +41,7 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
     watch: (center, watcher) =>
       watchStream(transport.urlOf('/stream', { center }), headers, watcher),
     searchTrips: (search) => get('/trips', search),
-    tripRecord: (id) => get(`/trips/${id}`),
+    tripRecord: (id) => get(`/trips/${encodeURIComponent(id)}`),
     tripSuggestions: (center) => itemsOf(get('/trips/suggestions', { center })),
     createTrip: (trip) => post('/trips', trip),
     editTrip: (id, edit) => patch(`/trips/${id}`, edit),
@@ -53,13 +51,13 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
 
     recordEvent: (event) => post('/events', event),
     voidEvent: (id, reason) => post(`/events/${id}/void`, { reason }),
-    uploadPhoto: ({ file, ...fields }) => upload('/photos', formWith(fields, file)),
+    uploadPhoto: ({ file, ...fields }) =>
+      upload('/photos', formWith(fields, file), { timeout: PHOTO_TIMEOUT_MS }),
     photoSource: (path, size) => ({ uri: transport.urlOf(`/photos/${path}`, { size }), headers }),
 
     importTrips: ({ centerId: center, commit, answers, file }) =>
       upload('/trips/import', formWith({ answers: JSON.stringify(answers) }, file), {
-        center,
-        commit,
+        params: { center, commit },
       }),
     gatePass: (id) => download(`/trips/${id}/pass.pdf`),
     gatePasses: (center, day) => download('/trips/passes.pdf', { center, day }),

@@ -25,6 +25,13 @@ const envelopeOf = (text: string): Envelope => {
   }
 };
 
+const fileIn = ({ data, headers, status }: AxiosResponse<ArrayBuffer>): Envelope => {
+  const bytes = new Uint8Array(data);
+  const name = /filename="(.+?)"/.exec(String(headers['content-disposition']))?.[1];
+  if (!name || status !== 200) return envelopeOf(new TextDecoder().decode(bytes));
+  return { data: { name, mime: headers['content-type'], bytes } };
+};
+
 /** Turns HTTP replies into data, a `Refusal` or `Unreachable`, and reports each contact. */
 export const createTransport = (serverUrl: string, report: (contact: Contact) => void) => {
   const http = axios.create({
@@ -69,13 +76,23 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
         envelopeOf(data),
       ) as Promise<Data>,
 
-    file: (config: AxiosRequestConfig, token: string) =>
-      exchange<ArrayBuffer>({ ...config, responseType: 'arraybuffer' }, token, (response) => {
-        const bytes = new Uint8Array(response.data);
-        const name = /filename="(.+?)"/.exec(String(response.headers['content-disposition']))?.[1];
-        if (!name || response.status !== 200) return envelopeOf(new TextDecoder().decode(bytes));
-        return { data: { name, mime: response.headers['content-type'], bytes } };
-      }) as Promise<Download>,
+    /** A large file may take any time, so long as it keeps coming. */
+    file: (config: AxiosRequestConfig, token: string) => {
+      const stall = new AbortController();
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const onDownloadProgress = () => {
+        clearTimeout(timer);
+        timer = setTimeout(() => stall.abort(), TIMEOUT_MS);
+      };
+      onDownloadProgress();
+      const patiently = { timeout: 0, signal: stall.signal, onDownloadProgress };
+      const reply = exchange(
+        { ...config, ...patiently, responseType: 'arraybuffer' },
+        token,
+        fileIn,
+      );
+      return reply.finally(() => clearTimeout(timer)) as Promise<Download>;
+    },
   };
 };
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { themedStyles } from '../theme/themedStyles';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { Txt } from './Txt';
 
@@ -45,10 +46,8 @@ export const Dialog = ({
   if (!visible) return null;
 
   return (
-    <Modal
+    <Overlay
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={title}
       animationType={still ? 'none' : 'fade'}
       onRequestClose={() => !busy && onClose()}
@@ -94,7 +93,7 @@ export const Dialog = ({
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 };
 

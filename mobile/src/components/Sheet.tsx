@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   ScrollView,
   StyleSheet,
@@ -13,6 +12,7 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { Txt } from './Txt';
 
@@ -44,10 +44,8 @@ const OpenSheet = ({ title, onClose, children }: SheetProps) => {
   }, [risen]);
 
   return (
-    <Modal
+    <Overlay
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={title}
       // iOS shows no dialog or share sheet while a modal is still fading out.
       animationType="none"
@@ -82,7 +80,7 @@ const OpenSheet = ({ title, onClose, children }: SheetProps) => {
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 };
 

@@ -21,9 +21,9 @@ interface YardNavigatorProps {
 
 /** The tabs of a person's role, in one center. */
 export const YardNavigator = ({ followsAddress }: YardNavigatorProps) => {
-  const { role } = useYard().user;
-  const tabs = useMemo(() => tabsFor(role), [role]);
-  const linking = useMemo(() => linksFor(tabs), [tabs]);
+  const { user, center } = useYard();
+  const tabs = useMemo(() => tabsFor(user.role), [user.role]);
+  const linking = useMemo(() => linksFor(tabs, center.code), [tabs, center.code]);
   const tabBarPosition = useWideScreen() ? 'left' : 'bottom';
   useLaterScreens();
 

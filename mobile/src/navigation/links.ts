@@ -3,8 +3,17 @@ import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import type { TabParams } from './routes';
 import type { Tab } from './tabs';
 
+/**
+ * A trip's QR code, read by the phone's own camera app, searches for that trip. Another center's
+ * keeps its prefix, so that it cannot find a trip with the same code here.
+ */
+const asSearch = (path: string, centerCode: string) =>
+  path
+    .replace(`trip/${encodeURIComponent(centerCode)}/`, 'trip/')
+    .replace(/^\/?trip\//, 'trips?q=');
+
 /** Gives each screen an address. One that the role may not open leads to Board. */
-export const linksFor = (tabs: Tab[]): LinkingOptions<TabParams> => ({
+export const linksFor = (tabs: Tab[], centerCode: string): LinkingOptions<TabParams> => ({
   prefixes: [`${APP_SCHEME}://`],
   config: {
     screens: Object.fromEntries(
@@ -18,7 +27,5 @@ export const linksFor = (tabs: Tab[]): LinkingOptions<TabParams> => ({
       ]),
     ),
   },
-  // A trip's QR code, read by the phone's own camera app, searches for that trip.
-  getStateFromPath: (path, config) =>
-    getStateFromPath(path.replace(/^\/?trip\/[^/]+\//, 'trips?q='), config),
+  getStateFromPath: (path, config) => getStateFromPath(asSearch(path, centerCode), config),
 });

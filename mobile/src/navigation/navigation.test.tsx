@@ -35,3 +35,14 @@ test('a change of role changes the tabs without signing in again', async () => {
   await act(() => supervisor.yard.editUser(session.user.id, { role: 'traffic' }));
   await waitFor(() => expect(tabNames()).toEqual(['Board', 'Trips', 'Reports', 'More']));
 });
+
+test.each([
+  ['MTY', /ABC-123/],
+  ['GDL', 'No trips assigned'],
+])('a QR link to T-100 in %s, opened while working in MTY, shows %s', async (code, shown) => {
+  const { api, center, open } = yardFor('operations');
+  await api.makeTrip(center, { code: 'T-100', unit_plate: 'ABC-123' });
+  await open(`/trip/${code}/T-100`);
+  expect(await screen.findByText(shown)).toBeVisible();
+  expect(openTab()).toBe('Trips');
+});

@@ -12,7 +12,7 @@ import type {
  */
 export type ScreenParams = {
   Board: { show?: 'late' | 'flagged'; status?: TripStatus } | undefined;
-  Docks: undefined;
+  Docks: { show?: string } | undefined;
   TripList: { q?: string; status?: TripStatus; from?: Day; to?: Day } | undefined;
   TripImport: undefined;
   Capture: undefined;

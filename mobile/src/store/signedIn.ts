@@ -2,6 +2,7 @@ import type { Identity } from '@outgate/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { watchOtherTabs } from '../services/otherTabs';
 import { secureStorage } from '../services/secureStorage';
 
 const TOKEN_KEY = 'outgate.token';
@@ -41,6 +42,9 @@ export const restoreSession = async () => {
   const known = identity ? (JSON.parse(identity) as Omit<SignedInSession, 'token'>) : null;
   useSignedIn.setState({ session: token && known ? { ...known, token } : null, endedBy: null });
 };
+
+/** Signing in or out in one browser tab does so in all of them. */
+export const followOtherTabs = () => watchOtherTabs(TOKEN_KEY, () => void restoreSession());
 
 export const beginSession = async (session: SignedInSession) => {
   await remember(session);

@@ -1,3 +1,5 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { now } from '../../services/clock';
 import { IconButton } from '../IconButton';
 import { Field, type FieldProps } from './Field';
 import { MomentPicker } from './MomentPicker';
@@ -10,6 +12,8 @@ interface DateInputProps extends Omit<FieldProps, 'children'> {
   clearable?: boolean;
 }
 
+const noonOf = (day: string) => `${day}T12:00:00.000Z`;
+
 /** A plain date outside any form. It is picked in UTC, so no zone can move it to another day. */
 export const DateInput = ({ value, onChange, clearable = false, ...field }: DateInputProps) => (
   <Field {...field}>
@@ -17,7 +21,8 @@ export const DateInput = ({ value, onChange, clearable = false, ...field }: Date
       label={field.label}
       mode="date"
       timezone="UTC"
-      value={value ? `${value}T12:00:00.000Z` : null}
+      value={value ? noonOf(value) : null}
+      startAt={noonOf(lightFormat(now(), 'yyyy-MM-dd'))}
       placeholder="Choose…"
       invalid={field.error !== undefined}
       onValueChange={(instant) => onChange(instant && instant.slice(0, 10))}

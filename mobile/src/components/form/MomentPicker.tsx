@@ -1,4 +1,4 @@
-import { dayAndClockText, dayText, localDay } from '@outgate/domain';
+import { dayAndClockText, dayText, localDay, minuteOf } from '@outgate/domain';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
@@ -12,6 +12,7 @@ export const MomentPicker = ({
   mode,
   timezone,
   value,
+  startAt,
   placeholder,
   emptyIsNow = false,
   onValueChange,
@@ -19,7 +20,7 @@ export const MomentPicker = ({
 }: MomentPickerProps) => {
   const { dark } = useTheme();
   const [openedAt, setOpenedAt] = useState<Date | null>(null);
-  const pick = (moment: Date) => onValueChange(startOfMinute(moment).toISOString());
+  const pick = (moment: Date) => onValueChange(minuteOf(moment.toISOString()));
 
   const askAndroid = (part: 'date' | 'time', from: Date, then: (moment: Date) => void) =>
     DateTimePickerAndroid.open({
@@ -31,7 +32,7 @@ export const MomentPicker = ({
     });
 
   const press = () => {
-    const present = new Date(now());
+    const present = new Date(startAt ?? now());
     if (Platform.OS === 'android') {
       askAndroid('date', value ? new Date(value) : present, (day) =>
         mode === 'date' ? pick(day) : askAndroid('time', day, pick),
@@ -69,7 +70,3 @@ export const MomentPicker = ({
     </>
   );
 };
-
-// By arithmetic: Date's setters go through the phone's own zone, where an hour can repeat.
-const startOfMinute = (moment: Date): Date =>
-  new Date(Math.floor(moment.getTime() / 60_000) * 60_000);

@@ -20,6 +20,8 @@ export interface MomentPickerProps {
   timezone: string;
   /** An ISO instant. */
   value: string | null;
+  /** Where a phone's picker starts while there is no value. By default, the present. */
+  startAt?: string;
   /** Shown while there is no value. */
   placeholder: string;
   /** Whether no value stands for the present, rather than for no choice yet. */

@@ -107,3 +107,13 @@ test('a person with two centers picks one, which a restart remembers and Profile
   const boardsRead = () => api.calls.filter(({ name }) => name === 'board');
   await waitFor(() => expect(boardsRead().at(-1).args).toEqual([api.records.centers[0].id]));
 });
+
+test('a second tap on Sign in leaves the open page’s attempt alone', async () => {
+  const { email } = signedOut();
+  await signIn(() => new Promise(() => {}));
+  const link = returnLink(email);
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Sign in' })));
+  await linksArrive(link);
+  await board();
+  expect(browser).toHaveBeenCalledTimes(1);
+});

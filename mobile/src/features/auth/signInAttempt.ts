@@ -3,6 +3,7 @@ import type { Api } from '../../api/Api';
 import { secureStorage } from '../../services/secureStorage';
 import { returnAddress } from '../../services/signInBrowser';
 import { beginSession } from '../../store/signedIn';
+import { takingTurns } from '../../utils/takingTurns';
 
 // Stored, because the system may stop the app while the person fetches the code from their mail.
 const ATTEMPT_KEY = 'outgate.sign-in';
@@ -49,14 +50,10 @@ const redeem = async (api: Api, link: string) => {
   await beginSession({ token, user, centers, centerId });
 };
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 /**
  * Signs in with a return link that answers the current attempt, and ignores any other. Links take
  * turns, since the same one can arrive from both the browser and the system.
  */
-export const finishAttempt = (api: Api, link: string) => {
-  const turn = lastTurn.then(() => redeem(api, link));
-  lastTurn = Promise.allSettled([turn]);
-  return turn;
-};
+export const finishAttempt = (api: Api, link: string) => inTurn(() => redeem(api, link));

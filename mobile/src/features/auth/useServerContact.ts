@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { Api, Contact } from '../../api/Api';
 import { correctClock, restoreClock } from '../../services/clock';
 import { useSignal } from '../../store/signal';
-import { endSession, restoreSession, useSignedIn } from '../../store/signedIn';
+import { endSession, followOtherTabs, restoreSession, useSignedIn } from '../../store/signedIn';
 
 const learnFrom = (contact: Contact) => {
   if (useSignal.getState().reachable !== contact.reached) {
@@ -17,5 +17,6 @@ const learnFrom = (contact: Contact) => {
 /** Restores the session, then learns from every call: the signal, the time, a session's end. */
 export const useServerContact = (api: Api) => {
   useEffect(() => void Promise.allSettled([restoreClock()]).then(restoreSession), []);
+  useEffect(() => followOtherTabs(), []);
   useEffect(() => api.observe(learnFrom), [api]);
 };

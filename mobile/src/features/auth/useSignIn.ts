@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { openSignInPage, watchReturnLinks } from '../../services/signInBrowser';
 import { beginAttempt, finishAttempt } from './signInAttempt';
@@ -8,6 +8,8 @@ export const useSignIn = () => {
   const api = useApi();
   const [failed, setFailed] = useState(false);
   const [finishing, setFinishing] = useState(0);
+  // A second tap would replace the attempt that the open page is answering.
+  const pageIsOpen = useRef(false);
 
   const finish = useCallback(
     (link: string) => {
@@ -22,6 +24,8 @@ export const useSignIn = () => {
   useEffect(() => watchReturnLinks(finish), [finish]);
 
   const start = async () => {
+    if (pageIsOpen.current) return;
+    pageIsOpen.current = true;
     setFailed(false);
     try {
       const link = await openSignInPage(await beginAttempt(api));
@@ -29,6 +33,7 @@ export const useSignIn = () => {
     } catch {
       setFailed(true);
     }
+    pageIsOpen.current = false;
   };
 
   return { start, failed, busy: finishing > 0 };

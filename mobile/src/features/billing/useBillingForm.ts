@@ -3,6 +3,7 @@ import {
   amountText,
   differences,
   localDay,
+  newValues,
   pickedTimeProblem,
   readAmount,
   type Billing,
@@ -68,9 +69,9 @@ export const useBillingForm = (trip: Trip, currency: Currency, billing?: Billing
 
   // Only what this person changed is sent, so someone else's correction of another figure stands.
   const correct = async (before: Billing, { reason, occurred_at, ...figures }: BillingEntry) => {
-    const changed = differences(before, figures).map(({ field, to }) => [field, to] as const);
+    const changed = differences(before, figures);
     if (changed.length === 0) throw new Error('Change at least one figure to correct the billing.');
-    tripCache.absorb(await api.correctBilling(trip.id, { ...Object.fromEntries(changed), reason }));
+    tripCache.absorb(await api.correctBilling(trip.id, { ...newValues(changed), reason }));
   };
 
   const saving = useOnlineAction('Billing', async (entry: BillingEntry) => {

@@ -32,6 +32,8 @@ export const CodeInput = ({ round, onType, onEnter }: CodeInputProps) => {
   return (
     <View onTouchStart={() => setTouchedIn(round)}>
       <InputBox
+        // Android would focus the old input before it has taken the new mode.
+        key={String(byHand)}
         ref={input}
         aria-label="Trip code or plate"
         placeholder="Trip code or plate"

@@ -1,4 +1,4 @@
-import { STATUS_NAMES, isOpen, type Trip } from '@outgate/domain';
+import { isOpen, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Facts } from '../../components/Facts';
@@ -20,6 +20,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
   const { status, dock_label } = useProjectedTrip(trip);
   const [likely, ...others] = useNextMoves(trip);
   const tripId = trip.id;
+  const openQueue = () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
 
   return (
     <>
@@ -44,11 +45,17 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
           message="The unit can leave once Traffic has recorded billing."
         />
       )}
-      {!isOpen(status) && (
+      {trip.status === 'cancelled' && (
+        <Banner tone="bad" title="This trip is cancelled" message={trip.cancel_reason ?? ''} />
+      )}
+      {trip.status === 'departed' && (
+        <Banner title="This trip has already departed" message="It has no further steps." />
+      )}
+      {status === 'departed' && isOpen(trip.status) && (
         <Banner
-          tone={status === 'cancelled' ? 'bad' : 'note'}
-          title={`This trip is ${STATUS_NAMES[status].toLowerCase()}`}
-          message={trip.cancel_reason ?? 'It has no further steps.'}
+          title="Its departure is on this device only"
+          message="The server has not recorded it yet."
+          action={{ label: 'Sync queue', onPress: openQueue }}
         />
       )}
       {trip.notes ? (

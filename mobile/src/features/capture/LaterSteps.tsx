@@ -3,6 +3,7 @@ import {
   STEPS,
   isServerWritten,
   momentText,
+  stepsSkipped,
   type Step,
   type TripStatus,
 } from '@outgate/domain';
@@ -14,7 +15,6 @@ import { STATUS_ICONS } from '../../components/StatusPill';
 import { correctedTime, now } from '../../services/clock';
 import { useSignal } from '../../store/signal';
 import { MOVE_LABELS } from '../events/moveLabels';
-import { stepsSkipped } from '../sync/order';
 import { useBoard } from '../yard/useBoard';
 import { useYard } from '../yard/useYard';
 

@@ -1,10 +1,10 @@
-import { STATUS_NAMES, isOtherEvent, statusesAccepting, type Trip } from '@outgate/domain';
+import { STATUS_NAMES, statusesAccepting, stepsSkipped, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
-import { isStuck, stepsSkipped } from '../sync/order';
-import { useHasSession, useQueuedEvents } from '../sync/queuedEvents';
+import { holdsUp } from '../sync/order';
+import { useHasSession, useProjectedTrip, useQueuedEvents } from '../sync/queuedEvents';
+import { useYard } from '../yard/useYard';
 
 interface EventCaveatProps {
-  /** As projected. */
   trip: Trip;
   typeKey: string;
 }
@@ -12,16 +12,17 @@ interface EventCaveatProps {
 /** Says before Save when an event is not going to go straight through. */
 export const EventCaveat = ({ trip, typeKey }: EventCaveatProps) => {
   const hasSession = useHasSession();
-  const stuck = useQueuedEvents(trip.id).find((op) => isStuck(op, hasSession));
-  const status = STATUS_NAMES[trip.status];
+  const event = { owner: useYard().user, trip, payload: { type_key: typeKey } };
+  const stuck = useQueuedEvents(trip.id).find((op) => holdsUp(op, event, hasSession));
+  const projected = useProjectedTrip(trip).status;
+  const status = STATUS_NAMES[projected];
 
-  if (isOtherEvent(typeKey)) return null;
   if (stuck) {
     const message = `“${stuck.type_label}” has not been sent for this trip. This event will wait behind it in the Sync queue.`;
     return <Banner tone="bad" message={message} />;
   }
-  if (statusesAccepting(typeKey).includes(trip.status)) return null;
-  return stepsSkipped(trip.status, typeKey) > 0 ? (
+  if (statusesAccepting(typeKey).includes(projected)) return null;
+  return stepsSkipped(projected, typeKey) > 0 ? (
     <Banner
       message={`Last seen as ${status}. This is recorded only if the trip has moved on since.`}
     />

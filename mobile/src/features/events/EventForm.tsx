@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormProblem } from '../../components/form/FormProblem';
 import { Screen } from '../../components/Screen';
-import { useProjectedTrip } from '../sync/queuedEvents';
 import { TripMarks } from '../trips/TripMarks';
 import { BusyDockWarning } from './DockField';
 import { EventCaveat } from './EventCaveat';
@@ -28,8 +27,7 @@ interface EventFormProps {
 
 /** The one form for every event that is captured in the yard. */
 export const EventForm = ({ title, trip, typeKey: openedAs, setup }: EventFormProps) => {
-  const projected = useProjectedTrip(trip);
-  const { control, stage, leaveDialog, ...form } = useEventForm(projected, openedAs, setup);
+  const { control, stage, leaveDialog, ...form } = useEventForm(trip, openedAs, setup);
   const [addingPhoto, setAddingPhoto] = useState(false);
   const typeKey = useWatch({ control, name: 'type_key' });
   const type = demandsOf(typeKey, setup.event_types);
@@ -55,7 +53,7 @@ export const EventForm = ({ title, trip, typeKey: openedAs, setup }: EventFormPr
       <UnitCard trip={trip}>
         <TripMarks trip={trip} />
       </UnitCard>
-      {stage !== 'saving' && <EventCaveat trip={projected} typeKey={typeKey} />}
+      {stage !== 'saving' && <EventCaveat trip={trip} typeKey={typeKey} />}
       <EventFields
         control={control}
         tripId={trip.id}

@@ -1,8 +1,9 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
+import { Overlay } from '../../components/Overlay';
 import { Tappable } from '../../components/Tappable';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
@@ -35,12 +36,7 @@ export const PhotoCamera = ({ onTaken, onClose }: PhotoCameraProps) => {
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Camera"
-      onRequestClose={onClose}
-    >
+    <Overlay aria-label="Camera" onRequestClose={onClose}>
       <View style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
         <CameraView
           ref={camera}
@@ -62,7 +58,7 @@ export const PhotoCamera = ({ onTaken, onClose }: PhotoCameraProps) => {
           <TorchButton on={torch} onChange={setTorch} />
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 };
 

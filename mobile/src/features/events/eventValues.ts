@@ -40,9 +40,10 @@ export const otherEventTypes = (types: readonly EventType[]) =>
 export const demandsOf = (key: string, types: readonly EventType[]): EventDemands =>
   types.find((type) => type.key === key) ?? { key, requires_photo: false };
 
-/** When a trip took its last step. Cancelling is not one. */
+/** When a trip took its last step. Cancelling is not one, and its assignment is, even if voided. */
 export const lastStepTime = (trip: Trip) =>
-  YARD_STATUSES.flatMap((status) => trip[`${status}_at`] ?? []).at(-1);
+  YARD_STATUSES.flatMap((status) => trip[`${status}_at`] ?? []).at(-1) ??
+  (trip.status === 'assigned' ? trip.status_since : undefined);
 
 /** Digits only: `Number` would read `1.000` as one pallet. */
 const countIn = (text: string) => (text ? Number(/^-?\d+$/.exec(text)?.[0]) : null);

@@ -11,13 +11,19 @@ import { useSignal } from '../../store/signal';
 import { asSeen } from '../sync/pendingOp';
 import { expectedVersion } from '../sync/projection';
 import { useQueue } from '../sync/queueContext';
+import { useProjectedTrip } from '../sync/queuedEvents';
 import { useYard } from '../yard/useYard';
 import { demandsOf, errorsIn, fieldsOf, lastStepTime, type EventValues } from './eventValues';
 
 type Stage = 'editing' | 'checkingSeal' | 'saving' | 'notSaved';
 
-/** An event form's values and its way into the queue, for a trip as projected. */
-export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }: YardSetup) => {
+/** An event form's values and its way into the queue. */
+export const useEventForm = (
+  confirmed: Trip,
+  typeKey: string,
+  { docks, event_types }: YardSetup,
+) => {
+  const trip = useProjectedTrip(confirmed);
   const { user, center } = useYard();
   const { timezone } = center;
   const queue = useQueue();
@@ -28,10 +34,15 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
   // A second tap can land before the button has been redrawn as busy.
   const underWay = useRef(false);
 
+  const activeDock = (wanted: string | null) =>
+    docks.find(({ id, active }) => active && id === wanted)?.id ?? null;
+  const activeType = (wanted: string) =>
+    event_types.find(({ key, active }) => active && key === wanted)?.key ?? '';
+
   const form = useForm<EventValues>({
     defaultValues: {
       type_key: typeKey,
-      dock_id: docks.find(({ id, active }) => active && id === trip.dock_id)?.id ?? null,
+      dock_id: activeDock(trip.dock_id),
       pallet_count: '',
       seal_no: '',
       photos: [],
@@ -40,7 +51,13 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
     },
     resolver: (values) => {
       const bounds = { earliest: lastStepTime(trip), latest: now(), timezone };
-      const errors = errorsIn(values, demandsOf(values.type_key, event_types), bounds);
+      // What was deactivated while the form was open is no longer shown as chosen.
+      const shown = { dock_id: activeDock(values.dock_id), type_key: activeType(values.type_key) };
+      const errors = errorsIn(
+        { ...values, ...shown },
+        demandsOf(values.type_key, event_types),
+        bounds,
+      );
       return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
     },
   });
@@ -55,7 +72,7 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
       owner: { id: user.id, name: user.name },
       center_id: trip.center_id,
       timezone,
-      trip: asSeen(trip),
+      trip: asSeen(confirmed),
       type_label: eventName(type_key, event_types),
       dock_label: docks.find(({ id }) => id === fields.dock_id)?.label ?? null,
       payload: {

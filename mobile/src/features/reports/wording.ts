@@ -1,4 +1,4 @@
-import { countText, dayText, minutesText, shortDayText, type Period } from '@outgate/domain';
+import { countOf, dayText, minutesText, shortDayText, type Period } from '@outgate/domain';
 
 /** Stands for a figure that has nothing to be worked out from, which is not the same as zero. */
 export const NO_FIGURE = '–';
@@ -6,7 +6,7 @@ export const NO_FIGURE = '–';
 export const HOW_TRIPS_COUNT =
   'A trip counts on the day it departed or was cancelled; an open trip counts today.';
 
-export const tripsText = (trips: number) => `${countText(trips)} ${trips === 1 ? 'trip' : 'trips'}`;
+export const tripsText = (trips: number) => countOf(trips, 'trip');
 
 export const minutesOrNone = (minutes: number | null) =>
   minutes === null ? NO_FIGURE : minutesText(minutes);

@@ -1,8 +1,8 @@
+import { countOf } from '@outgate/domain';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
 import { endSession, useSignedIn } from '../../store/signedIn';
-import { eventCount } from './eventCount';
 import { useQueue } from './queueContext';
 import { useAllQueued } from './queuedEvents';
 
@@ -36,7 +36,9 @@ export const SignOutRow = () => {
       <Dialog
         visible={asking}
         title={
-          unsent.length > 0 ? `${eventCount(unsent.length)} not sent yet` : 'Everything is sent now'
+          unsent.length > 0
+            ? `${countOf(unsent.length, 'event')} not sent yet`
+            : 'Everything is sent now'
         }
         message={[states.has('pending') && STILL_SENT, states.has('failed') && STILL_FAILED]
           .filter(Boolean)

@@ -10,12 +10,22 @@ import { queuedPhotos } from '../../services/queuedPhotos';
 import { secureStorage } from '../../services/secureStorage';
 import { useSignal } from '../../store/signal';
 import { useSignedIn } from '../../store/signedIn';
-import { QUEUE_KEYS } from './pendingOp';
+import { QUEUE_KEYS, type PendingOp } from './pendingOp';
 import { createQueue } from './queue';
 import { QueueContext } from './queueContext';
 import { announceReceipt } from './useSyncedTrips';
 
 const BLIP_MS = 2000;
+const WHERE_TO_LOOK = 'See More, Sync queue.';
+
+/** The phone may have changed hands since, so only people of the trip's center are told which. */
+const announceFailure = ({ type_label, trip, last_error, center_id }: PendingOp) => {
+  if (useSignedIn.getState().session?.user.center_ids.includes(center_id)) {
+    toast.bad(`${type_label} for ${trip.code} failed to sync`, `${last_error}. ${WHERE_TO_LOOK}`);
+  } else {
+    toast.bad('An event failed to sync', WHERE_TO_LOOK);
+  }
+};
 
 const queueOnDevice = (api: Api) =>
   createQueue({
@@ -29,11 +39,7 @@ const queueOnDevice = (api: Api) =>
       return () => clearTimeout(timer);
     },
     onAccepted: announceReceipt,
-    onFailed: ({ type_label, trip, last_error }) =>
-      toast.bad(
-        `${type_label} for ${trip.code} failed to sync`,
-        `${last_error}. See More, Sync queue.`,
-      ),
+    onFailed: announceFailure,
   });
 
 /** A blip does not count: one request that a proxy always cuts would be retried without pause. */

@@ -1,5 +1,5 @@
+import { countOf } from '@outgate/domain';
 import { ListRow } from '../../components/ListRow';
-import { eventCount } from './eventCount';
 import { useAllQueued } from './queuedEvents';
 import { useFailedCount } from './useFailedCount';
 
@@ -15,7 +15,7 @@ export const SyncQueueRow = ({ onPress }: SyncQueueRowProps) => {
     <ListRow
       icon="cloud-upload-outline"
       title="Sync queue"
-      detail={unsent ? `${eventCount(unsent)} not sent yet` : 'Everything is sent'}
+      detail={unsent ? `${countOf(unsent, 'event')} not sent yet` : 'Everything is sent'}
       badge={failed && `${failed} failed`}
       badgeTone="bad"
       onPress={onPress}

@@ -1,6 +1,7 @@
 import { instantAt, type Instant } from '@outgate/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { takingTurns } from '../../utils/takingTurns';
 import {
   OP_FORMAT,
   QUEUE_KEYS,
@@ -50,12 +51,7 @@ export const createOpStore = (storage: KeyValues) => {
   const allBut = (id: string) => view.getState().ops.filter((op) => op.id !== id);
   const show = (ops: PendingOp[]) => view.setState((before) => viewOf(ops, before));
 
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  const inTurn = <Result>(work: () => Promise<Result>) => {
-    const turn = lastTurn.then(work, work);
-    lastTurn = turn;
-    return turn;
-  };
+  const inTurn = takingTurns();
 
   const write = async (op: PendingOp) => {
     await storage.setItem(keyOf(op.id), JSON.stringify(op));

@@ -1,23 +1,39 @@
-import { STEPS, isOtherEvent, stepOf, type TripEvent, type TripStatus } from '@outgate/domain';
+import {
+  isOtherEvent,
+  statusesAccepting,
+  stepOf,
+  stepsSkipped,
+  type TripEvent,
+} from '@outgate/domain';
 import type { PendingOp } from './pendingOp';
-
-/** How many steps an event would skip from a status. Below zero, it does not lie ahead. */
-export const stepsSkipped = (status: TripStatus, typeKey: string) => {
-  const next = STEPS.findIndex((step) => step.from === status);
-  return next < 0 ? -1 : STEPS.findIndex((step) => step.key === typeKey) - next;
-};
 
 type HasSession = (ownerId: string) => boolean;
 
 /** An op that stays where it is until a person does something: deals with it, or signs in. */
-export const isStuck = (op: PendingOp, hasSession: HasSession) =>
+const isStuck = (op: PendingOp, hasSession: HasSession) =>
   op.state === 'failed' || !hasSession(op.owner.id);
 
-/** The stuck op of the same trip that this one waits for. Notes and the like wait for none. */
+interface Follower {
+  owner: { id: string };
+  trip: Pick<PendingOp['trip'], 'status'>;
+  payload: { type_key: string };
+}
+
+/**
+ * Whether an event waits for an earlier one of its trip. Notes and the like wait for none. Nobody
+ * can free another person's op, so that holds up only an event that cannot do without its step.
+ */
+export const holdsUp = (earlier: PendingOp, later: Follower, hasSession: HasSession) => {
+  const { status } = later.trip;
+  const { type_key } = later.payload;
+  if (isOtherEvent(type_key) || !isStuck(earlier, hasSession)) return false;
+  if (earlier.owner.id === later.owner.id) return true;
+  const standsAlone = statusesAccepting(type_key).includes(status);
+  return !standsAlone && stepsSkipped(status, earlier.payload.type_key) >= 0;
+};
+
 export const heldBy = (op: PendingOp, tripOps: readonly PendingOp[], hasSession: HasSession) =>
-  isOtherEvent(op.payload.type_key)
-    ? undefined
-    : tripOps.slice(0, tripOps.indexOf(op)).find((earlier) => isStuck(earlier, hasSession));
+  tripOps.slice(0, tripOps.indexOf(op)).find((earlier) => holdsUp(earlier, op, hasSession));
 
 /** Those of one trip's ops that need nothing but a signal, in the order to send them. */
 export const sendable = (tripOps: readonly PendingOp[], hasSession: HasSession) =>

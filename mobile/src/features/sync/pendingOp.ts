@@ -26,8 +26,8 @@ export interface PendingOp {
   photo_ids: string[];
   owner: Pick<User, 'id' | 'name'>;
   center_id: string;
-  /** The trip as it was last seen: enough to name it with no cache, and to tell what changed. */
-  trip: Pick<Trip, 'code' | 'unit_plate' | 'revision' | 'updated_at'>;
+  /** The trip as last confirmed: enough to name it with no cache, and to tell what changed. */
+  trip: Pick<Trip, 'code' | 'unit_plate' | 'status' | 'revision' | 'updated_at'>;
   /** What the center called these at the time, for whoever reads the queue from another. */
   type_label: string;
   dock_label: string | null;
@@ -49,9 +49,16 @@ export type Capture = Omit<
 
 export const UNTROUBLED = { state: 'pending', last_error: null, remedy: null } as const;
 
-export const asSeen = ({ code, unit_plate, revision, updated_at }: Trip): PendingOp['trip'] => ({
+export const asSeen = ({
   code,
   unit_plate,
+  status,
+  revision,
+  updated_at,
+}: Trip): PendingOp['trip'] => ({
+  code,
+  unit_plate,
+  status,
   revision,
   updated_at,
 });

@@ -1,5 +1,11 @@
-import { hasReached, sealDiffers, statusesAccepting, stepOf, type Trip } from '@outgate/domain';
-import { stepsSkipped } from './order';
+import {
+  hasReached,
+  sealDiffers,
+  statusesAccepting,
+  stepOf,
+  stepsSkipped,
+  type Trip,
+} from '@outgate/domain';
 import type { PendingOp } from './pendingOp';
 
 const sealsAfter = (trip: Trip, { type_key, seal_no }: PendingOp['payload']): Partial<Trip> => {

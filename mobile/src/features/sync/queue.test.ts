@@ -339,3 +339,31 @@ describe('failing', () => {
     expect([ops(), shelved(), eventsOf(trip)]).toEqual([[], [], []]);
   });
 });
+
+describe('what the last shift left stuck on the phone', () => {
+  /** Ana's session ends with these unsent, and Beto takes the phone. */
+  const handedOver = async (trip, typeKeys) => {
+    await captureOffline(trip, typeKeys, () => api.expireSessions());
+    const beto = api.signIn('operations', center);
+    await signIn(beto);
+    return { by: beto };
+  };
+
+  test('a note does not hold up the next person’s steps', async () => {
+    const trip = await api.makeTrip(center, { status: 'billed' });
+    await capture(trip, 'departure', { photos: 1, ...(await handedOver(trip, ['note'])) });
+    expect(recordOf(trip).trip.status).toBe('departed');
+    expect(ops()).toMatchObject([{ owner: { name: 'Ana' }, state: 'pending' }]);
+  });
+
+  test('a step holds up what needs it, and nothing once the trip is past it', async () => {
+    const trip = await api.makeTrip(center);
+    const asBeto = await handedOver(trip, ['arrival']);
+    await capture(trip, 'loading_start', asBeto);
+    expect(ops()[1]).toMatchObject({ state: 'pending', attempts: 0 });
+
+    await queue.discard(ops()[1]);
+    await capture(await api.advanceTrip(trip, 'loading'), 'loading_end', asBeto);
+    expect(recordOf(trip).trip.status).toBe('loaded');
+  });
+});

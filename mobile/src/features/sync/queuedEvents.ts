@@ -1,6 +1,7 @@
 import type { Trip } from '@outgate/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useSignedIn } from '../../store/signedIn';
 import { tokenOf } from './keyring';
 import type { PendingOp } from './pendingOp';
 import { projectTrip } from './projection';
@@ -12,17 +13,23 @@ const NONE: PendingOp[] = [];
 export const useQueuedEvents = (tripId: string) =>
   useStore(useQueue().view, ({ byTrip }) => byTrip.get(tripId) ?? NONE);
 
+/** Leaves out other people's failures, so that whoever has the phone now can take the step afresh. */
+const countedOn = (ops: PendingOp[]) => {
+  const userId = useSignedIn.getState().session?.user.id;
+  return ops.filter(({ state, owner }) => state === 'pending' || owner.id === userId);
+};
+
 /** A trip as if its queue had gone through, from which to offer the next step. */
 export const useProjectedTrip = (trip: Trip) => {
   const queued = useQueuedEvents(trip.id);
-  return useMemo(() => projectTrip(trip, queued), [trip, queued]);
+  return useMemo(() => projectTrip(trip, countedOn(queued)), [trip, queued]);
 };
 
 /** Every one of these trips as if the queue had gone through. */
 export const useProjectedTrips = (trips: readonly Trip[] | undefined) => {
   const byTrip = useStore(useQueue().view, (view) => view.byTrip);
   return useMemo(
-    () => (trips ?? []).map((trip) => projectTrip(trip, byTrip.get(trip.id) ?? NONE)),
+    () => (trips ?? []).map((trip) => projectTrip(trip, countedOn(byTrip.get(trip.id) ?? NONE))),
     [trips, byTrip],
   );
 };

@@ -1,4 +1,4 @@
-import { localDay, type ImportReading } from '@outgate/domain';
+import { countOf, localDay, type ImportReading } from '@outgate/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Blank } from '../../components/Blank';
@@ -8,7 +8,7 @@ import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 import { DayPassesDialog } from '../papers/DayPassesDialog';
 import { useYard } from '../yard/useYard';
-import { rowsWith, tripCountText } from './outcomes';
+import { rowsWith } from './outcomes';
 import { ReadRows } from './ReadRows';
 
 interface ImportResultProps {
@@ -33,8 +33,8 @@ export const ImportResult = ({ reading: { rows }, onImportAnother }: ImportResul
         <Blank
           icon="checkmark-circle-outline"
           tone="good"
-          title={`${tripCountText(rowsWith('new', rows).length)} imported`}
-          message={`New trips are on Board, under Assigned.${existing > 0 ? ` Already here, and unchanged: ${tripCountText(existing)}.` : ''}`}
+          title={`${countOf(rowsWith('new', rows).length, 'trip')} imported`}
+          message={`New trips are on Board, under Assigned.${existing > 0 ? ` Already here, and unchanged: ${countOf(existing, 'trip')}.` : ''}`}
         >
           <View style={styles.next}>
             <Button

@@ -1,4 +1,4 @@
-import { countText, type ImportOutcome, type ImportRow } from '@outgate/domain';
+import { type ImportOutcome, type ImportRow } from '@outgate/domain';
 
 export const OUTCOMES: ImportOutcome[] = ['new', 'exists', 'invalid'];
 
@@ -10,6 +10,3 @@ export const OUTCOME_LOOKS = {
 
 export const rowsWith = (outcome: ImportOutcome, rows: ImportRow[]) =>
   rows.filter((row) => row.outcome === outcome);
-
-export const tripCountText = (count: number) =>
-  `${countText(count)} ${count === 1 ? 'trip' : 'trips'}`;

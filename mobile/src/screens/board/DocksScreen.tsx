@@ -1,5 +1,4 @@
 import { can } from '@outgate/domain';
-import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { Blank } from '../../components/Blank';
 import { CardList } from '../../components/CardList';
@@ -18,14 +17,14 @@ import type { ScreenProps } from '../../navigation/routes';
 import { themedStyles } from '../../theme/themedStyles';
 
 /** Every dock, with the unit at it and its minutes. */
-export const DocksScreen = ({ navigation }: ScreenProps<'Docks'>) => {
+export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
   const styles = useStyles();
   const wide = useWideScreen();
   const { fontScale } = useWindowDimensions();
   const { center, user } = useYard();
   const { yard, error, reload } = useYardPicture();
   const refresh = useRefresh(reload);
-  const [only, setOnly] = useState<string>();
+  const only = route.params?.show;
 
   const frame = { title: 'Docks', subtitle: center.name, wide, actions: refresh.button };
   const states = yard ? dockStates(yard.docks, yard.trips) : [];
@@ -74,7 +73,12 @@ export const DocksScreen = ({ navigation }: ScreenProps<'Docks'>) => {
         columnWrapperStyle={abreast > 1 && styles.row}
         refreshControl={refresh.pull}
         ListHeaderComponent={
-          <ChipRow label="Show" options={chips} value={only} onChange={setOnly} />
+          <ChipRow
+            label="Show"
+            options={chips}
+            value={only}
+            onChange={(show) => navigation.setParams({ show })}
+          />
         }
         ListEmptyComponent={<Blank icon="business-outline" title="None right now" />}
       />

@@ -214,3 +214,15 @@ test.each([
   await openForm(typeKey, {}, { role });
   expect(await screen.findByText('You cannot record this event')).toBeOnTheScreen();
 });
+
+test('a dock that is deactivated while the form is open has to be chosen again', async () => {
+  const arrange = (api, center) => ['D1', 'D2'].map((label) => api.addDock(center, label));
+  const { api, added } = await openForm('loading_start', { status: 'arrived' }, { arrange });
+  fireEvent.press(await screen.findByText('D1'));
+  const { yard } = api.signIn('supervisor', api.records.centers);
+  await yard.editDock(api.records.docks[0].id, { active: false });
+  await waitFor(() => expect(screen.queryByText('D1')).toBeNull());
+
+  await press('Save');
+  expect([screen.getByText('Dock is required'), added()]).toEqual([expect.anything(), []]);
+});

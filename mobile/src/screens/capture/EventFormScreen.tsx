@@ -1,4 +1,4 @@
-import { can, isOtherEvent, isServerWritten, type EventType, type Role } from '@outgate/domain';
+import { isServerWritten, mayRecord, type EventType, type Role } from '@outgate/domain';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
 import { EventForm } from '../../features/events/EventForm';
@@ -11,10 +11,8 @@ import type { ScreenProps } from '../../navigation/routes';
 
 const TITLES = new Map(Object.entries(MOVE_LABELS));
 
-const mayRecord = (role: Role, typeKey: string, types: EventType[]) =>
-  types.some(({ key }) => key === typeKey) &&
-  !isServerWritten(typeKey) &&
-  (isOtherEvent(typeKey) || can(role, 'workGate'));
+const hasForm = (role: Role, typeKey: string, types: EventType[]) =>
+  types.some(({ key }) => key === typeKey) && !isServerWritten(typeKey) && mayRecord(role, typeKey);
 
 /** Records one event for a trip, with or without a signal. */
 export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
@@ -28,7 +26,7 @@ export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
     const { error, refetch } = trip ? setup : record;
     return <TripUnread title={title} error={error} refetch={refetch} />;
   }
-  if (typeKey && !mayRecord(role, typeKey, setup.data.event_types)) {
+  if (typeKey && !hasForm(role, typeKey, setup.data.event_types)) {
     return (
       <Screen title={title}>
         <Blank

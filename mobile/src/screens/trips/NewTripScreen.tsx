@@ -28,8 +28,8 @@ const NewTrip = ({ original }: { original?: Trip }) => {
   const navigation = useYardNavigation();
   const { center } = useYard();
   const draft = useNewTrip(original);
-  const { save, footer } = useSaveAndLeave('Create trip', draft, (trip) => {
-    toast.good('Trip created');
+  const { save, footer } = useSaveAndLeave('Create trip', draft, ({ trip, caveat }) => {
+    toast[caveat ? 'note' : 'good']('Trip created', caveat);
     navigation.replace('TripDetail', { tripId: trip.id });
   });
 

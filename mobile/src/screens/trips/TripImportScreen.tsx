@@ -1,3 +1,4 @@
+import { countOf } from '@outgate/domain';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { FormProblem } from '../../components/form/FormProblem';
@@ -6,7 +7,7 @@ import { DateOrderQuestion } from '../../features/tripImport/DateOrderQuestion';
 import { ImportResult } from '../../features/tripImport/ImportResult';
 import { ListPreview } from '../../features/tripImport/ListPreview';
 import { ListSource } from '../../features/tripImport/ListSource';
-import { rowsWith, tripCountText } from '../../features/tripImport/outcomes';
+import { rowsWith } from '../../features/tripImport/outcomes';
 import { useTripImport } from '../../features/tripImport/useTripImport';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
@@ -68,7 +69,7 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
 
   if (step.at === 'preview') {
     const count = rowsWith('new', step.reading.rows).length;
-    const label = count > 0 ? `Import ${tripCountText(count)}` : 'Import';
+    const label = count > 0 ? `Import ${countOf(count, 'trip')}` : 'Import';
     const button = (
       <Button label={label} busy={busy} disabled={count === 0} onPress={() => commit(draft)} />
     );

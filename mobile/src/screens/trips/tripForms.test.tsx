@@ -104,7 +104,9 @@ describe('a new trip', () => {
     await backOnline();
 
     await type('Driver name', 'Beto');
+    await type('Trip code', 'LATE-1');
     await press('Create trip');
+    await screen.findByText(/its code and assigned time stand/);
     await detailShows('Assigned');
     expect(stored(api)).toMatchObject([{ trip: { driver_name: 'Beto' } }]);
   });

@@ -6,7 +6,6 @@ import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
 import { useYardNavigation } from '../../../navigation/routes';
 import { themedStyles } from '../../../theme/themedStyles';
-import { useProjectedTrip } from '../../sync/queuedEvents';
 import { useYard } from '../../yard/useYard';
 import { CancelDialog } from './CancelDialog';
 import { useNextMoves } from './useNextMoves';
@@ -20,7 +19,7 @@ export const TripActions = ({ trip }: TripActionsProps) => {
   const styles = useStyles();
   const navigation = useYardNavigation();
   const plans = can(useYard().user.role, 'planTrips');
-  const { id: tripId, status } = useProjectedTrip(trip);
+  const { id: tripId, status } = trip;
   const [, ...sideMoves] = useNextMoves(trip);
   const [cancelling, setCancelling] = useState(false);
 

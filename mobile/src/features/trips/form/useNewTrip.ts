@@ -6,6 +6,8 @@ import { useOnlineAction } from '../../yard/useOnlineAction';
 import { useYard } from '../../yard/useYard';
 import { planOf, useTripForm, type TripEntry } from './useTripForm';
 
+const FIRST_TRY_STANDS = 'Your first try had gone through, so its code and assigned time stand.';
+
 /** A copy keeps the planned time only while that is still ahead. */
 const copyOf = (trip: Trip) => ({
   ...planOf(trip),
@@ -23,10 +25,13 @@ export const useNewTrip = (original?: Trip) => {
     let receipt = await api.createTrip({ ...entry, id, center_id: center.id });
     // An earlier try got through without its reply, and the form has been changed since.
     if (differences(receipt.trip, plan).length > 0) {
-      receipt = await api.editTrip(id, { ...plan, version: 1 });
+      receipt = await api.editTrip(id, { ...plan, version: receipt.trip.version });
     }
     tripCache.absorb(receipt);
-    return receipt.trip;
+    const { trip } = receipt;
+    const asTyped =
+      (code ?? trip.code) === trip.code && (assigned_at ?? trip.assigned_at) === trip.assigned_at;
+    return { trip, caveat: asTyped ? undefined : FIRST_TRY_STANDS };
   });
 
   return { form, saving };

@@ -1,6 +1,7 @@
 import {
   Refusal,
   differences,
+  newValues,
   type FieldChange,
   type Trip,
   type TripRecord,
@@ -30,8 +31,7 @@ export const useTripEdit = (trip: Trip) => {
   const reconcile = async (mine: FieldChange[]) => {
     const latest = await api.tripRecord(trip.id);
     tripCache.absorb(latest);
-    const typed = Object.fromEntries(mine.map(({ field, to }) => [field, to]));
-    const merged = { ...planOf(latest.trip), ...typed };
+    const merged = { ...planOf(latest.trip), ...newValues(mine) };
     // Nothing is left to save, as when the change was this very edit and its reply was lost.
     if (differences(latest.trip, merged).length === 0) return latest.trip;
     form.reset(merged, { keepDefaultValues: true });

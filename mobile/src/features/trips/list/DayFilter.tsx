@@ -83,7 +83,7 @@ export const DayFilter = ({ from, to, onChange }: DayFilterProps) => {
               label="To"
               clearable
               value={draft.to ?? null}
-              error={backwards ? 'To cannot be before From' : undefined}
+              error={backwards ? 'The range cannot end before it starts' : undefined}
               onChange={(day) => setDraft({ ...draft, to: day ?? undefined })}
             />
             <Button label="Show these days" disabled={backwards} onPress={() => choose(draft)} />

@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { Overlay } from '../../../components/Overlay';
 import { Txt } from '../../../components/Txt';
 import { themedStyles } from '../../../theme/themedStyles';
 import { TripPhoto, type PhotoRef } from './TripPhoto';
@@ -28,12 +29,7 @@ export const PhotoViewer = ({ of, photos, index, onShow }: PhotoViewerProps) => 
   const turn = (by: number) => onShow((index + by + photos.length) % photos.length);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onShow(null)}
-    >
+    <Overlay aria-label={title} onRequestClose={() => onShow(null)}>
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.bar}>
           <Txt
@@ -66,7 +62,7 @@ export const PhotoViewer = ({ of, photos, index, onShow }: PhotoViewerProps) => 
           )}
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 };
 
