@@ -24,6 +24,13 @@ describe('a session', () => {
     expect([reply.status, reply.error.code]).toEqual([401, 'unauthorized']);
   });
 
+  it('is the only one that a cached reply is good for', async () => {
+    const agent = await server.signIn('operations', center);
+    expect((await agent.get('/board', { center: center.id })).headers.vary).toMatch(
+      'authorization',
+    );
+  });
+
   it('lasts seven days', async () => {
     const agent = await server.signIn('operations', center);
     server.clock.advance(7 * DAY - 1);

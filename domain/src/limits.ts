@@ -12,6 +12,8 @@ export const LIMITS = {
   jsonBytes: 64 * KB,
   importBytes: 2 * MB,
   importRows: 2000,
+  importColumns: 200,
+  passesPerPdf: 5000,
   pageRows: 200,
   reportDays: 366,
   docksPerRun: 200,

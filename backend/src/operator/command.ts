@@ -6,7 +6,7 @@ import { findCenterByCode } from '../repositories/centers.ts';
 import type { AdminParts } from '../services/admin/adminChange.ts';
 
 /** One of `npm run admin`'s commands. */
-export interface Command {
+interface Command {
   usage: string;
   /** Checks the arguments before any database is opened, and gives the work, which says what it did. */
   prepare: (args: string[]) => (parts: AdminParts) => Promise<string>;

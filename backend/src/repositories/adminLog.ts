@@ -1,7 +1,7 @@
 import type { AdminLogEntry } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 
-export type NewLogEntry = Omit<AdminLogEntry, 'id'> & { made_by: string | null };
+type NewLogEntry = Omit<AdminLogEntry, 'id'> & { made_by: string | null };
 
 /** Holds off every other admin change until the transaction ends. Nothing else waits for it. */
 export const lockAdministration = (db: Db) =>

@@ -1,7 +1,7 @@
 import type { Instant } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 
-export interface SignInGrant {
+interface SignInGrant {
   grant_hash: Buffer;
   user_id: string;
   code_challenge: string;

@@ -119,6 +119,20 @@ describe('a day’s passes', () => {
     });
     expect([status, error.message]).toEqual([404, 'No open trip is planned to load on 8 Jan 2027']);
   });
+
+  test('are refused, naming the limit, when there are more than a PDF takes', async () => {
+    const { center, traffic, addTrip } = await printingYard();
+    await server.pool.query(
+      `INSERT INTO trips
+       SELECT copy.* FROM trips t, generate_series(1, $2) number, json_populate_record(t,
+         json_build_object('id', gen_random_uuid(), 'code', 'COPY-' || number)) copy
+       WHERE t.id = $1`,
+      [(await addTrip()).id, LIMITS.passesPerPdf],
+    );
+    const query = { center: center.id, day: '2027-01-07' };
+    const { status, error } = await traffic.get('/trips/passes.pdf', query);
+    expect([status, error.message]).toEqual([413, 'One PDF can have at most 5,000 passes']);
+  });
 });
 
 describe('a trip record', () => {

@@ -48,7 +48,9 @@ export const apiV1: Routes = async (app) => {
   app.setNotFoundHandler(refuseUnknownAddress);
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, app.parts.clock.now().getTime());
-    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // Devices are shared, so a copy that may be kept is good only for the session that fetched it.
+    if (reply.hasHeader('cache-control')) reply.header('vary', 'authorization');
+    else reply.header('cache-control', 'no-store');
     done();
   });
 

@@ -1,5 +1,13 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { countText, dayText, Refusal, type Center, type Day, type Trip } from '@outgate/domain';
+import {
+  countText,
+  dayText,
+  LIMITS,
+  Refusal,
+  type Center,
+  type Day,
+  type Trip,
+} from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
 import { findTripsLoadingOn } from '../../repositories/papers.ts';
 import { findTrip } from '../../repositories/trips.ts';
@@ -8,8 +16,6 @@ import { drawCutLine, drawGatePass, PASS_HEIGHT } from './gatePass.ts';
 import { print, type Paper } from './paper.ts';
 
 type PassParts = Pick<Parts, 'pool' | 'clock'>;
-
-const MOST_PASSES = 5000;
 
 const passesFor = (center: Center, trips: Trip[]) => async (paper: Paper) => {
   for (const [index, trip] of trips.entries()) {
@@ -33,9 +39,12 @@ export const printDayPasses = async (
   day: Day,
 ) => {
   const center = requireCenter(caller, centerId);
-  const trips = await findTripsLoadingOn(pool, center, day, MOST_PASSES + 1);
-  if (trips.length > MOST_PASSES) {
-    throw new Refusal('too_large', `One PDF can have at most ${countText(MOST_PASSES)} passes`);
+  const trips = await findTripsLoadingOn(pool, center, day, LIMITS.passesPerPdf + 1);
+  if (trips.length > LIMITS.passesPerPdf) {
+    throw new Refusal(
+      'too_large',
+      `One PDF can have at most ${countText(LIMITS.passesPerPdf)} passes`,
+    );
   }
   if (trips.length === 0) {
     throw new Refusal('not_found', `No open trip is planned to load on ${dayText(day)}`);

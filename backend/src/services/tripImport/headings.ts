@@ -1,7 +1,7 @@
 import type { ImportField } from '@outgate/domain';
 import { plain } from './cells.ts';
 
-export interface HeadingSense {
+interface HeadingSense {
   field: ImportField;
   /** Of several columns that could hold a field, the one with the lowest rank does. */
   rank: number;

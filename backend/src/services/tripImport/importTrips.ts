@@ -26,6 +26,8 @@ interface ImportOrder {
 
 const newRowsOf = ({ rows }: ImportReading) => rows.filter((row) => row.outcome === 'new');
 
+const planOf = ({ id, code, ...plan }: ListedTrip) => plan;
+
 /** Turns each unstored row that the center already has into `exists`, with how the two differ. */
 const withStoredTrips = async (db: Db, centerId: string, reading: ImportReading) => {
   const unstored = newRowsOf(reading).flatMap(({ trip }) => (trip.id ? [] : trip));
@@ -48,8 +50,6 @@ const withStoredTrips = async (db: Db, centerId: string, reading: ImportReading)
   });
   return { ...reading, rows };
 };
-
-const planOf = ({ id, code, ...plan }: ListedTrip) => plan;
 
 /** Says what a list would do to a center and, on `commit`, stores its new rows: all or none. */
 export const importTrips = async (

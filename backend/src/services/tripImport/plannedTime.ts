@@ -13,13 +13,13 @@ import { excerptOf } from './cells.ts';
 import { offsetOf, readWrittenTime, type WrittenTime } from './writtenTime.ts';
 
 /** A row's cell under a date or time column, and what could be made of it. */
-export interface TimeCell {
+interface TimeCell {
   text: string;
   time: WrittenTime | undefined;
 }
 
 /** What a row's date and time leave unsaid. */
-export interface ListCalendar {
+interface ListCalendar {
   timezone: string;
   order: DateOrder;
   /** For a list that has no dates. */
@@ -86,8 +86,9 @@ export const plannedTime = (cells: TimeCell[], calendar: ListCalendar): PlannedT
   const [day = calendar.day] = days;
   const { minutes, offset } = clocks[0] ?? {};
   if (!day) return { problem: `Planned loading time ${written} has no date` };
-  if (minutes === undefined)
+  if (minutes === undefined) {
     return { problem: `Planned loading time ${written} has no time of day` };
+  }
 
   const wallClock = Date.parse(day) + minutes * MINUTE;
   if (offset !== undefined) return { instant: instantAt(wallClock - offset * MINUTE) };

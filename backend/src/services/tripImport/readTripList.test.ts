@@ -202,6 +202,12 @@ describe('rows', () => {
     expect(rows.map(({ outcome }) => outcome)).toEqual(['invalid', 'invalid', 'invalid', 'new']);
   });
 
+  test.each(['utf-8', 'windows-1252'])('one accent amid prose survives %s', async (encoding) => {
+    const note = 'Entregar en la puerta de la tienda con el sello de la carga. '.repeat(5);
+    const list = lines(`${HEAD},Notes`, `${rowOf('A-01').replace('Inés', 'Ana')},${note}`);
+    expect(await tripsIn(iconv.encode(list, encoding))).toMatchObject([{ carrier: 'Rápidos' }]);
+  });
+
   test('an unquoted comma never shifts a name into the next field', async () => {
     const list = lines(
       'Plate,Appt,Destination,Carrier,Driver,Notes',

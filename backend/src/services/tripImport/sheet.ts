@@ -12,8 +12,6 @@ export interface SheetRow {
 /** Destination, carrier, plate, driver and time. */
 export const FEWEST_CELLS = 5;
 
-const MAX_COLUMNS = 200;
-
 /** Leaves room for a subtitle or a total beside every trip. */
 const MAX_SHEET_ROWS = 2 * LIMITS.importRows;
 
@@ -22,8 +20,9 @@ const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
 const PDF_OR_PICTURE = /^%PDF|[\u0001-\u0007]/;
 
-// What English, Spanish and Portuguese are saved in. Any other would turn Peña into Peńa.
-const ENCODINGS = /^(ASCII|UTF-.+|ISO-8859-1|windows-1252)$/;
+/** What reads as Unicode is Unicode: by chardet's own odds, León may be LeÃ³n and Peña be Peńa. */
+const encodingOf = (bytes: Buffer) =>
+  chardet.analyse(bytes).find(({ name }) => name.startsWith('UTF'))?.name ?? 'windows-1252';
 
 export const unreadable = (message: string) => invalidInput({ file: message });
 
@@ -34,9 +33,8 @@ const textOf = (bytes: Buffer) => {
   if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
     throw unreadable('This file is a workbook. Paste its rows, or save it as CSV and choose that');
   }
-  const encoding = chardet.analyse(bytes).find(({ name }) => ENCODINGS.test(name));
-  const text = encoding && iconv.decode(bytes, encoding.name);
-  if (text === undefined || PDF_OR_PICTURE.test(text)) {
+  const text = iconv.decode(bytes, encodingOf(bytes));
+  if (PDF_OR_PICTURE.test(text)) {
     throw unreadable('This file is not text. Paste the rows, or choose a CSV file');
   }
   return text;
@@ -60,11 +58,11 @@ export const readSheet = (bytes: Buffer): SheetRow[] => {
 
   const rows: SheetRow[] = [];
   const addRow = (line: number, cells: string[]) => {
-    if (cells.findLastIndex((cell) => cell.trim()) >= MAX_COLUMNS) {
-      throw new Refusal('too_large', `An import can have at most ${MAX_COLUMNS} columns`);
+    if (cells.findLastIndex((cell) => cell.trim()) >= LIMITS.importColumns) {
+      throw new Refusal('too_large', `An import can have at most ${LIMITS.importColumns} columns`);
     }
     if (rows.length === MAX_SHEET_ROWS) throw tooManyRows();
-    rows.push({ line, cells: cells.slice(0, MAX_COLUMNS) });
+    rows.push({ line, cells: cells.slice(0, LIMITS.importColumns) });
   };
 
   let [line, cursor] = [start, 0];
