@@ -1,7 +1,7 @@
 import type { Instant, TripEvent } from './model.ts';
 import { invalidInput } from './refusal.ts';
 import { statusSetBy } from './statuses.ts';
-import { DAY, MINUTE, instantAt, msBetween } from './time.ts';
+import { DAY, MINUTE, minuteOf, msBetween } from './time.ts';
 import { standingStatusEvents } from './timeline.ts';
 import { clockText, momentText } from './timeText.ts';
 
@@ -31,10 +31,8 @@ const problemWith = (time: Instant, { earliest, latest, timezone }: TimeBounds, 
 };
 
 /** Why a form refuses a picked time. Pickers know no seconds, so the bound's own minute passes. */
-export const pickedTimeProblem = (picked: Instant, { earliest, ...bounds }: TimeBounds) => {
-  const minute = earliest && instantAt(Math.floor(Date.parse(earliest) / MINUTE) * MINUTE);
-  return problemWith(picked, { ...bounds, earliest: minute }, 0);
-};
+export const pickedTimeProblem = (picked: Instant, { earliest, ...bounds }: TimeBounds) =>
+  problemWith(picked, { ...bounds, earliest: earliest && minuteOf(earliest) }, 0);
 
 /** The time to store: the one asked for, or the bound that it drifted just past. */
 export const settleTime = (

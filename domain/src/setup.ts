@@ -1,6 +1,8 @@
-import { isServerWritten } from './eventTypes.ts';
-import type { Dock, EventType, Instant } from './model.ts';
+import { STARTER_EVENT_TYPES, isServerWritten } from './eventTypes.ts';
+import type { Dock, EventType, Instant, YardSetup } from './model.ts';
 import { invalidInput, Refusal } from './refusal.ts';
+import { DEFAULT_THRESHOLDS } from './stages.ts';
+import { OPEN_STATUSES } from './statuses.ts';
 
 type Labelled = Pick<Dock, 'id' | 'label' | 'active' | 'deactivated_at'>;
 
@@ -14,6 +16,11 @@ const plain = (label: string) =>
     .toLowerCase()
     .toUpperCase();
 
+const standing = (active: boolean, since: Instant) => ({
+  active,
+  deactivated_at: active ? null : since,
+});
+
 const requireFreeLabel = (label: string, others: Labelled[]) => {
   const holder = others.find((other) => plain(other.label) === plain(label));
   if (!holder) return;
@@ -21,14 +28,27 @@ const requireFreeLabel = (label: string, others: Labelled[]) => {
   throw new Refusal('duplicate', message, { label: message });
 };
 
-/** The labels of a run that the center lacks. A run that would add nothing is refused. */
-export const newDockLabels = (labels: string[], docks: Dock[]): string[] => {
+const newLabels = (labels: string[], docks: Dock[]) => {
   const taken = new Set(docks.map(({ label }) => plain(label)));
   const fresh = labels.filter((label) => !taken.has(plain(label)) && taken.add(plain(label)));
   if (fresh.length > 0) return fresh;
   if (labels.length === 1) requireFreeLabel(labels.join(), docks);
   throw new Refusal('duplicate', 'All of these docks already exist');
 };
+
+/** The docks of a run that the center lacks. A run that would add nothing is refused. */
+export const newDocks = (
+  { center_id, labels, active = true }: { center_id: string; labels: string[]; active?: boolean },
+  siblings: Dock[],
+  now: Instant,
+  newId: () => string,
+): Dock[] =>
+  newLabels(labels, siblings).map((label) => ({
+    id: newId(),
+    center_id,
+    label,
+    ...standing(active, now),
+  }));
 
 /** Renames, deactivates or restores a dock or an event type. `siblings` are the center's. */
 export const relabelled = <Item extends Labelled>(
@@ -39,7 +59,7 @@ export const relabelled = <Item extends Labelled>(
 ): Item => {
   const others = siblings.filter(({ id }) => id !== item.id);
   requireFreeLabel(label, others);
-  return { ...item, label, active, deactivated_at: active ? null : (item.deactivated_at ?? now) };
+  return { ...item, label, ...standing(active, item.deactivated_at ?? now) };
 };
 
 /** A departure always needs a photo. A note never does, so that any failed event can become one. */
@@ -75,10 +95,15 @@ const keyFor = (label: string, taken: Set<string>) => {
   return key;
 };
 
+type CustomFields = Pick<EventType, 'center_id' | 'label' | 'requires_photo'> &
+  Partial<Pick<EventType, 'key' | 'active'>>;
+
 /** An event type of the center's own. */
 export const customEventType = (
-  fields: Pick<EventType, 'id' | 'center_id' | 'label' | 'requires_photo'> & { key?: string },
+  { active = true, ...fields }: CustomFields,
   siblings: EventType[],
+  now: Instant,
+  newId: () => string,
 ): EventType => {
   requireFreeLabel(fields.label, siblings);
   const taken = new Set(siblings.map((type) => type.key));
@@ -89,10 +114,27 @@ export const customEventType = (
   }
   return {
     ...fields,
+    id: newId(),
     key,
     is_system: false,
     photo_required_at: null,
-    active: true,
-    deactivated_at: null,
+    ...standing(active, now),
   };
 };
+
+/** What every new center gets. */
+export const starterSetup = (center_id: string, newId: () => string): Omit<YardSetup, 'docks'> => ({
+  event_types: STARTER_EVENT_TYPES.map((type) => ({
+    ...type,
+    id: newId(),
+    center_id,
+    photo_required_at: null,
+    active: true,
+    deactivated_at: null,
+  })),
+  thresholds: OPEN_STATUSES.map((status) => ({
+    center_id,
+    status,
+    max_minutes: DEFAULT_THRESHOLDS[status],
+  })),
+});

@@ -1,4 +1,5 @@
-import { invalidInput, LIMITS, Refusal, type FieldProblems } from '@outgate/domain';
+import { LIMITS, Refusal } from '@outgate/domain';
+import { refusalOver } from '@outgate/domain/schemas';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { isOutage } from '../database/failures.ts';
@@ -9,17 +10,10 @@ const UNREADABLE: Record<string, string> = {
   FST_ERR_BAD_URL: 'The address is not valid',
 };
 
-/** The first message for each field, in the order of the schema's fields. */
-const problemsIn = ({ issues }: ZodError): FieldProblems => {
-  const problems: FieldProblems = {};
-  for (const { path, message } of issues) problems[String(path[0] ?? 'body')] ??= message;
-  return problems;
-};
-
 /** What to tell the caller about an error. One that is not the caller's doing is also logged. */
 export const refusalFor = (error: FastifyError | ZodError, request: FastifyRequest): Refusal => {
   if (error instanceof Refusal) return error;
-  if (error instanceof ZodError) return invalidInput(problemsIn(error));
+  if (error instanceof ZodError) return refusalOver(error);
   if (error.statusCode === 413) {
     return new Refusal('too_large', `A request body can be at most ${LIMITS.jsonBytes / 1024} KB`);
   }

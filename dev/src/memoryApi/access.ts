@@ -3,13 +3,12 @@ import {
   ROLE_NAMES,
   Refusal,
   instantAt,
-  invalidInput,
   requireDuty,
   type Duty,
-  type FieldProblems,
   type Identity,
   type Session,
 } from '@outgate/domain';
+import { refusalOver } from '@outgate/domain/schemas';
 import type { ZodType } from 'zod';
 import { withId, type Records } from './records.ts';
 
@@ -68,9 +67,7 @@ export const requireVisible = <Found extends { center_id: string }>(
 export const parse = <Output>(schema: ZodType<Output>, input: unknown) => {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const fields: FieldProblems = {};
-  for (const { path, message } of result.error.issues) fields[String(path[0])] ??= message;
-  throw invalidInput(fields);
+  throw refusalOver(result.error);
 };
 
 /** A call's input, once it is known to come from someone whose job that is. */

@@ -1,17 +1,13 @@
 import {
   DEFAULT_FREE_MINUTES,
-  DEFAULT_THRESHOLDS,
-  OPEN_STATUSES,
   ROLE_NAMES,
-  STARTER_EVENT_TYPES,
+  starterSetup,
   type Center,
   type Dock,
   type Role,
   type User,
 } from '@outgate/domain';
 import { copyOf, inCenter, type Records } from './records.ts';
-
-const IN_SERVICE = { active: true, deactivated_at: null };
 
 /** What the operator's command and a supervisor would have set up beforehand. */
 export const arranging = (records: Records) => ({
@@ -27,22 +23,17 @@ export const arranging = (records: Records) => ({
       active: true,
       ...fields,
     };
-    const center_id = center.id;
+    const { event_types, thresholds } = starterSetup(center.id, records.newId);
     records.centers.push(center);
-    for (const type of STARTER_EVENT_TYPES) {
-      const id = records.newId();
-      records.event_types.push({ ...type, ...IN_SERVICE, id, center_id, photo_required_at: null });
-    }
-    for (const status of OPEN_STATUSES) {
-      records.thresholds.push({ center_id, status, max_minutes: DEFAULT_THRESHOLDS[status] });
-    }
+    records.event_types.push(...event_types);
+    records.thresholds.push(...thresholds);
     return copyOf(center);
   },
 
   /** Left unnamed, a center's docks are D1, D2 and so on. */
   addDock: ({ id: center_id }: Pick<Center, 'id'>, label?: string): Dock => {
     label ??= `D${inCenter(records.docks, center_id).length + 1}`;
-    const dock = { ...IN_SERVICE, id: records.newId(), center_id, label };
+    const dock = { id: records.newId(), center_id, label, active: true, deactivated_at: null };
     records.docks.push(dock);
     return copyOf(dock);
   },

@@ -61,7 +61,7 @@ export const peopleAnswers = {
     const person = inputFor(asking, 'administer', newUserSchema, input);
     for (const id of person.center_ids) requireCenter(caller, id);
     const known = records.users.find((user) => user.external_subject === person.external_subject);
-    const user: User = known ?? { ...person, id: records.newId(), center_ids: [], active: true };
+    const user: User = known ?? { active: true, ...person, id: records.newId(), center_ids: [] };
     const { before } = amend(user, joinedPerson(user, person));
     if (!known) records.users.push(user);
     const joined = user.center_ids.filter((id) => !before.center_ids.includes(id));

@@ -2,7 +2,8 @@ import {
   byCount,
   customEventType,
   editedEventType,
-  newDockLabels,
+  isOpen,
+  newDocks,
   Refusal,
   relabelled,
   type Dock,
@@ -20,7 +21,7 @@ import {
 import { inputFor, requireCenter, requireVisible } from './access.ts';
 import { amend, logChange } from './adminChange.ts';
 import type { Answers, Asking } from './answers.ts';
-import { inCenter, pageOf, withId } from './records.ts';
+import { inCenter, pageOf, tripsIn, withId } from './records.ts';
 
 const listed = <Item extends { center_id: string }>(asking: Asking, items: Item[], id: string) =>
   inCenter(items, requireCenter(asking.caller, id).id);
@@ -36,20 +37,22 @@ const systemTypesFirst = (a: EventType, b: EventType) =>
     ? Number(b.is_system) - Number(a.is_system)
     : byCount(a.label, b.label);
 
+const relabelTripsAt = ({ records, streams }: Asking, { id, center_id, label }: Dock) => {
+  for (const trip of tripsIn(records, center_id)) {
+    if (!isOpen(trip.status) || trip.dock_id !== id || trip.dock_label === label) continue;
+    streams.announceTrip(Object.assign(trip, { dock_label: label, revision: trip.revision + 1 }));
+  }
+};
+
 export const setupAnswers = {
   docks: (asking, centerId) =>
     listed(asking, asking.records.docks, centerId).sort((a, b) => byCount(a.label, b.label)),
 
-  addDocks(asking, run) {
+  addDocks(asking, input) {
     const { records } = asking;
-    const { center_id, labels } = inputFor(asking, 'administer', dockRunSchema, run);
-    const added = newDockLabels(labels, listed(asking, records.docks, center_id)).map((label) => ({
-      id: records.newId(),
-      center_id,
-      label,
-      active: true,
-      deactivated_at: null,
-    }));
+    const run = inputFor(asking, 'administer', dockRunSchema, input);
+    const siblings = listed(asking, records.docks, run.center_id);
+    const added = newDocks(run, siblings, records.now(), records.newId);
     records.docks.push(...added);
     for (const dock of added) logChange(asking, about('dock', dock), 'added', { after: dock });
     return added;
@@ -61,6 +64,7 @@ export const setupAnswers = {
     const dock = requireVisible(caller, withId(records.docks, dockId), 'Dock');
     const siblings = inCenter(records.docks, dock.center_id);
     const change = amend(dock, relabelled(dock, edit, siblings, records.now()));
+    relabelTripsAt(asking, dock);
     logChange(asking, about('dock', dock), 'changed', change);
     return dock;
   },
@@ -72,7 +76,7 @@ export const setupAnswers = {
     const { records } = asking;
     const fields = inputFor(asking, 'administer', newEventTypeSchema, input);
     const siblings = listed(asking, records.event_types, fields.center_id);
-    const type = customEventType({ id: records.newId(), ...fields }, siblings);
+    const type = customEventType(fields, siblings, records.now(), records.newId);
     records.event_types.push(type);
     logChange(asking, about('event_type', type), 'added', { after: type });
     return type;

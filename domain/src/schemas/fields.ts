@@ -1,6 +1,14 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.ts';
+import { invalidInput, type FieldProblems } from '../refusal.ts';
 import { textProblem } from '../text.ts';
+
+/** Refuses input with the first message for each field, in the order of its schema's fields. */
+export const refusalOver = ({ issues }: z.ZodError) => {
+  const problems: FieldProblems = {};
+  for (const { path, message } of issues) problems[String(path[0] ?? 'body')] ??= message;
+  return invalidInput(problems);
+};
 
 /** Says "is required" of a missing value, and `message` of a wrong one. */
 export const requiredOr = (label: string, message: string) => (issue: { input?: unknown }) =>

@@ -9,6 +9,7 @@ export const emailField = requiredText('Email')
 
 const name = requiredText('Name');
 const role = choiceField('Role', ROLES);
+const active = flagField('Active');
 const center_ids = z.array(idField('Center'), { error: 'Centers must be a list' });
 
 export const newUserSchema = body({
@@ -16,14 +17,10 @@ export const newUserSchema = body({
   name,
   role,
   center_ids: center_ids.min(1, 'Choose at least one center'),
+  active: active.optional(),
 });
 
-export const userEditSchema = body({
-  name,
-  role,
-  center_ids,
-  active: flagField('Active'),
-}).partial();
+export const userEditSchema = body({ name, role, center_ids, active }).partial();
 
 export const sessionRequestSchema = body({
   grant: requiredText('Grant'),

@@ -14,10 +14,9 @@ const minutes = (name: string, least: number) =>
     .min(least, `${name} must be at least ${least}`)
     .max(LIMITS.minutes, `${name} can be at most ${countText(LIMITS.minutes)}`);
 
-export const newDockSchema = body({ center_id, label });
+export const newDockSchema = body({ center_id, label, active: active.optional() });
 
-export const dockRunSchema = body({
-  center_id,
+export const dockRunSchema = newDockSchema.omit({ label: true }).extend({
   labels: z
     .array(label, { error: 'Labels must be a list' })
     .min(1, 'Label is required')
@@ -34,6 +33,7 @@ export const newEventTypeSchema = body({
     .optional(),
   label,
   requires_photo: requires_photo.default(false),
+  active: active.optional(),
 });
 
 export const eventTypeEditSchema = body({ label, requires_photo, active }).partial();

@@ -31,8 +31,8 @@ export const dockRoutes: Routes = async (app) => {
       config: FOR_SUPERVISORS,
       schema: { summary: 'Add a dock', body: newDockSchema, response: { 201: dataOf(dockShape) } },
     },
-    async ({ caller, body: { center_id, label } }, reply) => {
-      const [dock] = await addDocks(app.parts, caller, { center_id, labels: [label] });
+    async ({ caller, body: { label, ...fields } }, reply) => {
+      const [dock] = await addDocks(app.parts, caller, { ...fields, labels: [label] });
       assert(dock, 'A run that adds nothing is refused');
       return reply.code(201).send({ data: dock });
     },

@@ -123,6 +123,15 @@ describe('event types', () => {
   });
 });
 
+it.each([
+  ['/docks', { label: 'D1' }],
+  ['/event-types', { label: 'Weighing' }],
+  ['/users', { external_subject: 'later@example.com', name: 'Lía', role: 'traffic' }],
+])('adds to %s a record that starts out deactivated', async (path, fields) => {
+  const { data } = await add(path, { ...fields, center_ids: [center.id], active: false });
+  expect(await list(path)).toContainEqual({ ...data, active: false });
+});
+
 it('starts thresholds at their defaults, and changes or deactivates each', async () => {
   const minutes = async () => (await list('/thresholds')).map((each) => each.max_minutes);
   const set = (status, max_minutes) =>

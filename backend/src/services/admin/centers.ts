@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_FREE_MINUTES,
-  DEFAULT_THRESHOLDS,
   invalidInput,
-  OPEN_STATUSES,
   Refusal,
-  STARTER_EVENT_TYPES,
+  starterSetup,
   type Center,
 } from '@outgate/domain';
 import type { Db } from '../../database/pool.ts';
@@ -26,19 +24,6 @@ export type NewCenter = Pick<Center, 'code' | 'name' | 'timezone'> & { free_minu
 
 const about = ({ id, name }: Center) =>
   ({ center_id: id, subject: 'center', subject_name: name }) as const;
-
-const starterEventTypes = (center_id: string) =>
-  STARTER_EVENT_TYPES.map((type) => ({
-    ...type,
-    id: randomUUID(),
-    center_id,
-    photo_required_at: null,
-    active: true,
-    deactivated_at: null,
-  }));
-
-const defaultThresholds = (center_id: string) =>
-  OPEN_STATUSES.map((status) => ({ center_id, status, max_minutes: DEFAULT_THRESHOLDS[status] }));
 
 const knownToPhones = (timeZone: string) => {
   try {
@@ -65,9 +50,10 @@ export const addCenter = (
     }
     const timezone = await requireTimeZone(db, fields.timezone);
     const center: Center = { id: randomUUID(), ...fields, timezone, free_minutes, active: true };
+    const { event_types, thresholds } = starterSetup(center.id, randomUUID);
     await saveCenter(db, center);
-    await saveEventTypes(db, starterEventTypes(center.id));
-    await saveThresholds(db, defaultThresholds(center.id));
+    await saveEventTypes(db, event_types);
+    await saveThresholds(db, thresholds);
     log({ ...about(center), ...added(center) });
     return center;
   });

@@ -17,9 +17,9 @@ export const addEventType = (
   caller: Caller,
   fields: z.output<typeof newEventTypeSchema>,
 ) =>
-  adminChange(parts, caller, async ({ db, log }) => {
+  adminChange(parts, caller, async ({ db, now, log }) => {
     const siblings = await listEventTypes(db, requireCenter(caller, fields.center_id).id);
-    const type = customEventType({ id: randomUUID(), ...fields }, siblings);
+    const type = customEventType(fields, siblings, now, randomUUID);
     await saveEventTypes(db, [type]);
     log({ ...about(type), ...added(type) });
     return type;

@@ -55,7 +55,7 @@ export const addUser = (parts: AdminParts, author: Author, fields: NewUser) =>
   adminChange(parts, author, async (change) => {
     if (author) for (const id of fields.center_ids) requireCenter(author, id);
     const before = await findUserByAddress(change.db, fields.external_subject);
-    const user = joinedPerson(before ?? { id: randomUUID(), ...fields, active: true }, fields);
+    const user = joinedPerson(before ?? { id: randomUUID(), active: true, ...fields }, fields);
     await store(change, before, user);
     return { user, joined: user.center_ids.filter((id) => !before?.center_ids.includes(id)) };
   });

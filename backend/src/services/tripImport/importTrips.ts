@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   differences,
   invalidInput,
+  minuteOf,
   missingColumnProblem,
   type ImportAnswers,
   type ImportReading,
@@ -15,7 +16,7 @@ import { findTripsLike, takeImportTurn } from '../../repositories/tripImport.ts'
 import { requireCenter, type Caller } from '../access.ts';
 import { storeNewTrips } from '../trips/openTrips.ts';
 import { readTripList } from './readTripList.ts';
-import { minuteOf, tripRegister } from './sameTrip.ts';
+import { tripRegister } from './sameTrip.ts';
 
 interface ImportOrder {
   centerId: string;
@@ -38,13 +39,14 @@ const withStoredTrips = async (db: Db, centerId: string, reading: ImportReading)
   const rows = reading.rows.map((row): ImportRow => {
     const stored = row.outcome === 'new' && !row.trip.id && register.find(row.trip);
     if (!stored) return row;
-    const sameTime = minuteOf(stored) === minuteOf(row.trip);
+    // A list gives times to the minute.
+    const asListed = { ...stored, planned_load_at: minuteOf(stored.planned_load_at) };
     return {
       line: row.line,
       outcome: 'exists',
       trip: { ...row.trip, id: stored.id, code: stored.code },
-      differences: differences(stored, planOf(row.trip)).filter(
-        ({ field }) => listedFields.has(field) && !(field === 'planned_load_at' && sameTime),
+      differences: differences(asListed, planOf(row.trip)).filter(({ field }) =>
+        listedFields.has(field),
       ),
     };
   });
