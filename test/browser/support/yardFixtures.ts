@@ -1,7 +1,6 @@
 /* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from that pattern. */
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { diskPhotoStore } from '@outgate/backend/core/photoStore.ts';
 import { findUserByAddress, saveUser } from '@outgate/backend/repositories/users.ts';
 import { addCenter, type NewCenter } from '@outgate/backend/services/admin/centers.ts';
@@ -13,10 +12,11 @@ import { tripMaker, type WantedTrip } from '@outgate/dev/tripMaker.ts';
 import type { Center, Role, Session, Trip, User } from '@outgate/domain';
 import type { YardApi } from '@outgate/mobile/src/api/Api.ts';
 import { test } from '@playwright/test';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { productionServer, type ProductionServer } from './productionServer.ts';
 
-// To Node the app's package is CommonJS, which Playwright compiles only when it is required.
-const { httpApi } = createRequire(import.meta.url)('@outgate/mobile/src/api/httpApi.ts');
+// To Node the app is CommonJS and the domain is not, a mix that Playwright's loader cannot follow.
+const { httpApi } = requireTypeScript('@outgate/mobile/src/api/httpApi.ts', import.meta.url);
 
 /** Someone with an open session, and their calls. */
 export type Person = Session & { yard: YardApi };
