@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { inkColor, type Ink } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
@@ -12,11 +13,13 @@ interface IconProps {
 }
 
 /** A decorative glyph. It holds its place while its font loads, and screen readers skip it. */
-export const Icon = ({ name, size = 20, tone = 'main' }: IconProps) => {
+export const Icon = memo(({ name, size = 20, tone = 'main' }: IconProps) => {
   const color = inkColor(useTheme(), tone);
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Ionicons name={name} size={size} color={color} style={{ lineHeight: size }} />
     </View>
   );
-};
+});
+
+Icon.displayName = 'Icon';

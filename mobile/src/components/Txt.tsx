@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { inkColor, type Ink } from '../theme/theme';
+import type { Ink } from '../theme/theme';
 import { typeScale, type TextVariant } from '../theme/typeScale';
-import { useTheme } from '../theme/useTheme';
+import { useInks } from '../theme/useInks';
 
 interface TxtProps extends TextProps {
   variant?: TextVariant;
@@ -20,13 +20,13 @@ export const Txt = ({
   style,
   ...rest
 }: TxtProps) => {
-  const color = inkColor(useTheme(), tone);
+  const inks = useInks();
   return (
     <Text
       style={[
         styles.text,
         styles[variant],
-        { color },
+        inks[tone],
         tabular && styles.tabular,
         center && styles.center,
         style,

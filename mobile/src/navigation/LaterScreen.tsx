@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { createElement, type ComponentType } from 'react';
+import { createElement, useDeferredValue, type ComponentType } from 'react';
 import { Unreachable } from '../api/Unreachable';
 import { Failure } from '../components/Failure';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
+import { useYardPicture } from '../features/board/useYardPicture';
 import { InTripsCenter } from '../features/yard/InTripsCenter';
 import type { ScreenName, ScreenProps } from './routes';
 
@@ -12,14 +13,22 @@ type LaterScreenProps = ScreenProps<Exclude<ScreenName, 'Board'>>;
 const RETRY_MS = 5000;
 
 /** Fetches the rest of the app, trying until it has it: the gate must not need a signal later. */
-export const useLaterScreens = () =>
+const useLaterScreens = ({ enabled = true } = {}) =>
   useQuery({
+    enabled,
     queryKey: ['screens'],
     queryFn: async () => (await import('./laterScreens')).laterScreens,
     refetchInterval: ({ state }) => (state.data ? false : RETRY_MS),
     staleTime: 'static',
     gcTime: Infinity,
   });
+
+/** Starts that fetch once Board has its answer, so that on a weak signal the trips come first. */
+export const LaterScreensAhead = () => {
+  const { yard, error } = useYardPicture();
+  useLaterScreens({ enabled: useDeferredValue(Boolean(yard ?? error), false) });
+  return null;
+};
 
 /** Any screen but Board, which alone is in the first bundle. */
 export const LaterScreen = (props: LaterScreenProps) => {

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Logo } from '../components/Logo';
@@ -44,7 +45,6 @@ export const TabBar = ({ tabs, state, navigation, insets }: TabBarProps) => {
         {tabs.map((tab) => {
           const selected = state.routes[state.index]?.name === tab.name;
           const badge = tab.name === 'MoreTab' ? failed : 0;
-          const tone = selected ? 'accent' : 'faint';
           return (
             <Tappable
               key={tab.name}
@@ -58,25 +58,7 @@ export const TabBar = ({ tabs, state, navigation, insets }: TabBarProps) => {
                 rail && selected && styles.chosen,
               ]}
             >
-              <View>
-                <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={24} tone={tone} />
-                {badge > 0 && (
-                  <View style={styles.badge}>
-                    <Txt variant="captionStrong" tone="onBad" allowFontScaling={false}>
-                      {badge}
-                    </Txt>
-                  </View>
-                )}
-              </View>
-              <Txt
-                variant="label"
-                tone={tone}
-                style={styles.label}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-              >
-                {tab.label}
-              </Txt>
+              <TabFace tab={tab} selected={selected} badge={badge} />
             </Tappable>
           );
         })}
@@ -84,6 +66,43 @@ export const TabBar = ({ tabs, state, navigation, insets }: TabBarProps) => {
     </View>
   );
 };
+
+interface TabFaceProps {
+  tab: Tab;
+  selected: boolean;
+  badge: number;
+}
+
+/** The bar is redrawn on every move between screens, most of which change no tab. */
+const TabFace = memo(({ tab, selected, badge }: TabFaceProps) => {
+  const styles = useStyles();
+  const tone = selected ? 'accent' : 'faint';
+  return (
+    <>
+      <View>
+        <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={24} tone={tone} />
+        {badge > 0 && (
+          <View style={styles.badge}>
+            <Txt variant="captionStrong" tone="onBad" allowFontScaling={false}>
+              {badge}
+            </Txt>
+          </View>
+        )}
+      </View>
+      <Txt
+        variant="label"
+        tone={tone}
+        style={styles.label}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {tab.label}
+      </Txt>
+    </>
+  );
+});
+
+TabFace.displayName = 'TabFace';
 
 const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },

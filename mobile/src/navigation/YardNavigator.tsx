@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo } from 'react';
 import { useYard } from '../features/yard/useYard';
 import { useWideScreen } from '../hooks/useWideScreen';
-import { useLaterScreens } from './LaterScreen';
+import { LaterScreensAhead } from './LaterScreen';
 import { linksFor } from './links';
 import { NavigationFrame } from './NavigationFrame';
 import type { TabParams } from './routes';
@@ -25,7 +25,6 @@ export const YardNavigator = ({ followsAddress }: YardNavigatorProps) => {
   const tabs = useMemo(() => tabsFor(user.role), [user.role]);
   const linking = useMemo(() => linksFor(tabs, center.code), [tabs, center.code]);
   const tabBarPosition = useWideScreen() ? 'left' : 'bottom';
-  useLaterScreens();
 
   return (
     <NavigationFrame linking={linking} initialState={followsAddress ? undefined : AT_BOARD}>
@@ -40,6 +39,7 @@ export const YardNavigator = ({ followsAddress }: YardNavigatorProps) => {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
+      <LaterScreensAhead />
     </NavigationFrame>
   );
 };

@@ -1,6 +1,6 @@
 import type { Trip } from '@outgate/domain';
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { SectionList, View, type ScrollViewProps } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 import { TripCard } from '../trips/TripCard';
@@ -28,15 +28,11 @@ export const BoardList = ({ groups, header, refreshControl }: BoardListProps) =>
         .map((group) => ({ ...group, key: group.status, data: group.trips }))}
       keyExtractor={(trip) => trip.id}
       renderSectionHeader={({ section }) => <GroupHeading group={section} />}
-      renderItem={({ item }) => (
-        <View style={styles.row}>
-          <TripCard trip={item} place="board" />
-        </View>
-      )}
+      renderItem={({ item }) => <Row trip={item} />}
       stickySectionHeadersEnabled
       // Android's clipping and sticky headings do not work together.
       removeClippedSubviews={false}
-      initialNumToRender={7}
+      initialNumToRender={6}
       windowSize={7}
       refreshControl={refreshControl}
       ListHeaderComponent={header}
@@ -44,6 +40,14 @@ export const BoardList = ({ groups, header, refreshControl }: BoardListProps) =>
     />
   );
 };
+
+const Row = memo(({ trip }: { trip: Trip }) => (
+  <View style={useStyles().row}>
+    <TripCard trip={trip} place="board" />
+  </View>
+));
+
+Row.displayName = 'Row';
 
 const useStyles = themedStyles(({ space }) => ({
   content: { paddingBottom: space.md },

@@ -5,9 +5,11 @@ import { useYardSetup } from '../yard/useYardSetup';
 export const useYardPicture = () => {
   const board = useBoard();
   const setup = useYardSetup();
+  const yard = board.data && setup.data && { trips: board.data, ...setup.data };
   return {
-    yard: board.data && setup.data && { trips: board.data, ...setup.data },
-    error: board.error ?? setup.error,
+    yard,
+    // Left unread where there is a yard to show, or each poll with no signal would redraw it.
+    error: yard ? null : (board.error ?? setup.error),
     reload: () => Promise.all([board.refetch(), setup.refetch()]),
   };
 };

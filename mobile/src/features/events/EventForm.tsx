@@ -1,5 +1,5 @@
 import { requiresField, type Trip, type YardSetup } from '@outgate/domain';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormProblem } from '../../components/form/FormProblem';
@@ -31,15 +31,36 @@ export const EventForm = ({ title, trip, typeKey: openedAs, setup }: EventFormPr
   const [addingPhoto, setAddingPhoto] = useState(false);
   const typeKey = useWatch({ control, name: 'type_key' });
   const type = demandsOf(typeKey, setup.event_types);
+  const needsDock = requiresField(type, 'dock_id');
+  const needsPhoto = requiresField(type, 'photo_paths');
+
+  // Each field follows the form by itself, so the steps of a save need not redraw them.
+  const fields = useMemo(
+    () => (
+      <EventFields
+        control={control}
+        tripId={trip.id}
+        typeKey={typeKey}
+        setup={setup}
+        photoField={
+          <PhotoField
+            control={control}
+            required={needsPhoto}
+            busy={addingPhoto}
+            onBusy={setAddingPhoto}
+          />
+        }
+      />
+    ),
+    [control, trip.id, typeKey, setup, needsPhoto, addingPhoto],
+  );
 
   return (
     <Screen
       title={title}
       footer={
         <>
-          {requiresField(type, 'dock_id') && (
-            <BusyDockWarning control={control} docks={setup.docks} tripId={trip.id} />
-          )}
+          {needsDock && <BusyDockWarning control={control} docks={setup.docks} tripId={trip.id} />}
           {stage === 'notSaved' && <FormProblem message={NOT_SAVED} />}
           <Button
             label="Save"
@@ -54,20 +75,7 @@ export const EventForm = ({ title, trip, typeKey: openedAs, setup }: EventFormPr
         <TripMarks trip={trip} />
       </UnitCard>
       {stage !== 'saving' && <EventCaveat trip={trip} typeKey={typeKey} />}
-      <EventFields
-        control={control}
-        tripId={trip.id}
-        typeKey={typeKey}
-        setup={setup}
-        photoField={
-          <PhotoField
-            control={control}
-            required={requiresField(type, 'photo_paths')}
-            busy={addingPhoto}
-            onBusy={setAddingPhoto}
-          />
-        }
-      />
+      {fields}
       {stage === 'checkingSeal' && (
         <SealCheckDialog
           control={control}

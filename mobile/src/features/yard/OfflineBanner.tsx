@@ -13,8 +13,8 @@ export const OfflineBanner = () => {
   const reachable = useSignal((signal) => signal.reachable);
   const { error, dataUpdatedAt } = useBoard();
   const age = useNow((time) => {
-    const updatedAt = correctedTime(dataUpdatedAt);
-    return dataUpdatedAt ? ` Last update ${momentText(updatedAt, center.timezone, time)}.` : '';
+    if (!dataUpdatedAt || (reachable && !error)) return '';
+    return ` Last update ${momentText(correctedTime(dataUpdatedAt), center.timezone, time)}.`;
   });
 
   if (!reachable) return <Banner icon="cloud-offline" message={`You’re offline.${age}`} />;

@@ -9,6 +9,7 @@ import { LiveYard } from './LiveYard';
 import { forgetSavedReads, savedReadsOf } from './savedReads';
 import { createTripCache } from './tripCache';
 import { YardContext } from './useYard';
+import { setupQuery } from './useYardSetup';
 
 interface YardProviderProps {
   session: SignedInSession;
@@ -25,8 +26,9 @@ const partsFor = (server: Api, { token, user }: SignedInSession) => {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  for (const saved of ['board', 'setup', 'record'])
+  for (const saved of ['board', 'setup', 'record']) {
     queries.setQueryDefaults([saved], { gcTime: DAY });
+  }
   return { api, queries, tripCache: createTripCache(queries, api), saved: savedReadsOf(user.id) };
 };
 
@@ -49,8 +51,15 @@ export const YardProvider = ({ session, center, children }: YardProviderProps) =
     [queries],
   );
 
+  // What was not saved is asked for before the screens are drawn, and travels meanwhile.
+  const askEarly = () =>
+    void Promise.allSettled([
+      queries.query({ ...tripCache.boardQuery(center.id), staleTime: 'static' }),
+      queries.query({ ...setupQuery(api, center.id), staleTime: 'static' }),
+    ]);
+
   return (
-    <PersistQueryClientProvider client={queries} persistOptions={saved}>
+    <PersistQueryClientProvider client={queries} persistOptions={saved} onSuccess={askEarly}>
       <YardContext value={yard}>
         <OnceRestored>
           <LiveYard token={token}>{children}</LiveYard>

@@ -76,6 +76,26 @@ test('another person’s change is pushed, with no read', async () => {
   expect(await screen.findByText('trips: billed')).toBeVisible();
 });
 
+test('a change between the first read and the stream’s opening is not missed', async () => {
+  const { api, center, session } = yardFor('operations');
+  const trip = await api.makeTrip(center, { status: 'loaded' });
+  const yard = api.actAs(session.token);
+  const outdated = await yard.board(center.id);
+  await api.advanceTrip(trip, 'billed');
+  let answer;
+  const board = jest.fn(yard.board).mockReturnValueOnce(new Promise((done) => (answer = done)));
+  const watch = jest.fn(() => () => {});
+  await beginSession(session);
+  start({ ...api, actAs: () => ({ ...yard, board, watch }) });
+
+  await waitFor(() => expect(watch).toHaveBeenCalled());
+  await act(async () => {
+    watch.mock.lastCall[1].onOpen();
+    answer(outdated);
+  });
+  expect(await screen.findByText('trips: billed')).toBeVisible();
+});
+
 test('a supervisor’s change to the setup arrives, with docks in counting order', async () => {
   const { api, center } = await withLoadedTrip();
   const { yard } = api.signIn('supervisor', center);

@@ -1,5 +1,5 @@
 import type { Trip } from '@outgate/domain';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { watchForeground, watchNetwork } from '../../services/connectivity';
@@ -15,6 +15,8 @@ const LISTS_MS = 2000;
 const SETTLE_MS = 1000;
 
 const LIVE_READS: unknown[] = ['identity', 'board', 'setup', 'record'];
+const isLive = ({ queryKey }: Query) => LIVE_READS.includes(queryKey[0]);
+const isFirstRead = (query: Query) => isLive(query) && query.state.data === undefined;
 
 /** Runs `action` once, `ms` after the first of any number of calls. */
 const gathered = (ms: number, action: () => void) => {
@@ -47,10 +49,10 @@ export const useLiveYard = () => {
       clearTimeout(nextPoll);
       const quiet = streaming && useSignal.getState().reachable;
       nextPoll = setTimeout(readAgain, quiet ? POLL_MS.streaming : POLL_MS.withoutStream);
-      void queries.invalidateQueries(
-        { predicate: ({ queryKey }) => LIVE_READS.includes(queryKey[0]) },
-        { cancelRefetch: afterGap },
-      );
+      // React Query lets a first read run on, so another has to follow it.
+      const overtaken = afterGap && queries.isFetching({ predicate: isFirstRead }) > 0;
+      const reading = queries.invalidateQueries({ predicate: isLive }, { cancelRefetch: afterGap });
+      if (overtaken) void reading.then(() => queries.invalidateQueries({ predicate: isLive }));
     };
 
     const follow = () => {

@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { CodeInput } from '../../features/capture/CodeInput';
@@ -11,13 +11,14 @@ import { Viewfinder } from '../../features/capture/Viewfinder';
 /** The gate's quick path: find the trip, pick the event, and be ready for the next truck. */
 export const CaptureScreen = () => {
   const lookup = useLookup();
-  const inFront = useIsFocused();
   // Kept here, so that at night it stays on from one truck to the next.
   const [torch, setTorch] = useState(false);
   const { trip, choices, typing, reset } = lookup;
   // Cleared on leaving, so that the way back from Save leads straight to the scanner.
   useFocusEffect(useCallback(() => reset, [reset]));
   const scanning = !typing && choices.length === 0;
+  // Suggestions give way to the next key, so a scanner's Enter never waits behind them.
+  const suggest = (text: string) => startTransition(() => lookup.type(text));
 
   return (
     <Screen
@@ -34,9 +35,15 @@ export const CaptureScreen = () => {
         )
       }
     >
-      <CodeInput round={lookup.round} onType={lookup.type} onEnter={lookup.enter} />
+      <CodeInput round={lookup.round} onType={suggest} onEnter={lookup.enter} />
       {trip ? <FoundTrip trip={trip} /> : <LookupResults lookup={lookup} />}
-      {scanning && inFront && <Viewfinder onScan={lookup.scan} torch={torch} onTorch={setTorch} />}
+      {scanning && (
+        <WhileInFront>
+          <Viewfinder onScan={lookup.scan} torch={torch} onTorch={setTorch} />
+        </WhileInFront>
+      )}
     </Screen>
   );
 };
+
+const WhileInFront = ({ children }: { children: ReactNode }) => useIsFocused() && children;
