@@ -1,3 +1,4 @@
+export * from './access.ts';
 export * from './changeText.ts';
 export * from './commands/applyCommand.ts';
 export { canCorrectBilling } from './commands/billing.ts';

@@ -1,6 +1,5 @@
-import { requireDuty, type Duty } from '@outgate/domain';
+import { requireDuty, type Caller, type Duty } from '@outgate/domain';
 import type { FastifyRequest } from 'fastify';
-import type { Caller } from '../services/access.ts';
 import { identify } from '../services/sessions.ts';
 
 declare module 'fastify' {

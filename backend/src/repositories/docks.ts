@@ -1,6 +1,6 @@
 import { byCount, OPEN_STATUSES, type Dock } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
-import type { TripNotice } from './tripNotices.ts';
+import type { TripNotice } from './notices.ts';
 
 /** Deactivated docks too, in the order that people count them. */
 export const listDocks = async (db: Db, centerId: string) => {

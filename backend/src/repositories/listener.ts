@@ -1,9 +1,8 @@
 import type pg from 'pg';
 import { inBatches } from '../core/batches.ts';
 import type { Db } from '../database/pool.ts';
-import { ACCESS_CHANNEL, SETUP_CHANNEL } from './notices.ts';
+import { ACCESS_CHANNEL, readTripNotice, SETUP_CHANNEL, TRIP_CHANNEL } from './notices.ts';
 import { TRIP_JSON } from './tripJson.ts';
-import { readTripNotice, TRIP_CHANNEL } from './tripNotices.ts';
 
 export interface Listener {
   /** Trips are read only for the centers that someone is watching. */

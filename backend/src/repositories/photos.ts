@@ -1,7 +1,7 @@
 import type { Instant } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 
-export interface PhotoRow {
+interface PhotoRow {
   id: string;
   trip_id: string;
   uploaded_by: string;

@@ -1,4 +1,4 @@
-import type { BillingFigures, Trip, TripChange, TripEvent } from '@outgate/domain';
+import type { BillingFigures, Dock, EventType, Trip, TripChange, TripEvent } from '@outgate/domain';
 
 // PostgreSQL writes these records as JSON several times faster than Node can assemble their rows.
 
@@ -104,4 +104,24 @@ export const CHANGE_JSON = jsonOf<TripChange>('c', {
   made_by_name: plain,
   reason: plain,
   fields: plain,
+});
+
+const LABELLED = {
+  id: plain,
+  center_id: plain,
+  label: plain,
+  active: plain,
+  deactivated_at: instant,
+};
+
+/** The row `d` of docks, as a Dock. */
+export const DOCK_JSON = jsonOf<Dock>('d', LABELLED);
+
+/** The row `y` of event_types, as an EventType. */
+export const EVENT_TYPE_JSON = jsonOf<EventType>('y', {
+  ...LABELLED,
+  key: plain,
+  is_system: plain,
+  requires_photo: plain,
+  photo_required_at: instant,
 });

@@ -1,6 +1,13 @@
 import { liveBilling, type Outcome, type TripRecord, type YardSetup } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
-import { CHANGE_JSON, CHANGING_TRIP_COLUMNS, EVENT_JSON, TRIP_JSON } from './tripJson.ts';
+import {
+  CHANGE_JSON,
+  CHANGING_TRIP_COLUMNS,
+  DOCK_JSON,
+  EVENT_JSON,
+  EVENT_TYPE_JSON,
+  TRIP_JSON,
+} from './tripJson.ts';
 import { searchTermsOf } from './tripSearch.ts';
 
 type RecordRow = Omit<TripRecord, 'billing'>;
@@ -27,8 +34,10 @@ export const findTripRecord = async (db: Db, tripId: string) => {
 const FIND_RECORD_AND_SETUP = `
   SELECT ${RECORD_COLUMNS},
     json_build_object(
-      'event_types', ARRAY(SELECT y FROM event_types y WHERE center_id = t.center_id AND key = $2),
-      'docks', ARRAY(SELECT d FROM docks d WHERE center_id = t.center_id AND id = $3),
+      'event_types', ARRAY(
+        SELECT ${EVENT_TYPE_JSON} FROM event_types y WHERE center_id = t.center_id AND key = $2
+      ),
+      'docks', ARRAY(SELECT ${DOCK_JSON} FROM docks d WHERE center_id = t.center_id AND id = $3),
       'thresholds', ARRAY(SELECT h FROM thresholds h WHERE center_id = t.center_id)
     ) AS setup
   FROM trips t WHERE t.id = $1`;

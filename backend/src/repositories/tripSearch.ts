@@ -28,7 +28,7 @@ const patternFor = (key: string) => {
 
 export type TripPosition = Pick<Trip, 'planned_load_at' | 'id'>;
 
-export interface TripFilter {
+interface TripFilter {
   status?: TripStatus;
   q?: string;
   from?: Day;

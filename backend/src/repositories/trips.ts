@@ -1,4 +1,5 @@
-import type { EventOutcome, Trip, TripSuggestion } from '@outgate/domain';
+import { OPEN_STATUSES } from '@outgate/domain';
+import type { Center, Day, EventOutcome, Trip, TripSuggestion } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { searchTermsOf } from './tripSearch.ts';
 
@@ -45,6 +46,18 @@ export const findRecentPlans = async (db: Db, centerId: string, trips: number) =
      GROUP BY destination, carrier, unit_plate, trailer_no, driver_name
      ORDER BY max(created_at) DESC, max(code) DESC`,
     [centerId, trips],
+  );
+  return rows;
+};
+
+/** The open trips planned to load on one of the center's days, earliest first. */
+export const findTripsLoadingOn = async (db: Db, center: Center, day: Day, limit: number) => {
+  const { rows } = await db.query<Trip>(
+    `SELECT * FROM trips
+     WHERE center_id = $1 AND status = ANY ($2)
+       AND planned_load_at >= day_start($3, $4) AND planned_load_at < day_start($3::date + 1, $4)
+     ORDER BY planned_load_at, code LIMIT $5`,
+    [center.id, OPEN_STATUSES, day, center.timezone, limit],
   );
   return rows;
 };

@@ -1,11 +1,16 @@
-import { invalidInput, Refusal, type TripEvent } from '@outgate/domain';
+import {
+  invalidInput,
+  Refusal,
+  requireVisible,
+  type Caller,
+  type TripEvent,
+} from '@outgate/domain';
 import type { Parts } from '../core/parts.ts';
 import { photoImagesOf } from '../core/photoImages.ts';
 import type { PhotoSize } from '../core/photoStore.ts';
 import type { Db } from '../database/pool.ts';
 import { findPhotos, insertPhoto } from '../repositories/photos.ts';
 import { findTrip } from '../repositories/trips.ts';
-import { requireVisible, type Caller } from './access.ts';
 
 const PATH = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.jpg$/;
 

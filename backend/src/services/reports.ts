@@ -1,5 +1,12 @@
 import { Readable } from 'node:stream';
-import { periodBefore, reportFrom, tripsCsvFor, type ReportScope } from '@outgate/domain';
+import {
+  periodBefore,
+  reportFrom,
+  requireCenter,
+  tripsCsvFor,
+  type Caller,
+  type ReportScope,
+} from '@outgate/domain';
 import type { ReportRange } from '@outgate/domain/schemas';
 import pLimit from 'p-limit';
 import type { Parts } from '../core/parts.ts';
@@ -12,7 +19,6 @@ import {
 } from '../repositories/reportTallies.ts';
 import { listTripBatches, readTripBatch } from '../repositories/reportTrips.ts';
 import { listThresholds } from '../repositories/thresholds.ts';
-import { requireCenter, type Caller } from './access.ts';
 
 type ReportParts = Pick<Parts, 'pool' | 'clock'>;
 

@@ -1,9 +1,8 @@
-import { DAY, instantAt, Refusal, type Session } from '@outgate/domain';
+import { DAY, instantAt, Refusal, type Caller, type Session } from '@outgate/domain';
 import type { Parts } from '../core/parts.ts';
 import { digestOf, newSecret } from '../core/secrets.ts';
 import { announceAccessChange } from '../repositories/notices.ts';
 import { deleteSession, findIdentity, insertSession } from '../repositories/sessions.ts';
-import type { Caller } from './access.ts';
 
 type SessionParts = Pick<Parts, 'pool' | 'clock'>;
 

@@ -49,21 +49,6 @@ export const redeemGrant = (records: Records, grant: string) => {
   return openSession(records, user.id);
 };
 
-export const requireCenter = ({ centers }: Identity, centerId: string) => {
-  const center = withId(centers, centerId);
-  if (!center) throw new Refusal('forbidden', 'You do not work in this center');
-  return center;
-};
-
-export const requireVisible = <Found extends { center_id: string }>(
-  { centers }: Identity,
-  found: Found | undefined,
-  what: string,
-) => {
-  if (found && withId(centers, found.center_id)) return found;
-  throw new Refusal('not_found', `${what} not found`);
-};
-
 export const parse = <Output>(schema: ZodType<Output>, input: unknown) => {
   const result = schema.safeParse(input);
   if (result.success) return result.data;

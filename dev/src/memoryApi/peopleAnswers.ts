@@ -1,7 +1,8 @@
 import {
-  Refusal,
   editedPerson,
   joinedPerson,
+  Refusal,
+  requireCenter,
   requireDuty,
   requireRightToEdit,
   requireSupervision,
@@ -10,7 +11,7 @@ import {
   type User,
 } from '@outgate/domain';
 import { newUserSchema, userEditSchema } from '@outgate/domain/schemas';
-import { inputFor, requireCenter } from './access.ts';
+import { inputFor } from './access.ts';
 import { amend, logChange } from './adminChange.ts';
 import type { Answers, Asking } from './answers.ts';
 import { staffOf, withId, type Records } from './records.ts';

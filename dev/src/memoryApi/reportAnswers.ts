@@ -1,6 +1,6 @@
-import { reportOf, tripsCsvOf } from '@outgate/domain';
+import { reportOf, requireCenter, tripsCsvOf } from '@outgate/domain';
 import { reportRangeSchema, type ReportRange } from '@outgate/domain/schemas';
-import { inputFor, requireCenter } from './access.ts';
+import { inputFor } from './access.ts';
 import type { Answers, Asking } from './answers.ts';
 import { inCenter, recordsIn } from './records.ts';
 

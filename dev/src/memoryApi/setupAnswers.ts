@@ -6,6 +6,8 @@ import {
   newDocks,
   Refusal,
   relabelled,
+  requireCenter,
+  requireVisible,
   type Dock,
   type EventType,
 } from '@outgate/domain';
@@ -18,7 +20,7 @@ import {
   pageQuery,
   thresholdSchema,
 } from '@outgate/domain/schemas';
-import { inputFor, requireCenter, requireVisible } from './access.ts';
+import { inputFor } from './access.ts';
 import { amend, logChange } from './adminChange.ts';
 import type { Answers, Asking } from './answers.ts';
 import { inCenter, pageOf, tripsIn, withId } from './records.ts';

@@ -1,6 +1,6 @@
-import { Refusal, isOnBoard, localDay, matchKey, type Trip } from '@outgate/domain';
+import { isOnBoard, localDay, matchKey, Refusal, requireCenter, type Trip } from '@outgate/domain';
 import { tripSearchSchema } from '@outgate/domain/schemas';
-import { parse, requireCenter } from './access.ts';
+import { parse } from './access.ts';
 import type { Answers, Asking } from './answers.ts';
 import { pageOf, tripsIn, withId } from './records.ts';
 

@@ -1,8 +1,9 @@
 import {
-  Refusal,
   applyCommand,
   invalidInput,
   openTrip,
+  Refusal,
+  requireCenter,
   type Center,
   type CommandInput,
   type CommandKind,
@@ -18,7 +19,7 @@ import {
   tripEditSchema,
   voidSchema,
 } from '@outgate/domain/schemas';
-import { inputFor, parse, requireCenter } from './access.ts';
+import { inputFor, parse } from './access.ts';
 import type { Answers, Asking } from './answers.ts';
 import { inCenter, tripsIn, withId, type Records } from './records.ts';
 import { visibleRecord } from './tripReads.ts';
@@ -97,7 +98,7 @@ export const tripWrites = {
       ...inputFor(asking, 'bill', newBillingSchema, billing),
     };
     const outcome = decide(asking, visibleRecord(asking, tripId), 'recordBilling', input);
-    return { trip: store(asking, outcome), event: outcome.event, billing: outcome.record.billing };
+    return { trip: store(asking, outcome), event: outcome.event, billing: outcome.billing };
   },
 
   correctBilling(asking, tripId, correction) {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { Parts } from '@outgate/backend/core/parts.ts';
-import type { Caller } from '@outgate/backend/services/access.ts';
 import { OPERATOR } from '@outgate/backend/services/admin/author.ts';
 import { addCenter } from '@outgate/backend/services/admin/centers.ts';
 import { addDocks } from '@outgate/backend/services/admin/docks.ts';
@@ -9,7 +8,13 @@ import { storePhoto } from '@outgate/backend/services/photos.ts';
 import { changeTrip, type TripParts } from '@outgate/backend/services/trips/changeTrip.ts';
 import { createTrip } from '@outgate/backend/services/trips/createTrip.ts';
 import { voidEvent } from '@outgate/backend/services/trips/voidEvent.ts';
-import { DAY, type CommandInput, type CommandKind, type Outcome } from '@outgate/domain';
+import {
+  DAY,
+  type Caller,
+  type CommandInput,
+  type CommandKind,
+  type Outcome,
+} from '@outgate/domain';
 import type { TripCalls, YardHost } from './host.ts';
 import { unitPhoto } from './unitPhoto.ts';
 

@@ -3,20 +3,28 @@ import { Refusal } from '../refusal.ts';
 import { can, requireDuty, type Role } from '../roles.ts';
 import type { TripStatus } from '../statuses.ts';
 import { requireStatus } from './guards.ts';
-import { differences, newValues, write, type CommandContext, type Outcome } from './outcome.ts';
+import {
+  billingOf,
+  differences,
+  newValues,
+  write,
+  type CommandContext,
+  type Outcome,
+} from './outcome.ts';
 import { addEvent } from './recording.ts';
 
 const CORRECTABLE: TripStatus[] = ['billed', 'departed'];
 
 export const recordBilling = (
   record: TripRecord,
-  { id, occurred_at, ...billing }: BillingFigures & { id: string; occurred_at?: Instant | null },
+  { id, occurred_at, ...figures }: BillingFigures & { id: string; occurred_at?: Instant | null },
   context: CommandContext,
 ) => {
   const head = { id, type_key: 'billing', occurred_at };
-  const outcome = addEvent(record, head, context, () => ({ billing }));
-  if (!outcome.event.billing) throw new Refusal('duplicate', 'Another event has this id');
-  return outcome;
+  const outcome = addEvent(record, head, context, () => ({ billing: figures }));
+  const billing = billingOf(outcome.event);
+  if (!billing) throw new Refusal('duplicate', 'Another event has this id');
+  return { ...outcome, billing };
 };
 
 export const canCorrectBilling = (role: Role, { trip, billing }: TripRecord) =>

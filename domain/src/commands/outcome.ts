@@ -1,5 +1,6 @@
 import type {
   Actor,
+  Billing,
   FieldChange,
   Instant,
   Trip,
@@ -38,10 +39,12 @@ interface Write {
   change?: Pick<TripChange, 'kind' | 'reason' | 'fields'>;
 }
 
-export const liveBilling = (events: readonly TripEvent[]): TripRecord['billing'] => {
+export const billingOf = ({ id, trip_id, recorded_by, billing }: TripEvent): Billing | null =>
+  billing && { id, trip_id, recorded_by, ...billing };
+
+export const liveBilling = (events: readonly TripEvent[]) => {
   const event = events.find(({ billing, voided }) => billing && !voided);
-  if (!event?.billing) return null;
-  return { id: event.id, trip_id: event.trip_id, recorded_by: event.recorded_by, ...event.billing };
+  return event ? billingOf(event) : null;
 };
 
 /** Ends every accepted command: puts the write in the record and summarizes the trip afresh. */

@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { agent, minute, otherAgent, refusalOf, tripUnderTest } from '../../test/tripUnderTest.ts';
+import {
+  FIGURES,
+  agent,
+  minute,
+  otherAgent,
+  refusalOf,
+  tripUnderTest,
+} from '../../test/tripUnderTest.ts';
 
 test('voiding the last step returns to the one before, with its dock and clock', () => {
   const trip = tripUnderTest().at(5).reach('arrived');
@@ -74,4 +81,14 @@ test('voided billing keeps its figures, and the trip can be billed again', () =>
     'F-2',
   ]);
   expect(trip.record.billing.document_no).toBe('F-2');
+});
+
+test('a billing repeated after its void gives its own figures, and bills nothing', () => {
+  const trip = tripUnderTest().reach('loaded');
+  const { id } = trip.void(trip.add('billing')).event;
+  expect(trip.apply('recordBilling', { id, ...FIGURES })).toMatchObject({
+    changed: false,
+    billing: { id, ...FIGURES },
+    record: { billing: null },
+  });
 });

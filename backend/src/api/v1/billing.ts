@@ -6,7 +6,7 @@ import { dataOf, type Routes } from '../routes.ts';
 import { billingShape, eventShape, tripShape } from './tripShapes.ts';
 
 const billedTrip = z.object({ trip: tripShape, billing: billingShape.nullable() });
-const receipt = dataOf(billedTrip.extend({ event: eventShape }));
+const receipt = dataOf(z.object({ trip: tripShape, event: eventShape, billing: billingShape }));
 
 export const billingRoutes: Routes = async (app) => {
   app.post(
@@ -21,12 +21,11 @@ export const billingRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body }, reply) => {
-      const { changed, record, event } = await changeTrip(app.parts, caller, params.id, {
+      const { changed, record, event, billing } = await changeTrip(app.parts, caller, params.id, {
         kind: 'recordBilling',
         input: { ...body, id: body.id ?? randomUUID() },
       });
-      const { trip, billing } = record;
-      return reply.code(changed ? 201 : 200).send({ data: { trip, event, billing } });
+      return reply.code(changed ? 201 : 200).send({ data: { trip: record.trip, event, billing } });
     },
   );
 

@@ -4,6 +4,13 @@ import plugin from 'fastify-plugin';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The fields that come beside the `file` of a multipart body, which the route reads itself. */
+    upload?: z.ZodObject;
+  }
+}
+
 const failureShape = z
   .object({
     error: z.object({
@@ -26,9 +33,13 @@ export const openApi = plugin(async (app) => {
     },
     transform: (document) => {
       const { schema, route, url } = document;
-      const duty = route.config?.duty;
+      const { duty, upload } = route.config ?? {};
       const described = {
         ...schema,
+        ...(upload && {
+          consumes: ['multipart/form-data'],
+          body: upload.extend({ file: z.file() }),
+        }),
         hide: schema?.hide ?? !url.startsWith(app.prefix),
         response: { ...(schema?.response as object), default: failureShape },
         'x-roles': duty && ROLES.filter((role) => can(role, duty)),

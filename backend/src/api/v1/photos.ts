@@ -13,9 +13,9 @@ export const photoRoutes: Routes = async (app) => {
   app.post(
     '/photos',
     {
+      config: { upload: uploadFields },
       schema: {
-        summary: 'Store a photo for a trip; the same id again stores nothing',
-        description: 'Multipart form data: `id`, `trip_id`, and a JPEG, PNG or WebP `file`.',
+        summary: 'Store a JPEG, PNG or WebP photo for a trip; the same id again stores nothing',
         response: { 200: receipt, 201: receipt },
       },
     },
@@ -39,9 +39,8 @@ export const photoRoutes: Routes = async (app) => {
     },
     async ({ caller, params, query }, reply) => {
       const image = await readPhoto(app.parts, caller, params.path, query.size);
-      // Devices are shared, so a cached copy is good only for the session that fetched it.
       reply.header('cache-control', 'private, max-age=31536000, immutable');
-      return reply.header('vary', 'authorization').type('image/jpeg').send(image);
+      return reply.type('image/jpeg').send(image);
     },
   );
 };

@@ -5,6 +5,7 @@ import { refuseUnknownAddress } from '../../middlewares/errors.ts';
 import { requireSession } from '../../middlewares/session.ts';
 import type { Routes } from '../routes.ts';
 import { adminLogRoutes } from './adminLog.ts';
+import { billingRoutes } from './billing.ts';
 import { boardRoutes } from './board.ts';
 import { centerRoutes } from './centers.ts';
 import { dockRoutes } from './docks.ts';
@@ -26,6 +27,7 @@ const RESOURCES = [
   boardRoutes,
   streamRoutes,
   tripRoutes,
+  billingRoutes,
   eventRoutes,
   photoRoutes,
   tripImportRoutes,

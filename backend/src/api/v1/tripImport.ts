@@ -67,11 +67,9 @@ export const tripImportRoutes: Routes = async (app) => {
   app.post(
     '/trips/import',
     {
-      config: { duty: 'planTrips' },
+      config: { duty: 'planTrips', upload: z.object({ answers: answersSchema.optional() }) },
       schema: {
         summary: 'Preview or import a list of trips',
-        description:
-          'Multipart form data: `file`, and optionally `answers`, a JSON object with `date_order`, `day` or `columns`.',
         querystring: importQuery,
         response: { 200: dataOf(readingShape) },
       },

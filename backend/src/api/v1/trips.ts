@@ -13,7 +13,6 @@ import { readTripRecord } from '../../services/trips/readTripRecord.ts';
 import { searchTrips } from '../../services/trips/searchTrips.ts';
 import { suggestTrips } from '../../services/trips/suggestTrips.ts';
 import { dataOf, itemsOf, pageOf, type Routes } from '../routes.ts';
-import { billingRoutes } from './billing.ts';
 import { recordShape, suggestionShape, tripShape } from './tripShapes.ts';
 
 const oneTrip = dataOf(z.object({ trip: tripShape }));
@@ -108,6 +107,4 @@ export const tripRoutes: Routes = async (app) => {
       return { data: { trip: record.trip } };
     },
   );
-
-  app.register(billingRoutes);
 };

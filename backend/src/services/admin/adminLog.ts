@@ -1,8 +1,8 @@
-import { invalidInput, type AdminLogEntry, type Page } from '@outgate/domain';
+import { requireCenter, type AdminLogEntry, type Caller, type Page } from '@outgate/domain';
 import type { pageQuery } from '@outgate/domain/schemas';
 import type * as z from 'zod';
 import { listLogEntries } from '../../repositories/adminLog.ts';
-import { requireCenter, type Caller } from '../access.ts';
+import { readPage, strangeCursor } from '../paging.ts';
 import type { AdminParts } from './adminChange.ts';
 
 export const readAdminLog = async (
@@ -11,10 +11,7 @@ export const readAdminLog = async (
   { center, cursor, limit }: z.output<typeof pageQuery>,
 ): Promise<Page<AdminLogEntry>> => {
   requireCenter(caller, center);
-  if (cursor && !/^\d{1,18}$/.test(cursor)) {
-    throw invalidInput({ cursor: 'Cursor must come from the previous page' });
-  }
-  const entries = await listLogEntries(pool, center, limit + 1, cursor || undefined);
-  const items = entries.slice(0, limit);
-  return { items, next_cursor: entries.length > limit ? (items.at(-1)?.id ?? null) : null };
+  if (cursor && !/^\d{1,18}$/.test(cursor)) throw strangeCursor();
+  const find = (count: number) => listLogEntries(pool, center, count, cursor);
+  return readPage(limit, find, ({ id }) => id);
 };

@@ -1,4 +1,4 @@
-import type { Caller } from '../access.ts';
+import type { Caller } from '@outgate/domain';
 
 /** Whoever runs `npm run admin`. They hold the database's password, so no center is closed to them. */
 export const OPERATOR = null;

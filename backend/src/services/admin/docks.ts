@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { newDocks, relabelled, type Dock } from '@outgate/domain';
+import {
+  newDocks,
+  relabelled,
+  requireCenter,
+  requireVisible,
+  type Caller,
+  type Dock,
+} from '@outgate/domain';
 import type { DockEdit, DockRun } from '@outgate/domain/schemas';
 import { findDock, listDocks, relabelTripsAt, saveDocks } from '../../repositories/docks.ts';
-import { sendTripNotices } from '../../repositories/tripNotices.ts';
-import { requireCenter, requireVisible, type Caller } from '../access.ts';
+import { sendTripNotices } from '../../repositories/notices.ts';
 import { added, adminChange, changed, type AdminParts } from './adminChange.ts';
 import type { Author } from './author.ts';
 

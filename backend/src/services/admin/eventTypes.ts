@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { customEventType, editedEventType, type EventType } from '@outgate/domain';
+import {
+  customEventType,
+  editedEventType,
+  requireCenter,
+  requireVisible,
+  type Caller,
+  type EventType,
+} from '@outgate/domain';
 import type { EventTypeEdit, newEventTypeSchema } from '@outgate/domain/schemas';
 import type * as z from 'zod';
 import { findEventType, listEventTypes, saveEventTypes } from '../../repositories/eventTypes.ts';
-import { requireCenter, requireVisible, type Caller } from '../access.ts';
 import { added, adminChange, changed, type AdminParts } from './adminChange.ts';
 
 const about = ({ center_id, label }: EventType) =>

@@ -3,9 +3,11 @@ import {
   editedPerson,
   joinedPerson,
   Refusal,
+  requireCenter,
   requireRightToEdit,
   requireSupervision,
   requireSupervisorKept,
+  type Caller,
   type PersonEdit,
   type User,
 } from '@outgate/domain';
@@ -16,7 +18,6 @@ import { deleteSessionsOf } from '../../repositories/sessions.ts';
 import { deleteCodesFor, spendCodesOf } from '../../repositories/signInCodes.ts';
 import { deleteGrantsOf } from '../../repositories/signInGrants.ts';
 import { findUser, findUserByAddress, listUsers, saveUser } from '../../repositories/users.ts';
-import { requireCenter, type Caller } from '../access.ts';
 import { added, adminChange, changed, type AdminChange, type AdminParts } from './adminChange.ts';
 import { reaches, type Author } from './author.ts';
 

@@ -1,6 +1,5 @@
-import { limitFor, type Threshold } from '@outgate/domain';
+import { limitFor, requireCenter, type Caller, type Threshold } from '@outgate/domain';
 import { listThresholds, saveThresholds } from '../../repositories/thresholds.ts';
-import { requireCenter, type Caller } from '../access.ts';
 import { adminChange, changed, type AdminParts } from './adminChange.ts';
 
 export const readThresholds = ({ pool }: AdminParts, caller: Caller, centerId: string) =>

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { inBatches, type Batches } from '../../core/batches.ts';
 import type { Db } from '../../database/pool.ts';
-import { sendTripNotices, type TripNotice } from '../../repositories/tripNotices.ts';
+import { sendTripNotices, type TripNotice } from '../../repositories/notices.ts';
 
 export type Announcer = Batches<TripNotice>;
 

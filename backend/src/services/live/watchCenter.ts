@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
+import { requireCenter, type Caller } from '@outgate/domain';
 import { encodeEvents, openEventStream } from '../../core/eventStream.ts';
 import type { Parts } from '../../core/parts.ts';
-import { requireCenter, type Caller } from '../access.ts';
 import { identify } from '../sessions.ts';
 import type { Audience } from './audience.ts';
 

@@ -4,14 +4,15 @@ import {
   dayText,
   LIMITS,
   Refusal,
+  requireCenter,
+  requireVisible,
+  type Caller,
   type Center,
   type Day,
   type Trip,
 } from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
-import { findTripsLoadingOn } from '../../repositories/papers.ts';
-import { findTrip } from '../../repositories/trips.ts';
-import { requireCenter, requireVisible, type Caller } from '../access.ts';
+import { findTrip, findTripsLoadingOn } from '../../repositories/trips.ts';
 import { drawCutLine, drawGatePass, PASS_HEIGHT } from './gatePass.ts';
 import { print, type Paper } from './paper.ts';
 

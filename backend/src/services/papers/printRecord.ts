@@ -1,7 +1,6 @@
-import { dayAndClockText } from '@outgate/domain';
+import { dayAndClockText, requireCenter, type Caller } from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
 import { listEventTypes } from '../../repositories/eventTypes.ts';
-import { requireCenter, type Caller } from '../access.ts';
 import { readPhoto } from '../photos.ts';
 import { readTripRecord } from '../trips/readTripRecord.ts';
 import { COLUMN } from './flow.ts';

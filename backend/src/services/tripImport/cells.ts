@@ -28,8 +28,8 @@ const PLACEHOLDER =
 /** Whether a cell only says that its value is not known yet. An empty one says so too. */
 export const isPlaceholder = (cell: string) => PLACEHOLDER.test(plain(withHyphens(cell)));
 
-/** What becomes of León in the wrong encoding: LeÃ³n, or a mark in place of the ó. */
-const GARBLED_LETTER = /\uFFFD|[ÂÃ][¡-¿‘“‰š‡ƒ•]|â€/;
+/** What becomes of León in the wrong encoding: LeÃ³n, Le¢n, or a mark in place of the ó. */
+const GARBLED_LETTER = /\uFFFD|[ÂÃ][¡-¿‘“‰š‡ƒ•]|â€|[a-z]([¡-¥‚‡][a-z]|Ž)/;
 
 /** What was done to a cell before it reached us, if its value did not survive. */
 export const damageTo = (cell: string) => {

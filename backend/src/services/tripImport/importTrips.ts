@@ -4,6 +4,8 @@ import {
   invalidInput,
   minuteOf,
   missingColumnProblem,
+  requireCenter,
+  type Caller,
   type ImportAnswers,
   type ImportReading,
   type ImportRow,
@@ -13,7 +15,6 @@ import type { Parts } from '../../core/parts.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import { findTripsLike, takeImportTurn } from '../../repositories/tripImport.ts';
-import { requireCenter, type Caller } from '../access.ts';
 import { storeNewTrips } from '../trips/openTrips.ts';
 import { readTripList } from './readTripList.ts';
 import { tripRegister } from './sameTrip.ts';

@@ -208,6 +208,12 @@ describe('rows', () => {
     expect(await tripsIn(iconv.encode(list, encoding))).toMatchObject([{ carrier: 'Rápidos' }]);
   });
 
+  test.each(['cp850', 'macintosh'])('accents saved as %s are refused', async (encoding) => {
+    expect(await tripsIn(iconv.encode(lines(HEAD, rowOf('A-01')), encoding))).toEqual([
+      expect.stringContaining('has a damaged letter'),
+    ]);
+  });
+
   test('an unquoted comma never shifts a name into the next field', async () => {
     const list = lines(
       'Plate,Appt,Destination,Carrier,Driver,Notes',

@@ -1,11 +1,19 @@
-import { applyCommand, Refusal } from '@outgate/domain';
-import type { CommandKind, CommandOutcome, Outcome, TripCommand } from '@outgate/domain';
+import {
+  applyCommand,
+  Refusal,
+  requireCenter,
+  requireVisible,
+  type Caller,
+  type CommandKind,
+  type CommandOutcome,
+  type Outcome,
+  type TripCommand,
+} from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
 import { violates } from '../../database/failures.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import { findRecordAndSetup, lockTrip, storeOutcome } from '../../repositories/tripRecords.ts';
-import { requireCenter, requireVisible, type Caller } from '../access.ts';
 import { requireUploadedPhotos } from '../photos.ts';
 
 export type TripParts = Pick<Parts, 'pool' | 'clock' | 'announcer'>;

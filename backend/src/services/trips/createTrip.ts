@@ -1,6 +1,5 @@
-import { Refusal } from '@outgate/domain';
+import { Refusal, requireCenter, type Caller } from '@outgate/domain';
 import { findTrip } from '../../repositories/trips.ts';
-import { requireCenter, type Caller } from '../access.ts';
 import type { TripParts } from './changeTrip.ts';
 import { openTrips, type TripEntry } from './openTrips.ts';
 

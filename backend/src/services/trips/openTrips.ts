@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { openTrip } from '@outgate/domain';
-import type { Actor, Center, Instant, Trip, TripOpening } from '@outgate/domain';
+import {
+  openTrip,
+  type Actor,
+  type Caller,
+  type Center,
+  type Instant,
+  type Trip,
+  type TripOpening,
+} from '@outgate/domain';
 import type { Db } from '../../database/pool.ts';
 import { drawTripCodes } from '../../repositories/tripCodes.ts';
 import { findTakenTripIds, insertTrips } from '../../repositories/trips.ts';
-import type { Caller } from '../access.ts';
 import type { TripParts } from './changeTrip.ts';
 
 /** A trip to open. The server makes whichever of its id and code is missing. */

@@ -1,7 +1,6 @@
-import { DEPARTED_STAYS_ON_BOARD, instantAt } from '@outgate/domain';
+import { DEPARTED_STAYS_ON_BOARD, instantAt, requireCenter, type Caller } from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
 import { findBoard, findBoardTag } from '../../repositories/board.ts';
-import { requireCenter, type Caller } from '../access.ts';
 
 interface Board {
   etag: string;

@@ -1,7 +1,6 @@
-import type { TripRecord } from '@outgate/domain';
+import { requireVisible, type Caller, type TripRecord } from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
 import { findTripRecord } from '../../repositories/tripRecords.ts';
-import { requireVisible, type Caller } from '../access.ts';
 
 export const readTripRecord = async (
   { pool }: Pick<Parts, 'pool'>,

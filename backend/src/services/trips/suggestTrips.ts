@@ -1,6 +1,6 @@
+import { requireCenter, type Caller } from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
 import { findRecentPlans } from '../../repositories/trips.ts';
-import { requireCenter, type Caller } from '../access.ts';
 
 /** A few days of a busy center, which takes in its regular runs. */
 const RECENT_TRIPS = 300;

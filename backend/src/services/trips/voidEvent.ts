@@ -1,6 +1,5 @@
-import type { CommandInput } from '@outgate/domain';
+import { requireVisible, type Caller, type CommandInput } from '@outgate/domain';
 import { findEventPlace } from '../../repositories/tripRecords.ts';
-import { requireVisible, type Caller } from '../access.ts';
 import { changeTrip, type TripParts } from './changeTrip.ts';
 
 export const voidEvent = async (

@@ -1,4 +1,5 @@
-import { Refusal, type Center, type Identity } from '@outgate/domain';
+import type { Center, Identity } from './model.ts';
+import { Refusal } from './refusal.ts';
 
 /** Who is asking. Both `centers` and `user.center_ids` hold only their active centers. */
 export type Caller = Identity;
@@ -12,10 +13,10 @@ export const requireCenter = ({ centers }: Caller, centerId: string): Center => 
 
 /** A record that was looked up by id. Another center's is as missing as one that never was. */
 export const requireVisible = <Found extends { center_id: string }>(
-  { user }: Caller,
+  { centers }: Caller,
   found: Found | undefined,
   what: string,
 ): Found => {
-  if (found && user.center_ids.includes(found.center_id)) return found;
+  if (found && centers.some(({ id }) => id === found.center_id)) return found;
   throw new Refusal('not_found', `${what} not found`);
 };
