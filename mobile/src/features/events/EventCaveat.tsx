@@ -1,6 +1,6 @@
 import { STATUS_NAMES, statusesAccepting, stepsSkipped, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
-import { holdsUp } from '../sync/order';
+import { stuckAmong, waitsFor } from '../sync/order';
 import { useHasSession, useProjectedTrip, useQueuedEvents } from '../sync/queuedEvents';
 import { useYard } from '../yard/useYard';
 
@@ -13,7 +13,7 @@ interface EventCaveatProps {
 export const EventCaveat = ({ trip, typeKey }: EventCaveatProps) => {
   const hasSession = useHasSession();
   const event = { owner: useYard().user, trip, payload: { type_key: typeKey } };
-  const stuck = useQueuedEvents(trip.id).find((op) => holdsUp(op, event, hasSession));
+  const stuck = stuckAmong(useQueuedEvents(trip.id), hasSession).find((op) => waitsFor(event, op));
   const projected = useProjectedTrip(trip).status;
   const status = STATUS_NAMES[projected];
 

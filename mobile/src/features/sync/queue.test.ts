@@ -7,6 +7,7 @@ import { photoFile } from '../../../test/fakeCamera';
 import savedQueue from '../../../test/fixtures/queue-format-1.json';
 import { queuedPhotos } from '../../services/queuedPhotos';
 import { secureStorage } from '../../services/secureStorage';
+import { sendable } from './order';
 import { asSeen } from './pendingOp';
 import { expectedVersion, projectTrip } from './projection';
 import { createQueue } from './queue';
@@ -354,6 +355,18 @@ describe('what the last shift left stuck on the phone', () => {
     await capture(trip, 'departure', { photos: 1, ...(await handedOver(trip, ['note'])) });
     expect(recordOf(trip).trip.status).toBe('departed');
     expect(ops()).toMatchObject([{ owner: { name: 'Ana' }, state: 'pending' }]);
+  });
+
+  test('a step that waits behind a failure holds up what needs it in turn', async () => {
+    const trip = await api.makeTrip(center);
+    await captureOffline(trip, ['arrival', 'loading_start'], () =>
+      api.advanceTrip(trip, 'arrived'),
+    );
+    const beto = api.signIn('operations', center);
+    await signIn(beto);
+    await capture(recordOf(trip).trip, 'loading_end', { by: beto });
+    expect(sendable(ops(), () => true)).toEqual([]);
+    expect(ops().map(({ state }) => state)).toEqual(['failed', 'pending', 'pending']);
   });
 
   test('a step holds up what needs it, and nothing once the trip is past it', async () => {
