@@ -1,26 +1,22 @@
 import type { Identity, Instant } from '@outgate/domain';
+import { gatheredRead } from '../database/gatheredRead.ts';
 import type { Db } from '../database/pool.ts';
 
-/** Runs on every request, so it is prepared, and comes back as one value to parse. */
-export const findIdentity = async (db: Db, tokenHash: Buffer, now: Date) => {
-  const { rows } = await db.query<{ identity: Identity }>({
-    name: 'find-identity',
-    text: `
-      SELECT json_build_object(
-        'user', json_build_object('id', u.id, 'external_subject', u.external_subject,
-          'name', u.name, 'role', u.role, 'active', u.active, 'center_ids', coalesce(own.ids, '[]')),
-        'centers', coalesce(own.centers, '[]')
-      ) AS identity
-      FROM sessions s JOIN users u ON u.id = s.user_id, LATERAL (
-        SELECT json_agg(c.id ORDER BY c.name) AS ids, json_agg(c ORDER BY c.name) AS centers
-        FROM user_centers m JOIN centers c ON c.id = m.center_id
-        WHERE m.user_id = u.id AND c.active
-      ) own
-      WHERE s.token_hash = $1 AND s.expires_at > $2 AND u.active`,
-    values: [tokenHash, now],
-  });
-  return rows[0]?.identity;
-};
+export const findIdentity = gatheredRead<{ token_hash: string; now: Date }, Identity>(
+  'find-identity',
+  { token_hash: 'text', now: 'timestamptz' },
+  `SELECT json_build_object(
+     'user', json_build_object('id', u.id, 'external_subject', u.external_subject,
+       'name', u.name, 'role', u.role, 'active', u.active, 'center_ids', coalesce(own.ids, '[]')),
+     'centers', coalesce(own.centers, '[]')
+   )
+   FROM sessions s JOIN users u ON u.id = s.user_id, LATERAL (
+     SELECT json_agg(c.id ORDER BY c.name) AS ids, json_agg(c ORDER BY c.name) AS centers
+     FROM user_centers m JOIN centers c ON c.id = m.center_id
+     WHERE m.user_id = u.id AND c.active
+   ) own
+   WHERE s.token_hash = decode(asked.token_hash, 'hex') AND s.expires_at > asked.now AND u.active`,
+);
 
 export const insertSession = (db: Db, tokenHash: Buffer, userId: string, expiresAt: Instant) =>
   db.query('INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)', [

@@ -1,4 +1,5 @@
 import { liveBilling, type Outcome, type TripRecord, type YardSetup } from '@outgate/domain';
+import { gatheredRead } from '../database/gatheredRead.ts';
 import type { Db } from '../database/pool.ts';
 import {
   CHANGE_JSON,
@@ -31,30 +32,34 @@ export const findTripRecord = async (db: Db, tripId: string) => {
   return (await db.query<RecordRow>(query)).rows.map(recordOf)[0];
 };
 
-const FIND_RECORD_AND_SETUP = `
-  SELECT ${RECORD_COLUMNS},
-    json_build_object(
-      'event_types', ARRAY(
-        SELECT ${EVENT_TYPE_JSON} FROM event_types y WHERE center_id = t.center_id AND key = $2
-      ),
-      'docks', ARRAY(SELECT ${DOCK_JSON} FROM docks d WHERE center_id = t.center_id AND id = $3),
-      'thresholds', ARRAY(SELECT h FROM thresholds h WHERE center_id = t.center_id)
-    ) AS setup
-  FROM trips t WHERE t.id = $1`;
+interface Named {
+  type_key?: string;
+  dock_id?: string | null;
+}
+
+const readRecordAndSetup = gatheredRead<Named & { trip: string }, RecordRow & YardSetup>(
+  'find-record-and-setup',
+  { trip: 'uuid', type_key: 'text', dock_id: 'uuid' },
+  `SELECT row_to_json(found) FROM (
+     SELECT ${RECORD_COLUMNS},
+       ARRAY(
+         SELECT ${EVENT_TYPE_JSON} FROM event_types y
+         WHERE center_id = t.center_id AND key = asked.type_key
+       ) AS event_types,
+       ARRAY(
+         SELECT ${DOCK_JSON} FROM docks d WHERE center_id = t.center_id AND id = asked.dock_id
+       ) AS docks,
+       ARRAY(SELECT h FROM thresholds h WHERE center_id = t.center_id) AS thresholds
+     FROM trips t WHERE t.id = asked.trip
+   ) found`,
+);
 
 /** A trip's record, with its center's thresholds and the one event type and dock that are named. */
-export const findRecordAndSetup = async (
-  db: Db,
-  tripId: string,
-  named: { type_key?: string; dock_id?: string | null },
-) => {
-  const { rows } = await db.query<RecordRow & { setup: YardSetup }>({
-    name: 'find-record-and-setup',
-    text: FIND_RECORD_AND_SETUP,
-    values: [tripId, named.type_key, named.dock_id],
-  });
-  if (!rows[0]) return undefined;
-  const { setup, ...row } = rows[0];
+export const findRecordAndSetup = async (db: Db, trip: string, { type_key, dock_id }: Named) => {
+  const found = await readRecordAndSetup(db, { trip, type_key, dock_id });
+  if (!found) return undefined;
+  const { event_types, docks, thresholds, ...row } = found;
+  const setup = { event_types, docks, thresholds };
   return { center_id: row.trip.center_id, record: recordOf(row), setup };
 };
 

@@ -10,7 +10,8 @@ const SESSION_LIFE = 7 * DAY;
 
 /** Reads the person afresh, so that a change to them applies from their next request. */
 export const identify = async ({ pool, clock }: SessionParts, token: string): Promise<Caller> => {
-  const identity = token && (await findIdentity(pool, digestOf(token), clock.now()));
+  const token_hash = digestOf(token).toString('hex');
+  const identity = token && (await findIdentity(pool, { token_hash, now: clock.now() }));
   if (!identity) throw new Refusal('unauthorized', 'Your session has ended. Sign in again');
   return identity;
 };
