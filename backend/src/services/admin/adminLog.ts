@@ -11,7 +11,7 @@ export const readAdminLog = async (
   { center, cursor, limit }: z.output<typeof pageQuery>,
 ): Promise<Page<AdminLogEntry>> => {
   requireCenter(caller, center);
-  if (cursor && !/^\d{1,18}$/.test(cursor)) throw strangeCursor();
+  if (cursor !== undefined && !/^\d{1,18}$/.test(cursor)) throw strangeCursor();
   const find = (count: number) => listLogEntries(pool, center, count, cursor);
   return readPage(limit, find, ({ id }) => id);
 };
