@@ -40,6 +40,18 @@ test('a missing time is brought into view when Save is pressed far above it', as
   await expect(planned).toBeFocused();
 });
 
+test('a dialog with little room scrolls to what is wrong', async ({ openAs, makeTrip }) => {
+  const trip = await makeTrip({ status: 'arrived' });
+  const aboveKeyboard = { width: 320, height: 360 };
+  const page = await openAs('traffic', { path: `/trips/${trip.id}`, viewport: aboveKeyboard });
+  const dialog = page.getByRole('dialog');
+  await page.getByRole('button', { name: 'Cancel trip' }).click();
+
+  await dialog.getByRole('button', { name: 'Cancel trip' }).click();
+
+  await expect(dialog.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('the app follows the system between light and dark', async ({ openAs }) => {
   const page = await openAs('traffic');
   const title = page.getByRole('heading', { name: 'Board' });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { themedStyles } from '../theme/themedStyles';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { RevealingScroll } from './RevealingScroll';
 import { Scrim } from './Scrim';
 import { Txt } from './Txt';
 
@@ -55,11 +56,7 @@ export const Dialog = ({
       <Scrim onPress={() => Keyboard.dismiss()} />
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View style={[styles.card, { marginTop: top + MARGIN, marginBottom: bottom + MARGIN }]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.body}
-          >
+          <RevealingScroll alwaysBounceVertical={false} contentContainerStyle={styles.body}>
             <View style={styles.words}>
               <Txt role="heading" aria-level={2} variant="title">
                 {title}
@@ -67,7 +64,7 @@ export const Dialog = ({
               {message ? <Txt tone="second">{message}</Txt> : null}
             </View>
             {children}
-          </ScrollView>
+          </RevealingScroll>
           {error ? (
             <View style={styles.problem}>
               <Banner tone="bad" message={error} />

@@ -1,9 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Ink } from '../theme/theme';
 import { themedStyles } from '../theme/themedStyles';
 import { Txt } from './Txt';
-
-const FITS_A_COLUMN = 30;
 
 export interface Fact {
   label: string;
@@ -21,18 +19,12 @@ interface FactsProps {
 /** Labelled values in two columns. */
 export const Facts = ({ facts }: FactsProps) => {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const isLong = (value: Fact['value']) => String(value).length * fontScale > FITS_A_COLUMN;
   return (
     <View style={styles.grid}>
       {facts
         .filter(({ value }) => (value ?? '') !== '')
         .map(({ label, value, wide, tone }) => (
-          <View
-            key={label}
-            accessible
-            style={[styles.fact, (wide || isLong(value)) && styles.wide]}
-          >
+          <View key={label} accessible style={[styles.fact, wide && styles.wide]}>
             <Txt variant="label" tone="faint">
               {label}
             </Txt>
@@ -49,9 +41,9 @@ const useStyles = themedStyles(({ space }) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    columnGap: '3.5%',
     rowGap: space.lg,
   },
-  fact: { width: '48%', gap: 2 },
+  fact: { minWidth: '48%', maxWidth: '100%', gap: 2 },
   wide: { width: '100%' },
 }));

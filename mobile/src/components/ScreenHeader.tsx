@@ -25,14 +25,17 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
   const pushed = useNavigationState(
     ({ type, routes }) => type === 'stack' && routes[0]?.key !== key,
   );
+  const hasBack = pushed || onBack !== undefined;
   const [actionsWidth, setActionsWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.header}>
       {/* As wide as the actions opposite, which centres the title, unless the title needs the room. */}
-      <View style={[styles.side, styles.yielding, { width: actionsWidth }]}>
-        {(pushed || onBack) && (
+      <View
+        style={[styles.side, styles.yielding, !hasBack && styles.vacant, { width: actionsWidth }]}
+      >
+        {hasBack && (
           <IconButton
             icon="chevron-back"
             label="Back"
@@ -83,5 +86,6 @@ const useStyles = themedStyles(({ size, space }) => ({
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: size.touch },
   yielding: { flexShrink: 1 },
+  vacant: { minWidth: 0 },
   titles: { flex: 1, paddingVertical: space.xs },
 }));

@@ -3,9 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { themedStyles } from '../theme/themedStyles';
+import { useTheme } from '../theme/useTheme';
 import { NOTICE_ICONS } from './Banner';
-import { IconTile } from './IconTile';
+import { Icon } from './Icon';
 import { RowWords } from './RowWords';
+
+/** Toasts float above both of these, so they hide no title, tab or main action. */
+const FOOTER_ROOM = 92;
+const TAB_BAR_ROOM = 60;
 
 interface Notice {
   tone: 'good' | 'bad' | 'note';
@@ -23,9 +28,10 @@ export const toast = { good: show('good', 2500), note: show('note', 4000), bad: 
 
 const NoticeCard = ({ tone, title, detail }: Notice) => {
   const styles = useStyles();
+  const { ink, wash } = useTheme().tones[tone];
   return (
-    <View role="alert" style={styles.card}>
-      <IconTile icon={NOTICE_ICONS[tone]} tone={tone} size={36} />
+    <View role="alert" style={[styles.card, { borderColor: ink, backgroundColor: wash }]}>
+      <Icon name={NOTICE_ICONS[tone]} tone={tone} size={24} />
       <RowWords title={title} detail={detail} />
     </View>
   );
@@ -42,24 +48,24 @@ export const Toaster = () => (
     config={config}
     swipeable={false}
     animationConfig={{ type: 'timing', duration: useReducedMotion() ? 0 : 200 }}
-    topOffset={useSafeAreaInsets().top + 6}
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + TAB_BAR_ROOM + FOOTER_ROOM}
+    keyboardOffset={FOOTER_ROOM}
   />
 );
 
-const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
+const useStyles = themedStyles(({ radius, shadow, space }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     width: '92%',
     maxWidth: 420,
-    padding: 10,
+    padding: space.md,
     borderRadius: radius.lg,
     borderWidth: 1,
-    borderColor: colors.fieldEdge,
-    backgroundColor: colors.card,
     boxShadow: shadow,
-    // The header beneath stays usable.
+    // Whatever is beneath stays usable.
     pointerEvents: 'none',
   },
 }));

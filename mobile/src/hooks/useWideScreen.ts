@@ -1,12 +1,16 @@
-import { Dimensions, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 const WIDE_FROM = 900;
-/** A large phone held sideways is wide enough, but is no desk. */
-const WIDEST_PHONE = 500;
+const SMALLEST_PHONE = 320;
+
+/** The window's width as its text finds it: at twice the size, there is half the room. */
+const useRoom = () => {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(1, fontScale);
+};
 
 /** Whether there is room for the desk layout: a side rail, columns and tables. */
-export const useWideScreen = (): boolean => {
-  const { width } = useWindowDimensions();
-  const screen = Dimensions.get('screen');
-  return width >= WIDE_FROM && Math.min(screen.width, screen.height) > WIDEST_PHONE;
-};
+export const useWideScreen = (): boolean => useRoom() >= WIDE_FROM;
+
+/** Whether large text leaves less room than the smallest phone has, so that rows must fold. */
+export const useCrampedScreen = (): boolean => useRoom() < SMALLEST_PHONE;

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { Platform, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
-import { RevealContext } from '../ScrollingBody';
+import { RevealContext } from '../RevealingScroll';
 import { Txt } from '../Txt';
 
 export interface Labelling {

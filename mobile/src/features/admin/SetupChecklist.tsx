@@ -13,7 +13,6 @@ export const SetupChecklist = () => can(useYard().user.role, 'administer') && <T
 
 const Tasks = () => {
   const navigation = useYardNavigation();
-  const { center } = useYard();
   const { data: setup } = useYardSetup();
   const { data: people } = usePeople();
   if (!setup || !people) return null;
@@ -37,12 +36,15 @@ const Tasks = () => {
   const finished = tasks.filter(({ done }) => done).length;
   if (finished === tasks.length) return null;
 
+  // Back then leads to Admin, which shows this list too.
   const open = (screen: 'AdminDocks' | 'AdminPeople' | 'AdminThresholds') =>
-    navigation.navigate('MoreTab', { screen, initial: false });
+    navigation.navigate('MoreTab', {
+      state: { routes: [{ name: 'More' }, { name: 'Admin' }, { name: screen }] },
+    });
 
   return (
     <Section
-      title={`Set up ${center.name}`}
+      title="Set up this center"
       aside={
         <Txt variant="captionStrong" tone="accent">
           {finished} of {tasks.length} done

@@ -16,7 +16,9 @@ export const IdentityCard = ({ user }: IdentityCardProps) => {
     <Card style={styles.card}>
       <Avatar name={user.name} size={56} />
       <View style={styles.words}>
-        <Txt variant="heading">{user.name}</Txt>
+        <Txt variant="heading" numberOfLines={3}>
+          {user.name}
+        </Txt>
         <Txt variant="small" tone="second">
           {ROLE_NAMES[user.role]}
         </Txt>

@@ -137,5 +137,5 @@ export const BillingForm = ({ trip, startCurrency, billing }: BillingFormProps) 
 const useStyles = themedStyles(({ space }) => ({
   money: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.lg },
   amount: { flexGrow: 4, flexBasis: 150 },
-  currency: { flexGrow: 1, flexBasis: 124 },
+  currency: { flexGrow: 1, minWidth: 124 },
 }));

@@ -30,7 +30,11 @@ export const DockTile = ({ state: { dock, use, trips } }: DockTileProps) => {
   return (
     <Card role="group" aria-label={dock.label} style={styles.tile}>
       <View accessible style={styles.head}>
-        <Txt variant={dock.label.length > 8 ? 'strong' : 'title'} style={styles.label}>
+        <Txt
+          variant={dock.label.length > 8 ? 'strong' : 'title'}
+          numberOfLines={2}
+          style={styles.label}
+        >
           {dock.label}
         </Txt>
         <Pill label={DOCK_USE_NAMES[use]} tone={TONES[use]} />

@@ -1,7 +1,8 @@
 import { STATUS_NAMES, type YardStatus } from '@outgate/domain';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
+import { useCrampedScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { groupText, type BoardGroup } from './boardGroups';
 
@@ -14,14 +15,9 @@ interface StatusCountsProps {
 /** The whole yard in one row of counts. Tapping one shows that status alone; again, all of them. */
 export const StatusCounts = ({ groups, only, onChange }: StatusCountsProps) => {
   const styles = useStyles();
+  const cramped = useCrampedScreen();
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.panel}
-      contentContainerStyle={styles.counts}
-    >
+    <View style={styles.panel}>
       {groups.map((group) => {
         const { status, trips, lateCount } = group;
         const chosen = status === only;
@@ -33,7 +29,7 @@ export const StatusCounts = ({ groups, only, onChange }: StatusCountsProps) => {
             aria-checked={chosen}
             aria-label={`Only ${groupText(group)}`}
             onPress={() => onChange(chosen ? undefined : status)}
-            style={[styles.count, chosen && styles.chosen]}
+            style={[styles.count, cramped && styles.third, chosen && styles.chosen]}
           >
             <View>
               <Txt variant="title" tone={chosen ? 'onAccent' : ink} tabular>
@@ -47,13 +43,17 @@ export const StatusCounts = ({ groups, only, onChange }: StatusCountsProps) => {
           </Tappable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 };
 
 const useStyles = themedStyles(({ colors, radius, size, space }) => ({
-  panel: { flexGrow: 0, flexShrink: 0, borderRadius: radius.lg, backgroundColor: colors.panel },
-  counts: { flexGrow: 1 },
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.lg,
+    backgroundColor: colors.panel,
+  },
   count: {
     flexGrow: 1,
     minWidth: size.touch,
@@ -62,6 +62,7 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     paddingVertical: 10,
     borderRadius: radius.lg,
   },
+  third: { minWidth: '33%' },
   chosen: { backgroundColor: colors.accent },
   name: { letterSpacing: -0.3 },
   lateDot: {

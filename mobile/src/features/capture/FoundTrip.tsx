@@ -14,7 +14,7 @@ interface FoundTripProps {
   trip: Trip;
 }
 
-/** The trip at the gate and what can be recorded for it, the likeliest first. */
+/** The trip at the gate and what can be recorded for it besides its next step. */
 export const FoundTrip = ({ trip }: FoundTripProps) => {
   const navigation = useYardNavigation();
   const { status, dock_label } = useProjectedTrip(trip);
@@ -35,7 +35,6 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
           ]}
         />
       </UnitCard>
-      {likely && <Button {...likely} />}
       {others.map((move) => (
         <Button key={move.label} variant="outline" size="medium" {...move} />
       ))}

@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Field } from '../../components/form/Field';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
+import { useCrampedScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { DOCK_USE_NAMES, dockStates, type DockState } from '../board/dockStates';
 import { useProjectedTrips } from '../sync/queuedEvents';
@@ -42,6 +43,7 @@ const useDockChoice = ({ control, docks, tripId }: DockFieldProps) => {
 /** Every dock at one tap. A busy one is never refused, since a phone with no signal cannot know. */
 export const DockField = (props: DockFieldProps) => {
   const styles = useStyles();
+  const minWidth = useCrampedScreen() ? '50%' : '25%';
   const { states, chosen, choose, attach, error } = useDockChoice(props);
   return (
     <Field ref={attach} label="Dock" required error={error}>
@@ -53,7 +55,7 @@ export const DockField = (props: DockFieldProps) => {
           const { dock, use } = state;
           const ink = state === chosen ? 'onAccent' : undefined;
           return (
-            <View key={dock.id} style={styles.cell}>
+            <View key={dock.id} style={[styles.cell, { minWidth }]}>
               <Tappable
                 role="radio"
                 aria-label={`${dock.label}, ${DOCK_USE_NAMES[use]}`}
@@ -65,7 +67,7 @@ export const DockField = (props: DockFieldProps) => {
                   state === chosen && styles.chosen,
                 ]}
               >
-                <Txt variant="heading" tone={ink} center>
+                <Txt variant="heading" tone={ink} center numberOfLines={2}>
                   {dock.label}
                 </Txt>
                 <Txt variant="caption" tone={ink ?? (use === 'free' ? 'good' : 'second')} center>
@@ -87,7 +89,7 @@ export const BusyDockWarning = (props: DockFieldProps) => {
   return (
     <Banner
       icon="warning"
-      title={`${chosen.dock.label} is busy`}
+      title="This dock is busy"
       message={`${chosen.trips[0]?.unit_plate} ${WHY_BUSY[chosen.use]}. You can still use it.`}
     />
   );
@@ -95,7 +97,7 @@ export const BusyDockWarning = (props: DockFieldProps) => {
 
 const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { minWidth: '25%', maxWidth: '100%', padding: space.xs },
+  cell: { maxWidth: '100%', padding: space.xs },
   tile: {
     flexGrow: 1,
     justifyContent: 'center',

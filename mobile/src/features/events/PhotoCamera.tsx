@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { Overlay } from '../../components/Overlay';
 import { Tappable } from '../../components/Tappable';
+import { awaitFullPicture } from '../../services/cameraPicture';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { LensButton, TorchButton } from './LensButton';
@@ -19,6 +20,7 @@ export const PhotoCamera = ({ onTaken, onClose }: PhotoCameraProps) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const stage = useRef<View>(null);
   const camera = useRef<CameraView>(null);
   const [torch, setTorch] = useState(false);
   const [ready, setReady] = useState(false);
@@ -37,13 +39,13 @@ export const PhotoCamera = ({ onTaken, onClose }: PhotoCameraProps) => {
 
   return (
     <Overlay aria-label="Camera" onRequestClose={onClose}>
-      <View style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
+      <View ref={stage} style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
         <CameraView
           ref={camera}
           facing="back"
           enableTorch={torch}
           responsiveOrientationWhenOrientationLocked
-          onCameraReady={() => setReady(true)}
+          onCameraReady={() => void awaitFullPicture(stage.current).then(() => setReady(true))}
           onMountError={() => setProblem('The camera could not be started.')}
           style={StyleSheet.absoluteFill}
         />

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
-import { useWideScreen } from '../../hooks/useWideScreen';
+import { useCrampedScreen, useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { ChartCard } from './ChartCard';
 import { VISIT_MEASURES, measureText } from './visitMeasures';
@@ -23,6 +23,8 @@ interface CarrierTableProps {
 export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) => {
   const styles = useStyles();
   const wide = useWideScreen();
+  // Under large text the four figures go two to a line.
+  const half = useCrampedScreen() && styles.half;
   const [sortedBy, sortBy] = useState<keyof VisitFigures>('trips');
   const [whole, setWhole] = useState(false);
   const rows = [...items].sort((a, b) => (b[sortedBy] ?? -1) - (a[sortedBy] ?? -1));
@@ -34,7 +36,7 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
       columns={2}
     >
       <View role="table" aria-label="Figures by carrier" style={styles.table}>
-        <View role="row" style={styles.line}>
+        <View role="row" style={[styles.line, !wide && styles.twoLines]}>
           <View role="columnheader" aria-label="Carrier" style={wide && styles.nameBeside}>
             {wide && (
               <Txt variant="captionStrong" tone="second">
@@ -43,7 +45,7 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
             )}
           </View>
           {VISIT_MEASURES.map(({ key, heading, width }) => (
-            <View key={key} role="columnheader" style={[styles.cell, { width }]}>
+            <View key={key} role="columnheader" style={[styles.cell, { width }, half]}>
               <Tappable
                 aria-label={`${heading}: ${key === sortedBy ? 'highest first' : 'sort by this'}`}
                 onPress={() => sortBy(key)}
@@ -83,7 +85,7 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
                 variant="small"
                 tone={measure.key === sortedBy ? 'main' : 'second'}
                 tabular
-                style={[styles.cell, styles.figure, { width: measure.width }]}
+                style={[styles.cell, styles.figure, { width: measure.width }, half]}
               >
                 {measureText(measure, row)}
               </Txt>
@@ -123,5 +125,6 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
   nameBeside: { flexShrink: 1, width: '70%' },
   nameAbove: { width: '100%' },
   cell: { flexShrink: 1 },
+  half: { width: '49.9%' },
   figure: { paddingLeft: space.xs, textAlign: 'right' },
 }));

@@ -66,8 +66,14 @@ const useStyles = themedStyles(({ space }) => ({
   card: { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_COLUMN, gap: space.lg },
   double: { flexGrow: 2, flexBasis: 2 * NARROWEST_COLUMN + space.md },
   head: { gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: space.xxl },
-  title: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: space.xxl,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
   nothing: {
     flexGrow: 1,
     alignItems: 'center',

@@ -20,7 +20,7 @@ const codes = (area = screen) => area.queryAllByText(/^MTY-/).map((code) => code
 const AMBER = { backgroundColor: lightTheme.tones.late.wash };
 
 const phone = Dimensions.get('window');
-const widenWindow = () => Dimensions.set({ window: { ...phone, width: 1280 } });
+const widenWindow = () => Dimensions.set({ window: { ...phone, width: 1280, fontScale: 1 } });
 
 const realNow = Date.now;
 let skipped = 0;

@@ -64,30 +64,32 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
   const header = (
     <View style={styles.header}>
       <SetupChecklist />
-      {!wide && (
+      {!wide && counts.all > 0 && (
         <StatusCounts
           groups={groups}
           only={only}
           onChange={(status) => navigation.setParams({ status })}
         />
       )}
-      <View style={wide && styles.toolbar}>
-        <ChipRow<BoardFilter>
-          label="Show"
-          value={filter}
-          onChange={(show) => navigation.setParams({ show: show === 'all' ? undefined : show })}
-          options={[
-            { value: 'all', label: 'All', count: counts.all },
-            { value: 'late', label: 'Late', icon: 'time-outline', count: counts.late },
-            { value: 'flagged', label: 'Flagged', icon: 'flag-outline', count: counts.flagged },
-          ]}
-        />
-        {wide && (
-          <Txt variant="headline" tabular>
-            {clockText(now, center.timezone)}
-          </Txt>
-        )}
-      </View>
+      {counts.all > 0 && (
+        <View style={wide && styles.toolbar}>
+          <ChipRow<BoardFilter>
+            label="Show"
+            value={filter}
+            onChange={(show) => navigation.setParams({ show: show === 'all' ? undefined : show })}
+            options={[
+              { value: 'all', label: 'All', count: counts.all },
+              { value: 'late', label: 'Late', icon: 'time-outline', count: counts.late },
+              { value: 'flagged', label: 'Flagged', icon: 'flag-outline', count: counts.flagged },
+            ]}
+          />
+          {wide && (
+            <Txt variant="headline" tabular>
+              {clockText(now, center.timezone)}
+            </Txt>
+          )}
+        </View>
+      )}
       {blank && (
         <BoardBlank
           filter={counts.all > 0 ? filter : null}

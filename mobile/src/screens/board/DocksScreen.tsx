@@ -46,7 +46,7 @@ export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
         <Blank
           icon="business-outline"
           title="No docks yet"
-          message="A supervisor adds them under More, in Admin."
+          message="Loading cannot start until a supervisor has added one."
           action={can(user.role, 'administer') ? { label: 'Add docks', onPress: add } : undefined}
         />
       </Screen>

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { CodeInput } from '../../features/capture/CodeInput';
 import { FoundTrip } from '../../features/capture/FoundTrip';
+import { LikelyMove } from '../../features/capture/LikelyMove';
 import { LookupResults } from '../../features/capture/LookupResults';
 import { useLookup } from '../../features/capture/useLookup';
 import { Viewfinder } from '../../features/capture/Viewfinder';
@@ -25,13 +26,16 @@ export const CaptureScreen = () => {
       title="Capture"
       footer={
         !scanning && (
-          <Button
-            label="Scan another"
-            icon="scan-outline"
-            variant="outline"
-            size="medium"
-            onPress={reset}
-          />
+          <>
+            {trip && <LikelyMove trip={trip} />}
+            <Button
+              label="Scan another"
+              icon="scan-outline"
+              variant="outline"
+              size="small"
+              onPress={reset}
+            />
+          </>
         )
       }
     >

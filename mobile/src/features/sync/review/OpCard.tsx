@@ -44,7 +44,7 @@ export const OpCard = memo(function OpCard({ op }: OpCardProps) {
           <Txt variant="small" tone="second">
             {isOwn || inCenter ? `${op.trip.code} · ${op.trip.unit_plate}` : 'In another center'}
           </Txt>
-          <Txt variant="caption" tone="faint">
+          <Txt variant="caption" tone="faint" numberOfLines={2}>
             {when} · {op.owner.name}
           </Txt>
         </View>

@@ -2,11 +2,9 @@ import { STATUS_NAMES, YARD_STATUSES, clockText, type Trip } from '@outgate/doma
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Txt } from '../../../components/Txt';
+import { useCrampedScreen } from '../../../hooks/useWideScreen';
 import { themedStyles } from '../../../theme/themedStyles';
 import { useYard } from '../../yard/useYard';
-
-/** Six names share a phone's width, so they shrink to fit. The status pill follows the text size. */
-const FITTED = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.2 };
 
 interface StepperProps {
   trip: Trip;
@@ -15,6 +13,7 @@ interface StepperProps {
 /** How far through the yard a trip has come, and when it got to each status. */
 export const Stepper = ({ trip }: StepperProps) => {
   const styles = useStyles();
+  const cramped = useCrampedScreen();
   const { timezone } = useYard().center;
   const cancelled = trip.status === 'cancelled';
   const furthest = YARD_STATUSES.findLastIndex((status) =>
@@ -32,13 +31,13 @@ export const Stepper = ({ trip }: StepperProps) => {
       accessible
       role="img"
       aria-label={`${cancelled ? 'Stopped at step' : 'Step'} ${furthest + 1} of ${YARD_STATUSES.length}`}
-      style={styles.panel}
+      style={[styles.panel, cramped && styles.folded]}
     >
       {YARD_STATUSES.map((status, index) => {
         const reached = index <= furthest;
         const at = trip[`${status}_at`];
         return (
-          <View key={status} style={styles.step}>
+          <View key={status} style={[styles.step, cramped && styles.third]}>
             <View style={styles.track}>
               <View style={barInto(index)} />
               <View style={[styles.dot, reached ? filled : styles.ahead]}>
@@ -47,7 +46,7 @@ export const Stepper = ({ trip }: StepperProps) => {
               <View style={barInto(index + 1)} />
             </View>
             <Txt
-              {...FITTED}
+              numberOfLines={1}
               variant="tiny"
               tone={reached ? 'main' : 'faint'}
               center
@@ -56,7 +55,7 @@ export const Stepper = ({ trip }: StepperProps) => {
               {STATUS_NAMES[status]}
             </Txt>
             {reached && at !== null && (
-              <Txt {...FITTED} variant="caption" tone="second" center>
+              <Txt variant="caption" tone="second" center>
                 {clockText(at, timezone)}
               </Txt>
             )}
@@ -77,6 +76,8 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.panel,
   },
   step: { flexGrow: 1, flexShrink: 1 },
+  folded: { flexWrap: 'wrap', rowGap: space.md },
+  third: { minWidth: '33%' },
   track: { flexDirection: 'row', alignItems: 'center', marginBottom: 6 },
   bar: { flex: 1, height: 6, backgroundColor: colors.hairline },
   dot: {

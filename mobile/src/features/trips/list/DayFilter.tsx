@@ -96,7 +96,7 @@ export const DayFilter = ({ from, to, onChange }: DayFilterProps) => {
 
 const useStyles = themedStyles(({ radius, size, space }) => ({
   button: {
-    maxWidth: '45%',
+    maxWidth: '55%',
     minHeight: size.field,
     paddingHorizontal: space.md,
     borderRadius: radius.lg,

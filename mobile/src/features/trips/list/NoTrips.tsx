@@ -1,6 +1,5 @@
 import { can } from '@outgate/domain';
 import { Blank } from '../../../components/Blank';
-import { useYardNavigation } from '../../../navigation/routes';
 import { useYard } from '../../yard/useYard';
 
 interface NoTripsProps {
@@ -10,7 +9,6 @@ interface NoTripsProps {
 
 /** An empty list of trips, in the words for the person's role. */
 export const NoTrips = ({ onClearFilters }: NoTripsProps) => {
-  const navigation = useYardNavigation();
   const { role } = useYard().user;
   const title = role === 'traffic' ? 'No trips yet — create the first one' : 'No trips assigned';
 
@@ -24,8 +22,8 @@ export const NoTrips = ({ onClearFilters }: NoTripsProps) => {
       />
     );
   }
-  const create = { label: 'Create a trip', onPress: () => navigation.navigate('NewTrip') };
-  return (
-    <Blank icon="list-outline" title={title} action={can(role, 'planTrips') ? create : undefined} />
-  );
+  const message = can(role, 'planTrips')
+    ? 'Choose New trip, or Import for a whole list.'
+    : 'Trips show here as soon as Traffic creates them.';
+  return <Blank icon="list-outline" title={title} message={message} />;
 };

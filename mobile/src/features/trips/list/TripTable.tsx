@@ -1,6 +1,6 @@
 import { dayAndClockText, isOpen, type Trip } from '@outgate/domain';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { StatusPill } from '../../../components/StatusPill';
 import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
@@ -50,40 +50,58 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
       style={[styles.row, wait.late && styles.late]}
     >
-      <Txt variant="strong" style={COLUMNS.Trip}>
-        {trip.code}
-      </Txt>
-      <View style={[COLUMNS.Status, styles.pills]}>
+      <Cell under="Trip">
+        <Txt variant="strong">{trip.code}</Txt>
+      </Cell>
+      <Cell under="Status" style={styles.pills}>
         <StatusPill status={trip.status} />
-      </View>
-      <View style={[COLUMNS['In status'], styles.pills]}>
+      </Cell>
+      <Cell under="In status" style={styles.pills}>
         {isOpen(trip.status) && <WaitClock wait={wait} />}
         <TripMarks trip={trip} />
-      </View>
-      <View style={COLUMNS.Unit}>
+      </Cell>
+      <Cell under="Unit">
         <Txt variant="smallBold">{trip.unit_plate}</Txt>
         <Beneath text={trip.trailer_no} />
-      </View>
-      <View style={COLUMNS['Carrier and driver']}>
+      </Cell>
+      <Cell under="Carrier and driver">
         <Txt variant="small" numberOfLines={1}>
           {trip.carrier}
         </Txt>
         <Beneath text={trip.driver_name} />
-      </View>
-      <Txt variant="small" numberOfLines={2} style={COLUMNS.Destination}>
-        {trip.destination}
-      </Txt>
-      <Txt variant="smallBold" numberOfLines={1} style={COLUMNS.Dock}>
-        {trip.dock_label}
-      </Txt>
-      <Txt variant="small" tone="second" style={COLUMNS['Planned loading']}>
-        {dayAndClockText(trip.planned_load_at, timezone)}
-      </Txt>
+      </Cell>
+      <Cell under="Destination">
+        <Txt variant="small" numberOfLines={2}>
+          {trip.destination}
+        </Txt>
+      </Cell>
+      <Cell under="Dock">
+        <Txt variant="smallBold" numberOfLines={1}>
+          {trip.dock_label}
+        </Txt>
+      </Cell>
+      <Cell under="Planned loading">
+        <Txt variant="small" tone="second">
+          {dayAndClockText(trip.planned_load_at, timezone)}
+        </Txt>
+      </Cell>
     </Tappable>
   );
 });
 
 TripTableRow.displayName = 'TripTableRow';
+
+interface CellProps extends Pick<ViewProps, 'style' | 'children'> {
+  under: keyof typeof COLUMNS;
+}
+
+/** A screen reader takes a line as one button, so each cell says its own heading, unseen. */
+const Cell = ({ under, style, children }: CellProps) => (
+  <View style={[COLUMNS[under], style]}>
+    <Txt style={useStyles().unseen}>{`${under}: `}</Txt>
+    {children}
+  </View>
+);
 
 const Beneath = ({ text }: { text: string | null }) =>
   text !== null && (
@@ -109,6 +127,7 @@ const useStyles = themedStyles(({ colors, radius, space, tones }) => {
     },
     row: { ...line, minHeight: 56, backgroundColor: colors.canvas, outlineOffset: -2 },
     late: { backgroundColor: tones.late.wash },
+    unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
     pills: { alignItems: 'flex-start', gap: space.xs },
   };
 });

@@ -51,7 +51,7 @@ export const TimelineRow = ({
             <Txt variant="smallStrong" tone={struck ? 'second' : 'main'} style={struck && STRUCK}>
               {title}
             </Txt>
-            <Txt variant="caption" tone="faint">
+            <Txt variant="caption" tone="faint" numberOfLines={3}>
               {moment(at)} · {by}
             </Txt>
           </View>
