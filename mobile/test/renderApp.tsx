@@ -1,6 +1,5 @@
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
@@ -9,8 +8,9 @@ import '../src/navigation/laterScreens';
 import { useSignal } from '../src/store/signal';
 import { beginSession, useSignedIn } from '../src/store/signedIn';
 
-// React Query redraws from a timer of its own, which no test could wrap.
-notifyManager.setNotifyFunction((redraw) => act(redraw));
+// Lists, the tabs and React Query redraw from timers of their own, which no test could wrap.
+const startTimer = setTimeout;
+globalThis.setTimeout = (run, ms, ...args) => startTimer(() => act(() => void run(...args)), ms);
 
 beforeEach(() => AsyncStorage.clear());
 

@@ -1,6 +1,6 @@
 import { DAY, instantAt, tripLink } from '@outgate/domain';
 import sharp from 'sharp';
-import { button, openCapture, scanByHand, takePhoto, tap } from './support/gate.ts';
+import { button, openCapture, scanByHand, tap } from './support/gate.ts';
 import { expect, expectAccessible, shown, SMALL_PHONE, test } from './support/journey.ts';
 
 test('Operations scans a QR code and registers arrival with a seal and a photo in four taps', async ({
@@ -24,8 +24,10 @@ test('Operations scans a QR code and registers arrival with a seal and a photo i
   await camera.showUnit();
   await expect(page.getByLabel('Seal number')).toBeFocused();
   await page.keyboard.type('S-4471\n');
-  await takePhoto(page);
+  await tap(page, 'Take photo', 'Shutter');
   await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
+  // All that the test camera has, where a browser would settle for 640.
+  await expect(page.getByRole('main').locator('img')).toHaveJSProperty('naturalWidth', 960);
   await expectAccessible(page);
   await tap(page, 'Save');
 

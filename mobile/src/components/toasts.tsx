@@ -2,6 +2,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
 import { NOTICE_ICONS } from './Banner';
@@ -49,7 +50,7 @@ export const Toaster = () => (
     swipeable={false}
     animationConfig={{ type: 'timing', duration: useReducedMotion() ? 0 : 200 }}
     position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + TAB_BAR_ROOM + FOOTER_ROOM}
+    bottomOffset={useSafeAreaInsets().bottom + (useWideScreen() ? 0 : TAB_BAR_ROOM) + FOOTER_ROOM}
     keyboardOffset={FOOTER_ROOM}
   />
 );

@@ -50,13 +50,13 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
       style={[styles.row, wait.late && styles.late]}
     >
-      <Cell under="Trip">
-        <Txt variant="strong">{trip.code}</Txt>
-      </Cell>
+      <Txt variant="strong" style={COLUMNS.Trip}>
+        {trip.code}
+      </Txt>
       <Cell under="Status" style={styles.pills}>
         <StatusPill status={trip.status} />
       </Cell>
-      <Cell under="In status" style={styles.pills}>
+      <Cell under="In status" blank={!isOpen(trip.status)} style={styles.pills}>
         {isOpen(trip.status) && <WaitClock wait={wait} />}
         <TripMarks trip={trip} />
       </Cell>
@@ -75,7 +75,7 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
           {trip.destination}
         </Txt>
       </Cell>
-      <Cell under="Dock">
+      <Cell under="Dock" blank={!trip.dock_label}>
         <Txt variant="smallBold" numberOfLines={1}>
           {trip.dock_label}
         </Txt>
@@ -93,12 +93,13 @@ TripTableRow.displayName = 'TripTableRow';
 
 interface CellProps extends Pick<ViewProps, 'style' | 'children'> {
   under: keyof typeof COLUMNS;
+  blank?: boolean;
 }
 
 /** A screen reader takes a line as one button, so each cell says its own heading, unseen. */
-const Cell = ({ under, style, children }: CellProps) => (
+const Cell = ({ under, blank, style, children }: CellProps) => (
   <View style={[COLUMNS[under], style]}>
-    <Txt style={useStyles().unseen}>{`${under}: `}</Txt>
+    <Txt style={useStyles().unseen}>{!blank && `${under}: `}</Txt>
     {children}
   </View>
 );
