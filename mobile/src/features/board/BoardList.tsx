@@ -33,6 +33,7 @@ export const BoardList = ({ groups, header, refreshControl }: BoardListProps) =>
       // Android's clipping and sticky headings do not work together.
       removeClippedSubviews={false}
       initialNumToRender={6}
+      maxToRenderPerBatch={5}
       windowSize={7}
       refreshControl={refreshControl}
       ListHeaderComponent={header}

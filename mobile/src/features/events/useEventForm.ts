@@ -9,21 +9,15 @@ import { useYardNavigation } from '../../navigation/routes';
 import { now } from '../../services/clock';
 import { useSignal } from '../../store/signal';
 import { asSeen } from '../sync/pendingOp';
-import { expectedVersion } from '../sync/projection';
+import { expectedVersion, projectTrip } from '../sync/projection';
 import { useQueue } from '../sync/queueContext';
-import { useProjectedTrip } from '../sync/queuedEvents';
 import { useYard } from '../yard/useYard';
 import { demandsOf, errorsIn, fieldsOf, lastStepTime, type EventValues } from './eventValues';
 
 type Stage = 'editing' | 'checkingSeal' | 'saving' | 'notSaved';
 
 /** An event form's values and its way into the queue. */
-export const useEventForm = (
-  confirmed: Trip,
-  typeKey: string,
-  { docks, event_types }: YardSetup,
-) => {
-  const trip = useProjectedTrip(confirmed);
+export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }: YardSetup) => {
   const { user, center } = useYard();
   const { timezone } = center;
   const queue = useQueue();
@@ -34,6 +28,8 @@ export const useEventForm = (
   // A second tap can land before the button has been redrawn as busy.
   const underWay = useRef(false);
 
+  // Read when needed: following the queue would redraw the form for its own event as it closes.
+  const projected = () => projectTrip(trip, queue.view.getState().byTrip.get(trip.id) ?? []);
   const activeDock = (wanted: string | null) =>
     docks.find(({ id, active }) => active && id === wanted)?.id ?? null;
   const activeType = (wanted: string) =>
@@ -42,7 +38,7 @@ export const useEventForm = (
   const form = useForm<EventValues>({
     defaultValues: {
       type_key: typeKey,
-      dock_id: activeDock(trip.dock_id),
+      dock_id: activeDock(projected().dock_id),
       pallet_count: '',
       seal_no: '',
       photos: [],
@@ -50,7 +46,7 @@ export const useEventForm = (
       occurred_at: null,
     },
     resolver: (values) => {
-      const bounds = { earliest: lastStepTime(trip), latest: now(), timezone };
+      const bounds = { earliest: lastStepTime(projected()), latest: now(), timezone };
       // What was deactivated while the form was open is no longer shown as chosen.
       const shown = { dock_id: activeDock(values.dock_id), type_key: activeType(values.type_key) };
       const errors = errorsIn(
@@ -72,14 +68,14 @@ export const useEventForm = (
       owner: { id: user.id, name: user.name },
       center_id: trip.center_id,
       timezone,
-      trip: asSeen(confirmed),
+      trip: asSeen(trip),
       type_label: eventName(type_key, event_types),
       dock_label: docks.find(({ id }) => id === fields.dock_id)?.label ?? null,
       payload: {
         ...fields,
         trip_id: trip.id,
         type_key,
-        trip_version: expectedVersion(trip, type_key),
+        trip_version: expectedVersion(projected(), type_key),
         occurred_at: values.occurred_at ?? captured_at,
         captured_at,
       },
@@ -104,7 +100,7 @@ export const useEventForm = (
   };
 
   const checkSealThenStore = (values: EventValues) =>
-    values.type_key === 'departure' && sealDiffers(trip.expected_seal, values.seal_no)
+    values.type_key === 'departure' && sealDiffers(projected().expected_seal, values.seal_no)
       ? setStage('checkingSeal')
       : store(values);
 
