@@ -57,14 +57,16 @@ const commandFor = (
   const money = { currency, amount_minor: number * 1001 };
   if (kind === 'cancel') return { kind: 'cancelTrip', input: { reason } };
   if (kind === 'correct') return { kind: 'correctBilling', input: { ...money, reason } };
-  if (kind === 'edit')
+  if (kind === 'edit') {
     return { kind: 'editTrip', input: { version: trip.version, carrier: 'Otra' } };
+  }
   if (kind === 'void') {
     return { kind: 'voidEvent', input: { id: events.at(-(number % events.length))!.id, reason } };
   }
   const step = STEPS.find(({ from }) => kind === 'step' && from === trip.status);
-  if (step?.key === 'billing')
+  if (step?.key === 'billing') {
     return { kind: 'recordBilling', input: { ...FIGURES, ...money, id } };
+  }
   const type_key = step?.key ?? (kind === 'reseal' ? 'seal_replaced' : 'inspection');
   const fields = {
     dock_id,

@@ -10,8 +10,9 @@ export const readList = (
 
 export const listForm = (list: string | Uint8Array<ArrayBuffer>, answers?: object | string) => {
   const form = new FormData();
-  if (answers)
+  if (answers) {
     form.append('answers', typeof answers === 'string' ? answers : JSON.stringify(answers));
+  }
   form.append('file', new Blob([list]), 'trips.csv');
   return form;
 };

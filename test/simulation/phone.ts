@@ -92,8 +92,9 @@ export const createPhone = (world: World, server: MemoryApi, ledger: Ledger, tab
       if (!phone.hasSignal) throw new Unreachable();
       if (world.mishap(0.1)) {
         // Lost, or so slow that it turns up after the phone has tried again.
-        if (world.chance(0.3))
+        if (world.chance(0.3)) {
           world.after(world.upTo(60_000), () => Promise.allSettled([arrive()]));
+        }
         return timeOut();
       }
       // Somebody else's JSON.

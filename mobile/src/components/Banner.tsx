@@ -35,8 +35,9 @@ export const Banner = ({
 
   // iOS has no live regions.
   useEffect(() => {
-    if (Platform.OS === 'ios' && tone === 'bad')
+    if (Platform.OS === 'ios' && tone === 'bad') {
       AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message, tone]);
 
   return (

@@ -10,8 +10,9 @@ export const drawQrCode = (paper: Paper, text: string, { x, y, width }: Spot) =>
     .scale(width / size);
   for (let row = 0; row < size; row++) {
     const modules = data.subarray(row * size, (row + 1) * size).join('');
-    for (const { 0: dark, index } of modules.matchAll(/1+/g))
+    for (const { 0: dark, index } of modules.matchAll(/1+/g)) {
       paper.rect(index, row, dark.length, 1);
+    }
   }
   paper.fill('black').restore();
 };

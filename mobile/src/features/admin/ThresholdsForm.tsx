@@ -33,8 +33,9 @@ export const ThresholdsForm = ({ thresholds, onDone }: ThresholdsFormProps) => {
         await api.setThreshold({ center_id: center.id, ...limit });
         stored.current.limits[index] = limit;
       }
-      if (free_minutes !== stored.current.free_minutes)
+      if (free_minutes !== stored.current.free_minutes) {
         await api.editCenter(center.id, { free_minutes });
+      }
       return limits;
     },
     () => 'Thresholds saved',

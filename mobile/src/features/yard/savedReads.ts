@@ -59,8 +59,9 @@ export const savedReadsOf = (
       removeItem: (key) => AsyncStorage.removeItem(key),
       // Writes trail the changes by a second, and must not outlive Sign out.
       setItem: async (key, value) => {
-        if (useSignedIn.getState().session?.user.id === userId)
+        if (useSignedIn.getState().session?.user.id === userId) {
           await AsyncStorage.setItem(key, value);
+        }
       },
     },
     serialize: ({ clientState, ...stamp }) =>

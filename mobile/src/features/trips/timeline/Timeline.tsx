@@ -27,8 +27,9 @@ export const Timeline = ({ tripId, record, ...read }: TimelineProps) => {
   const rows = entries.map((entry, index) => {
     const last = index === entries.length - 1;
     if ('op' in entry) return <QueuedRow key={entry.op.id} op={entry.op} last={last} />;
-    if ('change' in entry)
+    if ('change' in entry) {
       return <ChangeRow key={entry.revision} change={entry.change} last={last} />;
+    }
     const { event } = entry;
     return <EventRow key={event.id} event={event} last={last} onVoid={() => setVoiding(event)} />;
   });
