@@ -100,10 +100,11 @@ test('an expired session returns to Sign-in', async ({
   const page = await openAs('operations');
   await expect(cardOf(page, trip)).toBeVisible();
 
+  await page.goto('about:blank');
   await server.pool.query(`UPDATE sessions SET expires_at = '2020-01-01' WHERE user_id = $1`, [
     staff.operations.user.id,
   ]);
-  await page.reload();
+  await page.goto('/');
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect(cardOf(page, trip)).toBeHidden();
 
