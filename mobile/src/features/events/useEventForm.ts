@@ -9,8 +9,9 @@ import { useYardNavigation } from '../../navigation/routes';
 import { now } from '../../services/clock';
 import { useSignal } from '../../store/signal';
 import { asSeen } from '../sync/pendingOp';
-import { expectedVersion, projectTrip } from '../sync/projection';
+import { expectedVersion } from '../sync/projection';
 import { useQueue } from '../sync/queueContext';
+import { projectedIn } from '../sync/queuedEvents';
 import { useYard } from '../yard/useYard';
 import { demandsOf, errorsIn, fieldsOf, lastStepTime, type EventValues } from './eventValues';
 
@@ -29,7 +30,7 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
   const underWay = useRef(false);
 
   // Read when needed: following the queue would redraw the form for its own event as it closes.
-  const projected = () => projectTrip(trip, queue.view.getState().byTrip.get(trip.id) ?? []);
+  const projected = () => projectedIn(queue.view.getState().byTrip, trip);
   const activeDock = (wanted: string | null) =>
     docks.find(({ id, active }) => active && id === wanted)?.id ?? null;
   const activeType = (wanted: string) =>

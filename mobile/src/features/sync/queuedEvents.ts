@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useSignedIn } from '../../store/signedIn';
 import { tokenOf } from './keyring';
+import type { QueueView } from './opStore';
 import type { PendingOp } from './pendingOp';
 import { projectTrip } from './projection';
 import { useQueue } from './queueContext';
@@ -19,6 +20,10 @@ const countedOn = (ops: PendingOp[]) => {
   return ops.filter(({ state, owner }) => state === 'pending' || owner.id === userId);
 };
 
+/** A trip as if its queue had gone through, for a handler that needs it only at that moment. */
+export const projectedIn = (byTrip: QueueView['byTrip'], trip: Trip) =>
+  projectTrip(trip, countedOn(byTrip.get(trip.id) ?? NONE));
+
 /** A trip as if its queue had gone through, from which to offer the next step. */
 export const useProjectedTrip = (trip: Trip) => {
   const queued = useQueuedEvents(trip.id);
@@ -28,10 +33,7 @@ export const useProjectedTrip = (trip: Trip) => {
 /** Every one of these trips as if the queue had gone through. */
 export const useProjectedTrips = (trips: readonly Trip[] | undefined) => {
   const byTrip = useStore(useQueue().view, (view) => view.byTrip);
-  return useMemo(
-    () => (trips ?? []).map((trip) => projectTrip(trip, countedOn(byTrip.get(trip.id) ?? NONE))),
-    [trips, byTrip],
-  );
+  return useMemo(() => (trips ?? []).map((trip) => projectedIn(byTrip, trip)), [trips, byTrip]);
 };
 
 /** Everything queued on this device, whoever captured it, oldest first. */

@@ -1,6 +1,6 @@
 import { camera, photoFile } from '../../../test/fakeCamera';
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
-import { MINUTE } from '@outgate/domain';
+import { MINUTE, invalidInput } from '@outgate/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { renderApp } from '../../../test/renderApp';
@@ -225,4 +225,22 @@ test('a dock that is deactivated while the form is open has to be chosen again',
 
   await press('Save');
   expect([screen.getByText('Dock is required'), added()]).toEqual([expect.anything(), []]);
+});
+
+test('a step that failed for the last person on this phone can be taken afresh', async () => {
+  const { api, recorded } = await openForm('arrival');
+  api.fail(invalidInput({ note: 'Not today' }), { only: 'recordEvent', times: 1 });
+  await press('Save');
+  await screen.findByRole('tab', { name: 'More, 1 failed to sync' });
+  screen.unmount();
+
+  const next = api.signIn('operations', api.records.centers);
+  const [tripId] = api.records.trips.keys();
+  await renderApp(api, next, `/trips/${tripId}`);
+  await press('Register arrival');
+  await press('Save');
+  expect((await recorded()).event).toMatchObject({
+    type_key: 'arrival',
+    recorded_by: next.user.id,
+  });
 });
