@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import type { Api } from './src/api/Api';
@@ -9,6 +10,9 @@ import { CrashNet } from './src/navigation/CrashNet';
 import { GestureRoot } from './src/navigation/GestureRoot';
 import { RootSwitch } from './src/navigation/RootSwitch';
 import { useFontsReady } from './src/theme/fonts';
+
+// The splash stays until the first screen is ready, so that nothing flashes while storage is read.
+void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
   api: Api;

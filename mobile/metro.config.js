@@ -3,5 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The browser's QR decoder and fonts ship with the app.
 config.resolver.assetExts.push('wasm', 'woff2');
+// A module runs when it is first used, so a start pays only for the screen that it shows.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

@@ -10,9 +10,6 @@ const documentTitle: NavigationFrameProps['documentTitle'] = {
   formatter: (options) => (options?.title ? `${options.title} · Outgate` : 'Outgate'),
 };
 
-// The splash stays until the first screen is ready, so that nothing flashes while storage is read.
-void SplashScreen.preventAutoHideAsync();
-
 /** A navigation container in the app's theme. */
 export const NavigationFrame = (props: NavigationFrameProps) => (
   <NavigationContainer
