@@ -42,19 +42,6 @@ const TALLY_TRIPS = `
     SELECT carrier, status, currency, sum(amount_minor) AS amount_minor, ${visitTally('$6')}
     FROM counted GROUP BY carrier, status, currency
   ),
-  late AS (
-    SELECT id, status AS stage, minutes_between(status_since, $7) AS minutes
-    FROM trips JOIN thresholds USING (center_id, status)
-    WHERE center_id = $1 AND status = ANY ($5) AND minutes_between(status_since, $7) > max_minutes
-  ),
-  overrun AS (
-    SELECT id, overrun_stage AS stage, overrun_minutes AS minutes, over_limit
-    FROM counted WHERE overrun_minutes IS NOT NULL
-  ),
-  flagged AS (
-    SELECT id, status_since AS left_at, (status_since AT TIME ZONE $2)::date AS day
-    FROM counted WHERE seal_mismatch
-  ),
   departures AS (
     SELECT day, (
       SELECT count(*) FROM trips
@@ -69,18 +56,42 @@ const TALLY_TRIPS = `
   SELECT
     ${list('TABLE visits')} AS visits,
     ${list('TABLE billed')} AS billed,
-    (SELECT json_object_agg(day, count) FROM departures) AS departures_by_day,
+    (SELECT json_object_agg(day, count) FROM departures) AS departures_by_day`;
+
+/** One statement, so that these counts agree with each other while trips move. */
+export const tallyTrips = async (db: Db, scope: ReportScope) => {
+  const values = [...countedValues(scope), scope.center.free_minutes];
+  const { rows } = await db.query(TALLY_TRIPS, values);
+  return rows[0] as Pick<ReportTallies, 'visits' | 'billed' | 'departures_by_day'>;
+};
+
+const TALLY_TROUBLE = `
+  WITH ${COUNTED},
+  late AS (
+    SELECT id, status AS stage, minutes_between(status_since, $6) AS minutes
+    FROM trips JOIN thresholds USING (center_id, status)
+    WHERE center_id = $1 AND status = ANY ($5) AND minutes_between(status_since, $6) > max_minutes
+  ),
+  overrun AS (
+    SELECT id, overrun_stage AS stage, overrun_minutes AS minutes, over_limit
+    FROM counted WHERE overrun_minutes IS NOT NULL
+  ),
+  flagged AS (
+    SELECT id, status_since AS left_at, (status_since AT TIME ZONE $2)::date AS day
+    FROM counted WHERE seal_mismatch
+  )
+  SELECT
     ${countsBy('stage', 'late')} AS late_now_by_stage,
     ${countsBy('unnest(over_limit)', 'overrun')} AS over_limit_by_stage,
     ${listing('late', 'minutes DESC, id', 'stage, minutes')} AS late_now,
     ${listing('overrun', 'minutes DESC, id', 'stage, minutes')} AS over_limit,
     ${listing('flagged', 'left_at DESC, id DESC', 'day, expected_seal, seal_no')} AS flagged`;
 
-/** One statement, so that these counts agree with each other while trips move. */
-export const tallyTrips = async (db: Db, scope: ReportScope) => {
-  const values = [...countedValues(scope), scope.center.free_minutes, scope.now];
-  const { rows } = await db.query(TALLY_TRIPS, values);
-  return rows[0] as Omit<ReportTallies, 'stage_minutes' | 'events' | 'departed_before'>;
+type Trouble = `${'late_now' | 'over_limit'}${'' | '_by_stage'}` | 'flagged';
+
+export const tallyTrouble = async (db: Db, scope: ReportScope) => {
+  const { rows } = await db.query(TALLY_TROUBLE, [...countedValues(scope), scope.now]);
+  return rows[0] as Pick<ReportTallies, Trouble>;
 };
 
 const histogramOf = (stage: OpenStatus) =>

@@ -16,14 +16,15 @@ import {
   tallyEvents,
   tallyStages,
   tallyTrips,
+  tallyTrouble,
 } from '../repositories/reportTallies.ts';
 import { listTripBatches, readTripBatch } from '../repositories/reportTrips.ts';
 import { listThresholds } from '../repositories/thresholds.ts';
 
 type ReportParts = Pick<Parts, 'pool' | 'clock'>;
 
-// However many are asked for, reports share three of the pool's connections, and files one.
-const reportTurn = pLimit(3);
+// However many are asked for, reports share four of the pool's connections, and files one.
+const reportTurn = pLimit(4);
 const fileTurn = pLimit(1);
 
 /** Few enough that writing their lines never holds up another request for long. */
@@ -44,13 +45,14 @@ const scopeOf = async (
 
 export const readReport = async (parts: ReportParts, caller: Caller, range: ReportRange) => {
   const scope = await scopeOf(parts, caller, range);
-  const [trips, stages, events, departed_before] = await Promise.all([
+  const [trips, trouble, stages, events, departed_before] = await Promise.all([
     reportTurn(() => tallyTrips(parts.pool, scope)),
+    reportTurn(() => tallyTrouble(parts.pool, scope)),
     reportTurn(() => tallyStages(parts.pool, scope)),
     reportTurn(() => tallyEvents(parts.pool, scope.center, scope)),
     reportTurn(() => tallyDepartures(parts.pool, scope.center, periodBefore(scope))),
   ]);
-  return reportFrom({ ...trips, ...stages, events, departed_before }, scope);
+  return reportFrom({ ...trips, ...trouble, ...stages, events, departed_before }, scope);
 };
 
 /**
