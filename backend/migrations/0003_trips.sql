@@ -68,6 +68,9 @@ CREATE TABLE trip_search (
   terms text NOT NULL
 );
 
+-- With the usual sample, a rare text that happens to be in it looks common, and gets a slow plan.
+ALTER TABLE trip_search ALTER terms SET STATISTICS 1000;
+
 CREATE INDEX trip_search_by_plan ON trip_search (center_id, planned_load_at, id) INCLUDE (terms);
 -- Every search reads the whole of the pending list, so it is kept short.
 CREATE INDEX trip_search_by_terms ON trip_search USING gin (center_id, terms gin_trgm_ops)
