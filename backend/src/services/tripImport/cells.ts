@@ -28,13 +28,19 @@ const PLACEHOLDER =
 /** Whether a cell only says that its value is not known yet. An empty one says so too. */
 export const isPlaceholder = (cell: string) => PLACEHOLDER.test(plain(withHyphens(cell)));
 
-/** What becomes of León in the wrong encoding: LeÃ³n, Le¢n, or a mark in place of the ó. */
-const GARBLED_LETTER = /\uFFFD|[ÂÃ][¡-¿‘“‰š‡ƒ•]|â€|[a-z]([¡-¥‚‡][a-z]|Ž)/;
+/** What becomes of León in the wrong encoding: LeÃ³n, or a mark in place of the ó. */
+const GARBLED_LETTER = /\uFFFD|[ÂÃ][¡-¿‘“‰š‡ƒ•]|â€/;
+
+/** What becomes of it in Excel's CSV for MS-DOS or Macintosh: Le¢n or Le—n. */
+const OLD_ACCENT =
+  /[A-Za-z]([¡-¥‚‡„‹][A-Za-z]|[ÆŽ][a-z])|[a-z][‚‡Ž]|([a-z]—n|[cjr]’[ao]|[aeiu]–([ao]|[eo]z))\b/;
+
+export const hasOldAccent = (text: string) => OLD_ACCENT.test(text);
 
 /** What was done to a cell before it reached us, if its value did not survive. */
 export const damageTo = (cell: string) => {
   if (/^#(#+|N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?])$/u.test(cell)) return 'is a spreadsheet error';
   if (/^\d([.,]\d+)?E\+\d\d$/.test(cell)) return 'lost its digits. Format the column as text';
-  if (GARBLED_LETTER.test(cell)) return 'has a damaged letter. Type it again';
+  if (GARBLED_LETTER.test(cell) || hasOldAccent(cell)) return 'has a damaged letter. Type it again';
   return undefined;
 };

@@ -208,11 +208,21 @@ describe('rows', () => {
     expect(await tripsIn(iconv.encode(list, encoding))).toMatchObject([{ carrier: 'Rápidos' }]);
   });
 
-  test.each(['cp850', 'macintosh'])('accents saved as %s are refused', async (encoding) => {
-    expect(await tripsIn(iconv.encode(lines(HEAD, rowOf('A-01')), encoding))).toEqual([
-      expect.stringContaining('has a damaged letter'),
-    ]);
+  test.each(['cp850', 'macintosh'])('a list saved as %s is refused whole', async (encoding) => {
+    for (const name of ['Inés', 'José', 'León', 'Peña', 'MUÑOZ', 'García', 'João']) {
+      const list = lines(HEAD, `A-01,Colima,Fletes,JAL-100,${name},2027-02-16 08:00`);
+      await expect(readList(iconv.encode(list, encoding)), name).rejects.toThrow('CSV UTF-8');
+    }
   });
+
+  test.each(['utf-8', 'windows-1252'])(
+    'typographic marks are no damage in %s',
+    async (encoding) => {
+      const notes = 'O’Hara’s load—no stacking… Tepic–Colima “¡Frío!” £40';
+      const list = lines(`${HEAD},Notes`, `${rowOf('A-01')},${notes}`);
+      expect(await tripsIn(iconv.encode(list, encoding))).toMatchObject([{ notes }]);
+    },
+  );
 
   test('an unquoted comma never shifts a name into the next field', async () => {
     const list = lines(

@@ -1,7 +1,9 @@
+import { isUtf8 } from 'node:buffer';
 import { countText, invalidInput, LIMITS, Refusal } from '@outgate/domain';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
+import { hasOldAccent } from './cells.ts';
 
 export interface SheetRow {
   /** Its number in a spreadsheet, where a cell with line breaks is still one row. */
@@ -20,9 +22,11 @@ const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
 const PDF_OR_PICTURE = /^%PDF|[\u0001-\u0007]/;
 
-/** What reads as Unicode is Unicode: by chardet's own odds, León may be LeÃ³n and Peña be Peńa. */
-const encodingOf = (bytes: Buffer) =>
-  chardet.analyse(bytes).find(({ name }) => name.startsWith('UTF'))?.name ?? 'windows-1252';
+/** Given more code pages to choose from, the few accents of a short list would be guessed at. */
+const SAVED_AS = {
+  includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'],
+  maxBytes: LIMITS.importBytes,
+};
 
 export const unreadable = (message: string) => invalidInput({ file: message });
 
@@ -33,7 +37,7 @@ const textOf = (bytes: Buffer) => {
   if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
     throw unreadable('This file is a workbook. Paste its rows, or save it as CSV and choose that');
   }
-  const text = iconv.decode(bytes, encodingOf(bytes));
+  const text = iconv.decode(bytes, chardet.detect(bytes, SAVED_AS).encoding ?? 'utf-8');
   if (PDF_OR_PICTURE.test(text)) {
     throw unreadable('This file is not text. Paste the rows, or choose a CSV file');
   }
@@ -50,6 +54,10 @@ const lineBreaksIn = (text: string) => text.split('\n').length - 1;
 export const readSheet = (bytes: Buffer): SheetRow[] => {
   const lines = textOf(bytes).split(/\r\n?|\n/);
   if (!lines.some((line) => line.trim())) throw unreadable('The list is empty');
+  // Not every accent of such a file shows its damage, so none of its rows can be trusted.
+  if (!isUtf8(bytes) && lines.some(hasOldAccent)) {
+    throw unreadable('This file was saved for MS-DOS or an old Mac. Save it as CSV UTF-8');
+  }
 
   // Titles and footers would mislead the parser as to which separator the table uses.
   const [start, end] = [lines.findIndex(isOfTable), lines.findLastIndex(isOfTable) + 1];
