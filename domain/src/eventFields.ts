@@ -1,7 +1,7 @@
 import { LIMITS } from './limits.ts';
 import type { EventFields } from './model.ts';
 import type { FieldProblems } from './refusal.ts';
-import { countText, matchKey, textProblem } from './text.ts';
+import { countText, textProblem } from './text.ts';
 
 /** What the checks need to know of an event's type. */
 export interface EventDemands {
@@ -52,7 +52,3 @@ export const eventFieldProblems = (type: EventDemands, fields: EventFields): Fie
     Object.entries(problems).flatMap(([field, problem]) => (problem ? [[field, problem]] : [])),
   );
 };
-
-/** Whether a unit is leaving with another seal than it should. With none on record, it is not. */
-export const sealDiffers = (expected: string | null, outgoing: string | null) =>
-  expected !== null && outgoing !== null && matchKey(expected) !== matchKey(outgoing);

@@ -1,8 +1,7 @@
-import type { Instant, TripEvent } from './model.ts';
+import type { Instant, Trip, TripEvent } from './model.ts';
 import { invalidInput } from './refusal.ts';
-import { statusSetBy } from './statuses.ts';
+import { YARD_STATUSES, isOpen, statusSetBy } from './statuses.ts';
 import { DAY, MINUTE, minuteOf, msBetween } from './time.ts';
-import { standingStatusEvents } from './timeline.ts';
 import { clockText, momentText } from './timeText.ts';
 
 /** How far two corrected clocks may still differ. */
@@ -54,14 +53,12 @@ export const notAfter = (time: Instant | null | undefined, latest: Instant) =>
  * The time of the previous status event. For an event that changes no status that is the last one
  * before its capture, so a note taken offline survives whatever the trip did in the meantime.
  */
-export const earliestTimeFor = (
-  typeKey: string,
-  capturedAt: Instant,
-  events: readonly TripEvent[],
-) =>
-  standingStatusEvents(events).findLast(
-    (event) => statusSetBy(typeKey) || event.occurred_at <= capturedAt,
-  )?.occurred_at;
+export const earliestTimeFor = (trip: Trip, typeKey: string, capturedAt: Instant) => {
+  const liveSteps = YARD_STATUSES.flatMap((status) => trip[`${status}_at`] ?? []);
+  // With every step voided, an open trip still has the clock of its status.
+  const steps = liveSteps.length === 0 && isOpen(trip.status) ? [trip.status_since] : liveSteps;
+  return steps.findLast((time) => statusSetBy(typeKey) || time <= capturedAt);
+};
 
 export const isBackdated = (event: Pick<TripEvent, 'occurred_at' | 'captured_at'>) =>
   msBetween(event.occurred_at, event.captured_at) > CLOCK_DRIFT;

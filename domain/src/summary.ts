@@ -1,6 +1,6 @@
-import { sealDiffers } from './eventFields.ts';
 import type { SystemEventKey } from './eventTypes.ts';
 import type { TripEvent } from './model.ts';
+import { NO_SEALS, sealsAfter } from './seals.ts';
 import { exceeds, stageMinutes } from './stages.ts';
 import { STEPS, hasReached, type TripStatus } from './statuses.ts';
 import { setterOf } from './timeline.ts';
@@ -17,17 +17,10 @@ const dockOf = (events: readonly TripEvent[], status: TripStatus) => {
 };
 
 const sealsOf = (live: readonly TripEvent[]) => {
-  const sealed = live.filter((event) => event.seal_no);
-  const departure = lastOf(sealed, 'departure');
   // A replacement dated after the unit left does not explain the seal it left with.
-  const inYard = departure ? sealed.slice(0, sealed.indexOf(departure)) : sealed;
-  const lastFitted = lastOf(inYard, 'arrival', 'loading_end', 'seal_replaced')?.seal_no ?? null;
-  const expected_seal = lastOf(inYard, 'loading_end') ? lastFitted : null;
-  return {
-    seal_no: departure?.seal_no ?? lastFitted,
-    expected_seal,
-    seal_mismatch: sealDiffers(expected_seal, departure?.seal_no ?? null),
-  };
+  const departure = lastOf(live, 'departure');
+  const inYard = departure ? live.slice(0, live.indexOf(departure) + 1) : live;
+  return inYard.reduce(sealsAfter, NO_SEALS);
 };
 
 /** What a trip's row says about its events, which come in timeline order. */

@@ -1,11 +1,10 @@
 import { MOST_LISTED, OPEN_STATUSES } from '@outgate/domain';
 import type {
   Center,
+  CenterPeriod,
   EarlierPeriod,
   OpenStatus,
-  Period,
-  ReportScope,
-  ReportTallies,
+  PeriodTallies,
   VisitTally,
 } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
@@ -36,41 +35,40 @@ const visitTally = (freeMinutes: string) => `
   coalesce(sum(on_site_minutes), 0) AS on_site_minutes,
   coalesce(sum(greatest(held_minutes - ${freeMinutes}, 0)), 0) AS detention_minutes`;
 
-const TALLY_TRIPS = `
+const STAGES = OPEN_STATUSES.join();
+
+const histogramOf = (stage: OpenStatus) =>
+  `'${stage}', coalesce(json_object_agg(${stage}, count) FILTER (WHERE ${stage} IS NOT NULL), '{}')`;
+
+const TALLY_PERIOD = `
   WITH ${COUNTED},
   visits AS (
     SELECT carrier, status, currency, sum(amount_minor) AS amount_minor, ${visitTally('$6')}
     FROM counted GROUP BY carrier, status, currency
   ),
+  billed AS (
+    SELECT currency, sum(trips) AS trips, sum(amount_minor) AS amount_minor
+    FROM visits WHERE currency IS NOT NULL GROUP BY currency
+  ),
+  stages AS (SELECT ${STAGES}, count(*) FROM counted GROUP BY GROUPING SETS (${STAGES})),
   departures AS (
     SELECT day, (
-      SELECT count(*) FROM trips
+      SELECT count(*) FROM closed_trip_figures
       WHERE center_id = $1 AND status = 'departed' AND ${onDays('status_since', 'day', 'day')}
     )
     FROM (SELECT $3::date + generate_series(0, $4::date - $3::date) AS day) days
   ),
-  billed AS (
-    SELECT currency, sum(trips) AS trips, sum(amount_minor) AS amount_minor
-    FROM visits WHERE currency IS NOT NULL GROUP BY currency
-  )
-  SELECT
-    ${list('TABLE visits')} AS visits,
-    ${list('TABLE billed')} AS billed,
-    (SELECT json_object_agg(day, count) FROM departures) AS departures_by_day`;
-
-/** One statement, so that these counts agree with each other while trips move. */
-export const tallyTrips = async (db: Db, scope: ReportScope) => {
-  const values = [...countedValues(scope), scope.center.free_minutes];
-  const { rows } = await db.query(TALLY_TRIPS, values);
-  return rows[0] as Pick<ReportTallies, 'visits' | 'billed' | 'departures_by_day'>;
-};
-
-const TALLY_TROUBLE = `
-  WITH ${COUNTED},
+  events AS (
+    SELECT key, (
+      SELECT count(*) FROM trip_events
+      WHERE center_id = $1 AND type_key = key AND NOT voided AND ${onDays('occurred_at')}
+    )
+    FROM event_types WHERE center_id = $1
+  ),
   late AS (
-    SELECT id, status AS stage, minutes_between(status_since, $6) AS minutes
+    SELECT id, status AS stage, minutes_between(status_since, $7) AS minutes
     FROM trips JOIN thresholds USING (center_id, status)
-    WHERE center_id = $1 AND status = ANY ($5) AND minutes_between(status_since, $6) > max_minutes
+    WHERE center_id = $1 AND status = ANY ($5) AND minutes_between(status_since, $7) > max_minutes
   ),
   overrun AS (
     SELECT id, overrun_stage AS stage, overrun_minutes AS minutes, over_limit
@@ -81,32 +79,21 @@ const TALLY_TROUBLE = `
     FROM counted WHERE seal_mismatch
   )
   SELECT
+    ${list('TABLE visits')} AS visits,
+    ${list('TABLE billed')} AS billed,
+    (SELECT json_build_object(${OPEN_STATUSES.map(histogramOf).join()}) FROM stages) AS stage_minutes,
+    (SELECT json_object_agg(day, count) FROM departures) AS departures_by_day,
+    (SELECT json_object_agg(key, count) FROM events) AS events_by_type,
     ${countsBy('stage', 'late')} AS late_now_by_stage,
     ${countsBy('unnest(over_limit)', 'overrun')} AS over_limit_by_stage,
     ${listing('late', 'minutes DESC, id', 'stage, minutes')} AS late_now,
     ${listing('overrun', 'minutes DESC, id', 'stage, minutes')} AS over_limit,
     ${listing('flagged', 'left_at DESC, id DESC', 'day, expected_seal, seal_no')} AS flagged`;
 
-type Trouble = `${'late_now' | 'over_limit'}${'' | '_by_stage'}` | 'flagged';
-
-export const tallyTrouble = async (db: Db, scope: ReportScope) => {
-  const { rows } = await db.query(TALLY_TROUBLE, [...countedValues(scope), scope.now]);
-  return rows[0] as Pick<ReportTallies, Trouble>;
-};
-
-const histogramOf = (stage: OpenStatus) =>
-  `'${stage}', coalesce(json_object_agg(${stage}, count) FILTER (WHERE ${stage} IS NOT NULL), '{}')`;
-
-const STAGES = OPEN_STATUSES.join();
-
-export const tallyStages = async (db: Db, scope: ReportScope) => {
-  const { rows } = await db.query(
-    `WITH ${COUNTED}
-     SELECT json_build_object(${OPEN_STATUSES.map(histogramOf).join()}) AS stage_minutes
-     FROM (SELECT ${STAGES}, count(*) FROM counted GROUP BY GROUPING SETS (${STAGES})) stages`,
-    countedValues(scope),
-  );
-  return rows[0] as Pick<ReportTallies, 'stage_minutes'>;
+/** One statement, so that the counts agree with each other while trips move. */
+export const tallyPeriod = async (db: Db, scope: CenterPeriod) => {
+  const values = [...countedValues(scope), scope.center.free_minutes, scope.now];
+  return (await db.query(TALLY_PERIOD, values)).rows[0] as PeriodTallies;
 };
 
 export const tallyDepartures = async (db: Db, center: Center, period: EarlierPeriod) => {
@@ -117,16 +104,4 @@ export const tallyDepartures = async (db: Db, center: Center, period: EarlierPer
     [...periodValues(center, period), center.free_minutes, period.until],
   );
   return rows[0] as VisitTally;
-};
-
-export const tallyEvents = async (db: Db, center: Center, period: Period) => {
-  const { rows } = await db.query<ReportTallies['events'][number]>(
-    `SELECT key, (
-       SELECT count(*) FROM trip_events
-       WHERE center_id = $1 AND type_key = key AND NOT voided AND ${onDays('occurred_at')}
-     ) AS events
-     FROM event_types WHERE center_id = $1`,
-    periodValues(center, period),
-  );
-  return rows.filter(({ events }) => events > 0);
 };

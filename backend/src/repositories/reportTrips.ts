@@ -1,5 +1,5 @@
 import { OPEN_STATUSES, holdsToday } from '@outgate/domain';
-import type { Center, CsvTrip, Period, ReportScope, Trip } from '@outgate/domain';
+import type { Center, CenterPeriod, CsvTrip, Period, Trip } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { TRIP_JSON } from './tripJson.ts';
 
@@ -12,7 +12,7 @@ export const periodValues = ({ id, timezone }: Center, { from, to }: Period) => 
 ];
 
 /** $1 to $5 of a statement that uses `COUNTED`. Open trips count only today. */
-export const countedValues = (scope: ReportScope) => [
+export const countedValues = (scope: CenterPeriod) => [
   ...periodValues(scope.center, scope),
   holdsToday(scope) ? OPEN_STATUSES : [],
 ];
@@ -21,8 +21,8 @@ export const countedValues = (scope: ReportScope) => [
 export const onDays = (moment: string, first = '$3::date', last = '$4::date') =>
   `${moment} >= day_start(${first}, $2) AND ${moment} < day_start(${last} + 1, $2)`;
 
-/** A common table of the figures of the report's trips. Reading it twice beats storing it. */
-export const COUNTED = `counted AS NOT MATERIALIZED (
+/** A common table of the figures of the report's trips. */
+export const COUNTED = `counted AS (
   SELECT * FROM closed_trip_figures WHERE center_id = $1 AND ${onDays('status_since')}
   UNION ALL
   SELECT * FROM trip_figures WHERE center_id = $1 AND status = ANY ($5)
@@ -32,7 +32,7 @@ export const COUNTED = `counted AS NOT MATERIALIZED (
 type IdList = string;
 
 /** The ids of the report's trips, in the order they closed and with the open ones last. */
-export const listTripBatches = async (db: Db, scope: ReportScope, batchSize: number) => {
+export const listTripBatches = async (db: Db, scope: CenterPeriod, batchSize: number) => {
   const { rows } = await db.query<{ ids: IdList }>(
     `WITH ${COUNTED}
      SELECT array_agg(id ORDER BY place)::text AS ids

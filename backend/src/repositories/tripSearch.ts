@@ -50,13 +50,14 @@ export const findTrips = async (db: Db, center: Center, filter: TripFilter) => {
   const conditions = [
     `${listed}.center_id = ${bind(center.id)}`,
     key && `s.terms LIKE ${bind(patternFor(key))}`,
-    status && `t.center_id = $1 AND t.status = ${bind(status)}`,
+    status && `t.status = ${bind(status)}`,
     from && `${planned} >= ${startOf(from)}`,
     to && `${planned} < ${startOf(addDays(to, 1))}`,
     after && `(${planned}, ${listed}.id) < (${bind(after.planned_load_at)}, ${bind(after.id)})`,
   ];
   const order = `ORDER BY ${planned} DESC, ${listed}.id DESC`;
-  const withTrips = 'JOIN trips t ON t.id = s.id';
+  // By id alone would do, but ids are scattered, and a page's trips lie together in trips_by_plan.
+  const withTrips = 'JOIN trips t USING (center_id, planned_load_at, id)';
   const source = key ? `trip_search s ${status ? withTrips : ''}` : 'trips t';
 
   // The page is chosen first, so that of a search's many matches only those are read in full.

@@ -4,6 +4,7 @@ import type { Parts } from '../core/parts.ts';
 import { deleteExpiredSessions } from '../repositories/sessions.ts';
 import { deleteCodesIssuedBy } from '../repositories/signInCodes.ts';
 import { deleteExpiredGrants } from '../repositories/signInGrants.ts';
+import { prepareReports } from './reports.ts';
 import { countedSince } from './signIn/limits.ts';
 
 export const clearExpired = async ({ pool, clock }: Parts) => {
@@ -13,11 +14,18 @@ export const clearExpired = async ({ pool, clock }: Parts) => {
   await deleteExpiredSessions(pool, now);
 };
 
-/** Clears away what has expired, at the start and every hour. Nothing relies on its being on time. */
+/** Chores for the start and every hour. Nothing relies on their being on time. */
 export const housekeeping: FastifyPluginAsync = async (app) => {
-  const sweep = () =>
-    clearExpired(app.parts).catch((err: unknown) => app.log.warn({ err }, 'housekeeping failed'));
-  const timer = setInterval(() => void sweep(), HOUR).unref();
-  app.addHook('onReady', sweep);
-  app.addHook('onClose', async () => clearInterval(timer));
+  let underWay = Promise.resolve();
+  const doChores = () => {
+    underWay = clearExpired(app.parts)
+      .then(() => prepareReports(app.parts))
+      .catch((err: unknown) => app.log.warn({ err }, 'housekeeping failed'));
+  };
+  const timer = setInterval(doChores, HOUR).unref();
+  app.addHook('onListen', async () => doChores());
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await underWay;
+  });
 };

@@ -1,23 +1,28 @@
 import { Readable } from 'node:stream';
 import {
+  LIMITS,
+  addDays,
+  addTallies,
+  cutAround,
+  localDay,
+  monthOf,
   periodBefore,
   reportFrom,
   requireCenter,
   tripsCsvFor,
+  wholeMonthsIn,
   type Caller,
+  type CenterPeriod,
+  type Period,
   type ReportScope,
 } from '@outgate/domain';
 import type { ReportRange } from '@outgate/domain/schemas';
 import pLimit from 'p-limit';
 import type { Parts } from '../core/parts.ts';
+import { listCenters } from '../repositories/centers.ts';
 import { listEventTypes } from '../repositories/eventTypes.ts';
-import {
-  tallyDepartures,
-  tallyEvents,
-  tallyStages,
-  tallyTrips,
-  tallyTrouble,
-} from '../repositories/reportTallies.ts';
+import { findSettledMonths, keepMonth, type SettledMonth } from '../repositories/monthTallies.ts';
+import { tallyDepartures, tallyPeriod } from '../repositories/reportTallies.ts';
 import { listTripBatches, readTripBatch } from '../repositories/reportTrips.ts';
 import { listThresholds } from '../repositories/thresholds.ts';
 
@@ -43,16 +48,38 @@ const scopeOf = async (
   event_types: await listEventTypes(pool, center),
 });
 
+/** A month that is over is counted once, and again only if something in it changes. */
+const tally = async ({ pool }: ReportParts, scope: CenterPeriod) => {
+  const { center, now } = scope;
+  const today = localDay(now, center.timezone);
+  const months = wholeMonthsIn(scope).filter(({ to }) => to < today);
+  const settled = await reportTurn(() => findSettledMonths(pool, center, months));
+
+  const tallyPart = async (part: Period | SettledMonth) => {
+    if ('tallies' in part && part.tallies) return part.tallies;
+    const tallies = await tallyPeriod(pool, { center, now, from: part.from, to: part.to });
+    if ('basis' in part) await keepMonth(pool, center, { ...part, tallies });
+    return tallies;
+  };
+  return addTallies(await reportTurn.map(cutAround(scope, settled), tallyPart));
+};
+
+/** Counts each center's last year, so that nobody who asks for it has to wait for its months. */
+export const prepareReports = async (parts: ReportParts) => {
+  const now = parts.clock.now().toISOString();
+  for (const center of await listCenters(parts.pool)) {
+    const to = localDay(now, center.timezone);
+    await tally(parts, { center, now, from: monthOf(addDays(to, -LIMITS.reportDays)).from, to });
+  }
+};
+
 export const readReport = async (parts: ReportParts, caller: Caller, range: ReportRange) => {
   const scope = await scopeOf(parts, caller, range);
-  const [trips, trouble, stages, events, departed_before] = await Promise.all([
-    reportTurn(() => tallyTrips(parts.pool, scope)),
-    reportTurn(() => tallyTrouble(parts.pool, scope)),
-    reportTurn(() => tallyStages(parts.pool, scope)),
-    reportTurn(() => tallyEvents(parts.pool, scope.center, scope)),
+  const [tallies, departedBefore] = await Promise.all([
+    tally(parts, scope),
     reportTurn(() => tallyDepartures(parts.pool, scope.center, periodBefore(scope))),
   ]);
-  return reportFrom({ ...trips, ...trouble, ...stages, events, departed_before }, scope);
+  return reportFrom(tallies, departedBefore, scope);
 };
 
 /**

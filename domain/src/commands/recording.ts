@@ -42,7 +42,7 @@ export const addEvent = (
   const captured_at = notAfter(head.captured_at, context.now);
   const details = checkedDetails(captured_at);
   const occurred_at = settleTime('occurred_at', head.occurred_at, {
-    earliest: earliestTimeFor(type_key, captured_at, events),
+    earliest: earliestTimeFor(trip, type_key, captured_at),
     latest: captured_at,
     timezone: context.timezone,
   });

@@ -15,10 +15,12 @@ export interface EarlierPeriod extends Period {
 }
 
 /** What a report is asked of, and when. */
-export interface ReportScope extends Period, Omit<YardSetup, 'docks'> {
+export interface CenterPeriod extends Period {
   center: Center;
   now: Instant;
 }
+
+export type ReportScope = CenterPeriod & Omit<YardSetup, 'docks'>;
 
 /** Why a period cannot be reported on, if it cannot. */
 export const periodProblem = ({ from, to }: Period) => {
@@ -30,7 +32,7 @@ export const periodProblem = ({ from, to }: Period) => {
 
 export const holdsDay = ({ from, to }: Period, day: Day) => from <= day && day <= to;
 
-export const holdsToday = (scope: ReportScope) =>
+export const holdsToday = (scope: CenterPeriod) =>
   holdsDay(scope, localDay(scope.now, scope.center.timezone));
 
 /** Monday is 0. */
@@ -43,9 +45,26 @@ export const weekOf = (day: Day): Period => {
 
 const firstOfMonth = (day: Day) => `${day.slice(0, 7)}-01`;
 
-const monthOf = (day: Day): Period => {
+export const monthOf = (day: Day): Period => {
   const from = firstOfMonth(day);
   return { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) };
+};
+
+/** The calendar months that lie wholly within a period. */
+export const wholeMonthsIn = ({ from, to }: Period): Period[] => {
+  const month = monthOf(from);
+  if (month.to > to) return [];
+  const later = month.to < to ? wholeMonthsIn({ from: addDays(month.to, 1), to }) : [];
+  return month.from === from ? [month, ...later] : later;
+};
+
+/** A period in order: a run of its months, and whatever days lie before and after them. */
+export const cutAround = <Month extends Period>({ from, to }: Period, months: Month[]) => {
+  const [first, last] = [months[0], months.at(-1)];
+  if (!first || !last) return [{ from, to }];
+  const before: Period = { from, to: addDays(first.from, -1) };
+  const after: Period = { from: addDays(last.to, 1), to };
+  return [before, ...months, after].filter((part) => part.from <= part.to);
 };
 
 export const presetPeriods = (today: Day): (Period & { label: string })[] => [

@@ -6,7 +6,7 @@ import { localDay } from '../timeText.ts';
 import type { LateTrip } from './figures.ts';
 import { holdsDay, periodBefore, type ReportScope } from './period.ts';
 import { countsOf, groupsOf, sumOf } from './statistics.ts';
-import { MOST_LISTED, reportFrom, type VisitTally } from './tallies.ts';
+import { MOST_LISTED, byId, longestFirst, reportFrom, type VisitTally } from './tallies.ts';
 import { tripsCsvFor } from './tripsCsv.ts';
 import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';
 
@@ -15,8 +15,6 @@ const dayOf = (trip: Trip, { center, now }: ReportScope) =>
 
 const ofCenter = (records: readonly TripRecord[], { center }: ReportScope) =>
   records.filter(({ trip }) => trip.center_id === center.id);
-
-const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
 
 /** In the order they closed, with the open ones last. */
 const countedIn = (records: readonly TripRecord[], scope: ReportScope) =>
@@ -60,9 +58,6 @@ const listing = <Item>(items: Item[]) => ({
   items: items.slice(0, MOST_LISTED.trips),
 });
 
-const longestFirst = (late: LateTrip[]) =>
-  [...late].sort((a, b) => b.minutes - a.minutes || byId(a, b));
-
 const lateNow = (trip: Trip, { thresholds, now }: ReportScope): LateTrip[] =>
   isOpen(trip.status) && isLate(trip, thresholds, now)
     ? [{ ...listed(trip), stage: trip.status, minutes: minutesInStatus(trip, now) }]
@@ -86,14 +81,9 @@ const flaggedAmong = (trips: Trip[], scope: ReportScope) =>
     }));
 
 const billedIn = (records: TripRecord[]) =>
-  groupsOf(
-    records.flatMap(({ trip, billing }) => (billing && trip.status !== 'cancelled' ? billing : [])),
-    ({ currency }) => currency,
-  ).map((billings) => ({
-    currency: billings[0].currency,
-    trips: billings.length,
-    amount_minor: sumOf(billings, 'amount_minor'),
-  }));
+  records.flatMap(({ trip, billing }) =>
+    billing && trip.status !== 'cancelled' ? { ...billing, trips: 1 } : [],
+  );
 
 const eventsIn = (records: readonly TripRecord[], scope: ReportScope) =>
   ofCenter(records, scope)
@@ -111,7 +101,6 @@ export const reportOf = (records: readonly TripRecord[], scope: ReportScope) => 
       status: group[0].status,
       ...visitTally(group, scope),
     })),
-    departed_before: visitTally(departedBefore(records, scope), scope),
     stage_minutes: Object.fromEntries(
       STEPS.map((step) => [
         step.from,
@@ -126,13 +115,10 @@ export const reportOf = (records: readonly TripRecord[], scope: ReportScope) => 
     departures_by_day: countsOf(
       trips.filter((trip) => trip.status === 'departed').map((trip) => dayOf(trip, scope)),
     ),
-    events: groupsOf(eventsIn(records, scope), (event) => event.type_key).map((group) => ({
-      key: group[0].type_key,
-      events: group.length,
-    })),
+    events_by_type: countsOf(eventsIn(records, scope).map((event) => event.type_key)),
     billed: billedIn(counted),
   };
-  return reportFrom(tallies, scope);
+  return reportFrom(tallies, visitTally(departedBefore(records, scope), scope), scope);
 };
 
 /** The whole file at once. */

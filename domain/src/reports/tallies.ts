@@ -3,11 +3,16 @@ import { CURRENCIES } from '../money.ts';
 import { OPEN_STATUSES, TRIP_STATUSES, type OpenStatus, type TripStatus } from '../statuses.ts';
 import { byCount, matchKey } from '../text.ts';
 import { addDays, daysIn } from '../time.ts';
-import type { Report, VisitFigures } from './figures.ts';
+import type { LateTrip, Report, VisitFigures } from './figures.ts';
 import { periodBefore, type ReportScope } from './period.ts';
 import { groupsOf, roundedRatio, spreadOf, sumOf, type Histogram } from './statistics.ts';
 
 export const MOST_LISTED = { trips: 50, carriers: 100 } as const;
+
+export const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
+
+export const longestFirst = (late: LateTrip[]) =>
+  [...late].sort((a, b) => b.minutes - a.minutes || byId(a, b));
 
 /** Sums over some trips. */
 export interface VisitTally {
@@ -27,15 +32,16 @@ type CarrierTally = VisitTally & { carrier: string; status: TripStatus };
 type TripLists = Pick<Report, 'late_now' | 'over_limit' | 'flagged'>;
 
 /** The counts and sums behind a report. Whatever is missing from one counted nothing. */
-export interface ReportTallies extends TripLists, Pick<Report, 'billed'> {
-  /** Each is of one carrier, as spelt, and one status. */
+export interface PeriodTallies extends TripLists {
+  /** Each is of one carrier, as spelt, and one status. Several may be of the same. */
   visits: CarrierTally[];
-  departed_before: VisitTally;
+  /** Each is of one currency. Several may be of the same. */
+  billed: Report['billed'];
   stage_minutes: Partial<Record<OpenStatus, Histogram>>;
   late_now_by_stage: Partial<Record<OpenStatus, number>>;
   over_limit_by_stage: Partial<Record<OpenStatus, number>>;
   departures_by_day: Record<Day, number>;
-  events: { key: string; events: number }[];
+  events_by_type: Record<string, number>;
 }
 
 const visitFigures = (tallies: VisitTally[]): VisitFigures => ({
@@ -65,7 +71,11 @@ const carriersOf = (visits: CarrierTally[]) => {
 };
 
 /** Works out a report's averages, shares and order, whoever did the counting. */
-export const reportFrom = (tallies: ReportTallies, scope: ReportScope): Report => {
+export const reportFrom = (
+  tallies: PeriodTallies,
+  departedBefore: VisitTally,
+  scope: ReportScope,
+): Report => {
   const { center, from, to, now, event_types } = scope;
   const visitsIn = (status: TripStatus) => tallies.visits.filter((row) => row.status === status);
   const days = Array.from({ length: daysIn(from, to) }, (_, index) => addDays(from, index));
@@ -84,14 +94,17 @@ export const reportFrom = (tallies: ReportTallies, scope: ReportScope): Report =
     })),
     departures: days.map((day) => ({ day, trips: tallies.departures_by_day[day] ?? 0 })),
     departed: visitFigures(visitsIn('departed')),
-    departed_before: { ...periodBefore(scope), ...visitFigures([tallies.departed_before]) },
+    departed_before: { ...periodBefore(scope), ...visitFigures([departedBefore]) },
     late_now: tallies.late_now,
     over_limit: tallies.over_limit,
     flagged: tallies.flagged,
     carriers: carriersOf(tallies.visits),
-    events: event_types.flatMap(({ key, label }) =>
-      tallies.events.filter((row) => row.key === key).map((row) => ({ ...row, label })),
-    ),
-    billed: CURRENCIES.flatMap((code) => tallies.billed.filter((row) => row.currency === code)),
+    events: event_types
+      .map(({ key, label }) => ({ key, label, events: tallies.events_by_type[key] ?? 0 }))
+      .filter(({ events }) => events > 0),
+    billed: CURRENCIES.map((currency) => {
+      const rows = tallies.billed.filter((row) => row.currency === currency);
+      return { currency, trips: sumOf(rows, 'trips'), amount_minor: sumOf(rows, 'amount_minor') };
+    }).filter(({ trips }) => trips > 0),
   };
 };

@@ -1,4 +1,10 @@
-import { STATUS_NAMES, type Trip } from '@outgate/domain';
+import {
+  DOCK_USE_NAMES,
+  STATUS_NAMES,
+  type DockState,
+  type DockUse,
+  type Trip,
+} from '@outgate/domain';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -11,7 +17,6 @@ import { themedStyles } from '../../theme/themedStyles';
 import { TripMarks } from '../trips/TripMarks';
 import { useWait } from '../trips/useWait';
 import { WaitClock } from '../trips/WaitClock';
-import { DOCK_USE_NAMES, type DockState, type DockUse } from './dockStates';
 
 const TONES: Record<DockUse, Tone> = {
   free: 'good',

@@ -1,4 +1,4 @@
-import type { Dock } from '@outgate/domain';
+import { DOCK_USE_NAMES, dockStates, type Dock, type DockState } from '@outgate/domain';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -7,7 +7,6 @@ import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
 import { useCrampedScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
-import { DOCK_USE_NAMES, dockStates, type DockState } from '../board/dockStates';
 import { useProjectedTrips } from '../sync/queuedEvents';
 import { useBoard } from '../yard/useBoard';
 import type { EventValues } from './eventValues';

@@ -1,5 +1,4 @@
 import {
-  YARD_STATUSES,
   eventFieldProblems,
   isOtherEvent,
   pickedTimeProblem,
@@ -8,7 +7,6 @@ import {
   type EventType,
   type Instant,
   type TimeBounds,
-  type Trip,
 } from '@outgate/domain';
 import type { FieldErrors } from 'react-hook-form';
 import type { DraftPhoto } from '../sync/queue';
@@ -39,11 +37,6 @@ export const otherEventTypes = (types: readonly EventType[]) =>
 
 export const demandsOf = (key: string, types: readonly EventType[]): EventDemands =>
   types.find((type) => type.key === key) ?? { key, requires_photo: false };
-
-/** When a trip took its last step. Cancelling is not one, and its assignment is, even if voided. */
-export const lastStepTime = (trip: Trip) =>
-  YARD_STATUSES.flatMap((status) => trip[`${status}_at`] ?? []).at(-1) ??
-  (trip.status === 'assigned' ? trip.status_since : undefined);
 
 /** Digits only: `Number` would read `1.000` as one pallet. */
 const countIn = (text: string) => (text ? Number(/^-?\d+$/.exec(text)?.[0]) : null);

@@ -1,4 +1,10 @@
-import { eventName, sealDiffers, type Trip, type YardSetup } from '@outgate/domain';
+import {
+  earliestTimeFor,
+  eventName,
+  sealDiffers,
+  type Trip,
+  type YardSetup,
+} from '@outgate/domain';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,7 +19,7 @@ import { expectedVersion } from '../sync/projection';
 import { useQueue } from '../sync/queueContext';
 import { projectedIn } from '../sync/queuedEvents';
 import { useYard } from '../yard/useYard';
-import { demandsOf, errorsIn, fieldsOf, lastStepTime, type EventValues } from './eventValues';
+import { demandsOf, errorsIn, fieldsOf, type EventValues } from './eventValues';
 
 type Stage = 'editing' | 'checkingSeal' | 'saving' | 'notSaved';
 
@@ -47,14 +53,15 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
       occurred_at: null,
     },
     resolver: (values) => {
-      const bounds = { earliest: lastStepTime(projected()), latest: now(), timezone };
+      const latest = now();
+      const earliest = earliestTimeFor(projected(), values.type_key, latest);
       // What was deactivated while the form was open is no longer shown as chosen.
       const shown = { dock_id: activeDock(values.dock_id), type_key: activeType(values.type_key) };
-      const errors = errorsIn(
-        { ...values, ...shown },
-        demandsOf(values.type_key, event_types),
-        bounds,
-      );
+      const errors = errorsIn({ ...values, ...shown }, demandsOf(values.type_key, event_types), {
+        earliest,
+        latest,
+        timezone,
+      });
       return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
     },
   });

@@ -1,28 +1,5 @@
-import {
-  hasReached,
-  sealDiffers,
-  statusesAccepting,
-  stepOf,
-  stepsSkipped,
-  type Trip,
-} from '@outgate/domain';
+import { sealsAfter, statusesAccepting, stepOf, stepsSkipped, type Trip } from '@outgate/domain';
 import type { PendingOp } from './pendingOp';
-
-const sealsAfter = (trip: Trip, { type_key, seal_no }: PendingOp['payload']): Partial<Trip> => {
-  if (!seal_no || trip.status === 'departed') return {};
-  switch (type_key) {
-    case 'arrival':
-      return { seal_no };
-    case 'loading_end':
-      return { seal_no, expected_seal: seal_no };
-    case 'seal_replaced':
-      return { seal_no, expected_seal: hasReached(trip.status, 'loaded') ? seal_no : null };
-    case 'departure':
-      return { seal_no, seal_mismatch: sealDiffers(trip.expected_seal, seal_no) };
-    default:
-      return {};
-  }
-};
 
 const tripAfter = (trip: Trip, { payload, dock_label, state }: PendingOp): Trip => {
   const { type_key, occurred_at, dock_id, pallet_count, trip_version } = payload;
@@ -34,7 +11,7 @@ const tripAfter = (trip: Trip, { payload, dock_label, state }: PendingOp): Trip 
   const step = stepOf(type_key);
   return {
     ...trip,
-    ...sealsAfter(trip, payload),
+    ...(trip.status !== 'departed' && sealsAfter(trip, payload)),
     ...(dock_id && { dock_id, dock_label }),
     ...(pallet_count && { pallet_count }),
     ...(step && {

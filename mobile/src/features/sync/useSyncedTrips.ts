@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { EventReceipt } from '../../api/Api';
-import { useTripCache } from '../yard/useYard';
+import { useYard } from '../yard/useYard';
 
 const caches = new Set<(receipt: EventReceipt) => void>();
 
@@ -9,7 +9,7 @@ export const announceReceipt = (receipt: EventReceipt) =>
 
 /** The queue outlives any one person's cache. This feeds it what syncs while they are signed in. */
 export const useSyncedTrips = () => {
-  const { absorb } = useTripCache();
+  const { absorb } = useYard().tripCache;
   useEffect(() => {
     caches.add(absorb);
     return () => void caches.delete(absorb);

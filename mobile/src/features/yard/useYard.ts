@@ -20,5 +20,3 @@ export const useYard = () => {
   if (!yard) throw new Error('useYard needs a signed-in person with a center');
   return yard;
 };
-
-export const useTripCache = () => useYard().tripCache;

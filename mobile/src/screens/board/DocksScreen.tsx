@@ -1,4 +1,4 @@
-import { can } from '@outgate/domain';
+import { DOCK_USE_NAMES, can, dockStates } from '@outgate/domain';
 import { View, useWindowDimensions } from 'react-native';
 import { Blank } from '../../components/Blank';
 import { CardList } from '../../components/CardList';
@@ -6,7 +6,6 @@ import { ChipRow } from '../../components/ChipRow';
 import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
-import { DOCK_USE_NAMES, dockStates } from '../../features/board/dockStates';
 import { DockTile } from '../../features/board/DockTile';
 import { StayAwake } from '../../features/board/StayAwake';
 import { useYardPicture } from '../../features/board/useYardPicture';

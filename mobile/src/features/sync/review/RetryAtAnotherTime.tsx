@@ -1,9 +1,8 @@
-import { notAfter, pickedTimeProblem, type Instant } from '@outgate/domain';
+import { earliestTimeFor, notAfter, pickedTimeProblem, type Instant } from '@outgate/domain';
 import { useForm } from 'react-hook-form';
 import { Dialog } from '../../../components/Dialog';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { now } from '../../../services/clock';
-import { lastStepTime } from '../../events/eventValues';
 import { useTripRecord } from '../../yard/useTripRecord';
 import { useQueue } from '../queueContext';
 import { useDecision, type DecisionProps } from './useDecision';
@@ -27,12 +26,9 @@ export const RetryAtAnotherTime = ({ op, onClose }: DecisionProps) => {
 
   const confirm = () => {
     const { occurred_at, captured_at } = times();
-    const bounds = {
-      earliest: trip && lastStepTime(trip),
-      latest: notAfter(captured_at, now()),
-      timezone,
-    };
-    const message = pickedTimeProblem(occurred_at, bounds);
+    const latest = notAfter(captured_at, now());
+    const earliest = trip && earliestTimeFor(trip, payload.type_key, latest);
+    const message = pickedTimeProblem(occurred_at, { earliest, latest, timezone });
     if (message) form.setError('time', { message });
     else decision.onConfirm();
   };

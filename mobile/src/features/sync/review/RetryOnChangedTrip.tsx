@@ -2,7 +2,7 @@ import { STATUS_NAMES, statusesAccepting } from '@outgate/domain';
 import { useQuery } from '@tanstack/react-query';
 import { Dialog } from '../../../components/Dialog';
 import { Skeleton } from '../../../components/Skeleton';
-import { useTripCache } from '../../yard/useYard';
+import { useYard } from '../../yard/useYard';
 import { useQueue } from '../queueContext';
 import { useDecision, type DecisionProps } from './useDecision';
 import { WhatChanged } from './WhatChanged';
@@ -11,7 +11,7 @@ import { WhatChanged } from './WhatChanged';
 export const RetryOnChangedTrip = ({ op, onClose }: DecisionProps) => {
   const queue = useQueue();
   const read = useQuery({
-    ...useTripCache().recordQuery(op.payload.trip_id),
+    ...useYard().tripCache.recordQuery(op.payload.trip_id),
     refetchOnMount: 'always',
   });
   const record = read.isFetchedAfterMount && read.isSuccess ? read.data : undefined;

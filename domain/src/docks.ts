@@ -1,4 +1,6 @@
-import { byCount, type Dock, type Trip, type TripStatus } from '@outgate/domain';
+import type { Dock, Trip } from './model.ts';
+import type { TripStatus } from './statuses.ts';
+import { byCount } from './text.ts';
 
 /** What can keep a dock busy. When several units name one dock, the first here speaks for it. */
 const BUSY_USES = ['loading', 'loaded', 'reserved'] as const;
