@@ -12,8 +12,12 @@ export const tidyPlate = (text: string) => text.toUpperCase().replace(/\s/g, '')
 
 export const tidyCode = (text: string) => text.trim().toUpperCase();
 
+// Made when first needed, since that takes a slow phone several frames.
+let collator: Intl.Collator | undefined;
+
 /** Orders labels as people count: D2 before D10. */
-export const byCount = (a: string, b: string) => a.localeCompare(b, 'en', { numeric: true });
+export const byCount = (a: string, b: string) =>
+  (collator ??= new Intl.Collator('en', { numeric: true })).compare(a, b);
 
 // A NUL or half of a surrogate pair: PostgreSQL stores neither.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;

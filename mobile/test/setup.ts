@@ -38,10 +38,8 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-// Icons would otherwise redraw when their font "arrives", after a test has stopped looking.
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
-  isLoaded: () => true,
   useFonts: jest.fn(() => [true, null]),
 }));
 

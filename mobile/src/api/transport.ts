@@ -38,6 +38,8 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
     baseURL: `${serverUrl}/api/v1`,
     timeout: TIMEOUT_MS,
     validateStatus: null,
+    // We use no cookies, and in a browser each call would wait while axios looked for one.
+    withXSRFToken: false,
   });
 
   const unreachable = () => {

@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { inkColor, type Ink } from '../theme/theme';
-import { useTheme } from '../theme/useTheme';
+import { StyleSheet, Text } from 'react-native';
+import { fonts } from '../theme/fonts';
+import type { Ink } from '../theme/theme';
+import { useInks } from '../theme/useInks';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -12,14 +13,21 @@ interface IconProps {
   tone?: Ink;
 }
 
-/** A decorative glyph. It holds its place while its font loads, and screen readers skip it. */
-export const Icon = memo(({ name, size = 20, tone = 'main' }: IconProps) => {
-  const color = inkColor(useTheme(), tone);
-  return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={color} style={{ lineHeight: size }} />
-    </View>
-  );
-});
+/**
+ * A decorative glyph, which screen readers skip. Ionicons' own component has no size until its font
+ * has loaded, and costs three times as much to draw.
+ */
+export const Icon = memo(({ name, size = 20, tone = 'main' }: IconProps) => (
+  <Text
+    aria-hidden
+    allowFontScaling={false}
+    selectable={false}
+    style={[styles.glyph, useInks()[tone], { width: size, fontSize: size, lineHeight: size }]}
+  >
+    {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+  </Text>
+));
 
 Icon.displayName = 'Icon';
+
+const styles = StyleSheet.create({ glyph: { fontFamily: fonts.icons } });

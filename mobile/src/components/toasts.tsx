@@ -1,7 +1,6 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
@@ -48,7 +47,8 @@ export const Toaster = () => (
   <Toast
     config={config}
     swipeable={false}
-    animationConfig={{ type: 'timing', duration: useReducedMotion() ? 0 : 200 }}
+    // Its slide would run in JavaScript on Android, and stall behind the change of screen.
+    animationConfig={{ type: 'timing', duration: 0 }}
     position="bottom"
     bottomOffset={useSafeAreaInsets().bottom + (useWideScreen() ? 0 : TAB_BAR_ROOM) + FOOTER_ROOM}
     keyboardOffset={FOOTER_ROOM}

@@ -27,5 +27,7 @@ export const linksFor = (tabs: Tab[], centerCode: string): LinkingOptions<TabPar
       ]),
     ),
   },
-  getStateFromPath: (path, config) => getStateFromPath(asSearch(path, centerCode), config),
+  // The usual start names no screen, and is spared the work of compiling every address.
+  getStateFromPath: (path, config) =>
+    path === '/' ? undefined : getStateFromPath(asSearch(path, centerCode), config),
 });

@@ -1,21 +1,27 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import medium from '@fontsource/inter/files/inter-latin-500-normal.woff2';
 import bold from '@fontsource/inter/files/inter-latin-700-normal.woff2';
 import heavy from '@fontsource/inter/files/inter-latin-800-normal.woff2';
-import { FontDisplay, useFonts } from 'expo-font';
 
 // Inter's Latin letters are a fourteenth of its size. The system's font draws any others.
 export const fonts = {
   medium: 'InterMedium, system-ui, sans-serif',
   bold: 'InterBold, system-ui, sans-serif',
   heavy: 'InterHeavy, system-ui, sans-serif',
+  icons: Ionicons.getFontFamily(),
 };
 
-/** A browser draws text at once in the system's font, and swaps Inter in when it arrives. */
-export const useFontsReady = (): boolean => {
-  useFonts({
-    InterMedium: { uri: medium, display: FontDisplay.SWAP },
-    InterBold: { uri: bold, display: FontDisplay.SWAP },
-    InterHeavy: { uri: heavy, display: FontDisplay.SWAP },
-  });
-  return true;
+/** On a first visit a font is fetched only when it is drawn, and so after Board's trips. */
+const declare = (files: Record<string, string | number>, display: FontDisplay) => {
+  for (const [family, file] of Object.entries(files)) {
+    const face = new FontFace(family, `url("${file}")`, { display });
+    document.fonts.add(face);
+    if (navigator.serviceWorker?.controller) void face.load();
+  }
 };
+
+declare({ InterMedium: medium, InterBold: bold, InterHeavy: heavy }, 'swap');
+declare(Ionicons.font, 'block');
+
+/** A browser draws text at once in the system's font, and swaps Inter in when it arrives. */
+export const useFontsReady = (): boolean => true;

@@ -65,7 +65,7 @@ export const EventForm = ({ title, trip, typeKey: openedAs, setup }: EventFormPr
           <Button
             label="Save"
             icon="checkmark"
-            busy={stage === 'saving' || addingPhoto}
+            busy={stage === 'saving' || stage === 'saved' || addingPhoto}
             onPress={form.save}
           />
         </>
@@ -74,7 +74,7 @@ export const EventForm = ({ title, trip, typeKey: openedAs, setup }: EventFormPr
       <UnitCard trip={trip}>
         <TripMarks trip={trip} />
       </UnitCard>
-      {stage !== 'saving' && <EventCaveat trip={trip} typeKey={typeKey} />}
+      <EventCaveat trip={trip} typeKey={typeKey} eventId={form.eventId} />
       {fields}
       {stage === 'checkingSeal' && (
         <SealCheckDialog

@@ -6,7 +6,7 @@ import {
   type YardSetup,
 } from '@outgate/domain';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { toast } from '../../components/toasts';
@@ -21,7 +21,7 @@ import { projectedIn } from '../sync/queuedEvents';
 import { useYard } from '../yard/useYard';
 import { demandsOf, errorsIn, fieldsOf, type EventValues } from './eventValues';
 
-type Stage = 'editing' | 'checkingSeal' | 'saving' | 'notSaved';
+type Stage = 'editing' | 'checkingSeal' | 'saving' | 'saved' | 'notSaved';
 
 /** An event form's values and its way into the queue. */
 export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }: YardSetup) => {
@@ -93,7 +93,8 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
   const store = async (values: EventValues) => {
     if (underWay.current) return;
     underWay.current = true;
-    setStage('saving');
+    // Most saves are over before a busy button could be drawn, and should not wait for one.
+    startTransition(() => setStage('saving'));
     const capture = captureOf(values);
     try {
       await queue.save(capture, values.photos);
@@ -104,8 +105,13 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
     const later = useSignal.getState().reachable ? '' : ', to send later';
     toast.good('Saved', `${capture.type_label} for ${trip.code}${later}`);
     guard.release();
-    navigation.goBack();
+    // Not urgent, so "Saved" is on the screen before the work of leaving it begins.
+    startTransition(() => setStage('saved'));
   };
+
+  useEffect(() => {
+    if (stage === 'saved') navigation.goBack();
+  }, [stage, navigation]);
 
   const checkSealThenStore = (values: EventValues) =>
     values.type_key === 'departure' && sealDiffers(projected().expected_seal, values.seal_no)
@@ -114,6 +120,7 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
 
   return {
     control: form.control,
+    eventId,
     stage,
     leaveDialog: guard.dialog,
     save: () => {
@@ -121,7 +128,10 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
       Keyboard.dismiss();
       return form.handleSubmit(checkSealThenStore)();
     },
-    saveAnyway: () => store(form.getValues()),
+    saveAnyway: () => {
+      setStage('editing');
+      return store(form.getValues());
+    },
     keepEditing: () => setStage('editing'),
   };
 };

@@ -12,6 +12,8 @@ const READS_FORMAT = 1;
 /** Android reads back at most 2 MB a key, and has 6 MB in all, which the queue needs more. */
 const MOST_CHARACTERS = 1_800_000;
 const MOST_TIMELINES = 40;
+/** Whatever changed a read is also changing the screen, which goes first. */
+const DRAWING_MS = 300;
 /** What is saved, the most needed first. */
 const SAVED: unknown[] = ['setup', 'board', 'record'];
 
@@ -64,10 +66,10 @@ export const savedReadsOf = (
         }
       },
     },
-    serialize: ({ clientState, ...stamp }) =>
-      JSON.stringify({
-        ...stamp,
-        clientState: { ...clientState, queries: whatFits(clientState.queries.map(lastGood)) },
-      }),
+    serialize: async ({ clientState, ...stamp }) => {
+      await new Promise((resume) => setTimeout(resume, DRAWING_MS));
+      const queries = whatFits(clientState.queries.map(lastGood));
+      return JSON.stringify({ ...stamp, clientState: { ...clientState, queries } });
+    },
   }),
 });

@@ -6,14 +6,16 @@ import { useYard } from './useYard';
 
 /**
  * A trip and its timeline. `trip` is there at once for anything on Board, even with no signal;
- * `record` only once it has been read on this phone.
+ * `record` has its data only once that has been read on this phone.
  */
 export const useTripRecord = (tripId: string) => {
   const { tripCache } = useYard();
-  const { data: record, error, refetch } = useQuery(tripCache.recordQuery(tripId));
+  const record = useQuery(tripCache.recordQuery(tripId));
   const { data: listed } = useBoard(
     useCallback((trips: Trip[]) => trips.find(({ id }) => id === tripId), [tripId]),
   );
-  const trip = listed && listed.revision > (record?.trip.revision ?? 0) ? listed : record?.trip;
-  return { trip, record, error, refetch };
+  const read = record.data?.trip;
+  const trip = listed && listed.revision > (read?.revision ?? 0) ? listed : read;
+  // Left unread where there is a trip to show, or each poll with no signal would redraw its form.
+  return { trip, record, error: trip ? null : record.error, refetch: record.refetch };
 };

@@ -13,8 +13,8 @@ import { boardGroups, type BoardFilter } from '../../features/board/boardGroups'
 import { BoardList } from '../../features/board/BoardList';
 import { StatusCounts } from '../../features/board/StatusCounts';
 import { StayAwake } from '../../features/board/StayAwake';
+import { useBoardTime } from '../../features/board/useBoardTime';
 import { useYardPicture } from '../../features/board/useYardPicture';
-import { useNow } from '../../features/yard/useNow';
 import { useYard } from '../../features/yard/useYard';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useWideScreen } from '../../hooks/useWideScreen';
@@ -25,9 +25,9 @@ import { themedStyles } from '../../theme/themedStyles';
 export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Board'>) => {
   const styles = useStyles();
   const wide = useWideScreen();
-  const now = useNow();
   const { center } = useYard();
   const { yard, error, reload } = useYardPicture();
+  const now = useBoardTime(yard?.trips, yard?.thresholds);
   const refresh = useRefresh(reload);
 
   const frame = {

@@ -7,8 +7,8 @@ import type { ScreenProps } from '../../navigation/routes';
 
 /** Corrects the figures of a trip's billing. */
 export const CorrectBillingScreen = ({ route }: ScreenProps<'CorrectBilling'>) => {
-  const { record, ...read } = useTripRecord(route.params.tripId);
-  if (!record) return <TripUnread title="Correct billing" {...read} />;
+  const { data: record, error, refetch } = useTripRecord(route.params.tripId).record;
+  if (!record) return <TripUnread title="Correct billing" error={error} refetch={refetch} />;
 
   const { trip, billing } = record;
   if (billing) {

@@ -1,6 +1,8 @@
-import type { Trip } from '@outgate/domain';
+import type { Trip, TripRecord } from '@outgate/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { BillingFacts } from '../../features/billing/BillingFacts';
 import { GateCode } from '../../features/trips/detail/GateCode';
@@ -20,14 +22,14 @@ import { themedStyles } from '../../theme/themedStyles';
 
 /** One trip: where it stands, what can be done to it, its facts and its timeline. */
 export const TripDetailScreen = ({ route }: ScreenProps<'TripDetail'>) => {
-  const { trip, ...read } = useTripRecord(route.params.tripId);
-  return trip ? <TripPage trip={trip} {...read} /> : <TripUnread title="Trip" {...read} />;
+  const { trip, record, ...read } = useTripRecord(route.params.tripId);
+  return trip ? <TripPage trip={trip} record={record} /> : <TripUnread title="Trip" {...read} />;
 };
 
-const TripPage = ({ trip, ...read }: ReturnType<typeof useTripRecord> & { trip: Trip }) => {
+const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRecord> }) => {
   const styles = useStyles();
   const wide = useWideScreen();
-  const refresh = useRefresh(read.refetch);
+  const refresh = useRefresh(record.refetch);
   const [nextMove] = useNextMoves(trip);
   const nextStep = nextMove && <Button {...nextMove} />;
 
@@ -46,12 +48,14 @@ const TripPage = ({ trip, ...read }: ReturnType<typeof useTripRecord> & { trip: 
           {wide && nextStep}
           <TripActions trip={trip} />
           <TripFacts trip={trip} />
-          {read.record && <BillingFacts record={read.record} />}
+          {record.data && <BillingFacts record={record.data} />}
         </View>
         <View style={[styles.stack, wide && styles.half]}>
-          <Timeline tripId={trip.id} {...read} />
-          <StageTimes trip={trip} />
-          <GateCode trip={trip} />
+          <Timeline tripId={trip.id} read={record} />
+          <Deferred>
+            <StageTimes trip={trip} />
+            <GateCode trip={trip} />
+          </Deferred>
         </View>
       </View>
     </Screen>

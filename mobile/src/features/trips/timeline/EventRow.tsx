@@ -1,8 +1,8 @@
-import { eventName, isBackdated, syncedLate, voidProblem, type TripEvent } from '@outgate/domain';
+import { isBackdated, syncedLate, voidProblem, type TripEvent } from '@outgate/domain';
+import { memo } from 'react';
 import { Button } from '../../../components/Button';
 import { useNow } from '../../yard/useNow';
 import { useYard } from '../../yard/useYard';
-import { useYardSetup } from '../../yard/useYardSetup';
 import { useMomentText } from '../useMomentText';
 import { EventDetails } from './EventDetails';
 import { eventLook } from './eventLook';
@@ -12,15 +12,15 @@ import { TimelineRow } from './TimelineRow';
 
 interface EventRowProps {
   event: TripEvent;
+  name: string;
   last: boolean;
-  onVoid: () => void;
+  onVoid: (event: TripEvent) => void;
 }
 
 /** A stored event. "Void" is offered for as long as this person may void it. */
-export const EventRow = ({ event, last, onVoid }: EventRowProps) => {
+export const EventRow = memo(({ event, name, last, onVoid }: EventRowProps) => {
   const { user } = useYard();
   const moment = useMomentText();
-  const name = eventName(event.type_key, useYardSetup().data?.event_types);
   const voidable = useNow((now) => !event.voided && !voidProblem(user, event, now));
   const { icon, tone } = eventLook(event.type_key);
 
@@ -41,7 +41,7 @@ export const EventRow = ({ event, last, onVoid }: EventRowProps) => {
             variant="bare"
             size="small"
             tone="faint"
-            onPress={onVoid}
+            onPress={() => onVoid(event)}
           />
         )
       }
@@ -63,4 +63,6 @@ export const EventRow = ({ event, last, onVoid }: EventRowProps) => {
       )}
     </TimelineRow>
   );
-};
+});
+
+EventRow.displayName = 'EventRow';

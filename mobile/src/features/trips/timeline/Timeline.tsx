@@ -1,27 +1,35 @@
-import type { TripEvent } from '@outgate/domain';
+import { eventName, type TripEvent, type TripRecord } from '@outgate/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Unreachable } from '../../../api/Unreachable';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
+import { Deferred } from '../../../components/Deferred';
 import { Section } from '../../../components/Section';
 import { Skeleton } from '../../../components/Skeleton';
 import { Txt } from '../../../components/Txt';
 import { useQueuedEvents } from '../../sync/queuedEvents';
-import type { useTripRecord } from '../../yard/useTripRecord';
+import { useYardSetup } from '../../yard/useYardSetup';
 import { ChangeRow } from './ChangeRow';
 import { EventRow } from './EventRow';
 import { QueuedRow } from './QueuedRow';
 import { timelineEntries } from './timelineEntries';
 import { VoidDialog } from './VoidDialog';
 
-interface TimelineProps extends Omit<ReturnType<typeof useTripRecord>, 'trip'> {
+/** As many as fill a desk's screen. */
+const FIRST_ROWS = 10;
+
+interface TimelineProps {
   tripId: string;
+  read: UseQueryResult<TripRecord>;
 }
 
 /** Everything that has happened to a trip, oldest first. */
-export const Timeline = ({ tripId, record, ...read }: TimelineProps) => {
+export const Timeline = ({ tripId, read }: TimelineProps) => {
+  const record = read.data;
   const entries = timelineEntries(record, useQueuedEvents(tripId));
+  const types = useYardSetup().data?.event_types;
   const [voiding, setVoiding] = useState<TripEvent | null>(null);
 
   const rows = entries.map((entry, index) => {
@@ -31,16 +39,18 @@ export const Timeline = ({ tripId, record, ...read }: TimelineProps) => {
       return <ChangeRow key={entry.revision} change={entry.change} last={last} />;
     }
     const { event } = entry;
-    return <EventRow key={event.id} event={event} last={last} onVoid={() => setVoiding(event)} />;
+    const name = eventName(event.type_key, types);
+    return <EventRow key={event.id} event={event} name={name} last={last} onVoid={setVoiding} />;
   });
 
   return (
     <Card>
       <Section title="Timeline">
-        {!record && <Unread {...read} />}
+        {!record && <Unread read={read} />}
         {rows.length > 0 && (
           <View role="list" aria-label="Timeline">
-            {rows}
+            {rows.slice(0, FIRST_ROWS)}
+            <Deferred>{rows.slice(FIRST_ROWS)}</Deferred>
           </View>
         )}
       </Section>
@@ -51,7 +61,7 @@ export const Timeline = ({ tripId, record, ...read }: TimelineProps) => {
   );
 };
 
-const Unread = ({ error, refetch }: Pick<TimelineProps, 'error' | 'refetch'>) => {
+const Unread = ({ read: { error, refetch } }: Pick<TimelineProps, 'read'>) => {
   if (!error) return <Skeleton rows={2} height={60} />;
   if (error instanceof Unreachable) {
     return (
