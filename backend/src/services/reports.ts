@@ -53,15 +53,20 @@ const tally = async ({ pool }: ReportParts, scope: CenterPeriod) => {
   const { center, now } = scope;
   const today = localDay(now, center.timezone);
   const months = wholeMonthsIn(scope).filter(({ to }) => to < today);
-  const settled = await reportTurn(() => findSettledMonths(pool, center, months));
+  let finding: Promise<SettledMonth[]> | undefined;
+  const settled = async (month: Period) => {
+    finding ??= reportTurn(() => findSettledMonths(pool, center, months));
+    return (await finding).find(({ from }) => from === month.from);
+  };
 
-  const tallyPart = async (part: Period | SettledMonth) => {
-    if ('tallies' in part && part.tallies) return part.tallies;
-    const tallies = await tallyPeriod(pool, { center, now, from: part.from, to: part.to });
-    if ('basis' in part) await keepMonth(pool, center, { ...part, tallies });
+  const tallyPart = async (part: Period) => {
+    const month = months.includes(part) ? await settled(part) : undefined;
+    if (month?.tallies) return month.tallies;
+    const tallies = await reportTurn(() => tallyPeriod(pool, { center, now, ...part }));
+    if (month) await keepMonth(pool, center, { ...month, tallies });
     return tallies;
   };
-  return addTallies(await reportTurn.map(cutAround(scope, settled), tallyPart));
+  return addTallies(await Promise.all(cutAround(scope, months).map(tallyPart)));
 };
 
 /** Counts each center's last year, so that nobody who asks for it has to wait for its months. */

@@ -59,11 +59,11 @@ export const wholeMonthsIn = ({ from, to }: Period): Period[] => {
 };
 
 /** A period in order: a run of its months, and whatever days lie before and after them. */
-export const cutAround = <Month extends Period>({ from, to }: Period, months: Month[]) => {
+export const cutAround = ({ from, to }: Period, months: Period[]) => {
   const [first, last] = [months[0], months.at(-1)];
   if (!first || !last) return [{ from, to }];
-  const before: Period = { from, to: addDays(first.from, -1) };
-  const after: Period = { from: addDays(last.to, 1), to };
+  const before = { from, to: addDays(first.from, -1) };
+  const after = { from: addDays(last.to, 1), to };
   return [before, ...months, after].filter((part) => part.from <= part.to);
 };
 
