@@ -1,11 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { metroConfigFor } = require('./scripts/metroConfig');
 
-const config = getDefaultConfig(__dirname);
-// The browser's QR decoder and fonts ship with the app.
-config.resolver.assetExts.push('wasm', 'woff2');
-// A module runs when it is first used, so a start pays only for the screen that it shows.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
-module.exports = config;
+module.exports = metroConfigFor(__dirname);

@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { metroConfigFor } = require('@outgate/mobile/scripts/metroConfig');
 
-const config = getDefaultConfig(__dirname);
-// The browser's QR decoder and fonts ship with the app.
-config.resolver.assetExts.push('wasm', 'woff2');
-
-module.exports = config;
+module.exports = metroConfigFor(__dirname);

@@ -17,6 +17,8 @@ const REQUIRED = new Map<string, (keyof EventFields)[]>([
   ['seal_replaced', ['seal_no', 'note']],
 ]);
 
+export const TOO_MANY_PHOTOS = `An event can have at most ${LIMITS.photosPerEvent} photos`;
+
 export const requiresField = (type: EventDemands, field: keyof EventFields) =>
   (field === 'photo_paths' && type.requires_photo) || !!REQUIRED.get(type.key)?.includes(field);
 
@@ -42,7 +44,7 @@ export const eventFieldProblems = (type: EventDemands, fields: EventFields): Fie
       : ifRequired('seal_no', 'Seal number is required'),
     photo_paths:
       photo_paths.length > LIMITS.photosPerEvent
-        ? `An event can have at most ${LIMITS.photosPerEvent} photos`
+        ? TOO_MANY_PHOTOS
         : photo_paths.length === 0 && ifRequired('photo_paths', 'A photo is required'),
     note: note
       ? textProblem('Note', note, LIMITS.noteLength)

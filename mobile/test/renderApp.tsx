@@ -27,6 +27,8 @@ export const renderApp = async (api, { token, user, centers }, path?: string) =>
   await beginSession({ token, user, centers, centerId: centers[0].id });
   const app = launchApp(api, path);
   await screen.findByRole('tab', { name: 'Board' });
+  // The address has been followed, and is of no concern to a later Sign-in.
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
   return app;
 };
 

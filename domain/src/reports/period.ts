@@ -22,9 +22,11 @@ export interface CenterPeriod extends Period {
 
 export type ReportScope = CenterPeriod & Omit<YardSetup, 'docks'>;
 
+export const ENDS_BEFORE_START = 'The range cannot end before it starts';
+
 /** Why a period cannot be reported on, if it cannot. */
 export const periodProblem = ({ from, to }: Period) => {
-  if (to < from) return 'The range cannot end before it starts';
+  if (to < from) return ENDS_BEFORE_START;
   return daysIn(from, to) > LIMITS.reportDays
     ? `A report can cover at most ${LIMITS.reportDays} days`
     : undefined;

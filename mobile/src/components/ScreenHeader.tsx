@@ -1,6 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
@@ -27,6 +28,7 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
   );
   const hasBack = pushed || onBack !== undefined;
   const [actionsWidth, setActionsWidth] = useState(0);
+  const wide = useWideScreen();
   const { fontScale } = useWindowDimensions();
 
   return (
@@ -67,7 +69,7 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
         ) : null}
       </View>
       <View
-        style={styles.side}
+        style={[styles.side, wide && styles.spaced]}
         onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
       >
         {actions}
@@ -85,6 +87,7 @@ const useStyles = themedStyles(({ size, space }) => ({
     paddingHorizontal: space.sm,
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: size.touch },
+  spaced: { gap: space.sm, paddingRight: space.sm },
   yielding: { flexShrink: 1 },
   vacant: { minWidth: 0 },
   titles: { flex: 1, paddingVertical: space.xs },

@@ -2,8 +2,9 @@ import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
 
 interface SearchBoxProps extends InputBoxProps {
-  /** Its name, and its placeholder unless another is given. */
+  /** What a screen reader says. */
   label: string;
+  placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
 }
@@ -13,7 +14,6 @@ export const SearchBox = ({ label, ...input }: SearchBoxProps) => (
   <InputBox
     role="searchbox"
     aria-label={label}
-    placeholder={label}
     icon="search-outline"
     autoCapitalize="none"
     autoComplete="off"

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const WIDE_FROM = 900;
+/** A tablet on its side, and the least that holds Board's six columns. */
+const WIDE_FROM = 1024;
 const SMALLEST_PHONE = 320;
 
 /** The window's width as its text finds it: at twice the size, there is half the room. */

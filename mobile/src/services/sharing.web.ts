@@ -3,6 +3,9 @@ import type { Download } from '../api/Api';
 // Safari reads the address only once the person has agreed to the download.
 const KEEP_ADDRESS_MS = 60_000;
 
+/** What was downloaded is the browser's to keep. */
+export const forgetSharedFiles = () => {};
+
 /** Downloads the file. */
 export const shareFile = async ({ name, mime, bytes }: Download): Promise<void> => {
   const link = document.createElement('a');

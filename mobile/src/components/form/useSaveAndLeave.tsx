@@ -1,9 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSignal } from '../../store/signal';
 import { Button } from '../Button';
+import { Txt } from '../Txt';
 import { FormProblem } from './FormProblem';
 import { submitTo } from './submitTo';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
 interface Saveable<Values extends FieldValues, Entry, Saved> {
   form: UseFormReturn<Values, unknown, Entry>;
@@ -18,6 +20,7 @@ export const useSaveAndLeave = <Values extends FieldValues, Entry, Saved>(
   leave: (saved: NonNullable<Saved>) => void,
 ) => {
   const { errors, isDirty, isSubmitting } = form.formState;
+  const reachable = useSignal((signal) => signal.reachable);
   const guard = useLeaveGuard(isDirty);
 
   const save = submitTo(form, (entry) =>
@@ -33,9 +36,15 @@ export const useSaveAndLeave = <Values extends FieldValues, Entry, Saved>(
 
   // The field at fault may have scrolled out of sight.
   const inFields = Object.keys(errors).length > 0 ? 'Check the fields marked in red.' : null;
+  const problem = errors.root?.message ?? inFields;
   const footer = (
     <>
-      <FormProblem message={errors.root?.message ?? inFields} />
+      <FormProblem message={problem} />
+      {!reachable && !problem && (
+        <Txt variant="small" tone="second" center>
+          Saving this needs a signal.
+        </Txt>
+      )}
       <Button label={label} busy={isSubmitting} onPress={save} />
       {guard.dialog}
     </>

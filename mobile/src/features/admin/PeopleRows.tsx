@@ -21,9 +21,8 @@ export const PeopleRows = ({ title, people, onChoose }: PeopleRowsProps) => {
           <ListRow
             key={person.id}
             leading={<Avatar name={person.name} size={36} />}
-            title={person.name}
+            title={person.id === user.id ? `${person.name} (you)` : person.name}
             detail={person.external_subject}
-            badge={person.id === user.id ? 'You' : undefined}
             onPress={() => onChoose(person)}
           />
         ))}

@@ -6,6 +6,7 @@ import * as WebBrowser from 'expo-web-browser';
 import { createHash } from 'node:crypto';
 import { Linking } from 'react-native';
 import { launchApp } from '../../../test/renderApp';
+import { press } from '../../../test/taps';
 
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
@@ -97,12 +98,12 @@ test('a refused grant says that sign-in failed', async () => {
 test('a person with two centers picks one, which a restart remembers and Profile switches', async () => {
   const { api, email } = signedOut(2);
   await signIn(() => ({ type: 'success', url: returnLink(email) }));
-  fireEvent.press(await screen.findByText('Yard 1'));
+  await press(/Yard 1/);
   await board();
   screen.unmount();
 
   launchApp(api, '/more/profile');
-  fireEvent.press(await screen.findByRole('button', { name: /Yard 0/ }));
+  await press(/Yard 0/);
   await board();
   const boardsRead = () => api.calls.filter(({ name }) => name === 'board');
   await waitFor(() => expect(boardsRead().at(-1).args).toEqual([api.records.centers[0].id]));

@@ -1,5 +1,5 @@
 import { STATUS_NAMES, type Trip } from '@outgate/domain';
-import { FlatList, ScrollView, View, type ListRenderItem } from 'react-native';
+import { FlatList, View, type ListRenderItem } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { STATUS_ICONS } from '../../components/StatusPill';
@@ -15,11 +15,11 @@ interface BoardColumnsProps {
 
 /** Board on a desk or a wall: the six statuses side by side, each scrolling by itself. */
 export const BoardColumns = ({ groups }: BoardColumnsProps) => (
-  <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={useStyles().columns}>
+  <View style={useStyles().columns}>
     {groups.map((group) => (
       <Column key={group.status} group={group} />
     ))}
-  </ScrollView>
+  </View>
 );
 
 const renderCard: ListRenderItem<Trip> = ({ item }) => <TripCard trip={item} place="column" />;
@@ -67,11 +67,8 @@ const Column = ({ group }: { group: BoardGroup }) => {
   );
 };
 
-/** Below this the cards would cut their own facts short, so the columns scroll sideways instead. */
-const LEAST_WIDTH = 1080;
-
 const useStyles = themedStyles(({ radius, space }) => ({
-  columns: { width: '100%', minWidth: LEAST_WIDTH, gap: space.md, paddingHorizontal: space.lg },
+  columns: { flex: 1, flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
   column: { flex: 1, gap: space.sm },
   heading: { padding: space.md, paddingBottom: space.sm, borderRadius: radius.lg },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },

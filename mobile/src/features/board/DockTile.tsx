@@ -45,7 +45,7 @@ export const DockTile = ({ state: { dock, use, trips } }: DockTileProps) => {
         <Pill label={DOCK_USE_NAMES[use]} tone={TONES[use]} />
       </View>
       {trips.map((trip) => (
-        <Unit key={trip.id} trip={trip} />
+        <Unit key={trip.id} trip={trip} use={use} />
       ))}
       {use === 'free' && (
         <View style={[styles.bay, styles.empty]}>
@@ -56,7 +56,7 @@ export const DockTile = ({ state: { dock, use, trips } }: DockTileProps) => {
   );
 };
 
-const Unit = ({ trip }: { trip: Trip }) => {
+const Unit = ({ trip, use }: { trip: Trip; use: DockUse }) => {
   const styles = useStyles();
   const navigation = useYardNavigation();
   const wait = useWait(trip);
@@ -67,7 +67,8 @@ const Unit = ({ trip }: { trip: Trip }) => {
     >
       <Txt variant="strong">{trip.unit_plate}</Txt>
       <Txt variant="caption" tone="second">
-        {trip.code} · {STATUS_NAMES[trip.status]}
+        {trip.code}
+        {trip.status !== use && ` · ${STATUS_NAMES[trip.status]}`}
       </Txt>
       <WaitClock wait={wait} />
       <TripMarks trip={trip} />

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { InputBox } from '../../components/InputBox';
+import { useCrampedScreen } from '../../hooks/useWideScreen';
 
 interface CodeInputProps {
   /** Changes whenever the input should empty itself and wait for the next code. */
@@ -36,7 +37,7 @@ export const CodeInput = ({ round, onType, onEnter }: CodeInputProps) => {
         key={String(byHand)}
         ref={input}
         aria-label="Trip code or plate"
-        placeholder="Trip code or plate"
+        placeholder={useCrampedScreen() ? 'Code or plate' : 'Trip code or plate'}
         icon="search-outline"
         inputMode={byHand ? 'text' : 'none'}
         enterKeyHint="search"

@@ -1,4 +1,4 @@
-import { LIMITS } from '@outgate/domain';
+import { LIMITS, TOO_MANY_PHOTOS } from '@outgate/domain';
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import { useState } from 'react';
@@ -37,7 +37,7 @@ export const PhotoField = ({ control, required, busy, onBusy }: PhotoFieldProps)
   const add = async (uris: string[]) => {
     // A browser's picker takes no limit.
     const tooMany = uris.length > room;
-    setProblem(tooMany ? `An event can have at most ${LIMITS.photosPerEvent} photos` : undefined);
+    setProblem(tooMany ? TOO_MANY_PHOTOS : undefined);
     onBusy(true);
     const added = [];
     for (const uri of uris.slice(0, room)) {

@@ -7,15 +7,22 @@ import type { TextVariant } from '../../theme/typeScale';
 interface IconLineProps {
   icon: IconName;
   text: string;
+  lines?: number;
   tone?: Ink;
   variant?: TextVariant;
 }
 
 /** One short fact of a card, after its icon. */
-export const IconLine = ({ icon, text, tone = 'second', variant = 'small' }: IconLineProps) => (
+export const IconLine = ({
+  icon,
+  text,
+  lines = 1,
+  tone = 'second',
+  variant = 'small',
+}: IconLineProps) => (
   <View style={styles.line}>
     <Icon name={icon} tone={tone} size={15} />
-    <Txt variant={variant} tone={tone} numberOfLines={1} style={styles.text}>
+    <Txt variant={variant} tone={tone} numberOfLines={lines} style={styles.text}>
       {text}
     </Txt>
   </View>

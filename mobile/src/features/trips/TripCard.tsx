@@ -68,7 +68,7 @@ TripCard.displayName = 'TripCard';
 
 const useStyles = themedStyles(({ colors, space }) => ({
   card: { gap: space.sm, paddingVertical: space.md },
-  narrow: { paddingHorizontal: space.md },
+  narrow: { paddingHorizontal: 10 },
   facts: { gap: 2 },
   code: { maxWidth: '100%' },
   // Wide enough that a column's footers all take two lines, or all take one.

@@ -25,6 +25,7 @@ const DueTime = ({ trip: { planned_load_at } }: WhereaboutsProps) => {
       icon="alert-circle"
       variant="smallStrong"
       tone="main"
+      lines={2}
       text={`Overdue ${minutesText(overdueBy)}`}
     />
   );

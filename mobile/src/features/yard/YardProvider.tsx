@@ -4,6 +4,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import type { Api } from '../../api/Api';
 import { useApi } from '../../api/ApiContext';
+import { forgetSharedFiles } from '../../services/sharing';
 import { useSignedIn, type SignedInSession } from '../../store/signedIn';
 import { LiveYard } from './LiveYard';
 import { forgetSavedReads, savedReadsOf } from './savedReads';
@@ -45,6 +46,7 @@ export const YardProvider = ({ session, center, children }: YardProviderProps) =
   useEffect(
     () => () => {
       if (useSignedIn.getState().endedBy === 'signOut') void forgetSavedReads();
+      forgetSharedFiles();
       // After the screens have let go of their reads, or each would start a day's timer.
       queueMicrotask(() => queries.clear());
     },

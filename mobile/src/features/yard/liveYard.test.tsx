@@ -171,3 +171,14 @@ test('an ended session keeps its reads for the same person, and from anyone else
   expect(await screen.findByText('trips:')).toBeVisible();
   expect((await savedReads()) ?? '').not.toMatch('"loaded"');
 });
+
+test('a screen that could not be read is read by itself when the signal returns', async () => {
+  const { api, session, open } = yardFor('supervisor');
+  api.fail('unreachable');
+  await open('/more/admin/people');
+  await screen.findByText('Can’t reach the server');
+
+  await act(async () => api.recover());
+
+  expect(await screen.findByText(session.user.external_subject)).toBeOnTheScreen();
+});

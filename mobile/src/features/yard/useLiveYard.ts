@@ -2,6 +2,7 @@ import type { Trip } from '@outgate/domain';
 import { useQueryClient, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '../../api/ApiContext';
+import { Unreachable } from '../../api/Unreachable';
 import { watchForeground, watchNetwork } from '../../services/connectivity';
 import { useSignal } from '../../store/signal';
 import { useYard } from './useYard';
@@ -16,6 +17,7 @@ const SETTLE_MS = 1000;
 
 const LIVE_READS: unknown[] = ['identity', 'board', 'setup', 'record'];
 const isLive = ({ queryKey }: Query) => LIVE_READS.includes(queryKey[0]);
+const wasCutOff = ({ state }: Query) => state.error instanceof Unreachable;
 const isFirstRead = (query: Query) => isLive(query) && query.state.data === undefined;
 
 /** Runs `action` once, `ms` after the first of any number of calls. */
@@ -47,12 +49,15 @@ export const useLiveYard = () => {
     /** After a gap, reads under way start again: they may have been answered before it ended. */
     const readAgain = ({ afterGap = false } = {}) => {
       clearTimeout(nextPoll);
-      const quiet = streaming && useSignal.getState().reachable;
+      const { reachable } = useSignal.getState();
+      const quiet = streaming && reachable;
       nextPoll = setTimeout(readAgain, quiet ? POLL_MS.streaming : POLL_MS.withoutStream);
       // React Query lets a first read run on, so another has to follow it.
       const overtaken = afterGap && queries.isFetching({ predicate: isFirstRead }) > 0;
       const reading = queries.invalidateQueries({ predicate: isLive }, { cancelRefetch: afterGap });
       if (overtaken) void reading.then(() => queries.invalidateQueries({ predicate: isLive }));
+      if (!reachable) return;
+      void queries.invalidateQueries({ predicate: wasCutOff }, { cancelRefetch: false });
     };
 
     const follow = () => {

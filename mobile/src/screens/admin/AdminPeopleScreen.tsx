@@ -31,7 +31,12 @@ export const AdminPeopleScreen = ({ navigation }: ScreenProps<'AdminPeople'>) =>
         <Button label="Add person" icon="add" onPress={() => navigation.navigate('AdminPerson')} />
       }
     >
-      <SearchBox label="Search by name or email" value={search} onChangeText={setSearch} />
+      <SearchBox
+        label="Search by name or email"
+        placeholder="Name or email"
+        value={search}
+        onChangeText={setSearch}
+      />
       {found.length === 0 && (
         <Blank
           icon="search-outline"

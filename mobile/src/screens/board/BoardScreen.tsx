@@ -50,7 +50,11 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
   if (!yard) {
     return (
       <Screen {...frame}>
-        {error ? <Failure error={error} onRetry={reload} /> : <Skeleton rows={4} height={124} />}
+        {error ? (
+          <Failure error={error} onRetry={reload} />
+        ) : (
+          <Skeleton rows={4} columns={wide ? YARD_STATUSES.length : 1} height={124} />
+        )}
       </Screen>
     );
   }

@@ -33,7 +33,11 @@ export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
   if (!yard) {
     return (
       <Screen {...frame}>
-        {error ? <Failure error={error} onRetry={reload} /> : <Skeleton height={132} />}
+        {error ? (
+          <Failure error={error} onRetry={reload} />
+        ) : (
+          <Skeleton columns={abreast} height={132} />
+        )}
       </Screen>
     );
   }

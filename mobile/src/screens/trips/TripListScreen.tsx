@@ -11,7 +11,7 @@ import { TripSearchBox } from '../../features/trips/list/TripSearchBox';
 import { useTripSearch } from '../../features/trips/list/useTripSearch';
 import { useYard } from '../../features/yard/useYard';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useWideScreen } from '../../hooks/useWideScreen';
+import { useCrampedScreen, useWideScreen } from '../../hooks/useWideScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { themedStyles } from '../../theme/themedStyles';
 
@@ -24,6 +24,7 @@ const STATUS_CHOICES = [
 export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'TripList'>) => {
   const styles = useStyles();
   const wide = useWideScreen();
+  const cramped = useCrampedScreen();
   const { user, center } = useYard();
   const filters = readFilters(params);
   const search = useTripSearch(filters);
@@ -37,7 +38,7 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
       icon="add"
       size={wide ? 'small' : 'large'}
       onPress={() => navigation.navigate('NewTrip')}
-      style={wide ? styles.inHeader : styles.floating}
+      style={!wide && styles.floating}
     />
   );
 
@@ -64,7 +65,7 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
     >
       <View style={styles.filters}>
         <View style={styles.searchRow}>
-          <View style={styles.search}>
+          <View style={cramped ? styles.wholeRow : styles.search}>
             <TripSearchBox search={params?.q} onSearch={(q) => navigation.setParams({ q })} />
           </View>
           <DayFilter {...filters} onChange={(days) => navigation.setParams(days)} />
@@ -90,8 +91,8 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
 
 const useStyles = themedStyles(({ shadow, space }) => ({
   filters: { gap: space.md, paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.md },
-  searchRow: { flexDirection: 'row', gap: space.sm, maxWidth: 720 },
+  searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, maxWidth: 720 },
   search: { flex: 1 },
-  inHeader: { marginHorizontal: space.sm },
+  wholeRow: { width: '100%' },
   floating: { position: 'absolute', right: space.lg, bottom: space.lg, boxShadow: shadow },
 }));

@@ -1,4 +1,4 @@
-import { addDays, localDay, shortDayText, type Day } from '@outgate/domain';
+import { ENDS_BEFORE_START, addDays, localDay, shortDayText, type Day } from '@outgate/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -83,7 +83,7 @@ export const DayFilter = ({ from, to, onChange }: DayFilterProps) => {
               label="To"
               clearable
               value={draft.to ?? null}
-              error={backwards ? 'The range cannot end before it starts' : undefined}
+              error={backwards ? ENDS_BEFORE_START : undefined}
               onChange={(day) => setDraft({ ...draft, to: day ?? undefined })}
             />
             <Button label="Show these days" disabled={backwards} onPress={() => choose(draft)} />

@@ -7,8 +7,6 @@ import { useYard } from '../../yard/useYard';
 import { yardKeys } from '../../yard/yardKeys';
 import { searchHeldTrips, type TripFilters } from './tripFilters';
 
-const RETRY_MS = 5000;
-
 /** The trips that match, a page at a time. With no signal, Board's trips are searched instead. */
 export const useTripSearch = (filters: TripFilters) => {
   const { api, center } = useYard();
@@ -21,7 +19,6 @@ export const useTripSearch = (filters: TripFilters) => {
     initialPageParam: '',
     getNextPageParam: (page) => page.next_cursor,
     placeholderData: keepPreviousData,
-    refetchInterval: ({ state }) => state.error instanceof Unreachable && RETRY_MS,
     // Every change in the yard rereads the list, which is wasted on one that nobody is looking at.
     subscribed: useIsFocused(),
   });
