@@ -63,6 +63,12 @@ export default defineConfig(
     },
   },
   { files: ['**/*.d.ts'], rules: { 'import/no-default-export': 'off' } },
+  {
+    files: ['{mobile,domain}/src/**'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
   layer('mobile/src', [...tooling, 'backend'], [wholeLibraries]),
   layer('mobile/src/features', [...tooling, 'backend', 'screens'], [wholeLibraries]),
   layer(

@@ -15,6 +15,7 @@ export const sizeOfPhoto = (uri) => new File(uri).textSync();
 
 export const camera = {
   permission: 'granted',
+  timesAsked: 0,
   /** The props of the camera on screen, if there is one. */
   view: undefined,
   gallery: [],
@@ -27,7 +28,7 @@ export const camera = {
 
 const mockDevice = { camera, photoFile, sizeOfPhoto };
 
-beforeEach(() => void Object.assign(camera, { permission: 'granted', gallery: [] }));
+beforeEach(() => void Object.assign(camera, { permission: 'granted', timesAsked: 0, gallery: [] }));
 
 jest.mock('expo-camera', () => {
   const { createPermissionHook, PermissionStatus } = jest.requireActual('expo-modules-core');
@@ -36,11 +37,17 @@ jest.mock('expo-camera', () => {
     const status = mockDevice.camera.permission;
     return { status, granted: status === 'granted' };
   };
+  const ask = () => {
+    const { camera } = mockDevice;
+    camera.timesAsked++;
+    if (camera.permission === 'undetermined') camera.permission = 'granted';
+    return answer();
+  };
   const show = (view) => void (mockDevice.camera.view = view);
 
   return {
     PermissionStatus,
-    useCameraPermissions: createPermissionHook({ getMethod: answer, requestMethod: answer }),
+    useCameraPermissions: createPermissionHook({ getMethod: answer, requestMethod: ask }),
     CameraView: function CameraView({ ref, ...props }) {
       const [{ onCameraReady }] = useState(props);
       useImperativeHandle(ref, () => ({

@@ -10,7 +10,14 @@ import { beginSession, useSignedIn } from '../src/store/signedIn';
 
 // Lists, the tabs and React Query redraw from timers of their own, which no test could wrap.
 const startTimer = setTimeout;
-globalThis.setTimeout = (run, ms, ...args) => startTimer(() => act(() => void run(...args)), ms);
+const timers = [];
+globalThis.setTimeout = (run, ms, ...args) => {
+  timers.push(startTimer(() => act(() => void run(...args)), ms));
+  return timers.at(-1);
+};
+
+// A read that ends after its screen has gone sets a timer of a day, to forget its answer.
+afterAll(() => timers.forEach(clearTimeout));
 
 beforeEach(() => AsyncStorage.clear());
 

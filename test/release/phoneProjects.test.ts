@@ -44,7 +44,7 @@ const libraryManifests = async () => {
 // Prebuild rewrites package.json, so it runs on a copy.
 beforeAll(async () => {
   copy = await mkdtemp(join(tmpdir(), 'outgate-prebuild-'));
-  for (const name of ['package.json', 'app.json', 'assets']) {
+  for (const name of ['package.json', 'app.json', 'assets', 'plugins']) {
     await cp(join(root, 'mobile', name), join(copy, name), { recursive: true });
   }
   await symlink(join(root, 'node_modules'), join(copy, 'node_modules'), 'junction');
@@ -76,6 +76,10 @@ describe('the Android project', () => {
   it('allows neither cleartext traffic nor backup', async () => {
     expect(await manifest()).toContain('android:usesCleartextTraffic="false"');
     expect(await manifest()).toContain('android:allowBackup="false"');
+  });
+
+  it('keeps its screens when a handheld scanner comes or goes', async () => {
+    expect(await manifest()).toMatch(/android:configChanges="keyboard\|[^"]*navigation/);
   });
 
   it('opens outgate:// links', async () => {

@@ -1,4 +1,4 @@
-import { Refusal } from '@outgate/domain';
+import { Refusal, SERVER_TIME_HEADER } from '@outgate/domain';
 import { httpApi } from '@outgate/mobile/src/api/httpApi.ts';
 import { Unreachable } from '@outgate/mobile/src/api/Unreachable.ts';
 import { once } from 'node:events';
@@ -40,6 +40,16 @@ test('our own 401 ends the session, on a download too', async () => {
   const { yard, contacts } = await replying(401, JSON.stringify({ error }));
   await expect(yard.gatePass('trip')).rejects.toThrow(Refusal);
   expect(contacts).toEqual([{ reached: true, endedToken: 'token' }]);
+});
+
+test('the time is not taken from a reply that a cache may have kept', async () => {
+  const { yard, contacts } = await answeredBy(({ url }, reply) => {
+    if (url.includes('board')) reply.setHeader('etag', 'W/"1"');
+    reply.setHeader(SERVER_TIME_HEADER, 1000).end('{"data":{}}');
+  });
+  await yard.board('center');
+  await yard.me();
+  expect(contacts.map(({ clock }) => clock?.serverTime)).toEqual([undefined, 1000]);
 });
 
 test('a server that never answers is given up on after 15 seconds', async () => {

@@ -58,7 +58,8 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
     const response = await http.request<Body>({ ...config, headers });
     const { data, error } = open(response);
     const refusal = error && REFUSAL_CODES.includes(error.code) ? error : undefined;
-    const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
+    // A reply that can be cached may bear the time at which it was first sent.
+    const serverTime = response.headers.etag ? 0 : Number(response.headers[SERVER_TIME_HEADER]);
     if (!refusal && (data === undefined || response.status >= 300)) throw unreachable();
 
     report({

@@ -20,6 +20,8 @@ interface ScreenProps extends ScreenHeaderProps {
   /** False for a body that scrolls by itself, such as a CardList. It gets no gutters. */
   scroll?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
+  /** A tap beside the input leaves it the focus, which a handheld scanner needs. */
+  keepsFocus?: boolean;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export const Screen = ({
   wide = false,
   scroll = true,
   refreshControl,
+  keepsFocus = false,
   children,
   ...header
 }: ScreenProps) => {
@@ -51,7 +54,11 @@ export const Screen = ({
           </View>
         </View>
         {scroll ? (
-          <ScrollingBody refreshControl={refreshControl} style={column}>
+          <ScrollingBody
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps={keepsFocus ? 'always' : 'handled'}
+            style={column}
+          >
             {children}
           </ScrollingBody>
         ) : (

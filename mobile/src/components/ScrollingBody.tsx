@@ -3,17 +3,15 @@ import { View, type ScrollViewProps } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
 import { RevealingScroll } from './RevealingScroll';
 
-type ScrollingBodyProps = Pick<ScrollViewProps, 'refreshControl' | 'style' | 'children'>;
-
 /** A screen's content, between the gutters. A hairline parts it from the header once it has moved. */
-export const ScrollingBody = ({ refreshControl, style, children }: ScrollingBodyProps) => {
+export const ScrollingBody = ({ style, children, ...scrolling }: ScrollViewProps) => {
   const styles = useStyles();
   const [moved, setMoved] = useState(false);
 
   return (
     <View style={[styles.frame, moved && styles.moved]}>
       <RevealingScroll
-        refreshControl={refreshControl}
+        {...scrolling}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => setMoved(nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={[styles.content, style]}

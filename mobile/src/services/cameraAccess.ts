@@ -4,7 +4,10 @@ import { watchForeground } from './connectivity';
 
 /** Whether the camera may be used. It looks again when the app returns, as it does from Settings. */
 export const useCameraAccess = ({ askAtOnce }: { askAtOnce: boolean }) => {
-  const [permission, request, refresh] = useCameraPermissions({ request: askAtOnce });
+  const [permission, request, refresh] = useCameraPermissions();
+  // Android pauses the app for the question, even when access has been granted already.
+  const mustAsk = askAtOnce && permission?.granted === false;
+  useEffect(() => void (mustAsk && request()), [mustAsk, request]);
   useEffect(() => watchForeground((inFront) => inFront && void refresh()), [refresh]);
 
   return {

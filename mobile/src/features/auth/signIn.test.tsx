@@ -6,7 +6,6 @@ import * as WebBrowser from 'expo-web-browser';
 import { createHash } from 'node:crypto';
 import { Linking } from 'react-native';
 import { launchApp } from '../../../test/renderApp';
-import { press } from '../../../test/taps';
 
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
@@ -24,7 +23,7 @@ const asked = () => new URLSearchParams(browser.mock.lastCall[0].split('?')[1]);
 const returnLink = (grant, state = asked().get('state')) =>
   `${asked().get('redirect_uri')}?${new URLSearchParams({ grant, state })}`;
 const linksArrive = (...urls) =>
-  act(async () => {
+  act(() => {
     for (const [, hear] of jest.mocked(Linking.addEventListener).mock.calls) {
       for (const url of urls) hear({ url });
     }
@@ -68,7 +67,7 @@ test('signing in proves the challenge, keeps the token in the keychain and lands
 test('a link that arrives after "dismiss", and twice, signs in once', async () => {
   const { email, exchanges } = signedOut();
   await signIn(() => ({ type: 'dismiss' }));
-  await linksArrive(returnLink(email), returnLink(email));
+  linksArrive(returnLink(email), returnLink(email));
   await board();
   expect(exchanges()).toHaveLength(1);
 });
@@ -84,7 +83,7 @@ test('the link signs in even if the system stopped the app meanwhile', async () 
 test('a link that this phone did not ask for is ignored', async () => {
   const { email, exchanges } = signedOut();
   await signIn(() => ({ type: 'dismiss' }));
-  await linksArrive(returnLink('intruder', 'somebody-elses'), returnLink(email));
+  linksArrive(returnLink('intruder', 'somebody-elses'), returnLink(email));
   await board();
   expect(exchanges().map(({ args }) => args[0].grant)).toEqual([email]);
 });
@@ -98,12 +97,12 @@ test('a refused grant says that sign-in failed', async () => {
 test('a person with two centers picks one, which a restart remembers and Profile switches', async () => {
   const { api, email } = signedOut(2);
   await signIn(() => ({ type: 'success', url: returnLink(email) }));
-  await press(/Yard 1/);
+  fireEvent.press(await screen.findByText('Yard 1'));
   await board();
   screen.unmount();
 
   launchApp(api, '/more/profile');
-  await press(/Yard 0/);
+  fireEvent.press(await screen.findByRole('button', { name: /Yard 0/ }));
   await board();
   const boardsRead = () => api.calls.filter(({ name }) => name === 'board');
   await waitFor(() => expect(boardsRead().at(-1).args).toEqual([api.records.centers[0].id]));
@@ -114,7 +113,7 @@ test('a second tap on Sign in leaves the open page’s attempt alone', async () 
   await signIn(() => new Promise(() => {}));
   const link = returnLink(email);
   await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Sign in' })));
-  await linksArrive(link);
+  linksArrive(link);
   await board();
   expect(browser).toHaveBeenCalledTimes(1);
 });

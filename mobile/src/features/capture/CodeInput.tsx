@@ -23,7 +23,9 @@ export const CodeInput = ({ round, onType, onEnter }: CodeInputProps) => {
   const [touchedIn, setTouchedIn] = useState<number>();
   const byHand = touchedIn === round;
 
-  useEffect(() => input.current?.clear(), [round]);
+  // A phone ignores a clear() made before the last key has been drawn, so Enter asks for it here.
+  const [entries, setEntries] = useState(0);
+  useEffect(() => input.current?.clear(), [round, entries]);
   useEffect(() => {
     // The system decides on the keyboard as the focus arrives.
     input.current?.blur();
@@ -47,7 +49,7 @@ export const CodeInput = ({ round, onType, onEnter }: CodeInputProps) => {
         blurOnSubmit={false}
         onChangeText={onType}
         onSubmitEditing={({ nativeEvent: { text } }) => {
-          input.current?.clear();
+          setEntries((count) => count + 1);
           setTouchedIn(undefined);
           if (text.trim()) onEnter(text);
         }}

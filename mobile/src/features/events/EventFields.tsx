@@ -61,13 +61,14 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
         />
       )}
       {sealLabel && (
-        // Enter does not save: a handheld scanner sends one after a seal's barcode.
+        // Enter does nothing, nor moves the focus: a handheld scanner sends one after a barcode.
         <TextField
           control={control}
           name="seal_no"
           label={sealLabel}
           required={requiresField(type, 'seal_no')}
           autoCapitalize="characters"
+          submitBehavior="submit"
           autoFocus={!isOther && !countsPallets}
         />
       )}

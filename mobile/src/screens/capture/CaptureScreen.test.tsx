@@ -124,6 +124,16 @@ test('later steps are offered only with no signal, after a warning', async () =>
   await waitFor(() => expect(recordOf(trips[0]).trip.status).toBe('departed'));
 });
 
+test('the camera is asked for once, and not again for each unit', async () => {
+  camera.permission = 'undetermined';
+  await atTheGate(T1042);
+  await scannerReady();
+  await enter('T-1042');
+  await press('Scan another');
+  await scannerReady();
+  expect(camera.timesAsked).toBe(1);
+});
+
 test('with the camera denied a code can be typed, and allowing it in Settings starts the scanner', async () => {
   camera.permission = 'denied';
   AppState.addEventListener.mockClear();

@@ -24,6 +24,7 @@ export const CaptureScreen = () => {
   return (
     <Screen
       title="Capture"
+      keepsFocus={!typing}
       footer={
         !scanning && (
           <>
