@@ -10,6 +10,7 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  sourcemap: true,
   // Our own workspaces are TypeScript, so they are compiled in. Libraries load from node_modules.
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@outgate/')),
   logLevel: 'info',
