@@ -31,7 +31,9 @@ const problemWith = (time: Instant, { earliest, latest, timezone }: TimeBounds, 
 
 /** Why a form refuses a picked time. Pickers know no seconds, so the bound's own minute passes. */
 export const pickedTimeProblem = (picked: Instant, { earliest, ...bounds }: TimeBounds) =>
-  problemWith(picked, { ...bounds, earliest: earliest && minuteOf(earliest) }, 0);
+  picked
+    ? problemWith(picked, { ...bounds, earliest: earliest && minuteOf(earliest) }, 0)
+    : 'Finish the date and time, or reset them to now';
 
 /** The time to store: the one asked for, or the bound that it drifted just past. */
 export const settleTime = (

@@ -26,7 +26,7 @@ export * from './reports/tripsCsv.ts';
 export { arrivalDelay, minutesOnSite } from './reports/visit.ts';
 export * from './roles.ts';
 export * from './scanning.ts';
-export { sealDiffers, sealsAfter } from './seals.ts';
+export { sealDiffers, sealHiddenFrom, sealsAfter } from './seals.ts';
 export * from './setup.ts';
 export * from './stages.ts';
 export * from './statuses.ts';

@@ -49,7 +49,7 @@ const readScan = (scan: string, centerCode: string) => {
 const openFirst = (a: Findable, b: Findable) =>
   Number(isOpen(b.status)) - Number(isOpen(a.status)) || byCount(a.code, b.code);
 
-/** Every trip that a QR code, a trip code or a plate names in full. */
+/** Every trip that a QR code, a trip code, the number of a code that we made, or a plate names. */
 export const tripsNamedBy = <Found extends Findable>(
   scan: string,
   centerCode: string,
@@ -60,8 +60,11 @@ export const tripsNamedBy = <Found extends Findable>(
   if (isLink && exact.length > 0) return exact;
 
   const keys = new Set(wanted.map(skeleton).filter(Boolean));
+  const numbered = /^\d+$/.test(scan.trim()) && `${centerCode}-${scan.trim()}`;
   const isNamed = (trip: Found) =>
-    keys.has(skeleton(trip.code)) || (!isLink && keys.has(skeleton(trip.unit_plate)));
+    trip.code === numbered ||
+    keys.has(skeleton(trip.code)) ||
+    (!isLink && keys.has(skeleton(trip.unit_plate)));
   return trips.filter((trip) => exact.includes(trip) || isNamed(trip)).sort(openFirst);
 };
 

@@ -1,4 +1,5 @@
-import type { Trip, TripEvent } from './model.ts';
+import type { Trip, TripEvent, User } from './model.ts';
+import { isOpen } from './statuses.ts';
 import { matchKey } from './text.ts';
 
 type Seals = Pick<Trip, 'seal_no' | 'expected_seal' | 'seal_mismatch'>;
@@ -8,6 +9,10 @@ export const NO_SEALS: Seals = { seal_no: null, expected_seal: null, seal_mismat
 /** Whether a unit is leaving with another seal than it should. With none on record, it is not. */
 export const sealDiffers = (expected: string | null, outgoing: string | null) =>
   expected !== null && outgoing !== null && matchKey(expected) !== matchKey(outgoing);
+
+/** The seal that is kept from this person, who has to read it off the unit as it leaves. */
+export const sealHiddenFrom = ({ role }: Pick<User, 'role'>, trip: Trip) =>
+  role === 'operations' && isOpen(trip.status) ? trip.expected_seal : null;
 
 /** The seals of a unit in the yard, after one more event. From loading end on, one is expected. */
 export const sealsAfter = (

@@ -1,4 +1,5 @@
-import { expect, shown, SMALL_PHONE, test } from './support/journey.ts';
+import { button, tap } from './support/gate.ts';
+import { expect, openTab, shown, SMALL_PHONE, test } from './support/journey.ts';
 
 test('typed text outlasts the browser’s Back and Reload, unless it is given up', async ({
   openAs,
@@ -60,4 +61,67 @@ test('the app follows the system between light and dark', async ({ openAs }) => 
   await page.setViewportSize(SMALL_PHONE.viewport);
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(title).toHaveCSS('color', 'rgb(242, 243, 248)');
+});
+
+test('typed text outlasts another tab and Back, and leaving the center asks first', async ({
+  openAs,
+  addPerson,
+  addCenter,
+  center,
+}) => {
+  const other = await addCenter({ name: 'Guadalajara' });
+  const page = await openAs(await addPerson('traffic', { center_ids: [center.id, other.id] }));
+  await openTab(page, 'Trips');
+  await tap(page, 'New trip');
+  await page.getByLabel('Destination').fill('León');
+  await openTab(page, 'Board');
+  await expect(page).toHaveURL(/\/board$/);
+  await page.goBack();
+  await expect(page.getByRole('textbox', { name: 'Destination' })).toHaveValue('León');
+
+  await openTab(page, 'More');
+  await tap(page, 'Sign out', 'Stay signed in', /^Profile/, /^Guadalajara/, 'Stay here');
+  await openTab(page, 'Trips');
+  await expect(page.getByRole('textbox', { name: 'Destination' })).toHaveValue('León');
+});
+
+test('a double tap on a step opens its form, and does not save it', async ({
+  openAs,
+  makeTrip,
+  staff,
+}) => {
+  const trip = await makeTrip();
+  const page = await openAs('operations', { path: `/trips/${trip.id}` });
+  const { x, y } = (await button(page, 'Register arrival').boundingBox())!;
+  const tools = await page.context().newCDPSession(page);
+  const firstAt = Date.now() / 1000;
+  // Stamped with their times, so that they are a double tap however slow the machine is.
+  const tapAt = async (timestamp: number) => {
+    for (const type of ['mousePressed', 'mouseReleased'] as const) {
+      const click = { x: x + 100, y: y + 28, button: 'left', clickCount: 1 } as const;
+      await tools.send('Input.dispatchMouseEvent', { type, timestamp, ...click });
+    }
+  };
+
+  await tapAt(firstAt);
+  await expect(button(page, 'Save')).toBeVisible();
+  await tapAt(firstAt + 0.25);
+  await page.getByLabel('Seal number').fill('S-77');
+  await tap(page, 'Save');
+
+  const arrival = async () => (await staff.supervisor.yard.tripRecord(trip.id)).events[1];
+  await expect.poll(arrival).toMatchObject({ seal_no: 'S-77' });
+});
+
+test('a half-typed time is never taken for now', async ({ openAs, makeTrip }) => {
+  const trip = await makeTrip();
+  const page = await openAs('operations', { path: `/trips/${trip.id}/record/arrival` });
+  await page.getByLabel('Time').focus();
+  await expect(page.getByLabel('Time')).not.toHaveValue('');
+  await page.keyboard.press('Backspace');
+
+  await tap(page, 'Save');
+  await expect(shown(page, 'Finish the date and time, or reset them to now')).toBeVisible();
+  await tap(page, 'Reset to now', 'Save');
+  await expect(shown(page, 'Saved')).toBeVisible();
 });

@@ -44,6 +44,7 @@ export const Button = ({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
+      guardedAction={label}
       style={[styles.button, styles[size], styles[variant], disabled && styles.disabled, style]}
     >
       {busy ? (

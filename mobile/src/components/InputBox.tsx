@@ -4,6 +4,7 @@ import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
 import { FieldBox } from './FieldBox';
 import { Icon, type IconName } from './Icon';
+import { forgetLastTap } from './strayTaps';
 import { Txt } from './Txt';
 
 export interface InputBoxProps extends TextInputProps {
@@ -39,6 +40,7 @@ export const InputBox = ({
         cursorColor={theme.colors.accent}
         // On iOS only a multiline input that grows with its text is kept clear of the keyboard.
         scrollEnabled={!input.multiline}
+        onChange={forgetLastTap}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -2,13 +2,17 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { isStrayTap } from './strayTaps';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
+  /** What it does, if that must not be set off by the tail of a double tap on something else. */
+  guardedAction?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,15 +29,31 @@ const spacePresses = (onPress: () => unknown) =>
   });
 
 /** The base of everything that can be pressed: a button by default, which dims under a finger. */
-export const Tappable = ({ role = 'button', onPress, style, ...rest }: TappableProps) => (
-  <Pressable
-    role={role}
-    onPress={() => void onPress()}
-    style={({ pressed, hovered }) => [style, hovered && styles.hovered, pressed && styles.pressed]}
-    {...(role !== 'button' && !rest.disabled && spacePresses(onPress))}
-    {...rest}
-  />
-);
+export const Tappable = ({
+  role = 'button',
+  onPress,
+  guardedAction = '',
+  style,
+  ...rest
+}: TappableProps) => {
+  const press = (event: GestureResponderEvent) => {
+    const isStray = isStrayTap(guardedAction, event);
+    if (!(isStray && guardedAction)) onPress();
+  };
+  return (
+    <Pressable
+      role={role}
+      onPress={press}
+      style={({ pressed, hovered }) => [
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+      ]}
+      {...(role !== 'button' && !rest.disabled && spacePresses(onPress))}
+      {...rest}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   hovered: { filter: 'brightness(0.97)' },

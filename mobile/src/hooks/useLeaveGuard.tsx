@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Dialog } from '../components/Dialog';
 import { askBeforeExit } from '../services/pageExit';
+import { countAsUnsaved } from '../store/unsavedForms';
 
 interface LeaveGuard {
   /** The question. Render it anywhere in the screen. */
@@ -17,6 +18,7 @@ export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
   useEffect(() => (unsaved ? askBeforeExit() : undefined), [unsaved]);
+  useEffect(() => (unsaved ? countAsUnsaved() : undefined), [unsaved]);
   usePreventRemove(unsaved, ({ data }) => {
     if (released.current) navigation.dispatch(data.action);
     else setHeld(data.action);

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useYard } from '../features/yard/useYard';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { LaterScreensAhead } from './LaterScreen';
@@ -29,7 +30,8 @@ export const YardNavigator = ({ followsAddress }: YardNavigatorProps) => {
   return (
     <NavigationFrame linking={linking} initialState={followsAddress ? undefined : AT_BOARD}>
       <Tabs.Navigator
-        backBehavior="history"
+        // A browser's Back must retrace every change of tab, or it would skip an open form.
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenOptions={{ headerShown: false, tabBarPosition }}
         tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
       >

@@ -33,8 +33,8 @@ export type ScreenParams = {
   TripDetail: { tripId: string };
   NewTrip: { copyOf?: string } | undefined;
   EditTrip: { tripId: string };
-  /** With no `typeKey`, the form for "other" events. */
-  EventForm: { tripId: string; typeKey?: string };
+  /** With no `typeKey`, the form for "other" events. It starts with `seal` filled in. */
+  EventForm: { tripId: string; typeKey?: string; seal?: string };
   Billing: { tripId: string };
   CorrectBilling: { tripId: string };
 };

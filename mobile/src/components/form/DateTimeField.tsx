@@ -20,7 +20,7 @@ export const DateTimeField = <Values extends FieldValues, Output>({
   timezone,
   ...labelling
 }: DateTimeFieldProps<Values, Output>) => {
-  const { text, error, onChange, attach } = useBoundText({ control, name });
+  const { value, error, onChange, attach } = useBoundText({ control, name });
   const emptyIsNow = !labelling.required;
   return (
     <Field ref={attach} {...labelling} error={error}>
@@ -28,13 +28,13 @@ export const DateTimeField = <Values extends FieldValues, Output>({
         label={labelling.label}
         mode="datetime"
         timezone={timezone}
-        value={text || null}
+        value={emptyIsNow ? value : value || null}
         placeholder={emptyIsNow ? 'Now' : 'Choose…'}
         emptyIsNow={emptyIsNow}
         invalid={error !== undefined}
         onValueChange={onChange}
         trailing={
-          emptyIsNow && text ? (
+          emptyIsNow && value !== null ? (
             <IconButton
               icon="close-circle"
               tone="faint"

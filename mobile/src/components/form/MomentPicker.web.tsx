@@ -40,7 +40,8 @@ export const MomentPicker = ({
   const wallClock = (instant: string) =>
     new TZDate(instant, timezone).toISOString().slice(0, INPUTS[mode].max.length);
   const held = value ? wallClock(value) : '';
-  const vacant = !value && !focused;
+  const vacant = value === null && !focused;
+  const blankIn = ({ validity }: HTMLInputElement) => (emptyIsNow && validity.badInput ? '' : null);
 
   return (
     <FieldBox focused={focused} invalid={invalid}>
@@ -49,11 +50,14 @@ export const MomentPicker = ({
         aria-label={label}
         aria-invalid={invalid}
         value={draft ?? held}
-        onFocus={() => setDraft(!value && emptyIsNow ? wallClock(now()) : held)}
-        onBlur={() => setDraft(null)}
+        onFocus={() => setDraft(value === null && emptyIsNow ? wallClock(now()) : held)}
+        onBlur={({ target }) => {
+          setDraft(null);
+          if (value === '') onValueChange(blankIn(target));
+        }}
         onChange={({ target }) => {
           if (focused) setDraft(target.value);
-          onValueChange(target.value ? instantOf(target.value, timezone) : null);
+          onValueChange(target.value ? instantOf(target.value, timezone) : blankIn(target));
         }}
         style={inputStyle(theme, vacant)}
       />

@@ -13,6 +13,7 @@ export const useBoundText = <Values extends FieldValues, Output>(
   const { field, fieldState } = useController(binding);
   const onChange: (value: string | null) => void = field.onChange;
   return {
+    value: (field.value ?? null) as string | null,
     text: String(field.value ?? ''),
     error: fieldState.error?.message,
     onChange,

@@ -18,7 +18,7 @@ export interface MomentPickerProps {
   label: string;
   mode: 'date' | 'datetime';
   timezone: string;
-  /** An ISO instant. */
+  /** An ISO instant. In a browser it is empty while half typed, which must never pass for "Now". */
   value: string | null;
   /** Where a phone's picker starts while there is no value. By default, the present. */
   startAt?: string;

@@ -3,6 +3,8 @@ import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
 import { UnitCard } from '../events/UnitCard';
+import { IconLine } from '../trips/IconLine';
+import { useMomentText } from '../trips/useMomentText';
 import type { Lookup } from './useLookup';
 
 const MOST_SUGGESTIONS = 8;
@@ -15,6 +17,7 @@ interface LookupResultsProps {
 /** What a code turned up short of one trip: several, some like it, or none. */
 export const LookupResults = ({ lookup }: LookupResultsProps) => {
   const { text, choices, exact, typing, searching, notFound, unasked, pick } = lookup;
+  const moment = useMomentText();
   const shown = exact ? choices : choices.slice(0, MOST_SUGGESTIONS);
   const echo = `“${text.trim().slice(0, MOST_ECHOED)}${text.length > MOST_ECHOED ? '…' : ''}”`;
   const similar = typing ? 'Matching trips' : 'Similar trips';
@@ -32,7 +35,12 @@ export const LookupResults = ({ lookup }: LookupResultsProps) => {
       {shown.length > 0 && (
         <Section title={exact ? `${choices.length} trips match. Choose one` : similar}>
           {shown.map((trip) => (
-            <UnitCard key={trip.id} trip={trip} onPress={() => pick(trip)} />
+            <UnitCard key={trip.id} trip={trip} onPress={() => pick(trip)}>
+              <IconLine
+                icon="calendar-outline"
+                text={`${moment(trip.planned_load_at)} · ${trip.destination}`}
+              />
+            </UnitCard>
           ))}
         </Section>
       )}

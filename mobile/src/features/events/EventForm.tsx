@@ -8,7 +8,7 @@ import { TripMarks } from '../trips/TripMarks';
 import { BusyDockWarning } from './DockField';
 import { EventCaveat } from './EventCaveat';
 import { EventFields } from './EventFields';
-import { demandsOf } from './eventValues';
+import { demandsOf, type EventStart } from './eventValues';
 import { PhotoField } from './PhotoField';
 import { SealCheckDialog } from './SealCheckDialog';
 import { UnitCard } from './UnitCard';
@@ -20,14 +20,13 @@ const NOT_SAVED =
 interface EventFormProps {
   title: string;
   trip: Trip;
-  /** Empty for an "other" event whose type is yet to be chosen. */
-  typeKey: string;
+  start: EventStart;
   setup: YardSetup;
 }
 
 /** The one form for every event that is captured in the yard. */
-export const EventForm = ({ title, trip, typeKey: openedAs, setup }: EventFormProps) => {
-  const { control, stage, leaveDialog, ...form } = useEventForm(trip, openedAs, setup);
+export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
+  const { control, stage, leaveDialog, ...form } = useEventForm(trip, start, setup);
   const [addingPhoto, setAddingPhoto] = useState(false);
   const typeKey = useWatch({ control, name: 'type_key' });
   const type = demandsOf(typeKey, setup.event_types);

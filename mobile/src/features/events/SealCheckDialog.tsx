@@ -23,7 +23,7 @@ export const SealCheckDialog = ({
 
   const recordReplacement = () => {
     onClose();
-    navigation.push('EventForm', { tripId, typeKey: 'seal_replaced' });
+    navigation.push('EventForm', { tripId, typeKey: 'seal_replaced', seal });
   };
 
   return (

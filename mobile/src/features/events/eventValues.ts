@@ -23,6 +23,9 @@ export interface EventValues {
   occurred_at: Instant | null;
 }
 
+/** What a form opens with. The type is empty for an "other" event that is yet to be chosen. */
+export type EventStart = Pick<EventValues, 'type_key' | 'seal_no'>;
+
 /** The types that take a seal, and what each calls it. */
 export const SEAL_LABELS = new Map([
   ['arrival', 'Seal number'],
@@ -63,7 +66,7 @@ export const errorsIn = (
     ...others,
     photos,
     type_key: !values.type_key && 'Event type is required',
-    occurred_at: values.occurred_at && pickedTimeProblem(values.occurred_at, bounds),
+    occurred_at: values.occurred_at !== null && pickedTimeProblem(values.occurred_at, bounds),
   };
   return Object.fromEntries(
     Object.entries(problems).flatMap(([name, message]) =>

@@ -19,12 +19,12 @@ import { expectedVersion } from '../sync/projection';
 import { useQueue } from '../sync/queueContext';
 import { projectedIn } from '../sync/queuedEvents';
 import { useYard } from '../yard/useYard';
-import { demandsOf, errorsIn, fieldsOf, type EventValues } from './eventValues';
+import { demandsOf, errorsIn, fieldsOf, type EventStart, type EventValues } from './eventValues';
 
 type Stage = 'editing' | 'checkingSeal' | 'saving' | 'saved' | 'notSaved';
 
 /** An event form's values and its way into the queue. */
-export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }: YardSetup) => {
+export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types }: YardSetup) => {
   const { user, center } = useYard();
   const { timezone } = center;
   const queue = useQueue();
@@ -44,10 +44,9 @@ export const useEventForm = (trip: Trip, typeKey: string, { docks, event_types }
 
   const form = useForm<EventValues>({
     defaultValues: {
-      type_key: typeKey,
+      ...start,
       dock_id: activeDock(projected().dock_id),
       pallet_count: '',
-      seal_no: '',
       photos: [],
       note: '',
       occurred_at: null,

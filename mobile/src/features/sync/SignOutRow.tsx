@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
 import { endSession, useSignedIn } from '../../store/signedIn';
+import { FORM_WOULD_BE_LOST, useUnsavedForms } from '../../store/unsavedForms';
 import { useQueue } from './queueContext';
 import { useAllQueued } from './queuedEvents';
 
@@ -11,13 +12,20 @@ const STILL_SENT =
 const STILL_FAILED =
   'What has failed stays until you or a supervisor deal with it in the Sync queue.';
 
-/** Sign out, after a warning if the person has events unsent. */
+/** Sign out, after a warning if the person has events unsent or a form unsaved. */
 export const SignOutRow = () => {
   const queue = useQueue();
   const userId = useSignedIn(({ session }) => session?.user.id);
   const unsent = useAllQueued().filter(({ owner }) => owner.id === userId);
+  const hasUnsavedForm = useUnsavedForms(Boolean);
   const [asking, setAsking] = useState(false);
   const states = new Set(unsent.map(({ state }) => state));
+  const warnings = [
+    hasUnsavedForm && FORM_WOULD_BE_LOST,
+    states.has('pending') && STILL_SENT,
+    states.has('failed') && STILL_FAILED,
+  ];
+  const withNothingUnsent = hasUnsavedForm ? 'Leave without saving?' : 'Everything is sent now';
 
   const signOut = async () => {
     // The queue closes the session once it has nothing left to send, which is usually at once.
@@ -31,18 +39,14 @@ export const SignOutRow = () => {
         danger
         icon="log-out-outline"
         title="Sign out"
-        onPress={unsent.length > 0 ? () => setAsking(true) : signOut}
+        onPress={warnings.some(Boolean) ? () => setAsking(true) : signOut}
       />
       <Dialog
         visible={asking}
         title={
-          unsent.length > 0
-            ? `${countOf(unsent.length, 'event')} not sent yet`
-            : 'Everything is sent now'
+          unsent.length > 0 ? `${countOf(unsent.length, 'event')} not sent yet` : withNothingUnsent
         }
-        message={[states.has('pending') && STILL_SENT, states.has('failed') && STILL_FAILED]
-          .filter(Boolean)
-          .join(' ')}
+        message={warnings.filter(Boolean).join(' ')}
         cancelLabel="Stay signed in"
         confirmLabel="Sign out"
         danger

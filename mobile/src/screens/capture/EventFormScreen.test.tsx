@@ -158,7 +158,7 @@ describe('the seal check', () => {
     const { api, added, recorded } = await departWith('NEW-5');
     const release = api.hold({ only: 'recordEvent' });
     await press('The seal was replaced');
-    await type('New seal number', 'NEW-5');
+    expect(await screen.findByLabelText('New seal number')).toHaveDisplayValue('NEW-5');
     await type('Note', 'Opened by customs');
     await press('Save');
     await screen.findByLabelText('Outgoing seal number');

@@ -9,14 +9,14 @@ import { useYard } from '../../features/yard/useYard';
 import { useYardSetup } from '../../features/yard/useYardSetup';
 import type { ScreenProps } from '../../navigation/routes';
 
-const TITLES = new Map(Object.entries(MOVE_LABELS));
+const TITLES = new Map(Object.entries({ ...MOVE_LABELS, seal_replaced: 'Seal replaced' }));
 
 const hasForm = (role: Role, typeKey: string, types: EventType[]) =>
   types.some(({ key }) => key === typeKey) && !isServerWritten(typeKey) && mayRecord(role, typeKey);
 
 /** Records one event for a trip, with or without a signal. */
 export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
-  const { tripId, typeKey = '' } = route.params;
+  const { tripId, typeKey = '', seal = '' } = route.params;
   const { role } = useYard().user;
   const { trip, ...record } = useTripRecord(tripId);
   const setup = useYardSetup();
@@ -42,7 +42,7 @@ export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
       key={`${tripId}/${typeKey}`}
       title={title}
       trip={trip}
-      typeKey={typeKey}
+      start={{ type_key: typeKey, seal_no: seal }}
       setup={setup.data}
     />
   );

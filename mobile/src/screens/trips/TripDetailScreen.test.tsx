@@ -34,6 +34,15 @@ test.each([
   expect(screen.getByRole('button', { name: 'Other event' })).toBeOnTheScreen();
 });
 
+test.each([
+  ['operations', 'billed', false],
+  ['operations', 'departed', true],
+  ['traffic', 'billed', true],
+])('%s, on a trip that is %s, can read its seal: %s', async (role, status, readable) => {
+  await openTrip(role, { status, seal_no: 'S-4471' });
+  expect(screen.queryAllByText(/S-4471/).length > 0).toBe(readable);
+});
+
 test('voiding one’s own loading start says that it rolls back, and does', async () => {
   const { api, center, trip, record } = await openTrip('operations', { status: 'arrived' });
   await record({

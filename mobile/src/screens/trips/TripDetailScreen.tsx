@@ -51,7 +51,7 @@ const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRec
           {record.data && <BillingFacts record={record.data} />}
         </View>
         <View style={[styles.stack, wide && styles.half]}>
-          <Timeline tripId={trip.id} read={record} />
+          <Timeline trip={trip} read={record} />
           <Deferred>
             <StageTimes trip={trip} />
             <GateCode trip={trip} />

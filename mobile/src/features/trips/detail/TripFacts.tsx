@@ -1,4 +1,4 @@
-import { countText, dayAndClockText, isOpen, type Trip } from '@outgate/domain';
+import { countText, dayAndClockText, sealHiddenFrom, type Trip } from '@outgate/domain';
 import { Card } from '../../../components/Card';
 import { Facts } from '../../../components/Facts';
 import { Section } from '../../../components/Section';
@@ -11,8 +11,6 @@ interface TripFactsProps {
 /** What Traffic planned, and what the yard has added to it. */
 export const TripFacts = ({ trip }: TripFactsProps) => {
   const { user, center } = useYard();
-  // The agent at the gate has to read the outgoing seal off the unit, not off this screen.
-  const sealToCheck = user.role === 'operations' && isOpen(trip.status) && trip.expected_seal;
   return (
     <Card>
       <Section title="Details">
@@ -31,7 +29,7 @@ export const TripFacts = ({ trip }: TripFactsProps) => {
             { label: 'Pallets', value: trip.pallet_count && countText(trip.pallet_count) },
             {
               label: trip.departed_at ? 'Outgoing seal' : 'Seal',
-              value: sealToCheck ? 'Checked at departure' : trip.seal_no,
+              value: sealHiddenFrom(user, trip) ? 'Hidden until departure' : trip.seal_no,
               tone: trip.seal_mismatch ? 'bad' : 'main',
             },
             { label: 'Expected seal', value: trip.seal_mismatch ? trip.expected_seal : null },

@@ -8,9 +8,11 @@ import {
   type TripPlan,
 } from '@outgate/domain';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { TextField } from '../../../components/form/TextField';
 import { useWideScreen } from '../../../hooks/useWideScreen';
+import { themedStyles } from '../../../theme/themedStyles';
 import { useBoard } from '../../yard/useBoard';
 import { useYard } from '../../yard/useYard';
 import { PlannedTimeField } from './PlannedTimeField';
@@ -26,6 +28,7 @@ interface TripFieldsProps {
 
 /** The fields of a new or edited trip. Enter moves on to the next. */
 export const TripFields = ({ form, isNew = false, onSave }: TripFieldsProps) => {
+  const styles = useStyles();
   const { center } = useYard();
   const atDesk = useWideScreen();
   const recent = useTripSuggestions(form);
@@ -63,25 +66,33 @@ export const TripFields = ({ form, isNew = false, onSave }: TripFieldsProps) => 
         autoCapitalize="words"
         suggestions={recent.carriers}
       />
-      <TextField
-        {...bound('unit_plate')}
-        {...before('trailer_no')}
-        label="Unit plate"
-        required
-        autoCapitalize="characters"
-        tidy={tidyPlate}
-        suggestions={recent.plates}
-        onSuggestion={(plate) => {
-          recent.fillFromUnit(plate);
-          moveOnTo('trailer_no');
-        }}
-        hint={
-          isNew && sameUnit
-            ? `This unit is also on ${sameUnit.code}, which is ${STATUS_NAMES[sameUnit.status]}.`
-            : undefined
-        }
-      />
-      <TextField {...bound('trailer_no')} {...before('driver_name')} autoCapitalize="characters" />
+      <View style={[styles.unit, atDesk && styles.abreast]}>
+        <TextField
+          {...bound('unit_plate')}
+          style={atDesk && styles.plate}
+          {...before('trailer_no')}
+          label="Unit plate"
+          required
+          autoCapitalize="characters"
+          tidy={tidyPlate}
+          suggestions={recent.plates}
+          onSuggestion={(plate) => {
+            recent.fillFromUnit(plate);
+            moveOnTo('trailer_no');
+          }}
+          hint={
+            isNew && sameUnit
+              ? `This unit is also on ${sameUnit.code}, which is ${STATUS_NAMES[sameUnit.status]}.`
+              : undefined
+          }
+        />
+        <TextField
+          {...bound('trailer_no')}
+          {...before('driver_name')}
+          autoCapitalize="characters"
+          style={atDesk && styles.trailer}
+        />
+      </View>
       <TextField
         {...bound('driver_name')}
         {...(atDesk && before('planned_load_at'))}
@@ -114,3 +125,10 @@ export const TripFields = ({ form, isNew = false, onSave }: TripFieldsProps) => 
     </>
   );
 };
+
+const useStyles = themedStyles(({ space }) => ({
+  unit: { gap: space.lg },
+  abreast: { flexDirection: 'row' },
+  plate: { flex: 5 },
+  trailer: { flex: 3 },
+}));

@@ -1,4 +1,4 @@
-import { isBackdated, syncedLate, voidProblem, type TripEvent } from '@outgate/domain';
+import { isBackdated, sealDiffers, syncedLate, voidProblem, type TripEvent } from '@outgate/domain';
 import { memo } from 'react';
 import { Button } from '../../../components/Button';
 import { useNow } from '../../yard/useNow';
@@ -13,16 +13,19 @@ import { TimelineRow } from './TimelineRow';
 interface EventRowProps {
   event: TripEvent;
   name: string;
+  hiddenSeal: string | null;
   last: boolean;
   onVoid: (event: TripEvent) => void;
 }
 
 /** A stored event. "Void" is offered for as long as this person may void it. */
-export const EventRow = memo(({ event, name, last, onVoid }: EventRowProps) => {
+export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRowProps) => {
   const { user } = useYard();
   const moment = useMomentText();
   const voidable = useNow((now) => !event.voided && !voidProblem(user, event, now));
   const { icon, tone } = eventLook(event.type_key);
+  // Its author still sees it while they can void it, to catch a slip of the thumb.
+  const hidesSeal = hiddenSeal && !voidable && !sealDiffers(hiddenSeal, event.seal_no ?? '');
 
   return (
     <TimelineRow
@@ -46,7 +49,7 @@ export const EventRow = memo(({ event, name, last, onVoid }: EventRowProps) => {
         )
       }
     >
-      <EventDetails {...event} />
+      <EventDetails {...event} seal_no={hidesSeal ? 'hidden until departure' : event.seal_no} />
       <PhotoStrip of={name} photos={event.photo_paths.map((path) => ({ path }))} />
       {isBackdated(event) && (
         <Remark mark="Backdated" tone="note" text={`· entered ${moment(event.captured_at)}`} />

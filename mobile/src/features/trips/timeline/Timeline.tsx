@@ -1,4 +1,10 @@
-import { eventName, type TripEvent, type TripRecord } from '@outgate/domain';
+import {
+  eventName,
+  sealHiddenFrom,
+  type Trip,
+  type TripEvent,
+  type TripRecord,
+} from '@outgate/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,6 +16,7 @@ import { Section } from '../../../components/Section';
 import { Skeleton } from '../../../components/Skeleton';
 import { Txt } from '../../../components/Txt';
 import { useQueuedEvents } from '../../sync/queuedEvents';
+import { useYard } from '../../yard/useYard';
 import { useYardSetup } from '../../yard/useYardSetup';
 import { ChangeRow } from './ChangeRow';
 import { EventRow } from './EventRow';
@@ -21,14 +28,15 @@ import { VoidDialog } from './VoidDialog';
 const FIRST_ROWS = 10;
 
 interface TimelineProps {
-  tripId: string;
+  trip: Trip;
   read: UseQueryResult<TripRecord>;
 }
 
 /** Everything that has happened to a trip, oldest first. */
-export const Timeline = ({ tripId, read }: TimelineProps) => {
+export const Timeline = ({ trip, read }: TimelineProps) => {
   const record = read.data;
-  const entries = timelineEntries(record, useQueuedEvents(tripId));
+  const entries = timelineEntries(record, useQueuedEvents(trip.id));
+  const hiddenSeal = sealHiddenFrom(useYard().user, trip);
   const types = useYardSetup().data?.event_types;
   const [voiding, setVoiding] = useState<TripEvent | null>(null);
 
@@ -40,7 +48,16 @@ export const Timeline = ({ tripId, read }: TimelineProps) => {
     }
     const { event } = entry;
     const name = eventName(event.type_key, types);
-    return <EventRow key={event.id} event={event} name={name} last={last} onVoid={setVoiding} />;
+    return (
+      <EventRow
+        key={event.id}
+        event={event}
+        name={name}
+        hiddenSeal={hiddenSeal}
+        last={last}
+        onVoid={setVoiding}
+      />
+    );
   });
 
   return (
