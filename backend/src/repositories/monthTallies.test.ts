@@ -4,7 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 import { playStory, tripStory } from '../../test/randomHistory.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { accepted, eventFor, testYard } from '../../test/testTrips.ts';
-import { prepareReports } from '../services/reports.ts';
+import { prepareReports } from '../services/monthTallies.ts';
 import { listEventTypes } from './eventTypes.ts';
 import { findSettledMonths, keepMonth } from './monthTallies.ts';
 import { listThresholds } from './thresholds.ts';

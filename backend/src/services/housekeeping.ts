@@ -4,7 +4,7 @@ import type { Parts } from '../core/parts.ts';
 import { deleteExpiredSessions } from '../repositories/sessions.ts';
 import { deleteCodesIssuedBy } from '../repositories/signInCodes.ts';
 import { deleteExpiredGrants } from '../repositories/signInGrants.ts';
-import { prepareReports } from './reports.ts';
+import { prepareReports } from './monthTallies.ts';
 import { countedSince } from './signIn/limits.ts';
 
 export const clearExpired = async ({ pool, clock }: Parts) => {

@@ -15,7 +15,7 @@ interface IconProps {
 
 /**
  * A decorative glyph, which screen readers skip. Ionicons' own component has no size until its font
- * has loaded, and costs three times as much to draw.
+ * has loaded, so each would need a view around it, and be drawn twice.
  */
 export const Icon = memo(({ name, size = 20, tone = 'main' }: IconProps) => (
   <Text
