@@ -6,6 +6,7 @@ import { invalidInput } from '../refusal.ts';
 import { requireRightToRecord } from '../roles.ts';
 import { limitFor } from '../stages.ts';
 import { statusesAccepting, stepOf } from '../statuses.ts';
+import { setterOf } from '../timeline.ts';
 import { requireStatus, requireVersion } from './guards.ts';
 import { newEvent } from './newEvent.ts';
 import { write, type CommandContext, type EventOutcome } from './outcome.ts';
@@ -41,8 +42,10 @@ export const addEvent = (
 
   const captured_at = notAfter(head.captured_at, context.now);
   const details = checkedDetails(captured_at);
+  // The trip's summary leaves out a voided assignment, but nothing can have come before it.
+  const assigned_at = setterOf(events, 'assigned')?.occurred_at ?? null;
   const occurred_at = settleTime('occurred_at', head.occurred_at, {
-    earliest: earliestTimeFor(trip, type_key, captured_at),
+    earliest: earliestTimeFor({ ...trip, assigned_at }, type_key, captured_at),
     latest: captured_at,
     timezone: context.timezone,
   });

@@ -65,6 +65,18 @@ test('voiding the assignment changes no status or clock, and a trip can still re
   expect(trip.trip).toMatchObject({ status: 'assigned', status_since: minute(0) });
 });
 
+test('nothing can be dated before the assignment, even once that is voided', () => {
+  const trip = tripUnderTest().at(30);
+  trip.void({ id: 'assignment' });
+  const arrival = trip.add('arrival');
+  const early = () => trip.add('note', { captured_at: minute(10), occurred_at: minute(-60) });
+  expect(refusalOf(early)).toMatch('Time cannot be before the previous step');
+
+  trip.cancel();
+  trip.void(arrival);
+  expect(refusalOf(early)).toMatch('Time cannot be before the previous step');
+});
+
 test('a cancelled trip stays cancelled', () => {
   const trip = tripUnderTest();
   const arrival = trip.add('arrival');
