@@ -43,12 +43,9 @@ export const tallyByMonth = async ({ pool }: Pick<Parts, 'pool'>, scope: CenterP
 export const prepareReports = async (parts: Pick<Parts, 'pool' | 'clock'>) => {
   const now = parts.clock.now().toISOString();
   for (const center of await listCenters(parts.pool)) {
-    const to = localDay(now, center.timezone);
-    await tallyByMonth(parts, {
-      center,
-      now,
-      from: monthOf(addDays(to, -LIMITS.reportDays)).from,
-      to,
-    });
+    const today = localDay(now, center.timezone);
+    const { from } = monthOf(addDays(today, -LIMITS.reportDays));
+    const to = addDays(monthOf(today).from, -1);
+    await tallyByMonth(parts, { center, now, from, to });
   }
 };
