@@ -1,4 +1,4 @@
-import { isServerWritten, mayRecord, type EventType, type Role } from '@outgate/domain';
+import { eventName, isServerWritten, mayRecord, type EventType, type Role } from '@outgate/domain';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
 import { EventForm } from '../../features/events/EventForm';
@@ -9,7 +9,9 @@ import { useYard } from '../../features/yard/useYard';
 import { useYardSetup } from '../../features/yard/useYardSetup';
 import type { ScreenProps } from '../../navigation/routes';
 
-const TITLES = new Map(Object.entries({ ...MOVE_LABELS, seal_replaced: 'Seal replaced' }));
+const TITLES = new Map(
+  Object.entries({ ...MOVE_LABELS, seal_replaced: eventName('seal_replaced') }),
+);
 
 const hasForm = (role: Role, typeKey: string, types: EventType[]) =>
   types.some(({ key }) => key === typeKey) && !isServerWritten(typeKey) && mayRecord(role, typeKey);
