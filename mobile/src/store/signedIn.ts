@@ -1,4 +1,4 @@
-import type { Identity } from '@outgate/domain';
+import type { Identity, Instant } from '@outgate/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
@@ -10,7 +10,9 @@ const IDENTITY_KEY = 'outgate.identity';
 
 export interface SignedInSession extends Identity {
   token: string;
-  /** The center picked, for a person who has several. */
+  /** Unknown for a session that the first release stored. */
+  expires_at?: Instant;
+  /** The center that the person works in now, unless they have yet to pick one. */
   centerId: string | null;
 }
 
@@ -23,7 +25,14 @@ interface SignedIn {
 
 export const useSignedIn = create<SignedIn>(() => ({ session: undefined, endedBy: null }));
 
-/** The center that a person works in now, unless they have yet to pick one. */
+/** Who is signed in, for what is also shown to a person with no center. */
+export const useSession = () => {
+  const session = useSignedIn((state) => state.session);
+  if (!session) throw new Error('useSession needs a signed-in person');
+  return session;
+};
+
+/** A person's only center, or else the one that they picked. */
 export const centerOf = ({ centers, centerId }: SignedInSession) =>
   centers.length === 1 ? centers[0] : centers.find(({ id }) => id === centerId);
 
@@ -61,7 +70,10 @@ const amendSession = (fields: Partial<SignedInSession>) => {
 
 /** Takes in what the server now says of the person whose token this is. */
 export const refreshIdentity = (token: string, { user, centers }: Identity) => {
-  if (useSignedIn.getState().session?.token === token) amendSession({ user, centers });
+  const { session } = useSignedIn.getState();
+  if (session?.token !== token) return;
+  // They stay where they are working, whichever centers they gain or get back.
+  amendSession({ user, centers, centerId: centerOf(session)?.id ?? null });
 };
 
 export const chooseCenter = (centerId: string) => amendSession({ centerId });

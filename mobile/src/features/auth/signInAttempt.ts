@@ -41,13 +41,11 @@ const redeem = async (api: Api, link: string) => {
   if (attempt?.state !== answer.get('state')) return;
 
   await secureStorage.removeItem(ATTEMPT_KEY);
-  const { token, user, centers } = await api.openSession({
+  const session = await api.openSession({
     grant: answer.get('grant') ?? '',
     code_verifier: attempt.verifier,
   });
-  // Remembering an only center keeps the picker away if the person is given another mid-shift.
-  const centerId = (centers.length === 1 && centers[0]?.id) || null;
-  await beginSession({ token, user, centers, centerId });
+  await beginSession({ ...session, centerId: null });
 };
 
 const inTurn = takingTurns();
