@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { makingRoom } from './deviceStorage';
 import type { PhotoShelf } from './PhotoShelf';
 
 // An update can move the documents folder, so a photo's address is worked out afresh each time.
@@ -10,7 +11,7 @@ export const queuedPhotos: PhotoShelf = {
   keep: async (id, draftUri) => {
     folder().create({ idempotent: true, intermediates: true });
     // A copy, so that the form still has its photo if the save fails after this.
-    await new File(draftUri).copy(fileOf(id), { overwrite: true });
+    await makingRoom(async () => new File(draftUri).copy(fileOf(id), { overwrite: true }));
   },
   open: async (id) => {
     const file = fileOf(id);

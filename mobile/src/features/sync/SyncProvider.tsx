@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Api } from '../../api/Api';
 import { useApi } from '../../api/ApiContext';
 import { toast } from '../../components/toasts';
 import { now } from '../../services/clock';
 import { watchForeground } from '../../services/connectivity';
+import { deviceStorage } from '../../services/deviceStorage';
 import { watchOtherTabs } from '../../services/otherTabs';
 import { queuedPhotos } from '../../services/queuedPhotos';
 import { secureStorage } from '../../services/secureStorage';
@@ -30,7 +30,7 @@ const announceFailure = ({ type_label, trip, last_error, center_id }: PendingOp)
 const queueOnDevice = (api: Api) =>
   createQueue({
     api,
-    storage: AsyncStorage,
+    storage: deviceStorage,
     vault: secureStorage,
     photos: queuedPhotos,
     now,

@@ -1,16 +1,19 @@
+import { isOpen, msBetween, type Instant, type Trip } from '@outgate/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
+import { now } from '../../services/clock';
+import { READS_KEY } from '../../services/deviceStorage';
 import { useSignedIn } from '../../store/signedIn';
 
-const READS_KEY = 'outgate.reads';
 /** Raise it when a saved read changes shape: what was saved is then dropped and read again. */
 const READS_FORMAT = 1;
 /** Android reads back at most 2 MB a key, and has 6 MB in all, which the queue needs more. */
-const MOST_CHARACTERS = 1_800_000;
+const MOST_BYTES = 1_800_000;
+const FEWEST_BYTES = 50_000;
 const MOST_TIMELINES = 40;
 /** Whatever changed a read is also changing the screen, which goes first. */
 const DRAWING_MS = 300;
@@ -21,24 +24,53 @@ type SavedRead = PersistedClient['clientState']['queries'][number];
 
 const need = ({ queryKey }: SavedRead) => SAVED.indexOf(queryKey[0]);
 
-const whatFits = (reads: SavedRead[]) => {
-  let room = MOST_CHARACTERS;
+const bytesOf = (value: unknown) => new TextEncoder().encode(JSON.stringify(value)).length;
+
+/** Units inside come first, then assigned trips by how near their time is, then departed ones. */
+const distanceFromGate = ({ status, planned_load_at }: Trip, time: Instant) => {
+  if (status === 'assigned') return Math.abs(msBetween(time, planned_load_at));
+  return isOpen(status) ? -1 : Number.MAX_SAFE_INTEGER;
+};
+
+/** A Board cut down to the trips that the gate is likeliest to need. */
+const boardWithin = (room: number, board: SavedRead): SavedRead => {
+  const time = now();
+  const holding = (data: Trip[]) => ({ ...board, state: { ...board.state, data } });
+  let left = room - bytesOf(holding([]));
+  return holding(
+    (board.state.data as Trip[])
+      .map((trip) => ({ trip, distance: distanceFromGate(trip, time) }))
+      .sort((a, b) => a.distance - b.distance)
+      .map(({ trip }) => trip)
+      .filter((trip) => left > 0 && (left -= bytesOf([trip])) > 0),
+  );
+};
+
+const whatFits = (reads: SavedRead[], room: number) => {
+  const kept: SavedRead[] = [];
   let timelines = 0;
-  return reads
-    .sort((a, b) => need(a) - need(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((read) => {
-      if (read.queryKey[0] === 'record' && ++timelines > MOST_TIMELINES) return false;
-      const size = JSON.stringify(read).length;
-      if (size > room) return false;
+  reads.sort((a, b) => need(a) - need(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  for (const read of reads) {
+    const [kind] = read.queryKey;
+    if (kind === 'record' && ++timelines > MOST_TIMELINES) break;
+    const size = bytesOf(read);
+    if (size <= room) {
+      kept.push(read);
       room -= size;
-      return true;
-    });
+    } else if (kind === 'board') return [...kept, boardWithin(room, read)];
+  }
+  return kept;
 };
 
 /** A read whose last refresh failed is saved as what it last held. */
 const lastGood = (read: SavedRead): SavedRead => ({
   ...read,
   state: { ...read.state, status: 'success', error: null, fetchFailureReason: null },
+});
+
+const cutTo = (room: number, { clientState, ...stamp }: PersistedClient): PersistedClient => ({
+  ...stamp,
+  clientState: { ...clientState, queries: whatFits(clientState.queries.map(lastGood), room) },
 });
 
 export const forgetSavedReads = () => AsyncStorage.removeItem(READS_KEY);
@@ -66,10 +98,14 @@ export const savedReadsOf = (
         }
       },
     },
-    serialize: async ({ clientState, ...stamp }) => {
+    serialize: async (reads) => {
       await new Promise((resume) => setTimeout(resume, DRAWING_MS));
-      const queries = whatFits(clientState.queries.map(lastGood));
-      return JSON.stringify({ ...stamp, clientState: { ...clientState, queries } });
+      return JSON.stringify(cutTo(MOST_BYTES, reads));
+    },
+    // Storage that is nearly full may still have room for half as much.
+    retry: ({ persistedClient, errorCount }) => {
+      const room = MOST_BYTES / 2 ** errorCount;
+      return room < FEWEST_BYTES ? undefined : cutTo(room, persistedClient);
     },
   }),
 });

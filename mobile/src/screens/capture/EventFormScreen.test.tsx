@@ -104,11 +104,12 @@ test('with storage full the form says so and keeps everything, and saves once th
   const { added, recorded } = await openForm('arrival');
   await type('Seal number', 'S-77');
   await takePhoto();
-  jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('No space left on device'));
+  const copy = jest.spyOn(File.prototype, 'copy').mockRejectedValue(new Error('No space left'));
   await press('Save');
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect([screen.queryByText('Saved'), added()]).toEqual([null, []]);
 
+  copy.mockRestore();
   await press('Save');
   expect((await recorded()).event).toMatchObject({
     seal_no: 'S-77',

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** Where cached reads are saved. They are by far the largest item, and can be fetched again. */
+export const READS_KEY = 'outgate.reads';
+
+/** Runs a write. If it fails, as on full storage, drops the saved reads and tries once more. */
+export const makingRoom = (write: () => Promise<void>) =>
+  write().catch(async () => {
+    await AsyncStorage.removeItem(READS_KEY);
+    await write();
+  });
+
+/** AsyncStorage, for what cannot be fetched again. */
+export const deviceStorage = {
+  ...AsyncStorage,
+  setItem: (key: string, value: string) => makingRoom(() => AsyncStorage.setItem(key, value)),
+};
