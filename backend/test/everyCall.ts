@@ -72,6 +72,7 @@ const tripList = () => {
 /** Every call that needs a session: who may make it, and an example that succeeds. */
 export const CALLS: Record<string, Call> = {
   'GET /me': aboutCaller,
+  'GET /time-zones': aboutCaller,
   'DELETE /auth/session': aboutCaller,
 
   'GET /board': readsCenter(ROLES),

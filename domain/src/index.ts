@@ -34,5 +34,6 @@ export * from './text.ts';
 export * from './time.ts';
 export { inTimelineOrder } from './timeline.ts';
 export * from './timeText.ts';
+export * from './timeZones.ts';
 export * from './tripImport.ts';
 export * from './tripLink.ts';

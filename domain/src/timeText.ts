@@ -1,40 +1,16 @@
 import type { Day, Instant } from './model.ts';
 import { countText } from './text.ts';
+import { wallClockAt } from './timeZones.ts';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
-// Making a formatter costs a hundred times more than using one.
-const formatters = new Map<string, Intl.DateTimeFormat>();
-
-const wallClock = (instant: Instant, timeZone: string) => {
-  const formatter =
-    formatters.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
-  formatters.set(timeZone, formatter);
-  const parts = formatter.formatToParts(new Date(instant));
-  return Object.fromEntries(parts.map(({ type, value }) => [type, value]));
-};
-
 /** The day that it is in a zone at an instant. */
-export const localDay = (instant: Instant, timezone: string): Day => {
-  const { year, month, day } = wallClock(instant, timezone);
-  return `${year}-${month}-${day}`;
-};
+export const localDay = (instant: Instant, timezone: string): Day =>
+  wallClockAt(instant, timezone).slice(0, 10);
 
 /** `14:05` */
-export const clockText = (instant: Instant, timezone: string) => {
-  const { hour, minute } = wallClock(instant, timezone);
-  // Hermes on Android can count the hours from 1 to 24.
-  return `${hour === '24' ? '00' : hour}:${minute}`;
-};
+export const clockText = (instant: Instant, timezone: string) =>
+  wallClockAt(instant, timezone).slice(11);
 
 /** `7 Jan` */
 export const shortDayText = (day: Day) =>

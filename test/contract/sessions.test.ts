@@ -32,6 +32,15 @@ contract('sessions and streams', {
     );
   },
 
+  async 'a person is told the clock changes of their centers'({ agent, center }) {
+    const tables = await agent.timeZones();
+    expect(Object.keys(tables)).toEqual([center.timezone]);
+    expect(tables[center.timezone].at(-1)).toEqual({
+      at: '2022-10-30T07:00:00.000Z',
+      offset_minutes: -360,
+    });
+  },
+
   async 'an unknown grant opens none'({ api }) {
     const attempt = api.openSession({ grant: 'unknown', code_verifier: 'unknown' });
     expect(await refusalOf(attempt)).toBe('401 Sign-in failed, try again');

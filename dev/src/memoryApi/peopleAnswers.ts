@@ -7,6 +7,7 @@ import {
   requireRightToEdit,
   requireSupervision,
   requireSupervisorKept,
+  timeZoneTablesOf,
   type AdminLogEntry,
   type User,
 } from '@outgate/domain';
@@ -48,6 +49,8 @@ export const endSessions = ({ sessions }: Records, userId?: string) => {
 
 export const peopleAnswers = {
   me: ({ caller }) => caller,
+
+  timeZones: ({ records, caller }) => timeZoneTablesOf(caller.centers, records.now()),
 
   closeSession: ({ records, token }) => void records.sessions.delete(token),
 

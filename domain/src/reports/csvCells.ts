@@ -1,6 +1,6 @@
 import type { Instant } from '../model.ts';
 import { DAY, MINUTE, instantAt } from '../time.ts';
-import { clockText, localDay } from '../timeText.ts';
+import { utcOffsetAt } from '../timeZones.ts';
 
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 
@@ -19,12 +19,6 @@ const NUMBER_OR_DATE =
 export const spreadsheetsMisread = (text: string) =>
   NUMBER_OR_DATE.test(text) && !PLAIN_NUMBER.test(text);
 
-const offsetAt = (epochMs: number, timezone: string) => {
-  const minute = epochMs - (epochMs % MINUTE);
-  const instant = instantAt(minute);
-  return Date.parse(`${localDay(instant, timezone)}T${clockText(instant, timezone)}Z`) - minute;
-};
-
 /**
  * Writes instants as `2027-01-07 14:05:09` on a zone's clock, which spreadsheets read as a time.
  * Asking Intl is slow, so it is asked once about each day, unless the clocks change on that day.
@@ -36,13 +30,14 @@ export const timeCellsIn = (timezone: string) => {
     const time = Date.parse(instant);
     const midnight = time - (time % DAY);
     if (!steadyOffsets.has(midnight)) {
-      const offset = offsetAt(midnight, timezone);
+      const offset = utcOffsetAt(midnight, timezone);
       steadyOffsets.set(
         midnight,
-        offset === offsetAt(midnight + DAY, timezone) ? offset : undefined,
+        offset === utcOffsetAt(midnight + DAY, timezone) ? offset : undefined,
       );
     }
-    const local = instantAt(time + (steadyOffsets.get(midnight) ?? offsetAt(time, timezone)));
+    const ahead = steadyOffsets.get(midnight) ?? utcOffsetAt(time, timezone);
+    const local = instantAt(time + ahead * MINUTE);
     return `${local.slice(0, 10)} ${local.slice(11, 19)}`;
   };
 };

@@ -12,6 +12,7 @@ import type {
   Report,
   Session,
   Threshold,
+  TimeZoneTables,
   Trip,
   TripEvent,
   TripRecord,
@@ -52,6 +53,7 @@ export interface Api {
 
 export interface YardApi {
   me: () => Promise<Identity>;
+  timeZones: () => Promise<TimeZoneTables>;
   closeSession: () => Promise<void>;
 
   board: (centerId: string) => Promise<Trip[]>;

@@ -35,6 +35,7 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
 
   return {
     me: () => get('/me'),
+    timeZones: () => get('/time-zones'),
     closeSession: () => remove('/auth/session'),
 
     board: async (center) => (await get<{ trips: Trip[] }>('/board', { center })).trips,

@@ -1,3 +1,4 @@
+import { timeZoneTablesOf } from '@outgate/domain';
 import { sessionRequestSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { bearerToken } from '../../middlewares/session.ts';
@@ -9,6 +10,11 @@ import { centerShape, userShape } from './setupShapes.ts';
 const identityShape = z.object({ user: userShape, centers: z.array(centerShape) });
 
 const sessionShape = identityShape.extend({ token: z.string(), expires_at: z.iso.datetime() });
+
+const timeZonesShape = z.record(
+  z.string(),
+  z.array(z.object({ at: z.iso.datetime(), offset_minutes: z.int() })),
+);
 
 /** The one call that needs no session. */
 export const grantRoutes: Routes = async (app) => {
@@ -34,6 +40,19 @@ export const sessionRoutes: Routes = async (app) => {
     { schema: { summary: 'The caller and their centers', response } },
     ({ caller }) => ({
       data: caller,
+    }),
+  );
+
+  app.get(
+    '/time-zones',
+    {
+      schema: {
+        summary: 'The clock changes of the caller’s centers, by time zone',
+        response: { 200: dataOf(timeZonesShape) },
+      },
+    },
+    ({ caller }) => ({
+      data: timeZoneTablesOf(caller.centers, app.parts.clock.now().toISOString()),
     }),
   );
 

@@ -1,4 +1,13 @@
-import { dayAndClockText, dayText, localDay, minuteOf } from '@outgate/domain';
+import {
+  MINUTE,
+  dayAndClockText,
+  dayText,
+  instantAt,
+  instantShowing,
+  localDay,
+  minuteOf,
+  utcOffsetAt,
+} from '@outgate/domain';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
@@ -6,6 +15,14 @@ import { now } from '../../services/clock';
 import { useTheme } from '../../theme/useTheme';
 import { PickerButton } from './PickerButton';
 import type { MomentPickerProps } from './pickers';
+
+/** `GMT-0600`, which both systems read without their own zone data. */
+const fixedZone = (offset: number) => {
+  const digits = instantAt(Math.abs(offset) * MINUTE)
+    .slice(11, 16)
+    .replace(':', '');
+  return offset === 0 ? 'UTC' : `GMT${offset < 0 ? '-' : '+'}${digits}`;
+};
 
 /** The phone's own date and time picker: wheels beneath the field on iOS, dialogs on Android. */
 export const MomentPicker = ({
@@ -19,28 +36,34 @@ export const MomentPicker = ({
   ...button
 }: MomentPickerProps) => {
   const { dark } = useTheme();
-  const [openedAt, setOpenedAt] = useState<Date | null>(null);
-  const pick = (moment: Date) => onValueChange(minuteOf(moment.toISOString()));
+  const [openedAt, setOpenedAt] = useState<string | null>(null);
 
-  const askAndroid = (part: 'date' | 'time', from: Date, then: (moment: Date) => void) =>
-    DateTimePickerAndroid.open({
-      mode: part,
-      value: from,
-      is24Hour: true,
-      timeZoneName: timezone,
-      onValueChange: (_, moment) => then(moment),
-    });
+  /** A picker stays at the offset that it starts from, so what it shows is read as a wall clock. */
+  const pickingFrom = (start: string, then: (instant: string) => void) => {
+    const offset = utcOffsetAt(Date.parse(start), timezone);
+    return {
+      value: new Date(start),
+      timeZoneName: fixedZone(offset),
+      onValueChange: (_: unknown, moment: Date) => {
+        const shown = instantAt(moment.getTime() + offset * MINUTE).slice(0, 16);
+        then(instantShowing(shown, timezone, now()));
+      },
+    };
+  };
+
+  const askAndroid = (part: 'date' | 'time', from: string, then: (instant: string) => void) =>
+    DateTimePickerAndroid.open({ mode: part, is24Hour: true, ...pickingFrom(from, then) });
 
   const press = () => {
-    const present = new Date(startAt ?? now());
+    const present = startAt ?? now();
     if (Platform.OS === 'android') {
-      askAndroid('date', value ? new Date(value) : present, (day) =>
-        mode === 'date' ? pick(day) : askAndroid('time', day, pick),
+      askAndroid('date', value || present, (day) =>
+        mode === 'date' ? onValueChange(day) : askAndroid('time', day, onValueChange),
       );
       return;
     }
     // Wheels report only a turn, so what they open on has to count as chosen.
-    if (!openedAt && !value && !emptyIsNow) pick(present);
+    if (!openedAt && !value && !emptyIsNow) onValueChange(minuteOf(present));
     setOpenedAt(openedAt ? null : present);
   };
 
@@ -61,10 +84,8 @@ export const MomentPicker = ({
         <DateTimePicker
           mode={mode}
           display="spinner"
-          value={value ? new Date(value) : openedAt}
-          timeZoneName={timezone}
           themeVariant={dark ? 'dark' : 'light'}
-          onValueChange={(_, moment) => pick(moment)}
+          {...pickingFrom(value || openedAt, onValueChange)}
         />
       )}
     </>

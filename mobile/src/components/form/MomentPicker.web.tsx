@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz/date';
+import { instantShowing, wallClockAt } from '@outgate/domain';
 import { useState, type CSSProperties } from 'react';
 import { now } from '../../services/clock';
 import type { Theme } from '../../theme/theme';
@@ -12,11 +12,6 @@ import type { MomentPickerProps } from './pickers';
 const INPUTS = {
   date: { type: 'date', max: '9999-12-31' },
   datetime: { type: 'datetime-local', max: '9999-12-31T23:59' },
-};
-
-const instantOf = (wallClock: string, timezone: string): string => {
-  const [year = 0, month = 1, day = 1, hour = 12, minute = 0] = wallClock.split(/\D/).map(Number);
-  return new Date(+new TZDate(year, month - 1, day, hour, minute, timezone)).toISOString();
 };
 
 /** The browser's own date input, read and written as the wall clock of `timezone`. */
@@ -38,7 +33,9 @@ export const MomentPicker = ({
   const focused = draft !== null;
 
   const wallClock = (instant: string) =>
-    new TZDate(instant, timezone).toISOString().slice(0, INPUTS[mode].max.length);
+    wallClockAt(instant, timezone).slice(0, INPUTS[mode].max.length);
+  const instantOf = (typed: string) =>
+    instantShowing(mode === 'date' ? `${typed}T12:00` : typed, timezone, now());
   const held = value ? wallClock(value) : '';
   const vacant = value === null && !focused;
   const blankIn = ({ validity }: HTMLInputElement) => (emptyIsNow && validity.badInput ? '' : null);
@@ -57,7 +54,7 @@ export const MomentPicker = ({
         }}
         onChange={({ target }) => {
           if (focused) setDraft(target.value);
-          onValueChange(target.value ? instantOf(target.value, timezone) : blankIn(target));
+          onValueChange(target.value ? instantOf(target.value) : blankIn(target));
         }}
         style={inputStyle(theme, vacant)}
       />

@@ -33,17 +33,21 @@ const savedValue = async () => {
   return save.mock.lastCall[0].value;
 };
 
-/** Answers each picker that the phone shows in turn, and returns how each was set up. */
+/** Answers the picker that the phone shows, and returns how it was set up. */
+const answerPicker = (answerTo) => {
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType('DateTimePicker').props
+      : jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
+  act(() => void picker.onValueChange({}, answerTo(picker.value)));
+  return picker;
+};
+
 const pick = async (...instants) => {
   await press('Field');
-  return (Platform.OS === 'ios' ? instants.slice(-1) : instants).map((instant) => {
-    const picker =
-      Platform.OS === 'ios'
-        ? screen.UNSAFE_getByType('DateTimePicker').props
-        : jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
-    act(() => void picker.onValueChange({}, new Date(instant)));
-    return picker;
-  });
+  return (Platform.OS === 'ios' ? instants.slice(-1) : instants).map((instant) =>
+    answerPicker(() => new Date(instant)),
+  );
 };
 
 beforeEach(() => jest.clearAllMocks());
@@ -94,17 +98,26 @@ describe('DateTimeField', () => {
       Platform.OS === 'ios' ? ['datetime'] : ['date', 'time'],
     );
     for (const { timeZoneName, minimumDate, maximumDate } of pickers) {
-      expect([timeZoneName, minimumDate, maximumDate]).toEqual([
-        'America/Mexico_City',
-        undefined,
-        undefined,
-      ]);
+      expect([timeZoneName, minimumDate, maximumDate]).toEqual(['GMT-0600', undefined, undefined]);
     }
     expect(screen.getByText('10 Jan 2027, 23:50')).toBeVisible();
     expect(await savedValue()).toBe('2027-01-11T05:50:00.000Z');
 
     await press('Reset to now');
     expect(await savedValue()).toBeNull();
+  });
+
+  it('keeps the time that was shown when the day picked is past a clock change', async () => {
+    const noon = '2027-03-13T19:00:00.000Z';
+    render(<OneFieldForm as={DateTimeField} value={noon} timezone="America/Ciudad_Juarez" />);
+
+    await press('Field');
+    const nextDay = () => new Date('2027-03-14T19:00:00Z');
+    answerPicker(nextDay);
+    if (Platform.OS === 'android') answerPicker((unchanged) => unchanged);
+
+    expect(screen.getByText('14 Mar 2027, 12:00')).toBeVisible();
+    expect(await savedValue()).toBe('2027-03-14T18:00:00.000Z');
   });
 
   it('stays at Now when the picker is only opened', async () => {

@@ -3,6 +3,7 @@ import type { Api, Contact } from '../../api/Api';
 import { correctClock, restoreClock } from '../../services/clock';
 import { useSignal } from '../../store/signal';
 import { endSession, followOtherTabs, restoreSession, useSignedIn } from '../../store/signedIn';
+import { restoreTimeZones } from '../../store/timeZones';
 
 const learnFrom = (contact: Contact) => {
   if (useSignal.getState().reachable !== contact.reached) {
@@ -16,7 +17,10 @@ const learnFrom = (contact: Contact) => {
 
 /** Restores the session, then learns from every call: the signal, the time, a session's end. */
 export const useServerContact = (api: Api) => {
-  useEffect(() => void Promise.allSettled([restoreClock()]).then(restoreSession), []);
+  useEffect(
+    () => void Promise.allSettled([restoreClock(), restoreTimeZones()]).then(restoreSession),
+    [],
+  );
   useEffect(() => followOtherTabs(), []);
   useEffect(() => api.observe(learnFrom), [api]);
 };

@@ -1,7 +1,9 @@
+import { HOUR } from '@outgate/domain';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScreenBannerContext } from '../../components/Screen';
 import { refreshIdentity } from '../../store/signedIn';
+import { keepTimeZones } from '../../store/timeZones';
 import { useSyncedTrips } from '../sync/useSyncedTrips';
 import { OfflineBanner } from './OfflineBanner';
 import { useBoard } from './useBoard';
@@ -20,7 +22,7 @@ const offlineBanner = <OfflineBanner />;
 
 /** Keeps what the gate needs current, whichever screen is open, in case the signal goes. */
 export const LiveYard = ({ token, children }: LiveYardProps) => {
-  const { api } = useYard();
+  const { api, centers } = useYard();
   useQuery({
     queryKey: yardKeys.identity,
     queryFn: async () => {
@@ -28,6 +30,15 @@ export const LiveYard = ({ token, children }: LiveYardProps) => {
       refreshIdentity(token, identity);
       return identity;
     },
+  });
+  useQuery({
+    queryKey: yardKeys.timeZones(centers.map(({ timezone }) => timezone)),
+    queryFn: async () => {
+      const tables = await api.timeZones();
+      await keepTimeZones(tables);
+      return tables;
+    },
+    refetchInterval: HOUR,
   });
   useBoard();
   useYardSetup();

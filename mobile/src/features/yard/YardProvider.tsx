@@ -6,6 +6,7 @@ import type { Api } from '../../api/Api';
 import { useApi } from '../../api/ApiContext';
 import { forgetSharedFiles } from '../../services/sharing';
 import { useSignedIn, type SignedInSession } from '../../store/signedIn';
+import { useTimeZones } from '../../store/timeZones';
 import { LiveYard } from './LiveYard';
 import { forgetSavedReads, savedReadsOf } from './savedReads';
 import { createTripCache } from './tripCache';
@@ -38,9 +39,10 @@ export const YardProvider = ({ session, center, children }: YardProviderProps) =
   const server = useApi();
   const [{ api, queries, tripCache, saved }] = useState(() => partsFor(server, session));
   const { token, user, centers } = session;
+  const timeZones = useTimeZones();
   const yard = useMemo(
-    () => ({ api, user, center, centers, tripCache }),
-    [api, user, center, centers, tripCache],
+    () => ({ api, user, center, centers, timeZones, tripCache }),
+    [api, user, center, centers, timeZones, tripCache],
   );
 
   useEffect(

@@ -1,4 +1,4 @@
-import type { Center, User } from '@outgate/domain';
+import type { Center, TimeZoneTables, User } from '@outgate/domain';
 import { createContext, use } from 'react';
 import type { YardApi } from '../../api/Api';
 import type { TripCache } from './tripCache';
@@ -9,6 +9,8 @@ export interface Yard {
   center: Center;
   /** Every center that the person works in. */
   centers: Center[];
+  /** Already loaded into the domain. They are here so that a new table redraws every time shown. */
+  timeZones: TimeZoneTables;
   tripCache: TripCache;
 }
 

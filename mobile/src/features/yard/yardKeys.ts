@@ -1,6 +1,7 @@
 /** Where the shared reads sit in the query cache. */
 export const yardKeys = {
   identity: ['identity'],
+  timeZones: (names: string[]) => ['timeZones', ...names],
   board: (centerId: string) => ['board', centerId],
   setup: (centerId: string) => ['setup', centerId],
   record: (tripId: string) => ['record', tripId],
