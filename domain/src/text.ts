@@ -5,8 +5,21 @@ export const countText = (count: number) => count.toLocaleString('en-US');
 export const countOf = (count: number, noun: string) =>
   `${countText(count)} ${noun}${count === 1 ? '' : 's'}`;
 
-/** What codes, plates and seals are compared by: case, spaces and hyphens are no difference. */
+/** What codes and plates are compared by: case, spaces and hyphens are no difference. */
 export const matchKey = (text: string) => text.toUpperCase().replace(/[\s\u2010-\u2015-]/g, '');
+
+export const lettersAndDigits = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, '');
+
+// Control codes, soft hyphens, zero-width spaces and direction marks. A NUL is left to be refused.
+const INVISIBLE =
+  /(?![\s\0])[\p{Cc}\xAD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u206F]|\uFEFF/gu;
+
+// Joiners shape emoji, Persian and Indic text. Among Latin, Greek and Cyrillic they do nothing.
+const IDLE_JOINERS = /(^|[\s!-\u052F])[\u200C\u200D]+(?=$|[\s!-\u052F])/g;
+
+/** Drops the unseen marks that text picks up in a chat, a PDF or a scanner. */
+export const withoutInvisibles = (text: string) =>
+  text.replace(INVISIBLE, '').replace(IDLE_JOINERS, '$1');
 
 export const tidyPlate = (text: string) => text.toUpperCase().replace(/\s/g, '');
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits.ts';
 import { invalidInput, type FieldProblems } from '../refusal.ts';
-import { textProblem } from '../text.ts';
+import { textProblem, withoutInvisibles } from '../text.ts';
 
 /** Refuses input with the first message for each field, in the order of its schema's fields. */
 export const refusalOver = ({ issues }: z.ZodError) => {
@@ -22,8 +22,11 @@ export const rule =
     if (message) context.addIssue({ code: 'custom', message });
   };
 
+/** Invisible marks are dropped unless they are all there is, so no field goes missing by it. */
 export const trimmedText = (label: string) =>
-  z.string({ error: requiredOr(label, 'must be text') }).trim();
+  z
+    .string({ error: requiredOr(label, 'must be text') })
+    .overwrite((text) => withoutInvisibles(text).trim() || text.trim());
 
 export const boundedText = (label: string, maxLength: number = LIMITS.nameLength) =>
   trimmedText(label)

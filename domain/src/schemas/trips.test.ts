@@ -51,6 +51,23 @@ test.each([
   expect(newTripSchema.safeParse({ ...typed, ...fields }).error.issues[0].message).toMatch(message);
 });
 
+test('invisible marks are dropped from every text', () => {
+  const pasted = (text) => `\u202A\u200B ${text.replace(/\w/, '$&\u00AD\u200D')}\u200C\u202C\x1D`;
+  const fields = ['code', 'destination', 'carrier', 'unit_plate', 'driver_name'];
+  const marked = Object.fromEntries(fields.map((field) => [field, pasted(typed[field])]));
+  expect(newTripSchema.parse({ ...typed, ...marked })).toEqual(newTripSchema.parse(typed));
+});
+
+test.each([
+  ['an emoji', '👩\u200D🔧 ❤\uFE0F\u200D🔥 1\uFE0F\u20E3'],
+  ['Persian', 'می\u200Cرود'],
+  ['Malayalam', 'അവന്\u200D'],
+  ['lines and tabs', 'a\tb\r\nc'],
+  ['nothing but a mark', '\u200B'],
+])('%s is kept whole', (_, destination) => {
+  expect(newTripSchema.parse({ ...typed, destination }).destination).toBe(destination);
+});
+
 test('limits count characters as people do', () => {
   expect(newTripSchema.safeParse({ ...typed, carrier: '🚚'.repeat(200) }).success).toBe(true);
 });
