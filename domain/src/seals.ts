@@ -1,18 +1,32 @@
 import type { Trip, TripEvent, User } from './model.ts';
 import { isOpen } from './statuses.ts';
-import { matchKey } from './text.ts';
+import { lettersAndDigits } from './text.ts';
 
 type Seals = Pick<Trip, 'seal_no' | 'expected_seal' | 'seal_mismatch'>;
 
-export const NO_SEALS: Seals = { seal_no: null, expected_seal: null, seal_mismatch: false };
+const NO_SEALS: Seals = { seal_no: null, expected_seal: null, seal_mismatch: false };
+
+// A handheld scanner's hyphen comes out as ß under a German layout.
+const sealKey = (seal: string) =>
+  lettersAndDigits(seal.normalize('NFKC').replaceAll('ß', '')).toUpperCase();
+
+/** A unit may carry several seals, which are read in any order. */
+const partsKey = (seals: string) => seals.split(/[,;/]/).map(sealKey).filter(Boolean).sort().join();
 
 /** Whether a unit is leaving with another seal than it should. With none on record, it is not. */
 export const sealDiffers = (expected: string | null, outgoing: string | null) =>
-  expected !== null && outgoing !== null && matchKey(expected) !== matchKey(outgoing);
+  expected !== null &&
+  outgoing !== null &&
+  sealKey(expected) !== sealKey(outgoing) &&
+  partsKey(expected) !== partsKey(outgoing);
 
 /** The seal that is kept from this person, who has to read it off the unit as it leaves. */
 export const sealHiddenFrom = ({ role }: Pick<User, 'role'>, trip: Trip) =>
   role === 'operations' && isOpen(trip.status) ? trip.expected_seal : null;
+
+/** An event's seal, for someone from whom `hidden` is kept. */
+export const sealAsShown = (seal: string | null, hidden: string | null) =>
+  seal && hidden && !sealDiffers(hidden, seal) ? 'hidden until departure' : seal;
 
 /** The seals of a unit in the yard, after one more event. From loading end on, one is expected. */
 export const sealsAfter = (
@@ -31,4 +45,22 @@ export const sealsAfter = (
     default:
       return seals;
   }
+};
+
+const enteredBefore = (a: TripEvent, b: TripEvent) =>
+  a.captured_at === b.captured_at ? a.revision < b.revision : a.captured_at < b.captured_at;
+
+/**
+ * A trip's seals, from its live events in timeline order. A replacement dated after the departure
+ * explains the outgoing seal only if it was entered first, as when the departure is backdated.
+ */
+export const sealsOf = (live: readonly TripEvent[]) => {
+  const departure = live.findLast(({ type_key }) => type_key === 'departure');
+  if (!departure) return live.reduce(sealsAfter, NO_SEALS);
+  const explains = (event: TripEvent) =>
+    event.type_key === 'seal_replaced' &&
+    enteredBefore(event, departure) &&
+    !sealDiffers(event.seal_no, departure.seal_no);
+  const inYard = live.filter((event, index) => index < live.indexOf(departure) || explains(event));
+  return [...inYard, departure].reduce(sealsAfter, NO_SEALS);
 };

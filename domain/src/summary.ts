@@ -1,6 +1,6 @@
 import type { SystemEventKey } from './eventTypes.ts';
 import type { TripEvent } from './model.ts';
-import { NO_SEALS, sealsAfter } from './seals.ts';
+import { sealsOf } from './seals.ts';
 import { exceeds, stageMinutes } from './stages.ts';
 import { STEPS, hasReached, type TripStatus } from './statuses.ts';
 import { setterOf } from './timeline.ts';
@@ -14,13 +14,6 @@ const dockOf = (events: readonly TripEvent[], status: TripStatus) => {
   const standing = events.filter((event) => !event.voided || event === loadingStart);
   const event = lastOf(standing, 'dock_assigned', 'loading_start');
   return { dock_id: event?.dock_id ?? null, dock_label: event?.dock_label ?? null };
-};
-
-const sealsOf = (live: readonly TripEvent[]) => {
-  // A replacement dated after the unit left does not explain the seal it left with.
-  const departure = lastOf(live, 'departure');
-  const inYard = departure ? live.slice(0, live.indexOf(departure) + 1) : live;
-  return inYard.reduce(sealsAfter, NO_SEALS);
 };
 
 /** What a trip's row says about its events, which come in timeline order. */
