@@ -34,22 +34,57 @@ export const amountProblem = (minor: number) => {
   return Number.isInteger(minor) ? undefined : 'Amount must be a whole number of cents';
 };
 
+/** What may stand beside an amount in each currency, besides its code. */
+const SIGNS: Record<Currency, string[]> = {
+  MXN: ['$', 'MX$', 'MEX$', 'M.N.', 'MN'],
+  USD: ['$', 'US$'],
+  CAD: ['$', 'C$', 'CA$'],
+  EUR: ['€'],
+  GBP: ['£'],
+  BRL: ['R$'],
+  COP: ['$', 'COL$'],
+  PEN: ['S/', 'S/.'],
+  GTQ: ['Q', 'Q.'],
+  INR: ['₹', 'RS', 'RS.'],
+};
+
+const signsOf = (currency: Currency) => [currency, ...SIGNS[currency]];
+
+const SIGNS_LONGEST_FIRST = CURRENCIES.flatMap(signsOf).sort((a, b) => b.length - a.length);
+
+/** Takes the signs and codes off both ends of an amount, each once. */
+const splitSigns = (typed: string, signs: string[] = []): { text: string; signs: string[] } => {
+  const text = typed.trim().toUpperCase();
+  const sign = SIGNS_LONGEST_FIRST.find((each) => text.startsWith(each) || text.endsWith(each));
+  if (!sign || signs.includes(sign)) return { text, signs };
+  const rest = text.startsWith(sign) ? text.slice(sign.length) : text.slice(0, -sign.length);
+  return splitSigns(rest, [...signs, sign]);
+};
+
 // Each captures the whole part and the decimals.
 const AMOUNT_SPELLINGS = [
   /^(\d*)(?:[.,](\d{0,2}))?$/, // 1250.00 or 1250,00
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/, // 1,250.00
   /^([1-9]\d?(?:,\d{2})+,\d{3})(?:\.(\d{0,2}))?$/, // 1,25,000.00, as in India
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/, // 1.250,00
-  /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d{0,2}))?$/, // 1 250,00
+  /^([1-9]\d{0,2}(?:[\s'’´]\d{3})+)(?:[.,](\d{0,2}))?$/, // 1 250,00 or 1'250.00
+  /^([1-9]\d{0,2}['’´]\d{3},\d{3})(?:\.(\d{0,2}))?$/, // 1'250,000.00, as in Mexico
+  /^([1-9]\d{0,2}['’´]\d{3}\.\d{3})(?:,(\d{0,2}))?$/, // 1'250.000,00, as in Colombia
 ];
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}\.\d{3}$/;
 
 export type AmountReading = { minor: number; problem?: never } | { minor?: never; problem: string };
 
-/** Reads an amount as people type it, without ever passing through a fraction. */
-export const readAmount = (typed: string): AmountReading => {
-  const text = typed.trim().replace(/^[$€£₹]\s*/, '');
+/**
+ * Reads an amount as people type it, without ever passing through a fraction. Given a currency, it
+ * refuses another's sign or code.
+ */
+export const readAmount = (typed: string, currency?: Currency): AmountReading => {
+  const { text, signs } = splitSigns(typed);
   if (!text) return { problem: 'Amount is required' };
+  const foreign = currency && signs.find((sign) => !signsOf(currency).includes(sign));
+  if (foreign)
+    return { problem: `Amount is in ${foreign}, but the currency chosen is ${currency}` };
   if (THOUSANDS_OR_DECIMALS.test(text)) {
     const choices = `${text.replace('.', '')} or ${text.slice(0, -1)}`;
     return { problem: `${text} is ambiguous. Type ${choices}` };
