@@ -4,7 +4,10 @@ import { searchTextFor, tripsNamedBy, tripsResembling } from './scanning.ts';
 import { tidyCode } from './text.ts';
 import { tripLink } from './tripLink.ts';
 
-const trip = (code, unit_plate, status = 'assigned') => ({ code, unit_plate, status });
+const trip = (code, unit_plate, status = 'assigned', day = '07') => {
+  const time = `2027-01-${day}T16:00:00.000Z`;
+  return { code, unit_plate, status, planned_load_at: time, status_since: time };
+};
 
 const yard = [
   trip('MTY-0900', 'ABC-123', 'departed'),
@@ -31,6 +34,12 @@ describe('finding the trip that a scan names', () => {
     ['a link under a German layout', 'outgateÖ--trip-MTZ-MTZß1044', 'MTY-1044'],
     ['a link under a French layout', "outgqteM!!trip!?TY!?TY)&à''", 'MTY-1044'],
     ['a link with Caps Lock on', 'OUTGATE://TRIP/mty/mty-1044', 'MTY-1044'],
+    ['a link after a scanner’s prefix', ']Q1outgate://trip/MTY/T-1042', 'T-1042'],
+    ['a code after a scanner’s prefix', ']C0T-1042', 'T-1042'],
+    ['a number after a scanner’s prefix', ']C01044', 'MTY-1044'],
+    ['a prefix under a Spanish layout', "+Q1outgateÑ--trip-MTY-MTY'1044", 'MTY-1044'],
+    ['a prefix under a French layout', "$A&outgqteM!!trip!?TY!?TY)&à''", 'MTY-1044'],
+    ['a link pasted with invisible marks', '\u200Eoutgate://trip/MTY/T-1042\u200B', 'T-1042'],
   ])('reads %s', (_, scan, code) => expect(codesFor(scan)).toEqual([code]));
 
   it.each([
@@ -46,8 +55,23 @@ describe('finding the trip that a scan names', () => {
     ['nothing', ''],
   ])('finds no trip for %s', (_, scan) => expect(codesFor(scan)).toEqual([]));
 
-  it('lists every match, open trips first', () => {
-    expect(codesFor('ABC-123')).toEqual(['T-1042', 'MTY-0900']);
+  it('lists every match, open trips first and then the latest', () => {
+    const trips = [...yard, trip('MTY-0950', 'ABC-123', 'cancelled', '08')];
+    expect(codesFor('ABC-123', trips)).toEqual(['T-1042', 'MTY-0950', 'MTY-0900']);
+  });
+
+  it.each(['outgate://trip/MTY/R1-12', "outgateÑ--trip-MTY-R1'12", 'r1 12'])(
+    'does not take %s for a code that is divided elsewhere',
+    (scan) => {
+      const other = trip('R11-2', 'AAA-111');
+      expect(codesFor(scan, [other])).toEqual([]);
+      expect(codesFor(scan, [other, trip('R1-12', 'BBB-222', 'cancelled')])).toEqual(['R1-12']);
+    },
+  );
+
+  it('takes a pass for no code but its own', () => {
+    const others = [trip('R1.12', 'AAA-111'), trip('R112', 'BBB-222')];
+    expect(codesFor('outgate://trip/MTY/R1-12', others)).toEqual([]);
   });
 
   it('tells look-alike codes apart by their QR code, and lists both when typed', () => {
@@ -78,6 +102,7 @@ it('offers trips that resemble what is being typed, from two characters on', () 
 
 it('asks the server only for what could be one of the center’s trips', () => {
   expect(searchTextFor('outgate://trip/MTY/T-7777', 'MTY')).toBe('T-7777');
+  expect(searchTextFor(']C0T-7777', 'MTY')).toBe('T-7777');
   expect(searchTextFor("t'7777", 'MTY')).toBe('t-7777');
   expect(searchTextFor('outgate://trip/GDL/T-7777', 'MTY')).toBeUndefined();
   expect(searchTextFor('http://a.example/1', 'MTY')).toBeUndefined();

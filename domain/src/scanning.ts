@@ -1,17 +1,31 @@
 import type { Trip } from './model.ts';
 import { isOpen } from './statuses.ts';
-import { byCount, tidyCode } from './text.ts';
+import { byCount, tidyCode, withoutInvisibles } from './text.ts';
+import { msBetween } from './time.ts';
 import { APP_SCHEME } from './tripLink.ts';
 
 export const NO_TRIP_FOR_CODE = 'No trip found for this code in your center';
 
-type Findable = Pick<Trip, 'code' | 'unit_plate' | 'status'>;
+type Findable = Pick<Trip, 'code' | 'unit_plate' | 'status' | 'status_since' | 'planned_load_at'>;
 
 /**
  * A handheld scanner presses the keys of a US keyboard. Under another layout its punctuation comes
  * out as other marks (`T-1042` as `T'1042`), so only letters and digits are compared.
  */
 const skeleton = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
+
+/** After how many letters and digits each mark stands: 2 in `R1-12`, and 3 in `R11-2`. */
+const dividers = (text: string) =>
+  Array.from(
+    text.matchAll(/[a-z0-9][^a-z0-9]+(?=[a-z0-9])/gi),
+    ({ index }) => skeleton(text.slice(0, index + 1)).length,
+  );
+
+/** Whether `text` is `whole`, but for marks that it changes or leaves out. */
+const spells = (text: string, whole: string) =>
+  skeleton(text) !== '' &&
+  skeleton(text) === skeleton(whole) &&
+  dividers(text).every((place) => dividers(whole).includes(place));
 
 const retype = (text: string, typed: string, meant: string) =>
   Array.from(text.toLowerCase(), (key) => meant[typed.indexOf(key)] ?? key).join('');
@@ -24,8 +38,11 @@ const spellingsOf = (text: string) => [
   ...(/ö/i.test(text) ? [retype(text, 'yz', 'zy')] : []),
 ];
 
-// Whatever marks stand for the colon and the slash.
-const LINK = new RegExp(`^${APP_SCHEME}.(.)\\1trip\\1(.+?)\\1(.+)$`, 'i');
+// A scanner may first name the kind of barcode, as in `]Q1`. Other layouts make the ] a + or a [.
+const SYMBOLOGY = /^[\]+[][a-z]\d/i;
+
+// Such a prefix under any layout, then whatever marks stand for the colon and the slash.
+const LINK = new RegExp(`^(?:.{3})?${APP_SCHEME}.(.)\\1trip\\1(.+?)\\1(.+)$`, 'i');
 
 const unescaped = (part: string) => {
   try {
@@ -37,17 +54,23 @@ const unescaped = (part: string) => {
 
 /** What a scan or a typed text asks for. A link to another center's trip asks for nothing. */
 const readScan = (scan: string, centerCode: string) => {
-  const spellings = spellingsOf(scan.trim());
-  const links = spellings.map((text) => LINK.exec(text)).filter((link) => link !== null);
-  if (links.length === 0) return { isLink: false, wanted: spellings };
+  const text = withoutInvisibles(scan).trim();
+  // A trip's own code may start as a prefix does.
+  const spellings = [...spellingsOf(text.replace(SYMBOLOGY, '')), text];
+  const links = spellings.map((each) => LINK.exec(each)).filter((link) => link !== null);
+  if (links.length === 0) return { kind: 'typed', wanted: spellings } as const;
   const wanted = links.flatMap(([, , center = '', code = '']) =>
     skeleton(unescaped(center)) === skeleton(centerCode) ? [unescaped(code)] : [],
   );
-  return { isLink: true, wanted };
+  return { kind: text.includes('://') ? 'link' : 'garbledLink', wanted } as const;
 };
 
-const openFirst = (a: Findable, b: Findable) =>
-  Number(isOpen(b.status)) - Number(isOpen(a.status)) || byCount(a.code, b.code);
+const latestFirst = (a: Findable, b: Findable) =>
+  msBetween(a.planned_load_at, b.planned_load_at) || msBetween(a.status_since, b.status_since);
+
+const openThenLatest = (a: Findable, b: Findable) =>
+  Number(isOpen(b.status)) - Number(isOpen(a.status)) ||
+  (isOpen(a.status) ? byCount(a.code, b.code) : latestFirst(a, b));
 
 /** Every trip that a QR code, a trip code, the number of a code that we made, or a plate names. */
 export const tripsNamedBy = <Found extends Findable>(
@@ -55,25 +78,32 @@ export const tripsNamedBy = <Found extends Findable>(
   centerCode: string,
   trips: readonly Found[],
 ) => {
-  const { isLink, wanted } = readScan(scan, centerCode);
+  const { kind, wanted } = readScan(scan, centerCode);
   const exact = trips.filter(({ code }) => wanted.some((text) => tidyCode(text) === code));
-  if (isLink && exact.length > 0) return exact;
+  if (kind === 'link' || (kind === 'garbledLink' && exact.length > 0)) return exact;
 
-  const keys = new Set(wanted.map(skeleton).filter(Boolean));
-  const numbered = /^\d+$/.test(scan.trim()) && `${centerCode}-${scan.trim()}`;
+  const [first = ''] = wanted;
+  const numbered = kind === 'typed' && /^\d+$/.test(first) && `${centerCode}-${first}`;
+  // A scanner changes marks, where a person also adds them or leaves them out.
+  const names = (text: string, { code, unit_plate }: Found) =>
+    kind === 'garbledLink'
+      ? spells(text, code) && spells(code, text)
+      : spells(text, code) || spells(code, text) || spells(skeleton(text), unit_plate);
   const isNamed = (trip: Found) =>
-    trip.code === numbered ||
-    keys.has(skeleton(trip.code)) ||
-    (!isLink && keys.has(skeleton(trip.unit_plate)));
-  return trips.filter((trip) => exact.includes(trip) || isNamed(trip)).sort(openFirst);
+    exact.includes(trip) || trip.code === numbered || wanted.some((text) => names(text, trip));
+  return trips.filter(isNamed).sort(openThenLatest);
 };
+
+/** Whether a text is this trip's plate, which the unit's other trips have too. */
+export const isPlateOf = (scan: string, centerCode: string, { unit_plate }: Findable) =>
+  readScan(scan, centerCode).wanted.some((text) => skeleton(text) === skeleton(unit_plate));
 
 /** Trips whose code or plate holds a text, to offer while it is being typed. */
 export const tripsResembling = <Found extends Findable>(typed: string, trips: readonly Found[]) => {
   const key = skeleton(typed);
   const resembles = ({ code, unit_plate }: Found) =>
     skeleton(code).includes(key) || skeleton(unit_plate).includes(key);
-  return key.length < 2 ? [] : trips.filter(resembles).sort(openFirst);
+  return key.length < 2 ? [] : trips.filter(resembles).sort(openThenLatest);
 };
 
 /** What to search the server for after a miss; nothing if the scan cannot be one of our trips. */
