@@ -37,6 +37,9 @@ const moves = fc.array(
       'void',
       'edit',
       'correct',
+      'rebill',
+      'rebill',
+      'rebill',
       'cancel',
     ),
     actor: fc.constantFrom(supervisor, supervisor, supervisor, traffic, agent, otherAgent),
@@ -57,7 +60,7 @@ const moves = fc.array(
 );
 
 const play = (trip, clock, { kind, actor, pick, backdate, flaw }) => {
-  const { events } = trip.record;
+  const { events, billing } = trip.record;
   const add = (key) =>
     trip.add(
       key,
@@ -71,6 +74,7 @@ const play = (trip, clock, { kind, actor, pick, backdate, flaw }) => {
     edit: () =>
       trip.apply('editTrip', { version: trip.trip.version, carrier: `Line ${pick}` }, actor),
     correct: () => trip.apply('correctBilling', { amount_minor: pick + 1, reason: 'Typo' }, actor),
+    rebill: () => (billing ? trip.void(billing, actor) : add('billing')),
     cancel: () => pick < 3 && trip.cancel(actor),
   };
   try {
@@ -86,10 +90,14 @@ const brokenRules = (before, after, { kind, actor }, now) => {
   const moved = WAY.indexOf(is.status) - WAY.indexOf(was.status);
   const cancelled = is.status === 'cancelled';
   const live = after.events.filter((event) => !event.voided);
-  const steps = live.map((event) => WAY_EVENTS.indexOf(event.type_key)).filter((step) => step >= 0);
+  const steps = live
+    .map((event) => ({ at: event.occurred_at, step: WAY_EVENTS.indexOf(event.type_key) }))
+    .sort((a, b) => a.at.localeCompare(b.at) || a.step - b.step)
+    .flatMap(({ step }) => (step >= 0 ? step : []));
   const earlier = (event) => before.events.find(({ id }) => id === event.id);
   const added = after.events.find((event) => !earlier(event));
   const voided = after.events.find((event) => event.voided && !earlier(event).voided);
+  const replaces = added?.type_key === 'billing' && moved === 0;
   const edited = is.carrier !== was.carrier;
   const trafficWork = added?.type_key === 'billing' || after.changes.length > before.changes.length;
   const all = (key, holds) => live.filter((event) => event.type_key === key).every(holds);
@@ -111,8 +119,11 @@ const brokenRules = (before, after, { kind, actor }, now) => {
         (e) => e.id === old.id && e.occurred_at === old.occurred_at && e.voided >= old.voided,
       ),
     ),
-    'no event is in the future or over a day old':
+    'a billing that moves nothing has a voided one’s time':
+      !replaces || before.events.some((e) => e.billing && e.occurred_at === added.occurred_at),
+    'no other event is in the future or over a day old':
       !added ||
+      replaces ||
       (added.occurred_at <= now && Date.parse(now) - Date.parse(added.occurred_at) <= 86_400_000),
     'Traffic stays off the gate':
       actor.role !== 'traffic' || !GATE_EVENTS.includes(added?.type_key),
@@ -159,6 +170,7 @@ test('no sequence of events, voids, edits and cancellations breaks a rule', () =
         expect(brokenRules(before, trip.record, move, minute(clock))).toEqual([]);
         expect(JSON.stringify(before)).toBe(snapshot);
         seen.add(`${before.trip.status} to ${trip.trip.status}`);
+        if (trip.record.billing && !before.billing) seen.add(`billed when ${before.trip.status}`);
       }
     }),
     { seed: 20270107, numRuns: 1000 },
@@ -170,4 +182,6 @@ test('no sequence of events, voids, edits and cancellations breaks a rule', () =
     expect(seen).toContain(`${WAY[step + 1]} to ${status}`);
     expect(seen).toContain(`${status} to cancelled`);
   }
+  expect(seen).toContain('billed when billed');
+  expect(seen).toContain('billed when departed');
 });

@@ -1,27 +1,70 @@
-import type { BillingFigures, Instant, TripRecord } from '../model.ts';
+import type {
+  BillingFigures,
+  FieldChange,
+  Instant,
+  Trip,
+  TripChange,
+  TripEvent,
+  TripRecord,
+} from '../model.ts';
 import { Refusal } from '../refusal.ts';
 import { can, requireDuty, type Role } from '../roles.ts';
 import type { TripStatus } from '../statuses.ts';
+import { setterOf } from '../timeline.ts';
 import { requireStatus } from './guards.ts';
+import { newEvent } from './newEvent.ts';
 import {
   billingOf,
   differences,
   newValues,
   write,
   type CommandContext,
+  type EventOutcome,
   type Outcome,
 } from './outcome.ts';
 import { addEvent } from './recording.ts';
 
 const CORRECTABLE: TripStatus[] = ['billed', 'departed'];
 
+/** Whether a trip's billing was voided while later events kept it Billed or Departed. */
+export const lacksBilling = ({ status, billed_at }: Pick<Trip, 'status' | 'billed_at'>) =>
+  CORRECTABLE.includes(status) && billed_at === null;
+
+/** Not a step: it takes the voided billing's time, and leaves the status and version alone. */
+const replaceBilling = (
+  record: TripRecord,
+  { occurred_at, limit_minutes }: TripEvent,
+  entered: Pick<TripEvent, 'id' | 'billing'>,
+  context: CommandContext,
+): EventOutcome => {
+  requireDuty(context.actor.role, 'bill');
+  const { trip } = record;
+  const event = newEvent(
+    {
+      ...entered,
+      trip_id: trip.id,
+      type_key: 'billing',
+      occurred_at,
+      limit_minutes,
+      trip_version: trip.version,
+      revision: trip.revision + 1,
+    },
+    context,
+  );
+  return { ...write(record, { event }, context), event };
+};
+
 export const recordBilling = (
   record: TripRecord,
   { id, occurred_at, ...figures }: BillingFigures & { id: string; occurred_at?: Instant | null },
   context: CommandContext,
 ) => {
+  const isRepeat = record.events.some((event) => event.id === id);
+  const voided = !isRepeat && lacksBilling(record.trip) && setterOf(record.events, 'billed');
   const head = { id, type_key: 'billing', occurred_at };
-  const outcome = addEvent(record, head, context, () => ({ billing: figures }));
+  const outcome = voided
+    ? replaceBilling(record, voided, { id, billing: figures }, context)
+    : addEvent(record, head, context, () => ({ billing: figures }));
   const billing = billingOf(outcome.event);
   if (!billing) throw new Refusal('duplicate', 'Another event has this id');
   return { ...outcome, billing };
@@ -30,10 +73,24 @@ export const recordBilling = (
 export const canCorrectBilling = (role: Role, { trip, billing }: TripRecord) =>
   can(role, 'bill') && CORRECTABLE.includes(trip.status) && billing !== null;
 
+/** The figures that were corrected between two revisions, oldest first. */
+const correctedBetween = (changes: readonly TripChange[], after: number, before = Infinity) =>
+  changes
+    .filter(({ kind }) => kind === 'billing_correction')
+    .filter(({ revision }) => revision > after && revision < before)
+    .flatMap(({ fields }) => fields);
+
+/** An amount means nothing without its currency, so the two count as one figure. */
+const figureOf = ({ field }: FieldChange) => (field === 'currency' ? 'amount_minor' : field);
+
 /** Leaves `version` alone, so that a departure waiting in a phone's queue still goes through. */
 export const correctBilling = (
   record: TripRecord,
-  { reason, ...wanted }: Partial<BillingFigures> & { reason: string },
+  {
+    reason,
+    trip_revision,
+    ...wanted
+  }: Partial<BillingFigures> & { reason: string; trip_revision?: number | null },
   context: CommandContext,
 ): Outcome => {
   requireDuty(context.actor.role, 'bill');
@@ -42,6 +99,25 @@ export const correctBilling = (
   if (!billed?.billing) throw new Refusal('conflict', 'This trip’s billing is voided');
   const fields = differences(billed.billing, wanted);
   if (fields.length === 0) return { changed: false, record };
+
+  const seen = trip_revision ?? record.trip.revision;
+  const unseen = correctedBetween(record.changes, seen).map(figureOf);
+  if (billed.revision > seen || fields.some((field) => unseen.includes(figureOf(field)))) {
+    throw new Refusal('version_mismatch', 'Billing has changed since you last saw it');
+  }
   const event = { ...billed, billing: { ...billed.billing, ...newValues(fields) } };
   return write(record, { event, change: { kind: 'billing_correction', reason, fields } }, context);
 };
+
+/** A record's events, each billing with the figures that its author entered before any correction. */
+export const eventsAsEntered = ({ events, changes }: Pick<TripRecord, 'events' | 'changes'>) =>
+  events.map((event): TripEvent => {
+    if (!event.billing) return event;
+    const later = events.filter(({ billing, revision }) => billing && revision > event.revision);
+    const replacedAt = Math.min(...later.map(({ revision }) => revision));
+    const billing = correctedBetween(changes, event.revision, replacedAt).reduceRight(
+      (figures, { field, from }) => ({ ...figures, [field]: from }),
+      event.billing,
+    );
+    return { ...event, billing };
+  });

@@ -7,6 +7,7 @@ import {
   refusalOf,
   tripUnderTest,
 } from '../../test/tripUnderTest.ts';
+import { stepLostOnVoid } from './voiding.ts';
 
 test('voiding the last step returns to the one before, with its dock and clock', () => {
   const trip = tripUnderTest().at(5).reach('arrived');
@@ -103,4 +104,19 @@ test('a billing repeated after its void gives its own figures, and bills nothing
     billing: { id, ...FIGURES },
     record: { billing: null },
   });
+});
+
+test('a step over a day old is lost by a void, unless it is a billing that can be replaced', () => {
+  const trip = tripUnderTest().reach('loaded');
+  const lost = (event, minutes) => stepLostOnVoid(trip.record, event, minute(minutes))?.type_key;
+  const billing = trip.add('billing');
+  expect(lost(billing, 1441)).toBe('billing');
+
+  const [departure, note] = [trip.add('departure'), trip.add('note')];
+  expect([lost(departure, 1440), lost(departure, 1441)]).toEqual([undefined, 'departure']);
+  expect([lost(billing, 1441), lost(note, 1441)]).toEqual([undefined, undefined]);
+
+  // Now only the note keeps the trip Departed.
+  trip.void(departure);
+  expect(lost(note, 1441)).toBe('departure');
 });

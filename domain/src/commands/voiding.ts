@@ -1,7 +1,7 @@
 import type { Actor, Instant, TripEvent, TripRecord } from '../model.ts';
 import { Refusal } from '../refusal.ts';
-import { statusSetBy } from '../statuses.ts';
-import { MINUTE, msBetween } from '../time.ts';
+import { hasReached, statusSetBy, stepOf } from '../statuses.ts';
+import { DAY, MINUTE, msBetween } from '../time.ts';
 import { setterOf, standingStatusEvents } from '../timeline.ts';
 import { write, type CommandContext, type EventOutcome } from './outcome.ts';
 
@@ -20,10 +20,28 @@ export const voidProblem = (actor: Actor, event: TripEvent, now: Instant) => {
 export const rollbackOnVoid = ({ trip, events }: TripRecord, eventId: string) => {
   const after = events.map((event) => (event.id === eventId ? { ...event, voided: true } : event));
   const setter = setterOf(after, trip.status);
-  if (!setter || after.slice(after.indexOf(setter)).some((event) => !event.voided)) return null;
+  // A replacement billing is stored after the departure, so it follows one that has the same time.
+  const holds = (event: TripEvent) => !event.voided && (event === setter || !event.billing);
+  if (!setter || after.slice(after.indexOf(setter)).some(holds)) return null;
   const previous = standingStatusEvents(after).at(-1);
   const status = previous && statusSetBy(previous.type_key);
   return status && status !== trip.status ? { status, status_since: previous.occurred_at } : null;
+};
+
+/** Whether voiding this event leaves a trip Billed or Departed with a billing to replace. */
+export const voidLeavesUnbilled = (record: TripRecord, event: TripEvent) =>
+  event.type_key === 'billing' &&
+  hasReached(record.trip.status, 'billed') &&
+  !rollbackOnVoid(record, event.id);
+
+/** The step that this void undoes, if that is too old to be recorded again at its true time. */
+export const stepLostOnVoid = (record: TripRecord, event: TripEvent, now: Instant) => {
+  if (voidLeavesUnbilled(record, event)) return undefined;
+  const undone = rollbackOnVoid(record, event.id)
+    ? setterOf(record.events, record.trip.status)
+    : event;
+  const isLost = undone && stepOf(undone.type_key) && msBetween(undone.occurred_at, now) > DAY;
+  return isLost ? undone : undefined;
 };
 
 export const voidEvent = (

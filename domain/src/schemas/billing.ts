@@ -10,6 +10,7 @@ import {
   requiredOr,
   requiredText,
   rule,
+  wholeNumber,
 } from './fields.ts';
 
 const billingFiguresSchema = body({
@@ -26,9 +27,10 @@ export const newBillingSchema = billingFiguresSchema.extend({
   occurred_at: instantField('Time').nullish(),
 });
 
-export const billingCorrectionSchema = billingFiguresSchema
-  .partial()
-  .extend({ reason: requiredText('Reason', LIMITS.noteLength) });
+export const billingCorrectionSchema = billingFiguresSchema.partial().extend({
+  reason: requiredText('Reason', LIMITS.noteLength),
+  trip_revision: wholeNumber('Trip revision').nullish(),
+});
 
 export type NewBilling = z.input<typeof newBillingSchema>;
 export type BillingCorrection = z.input<typeof billingCorrectionSchema>;
