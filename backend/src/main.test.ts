@@ -5,10 +5,14 @@ import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
+import { setTimeout as pause } from 'node:timers/promises';
 import { createScratchDatabase, databaseUrl } from '@outgate/dev/localDatabase.ts';
 import { startMailbox } from '@outgate/dev/mailbox/mailbox.ts';
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { runEntry } from '../test/runEntry.ts';
+import { migrate } from './database/migrate.ts';
+import { openPool, REQUEST_TIMEOUTS } from './database/pool.ts';
+import { inTransaction } from './database/transaction.ts';
 
 const database = await createScratchDatabase();
 const mailbox = await startMailbox();
@@ -57,6 +61,28 @@ it('starts three servers together on an empty database, and one of them migrates
   const ends = await Promise.all(servers.map(({ ended }) => ended));
   expect(ends.map(({ code }) => code)).toEqual([0, 0, 0]);
   expect(ends.filter(({ stdout }) => stdout.includes('migrations applied'))).toHaveLength(1);
+});
+
+it('lets migrations take as long as they need, but not a request', async () => {
+  const pool = openPool(database.url);
+  onTestFinished(() => pool.end());
+  await migrate(pool);
+  const whileLocked = (table, work) =>
+    inTransaction(pool, (db) => db.query(`LOCK ${table}`).then(work));
+
+  const { starting } = await whileLocked('migrations', async () => {
+    const starting = startServer();
+    const waiting = `SELECT FROM pg_stat_activity
+      WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+    await vi.waitUntil(async () => (await pool.query(waiting)).rowCount, 30_000);
+    await pause(REQUEST_TIMEOUTS.answer + 500);
+    return { starting };
+  });
+  const { origin } = await starting;
+
+  const headers = { authorization: 'Bearer any' };
+  const reply = await whileLocked('sessions', () => fetch(`${origin}/api/v1/me`, { headers }));
+  expect(reply.status).toBe(503);
 });
 
 it('finishes a request that is under way at SIGTERM, and waits for no idle connection', async () => {

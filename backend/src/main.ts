@@ -7,7 +7,7 @@ import { smtpMailer } from './core/mailer.ts';
 import { diskPhotoStore } from './core/photoStore.ts';
 import { readSettings, relyingOn, serverSettings, SettingsProblem } from './core/settings.ts';
 import { migrate } from './database/migrate.ts';
-import { openPool } from './database/pool.ts';
+import { openPool, REQUEST_TIMEOUTS } from './database/pool.ts';
 import { WEB_BUILD_FOLDER } from './folders.ts';
 
 const start = async () => {
@@ -20,8 +20,10 @@ const start = async () => {
   const mailer = await relyingOn('SMTP_URL', () =>
     smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   );
-  const pool = openPool(settings.DATABASE_URL);
-  const migrations = await relyingOn('DATABASE_URL', () => migrate(pool));
+  const migrationPool = openPool(settings.DATABASE_URL);
+  const migrations = await relyingOn('DATABASE_URL', () => migrate(migrationPool));
+  await migrationPool.end();
+  const pool = openPool(settings.DATABASE_URL, REQUEST_TIMEOUTS);
 
   const app = buildServer(
     { pool, mailer, photos: diskPhotoStore(settings.PHOTO_DIR), clock: systemClock },

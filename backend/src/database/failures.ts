@@ -7,7 +7,8 @@ export const violates = (error: unknown, constraint: string): boolean =>
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 const OUTAGE_STATE = /^(08|53|57)/;
 // pg gives no code to the failures that it notices itself.
-const LOST_CONNECTION = /^Connection terminated|when trying to connect$|is not queryable$/;
+const LOST_CONNECTION =
+  /^Connection terminated|^Query read timeout|when trying to connect$|is not queryable$/;
 const NETWORK_CODE = /^E(CONN|HOST|NET|AI_|NOTFOUND|PIPE|TIMEDOUT)/;
 
 /** Whether the database was out of reach, as opposed to refusing what it was asked. */

@@ -12,23 +12,54 @@ types.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 
-const SESSION_SETTINGS = [
-  'TimeZone=UTC',
-  'DateStyle=ISO',
-  // Compiling a plan takes longer than any of our queries takes to run.
-  'jit=off',
-  // Frees the locks of a server that vanished from the network in mid-transaction.
-  'idle_in_transaction_session_timeout=60s',
-];
+/** In milliseconds, with 0 for no limit. */
+interface Timeouts {
+  /** PostgreSQL ends a transaction left idle this long, which frees a paused server's locks. */
+  idleTransaction: number;
+  /** The wait for a connection, new or from the pool. */
+  connection: number;
+  /** PostgreSQL cancels a statement that runs, or waits for a lock, this long. */
+  statement: number;
+  /** The wait for any answer to a statement, since a frozen PostgreSQL cancels nothing. */
+  answer: number;
+}
 
-export const openPool = (connectionString: string): pg.Pool => {
+/**
+ * For serving requests. A paused server's locks are freed before anyone waiting on them gives up,
+ * and `connection` plus `answer` is under the app's 15 s, so that it hears a 503 and not silence.
+ */
+export const REQUEST_TIMEOUTS: Timeouts = {
+  idleTransaction: 5_000,
+  connection: 6_000,
+  statement: 7_000,
+  answer: 8_000,
+};
+
+/** For migrations and commands, whose statements may take as long as they need. */
+const MAINTENANCE_TIMEOUTS: Timeouts = {
+  idleTransaction: 60_000,
+  connection: 10_000,
+  statement: 0,
+  answer: 0,
+};
+
+export const openPool = (connectionString: string, timeouts = MAINTENANCE_TIMEOUTS): pg.Pool => {
+  const settings = [
+    'SET TimeZone = UTC',
+    'SET DateStyle = ISO',
+    // Compiling a plan takes longer than any of our queries takes to run.
+    'SET jit = off',
+    `SET idle_in_transaction_session_timeout = ${timeouts.idleTransaction}`,
+    `SET statement_timeout = ${timeouts.statement}`,
+  ];
   const pool = new pg.Pool({
     connectionString,
     types,
     application_name: 'outgate',
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
-    // Under the app's 15 s, so that it hears a 503 rather than silence.
-    connectionTimeoutMillis: 10_000,
+    // Runs on each new connection. PgBouncer refuses these settings as startup parameters.
+    verify: (client, done) => client.query(settings.join(';'), done),
+    connectionTimeoutMillis: timeouts.connection,
+    query_timeout: timeouts.answer,
     // Prepared statements live in their connection, so keep it through a quiet spell.
     idleTimeoutMillis: 300_000,
     keepAlive: true,

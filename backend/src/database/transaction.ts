@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { isOutage } from './failures.ts';
 
 /** Commits what `work` did if it returns, and nothing if it throws. */
 export const inTransaction = async <Result>(
@@ -13,7 +14,9 @@ export const inTransaction = async <Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => (broken = true));
+    // Closing the connection rolls back too, without a second wait on a silent database.
+    broken = isOutage(error as Error);
+    if (!broken) await client.query('ROLLBACK').catch(() => (broken = true));
     throw error;
   } finally {
     client.release(broken);

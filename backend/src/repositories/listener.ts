@@ -15,6 +15,11 @@ export interface Listener {
   onLost(error: unknown): void;
 }
 
+const SUBSCRIBE = `LISTEN ${TRIP_CHANNEL}; LISTEN ${SETUP_CHANNEL}; LISTEN ${ACCESS_CHANNEL}`;
+
+/** A dead connection sounds like a quiet yard, so it has to answer a statement this often. */
+const HEARTBEAT_MS = 5_000;
+
 const findChangedTrips = async (db: Db, ids: string[]) => {
   const { rows } = await db.query<{ center_id: string; trips: string[] }>({
     name: 'find-changed-trips',
@@ -29,9 +34,10 @@ const findChangedTrips = async (db: Db, ids: string[]) => {
 /** Hears every server's notices, on a connection of its own, until the result is called. */
 export const listen = async (pool: pg.Pool, listener: Listener) => {
   const client = await pool.connect();
-  const channels = [TRIP_CHANNEL, SETUP_CHANNEL, ACCESS_CHANNEL];
   let listening = true;
+  let heartbeat: NodeJS.Timeout | undefined;
   const stop = () => {
+    clearTimeout(heartbeat);
     if (listening) client.release(true);
     listening = false;
   };
@@ -56,8 +62,13 @@ export const listen = async (pool: pg.Pool, listener: Listener) => {
     }
   });
 
+  const subscribe = async () => {
+    await client.query(SUBSCRIBE);
+    if (listening) heartbeat = setTimeout(() => void subscribe().catch(lose), HEARTBEAT_MS);
+  };
+
   try {
-    await client.query(channels.map((channel) => `LISTEN ${channel}`).join(';'));
+    await subscribe();
   } catch (error) {
     stop();
     throw error;
