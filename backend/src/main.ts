@@ -18,7 +18,7 @@ const start = async () => {
     await access(settings.PHOTO_DIR, constants.W_OK);
   });
   const mailer = await relyingOn('SMTP_URL', () =>
-    smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, settings.PUBLIC_URL),
   );
   const migrationPool = openPool(settings.DATABASE_URL);
   const migrations = await relyingOn('DATABASE_URL', () => migrate(migrationPool));

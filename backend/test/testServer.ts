@@ -38,7 +38,7 @@ export const startTestServer = async ({
   const pool = openPool(database.url);
   await migrate(pool);
 
-  const mailer = smtpMailer(mailbox.smtpUrl, 'Outgate <outgate@example.com>');
+  const mailer = smtpMailer(mailbox.smtpUrl, 'Outgate <outgate@example.com>', PUBLIC_URL);
   const app = buildServer(
     { pool, mailer, photos: diskPhotoStore(photoFolder), clock, ...replacements },
     { publicUrl: PUBLIC_URL, logger: { level: 'error' }, ...options },

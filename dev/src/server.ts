@@ -20,7 +20,7 @@ await migrate(pool);
 const app = buildServer(
   {
     pool,
-    mailer: smtpMailer(SMTP_URL, 'Outgate <outgate@example.com>'),
+    mailer: smtpMailer(SMTP_URL, 'Outgate <outgate@example.com>', PUBLIC_URL),
     photos: diskPhotoStore(PHOTO_DIR),
     clock: systemClock,
   },

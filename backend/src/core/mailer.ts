@@ -1,3 +1,4 @@
+import { isIPv4 } from 'node:net';
 import { createTransport } from 'nodemailer';
 import pLimit from 'p-limit';
 
@@ -19,11 +20,19 @@ const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 // Mail servers turn away a sender that opens many connections, as a change of shift would.
 const CONNECTIONS = 3;
 
-export const smtpMailer = (url: string, from: string): Mailer => {
+/** Anyone can cause a check, and each is a connection, so its result is reused for this long. */
+const CHECK_REUSED_MS = 5_000;
+
+/** Relays refuse a name that is not the sender's own. SMTP writes an IP address in brackets. */
+const greetingFor = ({ hostname }: URL) =>
+  isIPv4(hostname) ? `[${hostname}]` : hostname.replace('[', '[IPv6:');
+
+export const smtpMailer = (url: string, from: string, publicUrl: string): Mailer => {
   const onLoopback = LOOPBACK.test(new URL(url).hostname);
   const transport = createTransport(
     {
       url,
+      name: greetingFor(new URL(publicUrl)),
       requireTLS: !onLoopback,
       // A local relay usually offers STARTTLS with a certificate that nobody signed.
       ignoreTLS: onLoopback,
@@ -34,13 +43,20 @@ export const smtpMailer = (url: string, from: string): Mailer => {
     { from },
   );
   const inTurn = pLimit(CONNECTIONS);
-  let checking: Promise<unknown> | undefined;
+  let lastCheck: Promise<unknown>;
+  let nextCheckAt = 0;
   return {
     async send(mail) {
       await inTurn(() => transport.sendMail(mail));
     },
     async check() {
-      await (checking ??= transport.verify().finally(() => (checking = undefined)));
+      if (performance.now() >= nextCheckAt) {
+        nextCheckAt = Infinity;
+        lastCheck = transport
+          .verify()
+          .finally(() => (nextCheckAt = performance.now() + CHECK_REUSED_MS));
+      }
+      await lastCheck;
     },
   };
 };

@@ -39,7 +39,8 @@ const describe = (user: User, centers: Center[]) => {
 
 const welcome = async (pool: Pool, addition: { user: User; joined: string[] }) => {
   const { SMTP_URL, MAIL_FROM, PUBLIC_URL: publicUrl } = readSettings(mailSettings);
-  await sendWelcome({ pool, mailer: smtpMailer(SMTP_URL, MAIL_FROM), publicUrl }, addition);
+  const mailer = smtpMailer(SMTP_URL, MAIL_FROM, publicUrl);
+  await sendWelcome({ pool, mailer, publicUrl }, addition);
 };
 
 export const userCommands = {

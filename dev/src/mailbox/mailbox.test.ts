@@ -8,7 +8,12 @@ const mailbox = await startMailbox();
 afterAll(mailbox.close);
 
 const send = (to, subject) =>
-  smtpMailer(mailbox.smtpUrl, 'yard@example.com').send({ to, subject, text: 'Hello', html: '' });
+  smtpMailer(mailbox.smtpUrl, 'yard@example.com', 'https://yard.example.com').send({
+    to,
+    subject,
+    text: 'Hello',
+    html: '',
+  });
 
 it('hands each code to one reader, whether it came before or after the asking', async () => {
   const awaited = mailbox.nextCode('ana@example.com');

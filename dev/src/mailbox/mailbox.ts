@@ -11,6 +11,9 @@ export interface ReceivedMail {
   /** The sign-in code, if the mail carries one. */
   code: string | undefined;
   receivedAt: Date;
+  /** The name that the sender greeted with. */
+  greeting: string;
+  encrypted: boolean;
 }
 
 export interface Mailbox {
@@ -22,29 +25,40 @@ export interface Mailbox {
   nextMail: (address: string) => Promise<ReceivedMail>;
   /** The code of the next such mail that has one. */
   nextCode: (address: string) => Promise<string>;
+  /** How many times a sender has connected. */
+  connections: () => number;
   close: () => Promise<void>;
 }
 
 interface MailboxOptions {
   port?: number;
+  /** With a certificate, it offers STARTTLS. It never asks for a password. */
+  tls?: { key: string; cert: string };
   onMail?: (mail: ReceivedMail) => void;
 }
 
 /** A real SMTP server on loopback, which keeps mail instead of delivering it. */
-export const startMailbox = async ({ port = 0, onMail }: MailboxOptions = {}): Promise<Mailbox> => {
+export const startMailbox = async ({
+  port = 0,
+  tls,
+  onMail,
+}: MailboxOptions = {}): Promise<Mailbox> => {
   const mails: ReceivedMail[] = [];
   const taken = new Set<ReceivedMail>();
   const arrivals = new EventEmitter().setMaxListeners(0);
+  let connections = 0;
 
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    ...tls,
+    disabledCommands: tls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 500,
-    onData(stream, { envelope }, done) {
+    onData(stream, { envelope, hostNameAppearsAs: greeting, secure: encrypted }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         const code = /^\d{6}\b/.exec(subject)?.[0];
         for (const { address: to } of envelope.rcptTo) {
-          const mail = { to, subject, text, html: html || '', code, receivedAt: new Date() };
+          const delivery = { receivedAt: new Date(), greeting, encrypted };
+          const mail = { to, subject, text, html: html || '', code, ...delivery };
           mails.push(mail);
           onMail?.(mail);
         }
@@ -55,6 +69,7 @@ export const startMailbox = async ({ port = 0, onMail }: MailboxOptions = {}): P
   });
   // A sender that is stopped halfway through a mail must not take the mailbox with it.
   smtp.on('error', () => {});
+  smtp.server.on('connection', () => connections++);
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
 
   const nextMail = async (address: string): Promise<ReceivedMail> => {
@@ -71,6 +86,7 @@ export const startMailbox = async ({ port = 0, onMail }: MailboxOptions = {}): P
     mails,
     nextMail,
     nextCode,
+    connections: () => connections,
     close: () => new Promise((resolve) => smtp.close(() => resolve())),
   };
 };
