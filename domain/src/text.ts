@@ -21,6 +21,12 @@ const IDLE_JOINERS = /(^|[\s!-\u052F])[\u200C\u200D]+(?=$|[\s!-\u052F])/g;
 export const withoutInvisibles = (text: string) =>
   text.replace(INVISIBLE, '').replace(IDLE_JOINERS, '$1');
 
+/** What names are compared by: accents, dots, commas and apostrophes are no difference either. */
+export const nameKey = (text: string) =>
+  matchKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f.,'’]/g, '');
+
 export const tidyPlate = (text: string) => text.toUpperCase().replace(/\s/g, '');
 
 export const tidyCode = (text: string) => text.trim().toUpperCase();

@@ -34,6 +34,10 @@ test.each(formats)(
     onTestFinished(() => app.close().then(() => pool.end()));
     const supervisor = testClient(app, saved.token);
 
+    // The first release's carrier table also counted trips that had not departed.
+    for (const reply of Object.values(saved.replies)) {
+      reply.carriers &&= { total: 1, items: [{ carrier: 'Fletes del Norte', ...reply.departed }] };
+    }
     expect(await repliesTo(supervisor, Object.keys(saved.replies))).toMatchObject(saved.replies);
 
     const billed = await accepted(supervisor.post(`/trips/${saved.loadedTrip}/billing`, FIGURES));

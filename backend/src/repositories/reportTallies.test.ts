@@ -35,9 +35,9 @@ const expectFileToMatchCharts = (text: string, report: Report) => {
     expect(where('Report day', day).filter((row) => row.Status === 'Departed')).toHaveLength(trips);
   }
   for (const { currency, amount_minor } of report.billed) {
-    const standing = where('Currency', currency).filter((row) => row.Status !== 'Cancelled');
-    expect(sum(numbers('Amount', standing))).toBeCloseTo(amount_minor / 100);
+    expect(sum(numbers('Amount', where('Currency', currency)))).toBeCloseTo(amount_minor / 100);
   }
+  expect(sum(report.carriers.items.map(({ trips }) => trips))).toBe(report.departed.trips);
   expect(where('Late now', 'Yes')).toHaveLength(report.late_now.total);
   expect(where('Seal mismatch', 'Yes')).toHaveLength(report.flagged.total);
   expect(sum(numbers('Detention (min)'))).toBe(report.departed.detention_minutes);

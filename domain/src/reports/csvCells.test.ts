@@ -11,6 +11,10 @@ test.each([
   ['+52 81 5550', "'+52 81 5550"],
   ['-A1', "'-A1"],
   ['@SUM(A1,A2)', `"'@SUM(A1,A2)"`],
+  ['call first;=1+1', `"call first;'=1+1"`],
+  ['call first; "=1+1', `"call first; ""'=1+1"`],
+  ['Gate 2\r\n@SUM(A1)\t-1', `"Gate 2\r\n'@SUM(A1)\t'-1"`],
+  ['ABC-123 + 1=2', 'ABC-123 + 1=2'],
   [null, ''],
 ])('%s is written as %s', (text, cell) => {
   expect(textCell(text)).toBe(cell);

@@ -2,12 +2,13 @@ import type { Instant } from '../model.ts';
 import { DAY, MINUTE, instantAt } from '../time.ts';
 import { utcOffsetAt } from '../timeZones.ts';
 
-const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+/** A spreadsheet that expects semicolons or tabs ignores our quotes, so a cell can start mid-text. */
+const BEFORE_FORMULA = /(?:^|[;\t\r\n])[ "]*(?=[=+\-@＝＋－＠])/g;
 
 /** Quoted where CSV needs it, and behind an apostrophe where a spreadsheet would run it. */
 export const textCell = (text: string | null) => {
   if (!text) return '';
-  const inert = FORMULA_START.test(text) ? `'${text}` : text;
+  const inert = text.replace(BEFORE_FORMULA, (start) => `${start}'`);
   return /[",;\t\r\n]/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
 };
 

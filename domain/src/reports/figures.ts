@@ -68,7 +68,7 @@ export interface Report extends Period {
   over_limit: Listing<LateTrip>;
   /** Trips that left with the wrong seal, latest first. */
   flagged: Listing<FlaggedTrip>;
-  /** Busiest first. */
+  /** The `departed` figures by carrier, busiest first. */
   carriers: Listing<CarrierFigures>;
   /** Live events that occurred in the range, whichever day their trip counts on. */
   events: { key: string; label: string; events: number }[];

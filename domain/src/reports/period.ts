@@ -69,13 +69,19 @@ export const cutAround = ({ from, to }: Period, months: Period[]) => {
   return [before, ...months, after].filter((part) => part.from <= part.to);
 };
 
-export const presetPeriods = (today: Day): (Period & { label: string })[] => [
-  { label: 'Today', from: today, to: today },
-  { label: 'Yesterday', from: addDays(today, -1), to: addDays(today, -1) },
-  { label: 'This week', ...weekOf(today) },
-  { label: 'Last week', ...weekOf(addDays(today, -7)) },
-  { label: 'This month', ...monthOf(today) },
-  { label: 'Last month', ...monthOf(addDays(firstOfMonth(today), -1)) },
+/** A range that moves with the calendar. `key` names it in an address. */
+export interface PresetPeriod extends Period {
+  key: string;
+  label: string;
+}
+
+export const presetPeriods = (today: Day): PresetPeriod[] => [
+  { key: 'today', label: 'Today', from: today, to: today },
+  { key: 'yesterday', label: 'Yesterday', from: addDays(today, -1), to: addDays(today, -1) },
+  { key: 'this-week', label: 'This week', ...weekOf(today) },
+  { key: 'last-week', label: 'Last week', ...weekOf(addDays(today, -7)) },
+  { key: 'this-month', label: 'This month', ...monthOf(today) },
+  { key: 'last-month', label: 'Last month', ...monthOf(addDays(firstOfMonth(today), -1)) },
 ];
 
 /** The month before a month, or else as many days just before. A morning is set against a morning. */

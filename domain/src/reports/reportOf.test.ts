@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import type { Billing, Trip, TripRecord } from '../model.ts';
 import type { ReportScope } from './period.ts';
-import { reportOf } from './reportOf.ts';
+import { reportOf, tripsCsvOf } from './reportOf.ts';
 
 const at = (clock: string, day = '2027-01-07') => new Date(`${day}T${clock}-06:00`).toISOString();
 
@@ -70,6 +70,46 @@ test('a carrier’s short stay does not offset the detention of a long one, howe
       average_on_site_minutes: 150,
       detention_minutes: 60 + 0 + 30,
     },
+  ]);
+});
+
+test('accents, dots and commas make no other carrier', () => {
+  const names = ['Cañón, S.A.', 'Cañón, S.A.', 'CANON SA', 'Can\u0303on S. A.', 'Canyon SA'];
+  const records = names.map((carrier) => departed(at('10:00'), { carrier }));
+  expect(reportOf(records, today).carriers.items).toMatchObject([
+    { carrier: 'Cañón, S.A.', trips: 4 },
+    { carrier: 'Canyon SA', trips: 1 },
+  ]);
+});
+
+test('the carrier table counts the same trips as the tiles', () => {
+  const late = { arrived_at: at('09:00'), status_since: at('09:00') };
+  const report = reportOf(
+    [
+      departed(at('11:00'), { arrived_at: at('07:00') }),
+      recordOf({ ...late, status: 'arrived' }),
+      recordOf({ ...late, status: 'cancelled' }),
+    ],
+    today,
+  );
+  expect(report.departed).toMatchObject({ trips: 1, on_time_percent: 100 });
+  expect(report.carriers.items).toEqual([{ carrier: 'Norte', ...report.departed }]);
+});
+
+test('the file has a cancelled trip’s amount in a last column of its own', () => {
+  const billing = { currency: 'MXN', amount_minor: 125_000 };
+  const records = [
+    departed(at('10:00'), {}, billing),
+    recordOf({ status: 'cancelled', status_since: at('11:00') }, billing),
+  ];
+  const [head, ...rows] = tripsCsvOf(records, today)
+    .text.trim()
+    .split('\r\n')
+    .map((line) => line.split(','));
+  expect(head.slice(-2)).toEqual(['Numbers as typed', 'Cancelled amount']);
+  expect(rows.map((row) => [row[head.indexOf('Amount')], row.at(-1)])).toEqual([
+    ['1250.00', ''],
+    ['', '1250.00'],
   ]);
 });
 

@@ -1,7 +1,7 @@
 import type { Day } from '../model.ts';
 import { CURRENCIES } from '../money.ts';
 import { OPEN_STATUSES, TRIP_STATUSES, type OpenStatus, type TripStatus } from '../statuses.ts';
-import { byCount, matchKey } from '../text.ts';
+import { byCount, nameKey } from '../text.ts';
 import { addDays, daysIn } from '../time.ts';
 import type { LateTrip, Report, VisitFigures } from './figures.ts';
 import { periodBefore, type ReportScope } from './period.ts';
@@ -62,9 +62,9 @@ const usualSpelling = (tallies: CarrierTally[]) =>
     .map((group) => ({ carrier: group[0].carrier, trips: sumOf(group, 'trips') }))
     .reduce((usual, other) => (busiestFirst(usual, other) <= 0 ? usual : other)).carrier;
 
-/** Carriers are typed by hand, so case, spaces and hyphens do not make another one. */
+/** Carriers are typed by hand, so one may have several spellings. */
 const carriersOf = (visits: CarrierTally[]) => {
-  const carriers = groupsOf(visits, ({ carrier }) => matchKey(carrier))
+  const carriers = groupsOf(visits, ({ carrier }) => nameKey(carrier))
     .map((tallies) => ({ carrier: usualSpelling(tallies), ...visitFigures(tallies) }))
     .sort(busiestFirst);
   return { total: carriers.length, items: carriers.slice(0, MOST_LISTED.carriers) };
@@ -98,7 +98,7 @@ export const reportFrom = (
     late_now: tallies.late_now,
     over_limit: tallies.over_limit,
     flagged: tallies.flagged,
-    carriers: carriersOf(tallies.visits),
+    carriers: carriersOf(visitsIn('departed')),
     events: event_types
       .map(({ key, label }) => ({ key, label, events: tallies.events_by_type[key] ?? 0 }))
       .filter(({ events }) => events > 0),

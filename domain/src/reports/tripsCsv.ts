@@ -29,6 +29,14 @@ const typed = (title: string, text: (trip: CsvTrip) => string | null): Column =>
 
 const yesOrNo = (flag: boolean) => (flag ? 'Yes' : 'No');
 
+const amountCell = ({ billing }: CsvTrip) =>
+  billing && amountText(billing.amount_minor).replaceAll(',', '');
+
+/** Apart from Amount, so that Amount adds up to the report's total. */
+const CANCELLED_AMOUNT = ours('Cancelled amount', (trip) =>
+  trip.status === 'cancelled' ? amountCell(trip) : null,
+);
+
 const columnsFor = ({ center, thresholds, now }: ReportScope) => {
   const timeCell = timeCellsIn(center.timezone);
   return [
@@ -62,10 +70,7 @@ const columnsFor = ({ center, thresholds, now }: ReportScope) => {
     ours('Pallets', (trip) => trip.pallet_count),
     typed('Document number', ({ billing }) => billing && billing.document_no),
     ours('Document date', ({ billing }) => billing?.document_date),
-    ours(
-      'Amount',
-      ({ billing }) => billing && amountText(billing.amount_minor).replaceAll(',', ''),
-    ),
+    ours('Amount', (trip) => (trip.status === 'cancelled' ? null : amountCell(trip))),
     ours('Currency', ({ billing }) => billing?.currency),
     typed('Cancel reason', (trip) => trip.cancel_reason),
     typed('Notes', (trip) => trip.notes),
@@ -97,7 +102,7 @@ const line = (cells: ReturnType<Column['cell']>[]) => `${cells.join(',')}\r\n`;
 /** The parts of a report's file, so that it can be written a trip at a time. */
 export const tripsCsvFor = (scope: ReportScope) => {
   const facts = columnsFor(scope);
-  const columns = [...facts, numbersAsTyped(facts)];
+  const columns = [...facts, numbersAsTyped(facts), CANCELLED_AMOUNT];
   return {
     name: `trips-${scope.center.code}-${scope.from}-to-${scope.to}.csv`,
     mime: 'text/csv; charset=utf-8',

@@ -16,7 +16,8 @@ export type ScreenParams = {
   TripList: { q?: string; status?: TripStatus; from?: Day; to?: Day } | undefined;
   TripImport: undefined;
   Capture: undefined;
-  Reports: { center?: string; from?: Day; to?: Day } | undefined;
+  /** `range` is a preset's key, and stands in place of the dates. */
+  Reports: { center?: string; range?: string; from?: Day; to?: Day } | undefined;
   More: undefined;
   Profile: undefined;
   SyncQueue: undefined;

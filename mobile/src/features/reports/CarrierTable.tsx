@@ -7,7 +7,7 @@ import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
 import { useCrampedScreen, useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
-import { ChartCard } from './ChartCard';
+import { ChartCard, NothingToChart } from './ChartCard';
 import { VISIT_MEASURES, measureText } from './visitMeasures';
 
 const ROWS_AT_FIRST = 8;
@@ -29,10 +29,18 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
   const [whole, setWhole] = useState(false);
   const rows = [...items].sort((a, b) => (b[sortedBy] ?? -1) - (a[sortedBy] ?? -1));
 
+  if (rows.length === 0) {
+    return (
+      <ChartCard title="Carriers" columns={2}>
+        <NothingToChart icon="exit-outline" message="None of these trips has departed" />
+      </ChartCard>
+    );
+  }
+
   return (
     <ChartCard
       title="Carriers"
-      note="On time is by planned loading. On site is an average; detention is a total."
+      note="Departed trips. On time is by planned loading. On site is an average; detention is a total."
       columns={2}
     >
       <View role="table" aria-label="Figures by carrier" style={styles.table}>

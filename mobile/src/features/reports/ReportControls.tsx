@@ -1,4 +1,4 @@
-import { presetPeriods, type Center, type Period } from '@outgate/domain';
+import { presetPeriods, type Center } from '@outgate/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,12 +9,12 @@ import { useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { useYard } from '../yard/useYard';
 import { RangeDialog } from './RangeDialog';
-import type { ReportChoice } from './useReportChoice';
+import type { ChosenPeriod, ReportChoice } from './useReportChoice';
 import { periodText } from './wording';
 
 interface ReportControlsProps {
   choice: ReportChoice;
-  onChoose: (center: Center, period: Period) => void;
+  onChoose: (center: Center, period: ChosenPeriod) => void;
 }
 
 /** The presets, the dates, and the center for those who work in several. */
@@ -35,7 +35,7 @@ export const ReportControls = ({ choice, onChoose }: ReportControlsProps) => {
   return (
     <View style={[styles.controls, wide && styles.inOneRow]}>
       <View style={wide && styles.presets}>
-        <ChipRow<Period>
+        <ChipRow<ChosenPeriod>
           label="Range"
           options={presets.map((preset) => ({ value: preset, label: preset.label }))}
           value={presets.find(({ from, to }) => from === period.from && to === period.to) ?? period}
@@ -67,7 +67,7 @@ export const ReportControls = ({ choice, onChoose }: ReportControlsProps) => {
 
       {asking === 'dates' && (
         <RangeDialog
-          range={{ center: center.id, ...period }}
+          range={{ center: center.id, from: period.from, to: period.to }}
           onChoose={(dates) => choose(center, dates)}
           onClose={close}
         />

@@ -1,12 +1,22 @@
-import { localDay, weekOf, type Center, type Day, type Period } from '@outgate/domain';
+import {
+  localDay,
+  presetPeriods,
+  weekOf,
+  type Center,
+  type Day,
+  type Period,
+} from '@outgate/domain';
 import { reportRangeSchema } from '@outgate/domain/schemas';
 import type { ScreenParams } from '../../navigation/routes';
 import { useNow } from '../yard/useNow';
 import { useYard } from '../yard/useYard';
 
+/** Fixed dates, or a preset with its key. */
+export type ChosenPeriod = Period & { key?: string };
+
 export interface ReportChoice {
   center: Center;
-  period: Period;
+  period: ChosenPeriod;
   /** In that center. */
   today: Day;
   /** Why the address asked for something else, if it did. */
@@ -16,13 +26,19 @@ export interface ReportChoice {
 /** What an address asks for. By default, or where it cannot be had, this week in one's own center. */
 export const useReportChoice = (params: ScreenParams['Reports'] = {}): ReportChoice => {
   const yard = useYard();
-  const { center: code = yard.center.code, from, to } = params;
+  const { center: code = yard.center.code, range, from, to } = params;
   const named = yard.centers.find((center) => center.code === code);
   const center = named ?? yard.center;
   const today = useNow((time) => localDay(time, center.timezone));
-  const usual = { center, today, period: weekOf(today) };
+  const usual = { center, today, period: { ...weekOf(today), key: 'this-week' } };
 
   if (!named) return { ...usual, problem: 'You do not work in the center that this link names' };
+  if (range) {
+    const preset = presetPeriods(today).find(({ key }) => key === range);
+    return preset
+      ? { ...usual, period: preset }
+      : { ...usual, problem: 'This link names a range that does not exist' };
+  }
   if (!from && !to) return usual;
   const { data, error } = reportRangeSchema.safeParse({ center: center.id, from, to });
   return data

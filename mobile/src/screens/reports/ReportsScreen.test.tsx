@@ -1,6 +1,6 @@
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import { DAY, Refusal } from '@outgate/domain';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { renderApp } from '../../../test/renderApp';
@@ -51,10 +51,10 @@ test('charts this week with each value in words, against last week up to the sam
     'Fri 8 Jan 2027: still to come',
     'Trip assigned: 3',
     'Fletes del Norte: Trips 2, On time 100%, On site 60 min, Detention 0 min',
-    'Tres Ríos: Trips 1, On time –, On site –, Detention 0 min',
   ]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
+  expect(screen.queryByText('Tres Ríos')).toBeNull();
   for (const text of [
     'Up from 1',
     'Up from 40 min',
@@ -94,9 +94,9 @@ test('a list that is cut short says so', async () => {
 
 test('carriers sort by any column', async () => {
   const { makeTrip, open } = yard();
-  await makeTrip({ carrier: 'Carrier A' });
-  await makeTrip({ carrier: 'Carrier A' });
-  await makeTrip({ carrier: 'Carrier B', status: 'departed' });
+  await makeTrip({ carrier: 'Carrier A', status: 'departed' });
+  await makeTrip({ carrier: 'Carrier A', status: 'departed' });
+  await makeTrip({ carrier: 'Carrier B', status: 'departed', stepMinutes: 20 });
   await open();
   const table = await card('Carriers');
   expect(table.getAllByText(/^Carrier /)[0]).toHaveTextContent('Carrier A');
@@ -119,6 +119,20 @@ test('an empty range says so, and another range or center is a tap away', async 
   ]);
 });
 
+test('Today is still today after midnight', async () => {
+  const { makeTrip, open } = yard();
+  await makeTrip({});
+  await open();
+  await pick('Today');
+  await screen.findByLabelText('Dates: 7 Jan 2027');
+  await screen.findByText('None of these trips has departed');
+
+  jest.setSystemTime(NOW + DAY / 2);
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await screen.findByLabelText('Dates: 8 Jan 2027');
+  expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
+});
+
 test('dates past the limit are refused beside the field, and a year is read a week at a time', async () => {
   const { makeTrip, open } = yard();
   await makeTrip({ status: 'departed' });
@@ -137,6 +151,7 @@ test('dates past the limit are refused beside the field, and a year is read a we
 
 test.each([
   ['?center=GDL', 'You do not work in the center that this link names'],
+  ['?range=someday', 'This link names a range that does not exist'],
   ['?from=soon&to=2027-01-07', 'From must be a date, like 2027-01-07'],
   ['?from=2027-01-08&to=2027-01-07', 'The range cannot end before it starts'],
 ])('the address %s says what is wrong with it', async (query, problem) => {

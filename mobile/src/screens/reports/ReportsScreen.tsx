@@ -18,7 +18,7 @@ export const ReportsScreen = ({ navigation, route }: ScreenProps<'Reports'>) => 
   const wide = useWideScreen();
   const choice = useReportChoice(route.params);
   const { center, period, problem } = choice;
-  const range = { center: center.id, ...period };
+  const range = { center: center.id, from: period.from, to: period.to };
   const { data: report, error, refetch } = useReport(range);
   const refresh = useRefresh(refetch);
   const { busy, share } = useCsvSharing(range);
@@ -39,7 +39,9 @@ export const ReportsScreen = ({ navigation, route }: ScreenProps<'Reports'>) => 
     >
       <ReportControls
         choice={choice}
-        onChoose={({ code }, { from, to }) => navigation.setParams({ center: code, from, to })}
+        onChoose={({ code }, { key, from, to }) =>
+          navigation.replaceParams({ center: code, ...(key ? { range: key } : { from, to }) })
+        }
       />
       {problem && (
         <Banner title={problem} message={`Showing this week in ${center.name} instead.`} />
