@@ -1,11 +1,16 @@
 export * from './access.ts';
 export * from './changeText.ts';
 export * from './commands/applyCommand.ts';
-export { canCorrectBilling } from './commands/billing.ts';
+export { canCorrectBilling, eventsAsEntered, lacksBilling } from './commands/billing.ts';
 export { differences, liveBilling, newValues } from './commands/outcome.ts';
 export type { CommandContext, EventOutcome, Outcome } from './commands/outcome.ts';
 export { openTrip, type TripOpening } from './commands/planning.ts';
-export { rollbackOnVoid, voidProblem } from './commands/voiding.ts';
+export {
+  rollbackOnVoid,
+  stepLostOnVoid,
+  voidLeavesUnbilled,
+  voidProblem,
+} from './commands/voiding.ts';
 export * from './docks.ts';
 export * from './eventFields.ts';
 export * from './eventText.ts';
@@ -26,7 +31,7 @@ export * from './reports/tripsCsv.ts';
 export { arrivalDelay, minutesOnSite } from './reports/visit.ts';
 export * from './roles.ts';
 export * from './scanning.ts';
-export { sealDiffers, sealHiddenFrom, sealsAfter } from './seals.ts';
+export { sealAsShown, sealDiffers, sealHiddenFrom, sealsAfter } from './seals.ts';
 export * from './setup.ts';
 export * from './stages.ts';
 export * from './statuses.ts';
