@@ -128,6 +128,15 @@ describe('the iOS project', () => {
     expect(await plist()).toContain('<key>UIUserInterfaceStyle</key><string>Automatic</string>');
   });
 
+  it('starts in a scene, without which an app built with Xcode 27 closes at launch', async () => {
+    expect(await plist()).toMatch(
+      /<key>UIApplicationSceneManifest<\/key>.*<key>UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate</,
+    );
+    const appDelegate = await read('ios/Outgate/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
   it('has an icon that the App Store accepts, and a splash', async () => {
     const images = join(copy, 'ios/Outgate/Images.xcassets');
     const icon = sharp(join(images, 'AppIcon.appiconset/App-Icon-1024x1024@1x.png'));
