@@ -7,6 +7,7 @@ import { App } from '../App';
 import '../src/navigation/laterScreens';
 import { useSignal } from '../src/store/signal';
 import { beginSession, useSignedIn } from '../src/store/signedIn';
+import { useTimeZones } from '../src/store/timeZones';
 
 // Lists, the tabs and React Query redraw from timers of their own, which no test could wrap.
 const startTimer = setTimeout;
@@ -25,6 +26,7 @@ beforeEach(() => AsyncStorage.clear());
 export const launchApp = (api, path?: string) => {
   useSignal.setState(useSignal.getInitialState());
   useSignedIn.setState(useSignedIn.getInitialState());
+  useTimeZones.setState({}, true);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `outgate:/${path}` : null);
   return render(<App api={api} />);
 };
