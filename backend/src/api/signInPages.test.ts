@@ -51,6 +51,23 @@ describe('signing in', () => {
     expect(page.headers).not.toHaveProperty('cross-origin-opener-policy');
   });
 
+  it('opens again at the code that the attempt is waiting for, until that expires', async () => {
+    const { email, visit } = await newPerson();
+    const open = async (query) => (await server.app.inject({ url: '/sign-in', query })).body;
+    await visit.getCode();
+    server.clock.advance(4 * MINUTE);
+
+    const page = await open(visit.link);
+    expect(page).toContain(`name="email" value="${email}"`);
+    expect(page).toContain('role="timer">6 min');
+    const [, changeEmail] = /href="\/sign-in\?(.*)">Change email/.exec(page);
+    expect(await open(changeEmail.replaceAll('&amp;', '&'))).toContain('Work email');
+    expect(await open(signInVisit(server, email).link)).toContain('Work email');
+
+    server.clock.advance(6 * MINUTE);
+    expect(await open(visit.link)).toContain('Work email');
+  });
+
   it('takes an address in any case, and a code with spaces', async () => {
     const { email, visit } = await newPerson();
     await visit.ask({ email: ` ${email.toUpperCase()} ` });

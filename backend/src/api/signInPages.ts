@@ -10,7 +10,7 @@ import { renderPage } from '../core/views.ts';
 import { VIEWS_FOLDER, WEB_FONTS_FOLDER } from '../folders.ts';
 import { refusalFor, refuseUnknownAddress } from '../middlewares/errors.ts';
 import { allowContent, SELF } from '../middlewares/security.ts';
-import { codeLifeLeft, redeemCode, sendCode } from '../services/signIn/codes.ts';
+import { awaitedCode, codeLifeLeft, redeemCode, sendCode } from '../services/signIn/codes.ts';
 import { CODE_LIFE } from '../services/signIn/limits.ts';
 
 const PHONE_APP = `${APP_SCHEME}://signed-in`;
@@ -60,6 +60,7 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
   const { parts } = app;
   const returns = [PHONE_APP, `${parts.publicUrl}/signed-in`, ...(options.returnAddresses ?? [])];
   const link = linkSchema(returns);
+  const opening = link.extend({ change_email: z.string().optional() });
   const emailForm = link.extend({ email: z.string().catch('') });
   const codeForm = link.extend({ email: emailField, code: z.string().catch('') });
 
@@ -88,9 +89,12 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
       .send(renderPage('logo', mark)),
   );
 
-  app.get('/', { schema: { querystring: link } }, ({ query }, reply) =>
-    show(reply, 'email', query),
-  );
+  // Someone who left to fetch their code may come back through the app, which opens the page anew.
+  app.get('/', { schema: { querystring: opening } }, async ({ query }, reply) => {
+    const code = query.change_email ? undefined : await awaitedCode(parts, query.code_challenge);
+    if (!code) return show(reply, 'email', query);
+    return show(reply, 'code', { ...query, email: code.email, ...countdown(code.lifeLeft) });
+  });
 
   app.post('/', { schema: { body: emailForm } }, async ({ body }, reply) => {
     const email = emailField.safeParse(body.email);

@@ -25,6 +25,11 @@ export const listCodes = async (db: Db, address: string, since: Instant) => {
   return rows;
 };
 
+export const findLatestCode = async (db: Db, attemptHash: Buffer) => {
+  const sql = 'SELECT * FROM sign_in_codes WHERE attempt_hash = $1 ORDER BY id DESC LIMIT 1';
+  return (await db.query<SignInCode>(sql, [attemptHash])).rows[0];
+};
+
 export const insertCode = (db: Db, code: Omit<SignInCode, 'id' | 'wrong_tries' | 'used'>) =>
   db.query(
     `INSERT INTO sign_in_codes (address, user_id, attempt_hash, code_hash, issued_at)

@@ -6,6 +6,7 @@ import { renderMail } from '../../core/views.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import {
   countWrongTry,
+  findLatestCode,
   insertCode,
   listCodes,
   lockAddress,
@@ -77,6 +78,13 @@ export const sendCode = async (parts: Parts, attempt: Attempt): Promise<void> =>
 export const codeLifeLeft = async ({ pool, clock }: Parts, attempt: Attempt) => {
   const now = clock.now();
   return lifeLeft(latestIn(attempt, await listCodes(pool, attempt.email, countedSince(now))), now);
+};
+
+/** The code that an attempt is waiting for, if it is still good. */
+export const awaitedCode = async ({ pool, clock }: Parts, code_challenge: string) => {
+  const code = await findLatestCode(pool, digestOf(code_challenge));
+  const left = lifeLeft(code, clock.now());
+  return code && left ? { email: code.address, lifeLeft: left } : undefined;
 };
 
 const wrongCode = (left: number) => {

@@ -6,6 +6,7 @@ import * as WebBrowser from 'expo-web-browser';
 import { createHash } from 'node:crypto';
 import { Linking } from 'react-native';
 import { launchApp } from '../../../test/renderApp';
+import { press } from '../../../test/taps';
 
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
@@ -78,6 +79,19 @@ test('the link signs in even if the system stopped the app meanwhile', async () 
   screen.unmount();
   launchApp(api, returnLink(email).replace('outgate:/', ''));
   expect(await board()).toBeVisible();
+});
+
+test('coming back by the app’s icon and tapping Sign in goes on with the same attempt', async () => {
+  const { email } = signedOut();
+  await signIn(() => ({ type: 'dismiss' }));
+  const firstPagesLink = returnLink(email);
+  await press('Sign in');
+  await waitFor(() => expect(browser).toHaveBeenCalledTimes(2));
+  expect(browser.mock.calls[1]).toEqual(browser.mock.calls[0]);
+
+  linksArrive(firstPagesLink);
+  await board();
+  expect(await SecureStore.getItemAsync('outgate.sign-in')).toBeNull();
 });
 
 test('a link that this phone did not ask for is ignored', async () => {

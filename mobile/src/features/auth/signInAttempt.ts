@@ -20,9 +20,17 @@ const challengeFor = async (verifier: string) => {
   return digest.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
 };
 
-/** Starts a PKCE exchange, and gives the address of its sign-in page. */
+const storedAttempt = async () => {
+  const stored = await secureStorage.getItem(ATTEMPT_KEY);
+  return stored ? (JSON.parse(stored) as Attempt) : null;
+};
+
+/**
+ * Gives the address of the sign-in page for a PKCE exchange. An attempt is kept until it is
+ * redeemed: its page may still be open, and its mailed code is good in no other.
+ */
 export const beginAttempt = async (api: Api) => {
-  const attempt: Attempt = {
+  const attempt = (await storedAttempt()) ?? {
     state: Crypto.randomUUID(),
     verifier: Crypto.randomUUID() + Crypto.randomUUID(),
   };
@@ -36,8 +44,7 @@ export const beginAttempt = async (api: Api) => {
 
 const redeem = async (api: Api, link: string) => {
   const answer = new URLSearchParams(link.split(/[?#]/)[1]);
-  const stored = await secureStorage.getItem(ATTEMPT_KEY);
-  const attempt = stored ? (JSON.parse(stored) as Attempt) : null;
+  const attempt = await storedAttempt();
   if (attempt?.state !== answer.get('state')) return;
 
   await secureStorage.removeItem(ATTEMPT_KEY);

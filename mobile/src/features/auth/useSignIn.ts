@@ -8,7 +8,7 @@ export const useSignIn = () => {
   const api = useApi();
   const [failed, setFailed] = useState(false);
   const [finishing, setFinishing] = useState(0);
-  // A second tap would replace the attempt that the open page is answering.
+  // The system refuses to open a second page, which would show as a failure.
   const pageIsOpen = useRef(false);
 
   const finish = useCallback(
