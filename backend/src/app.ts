@@ -40,6 +40,8 @@ export const buildServer = (parts: ServerParts, options: ServerOptions): Fastify
     bodyLimit: LIMITS.jsonBytes,
     // Long enough for a photo on one bar of signal.
     requestTimeout: 5 * MINUTE,
+    // It limits closing hooks too, and one of those waits 20 s for requests under way.
+    pluginTimeout: MINUTE,
     frameworkErrors: sendRefusal,
     forceCloseConnections: true,
   });

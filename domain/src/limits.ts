@@ -9,11 +9,17 @@ export const LIMITS = {
   photoLongEdge: 1600,
   photoBytes: 10 * MB,
   photoPixels: 50_000_000,
+  photoSide: 30_000,
+  /** A progressive JPEG of 50 megapixels, in full colour, just fits. */
+  photoUnpackedBytes: 300_000_000,
   jsonBytes: 64 * KB,
   importBytes: 2 * MB,
   importRows: 2000,
   importColumns: 200,
   passesPerPdf: 5000,
+  /** Far more than a browser's tabs: a stream whose signal was lost lingers for some minutes. */
+  streamsPerSession: 50,
+  streamsPerServer: 2500,
   pageRows: 200,
   reportDays: 366,
   docksPerRun: 200,

@@ -2,6 +2,7 @@ import { LIMITS, Refusal } from '@outgate/domain';
 import { refusalOver } from '@outgate/domain/schemas';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
+import { PhotoStoreUnwritable } from '../core/photoStore.ts';
 import { isOutage } from '../database/failures.ts';
 
 const UNREADABLE: Record<string, string> = {
@@ -21,6 +22,9 @@ export const refusalFor = (error: FastifyError | ZodError, request: FastifyReque
     return new Refusal('invalid_input', UNREADABLE[error.code] ?? 'The request could not be read');
   }
   request.log.error({ err: error }, 'request failed');
+  if (error instanceof PhotoStoreUnwritable) {
+    return new Refusal('unavailable', 'The server’s photo folder is full or cannot be written to');
+  }
   return isOutage(error)
     ? new Refusal('unavailable', 'The server cannot reach its database. Try again shortly')
     : new Refusal('server_error', 'Something went wrong on the server. Try again shortly');

@@ -9,6 +9,10 @@ interface ReceivedUpload {
 
 const MAX_FIELDS = 8;
 
+/** The most memory that reading an upload can take, going by the length that it declares. */
+export const uploadSize = ({ headers }: FastifyRequest, maxBytes: number) =>
+  Math.min(Number(headers['content-length'] ?? maxBytes), maxBytes);
+
 /** Reads a multipart body of one file and a few fields, in any order. `what` is like "A photo". */
 export const readUpload = async (
   request: FastifyRequest,

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import {
   invalidInput,
   Refusal,
@@ -5,9 +6,11 @@ import {
   type Caller,
   type TripEvent,
 } from '@outgate/domain';
+import pg from 'pg';
 import type { Parts } from '../core/parts.ts';
-import { photoImagesOf } from '../core/photoImages.ts';
+import { photoImagesOf, requireIntact } from '../core/photoImages.ts';
 import type { PhotoSize } from '../core/photoStore.ts';
+import { isOutage } from '../database/failures.ts';
 import type { Db } from '../database/pool.ts';
 import { findPhotos, insertPhoto } from '../repositories/photos.ts';
 import { findTrip } from '../repositories/trips.ts';
@@ -27,17 +30,23 @@ export const storePhoto = async (
   { pool, photos, clock }: Pick<Parts, 'pool' | 'photos' | 'clock'>,
   caller: Caller,
   { id, trip_id, bytes }: { id: string; trip_id: string; bytes: Buffer },
+  signal?: AbortSignal,
 ) => {
   requireVisible(caller, await findTrip(pool, trip_id), 'Trip');
   const path = pathOf(id);
 
   let [first] = await findPhotos(pool, [id]);
   if (!first) {
-    const uploaded_at = clock.now().toISOString();
-    const file = await photos.save(await photoImagesOf(bytes), uploaded_at.slice(0, 10));
-    // If this throws, the row may still have been committed, so the file has to stay.
-    if (await insertPhoto(pool, { id, trip_id, file, uploaded_at, uploaded_by: caller.user.id })) {
-      return { path, created: true };
+    const now = clock.now();
+    const images = await photoImagesOf(bytes, { owner: caller.user.id, signal });
+    const file = await photos.save(images, now);
+    const row = { id, trip_id, file, uploaded_at: now.toISOString(), uploaded_by: caller.user.id };
+    try {
+      if (await insertPhoto(pool, row)) return { path, created: true };
+    } catch (error) {
+      // Unless PostgreSQL itself refused the row, it may have been committed and need its file.
+      if (error instanceof pg.DatabaseError && !isOutage(error)) await photos.remove(file);
+      throw error;
     }
     await photos.remove(file);
     [first] = await findPhotos(pool, [id]);
@@ -54,6 +63,28 @@ export const readPhoto = async (
 ) => {
   const [photo] = await photosAt(pool, [path]);
   return photos.read(requireVisible(caller, photo, 'Photo').file, size);
+};
+
+export type CheckedPhoto = Buffer | 'missing' | 'damaged';
+
+/** Gives a reader of these photos at full size, which says what is wrong with one and never fails. */
+export const checkedPhotoReader = async (
+  { pool, photos, log }: Pick<Parts, 'pool' | 'photos' | 'log'>,
+  paths: string[],
+) => {
+  const files = new Map((await photosAt(pool, paths)).map(({ id, file }) => [pathOf(id), file]));
+  return async (path: string): Promise<CheckedPhoto> => {
+    const file = files.get(path);
+    if (!file) return 'missing';
+    try {
+      const bytes = await buffer(await photos.read(file, 'full'));
+      await requireIntact(bytes);
+      return bytes;
+    } catch (err) {
+      log.warn({ err, file }, 'a stored photo cannot be read');
+      return (err as NodeJS.ErrnoException).code === 'ENOENT' ? 'missing' : 'damaged';
+    }
+  };
 };
 
 export const requireUploadedPhotos = async (db: Db, { trip_id, photo_paths }: TripEvent) => {

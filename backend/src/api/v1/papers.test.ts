@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { rm, stat, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS, MINUTE } from '@outgate/domain';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -210,6 +210,25 @@ describe('a trip record', () => {
     expect((await yard.print(`/trips/${trip.id}/record.pdf`)).text).toContain(
       'Seal S-100 Photo missing',
     );
+  });
+
+  test.each([
+    ['is empty', (file) => truncate(file)],
+    ['is cut short', async (file) => truncate(file, (await stat(file)).size - 8)],
+    ['holds something else', (file) => writeFile(file, 'lost+found')],
+  ])('marks a photo whose file %s, and prints the others', async (_what, damage) => {
+    const yard = await printingYard();
+    const trip = await yard.addTrip();
+    const photo_paths = [await yard.addPhoto(trip), await yard.addPhoto(trip)];
+    await yard.advance(trip, { photo_paths });
+    const { rows } = await server.pool.query('SELECT file FROM photos WHERE trip_id = $1', [
+      trip.id,
+    ]);
+    await damage(join(server.photoFolder, `${rows[0].file}.full.jpg`));
+
+    const { pages, text } = await yard.print(`/trips/${trip.id}/record.pdf`);
+    expect(text).toContain('Photo damaged');
+    expect(pages.reduce((sum, { images }) => sum + images, 0)).toBe(1);
   });
 });
 

@@ -1,5 +1,7 @@
 import { centerQuery, dayField, idParams } from '@outgate/domain/schemas';
 import type { FastifyReply } from 'fastify';
+import { createLimiter } from '../../core/limiter.ts';
+import { holdTurn } from '../../middlewares/turns.ts';
 import type { Printout } from '../../services/papers/paper.ts';
 import { printDayPasses, printPass } from '../../services/papers/printPasses.ts';
 import { printRecord } from '../../services/papers/printRecord.ts';
@@ -7,17 +9,28 @@ import { fileOf, type Routes } from '../routes.ts';
 
 const response = { 200: fileOf('application/pdf', 'The PDF') };
 
-const send = (reply: FastifyReply, { name, bytes }: Printout) =>
-  reply
-    .type('application/pdf')
-    .header('content-disposition', `attachment; filename="${name}"`)
-    .send(bytes);
-
 export const paperRoutes: Routes = async (app) => {
+  const printing = createLimiter({
+    capacity: 6,
+    perOwner: 2,
+    message: 'The server is busy with other PDFs. Try again shortly',
+  });
+
+  const send = async (reply: FastifyReply, print: () => Promise<Printout>) => {
+    await holdTurn(printing, reply);
+    const { name, body } = await print();
+    // Fastify would read it to its end, though it sends none of it.
+    if (reply.request.method === 'HEAD') body.destroy();
+    return reply
+      .type('application/pdf')
+      .header('content-disposition', `attachment; filename="${name}"`)
+      .send(body);
+  };
+
   app.get(
     '/trips/:id/pass.pdf',
     { schema: { summary: 'Print a trip’s gate pass', params: idParams, response } },
-    async ({ caller, params }, reply) => send(reply, await printPass(app.parts, caller, params.id)),
+    async ({ caller, params }, reply) => send(reply, () => printPass(app.parts, caller, params.id)),
   );
 
   app.get(
@@ -30,7 +43,7 @@ export const paperRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query }, reply) =>
-      send(reply, await printDayPasses(app.parts, caller, query.center, query.day)),
+      send(reply, () => printDayPasses(app.parts, caller, query.center, query.day)),
   );
 
   app.get(
@@ -43,6 +56,6 @@ export const paperRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params }, reply) =>
-      send(reply, await printRecord(app.parts, caller, params.id)),
+      send(reply, () => printRecord(app.parts, caller, params.id)),
   );
 };

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
-import { LIMITS } from '@outgate/domain';
+import { readdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DAY, LIMITS } from '@outgate/domain';
 import sharp from 'sharp';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
+import { pngWithPackedText } from '../../../test/packedPng.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { photoForm, picture, testYard } from '../../../test/testTrips.ts';
 
@@ -19,6 +21,8 @@ const factsOf = async (receipt, query) => sharp(await fetchImage(receipt, query)
 const countFiles = async () =>
   (await readdir(server.photoFolder, { recursive: true })).filter((name) => name.endsWith('.jpg'))
     .length;
+const transparent = (width = 80, height = 60) =>
+  sharp({ create: { width, height, channels: 4, background: '#0000' } });
 const noise = () =>
   sharp({ create: { width: 400, height: 300, channels: 3, noise: { type: 'gaussian' } } });
 
@@ -43,6 +47,25 @@ describe('a stored photo', () => {
   it.each(['jpeg', 'png', 'webp'])('from a small %s is a JPEG of the same size', async (format) => {
     const receipt = await upload(await picture(800, 600).toFormat(format).toBuffer());
     expect(await factsOf(receipt)).toMatchObject({ format: 'jpeg', width: 800, height: 600 });
+  });
+
+  it.each([
+    ['PNG', transparent().png()],
+    ['palette PNG', transparent().png({ palette: true })],
+    ['grey PNG', transparent().toColourspace('b-w').png()],
+    ['16-bit PNG', transparent().toColourspace('rgb16').png()],
+    ['16-bit grey PNG', transparent().toColourspace('grey16').png()],
+    ['WebP', transparent().webp()],
+  ])('from a transparent %s is white', async (_what, image) => {
+    const stored = await fetchImage(await upload(await image.toBuffer()));
+    expect(new Set(await sharp(stored).raw().toBuffer())).toEqual(new Set([255]));
+  });
+
+  it('from a PNG is made without unpacking its text', async () => {
+    const png = await pngWithPackedText();
+    const peakKb = process.resourceUsage().maxRSS;
+    expect(await factsOf(await upload(png))).toMatchObject({ width: 80, height: 60 });
+    expect(process.resourceUsage().maxRSS - peakKb).toBeLessThan(200 * 1024);
   });
 
   it('is served to its own center alone, to be cached privately', async () => {
@@ -75,12 +98,45 @@ describe('a stored photo', () => {
     const otherTrip = photoForm((await addTrip()).id, undefined, id);
     expect((await agent.post('/photos', otherTrip)).error.code).toBe('duplicate');
   });
+});
 
-  it('is not acknowledged while the disk refuses it, and can be sent again', async () => {
+describe('an upload that cannot be stored', () => {
+  it('is told so, as is /health, until the photo folder can be written to again', async () => {
     const id = randomUUID();
-    vi.spyOn(server.parts.photos, 'save').mockRejectedValueOnce(new Error('No space left'));
-    expect((await upload(undefined, id)).status).toBe(500);
+    const health = () => server.app.inject('/health');
+    server.clock.advance(DAY);
+    // Permissions would not stop a test that runs as root.
+    const obstacle = join(server.photoFolder, server.clock.now().toISOString().slice(0, 10));
+    await writeFile(obstacle, '');
+    for (const reply of [await upload(undefined, id), await health()]) {
+      expect([reply.statusCode, reply.json().error.message]).toEqual([
+        503,
+        'The server’s photo folder is full or cannot be written to',
+      ]);
+    }
+
+    await rm(obstacle);
+    expect((await health()).statusCode).toBe(200);
+    expect(await readdir(obstacle)).toEqual([]);
     expect((await upload(undefined, id)).status).toBe(201);
+  });
+
+  it('leaves no file when the disk fills partway', async () => {
+    const before = await countFiles();
+    function* half() {
+      yield 'The first half';
+      throw new Error('No space left');
+    }
+    const saving = server.parts.photos.save({ thumbnail: 'Whole', full: half() }, new Date());
+    await expect(saving).rejects.toThrow('PHOTO_DIR cannot be written to');
+    expect(await countFiles()).toBe(before);
+  });
+
+  it('leaves no file when the database refuses its row', async () => {
+    const [id, before] = [randomUUID(), await countFiles()];
+    await server.pool.query(`ALTER TABLE photos ADD CHECK (id <> '${id}')`);
+    expect((await upload(undefined, id)).status).toBe(500);
+    expect(await countFiles()).toBe(before);
   });
 });
 
@@ -91,6 +147,7 @@ describe('an upload is refused, and leaves nothing,', () => {
   };
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
   const WRONG_KIND = [422, 'A photo must be a JPEG, PNG or WebP image'];
+  const TOO_LONG = [413, 'A photo can be at most 30,000 pixels wide or tall'];
   const DAMAGED = [422, 'The photo is damaged or incomplete'];
 
   it.each([
@@ -102,9 +159,22 @@ describe('an upload is refused, and leaves nothing,', () => {
     ['most of a WebP', cutShort('webp'), DAMAGED],
     ['too heavy', () => Buffer.alloc(LIMITS.photoBytes + 1), [413, 'A photo can be at most 10 MB']],
     [
-      'too wide',
+      'too many pixels',
       () => picture(10_000, 5001).jpeg({ optimiseCoding: false }).toBuffer(),
       [413, 'A photo can be at most 50 megapixels'],
+    ],
+    ['too wide', () => picture(30_001, 10).png().toBuffer(), TOO_LONG],
+    ['too tall', () => picture(10, 30_001).png().toBuffer(), TOO_LONG],
+    [
+      'too large to hold whole',
+      async () => {
+        const jpeg = await picture().toColourspace('cmyk').jpeg({ progressive: true }).toBuffer();
+        // Only the frame's header is made to say 7,000 × 7,000, since nothing more may be read.
+        const sizeAt = jpeg.indexOf('ffc2', 'hex') + 5;
+        for (const at of [sizeAt, sizeAt + 2]) jpeg.writeUInt16BE(7000, at);
+        return jpeg;
+      },
+      [413, 'A photo can be at most 300 MB unpacked, if progressive or interlaced'],
     ],
   ])('when it is %s', async (_what, make, refusal) => {
     const before = await countFiles();

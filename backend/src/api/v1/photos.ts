@@ -1,8 +1,10 @@
 import { LIMITS } from '@outgate/domain';
 import { choiceField, idField } from '@outgate/domain/schemas';
 import * as z from 'zod';
+import { createLimiter } from '../../core/limiter.ts';
 import { PHOTO_SIZES } from '../../core/photoStore.ts';
-import { readUpload } from '../../middlewares/upload.ts';
+import { holdTurn } from '../../middlewares/turns.ts';
+import { readUpload, uploadSize } from '../../middlewares/upload.ts';
 import { readPhoto, storePhoto } from '../../services/photos.ts';
 import { dataOf, fileOf, type Routes } from '../routes.ts';
 
@@ -10,6 +12,13 @@ const uploadFields = z.object({ id: idField('Id'), trip_id: idField('Trip') });
 const receipt = dataOf(z.object({ path: z.string() }));
 
 export const photoRoutes: Routes = async (app) => {
+  // Counted in bytes, so there is room for over a hundred of the app's photos on weak signals.
+  const uploads = createLimiter({
+    capacity: 5 * LIMITS.photoBytes,
+    perOwner: 2 * LIMITS.photoBytes,
+    message: 'The server is receiving too many photos. Try again shortly',
+  });
+
   app.post(
     '/photos',
     {
@@ -20,9 +29,11 @@ export const photoRoutes: Routes = async (app) => {
       },
     },
     async (request, reply) => {
+      const cost = uploadSize(request, LIMITS.photoBytes);
+      const closed = await holdTurn(uploads, reply, { cost });
       const { fields, bytes } = await readUpload(request, 'A photo', LIMITS.photoBytes);
       const photo = { ...uploadFields.parse(fields), bytes };
-      const { path, created } = await storePhoto(app.parts, request.caller, photo);
+      const { path, created } = await storePhoto(app.parts, request.caller, photo, closed);
       return reply.code(created ? 201 : 200).send({ data: { path } });
     },
   );

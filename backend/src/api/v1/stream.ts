@@ -1,5 +1,8 @@
+import { LIMITS } from '@outgate/domain';
 import { centerQuery } from '@outgate/domain/schemas';
+import { createLimiter } from '../../core/limiter.ts';
 import { bearerToken } from '../../middlewares/session.ts';
+import { holdTurn } from '../../middlewares/turns.ts';
 import { gatherAudience } from '../../services/live/audience.ts';
 import { watchCenter } from '../../services/live/watchCenter.ts';
 import { fileOf, type Routes } from '../routes.ts';
@@ -7,6 +10,12 @@ import { fileOf, type Routes } from '../routes.ts';
 export const streamRoutes: Routes = async (app) => {
   const audience = gatherAudience(app.parts.pool, app.log);
   app.addHook('preClose', () => audience.close());
+  const streams = createLimiter({
+    capacity: LIMITS.streamsPerServer,
+    perOwner: LIMITS.streamsPerSession,
+    waitMs: 0,
+    message: 'Too many streams are open. Try again shortly',
+  });
 
   app.get(
     '/stream',
@@ -22,9 +31,11 @@ export const streamRoutes: Routes = async (app) => {
       },
     },
     async (request, reply) => {
+      const token = bearerToken(request);
+      await holdTurn(streams, reply, { owner: token });
       const events = await watchCenter({ ...app.parts, audience }, request.caller, {
         centerId: request.query.center,
-        token: bearerToken(request),
+        token,
       });
       // Left to themselves, proxies would hold events back to buffer or compress them.
       reply.header('cache-control', 'no-store, no-transform').header('x-accel-buffering', 'no');

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
-import { buffer } from 'node:stream/consumers';
+import { Readable } from 'node:stream';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { mark, type Center } from '@outgate/domain';
 import PDFDocument from 'pdfkit';
 
@@ -7,7 +8,7 @@ export type Paper = PDFKit.PDFDocument;
 
 export interface Printout {
   name: string;
-  bytes: Buffer;
+  body: Readable;
 }
 
 /** As wide as A4 and as tall as Letter, so that it prints at full size on either. In points. */
@@ -141,11 +142,10 @@ interface PrintJob {
   bufferPages?: boolean;
 }
 
-/** Makes a PDF, which starts with no pages. */
-export const print = async (
-  { title, now, bufferPages }: PrintJob,
-  draw: (paper: Paper) => Promise<void>,
-): Promise<Printout> => {
+/** Draws on a paper that starts with no pages, and yields wherever it can be paused. */
+export type Drawing = (paper: Paper) => Iterator<void> | AsyncIterator<void>;
+
+async function* bytesOf({ title, now, bufferPages }: PrintJob, draw: Drawing) {
   const paper = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margins: { top: 44, bottom: 62, left: 0, right: 0 },
@@ -155,7 +155,17 @@ export const print = async (
     displayTitle: true,
     info: { Title: title, Creator: 'Outgate', CreationDate: now },
   });
-  await draw(paper);
+  const steps = draw(paper);
+  while (!(await steps.next()).done) {
+    yield (paper.read() as Buffer | null) ?? '';
+    await letOthersRun();
+  }
   paper.end();
-  return { name: `${title.match(/\w+/g)?.join('-')}.pdf`, bytes: await buffer(paper) };
-};
+  yield* paper;
+}
+
+/** A PDF that is drawn only as fast as its body is read, and no further once that is destroyed. */
+export const print = (job: PrintJob, draw: Drawing): Printout => ({
+  name: `${job.title.match(/\w+/g)?.join('-')}.pdf`,
+  body: Readable.from(bytesOf(job, draw), { objectMode: false }),
+});

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   countText,
   dayText,
@@ -14,18 +13,19 @@ import {
 import type { Parts } from '../../core/parts.ts';
 import { findTrip, findTripsLoadingOn } from '../../repositories/trips.ts';
 import { drawCutLine, drawGatePass, PASS_HEIGHT } from './gatePass.ts';
-import { print, type Paper } from './paper.ts';
+import { print, type Drawing } from './paper.ts';
 
 type PassParts = Pick<Parts, 'pool' | 'clock'>;
 
-const passesFor = (center: Center, trips: Trip[]) => async (paper: Paper) => {
-  for (const [index, trip] of trips.entries()) {
-    if (index % 2 === 0) drawCutLine(paper.addPage());
-    else paper.translate(0, PASS_HEIGHT);
-    drawGatePass(paper, center, trip);
-    await letOthersRun();
-  }
-};
+const passesFor = (center: Center, trips: Trip[]): Drawing =>
+  function* (paper) {
+    for (const [index, trip] of trips.entries()) {
+      if (index % 2 === 0) drawCutLine(paper.addPage());
+      else paper.translate(0, PASS_HEIGHT);
+      drawGatePass(paper, center, trip);
+      yield;
+    }
+  };
 
 export const printPass = async ({ pool, clock }: PassParts, caller: Caller, tripId: string) => {
   const trip = requireVisible(caller, await findTrip(pool, tripId), 'Trip');

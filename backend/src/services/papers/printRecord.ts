@@ -1,7 +1,7 @@
 import { dayAndClockText, requireCenter, type Caller } from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
 import { listEventTypes } from '../../repositories/eventTypes.ts';
-import { readPhoto } from '../photos.ts';
+import { checkedPhotoReader } from '../photos.ts';
 import { readTripRecord } from '../trips/readTripRecord.ts';
 import { COLUMN } from './flow.ts';
 import {
@@ -31,14 +31,9 @@ const drawFooters = (paper: Paper, provenance: string) => {
   }
 };
 
-const nullIfGone = (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'ENOENT') throw error;
-  return null;
-};
-
 /** Everything recorded about a trip, to settle a claim. */
 export const printRecord = async (
-  parts: Pick<Parts, 'pool' | 'photos' | 'clock'>,
+  parts: Pick<Parts, 'pool' | 'photos' | 'clock' | 'log'>,
   caller: Caller,
   tripId: string,
 ) => {
@@ -47,17 +42,17 @@ export const printRecord = async (
   const center = requireCenter(caller, center_id);
   const { timezone } = center;
   const entries = recordEntries(record, await listEventTypes(parts.pool, center_id), timezone);
+  const photoPaths = entries.flatMap((entry) => entry.photoPaths);
+  const photoAt = await checkedPhotoReader(parts, photoPaths);
   const now = parts.clock.now();
   const issued = `Issued ${dayAndClockText(now.toISOString(), timezone)} by ${caller.user.name}`;
 
-  return print({ title: `Trip record ${code}`, now, bufferPages: true }, async (paper) => {
+  return print({ title: `Trip record ${code}`, now, bufferPages: true }, async function* (paper) {
     const { y } = paper.addPage();
     drawMasthead(paper, 'Trip record', center, { ...COLUMN, y });
     paper.y = y + MASTHEAD_HEIGHT + 16;
     drawRecordSummary(paper, record, center);
-    await drawTimeline(paper, entries, timezone, (path) =>
-      readPhoto(parts, caller, path, 'full').catch(nullIfGone),
-    );
+    yield* drawTimeline(paper, entries, timezone, photoAt);
     drawFooters(paper, `${code} · Times are in ${timezone} · ${issued}`);
   });
 };

@@ -1,5 +1,5 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { clockText, dayText, LIMITS, localDay } from '@outgate/domain';
+import type { CheckedPhoto } from '../photos.ts';
 import { COLUMN, makeRoom, startSection } from './flow.ts';
 import { drawRule, heightOf, INK, write, type Lettering, type Paper } from './paper.ts';
 import type { RecordEntry } from './recordEntries.ts';
@@ -14,10 +14,6 @@ const PHOTO_HEIGHT = PHOTO_WIDTH * 0.75;
 /** An entry taller than this may be split between pages. */
 const KEPT_WHOLE = 240;
 
-/** Null when its file is gone. */
-type Photo = Buffer | null;
-type PhotoReader = (path: string) => Promise<Photo>;
-
 const linesOf = ({
   title,
   person,
@@ -31,12 +27,12 @@ const linesOf = ({
 ];
 
 /** Photos go in uncropped and at full size, so that a seal can be read by zooming in. */
-const drawPhotos = (paper: Paper, photos: Photo[]) => {
+const drawPhotos = (paper: Paper, photos: CheckedPhoto[]) => {
   const y = makeRoom(paper, PHOTO_HEIGHT + PHOTO_GAP) + 4;
   for (const [index, photo] of photos.entries()) {
     const x = WHAT.x + index * (PHOTO_WIDTH + PHOTO_GAP);
     paper.rect(x, y, PHOTO_WIDTH, PHOTO_HEIGHT).fill(INK.panel);
-    if (photo) {
+    if (Buffer.isBuffer(photo)) {
       paper.image(photo, x, y, {
         fit: [PHOTO_WIDTH, PHOTO_HEIGHT],
         align: 'center',
@@ -44,13 +40,13 @@ const drawPhotos = (paper: Paper, photos: Photo[]) => {
       });
     } else {
       const middle = { x, y: y + PHOTO_HEIGHT / 2 - 6, width: PHOTO_WIDTH };
-      write(paper, 'Photo missing', { size: 9.5, ink: INK.bad, align: 'center' }, middle);
+      write(paper, `Photo ${photo}`, { size: 9.5, ink: INK.bad, align: 'center' }, middle);
     }
   }
   paper.y = y + PHOTO_HEIGHT + 4;
 };
 
-const drawEntry = (paper: Paper, entry: RecordEntry, photos: Photo[], timezone: string) => {
+const drawEntry = (paper: Paper, entry: RecordEntry, photos: CheckedPhoto[], timezone: string) => {
   const lines = linesOf(entry);
   const height = lines.reduce(
     (sum, line) => sum + heightOf(paper, line.text, line, WHAT.width) + 2,
@@ -72,15 +68,18 @@ const drawEntry = (paper: Paper, entry: RecordEntry, photos: Photo[], timezone: 
   paper.y += 14;
 };
 
-export const drawTimeline = async (
+export async function* drawTimeline(
   paper: Paper,
   entries: RecordEntry[],
   timezone: string,
-  photoAt: PhotoReader,
-) => {
+  photoAt: (path: string) => Promise<CheckedPhoto>,
+) {
   startSection(paper, 'Timeline');
   for (const entry of entries) {
-    drawEntry(paper, entry, await Promise.all(entry.photoPaths.map(photoAt)), timezone);
-    await letOthersRun();
+    const photos: CheckedPhoto[] = [];
+    // One at a time, to leave threads free for other requests.
+    for (const path of entry.photoPaths) photos.push(await photoAt(path));
+    drawEntry(paper, entry, photos, timezone);
+    yield;
   }
-};
+}

@@ -1,0 +1,84 @@
+import { Refusal } from '@outgate/domain';
+
+interface LimiterOptions {
+  /** The total cost that may be held at once. */
+  capacity: number;
+  /** How much of that one owner may hold. */
+  perOwner?: number;
+  /** By default well inside the 15 s after which the app gives up on a call. */
+  waitMs?: number;
+  /** What someone who cannot have a turn is told. */
+  message: string;
+}
+
+export interface TurnRequest {
+  owner: string;
+  cost?: number;
+  /** Gives up the place in line. */
+  signal?: AbortSignal;
+}
+
+export interface Limiter {
+  /** Waits for a turn and gives the function that ends it, or refuses with a 429. */
+  acquire(request: TurnRequest): Promise<() => void>;
+}
+
+/** Bounds the work that is under way. Owners take turns, so that none can crowd out the rest. */
+export const createLimiter = ({
+  capacity,
+  perOwner = capacity,
+  waitMs = 5000,
+  message,
+}: LimiterOptions): Limiter => {
+  const waiting = new Set<{ owner: string; cost: number; start: () => void }>();
+  const heldBy = new Map<string, number>();
+  let held = 0;
+
+  const fits = (owner: string, cost: number) =>
+    held + cost <= capacity && (heldBy.get(owner) ?? 0) + cost <= perOwner;
+
+  const count = (owner: string, cost: number) => {
+    held += cost;
+    const theirs = (heldBy.get(owner) ?? 0) + cost;
+    if (theirs > 0) heldBy.set(owner, theirs);
+    else heldBy.delete(owner);
+  };
+
+  const hold = (owner: string, cost: number) => {
+    count(owner, cost);
+    return () => {
+      count(owner, -cost);
+      // Whoever has just had a turn goes to the back of the line.
+      for (const next of [...waiting]) {
+        if (next.owner === owner && waiting.delete(next)) waiting.add(next);
+      }
+      for (const next of waiting) if (fits(next.owner, next.cost)) next.start();
+    };
+  };
+
+  return {
+    acquire: ({ owner, cost = 1, signal }) =>
+      new Promise((resolve, reject) => {
+        const leaveLine = () => {
+          waiting.delete(place);
+          clearTimeout(timer);
+          signal?.removeEventListener('abort', refuse);
+        };
+        const refuse = () => {
+          leaveLine();
+          reject(new Refusal('too_many_requests', message));
+        };
+        const start = () => {
+          leaveLine();
+          resolve(hold(owner, cost));
+        };
+
+        const place = { owner, cost, start };
+        const timer = setTimeout(refuse, waitMs);
+        waiting.add(place);
+        signal?.addEventListener('abort', refuse);
+        if (signal?.aborted) refuse();
+        else if (fits(owner, cost)) start();
+      }),
+  };
+};
