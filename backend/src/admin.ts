@@ -4,9 +4,12 @@ import { databaseSettings, readSettings, relyingOn } from './core/settings.ts';
 import { migrate } from './database/migrate.ts';
 import { openPool } from './database/pool.ts';
 import { centerCommands } from './operator/centerCommands.ts';
+import { restoreCommands } from './operator/restoreCommands.ts';
 import { userCommands } from './operator/userCommands.ts';
 
-const COMMANDS = new Map(Object.entries({ ...centerCommands, ...userCommands }));
+const COMMANDS = new Map(
+  Object.entries({ ...centerCommands, ...userCommands, ...restoreCommands }),
+);
 
 const USAGE = [
   'Usage: npm run admin -- <command> [options]\n',

@@ -1,5 +1,9 @@
 import type { Center } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
+import { CODES_SKIPPED_PER_RESTORE } from './restores.ts';
+
+// A center with no counter in a backup may still have issued codes before the restore.
+const NEW_COUNTER = `1000 + ${CODES_SKIPPED_PER_RESTORE} * (SELECT count(*)::integer FROM restores)`;
 
 /** Uses up the center's next numbers, from 1001, and gives the codes among them that are free. */
 export const drawTripCodes = async (db: Db, center: Center, count: number) => {
@@ -7,7 +11,7 @@ export const drawTripCodes = async (db: Db, center: Center, count: number) => {
     name: 'draw-trip-codes',
     text: `
       WITH counter AS (
-        INSERT INTO trip_code_counters AS c VALUES ($1, 1000 + $3)
+        INSERT INTO trip_code_counters AS c VALUES ($1, ${NEW_COUNTER} + $3)
         ON CONFLICT (center_id) DO UPDATE SET last_number = c.last_number + $3
         RETURNING last_number
       )
