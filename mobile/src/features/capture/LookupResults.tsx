@@ -21,6 +21,7 @@ export const LookupResults = ({ lookup }: LookupResultsProps) => {
   const shown = exact ? choices : choices.slice(0, MOST_SUGGESTIONS);
   const echo = `“${text.trim().slice(0, MOST_ECHOED)}${text.length > MOST_ECHOED ? '…' : ''}”`;
   const similar = typing ? 'Matching trips' : 'Similar trips';
+  const matching = searching ? 'Found so far' : `${choices.length} trips match. Choose one`;
 
   return (
     <>
@@ -33,7 +34,7 @@ export const LookupResults = ({ lookup }: LookupResultsProps) => {
         />
       )}
       {shown.length > 0 && (
-        <Section title={exact ? `${choices.length} trips match. Choose one` : similar}>
+        <Section title={exact ? matching : similar}>
           {shown.map((trip) => (
             <UnitCard key={trip.id} trip={trip} onPress={() => pick(trip)}>
               <IconLine

@@ -1,4 +1,11 @@
-import { searchTextFor, tripsNamedBy, tripsResembling, type Trip } from '@outgate/domain';
+import {
+  isOpen,
+  isPlateOf,
+  searchTextFor,
+  tripsNamedBy,
+  tripsResembling,
+  type Trip,
+} from '@outgate/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useSignal } from '../../store/signal';
@@ -15,7 +22,7 @@ interface Asked {
   pickedId?: string;
 }
 
-/** Finds the trip at the gate: on the phone, and after a miss on the server if that can be reached. */
+/** Finds the trip at the gate on the phone, and asks the server too when Board cannot settle it. */
 export const useLookup = () => {
   const { api, center } = useYard();
   const reachable = useSignal((signal) => signal.reachable);
@@ -27,16 +34,21 @@ export const useLookup = () => {
   });
 
   const onPhone = whole ? tripsNamedBy(text, center.code, board) : [];
-  const q = whole && onPhone.length === 0 ? searchTextFor(text, center.code) : undefined;
+  // Board leaves out cancelled trips, so a plate that it shows only as departed may have a newer one.
+  const settled = onPhone.some(
+    (trip) => isOpen(trip.status) || !isPlateOf(text, center.code, trip),
+  );
+  const q = whole && !settled ? searchTextFor(text, center.code) : undefined;
   const search = useQuery({
     queryKey: [...yardKeys.lists(center.id), 'scan', q],
     queryFn: q && reachable ? () => api.searchTrips({ center: center.id, q }) : skipToken,
     gcTime: 0,
   });
 
-  const matches = search.data ? tripsNamedBy(text, center.code, search.data.items) : onPhone;
+  const others = search.data?.items.filter(({ id }) => !onPhone.some((trip) => trip.id === id));
+  const matches = others ? tripsNamedBy(text, center.code, [...onPhone, ...others]) : onPhone;
   const choices = matches.length > 0 ? matches : tripsResembling(text, board);
-  const missed = whole && matches.length === 0;
+  const searching = search.isLoading;
 
   return {
     round,
@@ -45,12 +57,13 @@ export const useLookup = () => {
     /** Whether the choices are named in full, or only resemble the text. */
     exact: matches.length > 0,
     /** The only match, or the one picked. Of several, none is ever chosen for the agent. */
-    trip: matches.length === 1 ? matches[0] : choices.find(({ id }) => id === pickedId),
+    trip:
+      matches.length === 1 && !searching ? matches[0] : choices.find(({ id }) => id === pickedId),
     typing: !whole && text.trim() !== '',
-    searching: missed && search.isLoading,
-    notFound: missed && !search.isLoading,
-    /** The server might have known it, but could not be asked. */
-    unasked: !!q && !search.data,
+    searching,
+    notFound: whole && matches.length === 0 && !searching,
+    /** The server might have known more, but could not be asked. */
+    unasked: !!q && !search.data && !searching,
 
     type: (typed: string) => setAsked({ round, text: typed, whole: false }),
     enter: (entered: string) => setAsked({ round, text: entered, whole: true }),

@@ -106,6 +106,38 @@ test('a miss on the phone is put to the server, which knows of a cancelled trip'
   expect(await screen.findByText(NO_TRIP_FOR_CODE)).toBeOnTheScreen();
 });
 
+test('a cancelled trip’s pass does not open a trip whose code looks like it', async () => {
+  await atTheGate({ code: 'R1-12', status: 'cancelled' }, { code: 'R11-2' });
+  await enter(`]Q1${tripLink('MTY', 'R1-12')}`);
+  expect(await screen.findByText('This trip is cancelled')).toBeOnTheScreen();
+});
+
+describe('a plate that departed yesterday, and whose trip today is cancelled', () => {
+  const yesterday = { ...T1042, status: 'departed', minutesAgo: 1200 };
+  const today = { ...T1042, code: 'T-1050', status: 'cancelled' };
+
+  test('lists today’s first, and gives no answer until the server has', async () => {
+    const { api } = await atTheGate(yesterday, today);
+    const release = api.hold({ only: 'searchTrips' });
+    await enter('abc123');
+    expect(screen.queryByText('This trip has already departed')).toBeNull();
+
+    await act(async () => release());
+    await screen.findByText('2 trips match. Choose one');
+    const [first] = screen.getAllByRole('button', { name: /ABC-123/ });
+    expect(first).toHaveTextContent(/Cancelled.*T-1050/);
+  });
+
+  test('says with no signal that a newer trip may exist, which a trip code does not', async () => {
+    const { api } = await atTheGate(yesterday, today);
+    await act(async () => void api.fail('unreachable'));
+    await enter('abc123');
+    expect(await screen.findByText('A newer trip may exist')).toBeOnTheScreen();
+    await enter('T-1042');
+    expect(screen.queryByText('A newer trip may exist')).toBeNull();
+  });
+});
+
 test('later steps are offered only with no signal, after a warning', async () => {
   const { api, trips, recordOf } = await atTheGate({ ...T1042, status: 'loaded' });
   await enter('T-1042');

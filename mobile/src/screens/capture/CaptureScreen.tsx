@@ -1,5 +1,6 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { startTransition, useCallback, useState, type ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { CodeInput } from '../../features/capture/CodeInput';
@@ -41,6 +42,13 @@ export const CaptureScreen = () => {
       }
     >
       <CodeInput round={lookup.round} onType={suggest} onEnter={lookup.enter} />
+      {lookup.exact && lookup.unasked && (
+        <Banner
+          icon="cloud-offline"
+          title="A newer trip may exist"
+          message="With no signal, this device cannot see this unit’s new or cancelled trips."
+        />
+      )}
       {trip ? <FoundTrip trip={trip} /> : <LookupResults lookup={lookup} />}
       {scanning && (
         <WhileInFront>
