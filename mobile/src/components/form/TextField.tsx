@@ -1,3 +1,4 @@
+import { withoutInvisibles } from '@outgate/domain';
 import { useId, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
@@ -68,7 +69,7 @@ export const TextField = <Values extends FieldValues, Output>({
         autoCorrect={input.multiline ?? false}
         invalid={error !== undefined}
         value={text}
-        onChangeText={onChange}
+        onChangeText={(typed) => onChange(withoutInvisibles(typed))}
         onBlur={leave}
         {...input}
       />

@@ -1,6 +1,7 @@
 import {
   eventFieldProblems,
   isOtherEvent,
+  lettersAndDigits,
   pickedTimeProblem,
   requiresField,
   type EventDemands,
@@ -52,6 +53,17 @@ export const fieldsOf = (values: EventValues, type: EventDemands) => ({
   note: values.note.trim() || null,
 });
 
+/** What only the form refuses. The API takes these, so that no queued event fails over them. */
+const formProblems = (values: EventValues, type: EventDemands) => {
+  const { seal_no, note } = fieldsOf(values, type);
+  const willHavePhoto = values.photos.length > 0 || requiresField(type, 'photo_paths');
+  const isEmpty = !note && !seal_no && !willHavePhoto;
+  return {
+    seal_no: seal_no && !lettersAndDigits(seal_no) && 'Seal number must have a letter or a digit',
+    note: isOtherEvent(type.key) && isEmpty && 'Note is required, unless you add a photo',
+  };
+};
+
 /** What the yard's rules find wrong with a form, as react-hook-form takes it. */
 export const errorsIn = (
   values: EventValues,
@@ -63,6 +75,7 @@ export const errorsIn = (
     photo_paths: values.photos.map(({ id }) => id),
   });
   const problems = {
+    ...formProblems(values, type),
     ...others,
     photos,
     type_key: !values.type_key && 'Event type is required',

@@ -52,6 +52,14 @@ test('loading end says beside each field what is wrong with it', async () => {
   expect([screen.getByText('Seal number is required'), added()]).toEqual([expect.anything(), []]);
 
   await type('Pallet count', '22');
+  for (const [seal, message] of [
+    ['-', 'Seal number must have a letter or a digit'],
+    ['\u200B', 'Seal number is required'],
+  ]) {
+    await type('Seal number', seal);
+    await press('Save');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  }
   await type('Seal number', ' S-500 ');
   await press('Save');
   expect((await recorded()).trip).toMatchObject({
@@ -205,6 +213,16 @@ test('any role adds an other event to a closed trip, without fields that its typ
     note: 'Hit the barrier',
     seal_no: null,
   });
+});
+
+test.each(['note', 'incident'])('an empty %s is not saved, and a photo is enough', async (key) => {
+  const { added, recorded } = await openForm(key);
+  await press('Save');
+  expect([screen.getByText(/^Note is required/), added()]).toEqual([expect.anything(), []]);
+
+  await takePhoto();
+  await press('Save');
+  expect((await recorded()).event).toMatchObject({ type_key: key, note: null });
 });
 
 test.each([

@@ -72,6 +72,30 @@ describe('a new trip', () => {
     });
   });
 
+  test('needs more than hyphens for a plate', async () => {
+    const { api, open } = yardFor('traffic');
+    await open('/trips/new');
+    await fillPlan({ 'Unit plate': '-----' });
+    await press('Create trip');
+    await screen.findByText('Plate must have a letter or a digit');
+    expect(stored(api)).toEqual([]);
+  });
+
+  test('warns of a planned time that is far from today, and still takes it', async () => {
+    await yardFor('traffic').open('/trips/new');
+    await fillPlan();
+    const plan = (days) => choose('Planned loading time', instantAt(Date.now() + days * DAY));
+    await plan(3);
+    expect(screen.queryByText('Check the date')).toBeNull();
+    await plan(365);
+    expect(screen.getByText(/365 days from now/)).toBeOnTheScreen();
+    await plan(-365);
+    expect(screen.getByText(/365 days in the past/)).toBeOnTheScreen();
+
+    await press('Create trip');
+    await detailShows('Assigned');
+  });
+
   test('that repeats a recent one takes four taps', async () => {
     const { api, center, open } = yardFor('traffic');
     const plan = {

@@ -1,6 +1,7 @@
-import { HOUR, clockText, instantAt } from '@outgate/domain';
+import { DAY, HOUR, clockText, countOf, instantAt, msBetween, type Instant } from '@outgate/domain';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { Suggestions } from '../../../components/form/Suggestions';
 import { useNow } from '../../yard/useNow';
@@ -8,6 +9,15 @@ import { useYard } from '../../yard/useYard';
 import type { TripFormState } from './useTripForm';
 
 const SLOT = HOUR / 2;
+
+const USUAL_DAYS_AHEAD = 21;
+
+/** A time this far from now is more likely a slip of the day, month or year than a plan. */
+const warningAbout = (planned: Instant, now: Instant) => {
+  const days = Math.round(msBetween(now, planned) / DAY);
+  if (days < 0) return `This time is about ${countOf(-days, 'day')} in the past.`;
+  return days > USUAL_DAYS_AHEAD && `This time is about ${countOf(days, 'day')} from now.`;
+};
 
 interface PlannedTimeFieldProps {
   form: TripFormState;
@@ -21,6 +31,7 @@ export const PlannedTimeField = ({
 }: PlannedTimeFieldProps) => {
   const { timezone } = useYard().center;
   const chosen = useWatch({ control, name: 'planned_load_at' });
+  const warning = useNow((now) => chosen && warningAbout(chosen, now));
   const nextSlot = useNow((now) => Math.ceil(Date.parse(now) / SLOT));
   const slots = Array.from({ length: 6 }, (_, later) => instantAt((nextSlot + later) * SLOT));
   const byClock = new Map(slots.map((slot) => [clockText(slot, timezone), slot]));
@@ -43,6 +54,7 @@ export const PlannedTimeField = ({
         timezone={timezone}
       />
       {!chosen && <Suggestions all={[...byClock.keys()]} typed="" onAccept={accept} />}
+      {warning ? <Banner title="Check the date" message={warning} /> : null}
     </View>
   );
 };

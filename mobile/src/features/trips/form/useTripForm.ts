@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pickedTimeProblem, type TripPlan } from '@outgate/domain';
+import { lettersAndDigits, pickedTimeProblem, type TripPlan } from '@outgate/domain';
 import { newTripSchema, rule } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
 import type * as z from 'zod';
@@ -8,6 +8,10 @@ import { useYard } from '../../yard/useYard';
 
 const tripFormSchema = (timezone: string) =>
   newTripSchema.omit({ id: true, center_id: true }).extend({
+    unit_plate: newTripSchema.shape.unit_plate.refine(
+      lettersAndDigits,
+      'Plate must have a letter or a digit',
+    ),
     assigned_at: newTripSchema.shape.assigned_at.superRefine(
       rule((time) =>
         time
