@@ -4,6 +4,7 @@ import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Txt } from './Txt';
 
 export const NOTICE_ICONS = {
@@ -20,6 +21,8 @@ interface BannerProps {
   tone?: keyof typeof NOTICE_ICONS;
   icon?: IconName;
   action?: { label: string; onPress: () => unknown };
+  /** A cross, after the action. */
+  dismiss?: BannerProps['action'];
 }
 
 /** A tinted notice, which screen readers announce as it appears. */
@@ -29,6 +32,7 @@ export const Banner = ({
   tone = 'note',
   icon = NOTICE_ICONS[tone],
   action,
+  dismiss,
 }: BannerProps) => {
   const styles = useStyles();
   const backgroundColor = useTheme().tones[tone].wash;
@@ -54,7 +58,10 @@ export const Banner = ({
           <Txt variant="small">{message}</Txt>
         </View>
       </View>
-      {action && <Button variant="bare" size="small" tone={tone} {...action} />}
+      <View style={styles.actions}>
+        {action && <Button variant="bare" size="small" tone={tone} {...action} />}
+        {dismiss && <IconButton icon="close" tone={tone} {...dismiss} />}
+      </View>
     </View>
   );
 };
@@ -75,5 +82,6 @@ const useStyles = themedStyles(({ radius, space }) => ({
     gap: space.sm,
     padding: space.md,
   },
+  actions: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, gap: 2, justifyContent: 'center' },
 }));

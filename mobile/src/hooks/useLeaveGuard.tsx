@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Dialog } from '../components/Dialog';
-import { askBeforeExit } from '../services/pageExit';
-import { countAsUnsaved } from '../store/unsavedForms';
+import { useCountAsUnsaved } from '../store/unsavedForms';
+import { useDraft } from './useDraft';
 
 interface LeaveGuard {
   /** The question. Render it anywhere in the screen. */
@@ -11,28 +11,36 @@ interface LeaveGuard {
   release: () => void;
 }
 
-/** Asks before a screen with unsaved input is left, by Back, a swipe or a browser's Reload. */
+/**
+ * Asks before a screen with unsaved input is left, by Back, a swipe or a browser's Reload. If it
+ * closes with no chance to ask, as when the session ends, it is kept as a draft.
+ */
 export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
   const navigation = useNavigation();
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
-  useEffect(() => (unsaved ? askBeforeExit() : undefined), [unsaved]);
-  useEffect(() => (unsaved ? countAsUnsaved() : undefined), [unsaved]);
+  const dropDraft = useDraft(() => unsaved && !released.current);
+  useCountAsUnsaved(unsaved);
   usePreventRemove(unsaved, ({ data }) => {
     if (released.current) navigation.dispatch(data.action);
     else setHeld(data.action);
   });
 
+  const release = () => {
+    released.current = true;
+    // A save can outlast its screen.
+    dropDraft();
+  };
+
   const discard = () => {
+    release();
     setHeld(null);
     if (held) navigation.dispatch(held);
   };
 
   return {
-    release: () => {
-      released.current = true;
-    },
+    release,
     dialog: (
       <Dialog
         visible={held !== null}

@@ -1,9 +1,18 @@
+import type { Center } from '@outgate/domain';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { ScreenBannerContext } from '../components/Screen';
+import { SessionEndingBanner } from '../features/auth/SessionEndingBanner';
+import { useSignIn } from '../features/auth/useSignIn';
+import { OfflineBanner } from '../features/yard/OfflineBanner';
+import { forgetSavedReads } from '../features/yard/savedReads';
 import { YardProvider } from '../features/yard/YardProvider';
 import { CenterPickerScreen } from '../screens/auth/CenterPickerScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
-import { centerOf, useSignedIn } from '../store/signedIn';
+import { restoreDrafts, useDrafts } from '../store/drafts';
+import { centerOf, useSignedIn, type SignedInSession } from '../store/signedIn';
+import { useCountAsUnsaved } from '../store/unsavedForms';
+import { DraftBanner } from './DraftBanner';
 import { NavigationFrame } from './NavigationFrame';
 import { YardNavigator } from './YardNavigator';
 
@@ -19,12 +28,25 @@ export const RootSwitch = () => {
   const [visits, setVisits] = useState({ last: '', count: 0 });
   if (visit && visit !== visits.last) setVisits({ last: visit, count: visits.count + 1 });
 
+  useEffect(() => void Promise.allSettled([restoreDrafts()]), []);
+  useCountAsUnsaved(
+    useDrafts((drafts) => drafts.some(({ ownerId }) => !session || ownerId === session.user.id)),
+  );
+
+  const outsideYard = session !== undefined && !center;
+  useEffect(() => {
+    if (outsideYard) void forgetSavedReads();
+  }, [outsideYard]);
+
   if (session === undefined) return null;
   if (center) {
     return (
-      <YardProvider key={session.token} session={session} center={center}>
-        <YardNavigator key={center.id} followsAddress={visits.count === 1} />
-      </YardProvider>
+      <Yard
+        key={session.user.id}
+        session={session}
+        center={center}
+        followsAddress={visits.count === 1}
+      />
     );
   }
   return (
@@ -39,5 +61,31 @@ export const RootSwitch = () => {
         )}
       </Entrance.Navigator>
     </NavigationFrame>
+  );
+};
+
+interface YardProps {
+  session: SignedInSession;
+  center: Center;
+  followsAddress: boolean;
+}
+
+/** One person's screens, each under the banners that apply. */
+const Yard = ({ session, center, followsAddress }: YardProps) => {
+  // Above the navigator, which in a browser replaces the address that sign-in returns by.
+  const signIn = useSignIn();
+  const banners = (
+    <>
+      <OfflineBanner />
+      <SessionEndingBanner signIn={signIn} />
+      <DraftBanner />
+    </>
+  );
+  return (
+    <YardProvider session={session} center={center}>
+      <ScreenBannerContext value={banners}>
+        <YardNavigator key={center.id} followsAddress={followsAddress} />
+      </ScreenBannerContext>
+    </YardProvider>
   );
 };

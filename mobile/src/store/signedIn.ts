@@ -1,9 +1,10 @@
 import type { Identity, Instant } from '@outgate/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { deviceStorage } from '../services/deviceStorage';
 import { watchOtherTabs } from '../services/otherTabs';
 import { secureStorage } from '../services/secureStorage';
+import { dropDrafts } from './drafts';
 
 const TOKEN_KEY = 'outgate.token';
 const IDENTITY_KEY = 'outgate.identity';
@@ -38,7 +39,8 @@ export const centerOf = ({ centers, centerId }: SignedInSession) =>
 
 // A full phone must not stop anyone working: at worst they sign in again after a restart.
 const remember = ({ token, ...identity }: SignedInSession) =>
-  AsyncStorage.setItem(IDENTITY_KEY, JSON.stringify(identity))
+  deviceStorage
+    .setItem(IDENTITY_KEY, JSON.stringify(identity))
     .then(() => secureStorage.setItem(TOKEN_KEY, token))
     .catch(() => undefined);
 
@@ -46,7 +48,7 @@ const remember = ({ token, ...identity }: SignedInSession) =>
 export const restoreSession = async () => {
   const [token, identity] = await Promise.all([
     secureStorage.getItem(TOKEN_KEY),
-    AsyncStorage.getItem(IDENTITY_KEY),
+    deviceStorage.getItem(IDENTITY_KEY),
   ]).catch(() => []);
   const known = identity ? (JSON.parse(identity) as Omit<SignedInSession, 'token'>) : null;
   useSignedIn.setState({ session: token && known ? { ...known, token } : null, endedBy: null });
@@ -55,7 +57,11 @@ export const restoreSession = async () => {
 /** Signing in or out in one browser tab does so in all of them. */
 export const followOtherTabs = () => watchOtherTabs(TOKEN_KEY, () => void restoreSession());
 
-export const beginSession = async (session: SignedInSession) => {
+export const beginSession = async (opened: SignedInSession) => {
+  const before = useSignedIn.getState().session;
+  // A person who signs in again before their session ends stays in their center.
+  const session =
+    before?.user.id === opened.user.id ? { ...opened, centerId: before.centerId } : opened;
   await remember(session);
   useSignedIn.setState({ session, endedBy: null });
 };
@@ -80,6 +86,8 @@ export const chooseCenter = (centerId: string) => amendSession({ centerId });
 
 /** Forgets the session on this phone. It leaves the queue alone, and does not tell the server. */
 export const endSession = async (endedBy: 'signOut' | 'server') => {
+  const userId = useSignedIn.getState().session?.user.id;
+  if (endedBy === 'signOut') dropDrafts(({ ownerId }) => ownerId === userId);
   useSignedIn.setState({ session: null, endedBy });
-  await Promise.all([secureStorage.removeItem(TOKEN_KEY), AsyncStorage.removeItem(IDENTITY_KEY)]);
+  await Promise.all([secureStorage.removeItem(TOKEN_KEY), deviceStorage.removeItem(IDENTITY_KEY)]);
 };

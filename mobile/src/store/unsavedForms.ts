@@ -1,12 +1,19 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
+import { askBeforeExit } from '../services/pageExit';
 
-/** How many forms, on any tab, hold input that has not been saved. */
+/** Above zero while any input is unsaved, in a form on any tab or in a draft. */
 export const useUnsavedForms = create(() => 0);
 
-export const FORM_WOULD_BE_LOST = 'A form on another tab is not saved, and will be lost.';
+export const FORM_WOULD_BE_LOST = 'A form is not saved, and will be lost.';
 
-/** Counts a form until the returned function is called. */
-export const countAsUnsaved = () => {
+const countAsUnsaved = () => {
   useUnsavedForms.setState((count) => count + 1);
   return () => useUnsavedForms.setState((count) => count - 1);
+};
+
+/** Counts some input while it is unsaved, and has a browser ask before it closes the page. */
+export const useCountAsUnsaved = (unsaved: boolean) => {
+  useEffect(() => (unsaved ? askBeforeExit() : undefined), [unsaved]);
+  useEffect(() => (unsaved ? countAsUnsaved() : undefined), [unsaved]);
 };

@@ -1,11 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSignal } from '../../store/signal';
 import { Button } from '../Button';
 import { Txt } from '../Txt';
 import { FormProblem } from './FormProblem';
 import { submitTo } from './submitTo';
+import { useFormGuard } from './useFormGuard';
 
 interface Saveable<Values extends FieldValues, Entry, Saved> {
   form: UseFormReturn<Values, unknown, Entry>;
@@ -19,9 +19,9 @@ export const useSaveAndLeave = <Values extends FieldValues, Entry, Saved>(
   { form, saving }: Saveable<Values, Entry, Saved>,
   leave: (saved: NonNullable<Saved>) => void,
 ) => {
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isSubmitting } = form.formState;
   const reachable = useSignal((signal) => signal.reachable);
-  const guard = useLeaveGuard(isDirty);
+  const guard = useFormGuard(form);
 
   const save = submitTo(form, (entry) =>
     saving.mutateAsync(entry, {

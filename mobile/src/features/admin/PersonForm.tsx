@@ -8,13 +8,13 @@ import {
   type User,
 } from '@outgate/domain';
 import { newUserSchema, type NewUser } from '@outgate/domain/schemas';
-import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
+import { useDraftState } from '../../hooks/useDraft';
 import { useYard } from '../yard/useYard';
 import { CentersField } from './CentersField';
 import { changesTo } from './changesTo';
@@ -38,7 +38,7 @@ interface PersonFormProps {
 /** Adds a person, or edits one and their access. */
 export const PersonForm = ({ person, onDone }: PersonFormProps) => {
   const { api, center, user } = useYard();
-  const [opened] = useState(person);
+  const [opened] = useDraftState('opened', person);
   const form = useForm<NewUser>({
     resolver: zodResolver(newUserSchema),
     defaultValues: opened ?? {

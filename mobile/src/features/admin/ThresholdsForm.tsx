@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { OPEN_STATUSES, type Threshold } from '@outgate/domain';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/TextField';
@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
 import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
+import { useDraftState } from '../../hooks/useDraft';
 import { useYard } from '../yard/useYard';
 import { ThresholdCard } from './ThresholdCard';
 import { thresholdsFormSchema, thresholdValues, type ThresholdSettings } from './thresholdValues';
@@ -21,7 +22,7 @@ interface ThresholdsFormProps {
 /** Every limit of the center on one form. Only those that were changed are sent. */
 export const ThresholdsForm = ({ thresholds, onDone }: ThresholdsFormProps) => {
   const { api, center } = useYard();
-  const [defaultValues] = useState(() => thresholdValues(center, thresholds));
+  const [defaultValues] = useDraftState('opened', () => thresholdValues(center, thresholds));
   const form = useForm({ resolver: zodResolver(thresholdsFormSchema), defaultValues });
   // Kept current call by call, since a save can fail half way.
   const stored = useRef(thresholdsFormSchema.parse(defaultValues));

@@ -2,8 +2,8 @@ import type { Center } from '@outgate/domain';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { chooseCenter } from '../../store/signedIn';
-import { FORM_WOULD_BE_LOST, useUnsavedForms } from '../../store/unsavedForms';
+import { centerOf, chooseCenter, useSession } from '../../store/signedIn';
+import { useUnsavedForms } from '../../store/unsavedForms';
 
 interface CenterChoicesProps {
   centers: Center[];
@@ -11,7 +11,8 @@ interface CenterChoicesProps {
 
 /** Centers to work in. Tapping one opens its Board. */
 export const CenterChoices = ({ centers }: CenterChoicesProps) => {
-  const hasUnsavedForm = useUnsavedForms(Boolean);
+  const isSwitching = centerOf(useSession()) !== undefined;
+  const hasUnsavedForm = useUnsavedForms(Boolean) && isSwitching;
   const [wanted, setWanted] = useState<Center>();
   return (
     <>
@@ -29,10 +30,9 @@ export const CenterChoices = ({ centers }: CenterChoicesProps) => {
       {wanted && (
         <Dialog
           title="Leave without saving?"
-          message={FORM_WOULD_BE_LOST}
+          message="A form is not saved. It is kept for a day, in the center where you began it."
           confirmLabel="Switch center"
           cancelLabel="Stay here"
-          danger
           onConfirm={() => chooseCenter(wanted.id)}
           onClose={() => setWanted(undefined)}
         />

@@ -12,9 +12,9 @@ import {
 } from '@outgate/domain';
 import { billingCorrectionSchema, newBillingSchema, rule } from '@outgate/domain/schemas';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { useDraftState } from '../../hooks/useDraft';
 import { now } from '../../services/clock';
 import { useOnlineAction } from '../yard/useOnlineAction';
 import { useYard } from '../yard/useYard';
@@ -43,7 +43,7 @@ type BillingEntry = z.output<ReturnType<typeof billingFormSchema>>;
 /** The one form that bills a trip or, given its billing, corrects that. */
 export const useBillingForm = (trip: Trip, currency: Currency, billing?: Billing) => {
   const { api, center, tripCache } = useYard();
-  const [{ id, seen }] = useState(() => ({ id: randomUUID(), seen: billing }));
+  const [{ id, seen }] = useDraftState('opened', () => ({ id: randomUUID(), seen: billing }));
   const form = useForm({
     resolver: zodResolver(billingFormSchema(trip, center.timezone, seen !== undefined)),
     defaultValues: {

@@ -9,8 +9,9 @@ import { randomUUID } from 'expo-crypto';
 import { startTransition, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useFormGuard } from '../../components/form/useFormGuard';
 import { toast } from '../../components/toasts';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useDraftState } from '../../hooks/useDraft';
 import { useYardNavigation } from '../../navigation/routes';
 import { now } from '../../services/clock';
 import { useSignal } from '../../store/signal';
@@ -30,7 +31,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
   const queue = useQueue();
   const navigation = useYardNavigation();
   // One id however many tries it takes, in case a write that reported failure did go through.
-  const [eventId] = useState(randomUUID);
+  const [eventId] = useDraftState('id', () => randomUUID());
   const [stage, setStage] = useState<Stage>('editing');
   // A second tap can land before the button has been redrawn as busy.
   const underWay = useRef(false);
@@ -64,7 +65,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
       return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
     },
   });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const guard = useFormGuard(form);
 
   const captureOf = (values: EventValues) => {
     const { type_key } = values;

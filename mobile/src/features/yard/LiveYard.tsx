@@ -1,11 +1,9 @@
 import { HOUR } from '@outgate/domain';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ScreenBannerContext } from '../../components/Screen';
 import { refreshIdentity } from '../../store/signedIn';
 import { keepTimeZones } from '../../store/timeZones';
 import { useSyncedTrips } from '../sync/useSyncedTrips';
-import { OfflineBanner } from './OfflineBanner';
 import { useBoard } from './useBoard';
 import { useLiveYard } from './useLiveYard';
 import { useTicking } from './useNow';
@@ -17,8 +15,6 @@ interface LiveYardProps {
   token: string;
   children: ReactNode;
 }
-
-const offlineBanner = <OfflineBanner />;
 
 /** Keeps what the gate needs current, whichever screen is open, in case the signal goes. */
 export const LiveYard = ({ token, children }: LiveYardProps) => {
@@ -45,5 +41,5 @@ export const LiveYard = ({ token, children }: LiveYardProps) => {
   useLiveYard();
   useSyncedTrips();
   useTicking();
-  return <ScreenBannerContext value={offlineBanner}>{children}</ScreenBannerContext>;
+  return children;
 };

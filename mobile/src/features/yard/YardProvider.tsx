@@ -2,13 +2,12 @@ import { DAY, type Center } from '@outgate/domain';
 import { QueryClient, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import type { Api } from '../../api/Api';
 import { useApi } from '../../api/ApiContext';
 import { forgetSharedFiles } from '../../services/sharing';
-import { useSignedIn, type SignedInSession } from '../../store/signedIn';
+import type { SignedInSession } from '../../store/signedIn';
 import { useTimeZones } from '../../store/timeZones';
 import { LiveYard } from './LiveYard';
-import { forgetSavedReads, savedReadsOf } from './savedReads';
+import { forgetOtherCenters, savedReadsOf } from './savedReads';
 import { createTripCache } from './tripCache';
 import { YardContext } from './useYard';
 import { setupQuery } from './useYardSetup';
@@ -19,8 +18,7 @@ interface YardProviderProps {
   children: ReactNode;
 }
 
-const partsFor = (server: Api, { token, user }: SignedInSession) => {
-  const api = server.actAs(token);
+const newQueryClient = () => {
   // Calls are tried whatever the system says of the network, and `useLiveYard` does the retrying.
   const queries = new QueryClient({
     defaultOptions: {
@@ -31,14 +29,17 @@ const partsFor = (server: Api, { token, user }: SignedInSession) => {
   for (const saved of ['board', 'setup', 'record']) {
     queries.setQueryDefaults([saved], { gcTime: DAY });
   }
-  return { api, queries, tripCache: createTripCache(queries, api), saved: savedReadsOf(user.id) };
+  return queries;
 };
 
-/** One session's calls and cached reads. Give it the token as its key. */
+/** One person's calls and cached reads. Give it their id as its key. */
 export const YardProvider = ({ session, center, children }: YardProviderProps) => {
   const server = useApi();
-  const [{ api, queries, tripCache, saved }] = useState(() => partsFor(server, session));
   const { token, user, centers } = session;
+  const [queries] = useState(newQueryClient);
+  const [saved] = useState(() => savedReadsOf(user.id));
+  const api = useMemo(() => server.actAs(token), [server, token]);
+  const tripCache = useMemo(() => createTripCache(queries, api), [queries, api]);
   const timeZones = useTimeZones();
   const yard = useMemo(
     () => ({ api, user, center, centers, timeZones, tripCache }),
@@ -47,7 +48,6 @@ export const YardProvider = ({ session, center, children }: YardProviderProps) =
 
   useEffect(
     () => () => {
-      if (useSignedIn.getState().endedBy === 'signOut') void forgetSavedReads();
       forgetSharedFiles();
       // After the screens have let go of their reads, or each would start a day's timer.
       queueMicrotask(() => queries.clear());
@@ -55,15 +55,19 @@ export const YardProvider = ({ session, center, children }: YardProviderProps) =
     [queries],
   );
 
-  // What was not saved is asked for before the screens are drawn, and travels meanwhile.
-  const askEarly = () =>
+  useEffect(() => forgetOtherCenters(queries, centers), [queries, centers]);
+
+  const onRestored = () => {
+    forgetOtherCenters(queries, centers);
+    // What was not saved is asked for before the screens are drawn, and travels meanwhile.
     void Promise.allSettled([
       queries.query({ ...tripCache.boardQuery(center.id), staleTime: 'static' }),
       queries.query({ ...setupQuery(api, center.id), staleTime: 'static' }),
     ]);
+  };
 
   return (
-    <PersistQueryClientProvider client={queries} persistOptions={saved} onSuccess={askEarly}>
+    <PersistQueryClientProvider client={queries} persistOptions={saved} onSuccess={onRestored}>
       <YardContext value={yard}>
         <OnceRestored>
           <LiveYard token={token}>{children}</LiveYard>

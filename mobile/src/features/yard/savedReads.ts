@@ -1,13 +1,21 @@
-import { isOpen, msBetween, type Instant, type Trip } from '@outgate/domain';
+import {
+  isOpen,
+  msBetween,
+  type Center,
+  type Instant,
+  type Trip,
+  type TripRecord,
+} from '@outgate/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { now } from '../../services/clock';
 import { READS_KEY } from '../../services/deviceStorage';
-import { useSignedIn } from '../../store/signedIn';
+import { centerOf, useSignedIn } from '../../store/signedIn';
 
 /** Raise it when a saved read changes shape: what was saved is then dropped and read again. */
 const READS_FORMAT = 1;
@@ -75,6 +83,16 @@ const cutTo = (room: number, { clientState, ...stamp }: PersistedClient): Persis
 
 export const forgetSavedReads = () => AsyncStorage.removeItem(READS_KEY);
 
+/** Empties every read of a center that is not among these, and so its saved copy too. */
+export const forgetOtherCenters = (queries: QueryClient, centers: Center[]) =>
+  void queries.resetQueries({
+    predicate: ({ queryKey: [kind, scope], state: { data } }) => {
+      if (scope === undefined || data === undefined) return false;
+      const centerId = kind === 'record' ? (data as TripRecord).trip.center_id : scope;
+      return !centers.some(({ id }) => id === centerId);
+    },
+  });
+
 /** How one person's reads are kept for working offline. Anyone else's are dropped unread. */
 export const savedReadsOf = (
   userId: string,
@@ -91,11 +109,11 @@ export const savedReadsOf = (
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),
-      // Writes trail the changes by a second, and must not outlive Sign out.
+      // Writes trail the changes by a second, and must not outlive the person's access.
       setItem: async (key, value) => {
-        if (useSignedIn.getState().session?.user.id === userId) {
+        const { session } = useSignedIn.getState();
+        if (session?.user.id === userId && centerOf(session))
           await AsyncStorage.setItem(key, value);
-        }
       },
     },
     serialize: async (reads) => {

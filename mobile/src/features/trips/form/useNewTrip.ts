@@ -1,6 +1,6 @@
 import { differences, type Trip } from '@outgate/domain';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useDraftState } from '../../../hooks/useDraft';
 import { now } from '../../../services/clock';
 import { useOnlineAction } from '../../yard/useOnlineAction';
 import { useYard } from '../../yard/useYard';
@@ -18,7 +18,7 @@ const copyOf = (trip: Trip) => ({
 export const useNewTrip = (original?: Trip) => {
   const { api, center, tripCache } = useYard();
   const form = useTripForm(original && copyOf(original));
-  const [id] = useState(() => randomUUID());
+  const [id] = useDraftState('id', () => randomUUID());
 
   const saving = useOnlineAction('Creating a trip', async (entry: TripEntry) => {
     const { code, assigned_at, ...plan } = entry;

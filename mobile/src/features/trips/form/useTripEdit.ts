@@ -7,6 +7,7 @@ import {
   type TripRecord,
 } from '@outgate/domain';
 import { useState } from 'react';
+import { useDraftState } from '../../../hooks/useDraft';
 import { useOnlineAction } from '../../yard/useOnlineAction';
 import { useYard } from '../../yard/useYard';
 import { planOf, useTripForm, type TripEntry } from './useTripForm';
@@ -24,7 +25,7 @@ export interface EditConflict {
  */
 export const useTripEdit = (trip: Trip) => {
   const { api, tripCache } = useYard();
-  const [seen, setSeen] = useState(trip);
+  const [seen, setSeen] = useDraftState('seen', trip);
   const [conflict, setConflict] = useState<EditConflict | null>(null);
   const form = useTripForm(planOf(seen));
 

@@ -1,0 +1,45 @@
+import { clockText, HOUR } from '@outgate/domain';
+import { create } from 'zustand';
+import { Banner } from '../../components/Banner';
+import { useSignal } from '../../store/signal';
+import { useSession } from '../../store/signedIn';
+import { useQueue } from '../sync/queueContext';
+import { useNow } from '../yard/useNow';
+import { useYard } from '../yard/useYard';
+import type { useSignIn } from './useSignIn';
+
+/** How long before a session's end the offer is made, and made again if it was put off. */
+const OFFERS = [12 * HOUR, HOUR];
+
+const usePutOff = create<{ expires_at?: string; offer?: number }>(() => ({}));
+
+interface SessionEndingBannerProps {
+  signIn: ReturnType<typeof useSignIn>;
+}
+
+/** Offers to sign in again while there is a signal and time, rather than with a truck waiting. */
+export const SessionEndingBanner = ({ signIn }: SessionEndingBannerProps) => {
+  const { expires_at } = useSession();
+  const { center } = useYard();
+  const queue = useQueue();
+  const reachable = useSignal((signal) => signal.reachable);
+  const offer = useNow((time) =>
+    OFFERS.findLast((ms) => expires_at && Date.parse(expires_at) - Date.parse(time) <= ms),
+  );
+  const putOff = usePutOff((last) => last.expires_at === expires_at && last.offer === offer);
+  if (!expires_at || !offer || putOff || !reachable) return null;
+
+  // Someone else may be the one who signs in, and this person's events must still be sent.
+  const renew = () => Promise.allSettled([queue.keepSession(), signIn.start()]);
+  const ending = `Your session ends at ${clockText(expires_at, center.timezone)}.`;
+
+  return (
+    <Banner
+      icon="key"
+      tone={signIn.failed ? 'bad' : 'note'}
+      message={signIn.failed ? 'Sign-in failed, try again' : ending}
+      action={{ label: 'Sign in again', onPress: renew }}
+      dismiss={{ label: 'Not now', onPress: () => usePutOff.setState({ expires_at, offer }) }}
+    />
+  );
+};
