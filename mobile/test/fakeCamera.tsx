@@ -4,8 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
 /** A "photo" in the cache, whose content is its size. */
-export const photoFile = (width = 3024, height = 4032) => {
-  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+export const photoFile = (width = 3024, height = 4032, format = 'jpeg') => {
+  const file = new File(Paths.cache, `${randomUUID()}.${format}`);
   file.create();
   file.write(`${width}x${height}`);
   return file.uri;
@@ -72,7 +72,7 @@ jest.mock('expo-image-picker', () => ({
 
 // Like the real one, it keeps the proportions, enlarges if told to, and fails on what is no image.
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: {
     manipulate: (uri) => {
       let [width, height] = mockDevice.sizeOfPhoto(uri).split('x').map(Number);
@@ -85,8 +85,9 @@ jest.mock('expo-image-manipulator', () => ({
         },
         renderAsync: async () => {
           if (!width) throw new Error('Could not load the image');
-          const uri = mockDevice.photoFile(width, height);
-          return { width, height, release: () => undefined, saveAsync: async () => ({ uri }) };
+          const size = [width, height];
+          const saveAsync = async ({ format }) => ({ uri: mockDevice.photoFile(...size, format) });
+          return { width, height, release: () => undefined, saveAsync };
         },
       };
       return editor;

@@ -10,6 +10,11 @@ test.each([
   expect(sizeOfPhoto(await shrinkPhoto(photoFile(width, height)))).toBe(size);
 });
 
+test('a PNG, which may be transparent, is not made a JPEG', async () => {
+  expect(await shrinkPhoto(photoFile(800, 600, 'PNG'))).toMatch(/\.webp$/);
+  expect(await shrinkPhoto(photoFile(800, 600, 'heic'))).toMatch(/\.jpeg$/);
+});
+
 test('the gallery gives what was chosen, and nothing when it is closed', async () => {
   expect(await pickPhotos(3)).toEqual([]);
   camera.gallery = [photoFile()];

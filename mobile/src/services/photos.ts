@@ -2,9 +2,13 @@ import { LIMITS } from '@outgate/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-const JPEG_QUALITY = 0.75;
+const QUALITY = 0.75;
 
-/** Makes an upright JPEG in the cache, no longer than the limit on either edge, and never enlarged. */
+/** JPEG would turn what is transparent black. WebP keeps it, and the server puts it on white. */
+const formatFor = (uri: string) =>
+  /\.(png|webp|gif)$/i.test(uri) ? SaveFormat.WEBP : SaveFormat.JPEG;
+
+/** Makes an upright copy in the cache, no longer than the limit on either edge, and never enlarged. */
 export const shrinkPhoto = async (uri: string) => {
   const editor = ImageManipulator.manipulate(uri);
   // Measured once decoded: a camera or gallery may give the size from before it was turned upright.
@@ -15,7 +19,7 @@ export const shrinkPhoto = async (uri: string) => {
       ? await editor.resize({ [longEdge]: LIMITS.photoLongEdge }).renderAsync()
       : undefined;
   try {
-    const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
+    const options = { format: formatFor(uri), compress: QUALITY };
     return (await (shrunk ?? upright).saveAsync(options)).uri;
   } finally {
     for (const bitmap of [editor, upright, shrunk]) bitmap?.release();
