@@ -42,6 +42,25 @@ test('our own 401 ends the session, on a download too', async () => {
   expect(contacts).toEqual([{ reached: true, endedToken: 'token' }]);
 });
 
+test('a PDF that the server is too busy for is asked for again', async () => {
+  let tries = 0;
+  const error = { code: 'too_many_requests', message: 'Try again shortly' };
+  const { yard } = await answeredBy((_, reply) => {
+    if (++tries <= 2) reply.writeHead(429).end(JSON.stringify({ error }));
+    else
+      reply.writeHead(200, { 'content-disposition': 'attachment; filename="a.pdf"' }).end('%PDF');
+  });
+  expect(await yard.gatePass('trip')).toMatchObject({ name: 'a.pdf' });
+});
+
+test('a PDF that is cut off partway is not passed on', async () => {
+  const { yard } = await answeredBy((_, reply) => {
+    reply.writeHead(200, { 'content-disposition': 'attachment; filename="a.pdf"' });
+    reply.write('%PDF', () => reply.destroy());
+  });
+  await expect(yard.gatePass('trip')).rejects.toThrow(Unreachable);
+});
+
 test('the time is not taken from a reply that a cache may have kept', async () => {
   const { yard, contacts } = await answeredBy(({ url }, reply) => {
     if (url.includes('board')) reply.setHeader('etag', 'W/"1"');

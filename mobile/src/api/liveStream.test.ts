@@ -59,11 +59,11 @@ test('a line that goes silent is dropped and replaced', () => {
   expect(lines.map(({ aborted }) => aborted)).toEqual([true, false]);
 });
 
-test('refusals are retried ever more slowly, up to half a minute apart', () => {
+test.each([429, 502])('a %i is retried ever more slowly, up to half a minute apart', (status) => {
   watch();
   for (const longest of [1, 2, 4, 8, 16, 30, 30]) {
     const refusedAt = Date.now();
-    lines.at(-1).receive('Bad gateway', 502);
+    lines.at(-1).receive('Refused', status);
     jest.advanceTimersToNextTimer();
     expect(Date.now() - refusedAt).toBeGreaterThanOrEqual(longest * 500);
     expect(Date.now() - refusedAt).toBeLessThanOrEqual(longest * 1000);

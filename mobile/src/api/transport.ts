@@ -10,6 +10,8 @@ import type { Contact, Download } from './Api';
 import { Unreachable } from './Unreachable';
 
 const TIMEOUT_MS = 15_000;
+/** With the five seconds that the server lets each try wait, about a minute in all. */
+const BUSY_PAUSES_MS = [1000, 2000, 4000, 8000, 15_000];
 
 interface Envelope {
   data?: unknown;
@@ -30,6 +32,18 @@ const fileIn = ({ data, headers, status }: AxiosResponse<ArrayBuffer>): Envelope
   const name = /filename="(.+?)"/.exec(String(headers['content-disposition']))?.[1];
   if (!name || status !== 200) return envelopeOf(new TextDecoder().decode(bytes));
   return { data: { name, mime: headers['content-type'], bytes } };
+};
+
+const retryWhileBusy = async <Result>(call: () => Promise<Result>) => {
+  for (const ms of BUSY_PAUSES_MS) {
+    try {
+      return await call();
+    } catch (error) {
+      if (!(error instanceof Refusal && error.code === 'too_many_requests')) throw error;
+    }
+    await new Promise((resolve) => setTimeout(resolve, ms));
+  }
+  return call();
 };
 
 /** Turns HTTP replies into data, a `Refusal` or `Unreachable`, and reports each contact. */
@@ -71,6 +85,20 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
     return data;
   };
 
+  /** A large file may take any time, so long as it keeps coming. */
+  const download = (config: AxiosRequestConfig, token: string) => {
+    const stall = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const onDownloadProgress = () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => stall.abort(), TIMEOUT_MS);
+    };
+    onDownloadProgress();
+    const patiently = { timeout: 0, signal: stall.signal, onDownloadProgress };
+    const reply = exchange({ ...config, ...patiently, responseType: 'arraybuffer' }, token, fileIn);
+    return reply.finally(() => clearTimeout(timer)) as Promise<Download>;
+  };
+
   return {
     urlOf: (url: string, params: object) => http.getUri({ url, params }),
 
@@ -79,23 +107,8 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
         envelopeOf(data),
       ) as Promise<Data>,
 
-    /** A large file may take any time, so long as it keeps coming. */
-    file: (config: AxiosRequestConfig, token: string) => {
-      const stall = new AbortController();
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const onDownloadProgress = () => {
-        clearTimeout(timer);
-        timer = setTimeout(() => stall.abort(), TIMEOUT_MS);
-      };
-      onDownloadProgress();
-      const patiently = { timeout: 0, signal: stall.signal, onDownloadProgress };
-      const reply = exchange(
-        { ...config, ...patiently, responseType: 'arraybuffer' },
-        token,
-        fileIn,
-      );
-      return reply.finally(() => clearTimeout(timer)) as Promise<Download>;
-    },
+    file: (config: AxiosRequestConfig, token: string) =>
+      retryWhileBusy(() => download(config, token)),
   };
 };
 
