@@ -53,6 +53,16 @@ beforeAll(async () => {
 
 afterAll(() => rm(copy, { recursive: true }));
 
+it('builds for the oldest systems that the guide names', async () => {
+  const atRoot = (path) => readFile(join(root, path), 'utf8');
+  const project = await read('ios/Outgate.xcodeproj/project.pbxproj');
+  const [, ios] = /IPHONEOS_DEPLOYMENT_TARGET = (.*);/.exec(project);
+  expect(await atRoot('docs/phone-app.md')).toContain(`**iOS ${ios}** or **Android 7.0**`);
+  expect(await atRoot('node_modules/react-native/gradle/libs.versions.toml')).toContain(
+    'minSdk = "24"',
+  );
+});
+
 describe('the Android project', () => {
   const manifest = () => read('android/app/src/main/AndroidManifest.xml');
 
