@@ -1,5 +1,6 @@
 import type { Trip } from '@outgate/domain';
 import type { AxiosRequestConfig } from 'axios';
+import { inStreamSlot } from '../services/streamSlot';
 import type { Upload, YardApi } from './Api';
 import { watchStream } from './liveStream';
 import { bearer, type Transport } from './transport';
@@ -40,7 +41,7 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
 
     board: async (center) => (await get<{ trips: Trip[] }>('/board', { center })).trips,
     watch: (center, watcher) =>
-      watchStream(transport.urlOf('/stream', { center }), headers, watcher),
+      inStreamSlot(() => watchStream(transport.urlOf('/stream', { center }), headers, watcher)),
     searchTrips: (search) => get('/trips', search),
     tripRecord: (id) => get(`/trips/${encodeURIComponent(id)}`),
     tripSuggestions: (center) => itemsOf(get('/trips/suggestions', { center })),

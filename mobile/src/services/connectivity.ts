@@ -15,6 +15,8 @@ export const watchNetwork = (healthUrl: string, onChange: (connected: boolean) =
 
 /** Tells when the app comes to the front or leaves it. */
 export const watchForeground = (onChange: (inFront: boolean) => void) => {
+  // A tab opened behind another hears of no change until it is first shown.
+  if (AppState.currentState === 'background') onChange(false);
   const subscription = AppState.addEventListener('change', (state) => onChange(state === 'active'));
   return () => subscription.remove();
 };
