@@ -179,6 +179,7 @@ describe('a trip record', () => {
       'EXPECTED SEAL S-100 OUTGOING SEAL S-999',
       '1,300.00 MXN',
       `12:20 7 Jan 2027 Arrival ${yard.agent.user.name}`,
+      `Billing ${yard.traffic.user.name} 1,250.00 MXN`,
       'Driver name: Raúl Peña → Inés Ibáñez',
       `Voided by ${yard.agent.user.name}, 7 Jan 2027, 13:35: Wrong unit`,
       'Amount: 1,250.00 → 1,300.00 Reason: Tolls were left out',
@@ -187,6 +188,22 @@ describe('a trip record', () => {
       expect(text).toContain(fact);
     }
     expect(pages.reduce((sum, { images }) => sum + images, 0)).toBe(3);
+  });
+
+  test('keeps the expected seal from Operations until the unit has left', async () => {
+    const yard = await printingYard();
+    const trip = await yard.addTrip('billed');
+    const textFor = async (person) => {
+      const { rawPayload } = await person.get(`/trips/${trip.id}/record.pdf`);
+      return (await pagesOf(rawPayload)).map(({ text }) => text).join(' ');
+    };
+
+    const blind = await textFor(yard.agent);
+    expect(blind).not.toContain('S-100');
+    expect(blind).toContain('EXPECTED SEAL Hidden until departure');
+    expect(await textFor(yard.traffic)).toContain('EXPECTED SEAL S-100');
+    await yard.advance(trip);
+    expect(await textFor(yard.agent)).toContain('EXPECTED SEAL S-100');
   });
 
   test('runs long text on over numbered pages, and loses none of it', async () => {

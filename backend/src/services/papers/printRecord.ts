@@ -1,4 +1,12 @@
-import { dayAndClockText, requireCenter, type Caller } from '@outgate/domain';
+import {
+  dayAndClockText,
+  eventsAsEntered,
+  requireCenter,
+  sealAsShown,
+  sealHiddenFrom,
+  type Caller,
+  type TripRecord,
+} from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
 import { listEventTypes } from '../../repositories/eventTypes.ts';
 import { checkedPhotoReader } from '../photos.ts';
@@ -31,13 +39,26 @@ const drawFooters = (paper: Paper, provenance: string) => {
   }
 };
 
+/** A record as this person's screens show it: billings as entered, and the seal check still blind. */
+const asShownTo = ({ user }: Caller, record: TripRecord): TripRecord => {
+  const hidden = sealHiddenFrom(user, record.trip);
+  return {
+    ...record,
+    trip: hidden ? { ...record.trip, expected_seal: 'Hidden until departure' } : record.trip,
+    events: eventsAsEntered(record).map((event) => ({
+      ...event,
+      seal_no: sealAsShown(event.seal_no, hidden),
+    })),
+  };
+};
+
 /** Everything recorded about a trip, to settle a claim. */
 export const printRecord = async (
   parts: Pick<Parts, 'pool' | 'photos' | 'clock' | 'log'>,
   caller: Caller,
   tripId: string,
 ) => {
-  const record = await readTripRecord(parts, caller, tripId);
+  const record = asShownTo(caller, await readTripRecord(parts, caller, tripId));
   const { code, center_id } = record.trip;
   const center = requireCenter(caller, center_id);
   const { timezone } = center;

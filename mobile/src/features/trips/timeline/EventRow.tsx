@@ -1,4 +1,4 @@
-import { isBackdated, sealDiffers, syncedLate, voidProblem, type TripEvent } from '@outgate/domain';
+import { isBackdated, sealAsShown, syncedLate, voidProblem, type TripEvent } from '@outgate/domain';
 import { memo } from 'react';
 import { Button } from '../../../components/Button';
 import { useNow } from '../../yard/useNow';
@@ -25,7 +25,7 @@ export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRo
   const voidable = useNow((now) => !event.voided && !voidProblem(user, event, now));
   const { icon, tone } = eventLook(event.type_key);
   // Its author still sees it while they can void it, to catch a slip of the thumb.
-  const hidesSeal = hiddenSeal && !voidable && !sealDiffers(hiddenSeal, event.seal_no ?? '');
+  const seal = voidable ? event.seal_no : sealAsShown(event.seal_no, hiddenSeal);
 
   return (
     <TimelineRow
@@ -49,7 +49,7 @@ export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRo
         )
       }
     >
-      <EventDetails {...event} seal_no={hidesSeal ? 'hidden until departure' : event.seal_no} />
+      <EventDetails {...event} seal_no={seal} />
       <PhotoStrip of={name} photos={event.photo_paths.map((path) => ({ path }))} />
       {isBackdated(event) && (
         <Remark mark="Backdated" tone="note" text={`· entered ${moment(event.captured_at)}`} />

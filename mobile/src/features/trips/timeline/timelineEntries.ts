@@ -1,4 +1,4 @@
-import { msBetween, type TripRecord } from '@outgate/domain';
+import { eventsAsEntered, msBetween, type TripRecord } from '@outgate/domain';
 import type { PendingOp } from '../../sync/pendingOp';
 
 /** A trip's events, its edits and what this phone has yet to send, in the order they happened. */
@@ -9,7 +9,11 @@ export const timelineEntries = (
   // An event is in both between the server storing it and its reply reaching the queue.
   const unsent = queued.filter((op) => !events.some(({ id }) => id === op.id));
   const stored = [
-    ...events.map((event) => ({ event, at: event.occurred_at, revision: event.revision })),
+    ...eventsAsEntered({ events, changes }).map((event) => ({
+      event,
+      at: event.occurred_at,
+      revision: event.revision,
+    })),
     ...changes.map((change) => ({ change, at: change.made_at, revision: change.revision })),
   ].sort((a, b) => a.revision - b.revision);
 
