@@ -34,8 +34,8 @@ export type ScreenParams = {
   TripDetail: { tripId: string };
   NewTrip: { copyOf?: string } | undefined;
   EditTrip: { tripId: string };
-  /** With no `typeKey`, the form for "other" events. It starts with `seal` filled in. */
-  EventForm: { tripId: string; typeKey?: string; seal?: string };
+  /** With no `typeKey`, the form for "other" events. It starts with `seal` and `time` filled in. */
+  EventForm: { tripId: string; typeKey?: string; seal?: string; time?: string };
   Billing: { tripId: string };
   CorrectBilling: { tripId: string };
 };

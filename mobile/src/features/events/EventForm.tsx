@@ -11,6 +11,7 @@ import { EventFields } from './EventFields';
 import { demandsOf, type EventStart } from './eventValues';
 import { PhotoField } from './PhotoField';
 import { SealCheckDialog } from './SealCheckDialog';
+import { UncheckedSealBanner } from './UncheckedSealBanner';
 import { UnitCard } from './UnitCard';
 import { useEventForm } from './useEventForm';
 
@@ -74,6 +75,7 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
         <TripMarks trip={trip} />
       </UnitCard>
       <EventCaveat trip={trip} typeKey={typeKey} eventId={form.eventId} />
+      {typeKey === 'departure' && <UncheckedSealBanner trip={trip} />}
       {fields}
       {stage === 'checkingSeal' && (
         <SealCheckDialog

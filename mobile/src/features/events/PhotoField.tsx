@@ -27,7 +27,8 @@ interface PhotoFieldProps {
 /** An event's photos, from the camera or the gallery. */
 export const PhotoField = ({ control, required, busy, onBusy }: PhotoFieldProps) => {
   const styles = useStyles();
-  const { field, fieldState } = useController({ control, name: 'photos' });
+  // A photo can stand in for a note, so adding one clears the note's error.
+  const { field, fieldState } = useController({ control, name: 'photos', rules: { deps: 'note' } });
   const { value: photos, onChange, ref: attach } = field;
   const access = useCameraAccess({ askAtOnce: required });
   const [camera, setCamera] = useState<'unused' | 'open' | 'closed'>('unused');

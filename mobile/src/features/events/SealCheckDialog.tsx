@@ -20,10 +20,12 @@ export const SealCheckDialog = ({
 }: SealCheckDialogProps) => {
   const navigation = useYardNavigation();
   const seal = useWatch({ control, name: 'seal_no' }).trim();
+  // The seal was replaced before the unit left, so a backdated departure backdates that too.
+  const time = useWatch({ control, name: 'occurred_at' });
 
   const recordReplacement = () => {
     onClose();
-    navigation.push('EventForm', { tripId, typeKey: 'seal_replaced', seal });
+    navigation.push('EventForm', { tripId, typeKey: 'seal_replaced', seal, ...(time && { time }) });
   };
 
   return (

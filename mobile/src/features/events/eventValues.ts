@@ -25,7 +25,7 @@ export interface EventValues {
 }
 
 /** What a form opens with. The type is empty for an "other" event that is yet to be chosen. */
-export type EventStart = Pick<EventValues, 'type_key' | 'seal_no'>;
+export type EventStart = Pick<EventValues, 'type_key' | 'seal_no' | 'occurred_at'>;
 
 /** The types that take a seal, and what each calls it. */
 export const SEAL_LABELS = new Map([

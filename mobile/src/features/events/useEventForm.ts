@@ -50,7 +50,6 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
       pallet_count: '',
       photos: [],
       note: '',
-      occurred_at: null,
     },
     resolver: (values) => {
       const latest = now();

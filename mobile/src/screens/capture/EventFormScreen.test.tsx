@@ -163,6 +163,31 @@ describe('the seal check', () => {
     expect((await recorded()).trip).toMatchObject({ status: 'departed', seal_mismatch: false });
   });
 
+  test('dates a replacement with a backdated departure, which it then explains', async () => {
+    const wanted = { status: 'billed', minutesAgo: 60 };
+    const { added, recorded } = await openForm('departure', wanted, { now: () => NOON });
+    const occurred_at = '2027-01-07T17:30:00.000Z';
+    await type('Outgoing seal number', 'NEW-5');
+    expect(screen.queryByText('The seal could not be checked')).toBeNull();
+    await choose('Time', occurred_at);
+    await takePhoto();
+    for (const tap of ['Save', 'The seal was replaced']) await press(tap);
+    await screen.findByLabelText('New seal number');
+    await type('Note', 'Opened by customs');
+    await press('Save');
+    await screen.findByLabelText('Outgoing seal number');
+    await press('Save');
+
+    await waitFor(() => expect(added()).toHaveLength(2));
+    expect(added()).toMatchObject([{ type_key: 'seal_replaced', occurred_at }, { occurred_at }]);
+    expect((await recorded()).trip).toMatchObject({ status: 'departed', seal_mismatch: false });
+  });
+
+  test('says that it could not check on a phone that missed the loading end', async () => {
+    await openForm('departure', { status: 'loading' });
+    expect(await screen.findByText('The seal could not be checked')).toBeOnTheScreen();
+  });
+
   test('knows of a replacement that is still in the queue', async () => {
     const { api, added, recorded } = await departWith('NEW-5');
     const release = api.hold({ only: 'recordEvent' });
@@ -221,6 +246,7 @@ test.each(['note', 'incident'])('an empty %s is not saved, and a photo is enough
   expect([screen.getByText(/^Note is required/), added()]).toEqual([expect.anything(), []]);
 
   await takePhoto();
+  await waitFor(() => expect(screen.queryAllByText(/^Note is required/).length).toBe(0));
   await press('Save');
   expect((await recorded()).event).toMatchObject({ type_key: key, note: null });
 });

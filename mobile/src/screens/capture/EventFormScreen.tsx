@@ -1,4 +1,5 @@
 import { eventName, isServerWritten, mayRecord, type EventType, type Role } from '@outgate/domain';
+import { instantField } from '@outgate/domain/schemas';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
 import { EventForm } from '../../features/events/EventForm';
@@ -13,12 +14,14 @@ const TITLES = new Map(
   Object.entries({ ...MOVE_LABELS, seal_replaced: eventName('seal_replaced') }),
 );
 
+const timeParam = instantField('Time').nullable().catch(null);
+
 const hasForm = (role: Role, typeKey: string, types: EventType[]) =>
   types.some(({ key }) => key === typeKey) && !isServerWritten(typeKey) && mayRecord(role, typeKey);
 
 /** Records one event for a trip, with or without a signal. */
 export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
-  const { tripId, typeKey = '', seal = '' } = route.params;
+  const { tripId, typeKey = '', seal = '', time } = route.params;
   const { role } = useYard().user;
   const { trip, ...record } = useTripRecord(tripId);
   const setup = useYardSetup();
@@ -44,7 +47,7 @@ export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
       key={`${tripId}/${typeKey}`}
       title={title}
       trip={trip}
-      start={{ type_key: typeKey, seal_no: seal }}
+      start={{ type_key: typeKey, seal_no: seal, occurred_at: timeParam.parse(time) }}
       setup={setup.data}
     />
   );

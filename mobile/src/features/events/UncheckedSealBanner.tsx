@@ -1,0 +1,16 @@
+import { hasReached, type Trip } from '@outgate/domain';
+import { Banner } from '../../components/Banner';
+import { useProjectedTrip } from '../sync/queuedEvents';
+
+interface UncheckedSealBannerProps {
+  trip: Trip;
+}
+
+/** Says when there is no seal to compare a departure's with, so that silence is not taken for a match. */
+export const UncheckedSealBanner = ({ trip }: UncheckedSealBannerProps) => {
+  if (useProjectedTrip(trip).expected_seal !== null) return null;
+  const message = hasReached(trip.status, 'loaded')
+    ? 'The loading end was voided, so no seal is on record. Compare it with the driver’s papers.'
+    : 'This device has not seen the loading end. Compare the seal with the driver’s papers. A wrong one is flagged once this syncs.';
+  return <Banner icon="lock-open" title="The seal could not be checked" message={message} />;
+};
