@@ -92,6 +92,41 @@ contract('trips', {
     });
   },
 
+  async 'of two corrections of one figure at once, one is refused'({ traffic, makeTrip }) {
+    const { id, revision } = await makeTrip({ status: 'billed' });
+    const answers = await Promise.allSettled(
+      [100, 200].map((amount_minor) =>
+        traffic.correctBilling(id, { amount_minor, reason: 'Typo', trip_revision: revision }),
+      ),
+    );
+    expect(answers.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'version_mismatch' } },
+    ]);
+    expect((await traffic.tripRecord(id)).changes).toHaveLength(1);
+  },
+
+  async 'a voided billing is replaced days later, and counts on its own day'(yard) {
+    const { traffic, supervisor, center, makeTrip, clock } = yard;
+    const { id, version, billed_at } = await makeTrip({ status: 'departed' });
+    const range = { center: center.id, from: '2027-01-07', to: '2027-01-07' };
+    clock.advance(3 * DAY);
+    const report = await traffic.report(range);
+    await supervisor.voidEvent((await traffic.tripRecord(id)).billing.id, 'Wrong customer');
+    expect(await traffic.report(range)).not.toEqual(report);
+
+    const bill = () => traffic.recordBilling(id, { ...FIGURES, document_no: 'F-2' });
+    const answers = await Promise.allSettled([bill(), bill()]);
+    expect(each(answers, 'status').sort()).toEqual(['fulfilled', 'rejected']);
+    const { trip, events, billing } = await traffic.tripRecord(id);
+    expect(trip).toMatchObject({ status: 'departed', version, billed_at });
+    expect(events.slice(-3)).toMatchObject([
+      { type_key: 'billing', voided: true },
+      { id: billing.id, occurred_at: billed_at, captured_at: clock.now().toISOString() },
+      { type_key: 'departure' },
+    ]);
+    expect(await traffic.report(range)).toEqual(report);
+  },
+
   async 'Board holds open trips, and departed ones for a day'({ agent, center, makeTrip, clock }) {
     const open = await makeTrip({ status: 'loading' });
     await makeTrip({ status: 'departed' });

@@ -14,7 +14,7 @@ export const billingRoutes: Routes = async (app) => {
     {
       config: { duty: 'bill' },
       schema: {
-        summary: 'Bill a trip that is Loaded',
+        summary: 'Bill a trip that is Loaded, or replace a voided billing',
         params: idParams,
         body: newBillingSchema,
         response: { 200: receipt, 201: receipt },

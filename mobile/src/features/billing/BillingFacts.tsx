@@ -1,4 +1,11 @@
-import { canCorrectBilling, dayText, moneyText, type TripRecord } from '@outgate/domain';
+import {
+  canCorrectBilling,
+  dayText,
+  lacksBilling,
+  moneyText,
+  type TripRecord,
+} from '@outgate/domain';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Facts } from '../../components/Facts';
@@ -16,7 +23,11 @@ export const BillingFacts = ({ record }: BillingFactsProps) => {
   const navigation = useYardNavigation();
   const { role } = useYard().user;
   const { billing, trip } = record;
-  if (!billing) return null;
+  if (!billing) {
+    const message =
+      'Its billing was voided. Reports count no amount until Traffic records another.';
+    return lacksBilling(trip) && <Banner tone="bad" title="Not billed" message={message} />;
+  }
 
   return (
     <Card>

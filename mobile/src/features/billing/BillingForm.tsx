@@ -2,12 +2,14 @@ import {
   CURRENCIES,
   STATUS_NAMES,
   countText,
+  hasReached,
+  lacksBilling,
   moneyText,
   readAmount,
-  type Billing,
   type Currency,
   type Trip,
 } from '@outgate/domain';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -23,8 +25,9 @@ import { useWideScreen } from '../../hooks/useWideScreen';
 import { useYardNavigation } from '../../navigation/routes';
 import { themedStyles } from '../../theme/themedStyles';
 import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
+import { ConflictDialog } from '../trips/form/ConflictDialog';
 import { useYard } from '../yard/useYard';
-import { useBillingForm } from './useBillingForm';
+import { useBillingForm, type SeenBilling } from './useBillingForm';
 
 const CURRENCY_CHOICES = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
@@ -37,7 +40,7 @@ interface BillingFormProps {
   trip: Trip;
   startCurrency: Currency;
   /** The billing to correct. Without it, the trip is being billed. */
-  billing?: Billing;
+  billing?: SeenBilling;
 }
 
 /** The figures of a trip's invoice or waybill, entered or corrected. */
@@ -47,16 +50,23 @@ export const BillingForm = ({ trip, startCurrency, billing }: BillingFormProps) 
   const atDesk = useWideScreen();
   const { timezone } = useYard().center;
   const words = billing ? WORDS.correcting : WORDS.billing;
-  const { form, saving } = useBillingForm(trip, startCurrency, billing);
+  const { form, saving, conflict, dismissConflict } = useBillingForm(trip, startCurrency, billing);
   const { save, footer } = useSaveAndLeave(words.button, { form, saving }, () => {
     toast.good(words.done);
     navigation.popTo('TripDetail', { tripId: trip.id });
   });
 
-  const { control } = form;
+  const { control, trigger, getValues } = form;
   const [amount, currency] = useWatch({ control, name: ['amount_minor', 'currency'] });
-  const { minor } = readAmount(amount);
-  const overtaken = !billing && trip.status !== 'loaded' && saving.isIdle;
+  const { minor } = readAmount(amount, currency);
+  // A sign in the amount has to agree with the currency, so choosing one checks the amount again.
+  useEffect(() => {
+    if (getValues('amount_minor')) void trigger('amount_minor');
+  }, [currency, getValues, trigger]);
+
+  const replacing = !billing && lacksBilling(trip);
+  const overtaken = !billing && !replacing && trip.status !== 'loaded' && saving.isIdle;
+  const billed = billing?.figures;
 
   return (
     <Screen title={words.title} subtitle={`${trip.code} · ${trip.unit_plate}`} footer={footer}>
@@ -65,14 +75,17 @@ export const BillingForm = ({ trip, startCurrency, billing }: BillingFormProps) 
           message={`This trip is ${STATUS_NAMES[trip.status]}. Only a Loaded trip can be billed.`}
         />
       )}
+      {replacing && (
+        <Banner message="This replaces the voided billing, and takes its time on the timeline." />
+      )}
       <Card variant="quiet">
         <Facts
           facts={[
             { label: 'Destination', value: trip.destination },
             { label: 'Carrier', value: trip.carrier },
             { label: 'Pallets', value: trip.pallet_count && countText(trip.pallet_count) },
-            billing
-              ? { label: 'Billed now', value: moneyText(billing.amount_minor, billing.currency) }
+            billed
+              ? { label: 'Billed now', value: moneyText(billed.amount_minor, billed.currency) }
               : { label: 'Seal', value: trip.seal_no },
           ]}
         />
@@ -111,7 +124,7 @@ export const BillingForm = ({ trip, startCurrency, billing }: BillingFormProps) 
         />
       </View>
       <DateField control={control} name="document_date" label="Document date" required />
-      {billing ? (
+      {billing && (
         <TextField
           control={control}
           name="reason"
@@ -121,13 +134,22 @@ export const BillingForm = ({ trip, startCurrency, billing }: BillingFormProps) 
           autoCorrect
           onSubmitEditing={atDesk ? save : undefined}
         />
-      ) : (
+      )}
+      {!billing && !hasReached(trip.status, 'billed') && (
         <DateTimeField
           control={control}
           name="occurred_at"
           label="Billed at"
           hint="Set it earlier if the unit has already left on a paper waybill."
           timezone={timezone}
+        />
+      )}
+      {conflict && (
+        <ConflictDialog
+          title="This billing has changed"
+          conflict={conflict}
+          onSave={save}
+          onClose={dismissConflict}
         />
       )}
     </Screen>

@@ -1,6 +1,9 @@
+import type { TripRecord } from '@outgate/domain';
+import { useState } from 'react';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
 import { BillingForm } from '../../features/billing/BillingForm';
+import { billingSeenIn } from '../../features/billing/useBillingForm';
 import { TripUnread } from '../../features/trips/TripUnread';
 import { useTripRecord } from '../../features/yard/useTripRecord';
 import type { ScreenProps } from '../../navigation/routes';
@@ -9,17 +12,16 @@ import type { ScreenProps } from '../../navigation/routes';
 export const CorrectBillingScreen = ({ route }: ScreenProps<'CorrectBilling'>) => {
   const { data: record, error, refetch } = useTripRecord(route.params.tripId).record;
   if (!record) return <TripUnread title="Correct billing" error={error} refetch={refetch} />;
+  return <CorrectBilling key={record.trip.id} record={record} />;
+};
 
-  const { trip, billing } = record;
+const CorrectBilling = ({ record }: { record: TripRecord }) => {
+  const { trip } = record;
+  // Keeps the form, with what was typed, if the billing is voided while it is open.
+  const [opened] = useState(() => billingSeenIn(record));
+  const billing = billingSeenIn(record) ?? opened;
   if (billing) {
-    return (
-      <BillingForm
-        key={billing.id}
-        trip={trip}
-        billing={billing}
-        startCurrency={billing.currency}
-      />
-    );
+    return <BillingForm trip={trip} billing={billing} startCurrency={billing.figures.currency} />;
   }
   return (
     <Screen title="Correct billing" subtitle={trip.code}>

@@ -33,7 +33,14 @@ const EditTrip = ({ trip }: { trip: Trip }) => {
       footer={footer}
     >
       <TripFields form={draft.form} onSave={save} />
-      {conflict && <ConflictDialog {...conflict} onSave={save} onClose={dismissConflict} />}
+      {conflict && (
+        <ConflictDialog
+          title="This trip has changed"
+          conflict={conflict}
+          onSave={save}
+          onClose={dismissConflict}
+        />
+      )}
     </Screen>
   );
 };

@@ -1,6 +1,7 @@
+import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import { DAY, instantAt } from '@outgate/domain';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { yardFor } from '../../../test/renderApp';
+import { renderApp, yardFor } from '../../../test/renderApp';
 import { press, type } from '../../../test/taps';
 import { MOVE_LABELS } from '../../features/events/moveLabels';
 
@@ -69,6 +70,22 @@ test('voiding a step that a later event follows says that the status stays', asy
   await screen.findByText('Driver resting');
   await press('Void Arrival');
   expect(screen.getByText(/will stay Arrived, because it has later events/)).toBeOnTheScreen();
+});
+
+test('voiding a departure over a day old says that it cannot be put right', async () => {
+  let shift = -2 * DAY;
+  const api = memoryApi({ now: () => Date.now() + shift });
+  const center = api.addCenter();
+  const trip = await api.makeTrip(center, { status: 'departed' });
+  shift = 0;
+  await renderApp(api, api.signIn('supervisor', center), `/trips/${trip.id}`);
+  await press('Void Billing');
+  expect(screen.getByText(/Traffic can then bill it again/)).toBeOnTheScreen();
+  expect(screen.queryByText('This cannot be put right')).toBeNull();
+
+  await press('Keep event');
+  await press('Void Departure');
+  expect(screen.getByText('This cannot be put right')).toBeOnTheScreen();
 });
 
 test('cancelling needs five characters of reason, and closes the timeline with who and why', async () => {

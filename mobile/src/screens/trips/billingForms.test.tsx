@@ -47,6 +47,18 @@ test('echoes the amount that it read, and asks about one that could be read two 
   expect(stored().billing).toBeNull();
 });
 
+test('an amount with another currency’s sign is refused until that currency is chosen', async () => {
+  const { stored } = await billing();
+  await type('Amount', 'R$ 2.310,75');
+  await press('Save billing');
+  await screen.findByText('Amount is in R$, but the currency chosen is MXN');
+
+  await choose('Currency', 'BRL');
+  await screen.findByText('Read as 2,310.75 BRL');
+  await save();
+  expect(stored().billing).toMatchObject({ amount_minor: 231_075, currency: 'BRL' });
+});
+
 test('the next billing starts in the last currency used', async () => {
   const { api, center } = await billing();
   await choose('Currency', 'COP');
@@ -119,5 +131,48 @@ test('a correction needs a reason and a change, and leaves another’s correctio
   expect(api.records.trips.get(trip.id)).toMatchObject({
     trip: { status: 'departed' },
     billing: { document_no: 'F-2', amount_minor: 152_000 },
+  });
+});
+
+describe('while a correction of the amount is being typed', () => {
+  const correcting = async () => {
+    const { api, center, open } = yardFor('traffic');
+    const trip = await api.makeTrip(center, { status: 'departed' });
+    await open(`/trips/${trip.id}`);
+    await press('Correct billing');
+    await type('Amount', '1520');
+    await type('Reason', 'Typo');
+    const stored = () => api.records.trips.get(trip.id).billing;
+    return { trip, stored, ...api.signIn('supervisor', center) };
+  };
+
+  test('another’s correction of it is shown before it is saved over', async () => {
+    const { trip, stored, yard, user } = await correcting();
+    const theirs = { amount_minor: 130_000, document_no: 'F-2', reason: 'Tolls' };
+    await act(() => yard.correctBilling(trip.id, theirs));
+    await press('Save correction');
+    await screen.findByText(new RegExp(`^${user.name} edited it`));
+    expect(screen.getByText('Yours will replace it: 1,520.00')).toBeOnTheScreen();
+    expect(stored().amount_minor).toBe(130_000);
+
+    await press('Save my changes');
+    await screen.findByText('Amount: 1,300.00 → 1,520.00');
+    expect(stored()).toMatchObject({ amount_minor: 152_000, document_no: 'F-2' });
+    // The Billing row is still what its author entered.
+    expect(screen.getByText(new RegExp(`^1,250.00 MXN · F-${trip.code} of`))).toBeOnTheScreen();
+  });
+
+  test('a void and a replacement lose nothing, and are asked about', async () => {
+    const { trip, stored, yard } = await correcting();
+    const { id, ...figures } = stored();
+    await act(() => yard.voidEvent(id, 'Wrong customer'));
+    await press('Save correction');
+    await screen.findByText('This trip’s billing is voided');
+
+    await act(() => yard.recordBilling(trip.id, { ...figures, amount_minor: 900 }));
+    await press('Save correction');
+    await screen.findByText(/^It was voided, and .* recorded another/);
+    await press('Save my changes');
+    await screen.findByText('Amount: 9.00 → 1,520.00');
   });
 });

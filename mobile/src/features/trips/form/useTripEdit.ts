@@ -1,23 +1,17 @@
 import {
   Refusal,
+  STATUS_NAMES,
   differences,
   newValues,
   type FieldChange,
   type Trip,
-  type TripRecord,
 } from '@outgate/domain';
 import { useState } from 'react';
 import { useDraftState } from '../../../hooks/useDraft';
 import { useOnlineAction } from '../../yard/useOnlineAction';
 import { useYard } from '../../yard/useYard';
+import type { EditConflict } from './ConflictDialog';
 import { planOf, useTripForm, type TripEntry } from './useTripForm';
-
-export interface EditConflict {
-  /** The trip as the form last knew it. */
-  seen: Trip;
-  latest: TripRecord;
-  mine: FieldChange[];
-}
 
 /**
  * Edits a trip. If someone else changed it meanwhile, nothing is saved: the form takes their values
@@ -37,7 +31,13 @@ export const useTripEdit = (trip: Trip) => {
     if (differences(latest.trip, merged).length === 0) return latest.trip;
     form.reset(merged, { keepDefaultValues: true });
     setSeen(latest.trip);
-    setConflict({ seen, latest, mine });
+    const { status } = latest.trip;
+    setConflict({
+      changes: latest.changes.filter(({ revision }) => revision > seen.revision),
+      news: status !== seen.status && `It is now ${STATUS_NAMES[status]}.`,
+      theirs: differences(seen, planOf(latest.trip)),
+      mine,
+    });
     return null;
   };
 
