@@ -7,7 +7,19 @@ export const tidyEmail = (text: string) => text.trim().toLowerCase();
 
 type Placed = Pick<User, 'center_ids'>;
 
-export type PersonEdit = Partial<Omit<User, 'id' | 'external_subject'>>;
+export interface PersonEdit extends Partial<Omit<User, 'id' | 'external_subject'>> {
+  /** Unlike `center_ids`, these two cannot undo what someone else has just changed. */
+  add_center_ids?: string[];
+  remove_center_ids?: string[];
+}
+
+/** A person, and what came of adding them. */
+export interface AddedPerson extends User {
+  /** False if they were already in every center asked for. */
+  added: boolean;
+  /** Whether the mail server took their welcome mail. */
+  invited: boolean;
+}
 
 const without = (ids: string[], others: string[]) => ids.filter((id) => !others.includes(id));
 
@@ -23,19 +35,28 @@ export const requireSupervision = (supervisor: Placed, person: User) => {
   );
 };
 
-export const editedPerson = (person: User, edit: PersonEdit): User => ({
-  ...person,
-  ...edit,
-  center_ids: [...new Set(edit.center_ids ?? person.center_ids)].sort(),
+export const editedPerson = (person: User, edit: PersonEdit): User => {
+  const { add_center_ids = [], remove_center_ids = [], ...fields } = edit;
+  const centers = new Set([...(edit.center_ids ?? person.center_ids), ...add_center_ids]);
+  return { ...person, ...fields, center_ids: without([...centers], remove_center_ids).sort() };
+};
+
+/** The edit that moves a person from one list of centers to another, and touches no third. */
+export const centerChanges = (before: string[], after: string[]): PersonEdit => ({
+  add_center_ids: without(after, before),
+  remove_center_ids: without(before, after),
 });
 
-/** Adding an address that is already known gives that person more centers, and nothing else. */
+/**
+ * Adding an address that is already known gives that person more centers. It changes their role
+ * only if they have no center, since a role applies in all of them.
+ */
 export const joinedPerson = (person: User, asked: Pick<User, 'role' | 'center_ids'>): User => {
-  if (asked.role !== person.role) {
+  if (asked.role !== person.role && person.center_ids.length > 0) {
     const role = `${person.external_subject} already has the ${ROLE_NAMES[person.role]} role`;
     throw new Refusal('conflict', role, { role });
   }
-  return editedPerson(person, { center_ids: [...person.center_ids, ...asked.center_ids] });
+  return editedPerson(person, { role: asked.role, add_center_ids: asked.center_ids });
 };
 
 /** A supervisor may always move a person in or out of their own centers, and never another's. */
@@ -52,8 +73,9 @@ export const requireRightToEdit = (supervisor: Placed, before: User, after: User
   }
 };
 
-const centersLedBy = (person: User) =>
-  person.active && person.role === 'supervisor' ? person.center_ids : [];
+export const isActiveSupervisor = ({ active, role }: User) => active && role === 'supervisor';
+
+const centersLedBy = (person: User) => (isActiveSupervisor(person) ? person.center_ids : []);
 
 /** `staff` is everyone in the person's centers. */
 export const requireSupervisorKept = (before: User, after: User, staff: User[]) => {

@@ -57,12 +57,36 @@ contract('admin', {
     expect(await refusalOf(add({ role: 'operations' }))).toBe(
       `409 ${user.external_subject} already has the Traffic role`,
     );
-    expect(await add({})).toEqual({ ...user, center_ids: [...user.center_ids, center.id].sort() });
+    const joined = { ...user, center_ids: [...user.center_ids, center.id].sort() };
+    expect(await add({})).toEqual({ ...joined, added: true, invited: true });
+    expect(await add({})).toEqual({ ...joined, added: false, invited: false });
 
     await add({ name: 'Ana', external_subject: ' Ana@Example.com' });
     const staff = await supervisor.users(center.id);
     expect(each(staff, 'name')).toEqual(['Ana', 'Omar', 'Sofía', 'Teresa', 'Teresa']);
     expect(staff[0].external_subject).toBe('ana@example.com');
+  },
+
+  async 'a person with no center left can be added in another role'({ supervisor, agent, center }) {
+    await supervisor.editUser(agent.user.id, { remove_center_ids: [center.id] });
+    await supervisor.addUser({ ...agent.user, role: 'traffic' });
+    expect((await agent.me()).user).toEqual({ ...agent.user, role: 'traffic' });
+  },
+
+  async 'an edit adds or removes the centers that it names, and only the supervisor’s'({
+    supervisor,
+    center,
+    elsewhere,
+  }) {
+    const { user } = (await elsewhere()).traffic;
+    await supervisor.addUser({ ...user, center_ids: [center.id] });
+    const refused = '403 You can only add or remove centers that you supervise';
+    const edit = ({ id }, fields) => supervisor.editUser(id, fields);
+    expect(await refusalOf(edit(user, { remove_center_ids: user.center_ids }))).toBe(refused);
+    expect(await refusalOf(edit(supervisor.user, { add_center_ids: user.center_ids }))).toBe(
+      refused,
+    );
+    expect(await edit(user, { remove_center_ids: [center.id] })).toEqual(user);
   },
 
   async 'a change to a person applies from their next call'({ supervisor, agent }) {

@@ -1,4 +1,4 @@
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { signInVisit } from '../../test/signInVisit.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { centerCommands } from './centerCommands.ts';
@@ -29,6 +29,24 @@ it('changes what it is given of a center, and keeps the rest', async () => {
   expect((await run('list-centers')).split('\n')).toContain(
     'TIJ: Otay, America/Tijuana, 90 free minutes',
   );
+});
+
+it('restores a center only once it has an active supervisor again', async () => {
+  // With no mail settings, add-user warns that it sent no welcome.
+  const warn = vi.spyOn(console, 'warn').mockReturnValue();
+  onTestFinished(() => warn.mockRestore());
+  await run('add-center --code QRO --name Querétaro --timezone UTC');
+  await run('add-user --email eva@example.com --name Eva --role supervisor --center QRO');
+  await run('set-center --code QRO --active false');
+  await run('set-user --email eva@example.com --active false');
+  await expect(run('set-center --code QRO --active true')).rejects.toThrow(
+    'QRO has no active supervisor',
+  );
+
+  const addIvan = 'add-user --email ivan@example.com --name Ivan --role supervisor --center QRO';
+  await run(addIvan);
+  expect(await run('set-center --code QRO --active true')).not.toContain('deactivated');
+  expect(await run(addIvan)).toBe('Already there: Ivan <ivan@example.com>: supervisor in QRO');
 });
 
 it('changes a person’s role and centers, and deactivates them', async () => {

@@ -8,7 +8,7 @@ import { listCenters } from '../repositories/centers.ts';
 import { findUserByAddress, listUsers } from '../repositories/users.ts';
 import { OPERATOR } from '../services/admin/author.ts';
 import { addUser, clearSignInLimits, editUser, endSessions } from '../services/admin/people.ts';
-import { sendWelcome } from '../services/admin/welcome.ts';
+import { sendWelcome, type Addition } from '../services/admin/welcome.ts';
 import { activeOption, centerWithCode, command, flag } from './command.ts';
 
 const newUserOptions = z.object({
@@ -22,11 +22,11 @@ const userEditOptions = newUserOptions
   .partial({ name: true, role: true, center: true })
   .extend({ active: activeOption.optional(), 'end-sessions': flag, 'clear-limits': flag });
 
-const activeCenterIds = (pool: Pool, codes: string[]) =>
+const centerIds = (pool: Pool, codes: string[], { deactivatedToo = false } = {}) =>
   Promise.all(
     codes.map(async (code) => {
       const { id, active } = await centerWithCode(pool, code);
-      if (!active) throw new Refusal('conflict', `${code} is deactivated`);
+      if (!active && !deactivatedToo) throw new Refusal('conflict', `${code} is deactivated`);
       return id;
     }),
   );
@@ -37,7 +37,7 @@ const describe = (user: User, centers: Center[]) => {
   return `${user.name} <${user.external_subject}>: ${place}${user.active ? '' : ', deactivated'}`;
 };
 
-const welcome = async (pool: Pool, addition: { user: User; joined: string[] }) => {
+const welcome = async (pool: Pool, addition: Addition) => {
   const { SMTP_URL, MAIL_FROM, PUBLIC_URL: publicUrl } = readSettings(mailSettings);
   const mailer = smtpMailer(SMTP_URL, MAIL_FROM, publicUrl);
   await sendWelcome({ pool, mailer, publicUrl }, addition);
@@ -48,12 +48,15 @@ export const userCommands = {
     '--email a@example.com --name "Name" --role traffic|operations|supervisor --center MTY [--center …]',
     newUserOptions,
     async (parts, { email: external_subject, center, ...fields }) => {
-      const center_ids = await activeCenterIds(parts.pool, center);
+      // A deactivated center may need a supervisor before it can be restored.
+      const deactivatedToo = fields.role === 'supervisor';
+      const center_ids = await centerIds(parts.pool, center, { deactivatedToo });
       const addition = await addUser(parts, OPERATOR, { ...fields, external_subject, center_ids });
       await welcome(parts.pool, addition).catch(({ message }: Error) =>
         console.warn(`No welcome mail was sent:\n${message}`),
       );
-      return `Added ${describe(addition.user, await listCenters(parts.pool))}`;
+      const outcome = addition.joined.length > 0 ? 'Added' : 'Already there:';
+      return `${outcome} ${describe(addition.user, await listCenters(parts.pool))}`;
     },
   ),
 
@@ -63,7 +66,7 @@ export const userCommands = {
     async (parts, { email, center, 'end-sessions': end, 'clear-limits': clear, ...fields }) => {
       const person = await findUserByAddress(parts.pool, email);
       if (!person) throw new Refusal('not_found', `Nobody has the address ${email}`);
-      const centers = center && { center_ids: await activeCenterIds(parts.pool, center) };
+      const centers = center && { center_ids: await centerIds(parts.pool, center) };
       const user = await editUser(parts, OPERATOR, person.id, { ...fields, ...centers });
       if (end) await endSessions(parts, OPERATOR, user.id);
       if (clear) await clearSignInLimits(parts, OPERATOR, user.id);

@@ -70,7 +70,9 @@ export const peopleAnswers = {
     if (!known) records.users.push(user);
     const joined = user.center_ids.filter((id) => !before.center_ids.includes(id));
     logAbout(asking, { ...user, center_ids: joined }, 'added', { after: user });
-    return user;
+    logAbout(asking, before, 'changed', { before, after: user });
+    const added = joined.length > 0;
+    return { ...user, added, invited: added && user.active };
   },
 
   editUser(asking, userId, input) {

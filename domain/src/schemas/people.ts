@@ -20,7 +20,14 @@ export const newUserSchema = body({
   active: active.optional(),
 });
 
-export const userEditSchema = body({ name, role, center_ids, active }).partial();
+export const userEditSchema = body({
+  name,
+  role,
+  center_ids,
+  add_center_ids: center_ids,
+  remove_center_ids: center_ids,
+  active,
+}).partial();
 
 export const sessionRequestSchema = body({
   grant: requiredText('Grant'),

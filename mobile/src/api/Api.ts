@@ -1,4 +1,5 @@
 import type {
+  AddedPerson,
   AdminLogEntry,
   Billing,
   Center,
@@ -99,7 +100,7 @@ export interface YardApi {
   setThreshold: (threshold: Threshold) => Promise<Threshold>;
   editCenter: (centerId: string, edit: CenterEdit) => Promise<Center>;
   users: (centerId: string) => Promise<User[]>;
-  addUser: (user: NewUser) => Promise<User>;
+  addUser: (user: NewUser) => Promise<AddedPerson>;
   editUser: (userId: string, edit: UserEdit) => Promise<User>;
   endSessions: (userId: string) => Promise<void>;
   clearSignInLimits: (userId: string) => Promise<void>;
@@ -127,7 +128,7 @@ export interface Watcher {
   onOpen: () => void;
   onDrop: () => void;
   onTrip: (trip: Trip) => void;
-  /** A supervisor changed docks, event types, thresholds or the center. */
+  /** A supervisor changed docks, event types, thresholds, people or the center. */
   onSetup: () => void;
 }
 

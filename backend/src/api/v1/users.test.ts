@@ -33,7 +33,8 @@ describe('adding a person', () => {
     expect(html).toContain('Nora &lt;b&gt;&amp; Co');
 
     const visit = signInVisit(server, 'nora@example.com');
-    expect((await visit.exchange(await visit.getGrant())).data.user).toEqual(added.data);
+    const { user } = (await visit.exchange(await visit.getGrant())).data;
+    expect(added.data).toEqual({ ...user, added: true, invited: true });
   });
 
   it('gives a known address the center and changes nothing else, once', async () => {
@@ -57,14 +58,15 @@ describe('adding a person', () => {
     expect(await centersOf(known)).toEqual(['South']);
   });
 
-  it('works while the mail server is down', async () => {
+  it('works while the mail server is down, and says that no mail went', async () => {
     const mute = await startTestServer({ logger: false });
     onTestFinished(mute.close);
     await mute.mailbox.close();
     const { user, post } = await mute.signIn('supervisor', await mute.addCenter());
-    expect((await post('/users', { ...user, external_subject: 'nora@example.com' })).status).toBe(
-      201,
-    );
+    expect(await post('/users', { ...user, external_subject: 'nora@example.com' })).toMatchObject({
+      status: 201,
+      data: { added: true, invited: false },
+    });
   });
 });
 
@@ -146,6 +148,7 @@ describe('a person who also works in another supervisor’s center', () => {
   });
 
   it('can be changed while that center is deactivated, and keeps their place in it', async () => {
+    await server.signIn('supervisor', south);
     await editCenter(server.parts, OPERATOR, south.id, { active: false });
     expect(await centersOf(shared)).toEqual(['North']);
     expect((await edit(shared, { name: 'Renamed' })).status).toBe(200);

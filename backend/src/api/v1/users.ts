@@ -7,11 +7,12 @@ import {
   endSessions,
   readUsers,
 } from '../../services/admin/people.ts';
-import { sendWelcome } from '../../services/admin/welcome.ts';
+import { tryToWelcome } from '../../services/admin/welcome.ts';
 import { dataOf, FOR_SUPERVISORS, itemsOf, type Routes } from '../routes.ts';
 import { userShape } from './setupShapes.ts';
 
 const person = dataOf(userShape);
+const addedPerson = dataOf(userShape.extend({ added: z.boolean(), invited: z.boolean() }));
 const nothing = dataOf(z.null());
 
 export const userRoutes: Routes = async (app) => {
@@ -37,16 +38,14 @@ export const userRoutes: Routes = async (app) => {
       schema: {
         summary: 'Add a person, or give a known one more centers',
         body: newUserSchema,
-        response: { 200: person, 201: person },
+        response: { 200: addedPerson, 201: addedPerson },
       },
     },
     async ({ caller, body, log }, reply) => {
       const addition = await addUser(app.parts, caller, body);
-      // The person can sign in without the mail, so a slow mail server holds nothing up.
-      sendWelcome(app.parts, addition).catch((err: unknown) =>
-        log.error({ err }, 'welcome not mailed'),
-      );
-      return reply.code(addition.joined.length > 0 ? 201 : 200).send({ data: addition.user });
+      const added = addition.joined.length > 0;
+      const invited = await tryToWelcome(app.parts, addition, log);
+      return reply.code(added ? 201 : 200).send({ data: { ...addition.user, added, invited } });
     },
   );
 
@@ -55,7 +54,8 @@ export const userRoutes: Routes = async (app) => {
     {
       config: FOR_SUPERVISORS,
       schema: {
-        summary: 'Edit, deactivate or restore a person; center_ids is their whole list',
+        summary:
+          'Edit, deactivate or restore a person; add or remove centers, or give center_ids whole',
         params: idParams,
         body: userEditSchema,
         response: { 200: person },

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import {
   DEFAULT_FREE_MINUTES,
   invalidInput,
+  isActiveSupervisor,
   Refusal,
   starterSetup,
   type Center,
+  type User,
 } from '@outgate/domain';
 import type { Db } from '../../database/pool.ts';
 import {
@@ -40,6 +42,15 @@ const requireTimeZone = async (db: Db, name: string) => {
   throw invalidInput({ timezone: 'Time zone must be a name like America/Monterrey' });
 };
 
+/** Supervisors can step down while a center is deactivated. One with no people yet is as if new. */
+const requireSupervisor = ({ code }: Center, staff: User[]) => {
+  if (staff.length === 0 || staff.some(isActiveSupervisor)) return;
+  throw new Refusal(
+    'conflict',
+    `${code} has no active supervisor. Add one first, with add-user --role supervisor --center ${code}`,
+  );
+};
+
 export const addCenter = (
   parts: AdminParts,
   { free_minutes = DEFAULT_FREE_MINUTES, ...fields }: NewCenter,
@@ -73,6 +84,7 @@ export const editCenter = (
     log({ ...about(center), ...changed(before, center) });
     if (center.active !== before.active) {
       const staff = await listUsers(db, id);
+      if (center.active) requireSupervisor(center, staff);
       await announceAccessChange(
         db,
         staff.map((person) => person.id),

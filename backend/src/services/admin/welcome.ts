@@ -1,14 +1,27 @@
+import { setTimeout } from 'node:timers/promises';
 import { ROLE_NAMES, type User } from '@outgate/domain';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Parts } from '../../core/parts.ts';
 import { renderMail } from '../../core/views.ts';
 import { listCenters } from '../../repositories/centers.ts';
 
-/** Tells a person who has just been given centers where to sign in. */
+type MailParts = Pick<Parts, 'pool' | 'mailer' | 'publicUrl'>;
+
+export interface Addition {
+  user: User;
+  /** The centers that are new to the person. */
+  joined: string[];
+}
+
+/** Well within the 15 seconds that the app waits for a reply. */
+const MAIL_WAIT_MS = 8000;
+
+/** Tells a person who has just been given centers where to sign in. Says whether a mail went. */
 export const sendWelcome = async (
-  { pool, mailer, publicUrl }: Pick<Parts, 'pool' | 'mailer' | 'publicUrl'>,
-  { user, joined }: { user: User; joined: string[] },
+  { pool, mailer, publicUrl }: MailParts,
+  { user, joined }: Addition,
 ) => {
-  if (!user.active || joined.length === 0) return;
+  if (!user.active || joined.length === 0) return false;
   const names = (await listCenters(pool)).flatMap(({ id, name }) =>
     joined.includes(id) ? name : [],
   );
@@ -18,4 +31,15 @@ export const sendWelcome = async (
     subject: 'Welcome to Outgate',
     ...renderMail('welcome', { user, role: ROLE_NAMES[user.role], centers, publicUrl }),
   });
+  return true;
 };
+
+/** The person can sign in without the mail, so a slow or failed one is reported and not refused. */
+export const tryToWelcome = (parts: MailParts, addition: Addition, log: FastifyBaseLogger) =>
+  Promise.race([
+    sendWelcome(parts, addition).catch((err: unknown) => {
+      log.error({ err }, 'welcome not mailed');
+      return false;
+    }),
+    setTimeout(MAIL_WAIT_MS, false, { ref: false }),
+  ]);

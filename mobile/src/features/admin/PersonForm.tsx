@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  centerChanges,
   ROLE_NAMES,
   ROLES,
   supervisesAllOf,
   tidyEmail,
+  type AddedPerson,
   type Role,
   type User,
 } from '@outgate/domain';
@@ -19,7 +21,8 @@ import { useYard } from '../yard/useYard';
 import { CentersField } from './CentersField';
 import { changesTo } from './changesTo';
 import { PersonAccess } from './PersonAccess';
-import { useAdminAction } from './useAdminAction';
+import { useAdminAction, type Announcement } from './useAdminAction';
+import { useFollowStored } from './useFollowStored';
 
 const ROLE_CHOICES = ROLES.map((value) => ({ value, label: ROLE_NAMES[value] }));
 
@@ -27,6 +30,13 @@ const ROLE_HINTS: Record<Role, string> = {
   traffic: 'Creates, bills and cancels trips, and reads reports.',
   operations: 'Records arrival, loading and departure at the gate and docks.',
   supervisor: 'Can do everything, Admin included.',
+};
+
+const outcomeOf = ({ name, active, added, invited }: AddedPerson): Announcement => {
+  if (!active) return [`${name} is here, but deactivated`, 'Restore them to let them sign in.'];
+  if (!added) return [`${name} was already here`, 'Nothing changed, and no mail was sent.'];
+  if (!invited) return [`${name} added, but no mail has gone`, 'Tell them where to sign in.'];
+  return `${name} added`;
 };
 
 interface PersonFormProps {
@@ -38,7 +48,7 @@ interface PersonFormProps {
 /** Adds a person, or edits one and their access. */
 export const PersonForm = ({ person, onDone }: PersonFormProps) => {
   const { api, center, user } = useYard();
-  const [opened] = useDraftState('opened', person);
+  const [opened, setOpened] = useDraftState('opened', person);
   const form = useForm<NewUser>({
     resolver: zodResolver(newUserSchema),
     defaultValues: opened ?? {
@@ -50,17 +60,19 @@ export const PersonForm = ({ person, onDone }: PersonFormProps) => {
   });
   const editable = !person || supervisesAllOf(user, person);
 
+  const edit = async (before: User, { name, role, center_ids }: NewUser) => {
+    const saved = await api.editUser(before.id, {
+      ...changesTo(before, { name, role }),
+      ...centerChanges(before.center_ids, center_ids),
+    });
+    return `${saved.name} saved`;
+  };
   const saving = useAdminAction(
-    ({ external_subject, ...fields }: NewUser) =>
-      opened
-        ? api.editUser(opened.id, changesTo(opened, fields))
-        : api.addUser({ external_subject, ...fields }),
-    ({ name, active }) => {
-      if (opened) return `${name} saved`;
-      return active ? `${name} added` : `${name} is here, but deactivated`;
-    },
+    (fields: NewUser) => (opened ? edit(opened, fields) : api.addUser(fields).then(outcomeOf)),
+    (outcome) => outcome,
   );
   const { footer } = useSaveAndLeave(person ? 'Save' : 'Add and invite', { form, saving }, onDone);
+  useFollowStored(form, person, setOpened);
 
   return (
     <Screen

@@ -13,6 +13,7 @@ import { useYard } from '../yard/useYard';
 import { ThresholdCard } from './ThresholdCard';
 import { thresholdsFormSchema, thresholdValues, type ThresholdSettings } from './thresholdValues';
 import { useAdminAction } from './useAdminAction';
+import { useFollowStored } from './useFollowStored';
 
 interface ThresholdsFormProps {
   thresholds: Threshold[];
@@ -22,7 +23,8 @@ interface ThresholdsFormProps {
 /** Every limit of the center on one form. Only those that were changed are sent. */
 export const ThresholdsForm = ({ thresholds, onDone }: ThresholdsFormProps) => {
   const { api, center } = useYard();
-  const [defaultValues] = useDraftState('opened', () => thresholdValues(center, thresholds));
+  const latest = thresholdValues(center, thresholds);
+  const [defaultValues, setDefaultValues] = useDraftState('opened', latest);
   const form = useForm({ resolver: zodResolver(thresholdsFormSchema), defaultValues });
   // Kept current call by call, since a save can fail half way.
   const stored = useRef(thresholdsFormSchema.parse(defaultValues));
@@ -42,6 +44,10 @@ export const ThresholdsForm = ({ thresholds, onDone }: ThresholdsFormProps) => {
     () => 'Thresholds saved',
   );
   const { footer } = useSaveAndLeave('Save', { form, saving }, onDone);
+  useFollowStored(form, latest, () => {
+    setDefaultValues(latest);
+    stored.current = thresholdsFormSchema.parse(latest);
+  });
 
   return (
     <Screen title="Thresholds" subtitle={center.name} footer={footer}>

@@ -47,8 +47,7 @@ export const accessSteps = ({ api, center, user }: Yard, person: User): AccessSt
     consequence: `${name} loses access to ${center.name}. What they recorded stays.`,
     confirmLabel: 'Remove',
     done: `${name} removed`,
-    run: () =>
-      api.editUser(id, { center_ids: person.center_ids.filter((other) => other !== center.id) }),
+    run: () => api.editUser(id, { remove_center_ids: [center.id] }),
   };
   const deactivate: AccessStep = {
     title: 'Deactivate this person',

@@ -1,13 +1,12 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useYard } from '../yard/useYard';
-
-export const ADMIN_READS = ['admin'];
+import { yardKeys } from '../yard/yardKeys';
 
 /** The center's people by name, deactivated ones too. */
 export const usePeople = () => {
   const { api, center } = useYard();
   return useQuery({
-    queryKey: [...ADMIN_READS, center.id, 'people'],
+    queryKey: [...yardKeys.admin(center.id), 'people'],
     queryFn: async () => (await api.users(center.id)).sort((a, b) => a.name.localeCompare(b.name)),
   });
 };
@@ -16,7 +15,7 @@ export const usePeople = () => {
 export const useChangeLog = () => {
   const { api, center } = useYard();
   return useInfiniteQuery({
-    queryKey: [...ADMIN_READS, center.id, 'log'],
+    queryKey: [...yardKeys.admin(center.id), 'log'],
     queryFn: ({ pageParam }) => api.adminLog({ center: center.id, cursor: pageParam || undefined }),
     initialPageParam: '',
     getNextPageParam: (page) => page.next_cursor,

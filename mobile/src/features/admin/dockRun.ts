@@ -1,8 +1,8 @@
 import { LIMITS } from '@outgate/domain';
 
 const THROUGH = /\s+(?:to|-)\s+|\s*(?:\.{2,}|[…–—])\s*/i;
-// A bare hyphen makes a run only where the letters repeat: "D1-D24" is one, "A1-2" is a label.
-const HYPHENATED_RUN = /^(\D+)(\d+)-\1(\d+)$/i;
+// A bare hyphen makes a run only between like ends: "D1-D24" and "1-12" are, "A1-2" is a label.
+const HYPHENATED_RUN = /^(\D*)(\d+)-\1(\d+)$/i;
 const NUMBERED = /^(.*?)(\d{1,9})(\D*)$/;
 
 const numbered = (label = '') => {

@@ -3,21 +3,25 @@ import { toast } from '../../components/toasts';
 import { useOnlineAction } from '../yard/useOnlineAction';
 import { useYard } from '../yard/useYard';
 import { yardKeys } from '../yard/yardKeys';
-import { ADMIN_READS } from './adminReads';
+
+/** Good news, or a title and a caveat where the change did less than was asked. */
+export type Announcement = string | [title: string, caveat: string];
 
 /** An admin change. It is done once the lists show it, and `announce` then says what happened. */
 export const useAdminAction = <Input = void, Result = unknown>(
   change: (input: Input) => Promise<Result>,
-  announce: (result: Result) => string,
+  announce: (result: Result) => Announcement,
 ) => {
   const queries = useQueryClient();
   const { center } = useYard();
-  const affected = [yardKeys.setup(center.id), yardKeys.identity, ADMIN_READS];
+  const affected = [yardKeys.setup(center.id), yardKeys.identity, yardKeys.admin(center.id)];
 
   return useOnlineAction('Admin', async (input: Input) => {
     const result = await change(input);
     await Promise.all(affected.map((queryKey) => queries.invalidateQueries({ queryKey })));
-    toast.good(announce(result));
+    const news = announce(result);
+    if (typeof news === 'string') toast.good(news);
+    else toast.note(...news);
     return result;
   });
 };

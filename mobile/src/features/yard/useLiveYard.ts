@@ -15,7 +15,7 @@ const LISTS_MS = 2000;
 /** A signal that flickers must not set off a storm of reads. */
 const SETTLE_MS = 1000;
 
-const LIVE_READS: unknown[] = ['identity', 'board', 'setup', 'record'];
+const LIVE_READS: unknown[] = ['identity', 'board', 'setup', 'record', 'admin'];
 const isLive = ({ queryKey }: Query) => LIVE_READS.includes(queryKey[0]);
 const wasCutOff = ({ state }: Query) => state.error instanceof Unreachable;
 const isFirstRead = (query: Query) => isLive(query) && query.state.data === undefined;

@@ -5,6 +5,7 @@ export const yardKeys = {
   board: (centerId: string) => ['board', centerId],
   setup: (centerId: string) => ['setup', centerId],
   record: (tripId: string) => ['record', tripId],
+  admin: (centerId: string) => ['admin', centerId],
   /** Any query whose key starts with this is read again when one of the center's trips changes. */
   lists: (centerId: string) => ['lists', centerId],
 };

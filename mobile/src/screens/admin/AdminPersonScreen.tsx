@@ -1,4 +1,5 @@
 import type { User } from '@outgate/domain';
+import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
@@ -13,10 +14,11 @@ export const AdminPersonScreen = ({ navigation, route }: ScreenProps<'AdminPerso
   const people = usePeople();
   const toList = () => navigation.popTo('AdminPeople');
 
-  // Someone just removed is gone from the list a moment before this screen closes.
+  // Someone removed on this screen leaves the list before the removal ends and closes it.
   const [person, setPerson] = useState<User>();
   const listed = people.data?.find(({ id }) => id === userId);
-  if (listed && listed !== person) setPerson(listed);
+  const saving = useIsMutating() > 0;
+  if (listed !== person && (listed ?? !saving)) setPerson(listed);
 
   if (person?.id === userId) return <PersonForm key={userId} person={person} onDone={toList} />;
   if (!people.data) return <NotYetRead title="Person" read={people} />;

@@ -1,5 +1,5 @@
 import { Refusal } from '@outgate/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, yardFor } from '../../../test/renderApp';
 import { choose, press, type } from '../../../test/taps';
 
@@ -74,6 +74,60 @@ it('offers only removal for someone who also works where the supervisor does not
 
   await screen.findByRole('heading', { name: 'People' });
   expect((await ana.yard.me()).user.center_ids).toEqual([tijuana.id]);
+});
+
+it('says when the person was already here, or got no mail', async () => {
+  const { api, center, session } = yardFor('supervisor');
+  const ana = api.addPerson('operations', [center], { name: 'Ana' });
+  const actAs = (token) => ({
+    ...api.actAs(token),
+    addUser: async (person) => ({ ...(await api.actAs(token).addUser(person)), invited: false }),
+  });
+  await renderApp({ ...api, actAs }, session, '/more/admin/people');
+
+  for (const [email, outcome] of [
+    [ana.external_subject, 'Ana was already here'],
+    ['leo@example.com', 'Leo added, but no mail has gone'],
+  ]) {
+    await press('Add person');
+    await type('Work email', email);
+    await type('Name', 'Leo');
+    await press('Add and invite');
+    expect(await screen.findByText(outcome)).toBeOnTheScreen();
+  }
+});
+
+describe('while another supervisor changes the person', () => {
+  const openAna = async () => {
+    const { api, center } = yardFor('traffic');
+    const centers = [center, api.addCenter(TIJUANA), api.addCenter({ name: 'Puebla' })];
+    const ana = api.signIn('operations', centers.slice(0, 2), { name: 'Ana' });
+    const other = api.signIn('supervisor', centers).yard;
+    await renderApp(api, api.signIn('supervisor', centers), `/more/admin/person/${ana.user.id}`);
+    await screen.findByLabelText('Name');
+    return {
+      ids: centers.map(({ id }) => id),
+      edit: (fields) => act(() => other.editUser(ana.user.id, fields)),
+      centersOfAna: async () => (await ana.yard.me()).centers.map(({ name }) => name),
+    };
+  };
+
+  it('an untouched screen follows', async () => {
+    const { edit } = await openAna();
+    await edit({ name: 'Ana Luisa' });
+    await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana Luisa'));
+    await edit({ center_ids: [] });
+    await screen.findByText('This person does not work here');
+  });
+
+  it('a save does not put back the center that they took away', async () => {
+    const { ids, edit, centersOfAna } = await openAna();
+    await choose('Puebla', true);
+    await edit({ center_ids: [ids[0]] });
+    await press('Save');
+    await screen.findByRole('heading', { name: 'People' });
+    expect(await centersOfAna()).toEqual(['Monterrey', 'Puebla']);
+  });
 });
 
 it('says why a step was refused', async () => {
