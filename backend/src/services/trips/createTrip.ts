@@ -1,7 +1,20 @@
 import { Refusal, requireCenter, type Caller } from '@outgate/domain';
+import { createLimiter } from '../../core/limiter.ts';
+import { REQUEST_TIMEOUTS } from '../../database/pool.ts';
 import { findTrip } from '../../repositories/trips.ts';
 import type { TripParts } from './changeTrip.ts';
 import { openTrips, type TripEntry } from './openTrips.ts';
+
+/**
+ * An import holds its center's trip codes until it ends. Calls that wait for them do so here, and
+ * not each on one of the pool's connections, which Board and the gate need.
+ */
+const openings = createLimiter({
+  capacity: 4,
+  perOwner: 2,
+  waitMs: REQUEST_TIMEOUTS.connection,
+  message: 'Other trips are being added. Try again shortly',
+});
 
 /** Sending the same id again gives the trip that it made, so a lost reply makes nothing twice. */
 export const createTrip = async (
@@ -14,7 +27,8 @@ export const createTrip = async (
 
   let earlier = await findEarlier();
   if (!earlier) {
-    const [trip] = await openTrips(parts, caller, center, [entry]);
+    const release = await openings.acquire({ owner: center.id });
+    const [trip] = await openTrips(parts, caller, center, [entry]).finally(release);
     if (trip) return { trip, created: true };
     earlier = await findEarlier();
   }
