@@ -10,6 +10,7 @@ import type { ServerParts } from './core/parts.ts';
 import { RequestLog } from './core/requestLog.ts';
 import { trackRequests } from './middlewares/drain.ts';
 import { refuseUnknownAddress, sendRefusal } from './middlewares/errors.ts';
+import { limitByNetwork } from './middlewares/rateLimit.ts';
 import { parseWithSchemas } from './middlewares/schemas.ts';
 import { protectiveHeaders, requireHttps } from './middlewares/security.ts';
 import { housekeeping } from './services/housekeeping.ts';
@@ -53,6 +54,7 @@ export const buildServer = (parts: ServerParts, options: ServerOptions): Fastify
   app.setErrorHandler(sendRefusal);
   app.addHook('onRequest', protectiveHeaders);
   if (options.trustProxy) app.addHook('onRequest', requireHttps);
+  limitByNetwork(app);
   parseWithSchemas(app);
   const requestsFinished = trackRequests(app);
 

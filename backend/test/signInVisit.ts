@@ -1,11 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
+import type { InjectOptions } from 'fastify';
 import type { TestServer } from './testServer.ts';
 
 /** One visit to the sign-in pages, as an app and its browser would make it. */
 export const signInVisit = (
   { app, anonymous, mailbox }: TestServer,
   email: string,
-  redirect_uri = 'outgate://signed-in',
+  { redirect_uri = 'outgate://signed-in', from = {} as InjectOptions } = {},
 ) => {
   const verifier = randomBytes(32).toString('base64url');
   const link = {
@@ -16,9 +17,10 @@ export const signInVisit = (
 
   const submit = async (url: string, fields: Record<string, string>) => {
     const { statusCode, headers, body } = await app.inject({
+      ...from,
       method: 'POST',
       url,
-      headers: { 'content-type': 'application/x-www-form-urlencoded' },
+      headers: { ...from.headers, 'content-type': 'application/x-www-form-urlencoded' },
       body: new URLSearchParams({ ...link, email, ...fields }).toString(),
     });
     return {

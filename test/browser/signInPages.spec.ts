@@ -59,6 +59,8 @@ test('a person corrects their address, mistypes the code, lets it expire and ask
   await page.clock.setSystemTime(Date.now() + 11 * 60_000);
   await expect(page.getByRole('timer')).toHaveText('Expired');
   await page.getByRole('button', { name: 'Resend code' }).click();
+  await expect(page.getByRole('status')).toContainText('New code requested');
+  await expectAccessible(page);
   expect(await server.mailbox.nextCode(address)).toMatch(/^\d{6}$/);
   await expect(page.getByRole('timer')).toHaveText(/^\d+:\d\d$/);
 });

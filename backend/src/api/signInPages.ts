@@ -9,6 +9,7 @@ import * as z from 'zod';
 import { renderPage } from '../core/views.ts';
 import { VIEWS_FOLDER, WEB_FONTS_FOLDER } from '../folders.ts';
 import { refusalFor, refuseUnknownAddress } from '../middlewares/errors.ts';
+import { networkOf, SIGNED_OUT } from '../middlewares/rateLimit.ts';
 import { allowContent, SELF } from '../middlewares/security.ts';
 import { awaitedCode, codeLifeLeft, redeemCode, sendCode } from '../services/signIn/codes.ts';
 import { CODE_LIFE } from '../services/signIn/limits.ts';
@@ -89,27 +90,31 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
       .send(renderPage('logo', mark)),
   );
 
+  const config = SIGNED_OUT;
+
   // Someone who left to fetch their code may come back through the app, which opens the page anew.
-  app.get('/', { schema: { querystring: opening } }, async ({ query }, reply) => {
+  app.get('/', { config, schema: { querystring: opening } }, async ({ query }, reply) => {
     const code = query.change_email ? undefined : await awaitedCode(parts, query.code_challenge);
     if (!code) return show(reply, 'email', query);
     return show(reply, 'code', { ...query, email: code.email, ...countdown(code.lifeLeft) });
   });
 
-  app.post('/', { schema: { body: emailForm } }, async ({ body }, reply) => {
+  app.post('/', { config, schema: { body: emailForm } }, async ({ body }, reply) => {
     const email = emailField.safeParse(body.email);
     if (email.error) return show(reply, 'email', body, refusalFor(email.error, reply.request));
     const attempt = { ...body, email: email.data };
-    const refusal = await orRefusal(sendCode(parts, attempt));
+    const sent = await orRefusal(sendCode(parts, attempt, networkOf(reply.request)));
     // With no further wait, so that the page has left before any mail is begun.
-    if (!refusal) return show(reply, 'code', { ...attempt, ...countdown(CODE_LIFE) });
+    if (typeof sent === 'number') {
+      return show(reply, 'code', { ...attempt, ...countdown(CODE_LIFE), codesSoFar: sent });
+    }
 
     const time = countdown(await codeLifeLeft(parts, attempt));
     // When a second code is refused, the first may still be entered.
-    return show(reply, time.secondsLeft ? 'code' : 'email', { ...attempt, ...time }, refusal);
+    return show(reply, time.secondsLeft ? 'code' : 'email', { ...attempt, ...time }, sent);
   });
 
-  app.post('/code', { schema: { body: codeForm } }, async ({ body }, reply) => {
+  app.post('/code', { config, schema: { body: codeForm } }, async ({ body }, reply) => {
     const grant = await orRefusal(redeemCode(parts, body, body.code));
     if (grant instanceof Refusal) {
       return show(reply, 'code', { ...body, ...countdown(await codeLifeLeft(parts, body)) }, grant);

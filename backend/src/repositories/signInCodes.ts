@@ -4,6 +4,7 @@ import type { Db } from '../database/pool.ts';
 export interface SignInCode {
   id: number;
   address: string;
+  network: string;
   user_id: string | null;
   attempt_hash: Buffer;
   code_hash: Buffer;
@@ -32,9 +33,9 @@ export const findLatestCode = async (db: Db, attemptHash: Buffer) => {
 
 export const insertCode = (db: Db, code: Omit<SignInCode, 'id' | 'wrong_tries' | 'used'>) =>
   db.query(
-    `INSERT INTO sign_in_codes (address, user_id, attempt_hash, code_hash, issued_at)
-     VALUES ($1, $2, $3, $4, $5)`,
-    [code.address, code.user_id, code.attempt_hash, code.code_hash, code.issued_at],
+    `INSERT INTO sign_in_codes (address, network, user_id, attempt_hash, code_hash, issued_at)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [code.address, code.network, code.user_id, code.attempt_hash, code.code_hash, code.issued_at],
   );
 
 export const countWrongTry = (db: Db, id: number) =>

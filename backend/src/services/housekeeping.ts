@@ -4,6 +4,7 @@ import type { Parts } from '../core/parts.ts';
 import { deleteExpiredSessions } from '../repositories/sessions.ts';
 import { deleteCodesIssuedBy } from '../repositories/signInCodes.ts';
 import { deleteExpiredGrants } from '../repositories/signInGrants.ts';
+import { deleteExpiredNetworks } from '../repositories/signInNetworks.ts';
 import { prepareReports } from './monthTallies.ts';
 import { countedSince } from './signIn/limits.ts';
 
@@ -11,6 +12,7 @@ export const clearExpired = async ({ pool, clock }: Parts) => {
   const now = clock.now();
   await deleteCodesIssuedBy(pool, countedSince(now));
   await deleteExpiredGrants(pool, now);
+  await deleteExpiredNetworks(pool, now);
   await deleteExpiredSessions(pool, now);
 };
 

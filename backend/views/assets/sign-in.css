@@ -32,6 +32,8 @@
   --text: #111827;
   --second: #4b5563;
   --faint: #656d7c;
+  --good: #0a7c57;
+  --good-wash: #ecfdf5;
   --bad: #da1212;
   --bad-wash: #fef2f2;
 }
@@ -49,6 +51,8 @@
     --text: #f2f3f8;
     --second: #a7adc6;
     --faint: #9095ac;
+    --good: #34d399;
+    --good-wash: #0f2e22;
     --bad: #f87171;
     --bad-wash: #3a1216;
   }
@@ -180,6 +184,15 @@ input[aria-invalid] {
   border-radius: 16px;
   color: var(--bad);
   background: var(--bad-wash);
+}
+
+.resent {
+  margin-block: -8px 12px;
+  padding: 8px 16px;
+  border-radius: 16px;
+  font-size: 0.8125rem;
+  color: var(--good);
+  background: var(--good-wash);
 }
 
 .countdown {

@@ -3,6 +3,7 @@ import { can, REFUSAL_CODES, ROLES } from '@outgate/domain';
 import plugin from 'fastify-plugin';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import { SIGNED_OUT } from '../../middlewares/rateLimit.ts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -49,7 +50,9 @@ export const openApi = plugin(async (app) => {
     transformObject: jsonSchemaTransformObject,
   });
 
-  app.get('/openapi.json', { schema: { summary: 'This document', security: [] } }, () =>
-    app.swagger(),
+  app.get(
+    '/openapi.json',
+    { config: SIGNED_OUT, schema: { summary: 'This document', security: [] } },
+    () => app.swagger(),
   );
 });

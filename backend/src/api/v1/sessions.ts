@@ -1,6 +1,7 @@
 import { timeZoneTablesOf } from '@outgate/domain';
 import { sessionRequestSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
+import { SIGNED_OUT } from '../../middlewares/rateLimit.ts';
 import { bearerToken } from '../../middlewares/session.ts';
 import { closeSession } from '../../services/sessions.ts';
 import { redeemGrant } from '../../services/signIn/grants.ts';
@@ -21,6 +22,7 @@ export const grantRoutes: Routes = async (app) => {
   app.post(
     '/auth/session',
     {
+      config: SIGNED_OUT,
       schema: {
         summary: 'Exchange a sign-in grant for a session',
         security: [],

@@ -1,8 +1,9 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
-import { invalidInput, MINUTE, Refusal } from '@outgate/domain';
+import { instantAt, invalidInput, MINUTE, Refusal } from '@outgate/domain';
 import type { Parts } from '../../core/parts.ts';
 import { digestOf } from '../../core/secrets.ts';
 import { renderMail } from '../../core/views.ts';
+import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import {
   countWrongTry,
@@ -13,15 +14,18 @@ import {
   spendCode,
   type SignInCode,
 } from '../../repositories/signInCodes.ts';
+import { isKnownNetwork, saveKnownNetwork } from '../../repositories/signInNetworks.ts';
 import { findUserByAddress } from '../../repositories/users.ts';
 import { issueGrant } from './grants.ts';
 import {
   CODE_LIFE,
   countedSince,
   lifeLeft,
+  NETWORK_KNOWN_FOR,
   requireRoomForCode,
   requireRoomForTry,
   triesLeft,
+  type Usage,
 } from './limits.ts';
 
 /** One person signing in on one device. A code is good only in the attempt that asked for it. */
@@ -34,8 +38,19 @@ export interface Attempt {
 const hashOf = (code: string, { code_challenge }: Attempt) =>
   createHmac('sha256', code_challenge).update(code).digest();
 
-const latestIn = ({ code_challenge }: Attempt, codes: SignInCode[]) =>
-  codes.find((code) => code.attempt_hash.equals(digestOf(code_challenge)));
+const codesIn = ({ code_challenge }: Attempt, codes: SignInCode[]) =>
+  codes.filter((code) => code.attempt_hash.equals(digestOf(code_challenge)));
+
+const usageFrom = async (
+  db: Db,
+  network: string,
+  codes: SignInCode[],
+  now: Date,
+): Promise<Usage> => ({
+  codes,
+  network,
+  isKnownNetwork: await isKnownNetwork(db, network, now),
+});
 
 const mailCode = ({ mailer, log }: Parts, to: string, code: string) =>
   mailer
@@ -47,37 +62,43 @@ const mailCode = ({ mailer, log }: Parts, to: string, code: string) =>
     .catch((err: unknown) => log.error({ err }, 'sign-in code not mailed'));
 
 /**
+ * Gives the number of codes that the attempt has asked for, with this one.
+ *
  * Nothing that the asker can see or time tells whether the address is known: the mail server is
  * checked and a code is stored for anyone, and the mail itself leaves after the reply.
  */
-export const sendCode = async (parts: Parts, attempt: Attempt): Promise<void> => {
+export const sendCode = async (parts: Parts, attempt: Attempt, network: string) => {
   await parts.mailer.check().catch((err: unknown) => {
     parts.log.error({ err }, 'mail server unavailable');
     throw new Refusal('unavailable', 'Mail cannot be sent right now. Try again in a few minutes');
   });
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const isKnown = await inTransaction(parts.pool, async (db) => {
+  const { person, earlier } = await inTransaction(parts.pool, async (db) => {
     await lockAddress(db, attempt.email);
     const now = parts.clock.now();
-    requireRoomForCode(await listCodes(db, attempt.email, countedSince(now)), now);
+    const codes = await listCodes(db, attempt.email, countedSince(now));
+    requireRoomForCode(await usageFrom(db, network, codes, now), now);
     const person = await findUserByAddress(db, attempt.email);
     await insertCode(db, {
       address: attempt.email,
+      network,
       user_id: person?.active ? person.id : null,
       attempt_hash: digestOf(attempt.code_challenge),
       code_hash: hashOf(code, attempt),
       issued_at: now.toISOString(),
     });
-    return person?.active;
+    return { person, earlier: codesIn(attempt, codes) };
   });
-  if (isKnown) setImmediate(() => void mailCode(parts, attempt.email, code));
+  if (person?.active) setImmediate(() => void mailCode(parts, attempt.email, code));
+  return earlier.length + 1;
 };
 
 /** Milliseconds for which the attempt's code is still good. */
 export const codeLifeLeft = async ({ pool, clock }: Parts, attempt: Attempt) => {
   const now = clock.now();
-  return lifeLeft(latestIn(attempt, await listCodes(pool, attempt.email, countedSince(now))), now);
+  const [code] = codesIn(attempt, await listCodes(pool, attempt.email, countedSince(now)));
+  return lifeLeft(code, now);
 };
 
 /** The code that an attempt is waiting for, if it is still good. */
@@ -101,13 +122,15 @@ export const redeemCode = async ({ pool, clock }: Parts, attempt: Attempt, typed
     await lockAddress(db, attempt.email);
     const now = clock.now();
     const codes = await listCodes(db, attempt.email, countedSince(now));
-    requireRoomForTry(codes);
-    const code = latestIn(attempt, codes);
+    const [code] = codesIn(attempt, codes);
     if (!code || !lifeLeft(code, now)) {
       throw invalidInput({ code: 'This code can no longer be used. Ask for a new one' });
     }
+    // By the network that asked, since a phone may have moved to another while its mail came.
+    requireRoomForTry(await usageFrom(db, code.network, codes, now));
     if (timingSafeEqual(code.code_hash, hashOf(digits, attempt)) && code.user_id) {
       await spendCode(db, code.id);
+      await saveKnownNetwork(db, code.network, instantAt(now.getTime() + NETWORK_KNOWN_FOR));
       return issueGrant(db, code.user_id, attempt.code_challenge, now);
     }
     await countWrongTry(db, code.id);
