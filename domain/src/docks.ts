@@ -1,6 +1,7 @@
-import type { Dock, Trip } from './model.ts';
-import type { TripStatus } from './statuses.ts';
+import type { Dock, Trip, TripEvent, TripRecord } from './model.ts';
+import { hasReached, type TripStatus } from './statuses.ts';
 import { byCount } from './text.ts';
+import { setterOf } from './timeline.ts';
 
 /** What can keep a dock busy. When several units name one dock, the first here speaks for it. */
 const BUSY_USES = ['loading', 'loaded', 'reserved'] as const;
@@ -29,14 +30,45 @@ export interface DockState {
   trips: Trip[];
 }
 
-/** Every active dock with what is at it, in the order people count: D2 before D10. */
+/** Every dock that is active or still holds a unit, in the order people count: D2 before D10. */
 export const dockStates = (docks: readonly Dock[], trips: readonly Trip[]): DockState[] =>
-  docks
-    .filter((dock) => dock.active)
+  [...docks]
     .sort((a, b) => byCount(a.label, b.label))
-    .map((dock) => {
+    .map((dock): DockState => {
       const named = trips.filter((trip) => trip.dock_id === dock.id);
       const holding = (use: DockUse) => named.filter((trip) => USE_BY_STATUS[trip.status] === use);
       const use = BUSY_USES.find((busy) => holding(busy).length > 0) ?? 'free';
       return { dock, use, trips: BUSY_USES.flatMap(holding) };
-    });
+    })
+    .filter(({ dock, use }) => dock.active || use !== 'free');
+
+/**
+ * A trip's dock, from its events in timeline order. Until loading starts it is the last one that
+ * the unit was sent to. From then on only a send by someone who had seen that start moves the unit.
+ */
+export const dockOf = (events: readonly TripEvent[], status: TripStatus) => {
+  const lastStart = setterOf(events, 'loading');
+  // A loading start that was voided without rolling the trip back still says where the unit is.
+  const start = lastStart?.voided && !hasReached(status, 'loading') ? undefined : lastStart;
+  const isMove = ({ type_key, voided, trip_version }: TripEvent) =>
+    type_key === 'dock_assigned' && !voided && trip_version >= (start?.trip_version ?? 0);
+  const last = events.findLast((event) => event === start || isMove(event));
+  return { dock_id: last?.dock_id ?? null, dock_label: last?.dock_label ?? null };
+};
+
+interface Send extends Pick<TripEvent, 'recorded_by' | 'captured_at'> {
+  trip_version?: number | null;
+}
+
+/**
+ * The version that a send to a dock saw. One that does not say is taken to have seen a loading
+ * start if, by its capture, the server had stored that start or the same person had saved it.
+ */
+export const versionSeenBy = (send: Send, { trip, events }: TripRecord) => {
+  const claimed = send.trip_version;
+  if (typeof claimed === 'number') return Math.max(1, Math.min(claimed, trip.version));
+  const start = setterOf(events, 'loading');
+  if (!start) return trip.version;
+  const knownFrom = start.recorded_by === send.recorded_by ? start.captured_at : start.synced_at;
+  return send.captured_at < knownFrom ? start.trip_version - 1 : trip.version;
+};

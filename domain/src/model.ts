@@ -145,8 +145,9 @@ export interface TripEvent extends EventFields {
   billing: BillingFigures | null;
   /** The threshold in force for the stage that this event ended. */
   limit_minutes: number | null;
-  /** The trip's version and revision once this event was accepted. */
+  /** The trip's version once this event was accepted. For a send to a dock, the one it saw. */
   trip_version: number;
+  /** The trip's revision once this event was accepted. */
   revision: number;
   voided: boolean;
   void_reason: string | null;

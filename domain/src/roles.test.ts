@@ -5,8 +5,8 @@ test.each([
   ['assigned', [], ['arrival']],
   ['arrived', [], ['loading_start', 'dock_assigned']],
   ['loading', [], ['loading_end', 'dock_assigned']],
-  ['loaded', ['billing'], []],
-  ['billed', [], ['departure']],
+  ['loaded', ['billing'], ['dock_assigned']],
+  ['billed', [], ['departure', 'dock_assigned']],
   ['departed', [], []],
   ['cancelled', [], []],
 ])('the moves offered when %s', (status, traffic, operations) => {

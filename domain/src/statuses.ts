@@ -56,5 +56,5 @@ export const hasReached = (status: TripStatus, milestone: YardStatus) =>
 export const statusesAccepting = (typeKey: string): readonly TripStatus[] => {
   const step = stepOf(typeKey);
   if (step) return [step.from];
-  return typeKey === 'dock_assigned' ? ['arrived', 'loading'] : TRIP_STATUSES;
+  return typeKey === 'dock_assigned' ? ['arrived', 'loading', 'loaded', 'billed'] : TRIP_STATUSES;
 };

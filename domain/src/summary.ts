@@ -1,20 +1,12 @@
+import { dockOf } from './docks.ts';
 import type { SystemEventKey } from './eventTypes.ts';
 import type { TripEvent } from './model.ts';
 import { sealsOf } from './seals.ts';
 import { exceeds, stageMinutes } from './stages.ts';
-import { STEPS, hasReached, type TripStatus } from './statuses.ts';
-import { setterOf } from './timeline.ts';
+import { STEPS, type TripStatus } from './statuses.ts';
 
 const lastOf = (events: readonly TripEvent[], ...keys: SystemEventKey[]) =>
   events.findLast((event) => keys.some((key) => key === event.type_key));
-
-const dockOf = (events: readonly TripEvent[], status: TripStatus) => {
-  // A loading start that was voided without rolling the trip back still says where the unit is.
-  const loadingStart = hasReached(status, 'loading') && setterOf(events, 'loading');
-  const standing = events.filter((event) => !event.voided || event === loadingStart);
-  const event = lastOf(standing, 'dock_assigned', 'loading_start');
-  return { dock_id: event?.dock_id ?? null, dock_label: event?.dock_label ?? null };
-};
 
 /** What a trip's row says about its events, which come in timeline order. */
 export const summarize = (events: readonly TripEvent[], status: TripStatus) => {

@@ -1,3 +1,4 @@
+import { versionSeenBy } from '../docks.ts';
 import { eventFieldProblems } from '../eventFields.ts';
 import { earliestTimeFor, notAfter, settleTime } from '../eventTime.ts';
 import { eventName, isServerWritten } from '../eventTypes.ts';
@@ -19,7 +20,7 @@ interface EventHead {
 }
 
 export interface EventEntry extends EventHead, Partial<EventFields> {
-  /** The version seen. Status events need it; others ignore it. */
+  /** The version seen. Status events need it, a send to a dock keeps it, and others ignore it. */
   trip_version?: number | null;
 }
 
@@ -61,7 +62,7 @@ export const addEvent = (
       occurred_at,
       captured_at,
       limit_minutes: step ? limitFor(step.from, context.thresholds) : null,
-      trip_version: moved?.version ?? trip.version,
+      trip_version: details.trip_version ?? moved?.version ?? trip.version,
       revision: trip.revision + 1,
     },
     context,
@@ -111,6 +112,9 @@ export const recordEvent = (record: TripRecord, entry: EventEntry, context: Comm
       }
       requireVersion(record.trip, entry.trip_version);
     }
-    return checkedFields(entry, capturedAt, context);
+    const fields = checkedFields(entry, capturedAt, context);
+    if (entry.type_key !== 'dock_assigned') return fields;
+    const send = { ...entry, captured_at: capturedAt, recorded_by: context.actor.id };
+    return { ...fields, trip_version: versionSeenBy(send, record) };
   });
 };

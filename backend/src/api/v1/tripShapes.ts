@@ -78,7 +78,11 @@ export const eventShape = z
     photo_paths: z.array(text),
     billing: figuresShape.nullable(),
     limit_minutes: z.int().nullable().describe('The threshold of the stage that it ended'),
-    trip_version: z.int().describe('The version of the trip once this was accepted'),
+    trip_version: z
+      .int()
+      .describe(
+        'The version of the trip once this was accepted; for dock_assigned, the one it saw',
+      ),
     revision: z.int(),
     voided: z.boolean(),
     void_reason: text.nullable(),

@@ -1,11 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Dock } from '@outgate/domain';
+import { dockStates, type Dock } from '@outgate/domain';
 import { dockEditSchema, type DockEdit } from '@outgate/domain/schemas';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
 import { dialogFor } from '../../components/form/dialogFor';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
+import { useProjectedTrips } from '../sync/queuedEvents';
+import { useBoard } from '../yard/useBoard';
 import { useYard } from '../yard/useYard';
 import { changesTo } from './changesTo';
 import { useAdminAction } from './useAdminAction';
@@ -27,6 +30,10 @@ export const DockDialog = ({ dock, onClose }: DockDialogProps) => {
     () => 'Dock saved',
   );
   const dialog = dialogFor(form, save.mutateAsync, onClose);
+  const active = useWatch({ control: form.control, name: 'active' });
+  const plates = dockStates([dock], useProjectedTrips(useBoard().data))
+    .flatMap(({ trips }) => trips.map(({ unit_plate }) => unit_plate))
+    .join(', ');
 
   return (
     <Dialog title="Edit dock" confirmLabel="Save" {...dialog}>
@@ -43,6 +50,13 @@ export const DockDialog = ({ dock, onClose }: DockDialogProps) => {
         label="Active"
         hint="A deactivated dock is no longer offered. Its history stays."
       />
+      {!active && plates !== '' && (
+        <Banner
+          icon="warning"
+          title={`In use by ${plates}`}
+          message="This dock stays on Docks until it is free, but loading can no longer start there."
+        />
+      )}
     </Dialog>
   );
 };

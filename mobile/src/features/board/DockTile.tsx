@@ -43,6 +43,7 @@ export const DockTile = ({ state: { dock, use, trips } }: DockTileProps) => {
           {dock.label}
         </Txt>
         <Pill label={DOCK_USE_NAMES[use]} tone={TONES[use]} />
+        {!dock.active && <Pill label="Deactivated" tone="neutral" />}
       </View>
       {trips.map((trip) => (
         <Unit key={trip.id} trip={trip} use={use} />

@@ -28,7 +28,9 @@ const useDockChoice = ({ control, docks, tripId }: DockFieldProps) => {
   const { field, fieldState } = useController({ control, name: 'dock_id' });
   const others = useProjectedTrips(useBoard().data).filter(({ id }) => id !== tripId);
   const isBusy = ({ use }: DockState) => Number(use !== 'free');
-  const states = dockStates(docks, others).sort((a, b) => isBusy(a) - isBusy(b));
+  const states = dockStates(docks, others)
+    .filter(({ dock }) => dock.active)
+    .sort((a, b) => isBusy(a) - isBusy(b));
   const chosen = states.find(({ dock }) => dock.id === field.value);
   return {
     states,

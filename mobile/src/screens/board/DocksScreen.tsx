@@ -9,24 +9,26 @@ import { Skeleton } from '../../components/Skeleton';
 import { DockTile } from '../../features/board/DockTile';
 import { StayAwake } from '../../features/board/StayAwake';
 import { useYardPicture } from '../../features/board/useYardPicture';
+import { useProjectedTrips } from '../../features/sync/queuedEvents';
 import { useYard } from '../../features/yard/useYard';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { themedStyles } from '../../theme/themedStyles';
 
-/** Every dock, with the unit at it and its minutes. */
+/** Every dock, with the unit at it and its minutes, as if this phone's queue had gone through. */
 export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
   const styles = useStyles();
   const wide = useWideScreen();
   const { fontScale } = useWindowDimensions();
   const { center, user } = useYard();
   const { yard, error, reload } = useYardPicture();
+  const trips = useProjectedTrips(yard?.trips);
   const refresh = useRefresh(reload);
   const only = route.params?.show;
 
   const frame = { title: 'Docks', subtitle: center.name, wide, actions: refresh.button };
-  const states = yard ? dockStates(yard.docks, yard.trips) : [];
+  const states = yard ? dockStates(yard.docks, trips) : [];
   const inUse = (use?: string) => states.filter((state) => !use || state.use === use);
   const abreast = Math.max(1, Math.round((wide ? 6 : 2) / Math.max(1, fontScale)));
 

@@ -23,10 +23,14 @@ const openTrip = async (role, wanted) => {
 test.each([
   ['operations', 'assigned', ['Register arrival']],
   ['operations', 'arrived', ['Send to dock', 'Start loading']],
-  ['operations', 'loaded', []],
+  ['operations', 'loaded', ['Send to dock']],
   ['traffic', 'arrived', ['Edit trip', 'Cancel trip']],
   ['traffic', 'loaded', ['Record billing', 'Cancel trip']],
-  ['supervisor', 'billed', ['Register departure', 'Cancel trip', 'Correct billing']],
+  [
+    'supervisor',
+    'billed',
+    ['Send to dock', 'Register departure', 'Cancel trip', 'Correct billing'],
+  ],
   ['supervisor', 'departed', ['Correct billing']],
   ['supervisor', 'cancelled', []],
 ])('%s, on a trip that is %s, gets %j and other events', async (role, status, expected) => {
