@@ -141,3 +141,65 @@ test('two tabs share one queue, and each event is stored once', async ({
     ]);
   }
 });
+
+test('the next agent on a shared phone sends what the last one left, with nothing retyped', async ({
+  openAs,
+  signIn,
+  addPerson,
+  center,
+  makeTrip,
+  staff,
+  allowErrors,
+}) => {
+  allowErrors(/409/);
+  const trip = await makeTrip();
+  await staff.supervisor.yard.addDocks({ center_id: center.id, labels: ['D1'] });
+  const [first, next] = [staff.operations, await addPerson('operations', { name: 'Beto' })];
+  const page = await openAs(first);
+  await openCapture(page, trip);
+  await readyForOffline(page);
+  await cutSignal(page);
+  await saveArrival(page, trip);
+  await scanByHand(page, trip.code);
+  await tap(page, 'Start loading');
+  await page.getByRole('radio').first().click();
+  await tap(page, 'Save');
+  await scanByHand(page, trip.code);
+  await tap(page, 'End loading');
+  await page.getByLabel('Pallet count').fill('22');
+  await page.getByLabel('Seal number').fill('S-4471');
+  await tap(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Capture' })).toBeVisible();
+
+  await staff.traffic.yard.editTrip(trip.id, { version: trip.version, notes: 'Fragile load' });
+  await openTab(page, 'More');
+  await tap(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await restoreSignal(page);
+  await signIn(page, next);
+
+  await openCapture(page, trip);
+  await scanByHand(page, trip.code);
+  await expect(shown(page, 'Arrival is not on the record yet.')).toBeVisible();
+  await expect(page.getByText('Not billed yet')).toHaveCount(0);
+  await tap(page, 'Review');
+  await expect(shown(page, '22 pallets · Seal hidden until departure')).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, /^Retry: Arrival/);
+  await expect(page.getByRole('dialog')).toContainText('Fragile load');
+  await tap(page, 'Send again');
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
+
+  const { events, changes } = await staff.traffic.yard.tripRecord(trip.id);
+  expect(events.slice(1)).toMatchObject([
+    {
+      type_key: 'arrival',
+      recorded_by: next.user.id,
+      note: `Taken over from ${first.user.name}, who captured it.`,
+      photo_paths: [expect.any(String)],
+    },
+    { type_key: 'loading_start', recorded_by: first.user.id },
+    { type_key: 'loading_end', recorded_by: first.user.id, seal_no: 'S-4471' },
+  ]);
+  expect(events[1].occurred_at < changes[0].made_at).toBe(true);
+});

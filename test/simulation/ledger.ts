@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { MemoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
-import { MINUTE, isOtherEvent, stepOf } from '@outgate/domain';
+import { MINUTE, stepOf } from '@outgate/domain';
 
 /** What really happened, kept apart from the queue, and the judge of what the queue made of it. */
 export const createLedger = (server: MemoryApi) => {
@@ -27,17 +27,22 @@ export const createLedger = (server: MemoryApi) => {
       ({ tripId, version, by }) =>
         tripId === entry.tripId && by !== entry.phone && version > entry.versionKnown,
     );
+    const takenElsewhere = ofTrip.some(
+      (other) =>
+        other.phone !== entry.phone && stepOf(copiesOf(other)[0]?.type_key)?.key === entry.typeKey,
+    );
     const lostItsFooting = earlierThan(entry).some(
       (earlier) => earlier.withdrawn || copiesOf(earlier)[0]?.voided,
     );
     // A person retried a failed event after they had captured it again, or gone back a step.
     const wentBack = recordOf(entry).events.some(({ voided }) => voided);
     const overtakenByRetry = earlierThan(entry).some(
-      ({ everFailed, typeKey }) => everFailed && (typeKey === entry.typeKey || wentBack),
+      ({ everStuck, typeKey }) => everStuck && (typeKey === entry.typeKey || wentBack),
     );
     const overtakenByNextShift = laneOf(entry)
       .slice(earlierThan(entry).length)
-      .some((later) => later.ownerId !== entry.ownerId && stepOf(copiesOf(later)[0]?.type_key));
+      .flatMap(copiesOf)
+      .some(({ recorded_by, type_key }) => recorded_by !== entry.owner.id && stepOf(type_key));
     const impossibleTime =
       ofTrip.some(({ clockError }) => clockError !== 0) ||
       recordOf(entry).events.some(({ occurred_at }) => occurred_at > op.payload.occurred_at);
@@ -45,6 +50,7 @@ export const createLedger = (server: MemoryApi) => {
       op.remedy === 'time'
         ? impossibleTime
         : changedUnseen ||
+          takenElsewhere ||
           lostItsFooting ||
           overtakenByRetry ||
           overtakenByNextShift ||
@@ -60,18 +66,20 @@ export const createLedger = (server: MemoryApi) => {
     assert.deepEqual(photos, entry.photos, 'stored without its photos');
     assert.equal(event.seal_no, entry.seal, 'stored without its seal');
     if (entry.withdrawn) return;
-    assert.equal(event.recorded_by, entry.ownerId, 'stored as someone else’s');
+    if (event.recorded_by !== entry.owner.id) {
+      assert(entry.everStuck && event.note.includes(entry.owner.name), 'stored as someone else’s');
+      count('takenOver');
+    }
     if (entry.clockError === 0 && !entry.retimed) {
       const drift = Math.abs(Date.parse(event.occurred_at) - entry.trueTime);
       assert(drift <= 2 * MINUTE, 'stored at the wrong time');
     }
     // Another person's event may have been left waiting for their next sign-in.
-    const lane = earlierThan(entry).filter(({ ownerId }) => ownerId === entry.ownerId);
-    const mayOvertake = earlierThan(entry).some(
-      (earlier) => earlier.everFailed || earlier.withdrawn || earlier.ownerId !== entry.ownerId,
+    const mayOvertake = [...earlierThan(entry), entry].some(
+      ({ everStuck, owner }) => everStuck || owner.id !== entry.owner.id,
     );
-    if (isOtherEvent(entry.typeKey) && mayOvertake) return;
-    const before = lane.filter(({ withdrawn }) => !withdrawn).flatMap(copiesOf);
+    if (mayOvertake) return;
+    const before = earlierThan(entry).flatMap(copiesOf);
     assert(
       before.every(({ revision }) => revision < event.revision),
       'stored out of order',
@@ -79,23 +87,20 @@ export const createLedger = (server: MemoryApi) => {
   };
 
   const requireInPlainSight = (entry) => {
-    const lane = entry.phone.queue.view.getState().byTrip.get(entry.tripId) ?? [];
-    const op = lane.find(({ id }) => id === entry.id);
+    const op = entry.phone.opsOf(entry.tripId).find(({ id }) => id === entry.id);
     assert(op, `a saved ${entry.typeKey} is lost`);
     const photos = op.photo_ids.map((id) => entry.phone.disk.photos.get(id)?.uri);
     assert.deepEqual(photos, entry.photos, 'queued without its photos');
-    if (op.state === 'failed') requireRealConflict(op);
-    else {
-      assert(
-        lane[0].state === 'failed' && !isOtherEvent(entry.typeKey),
-        'left waiting for nothing',
-      );
-    }
-    count(op.state === 'failed' ? 'failed' : 'waitingBehindFailure');
+    assert.equal(op.state, 'failed', 'left waiting on a closed trip');
+    count('failed');
   };
 
   return {
     entries,
+    /** By event id: when the coordinator sent a unit to a dock, and what they knew. */
+    deskSends: new Map(),
+    signedOut: [],
+    recordOf,
     counts,
     count,
     brokenTrips,
@@ -113,7 +118,9 @@ export const createLedger = (server: MemoryApi) => {
     },
 
     failed: (op) => {
-      entries.get(op.id).everFailed = true;
+      entries.get(op.id).everStuck = true;
+      const isRefusedMove = /^Sent to dock .* it is (Loaded|Billed)/.test(op.last_error);
+      assert(!isRefusedMove, 'a move was refused with the unit still in the yard');
       requireRealConflict(op);
     },
 

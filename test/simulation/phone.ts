@@ -1,7 +1,9 @@
 import type { MemoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import { Refusal, instantAt } from '@outgate/domain';
 import { Unreachable } from '@outgate/mobile/src/api/Unreachable.ts';
+import { projectTrip } from '@outgate/mobile/src/features/sync/projection.ts';
 import { createQueue } from '@outgate/mobile/src/features/sync/queue.ts';
+import { tokenOf } from '@outgate/mobile/src/features/sync/tokenStore.ts';
 import type { Ledger } from './ledger.ts';
 import type { World } from './world.ts';
 
@@ -27,6 +29,10 @@ export const createPhone = (world: World, server: MemoryApi, ledger: Ledger, tab
     get queue() {
       return tabs[0]?.loaded ? tabs[0].queue : undefined;
     },
+    opsOf: (tripId) => phone.queue.view.getState().byTrip.get(tripId) ?? [],
+    hasSession: (ownerId) => !!tokenOf(phone.queue.sessions.getState(), ownerId),
+    /** A trip as the screens show it to the person signed in. */
+    shown: (trip) => projectTrip(trip, phone.opsOf(trip.id), phone.session.user.id),
     hear: (trip) => {
       if (trip.revision > (phone.trips.get(trip.id)?.revision ?? 0)) phone.trips.set(trip.id, trip);
     },
@@ -98,7 +104,7 @@ export const createPhone = (world: World, server: MemoryApi, ledger: Ledger, tab
         return timeOut();
       }
       // Somebody else's JSON.
-      if (world.mishap(0.02)) return {};
+      if (input && world.mishap(0.02)) return {};
       const [outcome] = await Promise.allSettled([arrive()]);
       if (world.mishap(0.15)) {
         ledger.count('lostReplies');

@@ -5,7 +5,7 @@ import { workShift } from './shift.ts';
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 200);
 
 test(
-  `over ${SEEDS} stormy shifts, every saved event is stored once or fails in plain sight`,
+  `over ${SEEDS} stormy shifts, no event is lost, no trip is blocked and no unit is misplaced`,
   async () => {
     const totals = {};
     for (let seed = 0; seed < SEEDS; seed++) {
@@ -24,10 +24,13 @@ test(
       'failed',
       'keptAsNote',
       'lostReplies',
+      'movedDock',
       'restarts',
       'saved',
+      'stayedAtDock',
       'stored',
-      'waitingBehindFailure',
+      'takenOver',
+      'waitedForStep',
     ]);
     expect(totals.stored).toBeGreaterThan(totals.saved / 2);
   },

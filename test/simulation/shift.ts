@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
-import { MINUTE } from '@outgate/domain';
+import { MINUTE, isOtherEvent, stepsSkipped } from '@outgate/domain';
+import { requireTrueDock } from './docks.ts';
+import { finishTrips } from './lastShift.ts';
 import { createLedger } from './ledger.ts';
 import { agentActs, coordinatorActs } from './people.ts';
 import { createPhone } from './phone.ts';
@@ -8,6 +10,21 @@ import { createWorld } from './world.ts';
 
 const STORM_MINUTES = 10;
 const CALM_MINUTES = 6;
+
+/** With a signal and a session, an event may wait only behind a step that its trip still lacks. */
+const requireGoodReasonsToWait = (ledger, phone) => {
+  for (const [tripId, ops] of phone.queue.view.getState().byTrip) {
+    if (ledger.isBroken(tripId)) continue;
+    const { status } = ledger.recordOf({ tripId }).trip;
+    const isLacking = ({ payload }) => stepsSkipped(status, payload.type_key) >= 0;
+    for (const [index, { state, owner, payload }] of ops.entries()) {
+      if (state === 'failed' || !phone.hasSession(owner.id)) continue;
+      const hasReason = !isOtherEvent(payload.type_key) && ops.slice(0, index).some(isLacking);
+      assert(hasReason && stepsSkipped(status, payload.type_key) !== 0, 'left waiting for nothing');
+      ledger.count('waitedForStep');
+    }
+  }
+};
 
 /** Three phones and a coordinator work through a storm. Throws if the queue let anyone down. */
 export const workShift = async (seed: number) => {
@@ -17,7 +34,8 @@ export const workShift = async (seed: number) => {
   const center = server.addCenter();
   const staff = [1, 2, 3].map(() => server.addPerson('operations', center));
   const coordinator = server.signIn('supervisor', center);
-  const yard = { world, server, ledger, center, staff, coordinator, dock: server.addDock(center) };
+  const docks = [1, 2, 3, 4].map(() => server.addDock(center));
+  const yard = { world, server, ledger, center, staff, coordinator, docks };
 
   const phones = [1, 1, 1 + world.upTo(2)].map((tabs) => createPhone(world, server, ledger, tabs));
   const shared = [await server.makeTrip(center), await server.makeTrip(center)];
@@ -50,30 +68,31 @@ export const workShift = async (seed: number) => {
   }
   await world.run(STORM_MINUTES);
 
-  /** Each person signs in on each phone, and stays long enough for it to send what it can. */
-  const everyoneReturns = async () => {
-    for (const person of staff) {
-      for (const phone of phones) phone.setSession(server.sessionFor(person));
-      await world.run(CALM_MINUTES);
-      for (const [first] of phones.flatMap(({ queue }) => [
-        ...queue.view.getState().byTrip.values(),
-      ])) {
-        const isDue = first.state === 'pending' && first.owner.id === person.id;
-        assert(!isDue || ledger.isBroken(first.payload.trip_id), 'held up with a good signal');
-      }
-    }
-  };
-  const queued = () => phones.flatMap(({ disk }) => [...disk.storage.values()]).join();
-
   world.stormy = false;
-  for (const phone of phones) phone.hasSignal = true;
-  await everyoneReturns();
+  for (const phone of phones) {
+    phone.hasSignal = true;
+    phone.clockError = 0;
+    phone.setSession(server.sessionFor(phone.session?.user ?? world.oneOf(staff)));
+  }
+  await world.run(CALM_MINUTES);
+  for (const phone of phones) requireGoodReasonsToWait(ledger, phone);
   ledger.brokenTrips.clear();
-  for (let before; before !== queued(); await everyoneReturns()) before = queued();
+  await world.run(CALM_MINUTES);
+  for (const phone of phones) await finishTrips(yard, phone);
+
+  // What is left belongs to people whose sessions ended. Each signs in on each phone again.
+  for (const person of staff) {
+    for (const phone of phones) phone.setSession(server.sessionFor(person));
+    await world.run(CALM_MINUTES);
+  }
 
   ledger.audit();
+  for (const record of server.records.trips.values()) requireTrueDock(ledger, record);
   for (const { queue } of phones) {
     assert.deepEqual(queue.sessions.getState().kept, {}, 'a token was kept with nothing to send');
+  }
+  for (const session of ledger.signedOut) {
+    await assert.rejects(session.yard.me(), { status: 401 }, 'a session outlasted Sign out');
   }
   return ledger.counts;
 };

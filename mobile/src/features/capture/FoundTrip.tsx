@@ -6,8 +6,9 @@ import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { useYardNavigation } from '../../navigation/routes';
 import { UnitCard } from '../events/UnitCard';
-import { useProjectedTrip } from '../sync/queuedEvents';
+import { useProjectedTrip, useStuckEvent } from '../sync/queuedEvents';
 import { useNextMoves } from '../trips/detail/useNextMoves';
+import { StuckEventBanner } from '../trips/StuckEventBanner';
 import { TripMarks } from '../trips/TripMarks';
 import { LaterSteps } from './LaterSteps';
 
@@ -20,6 +21,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
   const navigation = useYardNavigation();
   const { status, dock_label } = useProjectedTrip(trip);
   const [likely, ...others] = useNextMoves(trip);
+  const stuck = useStuckEvent(trip.id);
   const tripId = trip.id;
   const openQueue = () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
 
@@ -36,10 +38,11 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
           ]}
         />
       </UnitCard>
+      {stuck && <StuckEventBanner op={stuck} />}
       {others.map((move) => (
         <Button key={move.label} variant="outline" size="medium" {...move} />
       ))}
-      {!likely && isOpen(status) && (
+      {!likely && isOpen(status) && (!stuck || trip.status === status) && (
         <Banner
           title="Not billed yet"
           message="The unit can leave once Traffic has recorded billing."
@@ -51,7 +54,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
       {trip.status === 'departed' && (
         <Banner title="This trip has already departed" message="It has no further steps." />
       )}
-      {status === 'departed' && isOpen(trip.status) && (
+      {status === 'departed' && isOpen(trip.status) && !stuck && (
         <Banner
           title="Its departure is on this device only"
           message="The server has not recorded it yet."

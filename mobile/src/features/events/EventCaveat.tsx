@@ -1,6 +1,8 @@
-import { STATUS_NAMES, statusesAccepting, stepsSkipped, type Trip } from '@outgate/domain';
+import { STATUS_NAMES, statusesAccepting, stepOf, stepsSkipped, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
-import { stuckAmong, waitsFor } from '../sync/order';
+import { blockerOf } from '../sync/order';
+import { authorOf } from '../sync/pendingOp';
+import { followsQueuedStart } from '../sync/projection';
 import { useHasSession, useProjectedTrip, useQueuedEvents } from '../sync/queuedEvents';
 import { useYard } from '../yard/useYard';
 
@@ -15,7 +17,8 @@ export const EventCaveat = ({ trip, typeKey, eventId }: EventCaveatProps) => {
   const hasSession = useHasSession();
   const event = { owner: useYard().user, trip, payload: { type_key: typeKey } };
   const queued = useQueuedEvents(trip.id);
-  const stuck = stuckAmong(queued, hasSession).find((op) => waitsFor(event, op));
+  const after_queued_start = followsQueuedStart(event, queued);
+  const stuck = blockerOf({ ...event, after_queued_start }, queued, hasSession);
   const projected = useProjectedTrip(trip).status;
   const status = STATUS_NAMES[projected];
 
@@ -24,6 +27,13 @@ export const EventCaveat = ({ trip, typeKey, eventId }: EventCaveatProps) => {
   if (stuck) {
     const message = `“${stuck.type_label}” has not been sent for this trip. This event will wait behind it in the Sync queue.`;
     return <Banner tone="bad" message={message} />;
+  }
+  const failedTwin = queued.find(
+    ({ state, payload }) => state === 'failed' && payload.type_key === typeKey,
+  );
+  if (failedTwin && stepOf(typeKey)?.from === projected) {
+    const message = `${authorOf(failedTwin).name} has already saved this step. Retry it in the Sync queue to keep its time and photos.`;
+    return <Banner message={message} />;
   }
   if (statusesAccepting(typeKey).includes(projected)) return null;
   return stepsSkipped(projected, typeKey) > 0 ? (

@@ -61,6 +61,7 @@ export const createOpStore = (storage: KeyValues) => {
 
   return {
     view,
+    opsOf: (tripId: string) => view.getState().byTrip.get(tripId) ?? [],
 
     load: () =>
       inTurn(async () => {

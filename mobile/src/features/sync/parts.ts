@@ -1,9 +1,9 @@
 import type { Instant } from '@outgate/domain';
 import type { Api, EventReceipt } from '../../api/Api';
 import type { PhotoShelf } from '../../services/PhotoShelf';
-import type { Vault } from './keyring';
 import type { KeyValues } from './opStore';
 import type { PendingOp } from './pendingOp';
+import type { Vault } from './tokenStore';
 
 /** All that the queue needs of the device and the app. It reaches for nothing else. */
 export interface QueueParts {

@@ -10,7 +10,7 @@ export const OP_FORMAT = 1;
 export interface QueuedEvent extends Omit<EventFields, 'photo_paths'> {
   trip_id: string;
   type_key: string;
-  /** The version that a status event expects to find. Other events carry none. */
+  /** The version that a step expects to find, or that a send to a dock saw. Others carry none. */
   trip_version: number | null;
   occurred_at: Instant;
   captured_at: Instant;
@@ -24,10 +24,18 @@ export interface PendingOp {
   kind: 'event';
   payload: QueuedEvent;
   photo_ids: string[];
+  /** In whose name it is sent. */
   owner: Pick<User, 'id' | 'name'>;
+  /** Who captured it, once it has been taken over or kept as a note. */
+  author?: PendingOp['owner'];
   center_id: string;
-  /** The trip as last confirmed: enough to name it with no cache, and to tell what changed. */
+  /**
+   * The trip as its owner last saw it confirmed: enough to name it with no cache, and to tell what
+   * changed. Only `status` follows what the server has said since.
+   */
   trip: Pick<Trip, 'code' | 'unit_plate' | 'status' | 'revision' | 'updated_at'>;
+  /** Set on a move to another dock that was captured before its loading start had synced. */
+  after_queued_start?: boolean;
   /** What the center called these at the time, for whoever reads the queue from another. */
   type_label: string;
   dock_label: string | null;
@@ -48,6 +56,8 @@ export type Capture = Omit<
 >;
 
 export const UNTROUBLED = { state: 'pending', last_error: null, remedy: null } as const;
+
+export const authorOf = ({ author, owner }: PendingOp) => author ?? owner;
 
 export const asSeen = ({
   code,

@@ -52,3 +52,15 @@ test('a projected trip is the trip that the server makes of the same events', as
   const statuses = fc.constantFrom('assigned', 'arrived', 'loading', 'billed');
   await fc.assert(fc.asyncProperty(statuses, fc.array(fc.nat(23)), play), { seed: 1, numRuns: 60 });
 });
+
+test.each([
+  [2, 'D1'],
+  [3, 'D2'],
+])('a queued send that saw version %i leaves a billed unit at %s', async (trip_version, label) => {
+  const api = memoryApi();
+  const trip = await api.makeTrip(api.addCenter(), { status: 'billed' });
+  const payload = { type_key: 'dock_assigned', dock_id: 'other', trip_version };
+  expect(projectTrip(trip, [{ state: 'pending', payload, dock_label: 'D2' }]).dock_label).toBe(
+    label,
+  );
+});

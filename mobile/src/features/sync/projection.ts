@@ -1,32 +1,80 @@
-import { sealsAfter, statusesAccepting, stepOf, stepsSkipped, type Trip } from '@outgate/domain';
-import type { PendingOp } from './pendingOp';
+import {
+  hasReached,
+  isOtherEvent,
+  sealsAfter,
+  statusesAccepting,
+  stepOf,
+  stepsSkipped,
+  type Trip,
+  type TripStatus,
+} from '@outgate/domain';
+import { needs } from './order';
+import type { PendingOp, QueuedEvent } from './pendingOp';
 
-const tripAfter = (trip: Trip, { payload, dock_label, state }: PendingOp): Trip => {
+/**
+ * The queued events that a person can count on, and the status that they lead to. Another person's
+ * failure is left out, so that whoever has the phone now can take the step afresh. So is a skip
+ * that the server refused, or one over a step that is left out, so that the missing step is offered.
+ */
+const countedOn = (status: TripStatus, tripOps: readonly PendingOp[], userId?: string) => {
+  const counted: PendingOp[] = [];
+  const leftOut: PendingOp[] = [];
+  for (const op of tripOps) {
+    const { payload } = op;
+    const fits = statusesAccepting(payload.type_key).includes(status);
+    const skips =
+      stepsSkipped(status, payload.type_key) > 0 &&
+      !leftOut.some((earlier) => needs({ trip: { status }, payload }, earlier));
+    if (op.state === 'pending' ? fits || skips : fits && op.owner.id === userId) {
+      counted.push(op);
+      status = stepOf(payload.type_key)?.to ?? status;
+    } else leftOut.push(op);
+  }
+  return { counted, status };
+};
+
+/** Whether a send had not seen the loading start. Each step since has raised the version by one. */
+const missedStart = ({ status, version }: Trip, { trip_version }: QueuedEvent) =>
+  hasReached(status, 'loading') &&
+  (trip_version ?? version) < version + stepsSkipped(status, 'loading_end');
+
+const tripAfter = (trip: Trip, { payload, dock_label, after_queued_start }: PendingOp): Trip => {
   const { type_key, occurred_at, dock_id, pallet_count, trip_version } = payload;
-  const fits = statusesAccepting(type_key).includes(trip.status);
-  // A skip that the server has refused says nothing about where the trip is.
-  const skipsAhead = state === 'pending' && stepsSkipped(trip.status, type_key) > 0;
-  if (!fits && !skipsAhead) return trip;
-
   const step = stepOf(type_key);
+  const takesDock = dock_id && (after_queued_start || !missedStart(trip, payload));
   return {
     ...trip,
     ...(trip.status !== 'departed' && sealsAfter(trip, payload)),
-    ...(dock_id && { dock_id, dock_label }),
+    ...(takesDock && { dock_id, dock_label }),
     ...(pallet_count && { pallet_count }),
     ...(step && {
       status: step.to,
       status_since: occurred_at,
       [`${step.to}_at`]: occurred_at,
-      version: (trip_version ?? trip.version) + 1,
+      version: Math.max(trip_version ?? 0, trip.version) + 1,
     }),
   };
 };
 
 /** A trip as if its queued events had gone through. Those that it already shows are passed over. */
-export const projectTrip = (trip: Trip, tripOps: readonly PendingOp[]) =>
-  tripOps.reduce(tripAfter, trip);
+export const projectTrip = (trip: Trip, tripOps: readonly PendingOp[], userId?: string) =>
+  countedOn(trip.status, tripOps, userId).counted.reduce(tripAfter, trip);
 
-/** The version that a new event should expect of a projected trip: one more for each step skipped. */
-export const expectedVersion = (projected: Trip, typeKey: string) =>
-  stepOf(typeKey) ? projected.version + Math.max(0, stepsSkipped(projected.status, typeKey)) : null;
+/** The version that a new event sees in a projected trip, and one more for each step that it skips. */
+export const expectedVersion = ({ version, status }: Trip, typeKey: string) =>
+  isOtherEvent(typeKey) ? null : version + Math.max(0, stepsSkipped(status, typeKey));
+
+interface Draft {
+  owner: { id: string };
+  trip: { status: TripStatus };
+  payload: { type_key: string };
+}
+
+/** Whether a new event moves a unit that only this phone's queue knows to have started loading. */
+export const followsQueuedStart = (
+  { owner, trip, payload }: Draft,
+  tripOps: readonly PendingOp[],
+) =>
+  payload.type_key === 'dock_assigned' &&
+  !hasReached(trip.status, 'loading') &&
+  hasReached(countedOn(trip.status, tripOps, owner.id).status, 'loading');

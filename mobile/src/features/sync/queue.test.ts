@@ -7,7 +7,6 @@ import { photoFile } from '../../../test/fakeCamera';
 import savedQueue from '../../../test/fixtures/queue-format-1.json';
 import { queuedPhotos } from '../../services/queuedPhotos';
 import { secureStorage } from '../../services/secureStorage';
-import { sendable } from './order';
 import { asSeen } from './pendingOp';
 import { expectedVersion, projectTrip } from './projection';
 import { createQueue } from './queue';
@@ -64,7 +63,7 @@ const eventsOf = (trip) => recordOf(trip).events.slice(trip.revision);
 const shelved = () => new Directory(Paths.document, 'queued-photos').list();
 
 const capture = async (trip, type_key, { photos = 0, by = ana, ...fields } = {}) => {
-  const projected = projectTrip(trip, queue.view.getState().byTrip.get(trip.id) ?? []);
+  const projected = projectTrip(trip, queue.view.getState().byTrip.get(trip.id) ?? [], by.user.id);
   const payload = {
     trip_id: trip.id,
     type_key,
@@ -78,7 +77,7 @@ const capture = async (trip, type_key, { photos = 0, by = ana, ...fields } = {})
     ...fields,
   };
   const labels = { type_label: type_key, dock_label: null, timezone: center.timezone };
-  await queue.save(
+  const blocker = await queue.save(
     {
       ...labels,
       id: randomUUID(),
@@ -90,6 +89,7 @@ const capture = async (trip, type_key, { photos = 0, by = ana, ...fields } = {})
     Array.from({ length: photos }, () => ({ id: randomUUID(), uri: photoFile() })),
   );
   await settle();
+  return blocker;
 };
 
 /** Captures with no signal, lets `meanwhile` happen, and reconnects. */
@@ -282,6 +282,21 @@ describe('owners', () => {
     expect(await secureStorage.getItem('outgate.queue.sessions')).toBe('{}');
   });
 
+  test('every Sign out with no signal ends its session once the signal returns', async () => {
+    const again = api.sessionFor(ana.user);
+    api.fail('unreachable');
+    await signOut();
+    await signIn(again);
+    await signOut();
+    await restart(null);
+    api.recover();
+    await waitOutBackoff();
+    for (const { yard } of [ana, again]) {
+      await expect(yard.me()).rejects.toMatchObject({ status: 401 });
+    }
+    expect(await secureStorage.getItem('outgate.queue.sessions')).toBe('{}');
+  });
+
   test('after a session has ended, its events wait for that person and for nobody else', async () => {
     const trip = await api.makeTrip(center);
     await captureOffline(trip, ['arrival'], () => api.expireSessions());
@@ -308,6 +323,37 @@ describe('failing', () => {
       status: 'loaded',
       arrived_at: '2027-01-07T16:00:00.000Z',
     });
+  });
+
+  test('a step that was saved too early does not hold up the one before it', async () => {
+    const trip = await api.makeTrip(center);
+    await captureOffline(trip, ['loading_start', 'loading_end']);
+    expect(projectTrip(trip, ops(), ana.user.id).status).toBe('assigned');
+    await capture(trip, 'arrival');
+    await queue.retry(ops()[0].id, { trip: recordOf(trip).trip });
+    await settle();
+    expect([recordOf(trip).trip.status, ops()]).toEqual(['loaded', []]);
+  });
+
+  test('a step that someone else took first holds up nothing', async () => {
+    const trip = await api.makeTrip(center);
+    await captureOffline(trip, ['arrival', 'loading_start'], () =>
+      api.advanceTrip(trip, 'arrived'),
+    );
+    expect(recordOf(trip).trip.status).toBe('loading');
+    expect(ops()).toMatchObject([{ type_label: 'arrival', state: 'failed' }]);
+  });
+
+  test('a move waits for its loading start, and counts at whichever version that gets', async () => {
+    const trip = await api.makeTrip(center, { status: 'arrived' });
+    const dock_id = api.addDock(center).id;
+    await captureOffline(trip, ['loading_start'], async () => {
+      await capture(trip, 'dock_assigned', { dock_id });
+      await edit(trip)();
+    });
+    await queue.retry(ops()[0].id, { trip: recordOf(trip).trip });
+    await settle();
+    expect(recordOf(trip).trip).toMatchObject({ status: 'loading', dock_id });
   });
 
   test('a photo that is gone fails its event in plain sight, and Retry goes without it', async () => {
@@ -357,16 +403,38 @@ describe('what the last shift left stuck on the phone', () => {
     expect(ops()).toMatchObject([{ owner: { name: 'Ana' }, state: 'pending' }]);
   });
 
-  test('a step that waits behind a failure holds up what needs it in turn', async () => {
+  test('a failed step is retried by the next person, and the record says who did what', async () => {
     const trip = await api.makeTrip(center);
-    await captureOffline(trip, ['arrival', 'loading_start'], () =>
-      api.advanceTrip(trip, 'arrived'),
-    );
-    const beto = api.signIn('operations', center);
-    await signIn(beto);
-    await capture(recordOf(trip).trip, 'loading_end', { by: beto });
-    expect(sendable(ops(), () => true)).toEqual([]);
-    expect(ops().map(({ state }) => state)).toEqual(['failed', 'pending', 'pending']);
+    const beto = api.signIn('operations', center, { name: 'Beto' });
+    await captureOffline(trip, ['arrival', 'loading_start', 'loading_end'], async () => {
+      await edit(trip)();
+      await signOut();
+      await restart(beto);
+    });
+    time += 30 * MINUTE;
+    await queue.retry(ops()[0].id, { by: beto.user, trip: recordOf(trip).trip });
+    await settle();
+
+    expect(eventsOf(trip).map((event) => event.recorded_by_name)).toEqual(['Beto', 'Ana', 'Ana']);
+    expect(eventsOf(trip)[0]).toMatchObject({
+      occurred_at: '2027-01-07T16:00:00.000Z',
+      note: 'Taken over from Ana, who captured it.',
+      photo_paths: [expect.any(String)],
+    });
+    await expect(ana.yard.me()).rejects.toMatchObject({ status: 401 });
+  });
+
+  test('a held step keeps its session past Sign out, and goes once the trip gets there', async () => {
+    const trip = await api.makeTrip(center);
+    const { by } = await handedOver(trip, ['arrival']);
+    expect(await capture(trip, 'loading_start', { by })).toMatchObject({ type_label: 'arrival' });
+    await signOut();
+    await restart(null);
+
+    await api.advanceTrip(trip, 'arrived');
+    await waitOutBackoff();
+    expect(eventsOf(trip)[1]).toMatchObject({ type_key: 'loading_start', recorded_by: by.user.id });
+    await expect(by.yard.me()).rejects.toMatchObject({ status: 401 });
   });
 
   test('a step holds up what needs it, and nothing once the trip is past it', async () => {

@@ -1,16 +1,13 @@
-import type { Instant, Trip } from '@outgate/domain';
-import { asNote } from './asNote';
-import { createCourier } from './courier';
-import { createKeyring, type Sessions } from './keyring';
+import { stepOf, type Instant, type Trip } from '@outgate/domain';
+import { keptAsNote, takenOver } from './handOver';
 import { createOpStore } from './opStore';
-import { sendable } from './order';
+import { heldBy } from './order';
 import type { QueueParts } from './parts';
 import { UNTROUBLED, asSeen, type Capture, type PendingOp } from './pendingOp';
-
-/** More at once would only share a weak signal until they all time out. */
-const TRIPS_AT_ONCE = 3;
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 60_000;
+import { followsQueuedStart } from './projection';
+import { createScheduler, type Task } from './scheduler';
+import { createSender } from './sender';
+import { createTokenStore, type Sessions } from './tokenStore';
 
 /** A photo that is still only in the cache, where the system may delete it. */
 export interface DraftPhoto {
@@ -18,71 +15,53 @@ export interface DraftPhoto {
   uri: string;
 }
 
-/** What a person changes for a retry: the trip as they have now seen it, or the event's time. */
+/** Who retries an event, and what they change: the trip as they have now seen it, or the time. */
 export interface Correction {
+  by?: PendingOp['owner'];
   trip?: Trip;
   times?: { occurred_at: Instant; captured_at: Instant };
 }
 
 /**
  * The one way out of the phone. Events are stored first and sent from there: in order within a
- * trip, each trip by itself, and again until the server answers. The server knows a repeat by its
- * id, so sending twice is always safe and nothing here needs a lock.
+ * trip, each trip by itself, and again until the server answers. An event is held back only while
+ * it needs a step that is stuck here. The server knows a repeat by its id, so sending twice is
+ * always safe and nothing here needs a lock.
  */
 export const createQueue = (parts: QueueParts) => {
   const { photos, now } = parts;
   const store = createOpStore(parts.storage);
-  const keyring = createKeyring(parts.vault, parts.api);
-  const courier = createCourier(store, keyring, parts);
-  const sending = new Set<string>();
-  /** The trips waiting out a backoff, each with the means to call its timer off. */
-  const resting = new Map<string, () => void>();
-  let running = false;
+  const tokens = createTokenStore(parts.vault);
+  const sender = createSender(store, tokens, parts);
+  const hasSession = (ownerId: string) => !!tokens.tokenOf(ownerId);
 
-  const unsent = () =>
-    [...store.view.getState().byTrip.values()].map((tripOps) =>
-      sendable(tripOps, (ownerId) => !!keyring.tokenOf(ownerId)),
-    );
-
-  const send = async (op: PendingOp, token: string) => {
-    const { trip_id } = op.payload;
-    sending.add(trip_id);
-    // An attempt throws only when storage does, and that too is worth another try.
-    const settled = await courier.attempt(op, token).catch(() => false);
-    sending.delete(trip_id);
-    if (!settled && running) {
-      const backoff = Math.min(FIRST_RETRY_MS * 2 ** op.attempts, LONGEST_RETRY_MS);
-      const callOff = parts.after(backoff, () => {
-        resting.delete(trip_id);
-        drain();
-      });
-      resting.set(trip_id, callOff);
+  /** Sends a trip's next event or, if all are held, asks whether the trip has moved on anyway. */
+  const tripTask = ([group, tripOps]: [string, PendingOp[]]): Task[] => {
+    let check: Task[] = [];
+    for (const op of tripOps) {
+      const token = tokens.tokenOf(op.owner.id);
+      if (!token || op.state === 'failed') continue;
+      const blocker = heldBy(op, tripOps, hasSession);
+      if (!blocker) return [{ key: op.id, group, run: () => sender.send(op, token) }];
+      check = [{ key: `behind ${blocker.id}`, group, run: () => sender.checkTrip(group, token) }];
     }
-    drain();
+    return check;
   };
 
-  const drain = () => {
-    if (!running) return;
-    const lanes = unsent();
-    const next = lanes
-      .flatMap((lane) => lane.slice(0, 1))
-      .filter(({ payload }) => !sending.has(payload.trip_id) && !resting.has(payload.trip_id))
-      // Least tried first, so that one trip's trouble never holds up another's.
-      .sort((a, b) => a.attempts - b.attempts)
-      .slice(0, TRIPS_AT_ONCE - sending.size);
-    for (const op of next) {
-      const token = keyring.tokenOf(op.owner.id);
-      if (token) void send(op, token);
-    }
-    void keyring.closeIdle((ownerId) => lanes.flat().some((op) => op.owner.id === ownerId));
+  /** Ends each kept session that has nothing left to send, or whose owner is back. */
+  const sessionTasks = (): Task[] => {
+    const { current, kept } = tokens.sessions.getState();
+    const pending = store.view.getState().ops.filter(({ state }) => state === 'pending');
+    const inUse = [current?.token, ...pending.map(({ owner }) => tokens.tokenOf(owner.id))];
+    return Object.values(kept)
+      .filter((token) => !inUse.includes(token))
+      .map((token) => ({ key: token, group: token, run: () => sender.endSession(token) }));
   };
 
-  /** Cuts every backoff short, when there is reason to think that the server can be reached. */
-  const wake = () => {
-    for (const callOff of resting.values()) callOff();
-    resting.clear();
-    drain();
-  };
+  const { runDue, wake, start, stop } = createScheduler(
+    () => [...[...store.view.getState().byTrip].flatMap(tripTask), ...sessionTasks()],
+    parts.after,
+  );
 
   const revive = async (id: string, change: (op: PendingOp) => Partial<PendingOp>) => {
     await store.amend(id, (op) => ({
@@ -95,66 +74,64 @@ export const createQueue = (parts: QueueParts) => {
 
   return {
     view: store.view,
-    sessions: keyring.sessions,
+    sessions: tokens.sessions,
+    start,
+    stop,
     wake,
 
     /** Reads what is stored: at the start, and again whenever another browser tab has changed it. */
     load: async () => {
       await store.load();
-      // Second, since a kept session with no op in sight would be closed.
-      await keyring.load();
-      drain();
-    },
-    start: () => {
-      running = true;
-      drain();
-    },
-    stop: () => {
-      running = false;
-      wake();
+      // Second, since a kept session with no op in sight would be ended.
+      await tokens.load();
+      runDue();
     },
 
     setSession: (session: Sessions['current']) => {
-      keyring.setCurrent(session);
+      tokens.setCurrent(session);
       wake();
     },
-    keepSession: keyring.keepCurrent,
+    keepSession: tokens.keepCurrent,
 
-    /** Resolves once the event and its photos are safe on the phone. It never waits for a signal. */
+    /**
+     * Resolves once the event and its photos are safe on the phone, to the stuck step that holds
+     * it back, if one does. It never waits for a signal.
+     */
     save: async (capture: Omit<Capture, 'photo_ids'>, drafts: readonly DraftPhoto[]) => {
       const photo_ids = drafts.map(({ id }) => id);
+      const tripOps = () => store.opsOf(capture.payload.trip_id);
+      const after_queued_start = followsQueuedStart(capture, tripOps());
+      let op;
       try {
         for (const { id, uri } of drafts) await photos.keep(id, uri);
-        await store.append({ ...capture, photo_ids }, now());
+        op = await store.append({ ...capture, photo_ids, after_queued_start }, now());
       } catch (error) {
         await Promise.allSettled(photo_ids.map(photos.remove));
         throw error;
       }
-      drain();
+      runDue();
+      return heldBy(op, tripOps(), hasSession);
     },
 
-    retry: (id: string, { trip, times }: Correction = {}) =>
-      revive(id, ({ payload, ...op }) => ({
-        trip: trip ? asSeen(trip) : op.trip,
-        payload: {
-          ...payload,
-          ...times,
-          trip_version: payload.trip_version && (trip?.version ?? payload.trip_version),
-        },
-      })),
+    /** Whoever retries another person's event takes it over, and so answers for what they change. */
+    retry: (id: string, { by, trip, times }: Correction = {}) =>
+      revive(id, (op) => {
+        const { payload = op.payload, ...ownership } = takenOver(op, by ?? op.owner);
+        const trip_version = trip && stepOf(payload.type_key) ? trip.version : payload.trip_version;
+        return {
+          ...ownership,
+          trip: trip ? asSeen(trip) : op.trip,
+          payload: { ...payload, ...times, trip_version },
+        };
+      }),
 
     /** The note keeps the event's id, so an event that did get through gains no double. */
     keepAsNote: (id: string, keeper: PendingOp['owner']) =>
-      revive(id, (op) => ({
-        payload: asNote(op, now()),
-        owner: { id: keeper.id, name: keeper.name },
-        type_label: 'Note',
-        dock_label: null,
-      })),
+      revive(id, (op) => keptAsNote(op, keeper, now())),
 
     discard: async (op: PendingOp) => {
-      await courier.clear(op);
-      wake();
+      await sender.clear(op);
+      runDue();
     },
   };
 };

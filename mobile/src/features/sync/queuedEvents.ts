@@ -2,11 +2,12 @@ import type { Trip } from '@outgate/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useSignedIn } from '../../store/signedIn';
-import { tokenOf } from './keyring';
 import type { QueueView } from './opStore';
+import { isStuck } from './order';
 import type { PendingOp } from './pendingOp';
 import { projectTrip } from './projection';
 import { useQueue } from './queueContext';
+import { tokenOf } from './tokenStore';
 
 const NONE: PendingOp[] = [];
 
@@ -14,20 +15,16 @@ const NONE: PendingOp[] = [];
 export const useQueuedEvents = (tripId: string) =>
   useStore(useQueue().view, ({ byTrip }) => byTrip.get(tripId) ?? NONE);
 
-/** Leaves out other people's failures, so that whoever has the phone now can take the step afresh. */
-const countedOn = (ops: PendingOp[]) => {
-  const userId = useSignedIn.getState().session?.user.id;
-  return ops.filter(({ state, owner }) => state === 'pending' || owner.id === userId);
-};
+const userId = () => useSignedIn.getState().session?.user.id;
 
 /** A trip as if its queue had gone through, for a handler that needs it only at that moment. */
 export const projectedIn = (byTrip: QueueView['byTrip'], trip: Trip) =>
-  projectTrip(trip, countedOn(byTrip.get(trip.id) ?? NONE));
+  projectTrip(trip, byTrip.get(trip.id) ?? NONE, userId());
 
 /** A trip as if its queue had gone through, from which to offer the next step. */
 export const useProjectedTrip = (trip: Trip) => {
   const queued = useQueuedEvents(trip.id);
-  return useMemo(() => projectTrip(trip, countedOn(queued)), [trip, queued]);
+  return useMemo(() => projectTrip(trip, queued, userId()), [trip, queued]);
 };
 
 /** Every one of these trips as if the queue had gone through. */
@@ -43,4 +40,10 @@ export const useAllQueued = () => useStore(useQueue().view, ({ ops }) => ops);
 export const useHasSession = () => {
   const sessions = useStore(useQueue().sessions);
   return (ownerId: string) => !!tokenOf(sessions, ownerId);
+};
+
+/** The first of a trip's events that will not go until someone acts. */
+export const useStuckEvent = (tripId: string) => {
+  const hasSession = useHasSession();
+  return useQueuedEvents(tripId).find((op) => isStuck(op, hasSession));
 };

@@ -139,20 +139,70 @@ test('Sign out warns of an unsent event, which still goes out in its owner’s n
   await waitFor(() => expect(session.yard.me()).rejects.toMatchObject({ status: 401 }));
 });
 
-test('events of an ended session show whose they are, and only a supervisor can act on them', async () => {
-  const { api, session, reconnect, record, handPhoneTo } = await savedOffline();
-  api.expireSessions();
-  await reconnect();
+/** The agent's session ends with the event still on the phone. */
+const leftBehind = async (...event) => {
+  const saved = await savedOffline(...event);
+  saved.api.expireSessions();
+  await saved.reconnect();
   await screen.findByRole('button', { name: 'Sign in' });
+  return saved;
+};
+
+test('an event of an ended session is taken over by another agent, who cannot discard it', async () => {
+  const { session, record, handPhoneTo } = await leftBehind();
+  await handPhoneTo('traffic');
+  await screen.findByText(`Waiting for ${session.user.name} to sign in on this device.`);
+  expect(screen.queryByRole('button', { name: /: Arrival for/ })).toBeNull();
 
   await handPhoneTo('operations');
-  await screen.findByText(`Waiting for ${session.user.name} to sign in on this device.`);
-  expect(screen.queryByRole('button', { name: /Retry|Keep as note|Discard/ })).toBeNull();
+  await press(/^Take over/);
+  expect(screen.queryByRole('button', { name: /^Discard/ })).toBeNull();
+  await press('Send it');
+  await screen.findByText('Everything is sent');
+  expect(record().events[1]).toMatchObject({
+    type_key: 'arrival',
+    seal_no: 'S-77',
+    recorded_by_name: 'Next shift',
+    note: `Taken over from ${session.user.name}, who captured it.`,
+  });
+});
 
+test('a supervisor can keep another person’s event as a note', async () => {
+  const { record, handPhoneTo } = await leftBehind();
   await handPhoneTo('supervisor');
   await press(/^Keep as note/);
-  expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
   await press('Add the note');
   await screen.findByText('Everything is sent');
   expect(record().events[1]).toMatchObject({ type_key: 'note', recorded_by_name: 'Next shift' });
+});
+
+test('another agent’s queued seal is hidden, in the queue and on the timeline', async () => {
+  const { handPhoneTo } = await leftBehind('loading_end', async () => {
+    await type('Pallet count', '22');
+    await type('Seal number', 'S-77');
+  });
+  await handPhoneTo('supervisor');
+  await screen.findByText('22 pallets · Seal S-77');
+
+  await handPhoneTo('operations');
+  await screen.findByText('22 pallets · Seal hidden until departure');
+  await press(/T-1042 · ABC-123/);
+  await screen.findByText('Timeline');
+  expect(screen.getByText('22 pallets · Seal hidden until departure')).toBeOnTheScreen();
+});
+
+test('a step that is held says so when saved, and before the step that it needs is discarded', async () => {
+  const { api, center, trip, open, reconnect } = await savedOffline();
+  await api.signIn('traffic', center).yard.editTrip(trip.id, { version: 1, notes: 'Fragile' });
+  await reconnect();
+  await screen.findByRole('tab', { name: 'More, 1 failed to sync' });
+  screen.unmount();
+  await open(`/trips/${trip.id}/record/loading_start`);
+  fireEvent.press(await screen.findByRole('radio'));
+  await press('Save');
+  await screen.findByText(/^Saved/);
+
+  await openQueue();
+  await press(/^Discard: Arrival/);
+  expect(screen.getByText(/the server will refuse “Loading start”/)).toBeOnTheScreen();
 });

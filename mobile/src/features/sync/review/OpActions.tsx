@@ -3,13 +3,16 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { toast } from '../../../components/toasts';
+import { useSession } from '../../../store/signedIn';
 import { themedStyles } from '../../../theme/themedStyles';
-import { useYard } from '../../yard/useYard';
+import { choicesFor } from '../choices';
 import type { PendingOp } from '../pendingOp';
 import { useQueue } from '../queueContext';
+import { useHasSession } from '../queuedEvents';
+import { NeededByBanner } from './NeededByBanner';
 import { RetryAtAnotherTime } from './RetryAtAnotherTime';
 import { RetryOnChangedTrip } from './RetryOnChangedTrip';
-import { NOT_STORED, useDecision, type DecisionProps } from './useDecision';
+import { NOT_STORED, useDecision, useRetry, type DecisionProps } from './useDecision';
 
 const Discard = ({ op, onClose }: DecisionProps) => {
   const queue = useQueue();
@@ -20,26 +23,37 @@ const Discard = ({ op, onClose }: DecisionProps) => {
       confirmLabel="Discard event"
       danger
       {...useDecision(() => queue.discard(op), onClose)}
-    />
+    >
+      <NeededByBanner op={op} />
+    </Dialog>
   );
 };
 
 const KeepAsNote = ({ op, onClose }: DecisionProps) => {
   const queue = useQueue();
-  const { user } = useYard();
+  const { user } = useSession();
   return (
     <Dialog
       title="Keep it as a note?"
       message={`A note on ${op.trip.code} will say what was captured, when and by whom, with its seal and photos. The trip’s status stays as it is.`}
       confirmLabel="Add the note"
       {...useDecision(() => queue.keepAsNote(op.id, user), onClose)}
-    />
+    >
+      <NeededByBanner op={op} />
+    </Dialog>
   );
+};
+
+const TakeOver = (props: DecisionProps) => {
+  const { type_label, trip } = props.op;
+  const retry = useRetry(props, `“${type_label}” for ${trip.code} keeps its time and photos.`);
+  return <Dialog title="Take this event over?" confirmLabel="Send it" {...retry} />;
 };
 
 const DIALOGS = {
   version: RetryOnChangedTrip,
   time: RetryAtAnotherTime,
+  takeOver: TakeOver,
   note: KeepAsNote,
   discard: Discard,
 };
@@ -48,19 +62,24 @@ interface OpActionsProps {
   op: PendingOp;
 }
 
-/** What an event's owner, or a supervisor, can do about it. Only its owner can send it as it is. */
+/** The buttons for what the person signed in can do about an event. */
 export const OpActions = ({ op }: OpActionsProps) => {
   const styles = useStyles();
   const queue = useQueue();
-  const isOwn = op.owner.id === useYard().user.id;
-  const failed = op.state === 'failed';
+  const session = useSession();
+  const may = choicesFor(op, session, useHasSession());
   const [open, setOpen] = useState<keyof typeof DIALOGS>();
+  if (!may.retry && !may.discard) return null;
+
+  const isOwn = op.owner.id === session.user.id;
+  const lacksSender = !isOwn && op.state === 'pending';
+  const isWorthSending = lacksSender || op.remedy !== null;
   const Decision = open && DIALOGS[open];
 
-  const retry = () =>
-    op.remedy === 'version' || op.remedy === 'time'
-      ? setOpen(op.remedy)
-      : queue.retry(op.id).catch(() => toast.bad(NOT_STORED));
+  const retry = () => {
+    if (op.remedy === 'version' || op.remedy === 'time') return setOpen(op.remedy);
+    return isOwn ? queue.retry(op.id).catch(() => toast.bad(NOT_STORED)) : setOpen('takeOver');
+  };
 
   const named = (label: string) => ({
     label,
@@ -71,22 +90,28 @@ export const OpActions = ({ op }: OpActionsProps) => {
 
   return (
     <View style={styles.actions}>
-      {isOwn && (
-        <Button {...named('Retry')} variant={op.remedy ? 'solid' : 'outline'} onPress={retry} />
+      {may.retry && (
+        <Button
+          {...named(lacksSender ? 'Take over' : 'Retry')}
+          variant={isWorthSending ? 'solid' : 'outline'}
+          onPress={retry}
+        />
       )}
-      {(failed || !isOwn) && (
+      {may.keepAsNote && (
         <Button
           {...named('Keep as note')}
-          variant={failed && !op.remedy ? 'solid' : 'outline'}
+          variant={isWorthSending ? 'outline' : 'solid'}
           onPress={() => setOpen('note')}
         />
       )}
-      <Button
-        {...named('Discard')}
-        variant="outline"
-        tone="bad"
-        onPress={() => setOpen('discard')}
-      />
+      {may.discard && (
+        <Button
+          {...named('Discard')}
+          variant="outline"
+          tone="bad"
+          onPress={() => setOpen('discard')}
+        />
+      )}
       {Decision && <Decision op={op} onClose={() => setOpen(undefined)} />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { can, momentText } from '@outgate/domain';
+import { momentText } from '@outgate/domain';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -7,13 +7,12 @@ import { Pill } from '../../../components/Pill';
 import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
 import { useYardNavigation } from '../../../navigation/routes';
+import { useSession } from '../../../store/signedIn';
 import { themedStyles } from '../../../theme/themedStyles';
-import { EventDetails } from '../../trips/timeline/EventDetails';
 import { eventLook } from '../../trips/timeline/eventLook';
-import { PhotoStrip } from '../../trips/timeline/PhotoStrip';
+import { QueuedDetails } from '../../trips/timeline/QueuedDetails';
 import { QUEUE_MARKS } from '../../trips/TripMarks';
 import { useNow } from '../../yard/useNow';
-import { useYard } from '../../yard/useYard';
 import type { PendingOp } from '../pendingOp';
 import { OpActions } from './OpActions';
 import { OpStanding } from './OpStanding';
@@ -26,7 +25,7 @@ interface OpCardProps {
 export const OpCard = memo(function OpCard({ op }: OpCardProps) {
   const styles = useStyles();
   const navigation = useYardNavigation();
-  const { user, centers } = useYard();
+  const { user, centers } = useSession();
   const when = useNow((time) => momentText(op.payload.occurred_at, op.timezone, time));
   const isOwn = op.owner.id === user.id;
   const inCenter = centers.some(({ id }) => id === op.center_id);
@@ -49,14 +48,9 @@ export const OpCard = memo(function OpCard({ op }: OpCardProps) {
           </Txt>
         </View>
       </Tappable>
-      {(isOwn || inCenter) && (
-        <>
-          <EventDetails {...op.payload} dock_label={op.dock_label} />
-          <PhotoStrip of={op.type_label} photos={op.photo_ids.map((queuedId) => ({ queuedId }))} />
-        </>
-      )}
+      {(isOwn || inCenter) && <QueuedDetails op={op} />}
       <OpStanding op={op} />
-      {(isOwn || (inCenter && can(user.role, 'administer'))) && <OpActions op={op} />}
+      <OpActions op={op} />
     </Card>
   );
 });

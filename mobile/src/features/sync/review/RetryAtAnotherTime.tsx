@@ -4,13 +4,11 @@ import { Dialog } from '../../../components/Dialog';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { now } from '../../../services/clock';
 import { useTripRecord } from '../../yard/useTripRecord';
-import { useQueue } from '../queueContext';
-import { useDecision, type DecisionProps } from './useDecision';
+import { useRetry, type DecisionProps } from './useDecision';
 
 /** Asks for another time for an event whose time was refused. */
 export const RetryAtAnotherTime = ({ op, onClose }: DecisionProps) => {
   const { payload, timezone } = op;
-  const queue = useQueue();
   const { trip } = useTripRecord(payload.trip_id);
   const form = useForm<{ time: Instant | null }>({ defaultValues: { time: payload.occurred_at } });
 
@@ -22,7 +20,7 @@ export const RetryAtAnotherTime = ({ op, onClose }: DecisionProps) => {
       captured_at: occurred_at > payload.captured_at ? occurred_at : payload.captured_at,
     };
   };
-  const decision = useDecision(() => queue.retry(op.id, { times: times() }), onClose);
+  const decision = useRetry({ op, onClose }, `${op.last_error}.`, () => ({ times: times() }));
 
   const confirm = () => {
     const { occurred_at, captured_at } = times();
@@ -34,13 +32,7 @@ export const RetryAtAnotherTime = ({ op, onClose }: DecisionProps) => {
   };
 
   return (
-    <Dialog
-      title="Choose another time"
-      message={`${op.last_error}.`}
-      confirmLabel="Send again"
-      {...decision}
-      onConfirm={confirm}
-    >
+    <Dialog title="Choose another time" confirmLabel="Send again" {...decision} onConfirm={confirm}>
       <DateTimeField control={form.control} name="time" label="Time" timezone={timezone} />
     </Dialog>
   );

@@ -1,21 +1,33 @@
-import { STATUS_NAMES, statusesAccepting } from '@outgate/domain';
+import { STATUS_NAMES, statusesAccepting, stepsSkipped, type TripStatus } from '@outgate/domain';
 import { useQuery } from '@tanstack/react-query';
 import { Dialog } from '../../../components/Dialog';
 import { Skeleton } from '../../../components/Skeleton';
 import { useYard } from '../../yard/useYard';
-import { useQueue } from '../queueContext';
-import { useDecision, type DecisionProps } from './useDecision';
+import type { PendingOp } from '../pendingOp';
+import { useRetry, type DecisionProps } from './useDecision';
 import { WhatChanged } from './WhatChanged';
+
+const outlookOf = ({ payload, type_label, trip }: PendingOp, status: TripStatus) => {
+  if (statusesAccepting(payload.type_key).includes(status)) {
+    return `If “${type_label}” still stands for ${trip.code}, send it again. It keeps its original time.`;
+  }
+  const advice =
+    stepsSkipped(status, payload.type_key) > 0
+      ? 'Send it once the steps before it are recorded, or keep it as a note.'
+      : 'You can keep it as a note instead.';
+  return `${trip.code} is ${STATUS_NAMES[status]}, so “${type_label}” would be refused again. ${advice}`;
+};
 
 /** Shows what changed, then sends the same event at the version that was shown. */
 export const RetryOnChangedTrip = ({ op, onClose }: DecisionProps) => {
-  const queue = useQueue();
   const read = useQuery({
     ...useYard().tripCache.recordQuery(op.payload.trip_id),
     refetchOnMount: 'always',
   });
   const record = read.isFetchedAfterMount && read.isSuccess ? read.data : undefined;
-  const decision = useDecision(() => queue.retry(op.id, { trip: record?.trip }), onClose);
+  const decision = useRetry({ op, onClose }, outlookOf(op, (record ?? op).trip.status), () => ({
+    trip: record?.trip,
+  }));
 
   if (!record) {
     return (
@@ -32,12 +44,8 @@ export const RetryOnChangedTrip = ({ op, onClose }: DecisionProps) => {
     );
   }
 
-  const { status } = record.trip;
-  const message = statusesAccepting(op.payload.type_key).includes(status)
-    ? `If “${op.type_label}” still stands for ${op.trip.code}, send it again. It keeps its original time.`
-    : `${op.trip.code} is ${STATUS_NAMES[status]}, so “${op.type_label}” would be refused again. You can keep it as a note instead.`;
   return (
-    <Dialog title="What changed" message={message} confirmLabel="Send again" {...decision}>
+    <Dialog title="What changed" confirmLabel="Send again" {...decision}>
       <WhatChanged record={record} since={op.trip} />
     </Dialog>
   );

@@ -4,9 +4,9 @@ import { Banner } from '../../../components/Banner';
 import { Pill } from '../../../components/Pill';
 import { StatusPill } from '../../../components/StatusPill';
 import { Txt } from '../../../components/Txt';
-import { useYardNavigation } from '../../../navigation/routes';
 import { themedStyles } from '../../../theme/themedStyles';
-import { useQueuedEvents } from '../../sync/queuedEvents';
+import { useQueuedEvents, useStuckEvent } from '../../sync/queuedEvents';
+import { StuckEventBanner } from '../StuckEventBanner';
 import { QUEUE_MARKS } from '../TripMarks';
 import { useWait } from '../useWait';
 import { WaitClock } from '../WaitClock';
@@ -19,11 +19,9 @@ interface TripHeadingProps {
 /** Which trip this is, where it stands, and anything about it that needs attention. */
 export const TripHeading = ({ trip }: TripHeadingProps) => {
   const styles = useStyles();
-  const navigation = useYardNavigation();
   const wait = useWait(trip);
   const queued = useQueuedEvents(trip.id);
-  const failed = queued.find(({ state }) => state === 'failed');
-  const review = () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
+  const stuck = useStuckEvent(trip.id);
 
   return (
     <View style={styles.heading}>
@@ -46,7 +44,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
           <WaitClock wait={wait} />
         </View>
       )}
-      {queued.length > 0 && !failed && <Pill {...QUEUE_MARKS.pending} style={styles.mark} />}
+      {queued.length > 0 && !stuck && <Pill {...QUEUE_MARKS.pending} style={styles.mark} />}
       {wait.late && wait.limit !== null && (
         <Banner
           tone="late"
@@ -69,14 +67,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
           message={trip.cancel_reason}
         />
       )}
-      {failed && (
-        <Banner
-          tone="bad"
-          title={QUEUE_MARKS.failed.label}
-          message={`${failed.type_label} is not on the record yet.`}
-          action={{ label: 'Review', onPress: review }}
-        />
-      )}
+      {stuck && <StuckEventBanner op={stuck} />}
     </View>
   );
 };

@@ -3,9 +3,8 @@ import { Pill } from '../../../components/Pill';
 import { Txt } from '../../../components/Txt';
 import type { PendingOp } from '../../sync/pendingOp';
 import { QUEUE_MARKS } from '../TripMarks';
-import { EventDetails } from './EventDetails';
 import { eventLook } from './eventLook';
-import { PhotoStrip } from './PhotoStrip';
+import { QueuedDetails } from './QueuedDetails';
 import { TimelineRow } from './TimelineRow';
 
 interface QueuedRowProps {
@@ -23,8 +22,7 @@ export const QueuedRow = ({ op, last }: QueuedRowProps) => (
     by={op.owner.name}
     last={last}
   >
-    <EventDetails {...op.payload} dock_label={op.dock_label} />
-    <PhotoStrip of={op.type_label} photos={op.photo_ids.map((queuedId) => ({ queuedId }))} />
+    <QueuedDetails op={op} />
     <Pill {...QUEUE_MARKS[op.state]} style={styles.mark} />
     {op.state === 'failed' && (
       <Txt variant="smallBold" tone="bad">

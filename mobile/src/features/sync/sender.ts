@@ -1,12 +1,11 @@
-import { Refusal } from '@outgate/domain';
+import { Refusal, stepOf, stepsSkipped, type Trip, type TripEvent } from '@outgate/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { YardApi } from '../../api/Api';
 import { Unreachable } from '../../api/Unreachable';
-import type { Keyring } from './keyring';
 import type { OpStore } from './opStore';
-import { versionsAfter } from './order';
 import type { QueueParts } from './parts';
 import type { PendingOp } from './pendingOp';
+import type { TokenStore } from './tokenStore';
 
 /** A photo that can never be sent: the server will not take it, or its file is gone. */
 class UnusablePhoto extends Error {
@@ -27,7 +26,7 @@ const remedyFor = ({ code, fields }: Refusal) => {
   return fields?.occurred_at || fields?.captured_at ? 'time' : null;
 };
 
-const setback = (op: PendingOp, error: unknown): Partial<PendingOp> => {
+const afterError = (op: PendingOp, error: unknown): Partial<PendingOp> => {
   const tried = {
     attempts: op.attempts + 1,
     last_error: error instanceof Error ? error.message : String(error),
@@ -39,8 +38,16 @@ const setback = (op: PendingOp, error: unknown): Partial<PendingOp> => {
   return isFinal(error) ? { ...tried, state: 'failed', remedy: remedyFor(error) } : tried;
 };
 
-/** Makes one attempt at one op, and stores how it went. */
-export const createCourier = (store: OpStore, keyring: Keyring, parts: QueueParts) => {
+/** The version that a later step follows on to from an accepted one, if it expects a lower one. */
+const raisedVersion = (accepted: TripEvent, { payload }: PendingOp) => {
+  const reached = stepOf(accepted.type_key)?.to;
+  const skipped = reached ? stepsSkipped(reached, payload.type_key) : -1;
+  const version = accepted.trip_version + skipped;
+  return skipped >= 0 && version > (payload.trip_version ?? 0) ? version : undefined;
+};
+
+/** The queue's calls to the server. Each makes one try, and resolves to whether its work is done. */
+export const createSender = (store: OpStore, tokens: TokenStore, parts: QueueParts) => {
   const { api, photos } = parts;
   // Spares a weak signal the photos that got through last time. Sending one twice is harmless.
   const uploaded = new Map<string, string>();
@@ -66,21 +73,34 @@ export const createCourier = (store: OpStore, keyring: Keyring, parts: QueuePart
     await Promise.allSettled(photo_ids.map(photos.remove));
   };
 
-  const tripOps = ({ payload }: PendingOp) =>
-    store.view.getState().byTrip.get(payload.trip_id) ?? [];
-
   const record = async (op: PendingOp, yard: YardApi) => {
     const { id, payload } = op;
     const photo_paths = [];
     for (const photoId of op.photo_ids) {
       photo_paths.push(uploaded.get(photoId) ?? (await upload(yard, photoId, payload.trip_id)));
     }
-    const discarded = !tripOps(op).some((queued) => queued.id === id);
+    // Its author saw the loading start, but only the server knows which version that came to be.
+    const trip_version = op.after_queued_start
+      ? (await yard.tripRecord(payload.trip_id)).trip.version
+      : payload.trip_version;
+    const discarded = !store.opsOf(payload.trip_id).some((queued) => queued.id === id);
     if (discarded) return undefined;
 
     // "Now" is left unsaid, so that the server can rein in a fast clock rather than refuse it.
     const occurred_at = payload.occurred_at === payload.captured_at ? null : payload.occurred_at;
-    return yard.recordEvent({ ...payload, id, occurred_at, photo_paths });
+    return yard.recordEvent({ ...payload, id, trip_version, occurred_at, photo_paths });
+  };
+
+  /** Tells a trip's ops of its status, and of the version that an accepted step leads them to. */
+  const catchUp = async ({ id, status }: Trip, accepted?: TripEvent) => {
+    for (const op of store.opsOf(id)) {
+      const trip_version = accepted && raisedVersion(accepted, op);
+      if (op.id === accepted?.id || (op.trip.status === status && !trip_version)) continue;
+      await store.amend(op.id, ({ trip, payload }) => ({
+        trip: { ...trip, status },
+        payload: { ...payload, ...(trip_version && { trip_version }) },
+      }));
+    }
   };
 
   const deliver = async (op: PendingOp, yard: YardApi) => {
@@ -97,33 +117,51 @@ export const createCourier = (store: OpStore, keyring: Keyring, parts: QueuePart
 
     parts.onAccepted(receipt);
     // Before the op goes: if the app dies here, the repeat brings the same version back.
-    for (const { id: laterId, trip_version } of versionsAfter(receipt.event, tripOps(op))) {
-      await store.amend(laterId, (later) => ({ payload: { ...later.payload, trip_version } }));
-    }
+    await catchUp(receipt.trip, receipt.event);
     await clear(op);
   };
 
-  /** Resolves to whether the trip's queue can move on at once; if not, it should rest first. */
-  const attempt = async (op: PendingOp, token: string) => {
+  /** Makes a call under a session, and forgets the session if the server says that it has ended. */
+  const under = async (token: string, call: (yard: YardApi) => Promise<void>) => {
     try {
-      await deliver(op, api.actAs(token));
-      return true;
+      await call(api.actAs(token));
     } catch (error) {
-      if (error instanceof Refusal && error.code === 'unauthorized') {
-        await keyring.drop(token);
-        return true;
-      }
-      // The answer says nothing of an op that was changed while the request travelled.
-      const amended = await store.amend(op.id, (stored) =>
-        shallow(stored.payload, op.payload) ? setback(stored, error) : {},
-      );
-      if (amended?.state === 'failed') {
-        for (const photoId of op.photo_ids) uploaded.delete(photoId);
-        parts.onFailed(amended);
-      }
-      return amended?.state !== 'pending';
+      if (!(error instanceof Refusal && error.code === 'unauthorized')) throw error;
+      await tokens.drop(token);
     }
   };
 
-  return { attempt, clear };
+  return {
+    clear,
+
+    send: async (op: PendingOp, token: string) => {
+      try {
+        await under(token, (yard) => deliver(op, yard));
+        return true;
+      } catch (error) {
+        // The answer says nothing of an op that was changed while the request travelled.
+        const amended = await store.amend(op.id, (stored) =>
+          stored.state === 'pending' && shallow(stored.payload, op.payload)
+            ? afterError(stored, error)
+            : {},
+        );
+        if (amended?.state === 'failed') {
+          for (const photoId of op.photo_ids) uploaded.delete(photoId);
+          parts.onFailed(amended);
+        }
+        return amended?.state !== 'pending';
+      }
+    },
+
+    /** Never done: it is repeated for as long as one of the trip's events is held. */
+    checkTrip: async (tripId: string, token: string) => {
+      await under(token, async (yard) => catchUp((await yard.tripRecord(tripId)).trip));
+      return false;
+    },
+
+    endSession: async (token: string) => {
+      await under(token, (yard) => yard.closeSession().then(() => tokens.drop(token)));
+      return true;
+    },
+  };
 };
