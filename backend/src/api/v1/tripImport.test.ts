@@ -1,8 +1,8 @@
 import { LIMITS } from '@outgate/domain';
 import { afterAll, expect, test, vi } from 'vitest';
 import { START, startTestServer } from '../../../test/testServer.ts';
-import { accepted, PLAN, testYard } from '../../../test/testTrips.ts';
-import { listForm } from '../../../test/tripLists.ts';
+import { accepted, PLAN } from '../../../test/testTrips.ts';
+import { importingYard, listForm } from '../../../test/tripLists.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import { storeNewTrips } from '../../services/trips/openTrips.ts';
 
@@ -17,30 +17,16 @@ const LIST = [
   'GDL-0712,Tepic,Rápidos Cañedo,PENDIENTE,Leo Paz,2027-01-08 11:00',
 ].join('\n');
 
-const importingYard = async (fields = {}) => {
-  const yard = await testYard(server, fields);
-  const send =
-    (commit: boolean) =>
-    (...form: Parameters<typeof listForm>) =>
-      yard.traffic.post(
-        `/trips/import?center=${yard.center.id}&commit=${commit}`,
-        listForm(...form),
-      );
-  const board = async () =>
-    (await accepted(yard.traffic.get('/board', { center: yard.center.id }))).trips;
-  return { ...yard, preview: send(false), commit: send(true), board };
-};
-
 const outcomesOf = ({ data }: { data: any }) => data.rows.map((row: any) => row.outcome);
 
 test('a preview stores nothing', async () => {
-  const yard = await importingYard();
+  const yard = await importingYard(server);
   expect(outcomesOf(await yard.preview(LIST))).toEqual(['new', 'new', 'invalid']);
   expect(await yard.board()).toEqual([]);
 });
 
 test('a commit opens the new rows as trips, and skips the rest', async () => {
-  const yard = await importingYard({ code: 'GDL' });
+  const yard = await importingYard(server, { code: 'GDL' });
   const { rows } = await accepted(yard.commit(LIST));
 
   expect(await yard.board()).toHaveLength(2);
@@ -57,7 +43,7 @@ test('a commit opens the new rows as trips, and skips the rest', async () => {
 });
 
 test('importing a list again makes nothing twice, even six times at once', async () => {
-  const yard = await importingYard();
+  const yard = await importingYard(server);
   const replies = await Promise.all(Array.from({ length: 6 }, () => yard.commit(LIST)));
 
   expect(replies.flatMap(outcomesOf).filter((outcome) => outcome === 'new')).toHaveLength(2);
@@ -66,7 +52,7 @@ test('importing a list again makes nothing twice, even six times at once', async
 });
 
 test('a code typed into the trip form while the list is being stored counts as existing', async () => {
-  const yard = await importingYard();
+  const yard = await importingYard(server);
   const { reply } = await inTransaction(server.pool, async (db) => {
     await storeNewTrips(db, { actor: yard.traffic.user, now: START, center: yard.center }, [
       { ...PLAN, code: 'GDL-0710' },
@@ -82,7 +68,7 @@ test('a code typed into the trip form while the list is being stored counts as e
 });
 
 test('a row that exists says how it differs, in the columns that the list has, and changes nothing', async () => {
-  const yard = await importingYard();
+  const yard = await importingYard(server);
   const plan = { carrier: 'Rápidos Cañedo', notes: 'Not in the list' };
   const coded = await yard.addTrip('arrived', {
     ...plan,
@@ -117,12 +103,12 @@ test('a row that exists says how it differs, in the columns that the list has, a
 });
 
 test('a report’s CSV reads back as the same trips, here and in a center in another zone', async () => {
-  const yard = await importingYard();
+  const yard = await importingYard(server);
   const plan = {
     ...PLAN,
     code: '-0042',
     destination: 'Muñoz, "Norte"; km 4',
-    carrier: '=1+1',
+    carrier: '=A1+1',
     trailer_no: '00417',
     notes: '- Gate 2\n- Ask for Leo',
   };
@@ -136,13 +122,13 @@ test('a report’s CSV reads back as the same trips, here and in a center in ano
   expect((await accepted(yard.preview(csv))).rows).toMatchObject([
     { outcome: 'exists', differences: [] },
   ]);
-  const elsewhere = await importingYard({ timezone: 'America/Tijuana' });
+  const elsewhere = await importingYard(server, { timezone: 'America/Tijuana' });
   await accepted(elsewhere.commit(csv));
   expect(await elsewhere.board()).toMatchObject([plan]);
 });
 
 test('ambiguous dates are refused until the person answers', async () => {
-  const yard = await importingYard();
+  const yard = await importingYard(server);
   const list = `${HEAD}\nGDL-0710,Colima,Rápidos,JAL-100,Leo Paz,05/02/2027 08:00`;
 
   const refused = await yard.commit(list);
@@ -156,7 +142,7 @@ test('ambiguous dates are refused until the person answers', async () => {
 });
 
 test('a list that lacks a column can be previewed, to remap it, but not committed', async () => {
-  const yard = await importingYard();
+  const yard = await importingYard(server);
   const list = LIST.replace('Placas', 'Unidad');
 
   expect((await accepted(yard.preview(list))).columns[3]).toEqual({
@@ -177,7 +163,7 @@ test('a list that lacks a column can be previewed, to remap it, but not committe
 });
 
 test('the longest list is stored whole', async () => {
-  const yard = await importingYard();
+  const yard = await importingYard(server);
   const rows = Array.from(
     { length: LIMITS.importRows },
     (_, at) => `,Colima,Rápidos,JAL-${at},Leo Paz,2027-01-08 09:30`,
@@ -191,21 +177,23 @@ test.each([
   ['[]', 'Answers must be a JSON object'],
   ['{"date_order":"year_first"}', 'Date order must be one of day_first, month_first'],
   ['{"day":"soon"}', 'Day must be a date, like 2027-01-07'],
+  ['{"update":"yes"}', 'Update must be true or false'],
+  ['{"make_anew":2}', 'Make anew must be a list of line numbers'],
   ['{"columns":"code"}', 'Columns must be a list'],
 ])('the answers %s are refused', async (answers, message) => {
-  const { status, error } = await (await importingYard()).preview(LIST, answers);
+  const { status, error } = await (await importingYard(server)).preview(LIST, answers);
   expect([status, error.message]).toEqual([422, message]);
 });
 
 test('a file over the limit is refused by name', async () => {
   const { status, error } = await (
-    await importingYard()
+    await importingYard(server)
   ).preview(new Uint8Array(LIMITS.importBytes + 1));
   expect([status, error.message]).toEqual([413, 'An import can be at most 2 MB']);
 });
 
 test('only Traffic and supervisors of the center may import', async () => {
-  const [yard, other] = [await importingYard(), await importingYard()];
+  const [yard, other] = [await importingYard(server), await importingYard(server)];
   const statusFor = async (caller: typeof yard.agent) =>
     (await caller.post(`/trips/import?center=${yard.center.id}`, listForm(LIST))).status;
   expect(await Promise.all([yard.supervisor, yard.agent, other.supervisor].map(statusFor))).toEqual(

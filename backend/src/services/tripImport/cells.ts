@@ -1,4 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
+import { LIMITS } from '@outgate/domain';
 
 /** In lower case and without accents, for comparing. */
 export const plain = (text: string) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
@@ -12,35 +13,48 @@ export const withHyphens = (text: string) => text.replace(/[\u2010-\u2015\u2212]
 export const excerptOf = (text: string, length = 40) =>
   oneLine(text).replace(new RegExp(`^(.{${length}}).+`, 'u'), '$1…');
 
+export const rowExcerpt = (cells: (string | null)[]) =>
+  excerptOf(cells.filter(Boolean).join(' · '), 120);
+
+/** Whether a cell has more characters than the longest field. A character is one or two units. */
+export const isOverlong = (cell: string) =>
+  cell.length > LIMITS.noteLength &&
+  Array.from(cell.trim().slice(0, 2 * LIMITS.noteLength + 1)).length > LIMITS.noteLength;
+
 /** What a person sees in a cell: no invisible characters, and no guard against formulas. */
 export const tidyCell = (cell: string) =>
-  stripVTControlCharacters(cell)
+  stripVTControlCharacters(cell.trim())
+    .replace(/((?:^|[;\t\n])[ "]*)'(?=[=+\-@＝＋－＠])/g, '$1')
     .normalize('NFC')
     .replace(/[^\S\n]/g, ' ')
     .replace(/(?!\n)[\p{Cc}\u200B\u200E\u200F\u202A-\u202E\u2060]/gu, '')
     .trim()
     .replace(/^="(.*)"$/, '$1')
-    .replace(/^'(?=[=+@-]|\d+$)/, '');
+    .replace(/^'(?=\d+$)/, '');
 
-const PLACEHOLDER =
-  /^([-?.*_" ]*|x{2,}|n\/?[ad]|s\/[nd]|tb[acd]|none|null|pending|unassigned|unknown|ditto|idem|pendi?ente|(por|a|sin) (asignar|confirmar|definir))$/;
+/** What a pivot table writes for an empty cell. */
+export const saysBlank = (cell: string) =>
+  /^\((blanks?|empty|en blanco|vac[ií][oa]s?|vazi[oa]s?|em branco)\)$/i.test(cell);
+
+const PLACEHOLDERS = [
+  'x{2,}|n/?[ad]|s/[ndp]|tb[acd]|tobe(assigned|confirmed|defined|determined|advised)',
+  'none|null|undefined|unassigned|notassigned|unknown|noplates?|ningun[oa]|noaplica|desconocid[oa]',
+  'pend(ing|i?entes?)?|(por|a|x|sin|sem)(asignar|confirmar|definir|datos?|placas?|unidad)',
+  'ditto|idem|same|igual|mism[oa]|cancell?ed|cancelad[oa]',
+];
+const PLACEHOLDER = new RegExp(`^(/*|${PLACEHOLDERS.join('|')})$`);
 
 /** Whether a cell only says that its value is not known yet. An empty one says so too. */
-export const isPlaceholder = (cell: string) => PLACEHOLDER.test(plain(withHyphens(cell)));
+export const isPlaceholder = (cell: string) =>
+  saysBlank(cell) || PLACEHOLDER.test(plain(cell).replace(/[^\p{L}\d/]/gu, ''));
 
 /** What becomes of León in the wrong encoding: LeÃ³n, or a mark in place of the ó. */
 const GARBLED_LETTER = /\uFFFD|[ÂÃ][¡-¿‘“‰š‡ƒ•]|â€/;
-
-/** What becomes of it in Excel's CSV for MS-DOS or Macintosh: Le¢n or Le—n. */
-const OLD_ACCENT =
-  /[A-Za-z]([¡-¥‚‡„‹][A-Za-z]|[ÆŽ][a-z])|[a-z][‚‡Ž]|([a-z]—n|[cjr]’[ao]|[aeiu]–([ao]|[eo]z))\b/;
-
-export const hasOldAccent = (text: string) => OLD_ACCENT.test(text);
 
 /** What was done to a cell before it reached us, if its value did not survive. */
 export const damageTo = (cell: string) => {
   if (/^#(#+|N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?])$/u.test(cell)) return 'is a spreadsheet error';
   if (/^\d([.,]\d+)?E\+\d\d$/.test(cell)) return 'lost its digits. Format the column as text';
-  if (GARBLED_LETTER.test(cell) || hasOldAccent(cell)) return 'has a damaged letter. Type it again';
+  if (GARBLED_LETTER.test(cell)) return 'has a damaged letter. Type it again';
   return undefined;
 };

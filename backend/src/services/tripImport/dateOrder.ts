@@ -1,11 +1,12 @@
 import {
   askDateOrder,
   DATE_ORDERS,
+  type ImportAnswers,
   type DateDoubt,
   type DateOrder,
   type Day,
 } from '@outgate/domain';
-import type { WrittenDate } from './writtenDate.ts';
+import { daysApart, type WrittenDate } from './writtenDate.ts';
 
 interface DateOnLine extends WrittenDate {
   line: number;
@@ -21,23 +22,53 @@ const doubtOver = ({ text, day_first, month_first }: WrittenDate): DateDoubt => 
   month_first: spelt(month_first, 'en-US') ?? 'a mistake',
 });
 
+const readsBothWays = (date: WrittenDate) => date.day_first && date.month_first;
+
+/** A Friday's rows and a Monday's are still one list. */
+const DAYS_TOGETHER = 3;
+
 /**
- * Whether a list puts the day or the month first. A date like 15/04 settles it for all the others.
- * If none does, or they disagree, it takes the person's answer.
+ * Whether the one date that proves an order may be a slip of the keyboard: it lies days from all
+ * the others, or the other order would bring them nearer to today.
+ */
+const mayBeMistyped = (proof: WrittenDate, others: WrittenDate[], order: DateOrder, today: Day) => {
+  const nearestTo = (day: Day, reading: DateOrder) =>
+    Math.min(
+      ...others.flatMap((date) => date[reading] ?? []).map((other) => daysApart(other, day)),
+    );
+  return (
+    nearestTo(proof[order] ?? today, order) > DAYS_TOGETHER ||
+    DATE_ORDERS.some((other) => nearestTo(today, other) < nearestTo(today, order))
+  );
+};
+
+/**
+ * Whether a list puts the day or the month first; null if that changes none of its dates. The
+ * person's answer stands unless most dates contradict it. With no answer, dates like 15/04 settle it.
  */
 export const settleDateOrder = (
   dates: DateOnLine[],
-  answer: DateOrder | undefined,
-): { order: DateOrder; doubt: DateDoubt | null } => {
+  { date_order: answer, date_order_confirmed }: ImportAnswers,
+  today: Day,
+): { order: DateOrder | null; doubt: DateDoubt | null } => {
   const open = dates.filter((date) => date.day_first !== date.month_first);
-  const readsBothWays = (date: WrittenDate) => date.day_first && date.month_first;
-  const proven = DATE_ORDERS.filter((order) =>
-    open.some((date) => date[order] && !readsBothWays(date)),
-  );
   const example = open.find(readsBothWays) ?? open[0];
-  if (!example || proven.length === 1) return { order: proven[0] ?? 'day_first', doubt: null };
+  if (!example) return { order: null, doubt: null };
+  const proofs = open.filter((date) => !readsBothWays(date));
+  const ask = (date: DateOnLine) => askDateOrder(date.line, doubtOver(date));
 
-  const doubt = doubtOver(example);
-  if (!answer) throw askDateOrder(example.line, doubt);
-  return { order: answer, doubt };
+  if (answer) {
+    const against = proofs.filter((date) => !date[answer]);
+    if (2 * against.length > dates.length && !date_order_confirmed)
+      throw ask(against[0] ?? example);
+    return { order: answer, doubt: doubtOver(example) };
+  }
+
+  const [order, otherOrder] = DATE_ORDERS.filter((order) => proofs.some((date) => date[order]));
+  const [proof, secondProof] = proofs;
+  if (!proof || !order || otherOrder) throw ask(example);
+  const decidesAlone = !secondProof && example !== proof;
+  const others = dates.filter((date) => date !== proof);
+  if (decidesAlone && mayBeMistyped(proof, others, order, today)) throw ask(example);
+  return { order, doubt: null };
 };

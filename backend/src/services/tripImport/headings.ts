@@ -1,17 +1,29 @@
 import type { ImportField } from '@outgate/domain';
 import { plain } from './cells.ts';
 
-interface HeadingSense {
+export interface HeadingSense {
   field: ImportField;
   /** Of several columns that could hold a field, the one with the lowest rank does. */
   rank: number;
 }
+
+export const bestRanked = <Column extends { rank?: number }>(candidates: Column[]) => {
+  const best = Math.min(...candidates.map(({ rank = Infinity }) => rank));
+  return candidates.filter(({ rank }) => rank === best);
+};
+
+/** With more that are equally likely than the field can take, none: the person chooses. */
+export const likeliest = <Column extends { rank?: number }>(candidates: Column[], most = 1) => {
+  const best = bestRanked(candidates);
+  return best.length <= most ? best : [];
+};
 
 const list = (text: string) => text.split(', ');
 
 const LINKS = list('de, del, do, da, el, la, of, the, y, e, and, at, em, s, local');
 const NUMBER = list('#, n, no, nr, nro, num, numero, number, id');
 const NAME = list('name, full, nombre, nome, completo');
+const STORE = 'store, tienda, sucursal, loja';
 
 /** Each field's headings, surest first, and the words that may be added to any of them. */
 const HEADINGS: { field: ImportField; extras: string[]; tiers: string[] }[] = [
@@ -31,7 +43,7 @@ const HEADINGS: { field: ImportField; extras: string[]; tiers: string[] }[] = [
       'destination, destino, dest',
       'ship to, deliver to, destination city, ciudad destino, cidade destino, lugar entrega',
       'consignee, destinatario, customer, cliente',
-      'store, tienda, sucursal, loja',
+      STORE,
       'city, ciudad, cidade',
     ],
   },
@@ -56,7 +68,7 @@ const HEADINGS: { field: ImportField; extras: string[]; tiers: string[] }[] = [
   },
   {
     field: 'trailer_no',
-    extras: ['#'],
+    extras: ['#', '1', '2'],
     tiers: [
       'trailer, remolque, caja, rampla, semirremolque, carreta, reboque',
       'trailer plate, placa caja, placa remolque, patente rampla, placa carreta, placa reboque',
@@ -87,6 +99,8 @@ const PLANNED = list(
 );
 const CALENDAR = list('date, time, datetime, day, fecha, hora, dia, data, horario');
 const TIME_TIERS = [LOADING, PLANNED, CALENDAR];
+/** The rank of a heading like "Date" or "Time", which does not say of what. */
+export const GENERAL_TIME_RANK = TIME_TIERS.indexOf(CALENDAR);
 const MAYBE_WHEN = list('loading, pickup, carregamento, coleta');
 
 // Only plates come in the plural: "Cajas" counts boxes.
@@ -98,7 +112,7 @@ const KNOWN = HEADINGS.map(({ tiers, ...known }) => ({
 }));
 
 const wordsOf = (heading: string) =>
-  (plain(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).match(/[\p{L}\d]+|#/gu) ?? [])
+  (plain(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).match(/\p{L}+|\d+|#/gu) ?? [])
     .filter((word) => !LINKS.includes(word))
     .map((word) => (NUMBER.includes(word) ? '#' : word));
 
@@ -115,6 +129,16 @@ const senseOfWords = (words: string[]): HeadingSense | undefined => {
     ? { field: 'planned_load_at', rank: TIME_TIERS.length }
     : undefined;
 };
+
+const OTHER_MOMENT =
+  /^(deliver|unload|entrega|descarg|eta$|crea[tdc]|cria[dc]|modifi|updated|expir|vencim|vigencia)/;
+
+/** Whether a heading says that its dates or times are of something else than the loading. */
+export const namesOtherMoment = (heading: string) =>
+  wordsOf(heading).some((word) => OTHER_MOMENT.test(word));
+
+export const namesStore = (heading: string) =>
+  wordsOf(heading).some((word) => list(STORE).includes(word));
 
 const LONGEST_HEADING = 80;
 

@@ -1,41 +1,57 @@
 import {
+  countText,
   IMPORT_FIELD_NAMES,
+  LIMITS,
   type ImportColumn,
   type ImportField,
   type ListedTrip,
 } from '@outgate/domain';
 import { newTripSchema } from '@outgate/domain/schemas';
-import { damageTo, excerptOf, isPlaceholder, oneLine, withHyphens } from './cells.ts';
+import { damageTo, excerptOf, isPlaceholder, oneLine, saysBlank, withHyphens } from './cells.ts';
+import { namesStore } from './headings.ts';
 import type { PlannedTime } from './plannedTime.ts';
+import type { SheetRow } from './sheet.ts';
 
 const listedSchema = newTripSchema.omit({ id: true, center_id: true, assigned_at: true });
 
 const NAMES: ImportField[] = ['destination', 'carrier', 'driver_name'];
 
-const faultIn = (field: ImportField, cell: string) => {
-  const standsIn =
-    field === 'unit_plate' ? !/\d/.test(cell) : NAMES.includes(field) && isPlaceholder(cell);
-  return damageTo(cell) ?? (standsIn ? 'is a placeholder' : undefined);
+const standsIn = ({ field, heading }: ImportColumn, cell: string) => {
+  if (field === 'unit_plate') return isPlaceholder(cell) || /^[0 -]+$/.test(cell);
+  if (!field || !NAMES.includes(field)) return false;
+  // Stores go by their numbers. Any other name has a letter.
+  return /\p{L}/u.test(cell) ? isPlaceholder(cell) : !(/[1-9]/.test(cell) && namesStore(heading));
 };
+
+const faultIn = (column: ImportColumn, cell: string) =>
+  damageTo(cell) ?? (standsIn(column, cell) ? 'is a placeholder' : undefined);
+
+const tooLong = (field: ImportField) =>
+  field === 'notes'
+    ? `Notes can have at most ${countText(LIMITS.noteLength)} characters`
+    : `${IMPORT_FIELD_NAMES[field]} is too long: it has over ${countText(LIMITS.noteLength)} characters`;
 
 /** The trip that a row describes, or the first reason why it describes none. */
 export const listedTrip = (
-  cells: string[],
+  { cells, overlong }: SheetRow,
   columns: ImportColumn[],
   planned: PlannedTime,
 ): { trip: ListedTrip } | { problem: string } => {
-  for (const [index, { field }] of columns.entries()) {
-    const cell = cells[index];
-    const fault = field && cell && faultIn(field, cell);
+  for (const [index, column] of columns.entries()) {
+    const [{ field }, cell] = [column, cells[index]];
+    if (field && overlong.includes(index)) return { problem: tooLong(field) };
+    const fault = field && cell && faultIn(column, cell);
     if (fault) return { problem: `${IMPORT_FIELD_NAMES[field]} “${excerptOf(cell)}” ${fault}` };
   }
   if ('problem' in planned) return planned;
 
-  const cellOf = (wanted: ImportField) =>
-    cells.filter((cell, index) => cell && columns[index]?.field === wanted).join('\n');
-  const nameIn = (field: ImportField) => oneLine(cellOf(field));
-  const numberIn = (field: ImportField) =>
-    isPlaceholder(cellOf(field)) ? '' : withHyphens(nameIn(field));
+  const cellsOf = (wanted: ImportField) =>
+    cells.filter((cell, index) => cell && columns[index]?.field === wanted && !saysBlank(cell));
+  const nameIn = (field: ImportField) => oneLine(cellsOf(field).join());
+  const numberIn = (field: ImportField) => {
+    const numbers = new Set(cellsOf(field).filter((cell) => !isPlaceholder(cell)));
+    return withHyphens(oneLine([...numbers].join(' / ')));
+  };
   const { data, error } = listedSchema.safeParse({
     code: numberIn('code'),
     destination: nameIn('destination'),
@@ -44,7 +60,7 @@ export const listedTrip = (
     trailer_no: numberIn('trailer_no'),
     driver_name: nameIn('driver_name'),
     planned_load_at: planned.instant,
-    notes: cellOf('notes'),
+    notes: cellsOf('notes').join('\n'),
   });
   if (error) return { problem: error.issues[0]?.message ?? error.message };
   const { code = null, trailer_no = null, notes = null } = data;

@@ -13,17 +13,21 @@ import { excerptOf } from './cells.ts';
 import { offsetOf, readWrittenTime, type WrittenTime } from './writtenTime.ts';
 
 /** A row's cell under a date or time column, and what could be made of it. */
-interface TimeCell {
+export interface TimeCell {
+  column: number;
   text: string;
   time: WrittenTime | undefined;
+  /** Why its time cannot be trusted, though it can be read. */
+  doubt?: string;
 }
 
 /** What a row's date and time leave unsaid. */
 interface ListCalendar {
   timezone: string;
   order: DateOrder;
-  /** For a list that has no dates. */
-  day: Day | undefined;
+  /** For a row that has no date: its day, or why that is not known. */
+  day?: Day;
+  problem?: string;
 }
 
 export type PlannedTime = { instant: Instant } | { problem: string };
@@ -40,7 +44,7 @@ export const timeCellsOf = (cells: string[], columns: ImportColumn[], today: Day
 
     const time = readWrittenTime(text, today);
     const zone = /\b(utc|gmt)\b( ?[+-][\d:]+)?/i.exec(heading)?.[0];
-    return { text, time: time && zone ? { offset: offsetOf(zone), ...time } : time };
+    return { column: index, text, time: time && zone ? { offset: offsetOf(zone), ...time } : time };
   });
 
 /** A short name will not do: CST is one time in Chicago and another in Monterrey. */
@@ -66,6 +70,9 @@ export const plannedTime = (cells: TimeCell[], calendar: ListCalendar): PlannedT
     };
   }
 
+  const doubt = cells.find((cell) => cell.doubt)?.doubt;
+  if (doubt) return { problem: doubt };
+
   const written = `“${cells.map(({ text }) => excerptOf(text)).join(' ')}”`;
   const times = cells.flatMap(({ time }) => time ?? []);
   const dates = times.flatMap(({ date }) => date ?? []);
@@ -85,7 +92,7 @@ export const plannedTime = (cells: TimeCell[], calendar: ListCalendar): PlannedT
   }
   const [day = calendar.day] = days;
   const { minutes, offset } = clocks[0] ?? {};
-  if (!day) return { problem: `Planned loading time ${written} has no date` };
+  if (!day) return { problem: calendar.problem ?? `Planned loading time ${written} has no date` };
   if (minutes === undefined) {
     return { problem: `Planned loading time ${written} has no time of day` };
   }

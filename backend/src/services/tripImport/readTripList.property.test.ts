@@ -8,7 +8,7 @@ import { readList } from '../../../test/tripLists.ts';
 const RUNS = { seed: 2027, numRuns: 400 };
 
 const WORDS =
-  'Peña|São João|Querétaro|Müller|O’Hara|D\'Arcy|Ruiz,|S.A.;|"Norte"|53\'|Smith|Freight|&|Nº 4|Conceição'.split(
+  'Peña|São João|Querétaro|Müller|O’Hara|D\'Arcy|Ruiz,|S.A.;|"Norte"|Van 53\'|Smith|Freight|B&B|Nº 4|Conceição'.split(
     '|',
   );
 const name = fc

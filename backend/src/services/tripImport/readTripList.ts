@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   localDay,
   missingColumnProblem,
@@ -6,77 +5,106 @@ import {
   type ImportReading,
   type ImportRow,
   type Instant,
+  type ListedTrip,
 } from '@outgate/domain';
-import { excerptOf, tidyCell } from './cells.ts';
+import { rowExcerpt } from './cells.ts';
 import { readColumns } from './columns.ts';
 import { settleDateOrder } from './dateOrder.ts';
+import { dayFinder } from './dayBands.ts';
+import { outlineOf } from './knownTrip.ts';
 import { listedTrip } from './listedTrip.ts';
+import { filledDown } from './mergedCells.ts';
 import { plannedTime, timeCellsOf } from './plannedTime.ts';
-import { tripRegister } from './sameTrip.ts';
 import { readSheet } from './sheet.ts';
 import { findTripTable } from './table.ts';
+import { timeDoubts } from './timeDoubts.ts';
+import { mapInTurns } from './turns.ts';
 
 const SPILLS =
   'This row has more cells than the list has columns. Put quotes around a value that holds the separator';
 
-/** Like `map`, but other requests are served between every hundred rows. */
-const mapInTurns = async <Row, Result>(rows: Row[], read: (row: Row) => Result) => {
-  const results: Result[] = [];
-  for (const row of rows) {
-    if (results.length % 100 === 0) await letOthersRun();
-    results.push(read(row));
-  }
-  return results;
+const IF_MERGED = 'If its blank cell is merged with the one above, choose “Fill blanks from above”';
+
+/** Gives a check that each trip in turn repeats none before it. */
+const repeatFinder = () => {
+  const lines = new Map<string, number>();
+  return (trip: ListedTrip, line: number) => {
+    const { key } = outlineOf(trip);
+    const earlier = lines.get(trip.code ?? key);
+    if (earlier) {
+      return `Repeats the ${trip.code ? 'trip code' : 'plate, destination and time'} of line ${earlier}`;
+    }
+    lines.set(trip.code ?? key, line).set(key, line);
+    return undefined;
+  };
 };
 
 /** Reads a list on its own, so each row comes out new or invalid. */
 export const readTripList = async (
   bytes: Buffer,
   answers: ImportAnswers,
-  { timezone, now }: { timezone: string; now: Instant },
+  center: { timezone: string; now: Instant },
 ): Promise<ImportReading> => {
-  const today = localDay(now, timezone);
-  const sheet = await mapInTurns(readSheet(bytes), ({ line, cells }) => ({
-    line,
-    cells: cells.map(tidyCell),
-  }));
-  const table = findTripTable(sheet, today);
-  const columns = readColumns(table, answers.columns, today);
+  const today = localDay(center.now, center.timezone);
+  const table = await findTripTable(await readSheet(bytes), today);
+  const columns = await readColumns(table, answers.columns, today);
   const missing = missingColumnProblem(columns);
 
-  const timedRows = await mapInTurns(table.rows, (row) => ({
+  const filledRows = filledDown(table.rows, columns);
+  const linesWithBlanks = new Set(
+    filledRows.flatMap((row, at) => (row === table.rows[at] ? [] : row.line)),
+  );
+  const timedRows = await mapInTurns(answers.fill_down ? filledRows : table.rows, (row) => ({
     ...row,
     times: timeCellsOf(row.cells, columns, today),
   }));
-  const dates = timedRows.flatMap(({ line, times }) =>
+  const withDoubts = timeDoubts(
+    timedRows.map(({ times }) => times),
+    columns,
+    center,
+  );
+
+  const rowDates = timedRows.flatMap(({ line, times }) =>
     times.flatMap(({ time }) => (time?.date ? [{ ...time.date, line }] : [])),
   );
-  const { order, doubt } = settleDateOrder(dates, answers.date_order);
-  const undated =
-    dates.length === 0 && timedRows.some(({ times }) => times.length === 1 && times[0]?.time);
-  const day = undated ? answers.day : undefined;
+  // Where rows have dates of their own, the bands are only subtitles.
+  const bands = rowDates.length === 0 ? table.bands : [];
+  const bandDates = bands.flatMap(({ date, line }) => (date ? { ...date, line } : []));
+  const settled = settleDateOrder([...rowDates, ...bandDates], answers, today);
+  const order = settled.order ?? 'day_first';
+  const firstDateLine = rowDates.length > 0 ? 0 : (bandDates[0]?.line ?? Infinity);
+  const undated = timedRows.some(
+    ({ line, times }) => line < firstDateLine && times.length === 1 && times[0]?.time,
+  );
+  const dayOfLine = dayFinder(bands, order, undated ? answers.day : undefined);
   const zoneColumn = columns.findIndex(({ field }) => field === 'timezone');
 
-  const earlierLines = tripRegister<number>();
-  const rows = await mapInTurns(timedRows, ({ line, cells, spills, times }): ImportRow => {
-    const invalid = (problem: string): ImportRow => {
-      const excerpt = excerptOf(cells.filter(Boolean).join(' · '), 120);
-      return { line, outcome: 'invalid', problem, excerpt };
-    };
+  const repeatOf = repeatFinder();
+  const rows = await mapInTurns(timedRows, (row): ImportRow => {
+    const { line, cells, spills, times } = row;
+    const invalid = (problem: string): ImportRow => ({
+      line,
+      outcome: 'invalid',
+      problem,
+      excerpt: rowExcerpt(cells),
+    });
     if (missing ?? spills) return invalid(missing ?? SPILLS);
-    const calendar = { order, day, timezone: cells[zoneColumn] || timezone };
-    const read = listedTrip(cells, columns, plannedTime(times, calendar));
-    if ('problem' in read) return invalid(read.problem);
-
-    const { trip } = read;
-    const earlier = earlierLines.find(trip);
-    if (earlier) {
-      return invalid(
-        `Repeats the ${trip.code ? 'trip code' : 'plate, destination and time'} of line ${earlier}`,
-      );
+    const calendar = { ...dayOfLine(line), order, timezone: cells[zoneColumn] || center.timezone };
+    const read = listedTrip(row, columns, plannedTime(withDoubts(times), calendar));
+    if ('problem' in read) {
+      const mayBeMerged = linesWithBlanks.has(line) && !answers.fill_down;
+      return invalid(mayBeMerged ? `${read.problem}. ${IF_MERGED}` : read.problem);
     }
-    earlierLines.add(trip, line);
-    return { line, outcome: 'new', trip };
+    const repeat = repeatOf(read.trip, line);
+    return repeat ? invalid(repeat) : { line, outcome: 'new', trip: read.trip };
   });
-  return { columns, rows, skipped_lines: table.skippedLines, date_doubt: doubt, undated };
+  return {
+    columns,
+    rows,
+    skipped_lines: table.skippedLines,
+    date_order: settled.order,
+    date_doubt: settled.doubt,
+    undated,
+    has_blanks: linesWithBlanks.size > 0,
+  };
 };

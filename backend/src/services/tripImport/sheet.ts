@@ -1,21 +1,26 @@
-import { isUtf8 } from 'node:buffer';
 import { countText, invalidInput, LIMITS, Refusal } from '@outgate/domain';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import { hasOldAccent } from './cells.ts';
+import { isOverlong, tidyCell } from './cells.ts';
+import { hasEnoughCells, recordsIn, separatorOf, tooManyColumns } from './records.ts';
+import { mapInTurns } from './turns.ts';
 
 export interface SheetRow {
   /** Its number in a spreadsheet, where a cell with line breaks is still one row. */
   line: number;
   cells: string[];
+  /** The columns whose cells no field could hold. `cells` has only the start of each. */
+  overlong: number[];
 }
-
-/** Destination, carrier, plate, driver and time. */
-export const FEWEST_CELLS = 5;
 
 /** Leaves room for a subtitle or a total beside every trip. */
 const MAX_SHEET_ROWS = 2 * LIMITS.importRows;
+
+/** Blank lines and a cell's own line breaks count too. An old workbook saves 65,536 rows. */
+const MAX_LINES = 100_000;
+
+const KEPT_OF_OVERLONG = 100;
 
 // How a ZIP archive (.xlsx, .ods, .numbers) and an old Office file (.xls) begin.
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
@@ -24,7 +29,7 @@ const PDF_OR_PICTURE = /^%PDF|[\u0001-\u0007]/;
 
 /** Given more code pages to choose from, the few accents of a short list would be guessed at. */
 const SAVED_AS = {
-  includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'],
+  includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252', 'cp850'],
   maxBytes: LIMITS.importBytes,
 };
 
@@ -33,65 +38,69 @@ export const unreadable = (message: string) => invalidInput({ file: message });
 export const tooManyRows = () =>
   new Refusal('too_large', `An import can have at most ${countText(LIMITS.importRows)} rows`);
 
+/** Many programs export HTML or XML under the name .xls. */
+const isMarkup = (text: string) =>
+  /^\s*(<|MIME-Version:)/i.test(text) && /<(\w+:)?(\?xml|html|table|workbook)\b/i.test(text);
+
 const textOf = (bytes: Buffer) => {
-  if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
+  const text = iconv.decode(bytes, chardet.detect(bytes, SAVED_AS).encoding ?? 'utf-8');
+  if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4)) || isMarkup(text)) {
     throw unreadable('This file is a workbook. Paste its rows, or save it as CSV and choose that');
   }
-  const text = iconv.decode(bytes, chardet.detect(bytes, SAVED_AS).encoding ?? 'utf-8');
   if (PDF_OR_PICTURE.test(text)) {
     throw unreadable('This file is not text. Paste the rows, or choose a CSV file');
   }
+  if (!text.trim()) throw unreadable('The list is empty');
   return text;
 };
 
 /** Wide enough to be a row of trips, or part of a cell that wraps. Titles and footers are neither. */
 const isOfTable = (line: string) =>
-  line.split(/[,;\t|]/, FEWEST_CELLS).length === FEWEST_CELLS || line.split('"').length % 2 === 0;
+  hasEnoughCells(line, /[,;\t|]/) || line.split('"').length % 2 === 0;
 
-const lineBreaksIn = (text: string) => text.split('\n').length - 1;
+/** Each line's cells as they were written. A title or a footer is one cell. */
+function* writtenRows(lines: string[], start: number, end: number) {
+  let line = 0;
+  for (const title of lines.slice(0, start)) yield { line: ++line, cells: [title] };
 
-/** The rows of a CSV file or of pasted text, from where its table starts, without the blank ones. */
-export const readSheet = (bytes: Buffer): SheetRow[] => {
-  const lines = textOf(bytes).split(/\r\n?|\n/);
-  if (!lines.some((line) => line.trim())) throw unreadable('The list is empty');
-  // Not every accent of such a file shows its damage, so none of its rows can be trusted.
-  if (!isUtf8(bytes) && lines.some(hasOldAccent)) {
-    throw unreadable('This file was saved for MS-DOS or an old Mac. Save it as CSV UTF-8');
+  const table = lines.slice(start, end);
+  const delimiter = separatorOf(table);
+  for (const record of recordsIn(table, delimiter)) {
+    line += 1;
+    const { data, errors } = Papa.parse<string[]>(`${record}\n`, { delimiter, newline: '\n' });
+    if (errors.length > 0) {
+      throw unreadable(`Line ${line} has a stray quotation mark. Remove it and try again`);
+    }
+    yield { line, cells: data[0] ?? [] };
   }
 
-  // Titles and footers would mislead the parser as to which separator the table uses.
-  const [start, end] = [lines.findIndex(isOfTable), lines.findLastIndex(isOfTable) + 1];
+  for (const footer of lines.slice(end)) yield { line: ++line, cells: [footer] };
+}
+
+/** The rows of a CSV file or of pasted text, without the blank ones. */
+export const readSheet = async (bytes: Buffer): Promise<SheetRow[]> => {
+  const lines = textOf(bytes).split(/\r\n?|\n/, MAX_LINES + 1);
+  if (lines.length > MAX_LINES) throw tooManyRows();
+  const ofTable = await mapInTurns(lines, isOfTable);
+  const [start, end] = [ofTable.indexOf(true), ofTable.lastIndexOf(true) + 1];
   if (start < 0) return [];
-  const table = `${lines.slice(start, end).join('\n')}\n`;
 
   const rows: SheetRow[] = [];
-  const addRow = (line: number, cells: string[]) => {
-    if (cells.findLastIndex((cell) => cell.trim()) >= LIMITS.importColumns) {
-      throw new Refusal('too_large', `An import can have at most ${LIMITS.importColumns} columns`);
-    }
+  await mapInTurns(writtenRows(lines, start, end), async ({ line, cells }) => {
+    const width = cells.findLastIndex((cell) => cell.trim()) + 1;
+    if (width === 0) return;
+    if (width > LIMITS.importColumns) throw tooManyColumns();
     if (rows.length === MAX_SHEET_ROWS) throw tooManyRows();
-    rows.push({ line, cells: cells.slice(0, LIMITS.importColumns) });
-  };
 
-  let [line, cursor] = [start, 0];
-  Papa.parse<string[]>(table, {
-    skipEmptyLines: 'greedy',
-    step: ({ data: cells, errors, meta }) => {
-      line += lineBreaksIn(table.slice(cursor, meta.cursor)) - lineBreaksIn(cells.join(''));
-      cursor = meta.cursor;
-      if (errors.some(({ type }) => type === 'Quotes')) {
-        // A mark that never closes takes the last line break into its cell too.
-        if (errors.some(({ code }) => code === 'MissingQuotes')) line += 1;
-        throw unreadable(`Line ${line} has a stray quotation mark. Remove it and try again`);
-      }
-      addRow(line, cells);
-    },
+    const written = cells.slice(0, LIMITS.importColumns);
+    rows.push({
+      line,
+      overlong: [...written.keys()].filter((index) => isOverlong(written[index] ?? '')),
+      // Tidying takes time by the square of a cell's length, if it is all accents.
+      cells: await mapInTurns(written, (cell) =>
+        tidyCell(isOverlong(cell) ? cell.slice(0, KEPT_OF_OVERLONG) : cell),
+      ),
+    });
   });
-
-  line += lineBreaksIn(table.slice(cursor));
-  for (const footer of lines.slice(end)) {
-    line += 1;
-    if (footer.trim()) addRow(line, [footer]);
-  }
   return rows;
 };

@@ -1,7 +1,11 @@
 import { LIMITS, type Day } from '@outgate/domain';
-import { oneLine, plain } from './cells.ts';
+import { plain } from './cells.ts';
+import { dayBandOf, type DayBand } from './dayBands.ts';
+import { holdsFigures, readHeader } from './headerRow.ts';
 import { senseOf } from './headings.ts';
-import { FEWEST_CELLS, tooManyRows, unreadable, type SheetRow } from './sheet.ts';
+import { FEWEST_CELLS, median } from './records.ts';
+import { tooManyRows, unreadable, type SheetRow } from './sheet.ts';
+import { mapInTurns } from './turns.ts';
 import { readWrittenTime } from './writtenTime.ts';
 
 /** The part of a sheet that lists trips. */
@@ -9,6 +13,8 @@ export interface TripTable {
   /** One for each column; all empty when the rows came without them. */
   headings: string[];
   rows: (SheetRow & { spills: boolean })[];
+  bands: DayBand[];
+  /** Every line that is neither blank, the header nor one of `rows`. */
   skippedLines: number[];
 }
 
@@ -21,28 +27,36 @@ const isWide = (row: SheetRow) => filled(row).length >= FEWEST_CELLS;
 const hasDigit = ({ cells }: SheetRow) => /\d/.test(cells.join());
 
 const fieldsNamedIn = ({ cells }: SheetRow) =>
-  new Set(cells.flatMap((cell) => senseOf(cell)?.field ?? [])).size;
+  new Set([...new Set(cells)].flatMap((cell) => senseOf(cell)?.field ?? [])).size;
 
-const isHeader = (row: SheetRow) => fieldsNamedIn(row) >= 3;
+const FIELDS_OF_A_HEADER = 3;
 
-/** Where the trips begin, and the row that heads them if one does. */
-const findStart = (rows: SheetRow[], today: Day) => {
-  const top = rows.slice(0, ROWS_ABOVE_A_TABLE);
-  const hasTime = ({ cells }: SheetRow) => cells.some((cell) => readWrittenTime(cell, today));
-  const firstTrip = top.findIndex((row) => isWide(row) && hasTime(row) && !isHeader(row));
+/** The row that heads the trips, if one does. */
+const findHeader = async (rows: SheetRow[], today: Day) => {
+  const top = await mapInTurns(
+    rows.filter((row) => row.cells.length > 1).slice(0, ROWS_ABOVE_A_TABLE),
+    (row) => {
+      const named = fieldsNamedIn(row);
+      const isHeader = named >= FIELDS_OF_A_HEADER;
+      const hasTime = row.cells.some((cell) => readWrittenTime(cell, today));
+      return { row, named, isHeader, isTrip: !isHeader && isWide(row) && hasTime };
+    },
+  );
+  const firstTrip = top.findIndex(({ isTrip }) => isTrip);
 
   // A title can pass for a trip, so failing the rows above that one, any of them may be the header.
   const above = firstTrip < 0 ? top : top.slice(0, firstTrip);
-  const [header = top.find(isHeader)] = above
-    .filter(isHeader)
-    .sort((a, b) => fieldsNamedIn(b) - fieldsNamedIn(a));
-  if (header) return { header, start: top.indexOf(header) + 1 };
-
+  const [header = top.find(({ isHeader }) => isHeader)] = above
+    .filter(({ isHeader }) => isHeader)
+    .sort((a, b) => b.named - a.named);
+  if (header) return header.row;
+  if (firstTrip < 0) {
+    throw unreadable(
+      'No list of trips was found. It needs columns for destination, carrier, plate, driver and planned loading time',
+    );
+  }
   // The headings are strange to us, or were not copied: the person will say what each column is.
-  if (firstTrip >= 0) return { header: above.findLast(isWide), start: firstTrip };
-  throw unreadable(
-    'No list of trips was found. It needs columns for destination, carrier, plate, driver and planned loading time',
-  );
+  return above.findLast(({ row }) => isWide(row) && !holdsFigures(row))?.row;
 };
 
 const isTotal = (row: SheetRow) => {
@@ -55,39 +69,53 @@ const isSubtitle = (row: SheetRow) => filled(row).length === 1 && !hasDigit(row)
 
 const isRuledLine = ({ cells }: SheetRow) => !/[\p{L}\d]/u.test(cells.join());
 
-const usualWidth = (rows: SheetRow[]) =>
-  rows.map(({ cells }) => cells.length).sort((a, b) => a - b)[(rows.length - 1) >> 1] ?? 0;
+/** The rows that divide a list by day. The first of them may stand just above the headings. */
+const findBands = async (title: SheetRow | undefined, body: SheetRow[], today: Day) => {
+  const bandsIn = async (rows: SheetRow[]) =>
+    (await mapInTurns(rows, (row) => dayBandOf(row, today) ?? [])).flat();
+  const bands = await bandsIn(body.slice(0, body.findLastIndex(isWide) + 1));
+  const startsWithTrips = (body.find(isWide)?.line ?? 0) < (bands[0]?.line ?? 0);
+  return title && startsWithTrips ? [...(await bandsIn([title])), ...bands] : bands;
+};
 
 /** Finds the trips among a sheet's titles, headings and totals. */
-export const findTripTable = (sheet: SheetRow[], today: Day): TripTable => {
-  const { header, start } = findStart(sheet, today);
-  const repeatsHeader = (row: SheetRow) => header && filled(row).join() === filled(header).join();
+export const findTripTable = async (sheet: SheetRow[], today: Day): Promise<TripTable> => {
+  const header = await findHeader(sheet, today);
+  const head = header && readHeader(sheet, header);
+  const headRows = head?.rows ?? [];
+  const top = sheet.findIndex((row) => (head ? headRows.includes(row) : isWide(row)));
+  const headTexts = new Set(headRows.map((row) => filled(row).join()));
 
-  const body = sheet.slice(start);
-  const skipped = new Set(
-    body.filter((row) => isRuledLine(row) || isSubtitle(row) || isTotal(row) || repeatsHeader(row)),
-  );
-  const rows = body.filter((row) => !skipped.has(row));
+  const body = (
+    await mapInTurns(sheet.slice(top + headRows.length), (row) =>
+      isRuledLine(row) || isTotal(row) || headTexts.has(filled(row).join()) ? [] : row,
+    )
+  ).flat();
+  const bands = await findBands(sheet[top - 1], body, today);
+  const bandLines = new Set(bands.map(({ line }) => line));
+  const rows = (
+    await mapInTurns(body, (row) => {
+      if (!hasDigit(row) && fieldsNamedIn(row) >= FIELDS_OF_A_HEADER) {
+        throw unreadable(
+          `Line ${row.line} starts a table with other columns. Import one table at a time`,
+        );
+      }
+      return bandLines.has(row.line) || isSubtitle(row) ? [] : row;
+    })
+  ).flat();
   if (rows.length === 0) throw unreadable('The list has headings, but no trips under them');
   if (rows.length > LIMITS.importRows) throw tooManyRows();
-  const otherHeader = rows.find((row) => !hasDigit(row) && isHeader(row));
-  if (otherHeader) {
-    throw unreadable(
-      `Line ${otherHeader.line} starts a table with other columns. Import one table at a time`,
-    );
-  }
 
-  const usual = usualWidth(rows);
-  const headings = header?.cells.map(oneLine) ?? Array<string>(usual).fill('');
+  const usual = median(rows.map(({ cells }) => cells.length));
+  const headings = head?.headings ?? Array<string>(usual).fill('');
   // A separator typed inside a value pushes every later cell into the wrong column.
   const spills = ({ cells }: SheetRow) =>
     cells.length > Math.max(headings.length, usual) || cells.slice(headings.length).some(Boolean);
+  const used = new Set([header, ...rows]);
   return {
     headings,
     rows: rows.map((row) => ({ ...row, spills: spills(row) })),
-    skippedLines: [
-      ...sheet.slice(0, start).filter((row) => row !== header && isWide(row)),
-      ...skipped,
-    ].map(({ line }) => line),
+    bands,
+    skippedLines: sheet.filter((row) => !used.has(row)).map(({ line }) => line),
   };
 };

@@ -1,7 +1,21 @@
-import { addDays, DAY, instantAt, msBetween, type DateOrder, type Day } from '@outgate/domain';
+import {
+  addDays,
+  DAY,
+  instantAt,
+  msBetween,
+  weekdayOf,
+  type DateOrder,
+  type Day,
+} from '@outgate/domain';
 
 /** A date as each order reads it; undefined where that order gives no such day. */
-export type WrittenDate = Record<DateOrder, Day | undefined> & { text: string };
+export type WrittenDate = Record<DateOrder, Day | undefined> & {
+  text: string;
+  /** What a program puts before a time that has no date. */
+  isZero?: boolean;
+  /** The day that "mar 12" is if it means martes, not March. */
+  tuesday?: Day;
+};
 
 const MONTHS = [
   'january enero janeiro',
@@ -17,6 +31,20 @@ const MONTHS = [
   'november noviembre novembro',
   'december diciembre dezembro',
 ].map((names) => names.split(' ').flatMap((name) => [name, name.slice(0, 4), name.slice(0, 3)]));
+
+const WEEKDAYS = [
+  'monday lunes segunda',
+  'tuesday tues martes terca',
+  'wednesday miercoles quarta',
+  'thursday thur thurs jueves quinta',
+  'friday viernes sexta',
+  'saturday sabado',
+  'sunday domingo',
+].map((names) => names.split(' ').flatMap((name) => [name, name.slice(0, 3)]));
+
+const WEEKDAY = new RegExp(
+  String.raw`\b(?<name>${WEEKDAYS.flat().join('|')})\b(?:-feira)?(?:[ .,]+(?<number>\d{1,2})(?![\d:]))?`,
+);
 
 const MONTH = String.raw`(?<![a-z])(?:${MONTHS.flat().join('|')})(?![a-z])`;
 const ORDINAL = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|o)?`;
@@ -35,7 +63,7 @@ const SPELLINGS = [
 /** Spreadsheets count days from here, and give this date to a time that has none. */
 export const SPREADSHEET_EPOCH = '1899-12-30';
 
-const daysApart = (a: Day, b: Day) => Math.abs(msBetween(a, b)) / DAY;
+export const daysApart = (a: Day, b: Day) => Math.abs(msBetween(a, b)) / DAY;
 
 /** A short year or a serial number that lands further off than this meant something else. */
 const isNear = (day: Day, today: Day) => daysApart(day, today) < 3 * 366;
@@ -46,9 +74,11 @@ const realDay = (year: number, month: number, day: number) => {
   return exists ? instantAt(moment.getTime()).slice(0, 10) : undefined;
 };
 
+const monthNumber = (month = '') =>
+  Number(month) || MONTHS.findIndex((names) => names.includes(month)) + 1;
+
 const dayOf = ({ year = '', month = '', day = '' }, today: Day) => {
-  const monthNumber = Number(month) || MONTHS.findIndex((names) => names.includes(month)) + 1;
-  const inYear = (number: number) => realDay(number, monthNumber, Number(day));
+  const inYear = (number: number) => realDay(number, monthNumber(month), Number(day));
   if (year.length === 4) return inYear(Number(year));
 
   const thisYear = Number(today.slice(0, 4));
@@ -58,15 +88,65 @@ const dayOf = ({ year = '', month = '', day = '' }, today: Day) => {
     .find((candidate) => isNear(candidate, today));
 };
 
-/** The date in a text that is in lower case. With no year, it is the nearest such day. */
-export const findDate = (within: string, today: Day): WrittenDate | undefined => {
-  const match = SPELLINGS.find((spelling) => spelling.test(within))?.exec(within);
+/** The weekday in a text that is in lower case, and the day of the month if that follows it. */
+export const findWeekday = (within: string) => {
+  const match = WEEKDAY.exec(within);
   if (!match?.groups) return undefined;
-  const { year, month, day, first, second } = match.groups;
+  const { name = '', number } = match.groups;
   return {
     text: match[0],
-    day_first: dayOf({ year, month: month ?? second, day: day ?? first }, today),
+    weekday: WEEKDAYS.findIndex((names) => names.includes(name)),
+    number: Number(number),
+  };
+};
+
+/** How far from its list a day that is written without its month can lie. */
+const PLANNING_DAYS = 42;
+
+/** The first day, on or after `from`, that is this weekday and has its number if it has one. */
+export const nextDayLike = (
+  { weekday, number }: { weekday: number; number: number },
+  from: Day,
+) => {
+  for (let ahead = (weekday - weekdayOf(from) + 7) % 7; ahead < PLANNING_DAYS; ahead += 7) {
+    const day = addDays(from, ahead);
+    if (!number || Number(day.slice(8)) === number) return day;
+  }
+  return undefined;
+};
+
+/** The Tuesday that "mar 12" names, unless the 12th of March comes no later. */
+const tuesdayIn = (text: string, inMarch: Day | undefined, today: Day) => {
+  const written = /^mar[ .,]+\d+$/.test(text) && findWeekday(text);
+  if (!written) return undefined;
+  const lastWeek = addDays(today, -7);
+  const tuesday = nextDayLike(written, lastWeek);
+  return tuesday && inMarch && inMarch >= lastWeek && inMarch <= tuesday ? undefined : tuesday;
+};
+
+/** Programs count days from the turn of one of these years. */
+const ZERO_YEAR = /^(0001|1601|1753|(18)?99|(00|19|20)?00|(19)?(04|70))$/;
+
+const isTurnOfYear = (a: number, b: number) =>
+  Math.max(a, b) <= 1 || (Math.min(a, b) === 12 && Math.max(a, b) >= 30);
+
+/** The date in a text that is in lower case. With no year, it is the nearest such day. */
+export const findDate = (within: string, today: Day): WrittenDate | undefined => {
+  // Before a whole date, "mar" can only be its weekday.
+  const afterTuesday = /^mar[.,]* /.test(within) && findDate(within.slice(4), today);
+  if (afterTuesday) return afterTuesday;
+
+  const match = SPELLINGS.find((spelling) => spelling.test(within))?.exec(within);
+  if (!match?.groups) return undefined;
+  const { year = '', month, day, first, second } = match.groups;
+  const day_first = dayOf({ year, month: month ?? second, day: day ?? first }, today);
+  return {
+    text: match[0],
+    day_first,
     month_first: dayOf({ year, month: month ?? first, day: day ?? second }, today),
+    isZero:
+      ZERO_YEAR.test(year) && isTurnOfYear(Number(day ?? first), monthNumber(month ?? second)),
+    tuesday: tuesdayIn(match[0], day_first, today),
   };
 };
 

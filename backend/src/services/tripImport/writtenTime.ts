@@ -9,10 +9,15 @@ export interface WrittenTime {
   minutes?: number;
   /** Minutes ahead of UTC, when the cell names a zone of its own. */
   offset?: number;
+  /** The offset could as well be the end of a window, as in 08:00:00-10:00. */
+  mayBeWindow?: boolean;
+  /** The date that a program put before a bare time, unless it is a spreadsheet's usual one. */
+  zeroDate?: string;
 }
 
 const MINUTES_A_DAY = 24 * 60;
-const LONGEST_TIME = 80;
+const LONGEST_WINDOW = 8 * 60;
+export const LONGEST_TIME = 80;
 
 const SERIAL = /^(?:(?<days>\d{5})|0(?=[.,]))(?:[.,](?<fraction>\d+))?$/;
 const WEEKDAY =
@@ -30,20 +35,30 @@ export const offsetOf = (zone: string) => {
   return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 };
 
-const readClock = (text: string): WrittenTime | undefined => {
+const readClock = (written: string): WrittenTime | undefined => {
+  const text = written.replace(/^(t?\d\d)(\d\d)(\d\d)(?!\d)/, '$1:$2:$3');
   const { iso, hour, minute, seconds, half, unit, zone } = CLOCK.exec(text)?.groups ?? {};
   if (!(minute ?? half ?? unit)) return undefined;
 
-  const written = Number(hour);
-  if (half && written > (half === 'a' ? 12 : 23)) return undefined;
-  const hours = half ? (written % 12) + (half === 'p' ? 12 : 0) : written;
+  const onDial = Number(hour);
+  if (half && onDial > (half === 'a' ? 12 : 23)) return undefined;
+  const hours = half ? (onDial % 12) + (half === 'p' ? 12 : 0) : onDial;
   const minutes = hours * 60 + Number(minute ?? 0);
   if (minutes > MINUTES_A_DAY) return undefined;
   if (!zone) return { minutes };
 
-  // From a person, "08:00-10:00" is a window. Programs, which write offsets, add a T or seconds.
-  const offset = zone.startsWith('-') && !iso && !seconds ? undefined : offsetOf(zone);
-  return offset === undefined ? undefined : { minutes, offset };
+  const offset = offsetOf(zone);
+  if (offset === undefined) return undefined;
+  if (/^[a-z]/.test(zone)) return { minutes, offset };
+  // From a person, "01:30 +1" is the next day and "08:00-10:00" a window. Programs give an offset's
+  // hours two digits, and add a T or seconds.
+  if (!/^[+-]\d\d/.test(zone) || !(iso ?? seconds ?? /^\+\d\d:?\d\d$/.test(zone))) return undefined;
+  const windowLength = (MINUTES_A_DAY - offset - minutes) % MINUTES_A_DAY;
+  return {
+    minutes,
+    offset,
+    mayBeWindow: !iso && zone.startsWith('-') && windowLength <= LONGEST_WINDOW,
+  };
 };
 
 const readSerial = ({ days = '', fraction = '' }, today: Day): WrittenTime | undefined => {
@@ -69,6 +84,7 @@ export const readWrittenTime = (cell: string, today: Day): WrittenTime | undefin
   if (!clockText) return date && { date };
 
   const clock = readClock(clockText);
-  const isBareTime = [date?.day_first, date?.month_first].includes(SPREADSHEET_EPOCH);
-  return clock && (isBareTime ? clock : { date, ...clock });
+  if (!clock || !date?.isZero) return clock && { date, ...clock };
+  const isUsual = [date.day_first, date.month_first].includes(SPREADSHEET_EPOCH);
+  return isUsual ? clock : { ...clock, zeroDate: date.text };
 };

@@ -10,24 +10,32 @@ const ORDER_NAMES: Record<DateOrder, string> = {
   month_first: 'Month first',
 };
 
-export const dateOrderChoices = (doubt: DateDoubt) =>
-  DATE_ORDERS.map((value) => ({ value, label: `${ORDER_NAMES[value]}: ${doubt[value]}` }));
+export const dateOrderChoices = (doubt: DateDoubt | null) =>
+  DATE_ORDERS.map((value) => ({
+    value,
+    label: doubt ? `${ORDER_NAMES[value]}: ${doubt[value]}` : ORDER_NAMES[value],
+  }));
 
 interface DateOrderQuestionProps {
   doubt: DateDoubt;
+  /** The remembered answer, which this list contradicts. */
+  usual: DateOrder | undefined;
   busy: boolean;
   onAnswer: (order: DateOrder) => void;
 }
 
 /** Asks which way a list's dates run. Neither answer is offered as the likelier. */
-export const DateOrderQuestion = ({ doubt, busy, onAnswer }: DateOrderQuestionProps) => {
+export const DateOrderQuestion = ({ doubt, usual, busy, onAnswer }: DateOrderQuestionProps) => {
   const styles = useStyles();
   const { center } = useYard();
+  const why = usual
+    ? `and most of its dates cannot be read ${ORDER_NAMES[usual].toLowerCase()}, as earlier lists were`
+    : 'and its other dates do not settle it';
   return (
     <Blank
       icon="calendar-outline"
-      title={`${doubt.day_first} or ${doubt.month_first}?`}
-      message={`The list says ${doubt.written}, and its other dates do not settle it. Your answer is remembered for ${center.name}.`}
+      title={usual ? 'Day or month first?' : `${doubt.day_first} or ${doubt.month_first}?`}
+      message={`The list says ${doubt.written}, ${why}. Your answer is remembered for ${center.name}.`}
     >
       <View style={styles.answers}>
         {dateOrderChoices(doubt).map(({ value, label }) => (

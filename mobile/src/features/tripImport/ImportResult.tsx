@@ -1,4 +1,4 @@
-import { countOf, localDay, type ImportReading } from '@outgate/domain';
+import { countOf, localDay, type ImportReading, type ImportRow } from '@outgate/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Blank } from '../../components/Blank';
@@ -8,7 +8,7 @@ import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 import { DayPassesDialog } from '../papers/DayPassesDialog';
 import { useYard } from '../yard/useYard';
-import { rowsWith } from './outcomes';
+import { plannedTimesOf, rowsOfKind, rowsWith } from './outcomes';
 import { ReadRows } from './ReadRows';
 
 interface ImportResultProps {
@@ -16,26 +16,35 @@ interface ImportResultProps {
   onImportAnother: () => void;
 }
 
+const resultWords = (rows: ImportRow[]) => {
+  const [made, updated] = [rowsWith('new', rows).length, rowsWith('updated', rows).length];
+  const cancelled = rowsOfKind('cancelled', rows).length;
+  const unchanged = rowsWith('exists', rows).length - cancelled;
+  const title = [
+    (made > 0 || updated === 0) && `${countOf(made, 'trip')} imported`,
+    updated > 0 && `${countOf(updated, 'trip')} updated`,
+  ];
+  const message = [
+    made > 0 && 'New trips are on Board, under Assigned.',
+    updated > 0 && 'Each update is on its trip’s timeline.',
+    unchanged > 0 && `Already here, and unchanged: ${countOf(unchanged, 'trip')}.`,
+    cancelled > 0 && `Still cancelled: ${countOf(cancelled, 'trip')}.`,
+  ];
+  return { title: title.filter(Boolean).join(', '), message: message.filter(Boolean).join(' ') };
+};
+
 /** What an import stored, the passes that come next, and the rows that it left out. */
 export const ImportResult = ({ reading: { rows }, onImportAnother }: ImportResultProps) => {
   const styles = useStyles();
   const { timezone } = useYard().center;
   const [printing, setPrinting] = useState(false);
-  const existing = rowsWith('exists', rows).length;
   const leftOut = rowsWith('invalid', rows);
-  const [earliest] = rows
-    .flatMap((row) => (row.outcome === 'new' ? row.trip.planned_load_at : []))
-    .sort();
+  const [earliest] = [...plannedTimesOf('new', rows), ...plannedTimesOf('updated', rows)];
 
   return (
     <ReadRows rows={leftOut}>
       <View style={styles.parts}>
-        <Blank
-          icon="checkmark-circle-outline"
-          tone="good"
-          title={`${countOf(rowsWith('new', rows).length, 'trip')} imported`}
-          message={`New trips are on Board, under Assigned.${existing > 0 ? ` Already here, and unchanged: ${countOf(existing, 'trip')}.` : ''}`}
-        >
+        <Blank icon="checkmark-circle-outline" tone="good" {...resultWords(rows)}>
           <View style={styles.next}>
             <Button
               label="Print gate passes"

@@ -1,84 +1,52 @@
-import {
-  missingColumnProblem,
-  type ImportAnswers,
-  type ImportOutcome,
-  type ImportReading,
-} from '@outgate/domain';
+import { missingColumnProblem, type ImportReading, type ImportRow } from '@outgate/domain';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { ChipRow } from '../../components/ChipRow';
-import { DateInput } from '../../components/form/DateInput';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
-import { ColumnCards } from './ColumnCards';
-import { dateOrderChoices } from './DateOrderQuestion';
-import { OutcomeCounts } from './OutcomeCounts';
-import { OUTCOME_LOOKS, OUTCOMES, rowsWith } from './outcomes';
+import { ROW_KINDS, rowsByKind, type RowKind } from './outcomes';
+import { PlanOverview } from './PlanOverview';
+import { ReadingChoices } from './ReadingChoices';
 import { ReadRows } from './ReadRows';
+import { StoredTripChoices } from './StoredTripChoices';
+import type { Answering } from './useTripImport';
 
-interface ListPreviewProps {
+interface ListPreviewProps extends Answering {
   reading: ImportReading;
-  answers: ImportAnswers;
   busy: boolean;
-  onAnswer: (answer: ImportAnswers) => void;
 }
 
-const NO_DAY = 'The list gives times but no dates. Choose its loading day.';
+const NO_DAY =
+  'The list gives times but no dates. Choose its loading day, or its first if it names weekdays.';
 
-/** How a list's columns, dates and rows were read, with the means to put each right. */
-export const ListPreview = ({ reading, answers, busy, onAnswer }: ListPreviewProps) => {
+const asksQuestion = (row: ImportRow) =>
+  Number(row.outcome !== 'invalid' && Boolean(row.resembles));
+
+/** What a list will do and how each of its rows was read, with every choice that is the person's. */
+export const ListPreview = ({ reading, busy, ...answering }: ListPreviewProps) => {
   const styles = useStyles();
   const wide = useWideScreen();
-  const { columns, rows, skipped_lines, date_doubt, undated } = reading;
-  const [day, setDay] = useState(answers.day ?? null);
-  const [wanted, setWanted] = useState<ImportOutcome | null>(null);
+  const { answers } = answering;
+  const { columns, skipped_lines, undated } = reading;
+  const [wanted, setWanted] = useState<RowKind | null>(null);
+  const rows = [...reading.rows].sort(
+    (a, b) => asksQuestion(b) - asksQuestion(a) || a.line - b.line,
+  );
 
   const missing = missingColumnProblem(columns);
   // Until it is answered every row would give this same reason, so the rows wait.
   const question = missing
     ? `${missing}. Choose the column that holds it, or add one to the list.`
     : undated && !answers.day && NO_DAY;
-  const filters = OUTCOMES.map((value) => ({
-    value,
-    label: OUTCOME_LOOKS[value].label,
-    rows: rowsWith(value, rows),
-  })).filter((filter) => filter.rows.length > 0);
+  const filters = rowsByKind(rows, answers)
+    .filter((group) => group.rows.length > 0)
+    .map((group) => ({ value: group.kind, label: ROW_KINDS[group.kind].label, rows: group.rows }));
   const filter = filters.find(({ value }) => value === wanted);
 
-  const choices = (
-    <>
-      {undated && (
-        <DateInput
-          label="Loading day"
-          required
-          value={day}
-          onChange={(chosen) => {
-            setDay(chosen);
-            onAnswer({ day: chosen ?? undefined });
-          }}
-        />
-      )}
-      {date_doubt && (
-        <Section title={`${date_doubt.written} is read as`}>
-          <ChipRow
-            label="Date order"
-            options={dateOrderChoices(date_doubt)}
-            value={answers.date_order}
-            onChange={(date_order) => onAnswer({ date_order })}
-          />
-        </Section>
-      )}
-      <ColumnCards
-        columns={columns}
-        sideways={!wide && !missing}
-        busy={busy}
-        onRemap={(fields) => onAnswer({ columns: fields })}
-      />
-    </>
-  );
+  const choices = <ReadingChoices reading={reading} busy={busy} {...answering} />;
 
   return (
     <View style={[styles.fill, wide && styles.panes]}>
@@ -91,12 +59,15 @@ export const ListPreview = ({ reading, answers, busy, onAnswer }: ListPreviewPro
         </ScrollView>
       )}
       <View style={styles.fill}>
-        <ReadRows rows={question ? [] : (filter?.rows ?? rows)}>
+        <ReadRows rows={question ? [] : (filter?.rows ?? rows)} answering={answering}>
           <View style={styles.parts}>
             {question ? (
               <Banner tone={missing ? 'bad' : 'note'} message={question} />
             ) : (
-              <OutcomeCounts rows={rows} />
+              <>
+                <PlanOverview rows={reading.rows} answers={answers} />
+                <StoredTripChoices rows={rows} {...answering} />
+              </>
             )}
             {!wide && choices}
             {!question && (
@@ -110,9 +81,9 @@ export const ListPreview = ({ reading, answers, busy, onAnswer }: ListPreviewPro
                   />
                 )}
                 {skipped_lines.length > 0 && (
-                  <Txt variant="small" tone="second" numberOfLines={2}>
-                    Titles and totals left out:{' '}
-                    {skipped_lines.map((line) => `line ${line}`).join(', ')}
+                  <Txt variant="small" tone="second">
+                    Titles and totals left out: {skipped_lines.length === 1 ? 'line' : 'lines'}{' '}
+                    {skipped_lines.join(', ')}
                   </Txt>
                 )}
               </Section>

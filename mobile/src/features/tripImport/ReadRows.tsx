@@ -1,5 +1,5 @@
-import { dayAndClockText, FIELD_NAMES, fieldValueText, type ImportRow } from '@outgate/domain';
-import { memo, type ReactElement } from 'react';
+import { dayAndClockText, type ImportRow } from '@outgate/domain';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
@@ -7,25 +7,29 @@ import { Pill } from '../../components/Pill';
 import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 import { useYard } from '../yard/useYard';
-import { OUTCOME_LOOKS } from './outcomes';
+import { kindOf, ROW_KINDS, type TripRow } from './outcomes';
+import { RowChoices } from './RowChoices';
+import type { Answering } from './useTripImport';
 
 interface ReadRowsProps {
   rows: ImportRow[];
+  /** Left out once the list is imported, when nothing is left to decide. */
+  answering?: Answering;
   /** What scrolls with the rows, above them. */
   children: ReactElement;
 }
 
 /** A list's rows as they were read: each one's trip, or why it is none. */
-export const ReadRows = ({ rows, children }: ReadRowsProps) => (
+export const ReadRows = ({ rows, answering, children }: ReadRowsProps) => (
   <CardList
     data={rows}
     keyExtractor={({ line }) => String(line)}
-    renderItem={({ item }) => <ReadRow row={item} />}
+    renderItem={({ item }) => <ReadRow row={item} answering={answering} />}
     ListHeaderComponent={children}
   />
 );
 
-const ReadRow = memo(function ReadRow({ row }: { row: ImportRow }) {
+const ReadRow = ({ row, answering }: { row: ImportRow; answering: Answering | undefined }) => {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -40,7 +44,7 @@ const ReadRow = memo(function ReadRow({ row }: { row: ImportRow }) {
             </Txt>
           )}
         </View>
-        <Pill {...OUTCOME_LOOKS[row.outcome]} />
+        <Pill {...ROW_KINDS[kindOf(row, answering?.answers)]} />
       </View>
       {row.outcome === 'invalid' ? (
         <>
@@ -52,16 +56,18 @@ const ReadRow = memo(function ReadRow({ row }: { row: ImportRow }) {
           </Txt>
         </>
       ) : (
-        <TripLines row={row} />
+        <>
+          <TripLines trip={row.trip} />
+          {answering && <RowChoices row={row} {...answering} />}
+        </>
       )}
     </Card>
   );
-});
+};
 
-const TripLines = ({ row }: { row: Exclude<ImportRow, { outcome: 'invalid' }> }) => {
+const TripLines = ({ trip }: Pick<TripRow, 'trip'>) => {
   const styles = useStyles();
   const { timezone } = useYard().center;
-  const { trip } = row;
   const unit = [trip.unit_plate, trip.trailer_no && `Trailer ${trip.trailer_no}`, trip.driver_name];
   return (
     <>
@@ -81,13 +87,6 @@ const TripLines = ({ row }: { row: Exclude<ImportRow, { outcome: 'invalid' }> })
           {trip.notes}
         </Txt>
       ) : null}
-      {row.outcome === 'exists' &&
-        row.differences.map(({ field, from, to }) => (
-          <Txt key={field} variant="small" tone="note" numberOfLines={4}>
-            {FIELD_NAMES[field]} stays {fieldValueText(field, from, timezone)}; the list says{' '}
-            {fieldValueText(field, to, timezone)}
-          </Txt>
-        ))}
     </>
   );
 };

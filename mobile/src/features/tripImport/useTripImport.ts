@@ -5,6 +5,7 @@ import {
   type ImportReading,
 } from '@outgate/domain';
 import { useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { Upload } from '../../api/Api';
 import { useOnlineAction } from '../yard/useOnlineAction';
@@ -19,6 +20,12 @@ export interface TripList {
 
 interface Draft extends TripList {
   answers: ImportAnswers;
+}
+
+/** The answers so far, and the way to give another. */
+export interface Answering {
+  answers: ImportAnswers;
+  onAnswer: (answer: ImportAnswers) => void;
 }
 
 type ImportStep =
@@ -38,6 +45,9 @@ export const useTripImport = () => {
   const advance = (work: () => Promise<ImportStep>) =>
     action.mutate(work, { onSuccess: (next) => setStep(next) });
 
+  const answersTo = (draft: Draft) =>
+    action.isPending && lastSent.import_id === draft.answers.import_id ? lastSent : draft.answers;
+
   const send = ({ file, answers }: Draft, commit: boolean) =>
     api.importTrips({ centerId: center.id, file, answers, commit });
 
@@ -53,6 +63,7 @@ export const useTripImport = () => {
 
   return {
     step,
+    answersTo,
     busy: action.isPending,
     problem: action.error?.message,
 
@@ -62,13 +73,16 @@ export const useTripImport = () => {
         const list = await choice;
         if (!list) return { at: 'source' };
         const { date_order, columns, layout } = await recallHabits(center.id);
-        const first = await preview({ ...list, answers: { date_order } });
+        // With an id, a retry after a lost reply is told what the first try stored.
+        const answers = { date_order, import_id: randomUUID() };
+        const first = await preview({ ...list, answers });
         const wasRemapped = first.at === 'preview' && layoutOf(first.reading) === layout;
-        return wasRemapped ? preview({ ...list, answers: { date_order, columns } }) : first;
+        return wasRemapped ? preview({ ...list, answers: { ...answers, columns } }) : first;
       }),
 
     answer: (draft: Draft, answer: ImportAnswers) => {
-      const answers = { ...draft.answers, ...(action.isPending && lastSent), ...answer };
+      const answers = { ...answersTo(draft), ...answer };
+      if (answer.date_order) answers.date_order_confirmed = true;
       setLastSent(answers);
       advance(async () => {
         if (answer.date_order) await keepHabits(center.id, { date_order: answer.date_order });

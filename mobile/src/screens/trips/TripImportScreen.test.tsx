@@ -33,6 +33,9 @@ const READING = {
     {
       line: 3,
       outcome: 'exists',
+      status: 'assigned',
+      updatable: ['driver_name'],
+      edited: [],
       trip: { ...TRIP, code: 'GDL-0711', planned_load_at: '2027-02-06T13:00:00.000Z' },
       differences: [{ field: 'driver_name', from: 'Leo Paz', to: 'Inés Ibáñez' }],
     },
@@ -44,7 +47,9 @@ const READING = {
     },
   ],
   skipped_lines: [5],
+  date_order: null,
   date_doubt: null,
+  has_blanks: false,
   undated: false,
 };
 
@@ -95,7 +100,7 @@ it('previews pasted rows, and stores them only when told to', async () => {
 it('asks which way dates run once, and lets the answer be changed', async () => {
   const lastRequest = await openImport(({ answers }) => {
     if (!answers.date_order) throw askDateOrder(2, DOUBT);
-    return { ...READING, date_doubt: DOUBT };
+    return { ...READING, date_order: answers.date_order, date_doubt: DOUBT };
   });
   await previewPasted();
   await screen.findByText('5 February or May 2?');
@@ -108,7 +113,40 @@ it('asks which way dates run once, and lets the answer be changed', async () => 
 
   await pick('Day first: 5 February');
   await screen.findByRole('radio', { name: 'Day first: 5 February', checked: true });
-  expect(lastRequest().answers).toEqual({ date_order: 'day_first' });
+  expect(lastRequest().answers).toMatchObject({
+    date_order: 'day_first',
+    date_order_confirmed: true,
+  });
+});
+
+it('offers the date order that the list settled, and the filling of its blanks', async () => {
+  const lastRequest = await openImport(() => ({
+    ...READING,
+    date_order: 'month_first',
+    has_blanks: true,
+  }));
+  await previewPasted();
+  expect(await screen.findByRole('radio', { name: 'Month first' })).toBeChecked();
+
+  await act(async () =>
+    fireEvent.press(screen.getByRole('switch', { name: 'Fill blanks from above' })),
+  );
+  expect(lastRequest().answers.fill_down).toBe(true);
+});
+
+it('imports nothing until rows that resemble trips are answered, which can be done at once', async () => {
+  const rows = [2, 3].map((line) => ({
+    ...READING.rows[0],
+    line,
+    resembles: { code: `GDL-100${line}`, differences: [] },
+  }));
+  const lastRequest = await openImport(() => ({ ...READING, rows }));
+  await previewPasted();
+  expect(await screen.findByRole('button', { name: 'Answer 2 questions first' })).toBeDisabled();
+
+  await press('All new');
+  await press('Import 2 trips');
+  expect(lastRequest()).toMatchObject({ commit: true, answers: { same_as: { 2: null, 3: null } } });
 });
 
 it('moves a field to another column, and does so again for the next list like it', async () => {

@@ -1,5 +1,5 @@
 import { countOf } from '@outgate/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { FormProblem } from '../../components/form/FormProblem';
 import { Screen } from '../../components/Screen';
@@ -7,8 +7,10 @@ import { DateOrderQuestion } from '../../features/tripImport/DateOrderQuestion';
 import { ImportResult } from '../../features/tripImport/ImportResult';
 import { ListPreview } from '../../features/tripImport/ListPreview';
 import { ListSource } from '../../features/tripImport/ListSource';
-import { rowsWith } from '../../features/tripImport/outcomes';
+import { rowsOfKind } from '../../features/tripImport/outcomes';
+import { commitLabel } from '../../features/tripImport/planText';
 import { useTripImport } from '../../features/tripImport/useTripImport';
+import { useDraftState } from '../../hooks/useDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { pickFile, textAsUpload } from '../../services/filePicker';
@@ -17,8 +19,8 @@ const pastedList = async (text: string) => ({ name: 'Pasted rows', file: textAsU
 
 /** From pasted rows or a file, through a preview, to the day's trips. */
 export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
-  const { step, busy, problem, open, answer, commit, restart } = useTripImport();
-  const [pasted, setPasted] = useState('');
+  const { step, answersTo, busy, problem, open, answer, commit, restart } = useTripImport();
+  const [pasted, setPasted] = useDraftState('pasted', '');
   const guard = useLeaveGuard(pasted.trim() !== '' && step.at !== 'result');
 
   const title = 'Import trips';
@@ -60,6 +62,7 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
       <Screen title={title} subtitle={draft.name} onBack={restart} footer={footerWith(button)}>
         <DateOrderQuestion
           doubt={step.doubt}
+          usual={draft.answers.date_order}
           busy={busy}
           onAnswer={(date_order) => answer(draft, { date_order })}
         />
@@ -68,10 +71,18 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
   }
 
   if (step.at === 'preview') {
-    const count = rowsWith('new', step.reading.rows).length;
-    const label = count > 0 ? `Import ${countOf(count, 'trip')}` : 'Import';
+    const { rows } = step.reading;
+    const questions = rowsOfKind('unsure', rows, draft.answers).length;
+    const label = commitLabel(rows);
     const button = (
-      <Button label={label} busy={busy} disabled={count === 0} onPress={() => commit(draft)} />
+      <Button
+        label={
+          questions > 0 ? `Answer ${countOf(questions, 'question')} first` : (label ?? 'Import')
+        }
+        busy={busy}
+        disabled={questions > 0 || !label}
+        onPress={() => commit(draft)}
+      />
     );
     return (
       <Screen
@@ -84,7 +95,7 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
       >
         <ListPreview
           reading={step.reading}
-          answers={draft.answers}
+          answers={answersTo(draft)}
           busy={busy}
           onAnswer={(given) => answer(draft, given)}
         />

@@ -1,0 +1,61 @@
+import { missingColumnProblem, type ImportReading } from '@outgate/domain';
+import { useState } from 'react';
+import { ChipRow } from '../../components/ChipRow';
+import { DateInput } from '../../components/form/DateInput';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useWideScreen } from '../../hooks/useWideScreen';
+import { ColumnCards } from './ColumnCards';
+import { dateOrderChoices } from './DateOrderQuestion';
+import type { Answering } from './useTripImport';
+
+interface ReadingChoicesProps extends Answering {
+  reading: ImportReading;
+  busy: boolean;
+}
+
+/** How a list's dates, blanks and columns were read, with the means to put each right. */
+export const ReadingChoices = ({ reading, answers, busy, onAnswer }: ReadingChoicesProps) => {
+  const wide = useWideScreen();
+  const { columns, date_order, date_doubt, undated, has_blanks } = reading;
+  const [day, setDay] = useState(answers.day ?? null);
+  return (
+    <>
+      {undated && (
+        <DateInput
+          label="Loading day"
+          required
+          value={day}
+          onChange={(chosen) => {
+            setDay(chosen);
+            onAnswer({ day: chosen ?? undefined });
+          }}
+        />
+      )}
+      {date_order && (
+        <Section title={date_doubt ? `${date_doubt.written} is read as` : 'Dates are read as'}>
+          <ChipRow
+            label="Date order"
+            options={dateOrderChoices(date_doubt)}
+            value={date_order}
+            onChange={(chosen) => onAnswer({ date_order: chosen })}
+          />
+        </Section>
+      )}
+      {has_blanks && (
+        <SwitchRow
+          label="Fill blanks from above"
+          hint="For merged cells: a blank destination, carrier, date or time takes the one above."
+          value={answers.fill_down ?? false}
+          onValueChange={(fill_down) => onAnswer({ fill_down })}
+        />
+      )}
+      <ColumnCards
+        columns={columns}
+        sideways={!wide && !missingColumnProblem(columns)}
+        busy={busy}
+        onRemap={(fields) => onAnswer({ columns: fields })}
+      />
+    </>
+  );
+};
