@@ -21,7 +21,7 @@ test('a changed list updates the plan, though its reply is lost, and makes nothi
     await button('Preview').click();
   };
   const { yard } = staff.supervisor;
-  const plan = async () => (await yard.board(center.id)).trips;
+  const plan = () => yard.board(center.id);
 
   await preview(
     'RUTA-1,Tala,JAL-100,Inés,05:00',
