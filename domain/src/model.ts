@@ -57,6 +57,8 @@ export interface Threshold {
   status: OpenStatus;
   /** Null when deactivated: the status is never late. */
   max_minutes: number | null;
+  /** While it is deactivated, the minutes that it had before. */
+  last_minutes: number | null;
 }
 
 /** What supervisors set up for a center. */

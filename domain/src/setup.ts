@@ -1,5 +1,5 @@
 import { STARTER_EVENT_TYPES, isServerWritten } from './eventTypes.ts';
-import type { Dock, EventType, Instant, YardSetup } from './model.ts';
+import type { Dock, EventType, Instant, Threshold, YardSetup } from './model.ts';
 import { invalidInput, Refusal } from './refusal.ts';
 import { DEFAULT_THRESHOLDS } from './stages.ts';
 import { OPEN_STATUSES } from './statuses.ts';
@@ -122,6 +122,13 @@ export const customEventType = (
   };
 };
 
+/** A threshold that is turned off keeps the minutes that it had. */
+export const editedThreshold = (before: Threshold, max_minutes: number | null): Threshold => ({
+  ...before,
+  max_minutes,
+  last_minutes: max_minutes === null ? (before.max_minutes ?? before.last_minutes) : null,
+});
+
 /** What every new center gets. */
 export const starterSetup = (center_id: string, newId: () => string): Omit<YardSetup, 'docks'> => ({
   event_types: STARTER_EVENT_TYPES.map((type) => ({
@@ -136,5 +143,6 @@ export const starterSetup = (center_id: string, newId: () => string): Omit<YardS
     center_id,
     status,
     max_minutes: DEFAULT_THRESHOLDS[status],
+    last_minutes: null,
   })),
 });

@@ -40,7 +40,9 @@ contract('admin', {
 
   async 'thresholds and free time reach everyone'({ supervisor, agent, center }) {
     const threshold = { center_id: center.id, status: 'arrived', max_minutes: null };
-    expect(await supervisor.setThreshold(threshold)).toEqual(threshold);
+    await supervisor.setThreshold({ ...threshold, max_minutes: 45 });
+    await supervisor.setThreshold(threshold);
+    expect(await supervisor.setThreshold(threshold)).toEqual({ ...threshold, last_minutes: 45 });
     expect(each(await agent.thresholds(center.id), 'max_minutes')).toEqual([120, null, 90, 60, 30]);
 
     await supervisor.editCenter(center.id, { free_minutes: 45 });

@@ -39,6 +39,8 @@ test.each(formats)(
       reply.carriers &&= { total: 1, items: [{ carrier: 'Fletes del Norte', ...reply.departed }] };
     }
     expect(await repliesTo(supervisor, Object.keys(saved.replies))).toMatchObject(saved.replies);
+    const { items } = await accepted(supervisor.get('/thresholds', { center: saved.center_id }));
+    expect(items.at(-1)).toMatchObject({ max_minutes: null, last_minutes: 30 });
 
     const billed = await accepted(supervisor.post(`/trips/${saved.loadedTrip}/billing`, FIGURES));
     const created = await accepted(

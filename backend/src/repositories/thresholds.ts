@@ -13,6 +13,7 @@ export const listThresholds = async (db: Db, centerId: string) => {
 export const saveThresholds = (db: Db, thresholds: Threshold[]) =>
   db.query(
     `INSERT INTO thresholds SELECT * FROM json_populate_recordset(null::thresholds, $1)
-     ON CONFLICT (center_id, status) DO UPDATE SET max_minutes = excluded.max_minutes`,
+     ON CONFLICT (center_id, status) DO UPDATE
+       SET max_minutes = excluded.max_minutes, last_minutes = excluded.last_minutes`,
     [JSON.stringify(thresholds)],
   );

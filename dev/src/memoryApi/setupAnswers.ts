@@ -2,6 +2,7 @@ import {
   byCount,
   customEventType,
   editedEventType,
+  editedThreshold,
   isOpen,
   newDocks,
   Refusal,
@@ -98,12 +99,13 @@ export const setupAnswers = {
 
   setThreshold(asking, input) {
     const wanted = inputFor(asking, 'administer', thresholdSchema, input);
-    const { center_id, status } = wanted;
+    const { center_id, status, max_minutes } = wanted;
     const subject = { center_id, subject: 'threshold', subject_name: status } as const;
-    for (const stored of listed(asking, asking.records.thresholds, center_id)) {
-      if (stored.status === status) logChange(asking, subject, 'changed', amend(stored, wanted));
-    }
-    return wanted;
+    const current = listed(asking, asking.records.thresholds, center_id);
+    const found = current.find((each) => each.status === status);
+    const stored = requireVisible(asking.caller, found, 'Threshold');
+    logChange(asking, subject, 'changed', amend(stored, editedThreshold(stored, max_minutes)));
+    return stored;
   },
 
   editCenter(asking, center_id, input) {

@@ -61,4 +61,5 @@ export type DockRun = z.input<typeof dockRunSchema>;
 export type DockEdit = z.input<typeof dockEditSchema>;
 export type NewEventType = z.input<typeof newEventTypeSchema>;
 export type EventTypeEdit = z.input<typeof eventTypeEditSchema>;
+export type ThresholdEdit = z.input<typeof thresholdSchema>;
 export type CenterEdit = z.input<typeof centerEditSchema>;

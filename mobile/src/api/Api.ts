@@ -34,6 +34,7 @@ import type {
   PageQuery,
   ReportRange,
   SessionRequest,
+  ThresholdEdit,
   TripEdit,
   TripSearch,
   UserEdit,
@@ -97,7 +98,7 @@ export interface YardApi {
   addEventType: (type: NewEventType) => Promise<EventType>;
   editEventType: (typeId: string, edit: EventTypeEdit) => Promise<EventType>;
   thresholds: (centerId: string) => Promise<Threshold[]>;
-  setThreshold: (threshold: Threshold) => Promise<Threshold>;
+  setThreshold: (edit: ThresholdEdit) => Promise<Threshold>;
   editCenter: (centerId: string, edit: CenterEdit) => Promise<Center>;
   users: (centerId: string) => Promise<User[]>;
   addUser: (user: NewUser) => Promise<AddedPerson>;

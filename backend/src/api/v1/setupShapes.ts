@@ -52,7 +52,12 @@ export const eventTypeShape = z
   .meta({ id: 'EventType' }) satisfies z.ZodType<EventType>;
 
 export const thresholdShape = z
-  .object({ center_id: id, status: z.enum(OPEN_STATUSES), max_minutes: z.int().nullable() })
+  .object({
+    center_id: id,
+    status: z.enum(OPEN_STATUSES),
+    max_minutes: z.int().nullable(),
+    last_minutes: z.int().nullable(),
+  })
   .meta({ id: 'Threshold' }) satisfies z.ZodType<Threshold>;
 
 const snapshot = z.record(z.string(), z.unknown()).nullable();

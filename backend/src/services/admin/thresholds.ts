@@ -1,15 +1,18 @@
-import { limitFor, requireCenter, type Caller, type Threshold } from '@outgate/domain';
+import { editedThreshold, requireCenter, requireVisible, type Caller } from '@outgate/domain';
+import type { ThresholdEdit } from '@outgate/domain/schemas';
 import { listThresholds, saveThresholds } from '../../repositories/thresholds.ts';
 import { adminChange, changed, type AdminParts } from './adminChange.ts';
 
 export const readThresholds = ({ pool }: AdminParts, caller: Caller, centerId: string) =>
   listThresholds(pool, requireCenter(caller, centerId).id);
 
-export const setThreshold = (parts: AdminParts, caller: Caller, threshold: Threshold) =>
+export const setThreshold = (parts: AdminParts, caller: Caller, edit: ThresholdEdit) =>
   adminChange(parts, caller, async ({ db, log }) => {
-    const { center_id, status } = threshold;
+    const { center_id, status, max_minutes } = edit;
     const current = await listThresholds(db, requireCenter(caller, center_id).id);
-    const before = { ...threshold, max_minutes: limitFor(status, current) };
+    const found = current.find((each) => each.status === status);
+    const before = requireVisible(caller, found, 'Threshold');
+    const threshold = editedThreshold(before, max_minutes);
     await saveThresholds(db, [threshold]);
     log({ center_id, subject: 'threshold', subject_name: status, ...changed(before, threshold) });
     return threshold;

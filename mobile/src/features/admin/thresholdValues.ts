@@ -31,14 +31,15 @@ export const thresholdsFormSchema = z.object({
 export type ThresholdValues = z.input<typeof thresholdsFormSchema>;
 export type ThresholdSettings = z.output<typeof thresholdsFormSchema>;
 
-/** What the form starts with. A deactivated threshold offers its default when switched back on. */
+/** What the form starts with. A deactivated threshold offers its last minutes when turned on. */
 export const thresholdValues = (center: Center, thresholds: Threshold[]): ThresholdValues => ({
   limits: OPEN_STATUSES.map((open) => {
     const minutes = limitFor(open, thresholds);
+    const last = thresholds.find((threshold) => threshold.status === open)?.last_minutes;
     return {
       status: open,
       on: minutes !== null,
-      minutes: String(minutes ?? DEFAULT_THRESHOLDS[open]),
+      minutes: String(minutes ?? last ?? DEFAULT_THRESHOLDS[open]),
     };
   }),
   free_minutes: String(center.free_minutes),

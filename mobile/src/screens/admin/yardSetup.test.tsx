@@ -112,6 +112,20 @@ describe('thresholds', () => {
     expect((await session.yard.me()).centers[0].free_minutes).toBe(0);
   });
 
+  it('follow another supervisor while untouched, and get their minutes back when turned on', async () => {
+    const { center, session, open } = yardFor('supervisor');
+    const set = (max_minutes) =>
+      session.yard.setThreshold({ center_id: center.id, status: 'arrived', max_minutes });
+    await set(45);
+    await open('/more/admin/thresholds');
+    await screen.findByLabelText('Arrived is late after');
+    await set(null);
+    await screen.findByText('Never late');
+
+    await choose('Arrived', true);
+    expect(screen.getByLabelText('Arrived is late after')).toHaveDisplayValue('45');
+  });
+
   it('say beside each field what is wrong with it', async () => {
     const { api, open } = yardFor('supervisor');
     await open('/more/admin/thresholds');
