@@ -1,5 +1,4 @@
 import type { Center } from '@outgate/domain';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { ScreenBannerContext } from '../components/Screen';
 import { SessionEndingBanner } from '../features/auth/SessionEndingBanner';
@@ -7,16 +6,12 @@ import { useSignIn } from '../features/auth/useSignIn';
 import { OfflineBanner } from '../features/yard/OfflineBanner';
 import { forgetSavedReads } from '../features/yard/savedReads';
 import { YardProvider } from '../features/yard/YardProvider';
-import { CenterPickerScreen } from '../screens/auth/CenterPickerScreen';
-import { SignInScreen } from '../screens/auth/SignInScreen';
 import { restoreDrafts, useDrafts } from '../store/drafts';
 import { centerOf, useSignedIn, type SignedInSession } from '../store/signedIn';
 import { useCountAsUnsaved } from '../store/unsavedForms';
 import { DraftBanner } from './DraftBanner';
-import { NavigationFrame } from './NavigationFrame';
+import { EntranceNavigator } from './EntranceNavigator';
 import { YardNavigator } from './YardNavigator';
-
-const Entrance = createNativeStackNavigator();
 
 /** The session alone picks what shows: Sign-in, the center picker, or the yard. */
 export const RootSwitch = () => {
@@ -49,19 +44,7 @@ export const RootSwitch = () => {
       />
     );
   }
-  return (
-    <NavigationFrame>
-      <Entrance.Navigator screenOptions={{ headerShown: false }}>
-        {session ? (
-          <Entrance.Screen name="CenterPicker" options={{ title: 'Choose a center' }}>
-            {() => <CenterPickerScreen session={session} />}
-          </Entrance.Screen>
-        ) : (
-          <Entrance.Screen name="SignIn" component={SignInScreen} />
-        )}
-      </Entrance.Navigator>
-    </NavigationFrame>
-  );
+  return <EntranceNavigator session={session} />;
 };
 
 interface YardProps {

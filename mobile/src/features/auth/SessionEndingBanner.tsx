@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { useSignal } from '../../store/signal';
 import { useSession } from '../../store/signedIn';
-import { useQueue } from '../sync/queueContext';
 import { useNow } from '../yard/useNow';
 import { useYard } from '../yard/useYard';
 import type { useSignIn } from './useSignIn';
@@ -21,7 +20,6 @@ interface SessionEndingBannerProps {
 export const SessionEndingBanner = ({ signIn }: SessionEndingBannerProps) => {
   const { expires_at } = useSession();
   const { center } = useYard();
-  const queue = useQueue();
   const reachable = useSignal((signal) => signal.reachable);
   const offer = useNow((time) =>
     OFFERS.findLast((ms) => expires_at && Date.parse(expires_at) - Date.parse(time) <= ms),
@@ -29,8 +27,6 @@ export const SessionEndingBanner = ({ signIn }: SessionEndingBannerProps) => {
   const putOff = usePutOff((last) => last.expires_at === expires_at && last.offer === offer);
   if (!expires_at || !offer || putOff || !reachable) return null;
 
-  // Someone else may be the one who signs in, and this person's events must still be sent.
-  const renew = () => Promise.allSettled([queue.keepSession(), signIn.start()]);
   const ending = `Your session ends at ${clockText(expires_at, center.timezone)}.`;
 
   return (
@@ -38,7 +34,7 @@ export const SessionEndingBanner = ({ signIn }: SessionEndingBannerProps) => {
       icon="key"
       tone={signIn.failed ? 'bad' : 'note'}
       message={signIn.failed ? 'Sign-in failed, try again' : ending}
-      action={{ label: 'Sign in again', onPress: renew }}
+      action={{ label: 'Sign in again', onPress: signIn.start }}
       dismiss={{ label: 'Not now', onPress: () => usePutOff.setState({ expires_at, offer }) }}
     />
   );

@@ -63,10 +63,11 @@ export const SyncProvider = ({ children }: SyncProviderProps) => {
   const ownerId = useSignedIn(({ session }) => session?.user.id);
   const token = useSignedIn(({ session }) => session?.token);
 
-  useEffect(
-    () => queue.setSession(ownerId && token ? { ownerId, token } : null),
-    [queue, ownerId, token],
-  );
+  useEffect(() => {
+    // "Sign in again" replaces a session that is still open, and may have events to send.
+    if (token) void Promise.allSettled([queue.keepSession()]).then(queue.wake);
+    queue.setSession(ownerId && token ? { ownerId, token } : null);
+  }, [queue, ownerId, token]);
 
   useEffect(() => {
     const load = () =>

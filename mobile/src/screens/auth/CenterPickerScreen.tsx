@@ -7,6 +7,8 @@ import { Txt } from '../../components/Txt';
 import { CenterChoices } from '../../features/auth/CenterChoices';
 import { IdentityCard } from '../../features/auth/IdentityCard';
 import { SignOutRow } from '../../features/sync/SignOutRow';
+import { SyncQueueRow } from '../../features/sync/SyncQueueRow';
+import { useYardNavigation } from '../../navigation/routes';
 import { refreshIdentity, type SignedInSession } from '../../store/signedIn';
 
 interface CenterPickerScreenProps {
@@ -18,6 +20,7 @@ export const CenterPickerScreen = ({
   session: { token, user, centers },
 }: CenterPickerScreenProps) => {
   const api = useApi();
+  const navigation = useYardNavigation();
   const [advice, setAdvice] = useState('Ask a supervisor to add you to a center.');
 
   const checkAgain = () =>
@@ -47,6 +50,7 @@ export const CenterPickerScreen = ({
         />
       )}
       <ListGroup>
+        {centers.length === 0 && <SyncQueueRow onPress={() => navigation.navigate('SyncQueue')} />}
         <SignOutRow />
       </ListGroup>
     </Screen>
