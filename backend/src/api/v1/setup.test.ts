@@ -129,7 +129,8 @@ it.each([
   ['/users', { external_subject: 'later@example.com', name: 'Lía', role: 'traffic' }],
 ])('adds to %s a record that starts out deactivated', async (path, fields) => {
   const { data } = await add(path, { ...fields, center_ids: [center.id], active: false });
-  expect(await list(path)).toContainEqual({ ...data, active: false });
+  const { added, invited, ...record } = data;
+  expect(await list(path)).toContainEqual({ ...record, active: false });
 });
 
 it('starts thresholds at their defaults, and changes or deactivates each', async () => {
