@@ -53,6 +53,16 @@ export const startTestServer = async ({
     mailbox,
     photoFolder,
     clock,
+    /** What a server process needs to share this one's database, mailbox and photos. */
+    settings: {
+      DATABASE_URL: database.url,
+      PUBLIC_URL,
+      PORT: '0',
+      TRUST_PROXY: '127.0.0.1',
+      SMTP_URL: mailbox.smtpUrl,
+      MAIL_FROM: 'outgate@example.com',
+      PHOTO_DIR: photoFolder,
+    },
     /** Calls with no session. */
     anonymous: testClient(app),
 

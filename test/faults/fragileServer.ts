@@ -1,20 +1,12 @@
 import { freePort } from '@outgate/dev/freePort.ts';
 import { runEntry } from '../../backend/test/runEntry.ts';
-import { PUBLIC_URL, type TestServer } from '../../backend/test/testServer.ts';
+import type { TestServer } from '../../backend/test/testServer.ts';
 
 /** A server process on a test's own database and photo folder, and the harm that can come to it. */
-export const fragileServer = async ({ database, mailbox, photoFolder, pool }: TestServer) => {
+export const fragileServer = async ({ settings, pool }: TestServer) => {
   const port = await freePort();
   const start = async () => {
-    const running = runEntry('main', {
-      DATABASE_URL: database.url,
-      PUBLIC_URL,
-      PORT: String(port),
-      TRUST_PROXY: '127.0.0.1',
-      SMTP_URL: mailbox.smtpUrl,
-      MAIL_FROM: 'outgate@example.com',
-      PHOTO_DIR: photoFolder,
-    });
+    const running = runEntry('main', { ...settings, PORT: String(port) });
     await running.prints(/Server listening/);
     return running;
   };

@@ -5,6 +5,7 @@ import { openPool, REQUEST_TIMEOUTS } from '@outgate/backend/database/pool.ts';
 import { exportTrips } from '@outgate/backend/services/reports.ts';
 import { openTrips } from '@outgate/backend/services/trips/openTrips.ts';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { runEntry } from '../../backend/test/runEntry.ts';
 import { testClient } from '../../backend/test/testClient.ts';
 import { PUBLIC_URL, START, startTestServer } from '../../backend/test/testServer.ts';
 import { openStream } from '../../backend/test/testStream.ts';
@@ -75,6 +76,20 @@ describe('with PostgreSQL frozen', () => {
     proxy.thaw();
     expect((await as(supervisor).post('/docks', dock)).status).toBe(201);
     expect(onRollback).not.toHaveBeenCalled();
+  });
+
+  test('a server still stops at SIGTERM', async () => {
+    const proxy = await startDatabaseProxy(healthy.database.url);
+    onTestFinished(proxy.close);
+    const { child, prints, ended } = runEntry('main', {
+      ...healthy.settings,
+      DATABASE_URL: proxy.url,
+    });
+    const [, origin] = await prints(/listening at ([^"]+)/);
+    await statusesOf(10, () => fetch(`${origin}/health`));
+    proxy.freeze();
+    child.kill('SIGTERM');
+    expect((await ended).code).toBe(0);
   });
 });
 

@@ -5,7 +5,7 @@ import { generate } from 'selfsigned';
 import { afterAll, expect, test } from 'vitest';
 import { runEntry } from '../../backend/test/runEntry.ts';
 import { signInVisit } from '../../backend/test/signInVisit.ts';
-import { PUBLIC_URL, startTestServer } from '../../backend/test/testServer.ts';
+import { startTestServer } from '../../backend/test/testServer.ts';
 
 // Reaches this machine by an address that is not loopback's, where Outgate would skip TLS.
 const RELAY_HOST = '0.0.0.0';
@@ -27,13 +27,8 @@ afterAll(relay.close);
 
 const askForCode = async (environment = {}) => {
   const { prints } = runEntry('main', {
-    DATABASE_URL: yard.database.url,
-    PUBLIC_URL,
-    PORT: '0',
-    TRUST_PROXY: '127.0.0.1',
+    ...yard.settings,
     SMTP_URL: relay.smtpUrl.replace('127.0.0.1', RELAY_HOST),
-    MAIL_FROM: 'outgate@example.com',
-    PHOTO_DIR: yard.photoFolder,
     ...environment,
   });
   const [, origin] = await prints(/listening at ([^"]+)/);

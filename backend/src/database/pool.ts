@@ -62,6 +62,8 @@ export const openPool = (connectionString: string, timeouts = MAINTENANCE_TIMEOU
     query_timeout: timeouts.answer,
     // Prepared statements live in their connection, so keep it through a quiet spell.
     idleTimeoutMillis: 300_000,
+    // A frozen PostgreSQL never closes its end, which would keep a stopped server's process alive.
+    allowExitOnIdle: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
   });
