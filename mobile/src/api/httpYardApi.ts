@@ -41,7 +41,14 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
 
     board: async (center) => (await get<{ trips: Trip[] }>('/board', { center })).trips,
     watch: (center, watcher) =>
-      inStreamSlot(() => watchStream(transport.urlOf('/stream', { center }), headers, watcher)),
+      inStreamSlot(() =>
+        watchStream(
+          transport.urlOf('/stream', { center }),
+          headers,
+          watcher,
+          transport.reportSilence,
+        ),
+      ),
     searchTrips: (search) => get('/trips', search),
     tripRecord: (id) => get(`/trips/${encodeURIComponent(id)}`),
     tripSuggestions: (center) => itemsOf(get('/trips/suggestions', { center })),

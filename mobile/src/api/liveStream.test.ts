@@ -26,9 +26,11 @@ class Line {
 
 const watch = () => {
   const watcher = { onOpen: jest.fn(), onDrop: jest.fn(), onTrip: jest.fn(), onSetup: jest.fn() };
-  const stop = watchStream('https://yard.example/stream', { Authorization: 'Bearer t' }, watcher);
+  const onSilence = jest.fn();
+  const headers = { Authorization: 'Bearer t' };
+  const stop = watchStream('https://yard.example/stream', headers, watcher, onSilence);
   jest.advanceTimersByTime(1);
-  return { ...watcher, stop };
+  return { ...watcher, onSilence, stop };
 };
 
 beforeEach(() => {
@@ -49,14 +51,27 @@ test('the stream is open at the first ping, not at a 200, and passes on what it 
   expect(onTrip.mock.calls).toEqual([[{ id: 'a' }]]);
 });
 
-test('a line that goes silent is dropped and replaced', () => {
-  const { onDrop } = watch();
+test('a line that goes silent is reported, dropped and replaced', () => {
+  const { onDrop, onSilence } = watch();
   lines[0].event('ping');
-  jest.advanceTimersByTime(44_000);
+  jest.advanceTimersByTime(26_000);
   expect(onDrop).not.toHaveBeenCalled();
   jest.advanceTimersByTime(2100);
   expect(onDrop).toHaveBeenCalledTimes(1);
   expect(lines.map(({ aborted }) => aborted)).toEqual([true, false]);
+  expect(onSilence).toHaveBeenCalledTimes(1);
+});
+
+test('neither a stream that a proxy holds back nor one busy with trips counts as lost signal', () => {
+  const { onDrop, onSilence } = watch();
+  jest.advanceTimersByTime(29_000);
+  lines[1].event('ping');
+  for (let count = 0; count < 3; count++) {
+    jest.advanceTimersByTime(20_000);
+    lines[1].event('trip');
+  }
+  expect(onDrop).toHaveBeenCalledTimes(1);
+  expect(onSilence).not.toHaveBeenCalled();
 });
 
 test.each([429, 502])('a %i is retried ever more slowly, up to half a minute apart', (status) => {

@@ -3,7 +3,7 @@ import EventSource from 'react-native-sse';
 import type { Watcher } from './Api';
 
 /** The server pings every 20 s, so this much silence means that the line is dead. */
-const SILENCE_MS = 45_000;
+const SILENCE_MS = 27_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 /** The library keeps every byte that a connection receives, so a busy one is renewed early. */
@@ -12,11 +12,18 @@ const TRIPS_PER_CONNECTION = 500;
 /**
  * Keeps a stream open until the returned function is called. react-native-sse neither notices a
  * dead line nor reconnects after a cut, so its own retry is off and both are done here.
+ * `onSilence` is called when a stream that was working goes quiet without being closed.
  */
-export const watchStream = (url: string, headers: Record<string, string>, watcher: Watcher) => {
+export const watchStream = (
+  url: string,
+  headers: Record<string, string>,
+  watcher: Watcher,
+  onSilence: () => void,
+) => {
   let source: EventSource<'ping' | 'trip' | 'setup' | 'end'> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let working = false;
 
   const after = (ms: number, action: () => void) => {
     clearTimeout(timer);
@@ -31,11 +38,19 @@ export const watchStream = (url: string, headers: Record<string, string>, watche
 
   const retry = () => {
     hangUp();
+    working = false;
     const backoff = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
     // Spread out, so that a whole yard does not return to a restarted server at once.
     after(backoff * (0.5 + Math.random() / 2), connect);
     watcher.onDrop();
   };
+
+  const awaitSignOfLife = () =>
+    after(SILENCE_MS, () => {
+      // A stream that never opens may only be held back by a proxy, while calls get through.
+      if (working) onSilence();
+      retry();
+    });
 
   const connect = () => {
     hangUp();
@@ -47,17 +62,19 @@ export const watchStream = (url: string, headers: Record<string, string>, watche
       timeoutBeforeConnection: 0,
       lineEndingCharacter: '\n',
     });
-    after(SILENCE_MS, retry);
+    awaitSignOfLife();
 
     // Open means our ping, not a 200: guest Wi-Fi sends those too.
     source.addEventListener('ping', () => {
-      after(SILENCE_MS, retry);
+      awaitSignOfLife();
       if (isOpen) return;
-      isOpen = true;
+      isOpen = working = true;
       failures = 0;
       watcher.onOpen();
     });
     source.addEventListener('trip', ({ data }) => {
+      // On a slow line a ping can wait behind a burst of trips.
+      awaitSignOfLife();
       if (++trips === TRIPS_PER_CONNECTION) connect();
       if (data) watcher.onTrip(JSON.parse(data) as Trip);
     });

@@ -101,6 +101,7 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
 
   return {
     urlOf: (url: string, params: object) => http.getUri({ url, params }),
+    reportSilence: () => report({ reached: false }),
 
     json: <Data>(config: AxiosRequestConfig, token?: string) =>
       exchange<string>({ ...config, responseType: 'text' }, token, ({ data }) =>
