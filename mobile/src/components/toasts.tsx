@@ -46,6 +46,8 @@ const config: ToastConfig = {
 export const Toaster = () => (
   <Toast
     config={config}
+    // Until the first toast, the library would keep one of its own off screen, in reach of Tab.
+    type="notice"
     swipeable={false}
     // Its slide would run in JavaScript on Android, and stall behind the change of screen.
     animationConfig={{ type: 'timing', duration: 0 }}

@@ -1,4 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { BoardScreen } from '../screens/board/BoardScreen';
 import { LaterScreen } from './LaterScreen';
@@ -11,18 +14,30 @@ interface TabStackProps {
   tab: Tab;
 }
 
+/** A browser leaves hidden tabs in the page, where the Tab key would still reach them. */
+const InertWhileHidden = ({ children }: { children: ReactNode }) => {
+  const inBrowser = { inert: !useIsFocused() };
+  return (
+    <View {...inBrowser} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+};
+
 /** One tab's screens. Each draws its own header. */
 export const TabStack = ({ tab }: TabStackProps) => {
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation, title: tab.label }}>
-      {tab.stops.map(({ name }) =>
-        name === 'Board' ? (
-          <Stack.Screen key={name} name={name} component={BoardScreen} />
-        ) : (
-          <Stack.Screen key={name} name={name} component={LaterScreen} />
-        ),
-      )}
-    </Stack.Navigator>
+    <InertWhileHidden>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation, title: tab.label }}>
+        {tab.stops.map(({ name }) =>
+          name === 'Board' ? (
+            <Stack.Screen key={name} name={name} component={BoardScreen} />
+          ) : (
+            <Stack.Screen key={name} name={name} component={LaterScreen} />
+          ),
+        )}
+      </Stack.Navigator>
+    </InertWhileHidden>
   );
 };

@@ -1,5 +1,6 @@
 import { camera, photoFile, sizeOfPhoto } from '../../test/fakeCamera';
-import { pickPhotos, shrinkPhoto } from './photos';
+import { pickPhotos } from './gallery';
+import { shrinkPhoto } from './photos';
 
 test.each([
   [3024, 4032, '1200x1600'],

@@ -1,6 +1,6 @@
 import { LIMITS } from '@outgate/domain';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 
 const QUALITY = 0.75;
 
@@ -26,12 +26,11 @@ export const shrinkPhoto = async (uri: string) => {
   }
 };
 
-/** The photos chosen in the system's picker, which needs no permission. */
-export const pickPhotos = async (most: number) => {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    allowsMultipleSelection: most > 1,
-    selectionLimit: most,
-  });
-  return (assets ?? []).map(({ uri }) => uri);
+/** Deletes a file that the camera, the picker or `shrinkPhoto` left in the cache. */
+export const deletePhoto = (uri: string) => {
+  try {
+    new File(uri).delete();
+  } catch {
+    // The system has emptied the cache already, or will.
+  }
 };

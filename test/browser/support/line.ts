@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { connect, type AddressInfo } from 'node:net';
-import { pipeline, type Duplex } from 'node:stream';
+import { Transform, pipeline, type Duplex } from 'node:stream';
 
 /**
  * One phone's line to the server: a proxy that tunnels there and nowhere else. Playwright's offline
@@ -11,6 +11,9 @@ export const openLine = async (serverUrl: string) => {
   const { host, hostname, port } = new URL(serverUrl);
   const tunnels = new Set<Duplex>();
   let isCut = false;
+  let isSilent = false;
+  const unlessSilent = () =>
+    new Transform({ transform: (bytes, _, done) => done(null, isSilent ? undefined : bytes) });
 
   const proxy = createServer((request) => request.destroy());
   proxy.on('connect', (request, phone) => {
@@ -18,7 +21,7 @@ export const openLine = async (serverUrl: string) => {
     tunnels.add(phone);
     phone.write('HTTP/1.1 200 OK\r\n\r\n');
     const server = connect({ host: hostname, port: Number(port), noDelay: true });
-    pipeline(phone, server, phone, () => tunnels.delete(phone));
+    pipeline(phone, server, unlessSilent(), phone, () => tunnels.delete(phone));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
 
@@ -28,6 +31,9 @@ export const openLine = async (serverUrl: string) => {
     cut() {
       isCut = line.wasCut = true;
       for (const tunnel of tunnels) tunnel.destroy();
+    },
+    silence() {
+      isSilent = line.wasCut = true;
     },
     restore() {
       isCut = false;

@@ -49,6 +49,9 @@ export const cutSignal = async (page: Page, { unnoticed = false } = {}) => {
   await page.context().setOffline(!unnoticed);
 };
 
+/** From now on nothing reaches the phone, though every connection stays open. */
+export const silenceSignal = (page: Page) => lines.get(page.context())?.silence();
+
 export const restoreSignal = async (page: Page) => {
   lines.get(page.context())?.restore();
   await page.context().setOffline(false);

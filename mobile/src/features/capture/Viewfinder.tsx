@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { CameraView, type BarcodeSettings } from 'expo-camera';
+import type { BarcodeSettings } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Banner } from '../../components/Banner';
+import { Camera } from '../../components/Camera';
 import { Txt } from '../../components/Txt';
 import { useCameraAccess } from '../../services/cameraAccess';
 import { loadQrDecoder } from '../../services/qrDecoder';
@@ -63,7 +64,7 @@ export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
   return (
     <View style={styles.window}>
       {access.granted && decoder.isSuccess && (
-        <CameraView
+        <Camera
           facing="back"
           // Starting the camera can put out a torch that was lit before it.
           enableTorch={torch && camera === 'ready'}

@@ -1,10 +1,12 @@
-import { CameraView } from 'expo-camera';
+import type { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
+import { Camera } from '../../components/Camera';
 import { Overlay } from '../../components/Overlay';
 import { Tappable } from '../../components/Tappable';
+import { useCloseOnBack } from '../../hooks/useCloseOnBack';
 import { awaitFullPicture } from '../../services/cameraPicture';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
@@ -25,6 +27,7 @@ export const PhotoCamera = ({ onTaken, onClose }: PhotoCameraProps) => {
   const [torch, setTorch] = useState(false);
   const [ready, setReady] = useState(false);
   const [problem, setProblem] = useState<string>();
+  useCloseOnBack(onClose);
 
   const shoot = async () => {
     setReady(false);
@@ -40,7 +43,7 @@ export const PhotoCamera = ({ onTaken, onClose }: PhotoCameraProps) => {
   return (
     <Overlay aria-label="Camera" onRequestClose={onClose}>
       <View ref={stage} style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
-        <CameraView
+        <Camera
           ref={camera}
           facing="back"
           enableTorch={torch}

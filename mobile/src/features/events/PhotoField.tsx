@@ -8,7 +8,8 @@ import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { IconButton } from '../../components/IconButton';
 import { useCameraAccess } from '../../services/cameraAccess';
-import { pickPhotos, shrinkPhoto } from '../../services/photos';
+import { pickPhotos } from '../../services/gallery';
+import { deletePhoto, shrinkPhoto } from '../../services/photos';
 import { themedStyles } from '../../theme/themedStyles';
 import { CameraDenied } from './CameraDenied';
 import type { EventValues } from './eventValues';
@@ -48,8 +49,14 @@ export const PhotoField = ({ control, required, busy, onBusy }: PhotoFieldProps)
         setProblem(NOT_ADDED);
       }
     }
+    uris.forEach(deletePhoto);
     onChange([...photos, ...added]);
     onBusy(false);
+  };
+
+  const remove = (uri: string) => {
+    onChange(photos.filter((photo) => photo.uri !== uri));
+    deletePhoto(uri);
   };
 
   const openCamera = async () => {
@@ -89,7 +96,7 @@ export const PhotoField = ({ control, required, busy, onBusy }: PhotoFieldProps)
                 tone="onAccent"
                 label={`Remove photo ${index + 1}`}
                 busy={busy}
-                onPress={() => onChange(photos.filter((photo) => photo.id !== id))}
+                onPress={() => remove(uri)}
                 style={styles.remove}
               />
             </View>

@@ -14,6 +14,7 @@ import { toast } from '../../components/toasts';
 import { useDraftState } from '../../hooks/useDraft';
 import { useYardNavigation } from '../../navigation/routes';
 import { now } from '../../services/clock';
+import { deletePhoto } from '../../services/photos';
 import { useSignal } from '../../store/signal';
 import { asSeen } from '../sync/pendingOp';
 import { expectedVersion } from '../sync/projection';
@@ -101,6 +102,8 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
       underWay.current = false;
       return setStage('notSaved');
     }
+    // The queue has its own copies.
+    for (const { uri } of values.photos) deletePhoto(uri);
     const later = useSignal.getState().reachable ? '' : ', to send later';
     toast.good('Saved', `${capture.type_label} for ${trip.code}${later}`);
     guard.release();

@@ -1,6 +1,7 @@
 import { HOUR } from '@outgate/domain';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { askToKeepStorage } from '../../services/persistentStorage';
 import { refreshIdentity } from '../../store/signedIn';
 import { keepTimeZones } from '../../store/timeZones';
 import { useSyncedTrips } from '../sync/useSyncedTrips';
@@ -41,5 +42,6 @@ export const LiveYard = ({ token, children }: LiveYardProps) => {
   useLiveYard();
   useSyncedTrips();
   useTicking();
+  useEffect(askToKeepStorage, []);
   return children;
 };

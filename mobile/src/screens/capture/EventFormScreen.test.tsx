@@ -125,6 +125,19 @@ test('with storage full the form says so and keeps everything, and saves once th
   });
 });
 
+test('an original is deleted once it is shrunk, and the shrunk copy once it is queued', async () => {
+  const { recorded } = await openForm('arrival');
+  camera.gallery = [photoFile()];
+  await press('Gallery');
+  const [shrunk] = (await screen.findByLabelText('Photo 1')).props.source;
+  const existing = () => [camera.gallery[0], shrunk.uri].map((uri) => new File(uri).exists);
+  expect(existing()).toEqual([false, true]);
+
+  await press('Save');
+  expect((await recorded()).event.photo_paths).toHaveLength(1);
+  expect(existing()).toEqual([false, false]);
+});
+
 test('free docks come first, and a busy one is warned of but allowed', async () => {
   const arrange = async (api, center) => {
     const [first] = ['D1', 'D10', 'D2'].map((label) => api.addDock(center, label));

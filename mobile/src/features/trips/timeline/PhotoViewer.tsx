@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Overlay } from '../../../components/Overlay';
 import { Txt } from '../../../components/Txt';
+import { useCloseOnBack } from '../../../hooks/useCloseOnBack';
 import { themedStyles } from '../../../theme/themedStyles';
 import { TripPhoto, type PhotoRef } from './TripPhoto';
 
@@ -27,9 +28,11 @@ export const PhotoViewer = ({ of, photos, index, onShow }: PhotoViewerProps) => 
   const photo = photos[index];
   const title = `${of}, photo ${index + 1} of ${photos.length}`;
   const turn = (by: number) => onShow((index + by + photos.length) % photos.length);
+  const close = () => onShow(null);
+  useCloseOnBack(close);
 
   return (
-    <Overlay aria-label={title} onRequestClose={() => onShow(null)}>
+    <Overlay aria-label={title} onRequestClose={close}>
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.bar}>
           <Txt
@@ -41,7 +44,7 @@ export const PhotoViewer = ({ of, photos, index, onShow }: PhotoViewerProps) => 
           >
             {title}
           </Txt>
-          <IconButton icon="close" label="Close" onPress={() => onShow(null)} />
+          <IconButton icon="close" label="Close" onPress={close} />
         </View>
         <Magnified scale={zoomed ? ZOOM : 1}>
           {photo && <TripPhoto key={index} photo={photo} size="full" alt={title} />}
