@@ -7,9 +7,8 @@ const QUALITY = 0.75;
  * In a browser expo-image-manipulator would first encode a full-size PNG, and never free it.
  */
 export const shrinkPhoto = async (uri: string) => {
-  const photo = new Image();
-  photo.src = uri;
-  await photo.decode();
+  // Unlike an image element's, a bitmap's pixels can be freed at once.
+  const photo = await createImageBitmap(await (await fetch(uri)).blob());
   const scale = Math.min(1, LIMITS.photoLongEdge / Math.max(photo.width, photo.height));
   const scaled = (edge: number) => Math.max(1, Math.round(edge * scale));
   const [width, height] = [scaled(photo.width), scaled(photo.height)];
@@ -22,6 +21,7 @@ export const shrinkPhoto = async (uri: string) => {
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(photo, 0, 0, width, height);
+  photo.close();
 
   const jpeg = await new Promise<Blob | null>((done) => canvas.toBlob(done, 'image/jpeg', QUALITY));
   if (!jpeg) throw new Error('The photo could not be encoded');
