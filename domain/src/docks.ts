@@ -52,7 +52,7 @@ export const dockOf = (events: readonly TripEvent[], status: TripStatus) => {
   const start = lastStart?.voided && !hasReached(status, 'loading') ? undefined : lastStart;
   const isMove = ({ type_key, voided, trip_version }: TripEvent) =>
     type_key === 'dock_assigned' && !voided && trip_version >= (start?.trip_version ?? 0);
-  const last = events.findLast((event) => event === start || isMove(event));
+  const last = events.findLast(isMove) ?? start;
   return { dock_id: last?.dock_id ?? null, dock_label: last?.dock_label ?? null };
 };
 

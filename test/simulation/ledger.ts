@@ -34,10 +34,11 @@ export const createLedger = (server: MemoryApi) => {
     const lostItsFooting = earlierThan(entry).some(
       (earlier) => earlier.withdrawn || copiesOf(earlier)[0]?.voided,
     );
-    // A person retried a failed event after they had captured it again, or gone back a step.
+    // A person retried a failed event after capturing it again, moving the unit or going back a step.
     const wentBack = recordOf(entry).events.some(({ voided }) => voided);
     const overtakenByRetry = earlierThan(entry).some(
-      ({ everStuck, typeKey }) => everStuck && (typeKey === entry.typeKey || wentBack),
+      ({ everStuck, typeKey }) =>
+        everStuck && ([entry.typeKey, 'departure'].includes(typeKey) || wentBack),
     );
     const overtakenByNextShift = laneOf(entry)
       .slice(earlierThan(entry).length)

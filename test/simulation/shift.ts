@@ -69,6 +69,7 @@ export const workShift = async (seed: number) => {
   await world.run(STORM_MINUTES);
 
   world.stormy = false;
+  await world.run(1);
   for (const phone of phones) {
     phone.hasSignal = true;
     phone.clockError = 0;

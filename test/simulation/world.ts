@@ -38,6 +38,8 @@ export const createWorld = (seed: number) => {
     /** Lets time pass, and throws the first error of anything that it set going. */
     run: async (minutes: number) => {
       const end = time + minutes * MINUTE;
+      // Lets what the caller has just set going reach the agenda.
+      await new Promise(setImmediate);
       while (agenda[0]?.at <= end && errors.length === 0) {
         const { at, action } = agenda.shift();
         time = at;

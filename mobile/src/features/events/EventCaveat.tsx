@@ -2,7 +2,7 @@ import { STATUS_NAMES, statusesAccepting, stepOf, stepsSkipped, type Trip } from
 import { Banner } from '../../components/Banner';
 import { blockerOf } from '../sync/order';
 import { authorOf } from '../sync/pendingOp';
-import { followsQueuedStart } from '../sync/projection';
+import { queuedStartId } from '../sync/projection';
 import { useHasSession, useProjectedTrip, useQueuedEvents } from '../sync/queuedEvents';
 import { useYard } from '../yard/useYard';
 
@@ -17,8 +17,8 @@ export const EventCaveat = ({ trip, typeKey, eventId }: EventCaveatProps) => {
   const hasSession = useHasSession();
   const event = { owner: useYard().user, trip, payload: { type_key: typeKey } };
   const queued = useQueuedEvents(trip.id);
-  const after_queued_start = followsQueuedStart(event, queued);
-  const stuck = blockerOf({ ...event, after_queued_start }, queued, hasSession);
+  const queued_start_id = queuedStartId(event, queued);
+  const stuck = blockerOf({ ...event, queued_start_id }, queued, hasSession);
   const projected = useProjectedTrip(trip).status;
   const status = STATUS_NAMES[projected];
 

@@ -10,7 +10,7 @@ import { useAllQueued } from './queuedEvents';
 const STILL_SENT =
   'What is waiting stays on this device, and is sent in your name when there is signal.';
 const STILL_FAILED =
-  'What has failed stays until you or a supervisor deal with it in the Sync queue.';
+  'What has failed stays in the Sync queue, where the next agent can take it over.';
 
 /** Sign out, after a warning if the person has events unsent or a form unsaved. */
 export const SignOutRow = () => {

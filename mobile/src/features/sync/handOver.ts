@@ -29,7 +29,7 @@ export const keptAsNote = (op: PendingOp, keeper: Person, now: Instant): Partial
     ...ownedBy(op, keeper),
     type_label: 'Note',
     dock_label: null,
-    after_queued_start: false,
+    queued_start_id: undefined,
     payload: {
       trip_id,
       type_key: 'note',

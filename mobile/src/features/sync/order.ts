@@ -4,7 +4,7 @@ import type { PendingOp } from './pendingOp';
 export type HasSession = (ownerId: string) => boolean;
 
 /** An event that is queued, or about to be. */
-interface Follower extends Pick<PendingOp, 'after_queued_start'> {
+interface Follower extends Pick<PendingOp, 'queued_start_id'> {
   trip: Pick<PendingOp['trip'], 'status'>;
   payload: { type_key: string };
 }
@@ -12,7 +12,7 @@ interface Follower extends Pick<PendingOp, 'after_queued_start'> {
 /** Whether `earlier` is a step that lies between a trip's status and the one that `later` needs. */
 export const needs = (later: Follower, { payload: { type_key } }: PendingOp) => {
   const [first = 'assigned'] = statusesAccepting(later.payload.type_key);
-  const needed = later.after_queued_start ? 'loading' : first;
+  const needed = later.queued_start_id ? 'loading' : first;
   return stepsSkipped(later.trip.status, type_key) >= 0 && stepsSkipped(needed, type_key) < 0;
 };
 
@@ -25,17 +25,15 @@ export const blockerOf = (
   event: Follower,
   earlier: readonly PendingOp[],
   hasSession: HasSession,
-): PendingOp | undefined => {
+) => {
   const needed = earlier.filter((op) => needs(event, op));
-  const going = needed
-    .filter((op) => !isStuck(op, hasSession) && !heldBy(op, earlier, hasSession))
-    .map((op) => op.payload.type_key);
+  const going = needed.filter((op) => !isStuck(op, hasSession)).map((op) => op.payload.type_key);
   return needed.find((op) => !going.includes(op.payload.type_key));
 };
 
-export const heldBy = (op: PendingOp, tripOps: readonly PendingOp[], hasSession: HasSession) =>
-  blockerOf(
-    op,
-    tripOps.filter(({ created_at }) => created_at < op.created_at),
-    hasSession,
-  );
+/** The same for a queued op. It goes by the trip's newest op, which has its latest known status. */
+export const heldBy = (op: PendingOp, tripOps: readonly PendingOp[], hasSession: HasSession) => {
+  const { trip } = tripOps.at(-1) ?? op;
+  const earlier = tripOps.filter(({ created_at }) => created_at < op.created_at);
+  return blockerOf({ ...op, trip }, earlier, hasSession);
+};

@@ -34,8 +34,8 @@ export interface PendingOp {
    * changed. Only `status` follows what the server has said since.
    */
   trip: Pick<Trip, 'code' | 'unit_plate' | 'status' | 'revision' | 'updated_at'>;
-  /** Set on a move to another dock that was captured before its loading start had synced. */
-  after_queued_start?: boolean;
+  /** For a move to another dock: the step that had started loading, if that was still queued. */
+  queued_start_id?: string;
   /** What the center called these at the time, for whoever reads the queue from another. */
   type_label: string;
   dock_label: string | null;

@@ -12,9 +12,9 @@ import { needs } from './order';
 import type { PendingOp, QueuedEvent } from './pendingOp';
 
 /**
- * The queued events that a person can count on, and the status that they lead to. Another person's
- * failure is left out, so that whoever has the phone now can take the step afresh. So is a skip
- * that the server refused, or one over a step that is left out, so that the missing step is offered.
+ * The queued events that a person can count on. Another person's failure is left out, so that
+ * whoever has the phone now can take the step afresh. So is a skip that the server refused, or one
+ * over a step that is left out, so that the missing step is offered.
  */
 const countedOn = (status: TripStatus, tripOps: readonly PendingOp[], userId?: string) => {
   const counted: PendingOp[] = [];
@@ -30,7 +30,7 @@ const countedOn = (status: TripStatus, tripOps: readonly PendingOp[], userId?: s
       status = stepOf(payload.type_key)?.to ?? status;
     } else leftOut.push(op);
   }
-  return { counted, status };
+  return counted;
 };
 
 /** Whether a send had not seen the loading start. Each step since has raised the version by one. */
@@ -38,10 +38,10 @@ const missedStart = ({ status, version }: Trip, { trip_version }: QueuedEvent) =
   hasReached(status, 'loading') &&
   (trip_version ?? version) < version + stepsSkipped(status, 'loading_end');
 
-const tripAfter = (trip: Trip, { payload, dock_label, after_queued_start }: PendingOp): Trip => {
+const tripAfter = (trip: Trip, { payload, dock_label, queued_start_id }: PendingOp): Trip => {
   const { type_key, occurred_at, dock_id, pallet_count, trip_version } = payload;
   const step = stepOf(type_key);
-  const takesDock = dock_id && (after_queued_start || !missedStart(trip, payload));
+  const takesDock = dock_id && (queued_start_id || !missedStart(trip, payload));
   return {
     ...trip,
     ...(trip.status !== 'departed' && sealsAfter(trip, payload)),
@@ -58,7 +58,7 @@ const tripAfter = (trip: Trip, { payload, dock_label, after_queued_start }: Pend
 
 /** A trip as if its queued events had gone through. Those that it already shows are passed over. */
 export const projectTrip = (trip: Trip, tripOps: readonly PendingOp[], userId?: string) =>
-  countedOn(trip.status, tripOps, userId).counted.reduce(tripAfter, trip);
+  countedOn(trip.status, tripOps, userId).reduce(tripAfter, trip);
 
 /** The version that a new event sees in a projected trip, and one more for each step that it skips. */
 export const expectedVersion = ({ version, status }: Trip, typeKey: string) =>
@@ -70,11 +70,9 @@ interface Draft {
   payload: { type_key: string };
 }
 
-/** Whether a new event moves a unit that only this phone's queue knows to have started loading. */
-export const followsQueuedStart = (
-  { owner, trip, payload }: Draft,
-  tripOps: readonly PendingOp[],
-) =>
-  payload.type_key === 'dock_assigned' &&
-  !hasReached(trip.status, 'loading') &&
-  hasReached(countedOn(trip.status, tripOps, owner.id).status, 'loading');
+/** If a new event moves a unit that is loading only by this phone's queue, the step that says so. */
+export const queuedStartId = ({ owner, trip, payload }: Draft, tripOps: readonly PendingOp[]) => {
+  if (payload.type_key !== 'dock_assigned' || hasReached(trip.status, 'loading')) return undefined;
+  const startsLoading = (op: PendingOp) => stepsSkipped('arrived', op.payload.type_key) >= 0;
+  return countedOn(trip.status, tripOps, owner.id).find(startsLoading)?.id;
+};

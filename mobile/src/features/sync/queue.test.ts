@@ -344,14 +344,16 @@ describe('failing', () => {
     expect(ops()).toMatchObject([{ type_label: 'arrival', state: 'failed' }]);
   });
 
-  test('a move waits for its loading start, and counts at whichever version that gets', async () => {
+  test('a move waits for its loading start, and counts at whichever version and time that gets', async () => {
     const trip = await api.makeTrip(center, { status: 'arrived' });
     const dock_id = api.addDock(center).id;
     await captureOffline(trip, ['loading_start'], async () => {
       await capture(trip, 'dock_assigned', { dock_id });
       await edit(trip)();
     });
-    await queue.retry(ops()[0].id, { trip: recordOf(trip).trip });
+    time += 10 * MINUTE;
+    const times = { occurred_at: instantAt(time), captured_at: instantAt(time) };
+    await queue.retry(ops()[0].id, { trip: recordOf(trip).trip, times });
     await settle();
     expect(recordOf(trip).trip).toMatchObject({ status: 'loading', dock_id });
   });

@@ -4,7 +4,7 @@ import { createOpStore } from './opStore';
 import { heldBy } from './order';
 import type { QueueParts } from './parts';
 import { UNTROUBLED, asSeen, type Capture, type PendingOp } from './pendingOp';
-import { followsQueuedStart } from './projection';
+import { queuedStartId } from './projection';
 import { createScheduler, type Task } from './scheduler';
 import { createSender } from './sender';
 import { createTokenStore, type Sessions } from './tokenStore';
@@ -100,11 +100,11 @@ export const createQueue = (parts: QueueParts) => {
     save: async (capture: Omit<Capture, 'photo_ids'>, drafts: readonly DraftPhoto[]) => {
       const photo_ids = drafts.map(({ id }) => id);
       const tripOps = () => store.opsOf(capture.payload.trip_id);
-      const after_queued_start = followsQueuedStart(capture, tripOps());
+      const queued_start_id = queuedStartId(capture, tripOps());
       let op;
       try {
         for (const { id, uri } of drafts) await photos.keep(id, uri);
-        op = await store.append({ ...capture, photo_ids, after_queued_start }, now());
+        op = await store.append({ ...capture, photo_ids, queued_start_id }, now());
       } catch (error) {
         await Promise.allSettled(photo_ids.map(photos.remove));
         throw error;

@@ -46,6 +46,18 @@ const raisedVersion = (accepted: TripEvent, { payload }: PendingOp) => {
   return skipped >= 0 && version > (payload.trip_version ?? 0) ? version : undefined;
 };
 
+/**
+ * A move that followed a queued loading start could not know which version that would get. It has
+ * seen the start on record, unless that is another event and came after the move.
+ */
+const versionSeen = async ({ payload, queued_start_id }: PendingOp, yard: YardApi) => {
+  if (!queued_start_id) return payload.trip_version;
+  const { trip, events } = await yard.tripRecord(payload.trip_id);
+  const start = events.findLast(({ type_key, voided }) => type_key === 'loading_start' && !voided);
+  const isUnseen = start && start.id !== queued_start_id && start.occurred_at > payload.occurred_at;
+  return isUnseen ? start.trip_version - 1 : trip.version;
+};
+
 /** The queue's calls to the server. Each makes one try, and resolves to whether its work is done. */
 export const createSender = (store: OpStore, tokens: TokenStore, parts: QueueParts) => {
   const { api, photos } = parts;
@@ -79,10 +91,7 @@ export const createSender = (store: OpStore, tokens: TokenStore, parts: QueuePar
     for (const photoId of op.photo_ids) {
       photo_paths.push(uploaded.get(photoId) ?? (await upload(yard, photoId, payload.trip_id)));
     }
-    // Its author saw the loading start, but only the server knows which version that came to be.
-    const trip_version = op.after_queued_start
-      ? (await yard.tripRecord(payload.trip_id)).trip.version
-      : payload.trip_version;
+    const trip_version = await versionSeen(op, yard);
     const discarded = !store.opsOf(payload.trip_id).some((queued) => queued.id === id);
     if (discarded) return undefined;
 
