@@ -148,6 +148,51 @@ test('a billing is corrected after the unit has gone', async ({ openAs, makeTrip
   await expectAccessible(page);
 });
 
+test('a voided billing is replaced in its place, and the unit can still leave', async ({
+  openAs,
+  makeTrip,
+  advanceTrip,
+  staff,
+}) => {
+  const trip = await makeTrip({ status: 'billed', minutesAgo: 20 });
+  const path = `/trips/${trip.id}`;
+  await staff.operations.yard.recordEvent({
+    id: crypto.randomUUID(),
+    trip_id: trip.id,
+    type_key: 'inspection',
+  });
+  const supervisor = await openAs('supervisor', { path });
+  await button(supervisor, 'Void Billing').click();
+  await expect(supervisor.getByRole('dialog')).toContainText('The trip will stay Billed');
+  await field(supervisor, 'Reason').fill('Wrong customer');
+  await button(supervisor, 'Void event').click();
+  await expect(shown(supervisor, 'Not billed')).toBeVisible();
+
+  const gate = await openAs('operations', { path });
+  await expect(shown(gate, 'Not billed')).toBeVisible();
+  await expect(button(gate, /bill/i)).toHaveCount(0);
+
+  const page = await openAs('traffic', { path });
+  await expect(timeline(page)).toHaveCount(6);
+  await expectAccessible(page);
+  await button(page, 'Record billing').click();
+  await field(page, 'Document number').fill('F-2042');
+  await field(page, 'Amount').fill('$18,430.50 MXN');
+  await expect(field(page, 'Billed at')).toHaveCount(0);
+  await button(page, 'Save billing').click();
+
+  await expect(timeline(page)).toContainText([
+    /1,250.00 MXN.*Voided .* Wrong customer/,
+    /Billing.*Teresa Garza.*18,430.50 MXN/,
+    /Inspection/,
+  ]);
+  await expect(button(page, 'Record billing')).toHaveCount(0);
+  await expect(shown(gate, 'Not billed')).toBeHidden();
+  // With the version from before the void, as a phone with no signal would have it.
+  await advanceTrip(trip, 'departed');
+  await expectStatus(page, 'Departed');
+});
+
 test('a trip is created and cancelled from the keyboard alone', async ({ openAs, makeTrip }) => {
   await makeTrip({ carrier: 'Transportes del Golfo' });
   const page = await openAs('traffic', { ...DESK, path: '/trips' });

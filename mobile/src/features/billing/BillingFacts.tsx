@@ -1,11 +1,4 @@
-import {
-  canCorrectBilling,
-  dayText,
-  lacksBilling,
-  moneyText,
-  type TripRecord,
-} from '@outgate/domain';
-import { Banner } from '../../components/Banner';
+import { canCorrectBilling, dayText, moneyText, type TripRecord } from '@outgate/domain';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Facts } from '../../components/Facts';
@@ -23,11 +16,7 @@ export const BillingFacts = ({ record }: BillingFactsProps) => {
   const navigation = useYardNavigation();
   const { role } = useYard().user;
   const { billing, trip } = record;
-  if (!billing) {
-    const message =
-      'Its billing was voided. Reports count no amount until Traffic records another.';
-    return lacksBilling(trip) && <Banner tone="bad" title="Not billed" message={message} />;
-  }
+  if (!billing) return null;
 
   return (
     <Card>

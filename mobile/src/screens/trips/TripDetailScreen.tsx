@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { BillingFacts } from '../../features/billing/BillingFacts';
+import { UnbilledBanner } from '../../features/billing/UnbilledBanner';
 import { GateCode } from '../../features/trips/detail/GateCode';
 import { StageTimes } from '../../features/trips/detail/StageTimes';
 import { Stepper } from '../../features/trips/detail/Stepper';
@@ -44,6 +45,7 @@ const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRec
       <View style={[styles.stack, wide && styles.abreast]}>
         <View style={[styles.stack, wide && styles.half]}>
           <TripHeading trip={trip} />
+          <UnbilledBanner trip={trip} />
           <Stepper trip={trip} />
           {wide && nextStep}
           <TripActions trip={trip} />

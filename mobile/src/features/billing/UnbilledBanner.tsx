@@ -1,0 +1,26 @@
+import { can, lacksBilling, type Trip } from '@outgate/domain';
+import { Banner } from '../../components/Banner';
+import { useYardNavigation } from '../../navigation/routes';
+import { MOVE_LABELS } from '../events/moveLabels';
+import { useYard } from '../yard/useYard';
+
+interface UnbilledBannerProps {
+  trip: Trip;
+}
+
+/** Says that a Billed or Departed trip's billing was voided, and lets Traffic replace it. */
+export const UnbilledBanner = ({ trip }: UnbilledBannerProps) => {
+  const navigation = useYardNavigation();
+  const { role } = useYard().user;
+  if (!lacksBilling(trip)) return null;
+
+  const bill = () => navigation.navigate('Billing', { tripId: trip.id });
+  return (
+    <Banner
+      tone="bad"
+      title="Not billed"
+      message="Its billing was voided. Reports count no amount until Traffic records another."
+      action={can(role, 'bill') ? { label: MOVE_LABELS.billing, onPress: bill } : undefined}
+    />
+  );
+};
