@@ -83,8 +83,9 @@ export const readAmount = (typed: string, currency?: Currency): AmountReading =>
   const { text, signs } = splitSigns(typed);
   if (!text) return { problem: 'Amount is required' };
   const foreign = currency && signs.find((sign) => !signsOf(currency).includes(sign));
-  if (foreign)
+  if (foreign) {
     return { problem: `Amount is in ${foreign}, but the currency chosen is ${currency}` };
+  }
   if (THOUSANDS_OR_DECIMALS.test(text)) {
     const choices = `${text.replace('.', '')} or ${text.slice(0, -1)}`;
     return { problem: `${text} is ambiguous. Type ${choices}` };
