@@ -7,6 +7,7 @@ const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const MIGRATIONS_FOLDER = folder('../migrations');
 export const VIEWS_FOLDER = folder('../views');
+export const WORKERS_FOLDER = folder('../workers');
 export const WEB_BUILD_FOLDER = folder('../../mobile/dist');
 export const WEB_FONTS_FOLDER = dirname(
   createRequire(import.meta.url).resolve('@fontsource/inter/files/inter-latin-500-normal.woff2'),

@@ -10,8 +10,8 @@ export const LIMITS = {
   photoBytes: 10 * MB,
   photoPixels: 50_000_000,
   photoSide: 30_000,
-  /** A progressive JPEG of 50 megapixels, in full colour, just fits. */
-  photoUnpackedBytes: 300_000_000,
+  /** A camera's photo takes far less, and a usual progressive JPEG of 50 megapixels just fits. */
+  photoDecodingBytes: 150_000_000,
   jsonBytes: 64 * KB,
   importBytes: 2 * MB,
   importRows: 2000,

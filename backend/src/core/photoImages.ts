@@ -1,5 +1,10 @@
-import { countText, invalidInput, LIMITS, Refusal } from '@outgate/domain';
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { countText, invalidInput, LIMITS, MINUTE, Refusal } from '@outgate/domain';
+import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
+import { WORKERS_FOLDER } from '../folders.ts';
 import { createLimiter, type TurnRequest } from './limiter.ts';
 import type { PhotoImages } from './photoStore.ts';
 
@@ -14,11 +19,13 @@ const PNG_FRAME_BYTES = 12;
 /** Room for a screen's or a camera's colour profile. */
 const PNG_PROFILE_BYTES = 8 * 1024;
 
-// The app's photos, which it has shrunk already, never wait behind a camera's originals. Two of
-// Node's four threads stay free to compress replies and read files.
+// The app's photos, which it has shrunk already, never wait behind a camera's originals.
 const message = 'The server is busy with other photos. Try again shortly';
 const smallPhotos = createLimiter({ capacity: 1, waitMs: 20_000, message });
 const largePhotos = createLimiter({ capacity: 1, message });
+
+/** Node has four threads for such work. One stays free to compress replies and write files. */
+const checkTurn = pLimit(2);
 
 // No image is decoded twice, so a cache would only hold on to memory.
 sharp.cache(false);
@@ -47,9 +54,14 @@ const withoutPackedExtras = (png: Buffer) => {
   return kept.subarray(0, length);
 };
 
-/** Most images are decoded a few rows at a time. A progressive or interlaced one is held whole. */
-const bytesHeldWhole = ({ isProgressive, format, depth, width, height, channels }: Metadata) =>
-  isProgressive ? width * height * channels * (format === 'png' && depth === 'uchar' ? 1 : 2) : 0;
+/** A decoder holds about a thousand rows at a time, but a progressive or interlaced image whole. */
+const bytesToDecode = (header: Metadata) => {
+  const { width, height, isProgressive } = header;
+  const rows = isProgressive ? height : Math.min(height, 1000);
+  const samples = header.chromaSubsampling === '4:2:0' ? 1.5 : header.channels;
+  const isTwoBytes = header.depth !== 'uchar' || (isProgressive && header.format === 'jpeg');
+  return width * rows * samples * (isTwoBytes ? 2 : 1);
+};
 
 const requireWithinLimits = (header: Metadata) => {
   const tooLarge = (limit: string) => new Refusal('too_large', `A photo can be at most ${limit}`);
@@ -59,8 +71,8 @@ const requireWithinLimits = (header: Metadata) => {
   if (Math.max(header.width, header.height) > LIMITS.photoSide) {
     throw tooLarge(`${countText(LIMITS.photoSide)} pixels wide or tall`);
   }
-  if (bytesHeldWhole(header) > LIMITS.photoUnpackedBytes) {
-    throw tooLarge(`${LIMITS.photoUnpackedBytes / 1e6} MB unpacked, if progressive or interlaced`);
+  if (bytesToDecode(header) > LIMITS.photoDecodingBytes) {
+    throw new Refusal('too_large', 'The photo is too large to open. Save it as an ordinary JPEG');
   }
 };
 
@@ -70,6 +82,22 @@ const jpegWithin = (edge: number, bytes: Buffer) =>
     .flatten({ background: 'white' })
     .jpeg()
     .toBuffer();
+
+/**
+ * Decoding a large image takes up to 200 MB, and each thread's allocator would keep much of that
+ * for good. A process of its own gives it all back.
+ */
+const shrinkInChildProcess = async (bytes: Buffer) => {
+  const shrinking = promisify(execFile)(
+    process.execPath,
+    [join(WORKERS_FOLDER, 'shrinkPhoto.js'), String(LIMITS.photoLongEdge)],
+    { encoding: 'buffer', maxBuffer: Infinity, timeout: MINUTE },
+  );
+  // If the process dies before it has read this, its exit says why.
+  shrinking.child.stdin?.on('error', () => {}).end(bytes);
+  const { stdout } = await shrinking;
+  return stdout.length > 0 ? stdout : refuseDamaged();
+};
 
 /** Decodes the whole of an upload and encodes it afresh: upright, small, and with no metadata. */
 export const photoImagesOf = async (upload: Buffer, turn: TurnRequest): Promise<PhotoImages> => {
@@ -82,7 +110,8 @@ export const photoImagesOf = async (upload: Buffer, turn: TurnRequest): Promise<
   const isSmall = Math.max(header.width, header.height) <= LIMITS.photoLongEdge;
   const release = await (isSmall ? smallPhotos : largePhotos).acquire(turn);
   try {
-    const full = await jpegWithin(LIMITS.photoLongEdge, bytes).catch(refuseDamaged);
+    const small = isSmall ? bytes : await shrinkInChildProcess(bytes);
+    const full = await jpegWithin(LIMITS.photoLongEdge, small).catch(refuseDamaged);
     return { full, thumbnail: await jpegWithin(THUMBNAIL_EDGE, full) };
   } finally {
     release();
@@ -92,5 +121,5 @@ export const photoImagesOf = async (upload: Buffer, turn: TurnRequest): Promise<
 /** Throws unless a stored photo still decodes to its last row. */
 export const requireIntact = async (stored: Buffer) => {
   if (formatOf(stored) !== 'jpeg') throw new Error('The stored photo is not a JPEG');
-  await sharp(stored).resize(64, 64, { fit: 'fill' }).raw().toBuffer();
+  await checkTurn(() => sharp(stored).resize(64, 64, { fit: 'fill' }).raw().toBuffer());
 };

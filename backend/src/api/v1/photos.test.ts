@@ -23,8 +23,8 @@ const countFiles = async () =>
     .length;
 const transparent = (width = 80, height = 60) =>
   sharp({ create: { width, height, channels: 4, background: '#0000' } });
-const noise = () =>
-  sharp({ create: { width: 400, height: 300, channels: 3, noise: { type: 'gaussian' } } });
+const noise = (width = 400) =>
+  sharp({ create: { width, height: 300, channels: 3, noise: { type: 'gaussian' } } });
 
 describe('a stored photo', () => {
   it('is upright, 1600 px at most, and says nothing of where it was taken', async () => {
@@ -55,6 +55,7 @@ describe('a stored photo', () => {
     ['grey PNG', transparent().toColourspace('b-w').png()],
     ['16-bit PNG', transparent().toColourspace('rgb16').png()],
     ['16-bit grey PNG', transparent().toColourspace('grey16').png()],
+    ['large PNG', transparent(2000, 1500).png()],
     ['WebP', transparent().webp()],
   ])('from a transparent %s is white', async (_what, image) => {
     const stored = await fetchImage(await upload(await image.toBuffer()));
@@ -141,8 +142,8 @@ describe('an upload that cannot be stored', () => {
 });
 
 describe('an upload is refused, and leaves nothing,', () => {
-  const cutShort = (format) => async () => {
-    const bytes = await noise().toFormat(format).toBuffer();
+  const cutShort = (format, width) => async () => {
+    const bytes = await noise(width).toFormat(format).toBuffer();
     return bytes.subarray(0, bytes.length * 0.9);
   };
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
@@ -155,6 +156,7 @@ describe('an upload is refused, and leaves nothing,', () => {
     ['an SVG', () => Buffer.from(svg), WRONG_KIND],
     ['a TIFF', () => picture().tiff().toBuffer(), WRONG_KIND],
     ['most of a JPEG', cutShort('jpeg'), DAMAGED],
+    ['most of a large JPEG', cutShort('jpeg', 2000), DAMAGED],
     ['most of a PNG', cutShort('png'), DAMAGED],
     ['most of a WebP', cutShort('webp'), DAMAGED],
     ['too heavy', () => Buffer.alloc(LIMITS.photoBytes + 1), [413, 'A photo can be at most 10 MB']],
@@ -174,7 +176,7 @@ describe('an upload is refused, and leaves nothing,', () => {
         for (const at of [sizeAt, sizeAt + 2]) jpeg.writeUInt16BE(7000, at);
         return jpeg;
       },
-      [413, 'A photo can be at most 300 MB unpacked, if progressive or interlaced'],
+      [413, 'The photo is too large to open. Save it as an ordinary JPEG'],
     ],
   ])('when it is %s', async (_what, make, refusal) => {
     const before = await countFiles();

@@ -76,10 +76,7 @@ export async function* drawTimeline(
 ) {
   startSection(paper, 'Timeline');
   for (const entry of entries) {
-    const photos: CheckedPhoto[] = [];
-    // One at a time, to leave threads free for other requests.
-    for (const path of entry.photoPaths) photos.push(await photoAt(path));
-    drawEntry(paper, entry, photos, timezone);
+    drawEntry(paper, entry, await Promise.all(entry.photoPaths.map(photoAt)), timezone);
     yield;
   }
 }
