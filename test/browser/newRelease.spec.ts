@@ -108,8 +108,9 @@ test('a script that is missing from the release itself causes one reload only', 
   const requests = [];
   page.on('request', (request) => {
     const kind = request.resourceType();
-    if (kind === 'document' || (kind === 'script' && /laterScreens/.test(request.url())))
+    if (kind === 'document' || (kind === 'script' && /laterScreens/.test(request.url()))) {
       requests.push(kind);
+    }
   });
   await page.goto('/more', { waitUntil: 'commit' });
   await expect.poll(() => requests.length).toBeGreaterThanOrEqual(6);
