@@ -25,17 +25,21 @@ const useOrigin = () => {
   return opened;
 };
 
-/** Makes what `read` gives a part of the screen's draft. Gives that part of a resumed draft. */
-export const useDraftPart = <Value>(name: string, read: () => Value) => {
+/** One part of the draft that this screen resumes, if it resumes one. */
+export const useResumedPart = <Value>(name: string) =>
+  useOrigin().draft?.state[name] as Value | undefined;
+
+/** Makes what `read` gives a part of the screen's draft. */
+export const useDraftPart = (name: string, read: () => unknown) => {
   const { key } = useRoute();
   useEffect(() => void readers.set(key, { ...readers.get(key), [name]: read }));
-  return useOrigin().draft?.state[name] as Value | undefined;
 };
 
 /** `useState` that is kept with the draft of a screen that has a leave guard. It must be JSON. */
 export const useDraftState = <Value>(name: string, initial: Value | (() => Value)) => {
-  const resumed = useDraftPart(name, (): Value => value);
+  const resumed = useResumedPart<Value>(name);
   const [value, setValue] = useState(resumed ?? initial);
+  useDraftPart(name, () => value);
   return [value, setValue] as const;
 };
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useDraftPart } from '../../hooks/useDraft';
+import { useDraftPart, useResumedPart } from '../../hooks/useDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
 /** A form's leave guard, with the form's values kept in the screen's draft. */
@@ -9,7 +9,8 @@ export const useFormGuard = <Values extends FieldValues, Output>({
   getValues,
   reset,
 }: UseFormReturn<Values, unknown, Output>) => {
-  const resumed = useDraftPart('values', () => getValues());
+  const resumed = useResumedPart<Values>('values');
+  useDraftPart('values', () => getValues());
   useEffect(() => {
     if (resumed) reset({ ...getValues(), ...resumed }, { keepDefaultValues: true });
   }, [resumed, getValues, reset]);

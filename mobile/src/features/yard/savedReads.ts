@@ -112,8 +112,9 @@ export const savedReadsOf = (
       // Writes trail the changes by a second, and must not outlive the person's access.
       setItem: async (key, value) => {
         const { session } = useSignedIn.getState();
-        if (session?.user.id === userId && centerOf(session))
+        if (session?.user.id === userId && centerOf(session)) {
           await AsyncStorage.setItem(key, value);
+        }
       },
     },
     serialize: async (reads) => {
