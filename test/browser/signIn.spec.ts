@@ -1,4 +1,5 @@
 import { expect, expectAccessible, openTab, shown, test } from './support/journey.ts';
+import { askForCode, enterCode } from './support/signIn.ts';
 
 const signInButton = (page) => page.getByRole('button', { name: 'Sign in' });
 const cardOf = (page, trip) => page.getByRole('button', { name: trip.code });
@@ -125,5 +126,27 @@ test('a sign-in that cannot be finished says so, and can be tried again', async 
   await expect(shown(page, 'Sign-in failed, try again')).toBeVisible();
 
   await signIn(page, 'traffic');
+  await expect(page.getByRole('heading', { name: 'Board' })).toBeVisible();
+});
+
+test('the sign-in page opens within the tap, as WebKit demands, and again at its code', async ({
+  openApp,
+  staff,
+  server,
+}) => {
+  const address = staff.operations.user.external_subject;
+  const page = await openApp();
+  await page.evaluate(() => {
+    const { open } = window;
+    window.open = (...args) => (window.event?.type === 'click' ? open(...args) : null);
+  });
+  const firstPage = await askForCode(page, address);
+  const code = await server.mailbox.nextCode(address);
+  await firstPage.close();
+
+  await page.reload();
+  const opening = page.waitForEvent('popup');
+  await signInButton(page).click();
+  await enterCode(await opening, code);
   await expect(page.getByRole('heading', { name: 'Board' })).toBeVisible();
 });

@@ -11,6 +11,7 @@ const ATTEMPT_KEY = 'outgate.sign-in';
 interface Attempt {
   state: string;
   verifier: string;
+  challenge: string;
 }
 
 const challengeFor = async (verifier: string) => {
@@ -18,6 +19,11 @@ const challengeFor = async (verifier: string) => {
     encoding: Crypto.CryptoEncoding.BASE64,
   });
   return digest.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
+};
+
+export const newAttempt = async (): Promise<Attempt> => {
+  const verifier = Crypto.randomUUID() + Crypto.randomUUID();
+  return { state: Crypto.randomUUID(), verifier, challenge: await challengeFor(verifier) };
 };
 
 const storedAttempt = async () => {
@@ -29,16 +35,14 @@ const storedAttempt = async () => {
  * Gives the address of the sign-in page for a PKCE exchange. An attempt is kept until it is
  * redeemed: its page may still be open, and its mailed code is good in no other.
  */
-export const beginAttempt = async (api: Api) => {
-  const attempt = (await storedAttempt()) ?? {
-    state: Crypto.randomUUID(),
-    verifier: Crypto.randomUUID() + Crypto.randomUUID(),
-  };
+export const beginAttempt = async (api: Api, fresh: Attempt) => {
+  const stored = await storedAttempt();
+  const attempt = stored?.challenge ? stored : fresh;
   await secureStorage.setItem(ATTEMPT_KEY, JSON.stringify(attempt));
   return api.signInUrl({
     redirect_uri: returnAddress(),
     state: attempt.state,
-    code_challenge: await challengeFor(attempt.verifier),
+    code_challenge: attempt.challenge,
   });
 };
 
@@ -47,11 +51,11 @@ const redeem = async (api: Api, link: string) => {
   const attempt = await storedAttempt();
   if (attempt?.state !== answer.get('state')) return;
 
-  await secureStorage.removeItem(ATTEMPT_KEY);
   const session = await api.openSession({
     grant: answer.get('grant') ?? '',
     code_verifier: attempt.verifier,
   });
+  await secureStorage.removeItem(ATTEMPT_KEY);
   await beginSession({ ...session, centerId: null });
 };
 

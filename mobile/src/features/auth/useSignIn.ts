@@ -1,13 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { openSignInPage, watchReturnLinks } from '../../services/signInBrowser';
-import { beginAttempt, finishAttempt } from './signInAttempt';
+import { beginAttempt, finishAttempt, newAttempt } from './signInAttempt';
 
 /** Signing in through the server's page. Success shows as the session beginning. */
 export const useSignIn = () => {
   const api = useApi();
   const [failed, setFailed] = useState(false);
   const [finishing, setFinishing] = useState(0);
+  // Made ahead of the tap: WebKit blocks a window that opens only after a hash has been waited for.
+  const [freshAttempt] = useState(newAttempt);
   // The system refuses to open a second page, which would show as a failure.
   const pageIsOpen = useRef(false);
 
@@ -28,7 +30,7 @@ export const useSignIn = () => {
     pageIsOpen.current = true;
     setFailed(false);
     try {
-      const link = await openSignInPage(await beginAttempt(api));
+      const link = await openSignInPage(await beginAttempt(api, await freshAttempt));
       if (link) finish(link);
     } catch {
       setFailed(true);
