@@ -16,7 +16,7 @@ import { useYardNavigation } from '../../navigation/routes';
 import { now } from '../../services/clock';
 import { deletePhoto } from '../../services/photos';
 import { useSignal } from '../../store/signal';
-import { asSeen } from '../sync/pendingOp';
+import { asSeen, type PendingOp } from '../sync/pendingOp';
 import { expectedVersion } from '../sync/projection';
 import { useQueue } from '../sync/queueContext';
 import { projectedIn } from '../sync/queuedEvents';
@@ -24,6 +24,18 @@ import { useYard } from '../yard/useYard';
 import { demandsOf, errorsIn, fieldsOf, type EventStart, type EventValues } from './eventValues';
 
 type Stage = 'editing' | 'checkingSeal' | 'saving' | 'saved' | 'notSaved';
+
+const announceSaved = (saved: Pick<PendingOp, 'type_label' | 'trip'>, blocker?: PendingOp) => {
+  const what = `${saved.type_label} for ${saved.trip.code}`;
+  if (blocker) {
+    toast.note(
+      'Saved, but not sent',
+      `${what} waits for “${blocker.type_label}” in the Sync queue.`,
+    );
+  } else {
+    toast.good('Saved', useSignal.getState().reachable ? what : `${what}, to send later`);
+  }
+};
 
 /** An event form's values and its way into the queue. */
 export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types }: YardSetup) => {
@@ -97,15 +109,13 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
     startTransition(() => setStage('saving'));
     const capture = captureOf(values);
     try {
-      await queue.save(capture, values.photos);
+      announceSaved(capture, await queue.save(capture, values.photos));
     } catch {
       underWay.current = false;
       return setStage('notSaved');
     }
     // The queue has its own copies.
     for (const { uri } of values.photos) deletePhoto(uri);
-    const later = useSignal.getState().reachable ? '' : ', to send later';
-    toast.good('Saved', `${capture.type_label} for ${trip.code}${later}`);
     guard.release();
     // Not urgent, so "Saved" is on the screen before the work of leaving it begins.
     startTransition(() => setStage('saved'));

@@ -200,7 +200,7 @@ test('a step that is held says so when saved, and before the step that it needs 
   await open(`/trips/${trip.id}/record/loading_start`);
   fireEvent.press(await screen.findByRole('radio'));
   await press('Save');
-  await screen.findByText(/^Saved/);
+  await screen.findByText('Saved, but not sent');
 
   await openQueue();
   await press(/^Discard: Arrival/);
