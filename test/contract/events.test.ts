@@ -20,6 +20,23 @@ contract('events', {
     ]);
   },
 
+  async 'a send moves a unit only if it had seen the loading start, also after a void'({
+    agent,
+    supervisor,
+    makeTrip,
+  }) {
+    const trip = await makeTrip({ status: 'billed' });
+    const [other] = await supervisor.addDocks({ center_id: trip.center_id, labels: ['D9'] });
+    const send = (trip_version) =>
+      agent.recordEvent(eventOn(trip, 'dock_assigned', { dock_id: other.id, trip_version }));
+
+    expect((await send(2)).trip.dock_label).toBe('D1');
+    expect((await send(-(2 ** 40))).trip.dock_label).toBe('D1');
+    const move = await send(3);
+    expect(move.trip.dock_label).toBe('D9');
+    expect((await agent.voidEvent(move.event.id, 'Wrong unit')).trip.dock_label).toBe('D1');
+  },
+
   async 'an id that is held answers with the stored event, whatever happened since'({
     agent,
     traffic,
