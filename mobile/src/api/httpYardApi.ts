@@ -3,7 +3,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { inStreamSlot } from '../services/streamSlot';
 import type { Upload, YardApi } from './Api';
 import { watchStream } from './liveStream';
-import { bearer, type Transport } from './transport';
+import { bearer, retryWhileBusy, type Transport } from './transport';
 
 /** On one bar of signal a photo could never be sent in the time that other calls get. */
 const PHOTO_TIMEOUT_MS = 120_000;
@@ -65,9 +65,11 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
     photoSource: (path, size) => ({ uri: transport.urlOf(`/photos/${path}`, { size }), headers }),
 
     importTrips: ({ centerId: center, commit, answers, file }) =>
-      upload('/trips/import', formWith({ answers: JSON.stringify(answers) }, file), {
-        params: { center, commit },
-      }),
+      retryWhileBusy(() =>
+        upload('/trips/import', formWith({ answers: JSON.stringify(answers) }, file), {
+          params: { center, commit },
+        }),
+      ),
     gatePass: (id) => download(`/trips/${id}/pass.pdf`),
     gatePasses: (center, day) => download('/trips/passes.pdf', { center, day }),
     tripRecordPdf: (id) => download(`/trips/${id}/record.pdf`),

@@ -34,7 +34,8 @@ const fileIn = ({ data, headers, status }: AxiosResponse<ArrayBuffer>): Envelope
   return { data: { name, mime: headers['content-type'], bytes } };
 };
 
-const retryWhileBusy = async <Result>(call: () => Promise<Result>) => {
+/** For the heavy calls that someone waits on. The queue and the stream retry by themselves. */
+export const retryWhileBusy = async <Result>(call: () => Promise<Result>) => {
   for (const ms of BUSY_PAUSES_MS) {
     try {
       return await call();

@@ -15,7 +15,9 @@ import {
   boundedText,
 } from '@outgate/domain/schemas';
 import * as z from 'zod';
-import { readUpload } from '../../middlewares/upload.ts';
+import { createLimiter } from '../../core/limiter.ts';
+import { holdTurn } from '../../middlewares/turns.ts';
+import { readUpload, uploadSize } from '../../middlewares/upload.ts';
 import { importTrips } from '../../services/tripImport/importTrips.ts';
 import { dataOf, type Routes } from '../routes.ts';
 import { fieldChangeShape, planShape } from './tripShapes.ts';
@@ -107,6 +109,12 @@ const readingShape = z.object({
 }) satisfies z.ZodType<ImportReading>;
 
 export const tripImportRoutes: Routes = async (app) => {
+  const imports = createLimiter({
+    capacity: 4 * LIMITS.importBytes,
+    perOwner: LIMITS.importBytes,
+    message: 'The server is busy with other imports. Try again shortly',
+  });
+
   app.post(
     '/trips/import',
     {
@@ -117,7 +125,8 @@ export const tripImportRoutes: Routes = async (app) => {
         response: { 200: dataOf(readingShape) },
       },
     },
-    async (request) => {
+    async (request, reply) => {
+      await holdTurn(imports, reply, { cost: uploadSize(request, LIMITS.importBytes) });
       const { fields, bytes } = await readUpload(request, 'An import', LIMITS.importBytes);
       const { center, commit } = request.query;
       const order = {

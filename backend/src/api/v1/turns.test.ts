@@ -31,8 +31,8 @@ const stall = async ({ token }, method, path, { headers = '', times = 1 } = {}) 
 
 describe('uploads', () => {
   const upload = async (person) => (await person.post('/photos', photoForm(trip.id))).status;
-  const stallUpload = (person, bytes) =>
-    stall(person, 'POST', '/photos', {
+  const stallUpload = (person, bytes, path = '/photos') =>
+    stall(person, 'POST', path, {
       headers: `Content-Type: multipart/form-data; boundary=b\r\nContent-Length: ${bytes}\r\n`,
     });
 
@@ -43,6 +43,15 @@ describe('uploads', () => {
     expect(await Promise.all([upload(sender), upload(agent)])).toEqual([429, 201]);
     await second.timeOut();
     expect(await upload(sender)).toBe(201);
+  });
+
+  it('of trip lists take turns too', async () => {
+    const [sender, path] = [
+      await server.signIn('traffic', center),
+      `/trips/import?center=${center.id}`,
+    ];
+    await stallUpload(sender, LIMITS.importBytes, path);
+    expect((await sender.post(path, photoForm(trip.id))).status).toBe(429);
   });
 
   it('have room for a whole shift’s photos on weak signals', async () => {
