@@ -54,10 +54,10 @@ const withoutPackedExtras = (png: Buffer) => {
   return kept.subarray(0, length);
 };
 
-/** A decoder holds about a thousand rows at a time, but a progressive or interlaced image whole. */
+/** A decoder holds up to 2,000 rows at a time, but a progressive or interlaced image whole. */
 const bytesToDecode = (header: Metadata) => {
   const { width, height, isProgressive } = header;
-  const rows = isProgressive ? height : Math.min(height, 1000);
+  const rows = isProgressive ? height : Math.min(height, 2000);
   const samples = header.chromaSubsampling === '4:2:0' ? 1.5 : header.channels;
   const isTwoBytes = header.depth !== 'uchar' || (isProgressive && header.format === 'jpeg');
   return width * rows * samples * (isTwoBytes ? 2 : 1);
