@@ -1,4 +1,11 @@
-import { Refusal, stepOf, stepsSkipped, type Trip, type TripEvent } from '@outgate/domain';
+import {
+  Refusal,
+  notAfter,
+  stepOf,
+  stepsSkipped,
+  type Trip,
+  type TripEvent,
+} from '@outgate/domain';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { YardApi } from '../../api/Api';
 import { Unreachable } from '../../api/Unreachable';
@@ -54,8 +61,10 @@ const versionSeen = async ({ payload, queued_start_id }: PendingOp, yard: YardAp
   if (!queued_start_id) return payload.trip_version;
   const { trip, events } = await yard.tripRecord(payload.trip_id);
   const start = events.findLast(({ type_key, voided }) => type_key === 'loading_start' && !voided);
-  const isUnseen = start && start.id !== queued_start_id && start.occurred_at > payload.occurred_at;
-  return isUnseen ? start.trip_version - 1 : trip.version;
+  if (!start || start.id === queued_start_id) return trip.version;
+  // The server may have dated a start just after its capture, to follow the arrival.
+  const startedAt = notAfter(start.captured_at, start.occurred_at);
+  return startedAt > payload.occurred_at ? start.trip_version - 1 : trip.version;
 };
 
 /** The queue's calls to the server. Each makes one try, and resolves to whether its work is done. */
