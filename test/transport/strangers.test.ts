@@ -47,8 +47,9 @@ test('a PDF that the server is too busy for is asked for again', async () => {
   const error = { code: 'too_many_requests', message: 'Try again shortly' };
   const { yard } = await answeredBy((_, reply) => {
     if (++tries <= 2) reply.writeHead(429).end(JSON.stringify({ error }));
-    else
+    else {
       reply.writeHead(200, { 'content-disposition': 'attachment; filename="a.pdf"' }).end('%PDF');
+    }
   });
   expect(await yard.gatePass('trip')).toMatchObject({ name: 'a.pdf' });
 });
