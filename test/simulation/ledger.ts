@@ -27,9 +27,10 @@ export const createLedger = (server: MemoryApi) => {
       ({ tripId, version, by }) =>
         tripId === entry.tripId && by !== entry.phone && version > entry.versionKnown,
     );
-    const takenElsewhere = ofTrip.some(
+    const takenByAnother = ofTrip.some(
       (other) =>
-        other.phone !== entry.phone && stepOf(copiesOf(other)[0]?.type_key)?.key === entry.typeKey,
+        (other.phone !== entry.phone || other.owner.id !== entry.owner.id) &&
+        stepOf(copiesOf(other)[0]?.type_key)?.key === entry.typeKey,
     );
     const lostItsFooting = earlierThan(entry).some(
       (earlier) => earlier.withdrawn || copiesOf(earlier)[0]?.voided,
@@ -51,7 +52,7 @@ export const createLedger = (server: MemoryApi) => {
       op.remedy === 'time'
         ? impossibleTime
         : changedUnseen ||
-          takenElsewhere ||
+          takenByAnother ||
           lostItsFooting ||
           overtakenByRetry ||
           overtakenByNextShift ||

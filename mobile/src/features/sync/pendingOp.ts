@@ -44,7 +44,7 @@ export interface PendingOp {
   attempts: number;
   last_error: string | null;
   /** What a retry must change not to fail again. The photo to leave out is put last in its list. */
-  remedy: 'version' | 'time' | 'photo' | null;
+  remedy: 'version' | 'time' | 'photo' | 'owner' | null;
   /** Rises from each op to the next, whatever the clock does, and so gives the queue its order. */
   created_at: Instant;
 }

@@ -426,6 +426,21 @@ describe('what the last shift left stuck on the phone', () => {
     await expect(ana.yard.me()).rejects.toMatchObject({ status: 401 });
   });
 
+  test('the event of someone who lost the center says so, and can be taken over', async () => {
+    const trip = await api.makeTrip(center);
+    const person = api.records.users.find(({ id }) => id === ana.user.id);
+    await captureOffline(trip, ['arrival'], () => (person.center_ids = []));
+    expect(ops()).toMatchObject([
+      { last_error: 'Ana is no longer in this center', remedy: 'owner' },
+    ]);
+
+    const beto = api.signIn('operations', center);
+    await signIn(beto);
+    await queue.retry(ops()[0].id, { by: beto.user });
+    await settle();
+    expect(eventsOf(trip)).toMatchObject([{ type_key: 'arrival', recorded_by: beto.user.id }]);
+  });
+
   test('a held step keeps its session past Sign out, and goes once the trip gets there', async () => {
     const trip = await api.makeTrip(center);
     const { by } = await handedOver(trip, ['arrival']);

@@ -30,6 +30,7 @@ const isFinal = (error: unknown): error is Refusal =>
 
 const remedyFor = ({ code, fields }: Refusal) => {
   if (code === 'version_mismatch' || code === 'invalid_transition') return 'version';
+  if (code === 'forbidden' || code === 'not_found') return 'owner';
   return fields?.occurred_at || fields?.captured_at ? 'time' : null;
 };
 
@@ -42,7 +43,10 @@ const afterError = (op: PendingOp, error: unknown): Partial<PendingOp> => {
     const photo_ids = [...op.photo_ids.filter((id) => id !== error.photoId), error.photoId];
     return { ...tried, state: 'failed', remedy: 'photo', photo_ids };
   }
-  return isFinal(error) ? { ...tried, state: 'failed', remedy: remedyFor(error) } : tried;
+  if (!isFinal(error)) return tried;
+  // Trips are never deleted, so one is missing only to someone who has lost its center.
+  if (error.code === 'not_found') tried.last_error = `${op.owner.name} is no longer in this center`;
+  return { ...tried, state: 'failed', remedy: remedyFor(error) };
 };
 
 /** The version that a later step follows on to from an accepted one, if it expects a lower one. */

@@ -72,7 +72,7 @@ export const OpActions = ({ op }: OpActionsProps) => {
   if (!may.retry && !may.discard) return null;
 
   const isOwn = op.owner.id === session.user.id;
-  const lacksSender = !isOwn && op.state === 'pending';
+  const lacksSender = !isOwn && (op.state === 'pending' || op.remedy === 'owner');
   const isWorthSending = lacksSender || op.remedy !== null;
   const Decision = open && DIALOGS[open];
 

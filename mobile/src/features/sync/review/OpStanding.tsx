@@ -5,6 +5,11 @@ import { heldBy } from '../order';
 import type { PendingOp } from '../pendingOp';
 import { useHasSession, useQueuedEvents } from '../queuedEvents';
 
+const ADVICE: Partial<Record<string, string>> = {
+  photo: 'Retry sends the event without that photo.',
+  owner: 'Another agent of the center can take it over on this device.',
+};
+
 interface OpStandingProps {
   op: PendingOp;
 }
@@ -17,8 +22,9 @@ export const OpStanding = ({ op }: OpStandingProps) => {
   const { last_error, attempts, owner } = op;
 
   if (op.state === 'failed' && last_error) {
-    return op.remedy === 'photo' ? (
-      <Banner tone="bad" title={last_error} message="Retry sends the event without that photo." />
+    const advice = op.remedy && ADVICE[op.remedy];
+    return advice ? (
+      <Banner tone="bad" title={last_error} message={advice} />
     ) : (
       <Banner tone="bad" message={last_error} />
     );
