@@ -3,6 +3,8 @@ import { LIMITS } from '@outgate/domain';
 const FULL_SIZE = { width: LIMITS.photoLongEdge, height: (LIMITS.photoLongEdge * 3) / 4 };
 const LONGEST_WAIT_MS = 5000;
 
+const videoIn = (stage: unknown) => stage instanceof HTMLElement && stage.querySelector('video');
+
 /** Gives up after a while, so that a silent browser cannot keep the shutter locked. */
 const next = (video: HTMLVideoElement, event: keyof HTMLVideoElementEventMap) =>
   new Promise((done) => {
@@ -12,7 +14,7 @@ const next = (video: HTMLVideoElement, event: keyof HTMLVideoElementEventMap) =>
 
 /** A browser's camera says that it is ready before it shows anything, and starts too small to read a seal. */
 export const awaitFullPicture = async (stage: unknown): Promise<void> => {
-  const video = stage instanceof HTMLElement && stage.querySelector('video');
+  const video = videoIn(stage);
   if (!video) return;
   if (video.readyState < video.HAVE_ENOUGH_DATA) await next(video, 'canplaythrough');
   // The camera sets its focus as it starts to play, which would undo a size asked for sooner.
@@ -25,4 +27,16 @@ export const awaitFullPicture = async (stage: unknown): Promise<void> => {
   // A camera that cannot do better still takes the photo.
   await Promise.allSettled([track.applyConstraints(FULL_SIZE)]);
   if (track.getSettings().width !== width) await resized;
+};
+
+/** expo-camera's own wants HAVE_ENOUGH_DATA, which WebKit may never report of a live picture. */
+export const takePicture = ({ stage }: { stage: unknown }) => {
+  const video = videoIn(stage);
+  const context = document.createElement('canvas').getContext('2d');
+  if (!video || !context || video.readyState < video.HAVE_CURRENT_DATA) {
+    return Promise.reject(new Error('The camera has no picture'));
+  }
+  Object.assign(context.canvas, { width: video.videoWidth, height: video.videoHeight });
+  context.drawImage(video, 0, 0);
+  return Promise.resolve(context.canvas.toDataURL('image/jpeg', 0.9));
 };

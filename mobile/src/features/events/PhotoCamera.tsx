@@ -7,7 +7,7 @@ import { Camera } from '../../components/Camera';
 import { Overlay } from '../../components/Overlay';
 import { Tappable } from '../../components/Tappable';
 import { useCloseOnBack } from '../../hooks/useCloseOnBack';
-import { awaitFullPicture } from '../../services/cameraPicture';
+import { awaitFullPicture, takePicture } from '../../services/cameraPicture';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { LensButton, TorchButton } from './LensButton';
@@ -32,8 +32,8 @@ export const PhotoCamera = ({ onTaken, onClose }: PhotoCameraProps) => {
   const shoot = async () => {
     setReady(false);
     try {
-      const picture = await camera.current?.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
-      if (picture) onTaken(picture.uri);
+      const uri = await takePicture({ camera: camera.current, stage: stage.current });
+      if (uri) onTaken(uri);
     } catch {
       setProblem('The photo was not taken. Try again.');
     }
