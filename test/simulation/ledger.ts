@@ -27,10 +27,8 @@ export const createLedger = (server: MemoryApi) => {
       ({ tripId, version, by }) =>
         tripId === entry.tripId && by !== entry.phone && version > entry.versionKnown,
     );
-    const takenByAnother = ofTrip.some(
-      (other) =>
-        (other.phone !== entry.phone || other.owner.id !== entry.owner.id) &&
-        stepOf(copiesOf(other)[0]?.type_key)?.key === entry.typeKey,
+    const capturedTwice = ofTrip.some(
+      (other) => other !== entry && stepOf(copiesOf(other)[0]?.type_key)?.key === entry.typeKey,
     );
     const lostItsFooting = earlierThan(entry).some(
       (earlier) => earlier.withdrawn || copiesOf(earlier)[0]?.voided,
@@ -52,7 +50,7 @@ export const createLedger = (server: MemoryApi) => {
       op.remedy === 'time'
         ? impossibleTime
         : changedUnseen ||
-          takenByAnother ||
+          capturedTwice ||
           lostItsFooting ||
           overtakenByRetry ||
           overtakenByNextShift ||
