@@ -1,5 +1,16 @@
 import { addDays, localDay } from '@outgate/domain';
+import type { Page } from '@playwright/test';
 import { expect, expectAccessible, openTab, shown, test } from './support/journey.ts';
+
+/** The server gets the next such request and does its work, but the page never hears so. */
+const loseReplyTo = async (page: Page, urlPattern: string) => {
+  const devtools = await page.context().newCDPSession(page);
+  devtools.once('Fetch.requestPaused', async ({ requestId }) => {
+    await devtools.send('Fetch.failRequest', { requestId, errorReason: 'Failed' });
+    await devtools.send('Fetch.disable');
+  });
+  await devtools.send('Fetch.enable', { patterns: [{ urlPattern, requestStage: 'Response' }] });
+};
 
 test('a changed list updates the plan, though its reply is lost, and makes nothing twice', async ({
   openAs,
@@ -35,7 +46,7 @@ test('a changed list updates the plan, though its reply is lost, and makes nothi
 
   const made = Object.fromEntries((await plan()).map((trip) => [trip.destination, trip]));
   await yard.editTrip(made.Tala!.id, { version: 1, unit_plate: 'JAL-111' });
-  await yard.cancelTrip(made.Cocula!.id, { reason: 'No cargo' });
+  await yard.cancelTrip(made.Cocula!.id, 'No cargo');
 
   await preview(
     'RUTA-1,Tala,JAL-100,Noé,05:00',
@@ -55,7 +66,7 @@ test('a changed list updates the plan, though its reply is lost, and makes nothi
   await expect(commit).toBeEnabled();
   await expectAccessible(page);
 
-  await page.route(/commit=true/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseReplyTo(page, '*commit=true*');
   await commit.click();
   await expect(shown(page, /the server did not answer/)).toBeVisible();
   await expect(shown(page, /You’re offline/)).toBeHidden();

@@ -7,15 +7,13 @@ import { Txt } from '../../components/Txt';
 import { now } from '../../services/clock';
 import { themedStyles } from '../../theme/themedStyles';
 import { useYard } from '../yard/useYard';
-import { ROW_KINDS, rowsByKind, type RowKind } from './outcomes';
+import { ROW_KINDS, rowsByKind } from './outcomes';
 import { oddDayWarnings, planLines } from './planText';
 
 interface PlanOverviewProps {
   rows: ImportRow[];
   answers: ImportAnswers;
 }
-
-const ALWAYS_COUNTED: RowKind[] = ['new', 'exists', 'invalid'];
 
 /** What importing will do, how many rows there are of each kind, and any day that looks misread. */
 export const PlanOverview = ({ rows, answers }: PlanOverviewProps) => {
@@ -28,9 +26,7 @@ export const PlanOverview = ({ rows, answers }: PlanOverviewProps) => {
     () => oddDayWarnings(rows, { timezone, today }),
     [rows, timezone, today],
   );
-  const counts = rowsByKind(rows, answers).filter(
-    (group) => group.rows.length > 0 || ALWAYS_COUNTED.includes(group.kind),
-  );
+  const counts = rowsByKind(rows, answers).filter((group) => group.rows.length > 0);
 
   return (
     <View style={styles.parts}>
@@ -46,7 +42,7 @@ export const PlanOverview = ({ rows, answers }: PlanOverviewProps) => {
         <View style={styles.counts}>
           {counts.map(({ kind, rows: { length } }) => (
             <View key={kind} accessible style={styles.count}>
-              <Txt variant="title" tone={length > 0 ? ROW_KINDS[kind].tone : 'faint'} tabular>
+              <Txt variant="title" tone={ROW_KINDS[kind].tone} tabular>
                 {countText(length)}
               </Txt>
               <Txt variant="small" tone="second">
