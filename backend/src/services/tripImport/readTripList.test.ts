@@ -304,6 +304,7 @@ describe('a file that is refused whole', () => {
     ],
     ['2,001 rows', manyRows(2001), 'An import can have at most 2,000 rows'],
     ['20,000 rows', manyRows(20_000), 'An import can have at most 2,000 rows'],
+    ['endless quotes', lines(HEAD, rowOf('"x'.repeat(500_000))), 'Line 2 has too many quotation'],
     ['201 columns', HEAD + ',x'.repeat(195), 'An import can have at most 200 columns'],
   ])('%s', async (_, file, message) => {
     await expect(readList(file)).rejects.toThrow(message);

@@ -20,6 +20,9 @@ const MAX_SHEET_ROWS = 2 * LIMITS.importRows;
 /** Blank lines and a cell's own line breaks count too. An old workbook saves 65,536 rows. */
 const MAX_LINES = 100_000;
 
+/** More than the longest cells of a real row could hold, and few enough to parse in one turn. */
+const MAX_MARKS_IN_A_ROW = 10_000;
+
 const KEPT_OF_OVERLONG = 100;
 
 // How a ZIP archive (.xlsx, .ods, .numbers) and an old Office file (.xls) begin.
@@ -67,6 +70,9 @@ function* writtenRows(lines: string[], start: number, end: number) {
   const delimiter = separatorOf(table);
   for (const record of recordsIn(table, delimiter)) {
     line += 1;
+    if (record.split('"', MAX_MARKS_IN_A_ROW).length === MAX_MARKS_IN_A_ROW) {
+      throw new Refusal('too_large', `Line ${line} has too many quotation marks`);
+    }
     const { data, errors } = Papa.parse<string[]>(`${record}\n`, { delimiter, newline: '\n' });
     if (errors.length > 0) {
       throw unreadable(`Line ${line} has a stray quotation mark. Remove it and try again`);
