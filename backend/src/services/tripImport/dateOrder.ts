@@ -59,8 +59,8 @@ export const settleDateOrder = (
 
   if (answer) {
     const against = proofs.filter((date) => !date[answer]);
-    if (2 * against.length > dates.length && !date_order_confirmed)
-      throw ask(against[0] ?? example);
+    const isOutvoted = 2 * against.length > dates.length;
+    if (isOutvoted && !date_order_confirmed) throw ask(against[0] ?? example);
     return { order: answer, doubt: doubtOver(example) };
   }
 

@@ -7,7 +7,7 @@ export interface HeadingSense {
   rank: number;
 }
 
-export const bestRanked = <Column extends { rank?: number }>(candidates: Column[]) => {
+const bestRanked = <Column extends { rank?: number }>(candidates: Column[]) => {
   const best = Math.min(...candidates.map(({ rank = Infinity }) => rank));
   return candidates.filter(({ rank }) => rank === best);
 };
