@@ -4,10 +4,10 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import type { Api } from './src/api/Api';
 import { ApiContext } from './src/api/ApiContext';
 import { Toaster } from './src/components/toasts';
+import { SyncProvider } from './src/data/queue/SyncProvider';
 import { useServerContact } from './src/features/auth/useServerContact';
-import { SyncProvider } from './src/features/sync/SyncProvider';
-import { CrashNet } from './src/navigation/CrashNet';
 import { GestureRoot } from './src/navigation/GestureRoot';
+import { RootErrorBoundary } from './src/navigation/RootErrorBoundary';
 import { RootSwitch } from './src/navigation/RootSwitch';
 import { useFontsReady } from './src/theme/fonts';
 
@@ -27,7 +27,7 @@ export const App = ({ api }: AppProps) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ApiContext value={api}>
           <SyncProvider>
-            <CrashNet>{fontsReady && <RootSwitch />}</CrashNet>
+            <RootErrorBoundary>{fontsReady && <RootSwitch />}</RootErrorBoundary>
           </SyncProvider>
         </ApiContext>
         <Toaster />

@@ -4,8 +4,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { App } from '../App';
-import '../src/navigation/laterScreens';
-import { useSignal } from '../src/store/signal';
+import '../src/navigation/lazyScreens';
+import { useConnectivity } from '../src/store/connectivity';
 import { beginSession, useSignedIn } from '../src/store/signedIn';
 import { useTimeZones } from '../src/store/timeZones';
 
@@ -24,7 +24,7 @@ beforeEach(() => AsyncStorage.clear());
 
 /** Starts the whole app, as after a restart, with whatever the phone's storage holds. */
 export const launchApp = (api, path?: string) => {
-  useSignal.setState(useSignal.getInitialState());
+  useConnectivity.setState(useConnectivity.getInitialState());
   useSignedIn.setState(useSignedIn.getInitialState());
   useTimeZones.setState({}, true);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `outgate:/${path}` : null);

@@ -88,9 +88,9 @@ test('an open app takes a new release once it is idle, but never over a draft', 
 });
 
 test('an app whose script a release has removed reloads at once', async ({ site, allowErrors }) => {
-  allowErrors(/laterScreens/);
+  allowErrors(/lazyScreens/);
   const page = await site.newPhone({ serviceWorkers: 'block' });
-  await page.route(/laterScreens/, (route) => site.release().then(() => route.continue()), {
+  await page.route(/lazyScreens/, (route) => site.release().then(() => route.continue()), {
     times: 1,
   });
   await page.goto('/more');
@@ -102,13 +102,13 @@ test('a script that is missing from the release itself causes one reload only', 
   site,
   allowErrors,
 }) => {
-  allowErrors(/laterScreens/);
-  await site.removeScript('laterScreens');
+  allowErrors(/lazyScreens/);
+  await site.removeScript('lazyScreens');
   const page = await site.newPhone({ serviceWorkers: 'block' });
   const requests = [];
   page.on('request', (request) => {
     const kind = request.resourceType();
-    if (kind === 'document' || (kind === 'script' && /laterScreens/.test(request.url()))) {
+    if (kind === 'document' || (kind === 'script' && /lazyScreens/.test(request.url()))) {
       requests.push(kind);
     }
   });

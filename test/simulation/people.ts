@@ -9,9 +9,9 @@ import {
   stepOf,
   stepsSkipped,
 } from '@outgate/domain';
-import { choicesFor } from '@outgate/mobile/src/features/sync/choices.ts';
-import { asSeen } from '@outgate/mobile/src/features/sync/pendingOp.ts';
-import { expectedVersion } from '@outgate/mobile/src/features/sync/projection.ts';
+import { choicesFor } from '@outgate/mobile/src/data/queue/choices.ts';
+import { asSeen } from '@outgate/mobile/src/data/queue/pendingOp.ts';
+import { expectedVersion } from '@outgate/mobile/src/data/queue/projection.ts';
 import { DiskFull } from './phone.ts';
 
 const unless = (Expected) => (error) => {

@@ -1,9 +1,9 @@
 import type { MemoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import { Refusal, instantAt } from '@outgate/domain';
 import { Unreachable } from '@outgate/mobile/src/api/Unreachable.ts';
-import { projectTrip } from '@outgate/mobile/src/features/sync/projection.ts';
-import { createQueue } from '@outgate/mobile/src/features/sync/queue.ts';
-import { tokenOf } from '@outgate/mobile/src/features/sync/tokenStore.ts';
+import { projectTrip } from '@outgate/mobile/src/data/queue/projection.ts';
+import { createQueue } from '@outgate/mobile/src/data/queue/queue.ts';
+import { tokenOf } from '@outgate/mobile/src/data/queue/tokenStore.ts';
 import type { Ledger } from './ledger.ts';
 import type { World } from './world.ts';
 
@@ -14,7 +14,7 @@ export class DiskFull extends Error {}
 
 /** The real queue on an unreliable device. A second tab shares its disk and sends as well. */
 export const createPhone = (world: World, server: MemoryApi, ledger: Ledger, tabCount: number) => {
-  const disk = { storage: new Map(), vault: new Map(), photos: new Map() };
+  const disk = { storage: new Map(), secrets: new Map(), photos: new Map() };
   let tabs = [];
 
   const phone = {
@@ -127,7 +127,7 @@ export const createPhone = (world: World, server: MemoryApi, ledger: Ledger, tab
         }),
       },
       storage: keyValues(disk.storage),
-      vault: keyValues(disk.vault),
+      secrets: keyValues(disk.secrets),
       photos: {
         keep: (id, uri) => write(() => disk.photos.set(id, { uri })),
         open: (id) => read(() => disk.photos.get(id)),

@@ -1,8 +1,8 @@
 import type { Trip } from '@outgate/domain';
 import type { AxiosRequestConfig } from 'axios';
-import { inStreamSlot } from '../services/streamSlot';
 import type { Upload, YardApi } from './Api';
 import { watchStream } from './liveStream';
+import { inStreamSlot } from './streamSlot';
 import { bearer, retryWhileBusy, type Transport } from './transport';
 
 /** On one bar of signal a photo could never be sent in the time that other calls get. */

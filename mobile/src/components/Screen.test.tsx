@@ -3,11 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { press, type } from '../../test/taps';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { InputBox } from './InputBox';
 import { Screen, ScreenBannerContext } from './Screen';
+import { useLeaveGuard } from './useLeaveGuard';
 
 const Stack = createNativeStackNavigator();
 

@@ -3,7 +3,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Banner } from '../components/Banner';
 import { Dialog } from '../components/Dialog';
-import { useBoard } from '../features/yard/useBoard';
+import { useBoard } from '../data/cache/useBoard';
 import { dropDrafts, useDrafts, type Draft } from '../store/drafts';
 import { centerOf, chooseCenter, useSession } from '../store/signedIn';
 import { tabsFor } from './tabs';

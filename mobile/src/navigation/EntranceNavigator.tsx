@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import type { ScreenParams } from '../routes';
 import { CenterPickerScreen } from '../screens/auth/CenterPickerScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import type { SignedInSession } from '../store/signedIn';
-import { LaterScreen } from './LaterScreen';
+import { LazyScreen } from './LazyScreen';
 import { NavigationFrame } from './NavigationFrame';
-import type { ScreenParams } from './routes';
 
 const Stack = createNativeStackNavigator<
   ScreenParams & Record<'SignIn' | 'CenterPicker', undefined>
@@ -32,7 +32,7 @@ export const EntranceNavigator = ({ session }: EntranceNavigatorProps) => (
             </Stack.Screen>
             <Stack.Screen
               name="SyncQueue"
-              component={LaterScreen}
+              component={LazyScreen}
               options={{ title: 'Sync queue' }}
             />
           </>

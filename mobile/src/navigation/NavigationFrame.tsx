@@ -1,8 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentProps } from 'react';
+import type { TabParams } from '../routes';
 import { useNavigationTheme } from '../theme/navigationTheme';
-import type { TabParams } from './routes';
 
 type NavigationFrameProps = ComponentProps<typeof NavigationContainer<TabParams>>;
 

@@ -1,11 +1,11 @@
 import type { Center } from '@outgate/domain';
 import { useEffect, useState } from 'react';
 import { ScreenBannerContext } from '../components/Screen';
+import { forgetSavedReads } from '../data/cache/savedReads';
+import { YardProvider } from '../data/cache/YardProvider';
 import { SessionEndingBanner } from '../features/auth/SessionEndingBanner';
 import { useSignIn } from '../features/auth/useSignIn';
-import { OfflineBanner } from '../features/yard/OfflineBanner';
-import { forgetSavedReads } from '../features/yard/savedReads';
-import { YardProvider } from '../features/yard/YardProvider';
+import { OfflineBanner } from '../features/sync/OfflineBanner';
 import { restoreDrafts, useDrafts } from '../store/drafts';
 import { centerOf, useSignedIn, type SignedInSession } from '../store/signedIn';
 import { useCountAsUnsaved } from '../store/unsavedForms';

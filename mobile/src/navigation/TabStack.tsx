@@ -3,9 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import type { ScreenParams } from '../routes';
 import { BoardScreen } from '../screens/board/BoardScreen';
-import { LaterScreen } from './LaterScreen';
-import type { ScreenParams } from './routes';
+import { LazyScreen } from './LazyScreen';
 import type { Tab } from './tabs';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
@@ -34,7 +34,7 @@ export const TabStack = ({ tab }: TabStackProps) => {
           name === 'Board' ? (
             <Stack.Screen key={name} name={name} component={BoardScreen} />
           ) : (
-            <Stack.Screen key={name} name={name} component={LaterScreen} />
+            <Stack.Screen key={name} name={name} component={LazyScreen} />
           ),
         )}
       </Stack.Navigator>

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
-import { useYard } from '../features/yard/useYard';
+import { useYard } from '../data/cache/useYard';
 import { useWideScreen } from '../hooks/useWideScreen';
-import { LaterScreensAhead } from './LaterScreen';
+import type { TabParams } from '../routes';
+import { PreloadLazyScreens } from './LazyScreen';
 import { linksFor } from './links';
 import { NavigationFrame } from './NavigationFrame';
-import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 import { tabsFor } from './tabs';
 import { TabStack } from './TabStack';
@@ -41,7 +41,7 @@ export const YardNavigator = ({ followsAddress }: YardNavigatorProps) => {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
-      <LaterScreensAhead />
+      <PreloadLazyScreens />
     </NavigationFrame>
   );
 };

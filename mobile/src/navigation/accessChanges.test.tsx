@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
 import { launchApp, renderApp, yardFor } from '../../test/renderApp';
 import { press, type } from '../../test/taps';
-import { useNow } from '../features/yard/useNow';
+import { useNow } from '../data/cache/useNow';
 import { useDrafts } from '../store/drafts';
 import { useSignedIn } from '../store/signedIn';
 

@@ -1,6 +1,6 @@
 import { APP_SCHEME } from '@outgate/domain';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import type { TabParams } from './routes';
+import type { TabParams } from '../routes';
 import type { Tab } from './tabs';
 
 /**

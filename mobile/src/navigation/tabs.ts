@@ -1,5 +1,5 @@
 import { can, type Duty, type Role } from '@outgate/domain';
-import type { ScreenName, TabName } from './routes';
+import type { ScreenName, TabName } from '../routes';
 
 export interface Stop {
   name: ScreenName;

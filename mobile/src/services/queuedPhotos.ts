@@ -1,13 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { makingRoom } from './deviceStorage';
-import type { PhotoShelf } from './PhotoShelf';
+import type { QueuedPhotoStore } from './QueuedPhotoStore';
 
 // An update can move the documents folder, so a photo's address is worked out afresh each time.
 const folder = () => new Directory(Paths.document, 'queued-photos');
 const fileOf = (id: string) => new File(folder(), `${id}.jpg`);
 
 /** Queued photos, in the app's documents folder: the system empties the cache when it likes. */
-export const queuedPhotos: PhotoShelf = {
+export const queuedPhotos: QueuedPhotoStore = {
   keep: async (id, draftUri) => {
     folder().create({ idempotent: true, intermediates: true });
     // A copy, so that the form still has its photo if the save fails after this.

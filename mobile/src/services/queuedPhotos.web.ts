@@ -1,17 +1,17 @@
 import { createStore, del, get, set } from 'idb-keyval';
-import type { PhotoShelf } from './PhotoShelf';
+import type { QueuedPhotoStore } from './QueuedPhotoStore';
 
-const shelf = createStore('outgate-queue', 'photos');
+const store = createStore('outgate-queue', 'photos');
 
 // Bytes rather than Blobs, which Safari refuses to store in a private window.
 const open = async (id: string) => {
-  const bytes = await get<ArrayBuffer>(id, shelf);
+  const bytes = await get<ArrayBuffer>(id, store);
   return bytes && new Blob([bytes], { type: 'image/jpeg' });
 };
 
 /** Queued photos, in IndexedDB: a `blob:` address dies with its page. */
-export const queuedPhotos: PhotoShelf = {
-  keep: async (id, draftUri) => set(id, await (await fetch(draftUri)).arrayBuffer(), shelf),
+export const queuedPhotos: QueuedPhotoStore = {
+  keep: async (id, draftUri) => set(id, await (await fetch(draftUri)).arrayBuffer(), store),
   open,
   show: async (id) => {
     const photo = await open(id);
@@ -19,5 +19,5 @@ export const queuedPhotos: PhotoShelf = {
     const uri = URL.createObjectURL(photo);
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
-  remove: (id) => del(id, shelf),
+  remove: (id) => del(id, store),
 };

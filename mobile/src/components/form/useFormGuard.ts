@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDraftPart, useResumedPart } from '../../hooks/useDraft';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../useLeaveGuard';
 
 /** A form's leave guard, with the form's values kept in the screen's draft. */
 export const useFormGuard = <Values extends FieldValues, Output>({

@@ -1,6 +1,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useSignal } from '../../store/signal';
+import { useConnectivity } from '../../store/connectivity';
 import { Button } from '../Button';
 import { Txt } from '../Txt';
 import { FormProblem } from './FormProblem';
@@ -20,7 +20,7 @@ export const useSaveAndLeave = <Values extends FieldValues, Entry, Saved>(
   leave: (saved: NonNullable<Saved>) => void,
 ) => {
   const { errors, isSubmitting } = form.formState;
-  const reachable = useSignal((signal) => signal.reachable);
+  const reachable = useConnectivity((signal) => signal.reachable);
   const guard = useFormGuard(form);
 
   const save = submitTo(form, (entry) =>

@@ -6,7 +6,7 @@ import * as z from 'zod';
 import { Dialog } from '../../components/Dialog';
 import { dialogFor } from '../../components/form/dialogFor';
 import { TextField } from '../../components/form/TextField';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
 import { abridged, dockLabelsIn } from './dockRun';
 import { useAdminAction } from './useAdminAction';
 

@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/form/Field';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
 
 interface CentersFieldProps {
   control: Control<NewUser>;

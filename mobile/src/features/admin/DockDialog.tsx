@@ -7,9 +7,9 @@ import { Dialog } from '../../components/Dialog';
 import { dialogFor } from '../../components/form/dialogFor';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
-import { useProjectedTrips } from '../sync/queuedEvents';
-import { useBoard } from '../yard/useBoard';
-import { useYard } from '../yard/useYard';
+import { useBoard } from '../../data/cache/useBoard';
+import { useYard } from '../../data/cache/useYard';
+import { useProjectedTrips } from '../../data/queue/queuedEvents';
 import { changesTo } from './changesTo';
 import { useAdminAction } from './useAdminAction';
 

@@ -6,7 +6,7 @@ import { Dialog } from '../../components/Dialog';
 import { dialogFor } from '../../components/form/dialogFor';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
 import { changesTo } from './changesTo';
 import { useAdminAction } from './useAdminAction';
 

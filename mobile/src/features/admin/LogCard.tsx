@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Txt } from '../../components/Txt';
+import { useYard } from '../../data/cache/useYard';
 import { themedStyles } from '../../theme/themedStyles';
-import { useYard } from '../yard/useYard';
 import type { LogLine } from './logLines';
 import { SUBJECT_ICONS } from './subjectIcons';
 

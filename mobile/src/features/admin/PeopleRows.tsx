@@ -2,7 +2,7 @@ import type { User } from '@outgate/domain';
 import { Avatar } from '../../components/Avatar';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
 
 interface PeopleRowsProps {
   title: string;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
 import { accessSteps, type AccessStep } from './accessSteps';
 import { useAdminAction } from './useAdminAction';
 

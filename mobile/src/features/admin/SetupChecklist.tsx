@@ -2,9 +2,9 @@ import { can } from '@outgate/domain';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
-import { useYardNavigation } from '../../navigation/routes';
-import { useYard } from '../yard/useYard';
-import { useYardSetup } from '../yard/useYardSetup';
+import { useYard } from '../../data/cache/useYard';
+import { useYardSetup } from '../../data/cache/useYardSetup';
+import { useYardNavigation } from '../../routes';
 import { usePeople } from './adminReads';
 import { SUBJECT_ICONS } from './subjectIcons';
 

@@ -1,6 +1,6 @@
 import { supervisesAllOf, type User } from '@outgate/domain';
 import type { IconName } from '../../components/Icon';
-import type { Yard } from '../yard/useYard';
+import type { Yard } from '../../data/cache/useYard';
 
 /** Something a supervisor can do about a person's access, with the words that go around it. */
 export interface AccessStep {

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useYard } from '../yard/useYard';
-import { yardKeys } from '../yard/yardKeys';
+import { useYard } from '../../data/cache/useYard';
+import { yardKeys } from '../../data/cache/yardKeys';
 
 /** The center's people by name, deactivated ones too. */
 export const usePeople = () => {

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { toast } from '../../components/toasts';
-import { useOnlineAction } from '../yard/useOnlineAction';
-import { useYard } from '../yard/useYard';
-import { yardKeys } from '../yard/yardKeys';
+import { useOnlineAction } from '../../data/cache/useOnlineAction';
+import { useYard } from '../../data/cache/useYard';
+import { yardKeys } from '../../data/cache/yardKeys';
 
 /** Good news, or a title and a caveat where the change did less than was asked. */
 export type Announcement = string | [title: string, caveat: string];

@@ -1,10 +1,10 @@
 import { clockText, HOUR } from '@outgate/domain';
 import { create } from 'zustand';
 import { Banner } from '../../components/Banner';
-import { useSignal } from '../../store/signal';
+import { useNow } from '../../data/cache/useNow';
+import { useYard } from '../../data/cache/useYard';
+import { useConnectivity } from '../../store/connectivity';
 import { useSession } from '../../store/signedIn';
-import { useNow } from '../yard/useNow';
-import { useYard } from '../yard/useYard';
 import type { useSignIn } from './useSignIn';
 
 /** How long before a session's end the offer is made, and made again if it was put off. */
@@ -20,7 +20,7 @@ interface SessionEndingBannerProps {
 export const SessionEndingBanner = ({ signIn }: SessionEndingBannerProps) => {
   const { expires_at } = useSession();
   const { center } = useYard();
-  const reachable = useSignal((signal) => signal.reachable);
+  const reachable = useConnectivity((signal) => signal.reachable);
   const offer = useNow((time) =>
     OFFERS.findLast((ms) => expires_at && Date.parse(expires_at) - Date.parse(time) <= ms),
   );

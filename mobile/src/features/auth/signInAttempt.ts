@@ -3,7 +3,7 @@ import type { Api } from '../../api/Api';
 import { secureStorage } from '../../services/secureStorage';
 import { returnAddress } from '../../services/signInBrowser';
 import { beginSession } from '../../store/signedIn';
-import { takingTurns } from '../../utils/takingTurns';
+import { createMutex } from '../../utils/createMutex';
 
 // Stored, because the system may stop the app while the person fetches the code from their mail.
 const ATTEMPT_KEY = 'outgate.sign-in';
@@ -59,10 +59,10 @@ const redeem = async (api: Api, link: string) => {
   await beginSession({ ...session, centerId: null });
 };
 
-const inTurn = takingTurns();
+const withLock = createMutex();
 
 /**
  * Signs in with a return link that answers the current attempt, and ignores any other. Links take
  * turns, since the same one can arrive from both the browser and the system.
  */
-export const finishAttempt = (api: Api, link: string) => inTurn(() => redeem(api, link));
+export const finishAttempt = (api: Api, link: string) => withLock(() => redeem(api, link));

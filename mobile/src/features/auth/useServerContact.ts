@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import type { Api, Contact } from '../../api/Api';
 import { correctClock, restoreClock } from '../../services/clock';
-import { useSignal } from '../../store/signal';
+import { useConnectivity } from '../../store/connectivity';
 import { endSession, followOtherTabs, restoreSession, useSignedIn } from '../../store/signedIn';
 import { restoreTimeZones } from '../../store/timeZones';
 
 const learnFrom = (contact: Contact) => {
-  if (useSignal.getState().reachable !== contact.reached) {
-    useSignal.setState({ reachable: contact.reached });
+  if (useConnectivity.getState().reachable !== contact.reached) {
+    useConnectivity.setState({ reachable: contact.reached });
   }
   if (!contact.reached) return;
   if (contact.clock) void correctClock(contact.clock);

@@ -4,8 +4,8 @@ import { Card } from '../../components/Card';
 import { Facts } from '../../components/Facts';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
-import { useYardNavigation } from '../../navigation/routes';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
+import { useYardNavigation } from '../../routes';
 
 interface BillingFactsProps {
   record: TripRecord;

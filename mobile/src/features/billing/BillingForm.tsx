@@ -19,14 +19,14 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { TextField } from '../../components/form/TextField';
+import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { Screen } from '../../components/Screen';
 import { toast } from '../../components/toasts';
+import { useYard } from '../../data/cache/useYard';
 import { useWideScreen } from '../../hooks/useWideScreen';
-import { useYardNavigation } from '../../navigation/routes';
+import { useYardNavigation } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
-import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
-import { ConflictDialog } from '../trips/form/ConflictDialog';
-import { useYard } from '../yard/useYard';
+import { ConflictDialog } from '../common/ConflictDialog';
 import { useBillingForm, type SeenBilling } from './useBillingForm';
 
 const CURRENCY_CHOICES = CURRENCIES.map((currency) => ({ value: currency, label: currency }));

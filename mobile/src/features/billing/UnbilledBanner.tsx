@@ -1,8 +1,8 @@
 import { can, lacksBilling, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
-import { useYardNavigation } from '../../navigation/routes';
-import { MOVE_LABELS } from '../events/moveLabels';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
+import { useYardNavigation } from '../../routes';
+import { MOVE_LABELS } from '../common/moveLabels';
 
 interface UnbilledBannerProps {
   trip: Trip;

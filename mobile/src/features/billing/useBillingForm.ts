@@ -18,11 +18,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { useOnlineAction } from '../../data/cache/useOnlineAction';
+import { useYard } from '../../data/cache/useYard';
 import { useDraftState } from '../../hooks/useDraft';
 import { now } from '../../services/clock';
-import type { EditConflict } from '../trips/form/ConflictDialog';
-import { useOnlineAction } from '../yard/useOnlineAction';
-import { useYard } from '../yard/useYard';
+import type { EditConflict } from '../common/ConflictDialog';
 import { rememberCurrency } from './lastCurrency';
 
 const typedAmount = (currency: Currency) =>

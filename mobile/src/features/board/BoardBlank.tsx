@@ -1,7 +1,7 @@
 import { can } from '@outgate/domain';
 import { Blank } from '../../components/Blank';
-import { useYardNavigation } from '../../navigation/routes';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
+import { useYardNavigation } from '../../routes';
 import type { BoardFilter } from './boardGroups';
 
 const NO_MATCH = {

@@ -6,7 +6,7 @@ import { STATUS_ICONS } from '../../components/StatusPill';
 import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
-import { TripCard } from '../trips/TripCard';
+import { TripCard } from '../common/TripCard';
 import { groupText, type BoardGroup } from './boardGroups';
 
 interface BoardColumnsProps {

@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { memo, useRef, type ReactElement } from 'react';
 import { SectionList, View, type ScrollViewProps } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
-import { TripCard } from '../trips/TripCard';
+import { TripCard } from '../common/TripCard';
 import type { BoardGroup } from './boardGroups';
 import { GroupHeading } from './GroupHeading';
 

@@ -11,12 +11,12 @@ import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
-import { useYardNavigation } from '../../navigation/routes';
+import { useYardNavigation } from '../../routes';
 import type { Tone } from '../../theme/theme';
 import { themedStyles } from '../../theme/themedStyles';
-import { TripMarks } from '../trips/TripMarks';
-import { useWait } from '../trips/useWait';
-import { WaitClock } from '../trips/WaitClock';
+import { TripMarks } from '../common/TripMarks';
+import { useWait } from '../common/useWait';
+import { WaitClock } from '../common/WaitClock';
 
 const TONES: Record<DockUse, Tone> = {
   free: 'good',

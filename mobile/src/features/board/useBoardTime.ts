@@ -1,5 +1,5 @@
 import { isLate, isOnBoard, minuteOf, type Threshold, type Trip } from '@outgate/domain';
-import { useNow } from '../yard/useNow';
+import { useNow } from '../../data/cache/useNow';
 
 /** The time for Board, which it redraws for only as the minute turns, or a trip turns late or old. */
 export const useBoardTime = (trips: Trip[] = [], thresholds: Threshold[] = []) => {

@@ -4,12 +4,12 @@ import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
 import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { useYardNavigation } from '../../navigation/routes';
+import { useProjectedTrip, useStuckEvent } from '../../data/queue/queuedEvents';
+import { useYardNavigation } from '../../routes';
+import { StuckEventBanner } from '../common/StuckEventBanner';
+import { TripMarks } from '../common/TripMarks';
+import { useNextMoves } from '../common/useNextMoves';
 import { UnitCard } from '../events/UnitCard';
-import { useProjectedTrip, useStuckEvent } from '../sync/queuedEvents';
-import { useNextMoves } from '../trips/detail/useNextMoves';
-import { StuckEventBanner } from '../trips/StuckEventBanner';
-import { TripMarks } from '../trips/TripMarks';
 import { LaterSteps } from './LaterSteps';
 
 interface FoundTripProps {

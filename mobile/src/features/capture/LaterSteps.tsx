@@ -12,11 +12,11 @@ import { Dialog } from '../../components/Dialog';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { STATUS_ICONS } from '../../components/StatusPill';
+import { useBoard } from '../../data/cache/useBoard';
+import { useYard } from '../../data/cache/useYard';
 import { correctedTime, now } from '../../services/clock';
-import { useSignal } from '../../store/signal';
-import { MOVE_LABELS } from '../events/moveLabels';
-import { useBoard } from '../yard/useBoard';
-import { useYard } from '../yard/useYard';
+import { useConnectivity } from '../../store/connectivity';
+import { MOVE_LABELS } from '../common/moveLabels';
 
 interface LaterStepsProps {
   status: TripStatus;
@@ -26,7 +26,7 @@ interface LaterStepsProps {
 /** Out of touch, the phone may have missed a step, so those further on are offered after a warning. */
 export const LaterSteps = ({ status, onChoose }: LaterStepsProps) => {
   const { timezone } = useYard().center;
-  const reachable = useSignal((signal) => signal.reachable);
+  const reachable = useConnectivity((signal) => signal.reachable);
   const { isError, dataUpdatedAt } = useBoard();
   const [wanted, setWanted] = useState<Step>();
   const later = STEPS.filter(({ key }) => stepsSkipped(status, key) > 0 && !isServerWritten(key));

@@ -1,6 +1,6 @@
 import type { Trip } from '@outgate/domain';
 import { Button } from '../../components/Button';
-import { useNextMoves } from '../trips/detail/useNextMoves';
+import { useNextMoves } from '../common/useNextMoves';
 
 interface LikelyMoveProps {
   trip: Trip;

@@ -2,9 +2,9 @@ import { NO_TRIP_FOR_CODE } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
+import { IconLine } from '../common/IconLine';
+import { useMomentText } from '../common/useMomentText';
 import { UnitCard } from '../events/UnitCard';
-import { IconLine } from '../trips/IconLine';
-import { useMomentText } from '../trips/useMomentText';
 import type { Lookup } from './useLookup';
 
 const MOST_SUGGESTIONS = 8;

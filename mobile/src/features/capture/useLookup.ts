@@ -8,10 +8,10 @@ import {
 } from '@outgate/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { useSignal } from '../../store/signal';
-import { useBoard } from '../yard/useBoard';
-import { useYard } from '../yard/useYard';
-import { yardKeys } from '../yard/yardKeys';
+import { useBoard } from '../../data/cache/useBoard';
+import { useYard } from '../../data/cache/useYard';
+import { yardKeys } from '../../data/cache/yardKeys';
+import { useConnectivity } from '../../store/connectivity';
 
 interface Asked {
   /** Counts the fresh starts. */
@@ -25,7 +25,7 @@ interface Asked {
 /** Finds the trip at the gate on the phone, and asks the server too when Board cannot settle it. */
 export const useLookup = () => {
   const { api, center } = useYard();
-  const reachable = useSignal((signal) => signal.reachable);
+  const reachable = useConnectivity((signal) => signal.reachable);
   const { data: board = [] } = useBoard();
   const [{ round, text, whole, pickedId }, setAsked] = useState<Asked>({
     round: 0,

@@ -5,10 +5,10 @@ import { Banner } from '../../components/Banner';
 import { Field } from '../../components/form/Field';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
+import { useBoard } from '../../data/cache/useBoard';
+import { useProjectedTrips } from '../../data/queue/queuedEvents';
 import { useCrampedScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
-import { useProjectedTrips } from '../sync/queuedEvents';
-import { useBoard } from '../yard/useBoard';
 import type { EventValues } from './eventValues';
 
 interface DockFieldProps {

@@ -1,10 +1,10 @@
 import { STATUS_NAMES, statusesAccepting, stepOf, stepsSkipped, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
-import { blockerOf } from '../sync/order';
-import { authorOf } from '../sync/pendingOp';
-import { queuedStartId } from '../sync/projection';
-import { useHasSession, useProjectedTrip, useQueuedEvents } from '../sync/queuedEvents';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
+import { blockerOf } from '../../data/queue/order';
+import { authorOf } from '../../data/queue/pendingOp';
+import { queuedStartId } from '../../data/queue/projection';
+import { useHasSession, useProjectedTrip, useQueuedEvents } from '../../data/queue/queuedEvents';
 
 interface EventCaveatProps {
   trip: Trip;

@@ -4,7 +4,7 @@ import type { Control } from 'react-hook-form';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { TextField } from '../../components/form/TextField';
-import { useYard } from '../yard/useYard';
+import { useYard } from '../../data/cache/useYard';
 import { DockField } from './DockField';
 import { SEAL_LABELS, demandsOf, otherEventTypes, type EventValues } from './eventValues';
 

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormProblem } from '../../components/form/FormProblem';
 import { Screen } from '../../components/Screen';
-import { TripMarks } from '../trips/TripMarks';
+import { TripMarks } from '../common/TripMarks';
 import { BusyDockWarning } from './DockField';
 import { EventCaveat } from './EventCaveat';
 import { EventFields } from './EventFields';

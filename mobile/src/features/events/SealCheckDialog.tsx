@@ -1,7 +1,7 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { useYardNavigation } from '../../navigation/routes';
+import { useYardNavigation } from '../../routes';
 import type { EventValues } from './eventValues';
 
 interface SealCheckDialogProps {

@@ -1,6 +1,6 @@
 import { hasReached, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
-import { useProjectedTrip } from '../sync/queuedEvents';
+import { useProjectedTrip } from '../../data/queue/queuedEvents';
 
 interface UncheckedSealBannerProps {
   trip: Trip;

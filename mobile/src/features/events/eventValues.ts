@@ -10,7 +10,7 @@ import {
   type TimeBounds,
 } from '@outgate/domain';
 import type { FieldErrors } from 'react-hook-form';
-import type { DraftPhoto } from '../sync/queue';
+import type { DraftPhoto } from '../../data/queue/queue';
 
 /** An event form, as typed. */
 export interface EventValues {

@@ -11,16 +11,16 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useFormGuard } from '../../components/form/useFormGuard';
 import { toast } from '../../components/toasts';
+import { useYard } from '../../data/cache/useYard';
+import { asSeen, type PendingOp } from '../../data/queue/pendingOp';
+import { expectedVersion } from '../../data/queue/projection';
+import { useQueue } from '../../data/queue/queueContext';
+import { projectedIn } from '../../data/queue/queuedEvents';
 import { useDraftState } from '../../hooks/useDraft';
-import { useYardNavigation } from '../../navigation/routes';
+import { useYardNavigation } from '../../routes';
 import { now } from '../../services/clock';
 import { deletePhoto } from '../../services/photos';
-import { useSignal } from '../../store/signal';
-import { asSeen, type PendingOp } from '../sync/pendingOp';
-import { expectedVersion } from '../sync/projection';
-import { useQueue } from '../sync/queueContext';
-import { projectedIn } from '../sync/queuedEvents';
-import { useYard } from '../yard/useYard';
+import { useConnectivity } from '../../store/connectivity';
 import { demandsOf, errorsIn, fieldsOf, type EventStart, type EventValues } from './eventValues';
 
 type Stage = 'editing' | 'checkingSeal' | 'saving' | 'saved' | 'notSaved';
@@ -33,7 +33,7 @@ const announceSaved = (saved: Pick<PendingOp, 'type_label' | 'trip'>, blocker?: 
       `${what} waits for “${blocker.type_label}” in the Sync queue.`,
     );
   } else {
-    toast.good('Saved', useSignal.getState().reachable ? what : `${what}, to send later`);
+    toast.good('Saved', useConnectivity.getState().reachable ? what : `${what}, to send later`);
   }
 };
 

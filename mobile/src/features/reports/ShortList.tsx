@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
-import { useYardNavigation } from '../../navigation/routes';
+import { useYardNavigation } from '../../routes';
 import type { Ink } from '../../theme/theme';
 import { themedStyles } from '../../theme/themedStyles';
 

@@ -3,9 +3,9 @@ import type { ReportRange } from '@outgate/domain/schemas';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { toast } from '../../components/toasts';
+import { useOnlineAction } from '../../data/cache/useOnlineAction';
+import { useYard } from '../../data/cache/useYard';
 import { shareFile } from '../../services/sharing';
-import { useOnlineAction } from '../yard/useOnlineAction';
-import { useYard } from '../yard/useYard';
 
 /** Read again each minute and on coming back, not on every push: a year is too much for that. */
 export const useReport = (range: ReportRange) => {

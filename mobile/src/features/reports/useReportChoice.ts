@@ -7,9 +7,9 @@ import {
   type Period,
 } from '@outgate/domain';
 import { reportRangeSchema } from '@outgate/domain/schemas';
-import type { ScreenParams } from '../../navigation/routes';
-import { useNow } from '../yard/useNow';
-import { useYard } from '../yard/useYard';
+import { useNow } from '../../data/cache/useNow';
+import { useYard } from '../../data/cache/useYard';
+import type { ScreenParams } from '../../routes';
 
 /** Fixed dates, or a preset with its key. */
 export type ChosenPeriod = Period & { key?: string };

@@ -2,10 +2,10 @@ import { countOf } from '@outgate/domain';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
+import { useQueue } from '../../data/queue/queueContext';
+import { useAllQueued } from '../../data/queue/queuedEvents';
 import { endSession, useSignedIn } from '../../store/signedIn';
 import { FORM_WOULD_BE_LOST, useUnsavedForms } from '../../store/unsavedForms';
-import { useQueue } from './queueContext';
-import { useAllQueued } from './queuedEvents';
 
 const STILL_SENT =
   'What is waiting stays on this device, and is sent in your name when there is signal.';

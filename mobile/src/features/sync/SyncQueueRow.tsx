@@ -1,7 +1,7 @@
 import { countOf } from '@outgate/domain';
 import { ListRow } from '../../components/ListRow';
-import { useAllQueued } from './queuedEvents';
-import { useFailedCount } from './useFailedCount';
+import { useAllQueued } from '../../data/queue/queuedEvents';
+import { useFailedCount } from '../../data/queue/useFailedCount';
 
 interface SyncQueueRowProps {
   onPress: () => void;

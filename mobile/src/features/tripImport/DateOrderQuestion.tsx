@@ -2,8 +2,8 @@ import { DATE_ORDERS, type DateDoubt, type DateOrder } from '@outgate/domain';
 import { View } from 'react-native';
 import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
+import { useYard } from '../../data/cache/useYard';
 import { themedStyles } from '../../theme/themedStyles';
-import { useYard } from '../yard/useYard';
 
 const ORDER_NAMES: Record<DateOrder, string> = {
   day_first: 'Day first',

@@ -5,9 +5,9 @@ import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
+import { useYard } from '../../data/cache/useYard';
 import { themedStyles } from '../../theme/themedStyles';
-import { DayPassesDialog } from '../papers/DayPassesDialog';
-import { useYard } from '../yard/useYard';
+import { DayPassesDialog } from '../pdf/DayPassesDialog';
 import { plannedTimesOf, rowsOfKind, rowsWith } from './outcomes';
 import { ReadRows } from './ReadRows';
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Txt } from '../../components/Txt';
+import { useYard } from '../../data/cache/useYard';
 import { now } from '../../services/clock';
 import { themedStyles } from '../../theme/themedStyles';
-import { useYard } from '../yard/useYard';
 import { ROW_KINDS, rowsByKind } from './outcomes';
 import { oddDayWarnings, planLines } from './planText';
 

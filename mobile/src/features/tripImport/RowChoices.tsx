@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Txt } from '../../components/Txt';
+import { useYard } from '../../data/cache/useYard';
 import { themedStyles } from '../../theme/themedStyles';
-import { useYard } from '../yard/useYard';
 import { kindOf, type TripRow } from './outcomes';
 import type { Answering } from './useTripImport';
 

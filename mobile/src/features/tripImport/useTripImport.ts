@@ -8,9 +8,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { Upload } from '../../api/Api';
-import { useOnlineAction } from '../yard/useOnlineAction';
-import { useYard } from '../yard/useYard';
-import { yardKeys } from '../yard/yardKeys';
+import { useOnlineAction } from '../../data/cache/useOnlineAction';
+import { useYard } from '../../data/cache/useYard';
+import { yardKeys } from '../../data/cache/yardKeys';
 import { keepHabits, layoutOf, recallHabits } from './listHabits';
 
 export interface TripList {

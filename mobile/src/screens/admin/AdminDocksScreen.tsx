@@ -4,13 +4,13 @@ import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Txt } from '../../components/Txt';
+import { useYard } from '../../data/cache/useYard';
+import { useYardSetup } from '../../data/cache/useYardSetup';
 import { AddDocksDialog } from '../../features/admin/AddDocksDialog';
 import { DockDialog } from '../../features/admin/DockDialog';
 import { DockTiles } from '../../features/admin/DockTiles';
-import { NotYetRead } from '../../features/admin/NotYetRead';
+import { QueryFallback } from '../../features/admin/QueryFallback';
 import { SUBJECT_ICONS } from '../../features/admin/subjectIcons';
-import { useYard } from '../../features/yard/useYard';
-import { useYardSetup } from '../../features/yard/useYardSetup';
 
 /** The center's docks, to add to and edit. */
 export const AdminDocksScreen = () => {
@@ -18,7 +18,7 @@ export const AdminDocksScreen = () => {
   const setup = useYardSetup();
   const [adding, setAdding] = useState(false);
   const [edited, setEdited] = useState<Dock | null>(null);
-  if (!setup.data) return <NotYetRead title="Docks" read={setup} />;
+  if (!setup.data) return <QueryFallback title="Docks" read={setup} />;
 
   const { docks } = setup.data;
   return (

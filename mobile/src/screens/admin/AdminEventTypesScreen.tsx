@@ -2,18 +2,18 @@ import { SYSTEM_EVENT_NAMES, type EventType } from '@outgate/domain';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { useYard } from '../../data/cache/useYard';
+import { useYardSetup } from '../../data/cache/useYardSetup';
 import { EventTypeDialog } from '../../features/admin/EventTypeDialog';
 import { EventTypeRows } from '../../features/admin/EventTypeRows';
-import { NotYetRead } from '../../features/admin/NotYetRead';
-import { useYard } from '../../features/yard/useYard';
-import { useYardSetup } from '../../features/yard/useYardSetup';
+import { QueryFallback } from '../../features/admin/QueryFallback';
 
 /** The center's own event types, then the system's in the order that a trip meets them. */
 export const AdminEventTypesScreen = () => {
   const { center } = useYard();
   const setup = useYardSetup();
   const [dialog, setDialog] = useState<{ type?: EventType } | null>(null);
-  if (!setup.data) return <NotYetRead title="Event types" read={setup} />;
+  if (!setup.data) return <QueryFallback title="Event types" read={setup} />;
 
   const types = setup.data.event_types;
   const own = types.filter(({ is_system }) => !is_system);

@@ -3,17 +3,17 @@ import { Blank } from '../../components/Blank';
 import { CardList } from '../../components/CardList';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { useYard } from '../../data/cache/useYard';
 import { useChangeLog } from '../../features/admin/adminReads';
 import { LogCard } from '../../features/admin/LogCard';
 import { logLines } from '../../features/admin/logLines';
-import { NotYetRead } from '../../features/admin/NotYetRead';
-import { useYard } from '../../features/yard/useYard';
+import { QueryFallback } from '../../features/admin/QueryFallback';
 
 /** Every admin change to the center, newest first. */
 export const AdminLogScreen = () => {
   const { center, centers } = useYard();
   const log = useChangeLog();
-  if (!log.data) return <NotYetRead title="Change log" read={log} />;
+  if (!log.data) return <QueryFallback title="Change log" read={log} />;
 
   const readOn = () => {
     if (log.hasNextPage && !log.isFetching && !log.error) void log.fetchNextPage();

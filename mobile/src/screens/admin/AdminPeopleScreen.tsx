@@ -4,11 +4,11 @@ import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { useYard } from '../../data/cache/useYard';
 import { usePeople } from '../../features/admin/adminReads';
-import { NotYetRead } from '../../features/admin/NotYetRead';
 import { PeopleRows } from '../../features/admin/PeopleRows';
-import { useYard } from '../../features/yard/useYard';
-import type { ScreenProps } from '../../navigation/routes';
+import { QueryFallback } from '../../features/admin/QueryFallback';
+import type { ScreenProps } from '../../routes';
 import { looselyIncludes } from '../../utils/looselyIncludes';
 
 /** The center's people by role, with those who are deactivated last. */
@@ -16,7 +16,7 @@ export const AdminPeopleScreen = ({ navigation }: ScreenProps<'AdminPeople'>) =>
   const { center } = useYard();
   const people = usePeople();
   const [search, setSearch] = useState('');
-  if (!people.data) return <NotYetRead title="People" read={people} />;
+  if (!people.data) return <QueryFallback title="People" read={people} />;
 
   const found = people.data.filter(({ name, external_subject }) =>
     looselyIncludes(`${name} ${external_subject}`, search),

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
 import { usePeople } from '../../features/admin/adminReads';
-import { NotYetRead } from '../../features/admin/NotYetRead';
 import { PersonForm } from '../../features/admin/PersonForm';
-import type { ScreenProps } from '../../navigation/routes';
+import { QueryFallback } from '../../features/admin/QueryFallback';
+import type { ScreenProps } from '../../routes';
 
 /** One person, or a new one. */
 export const AdminPersonScreen = ({ navigation, route }: ScreenProps<'AdminPerson'>) => {
@@ -21,7 +21,7 @@ export const AdminPersonScreen = ({ navigation, route }: ScreenProps<'AdminPerso
   if (listed !== person && (listed ?? !saving)) setPerson(listed);
 
   if (person?.id === userId) return <PersonForm key={userId} person={person} onDone={toList} />;
-  if (!people.data) return <NotYetRead title="Person" read={people} />;
+  if (!people.data) return <QueryFallback title="Person" read={people} />;
   return (
     <Screen title="Person">
       <Blank

@@ -1,12 +1,12 @@
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useYard } from '../../data/cache/useYard';
+import { useYardSetup } from '../../data/cache/useYardSetup';
 import { usePeople } from '../../features/admin/adminReads';
 import { SetupChecklist } from '../../features/admin/SetupChecklist';
 import { SUBJECT_ICONS } from '../../features/admin/subjectIcons';
-import { useYard } from '../../features/yard/useYard';
-import { useYardSetup } from '../../features/yard/useYardSetup';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 
 const activeIn = (records: { active: boolean }[] = []) =>
   records.filter(({ active }) => active).length;

@@ -1,12 +1,12 @@
-import { NotYetRead } from '../../features/admin/NotYetRead';
+import { useYardSetup } from '../../data/cache/useYardSetup';
+import { QueryFallback } from '../../features/admin/QueryFallback';
 import { ThresholdsForm } from '../../features/admin/ThresholdsForm';
-import { useYardSetup } from '../../features/yard/useYardSetup';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 
 /** When the center's trips count as late, and when detention starts. */
 export const AdminThresholdsScreen = ({ navigation }: ScreenProps<'AdminThresholds'>) => {
   const setup = useYardSetup();
-  if (!setup.data) return <NotYetRead title="Thresholds" read={setup} />;
+  if (!setup.data) return <QueryFallback title="Thresholds" read={setup} />;
   return (
     <ThresholdsForm thresholds={setup.data.thresholds} onDone={() => navigation.popTo('Admin')} />
   );

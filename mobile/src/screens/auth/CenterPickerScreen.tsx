@@ -8,7 +8,7 @@ import { CenterChoices } from '../../features/auth/CenterChoices';
 import { IdentityCard } from '../../features/auth/IdentityCard';
 import { SignOutRow } from '../../features/sync/SignOutRow';
 import { SyncQueueRow } from '../../features/sync/SyncQueueRow';
-import { useYardNavigation } from '../../navigation/routes';
+import { useYardNavigation } from '../../routes';
 import { refreshIdentity, type SignedInSession } from '../../store/signedIn';
 
 interface CenterPickerScreenProps {

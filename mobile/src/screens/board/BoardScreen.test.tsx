@@ -4,14 +4,14 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { Dimensions, RefreshControl } from 'react-native';
 import { yardFor } from '../../../test/renderApp';
 import { press } from '../../../test/taps';
-import { useWait } from '../../features/trips/useWait';
+import { useWait } from '../../features/common/useWait';
 import { lightTheme } from '../../theme/theme';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 // Every card asks for its wait as it draws, so the calls tell which cards drew.
-jest.mock('../../features/trips/useWait', () => ({
-  useWait: jest.fn(jest.requireActual('../../features/trips/useWait').useWait),
+jest.mock('../../features/common/useWait', () => ({
+  useWait: jest.fn(jest.requireActual('../../features/common/useWait').useWait),
 }));
 
 const cardsDrawn = () => new Set(jest.mocked(useWait).mock.calls.map(([trip]) => trip.code));

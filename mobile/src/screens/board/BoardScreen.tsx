@@ -6,6 +6,8 @@ import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Txt } from '../../components/Txt';
+import { useRefresh } from '../../components/useRefresh';
+import { useYard } from '../../data/cache/useYard';
 import { SetupChecklist } from '../../features/admin/SetupChecklist';
 import { BoardBlank } from '../../features/board/BoardBlank';
 import { BoardColumns } from '../../features/board/BoardColumns';
@@ -14,11 +16,9 @@ import { BoardList } from '../../features/board/BoardList';
 import { StatusCounts } from '../../features/board/StatusCounts';
 import { StayAwake } from '../../features/board/StayAwake';
 import { useBoardTime } from '../../features/board/useBoardTime';
-import { useYardPicture } from '../../features/board/useYardPicture';
-import { useYard } from '../../features/yard/useYard';
-import { useRefresh } from '../../hooks/useRefresh';
+import { useBoardWithSetup } from '../../features/board/useBoardWithSetup';
 import { useWideScreen } from '../../hooks/useWideScreen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
 
 /** The live yard, by status: a list on a phone, six columns on a desk or a wall. */
@@ -26,7 +26,7 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
   const styles = useStyles();
   const wide = useWideScreen();
   const { center } = useYard();
-  const { yard, error, reload } = useYardPicture();
+  const { yard, error, reload } = useBoardWithSetup();
   const now = useBoardTime(yard?.trips, yard?.thresholds);
   const refresh = useRefresh(reload);
 

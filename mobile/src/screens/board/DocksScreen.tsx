@@ -6,14 +6,14 @@ import { ChipRow } from '../../components/ChipRow';
 import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { useRefresh } from '../../components/useRefresh';
+import { useYard } from '../../data/cache/useYard';
+import { useProjectedTrips } from '../../data/queue/queuedEvents';
 import { DockTile } from '../../features/board/DockTile';
 import { StayAwake } from '../../features/board/StayAwake';
-import { useYardPicture } from '../../features/board/useYardPicture';
-import { useProjectedTrips } from '../../features/sync/queuedEvents';
-import { useYard } from '../../features/yard/useYard';
-import { useRefresh } from '../../hooks/useRefresh';
+import { useBoardWithSetup } from '../../features/board/useBoardWithSetup';
 import { useWideScreen } from '../../hooks/useWideScreen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
 
 /** Every dock, with the unit at it and its minutes, as if this phone's queue had gone through. */
@@ -22,7 +22,7 @@ export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
   const wide = useWideScreen();
   const { fontScale } = useWindowDimensions();
   const { center, user } = useYard();
-  const { yard, error, reload } = useYardPicture();
+  const { yard, error, reload } = useBoardWithSetup();
   const trips = useProjectedTrips(yard?.trips);
   const refresh = useRefresh(reload);
   const only = route.params?.show;

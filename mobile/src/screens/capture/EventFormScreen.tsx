@@ -2,13 +2,13 @@ import { eventName, isServerWritten, mayRecord, type EventType, type Role } from
 import { instantField } from '@outgate/domain/schemas';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
+import { useTripRecord } from '../../data/cache/useTripRecord';
+import { useYard } from '../../data/cache/useYard';
+import { useYardSetup } from '../../data/cache/useYardSetup';
+import { MOVE_LABELS } from '../../features/common/moveLabels';
+import { TripFallback } from '../../features/common/TripFallback';
 import { EventForm } from '../../features/events/EventForm';
-import { MOVE_LABELS } from '../../features/events/moveLabels';
-import { TripUnread } from '../../features/trips/TripUnread';
-import { useTripRecord } from '../../features/yard/useTripRecord';
-import { useYard } from '../../features/yard/useYard';
-import { useYardSetup } from '../../features/yard/useYardSetup';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 
 const TITLES = new Map(
   Object.entries({ ...MOVE_LABELS, seal_replaced: eventName('seal_replaced') }),
@@ -29,7 +29,7 @@ export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
 
   if (!trip || !setup.data) {
     const { error, refetch } = trip ? setup : record;
-    return <TripUnread title={title} error={error} refetch={refetch} />;
+    return <TripFallback title={title} error={error} refetch={refetch} />;
   }
   if (typeKey && !hasForm(role, typeKey, setup.data.event_types)) {
     return (

@@ -1,11 +1,11 @@
 import { can } from '@outgate/domain';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { useYard } from '../../data/cache/useYard';
 import { IdentityCard } from '../../features/auth/IdentityCard';
 import { SignOutRow } from '../../features/sync/SignOutRow';
 import { SyncQueueRow } from '../../features/sync/SyncQueueRow';
-import { useYard } from '../../features/yard/useYard';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 
 /** The menu for everything that is not a tab. */
 export const MoreScreen = ({ navigation }: ScreenProps<'More'>) => {

@@ -4,9 +4,9 @@ import { Facts } from '../../components/Facts';
 import { ListGroup } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useYard } from '../../data/cache/useYard';
 import { CenterChoices } from '../../features/auth/CenterChoices';
 import { SignOutRow } from '../../features/sync/SignOutRow';
-import { useYard } from '../../features/yard/useYard';
 
 /** Who is signed in and where, with the way to another center and the way out. */
 export const ProfileScreen = () => {

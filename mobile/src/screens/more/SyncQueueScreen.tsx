@@ -1,8 +1,8 @@
 import { Blank } from '../../components/Blank';
 import { CardList } from '../../components/CardList';
 import { Screen } from '../../components/Screen';
-import { useAllQueued } from '../../features/sync/queuedEvents';
-import { OpCard } from '../../features/sync/review/OpCard';
+import { useAllQueued } from '../../data/queue/queuedEvents';
+import { OpCard } from '../../features/sync/OpCard';
 
 /** What this device has yet to send: failures first, since only those need a person. */
 export const SyncQueueScreen = () => {

@@ -5,13 +5,13 @@ import { Failure } from '../../components/Failure';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { useRefresh } from '../../components/useRefresh';
 import { ReportCards } from '../../features/reports/ReportCards';
 import { ReportControls } from '../../features/reports/ReportControls';
 import { useCsvSharing, useReport } from '../../features/reports/useReport';
 import { useReportChoice } from '../../features/reports/useReportChoice';
-import { useRefresh } from '../../hooks/useRefresh';
 import { useWideScreen } from '../../hooks/useWideScreen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 
 /** A center's figures for a range of days, both of which are in the screen's address. */
 export const ReportsScreen = ({ navigation, route }: ScreenProps<'Reports'>) => {

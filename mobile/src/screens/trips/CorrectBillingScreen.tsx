@@ -2,16 +2,16 @@ import type { TripRecord } from '@outgate/domain';
 import { useState } from 'react';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
+import { useTripRecord } from '../../data/cache/useTripRecord';
 import { BillingForm } from '../../features/billing/BillingForm';
 import { billingSeenIn } from '../../features/billing/useBillingForm';
-import { TripUnread } from '../../features/trips/TripUnread';
-import { useTripRecord } from '../../features/yard/useTripRecord';
-import type { ScreenProps } from '../../navigation/routes';
+import { TripFallback } from '../../features/common/TripFallback';
+import type { ScreenProps } from '../../routes';
 
 /** Corrects the figures of a trip's billing. */
 export const CorrectBillingScreen = ({ route }: ScreenProps<'CorrectBilling'>) => {
   const { data: record, error, refetch } = useTripRecord(route.params.tripId).record;
-  if (!record) return <TripUnread title="Correct billing" error={error} refetch={refetch} />;
+  if (!record) return <TripFallback title="Correct billing" error={error} refetch={refetch} />;
   return <CorrectBilling key={record.trip.id} record={record} />;
 };
 

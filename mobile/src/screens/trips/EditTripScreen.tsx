@@ -1,19 +1,23 @@
 import { STATUS_NAMES, isEditable, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
+import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { Screen } from '../../components/Screen';
 import { toast } from '../../components/toasts';
-import { ConflictDialog } from '../../features/trips/form/ConflictDialog';
+import { useTripRecord } from '../../data/cache/useTripRecord';
+import { ConflictDialog } from '../../features/common/ConflictDialog';
+import { TripFallback } from '../../features/common/TripFallback';
 import { TripFields } from '../../features/trips/form/TripFields';
 import { useTripEdit } from '../../features/trips/form/useTripEdit';
-import { TripUnread } from '../../features/trips/TripUnread';
-import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
-import { useTripRecord } from '../../features/yard/useTripRecord';
-import { useYardNavigation, type ScreenProps } from '../../navigation/routes';
+import { useYardNavigation, type ScreenProps } from '../../routes';
 
 /** Changes a trip's plan, until its loading starts. */
 export const EditTripScreen = ({ route }: ScreenProps<'EditTrip'>) => {
   const { trip, ...read } = useTripRecord(route.params.tripId);
-  return trip ? <EditTrip key={trip.id} trip={trip} /> : <TripUnread title="Edit trip" {...read} />;
+  return trip ? (
+    <EditTrip key={trip.id} trip={trip} />
+  ) : (
+    <TripFallback title="Edit trip" {...read} />
+  );
 };
 
 const EditTrip = ({ trip }: { trip: Trip }) => {

@@ -1,14 +1,14 @@
 import type { Trip } from '@outgate/domain';
+import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { Screen } from '../../components/Screen';
 import { toast } from '../../components/toasts';
+import { InTripsCenter } from '../../data/cache/InTripsCenter';
+import { useTripRecord } from '../../data/cache/useTripRecord';
+import { useYard } from '../../data/cache/useYard';
+import { TripFallback } from '../../features/common/TripFallback';
 import { TripFields } from '../../features/trips/form/TripFields';
 import { useNewTrip } from '../../features/trips/form/useNewTrip';
-import { TripUnread } from '../../features/trips/TripUnread';
-import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
-import { InTripsCenter } from '../../features/yard/InTripsCenter';
-import { useTripRecord } from '../../features/yard/useTripRecord';
-import { useYard } from '../../features/yard/useYard';
-import { useYardNavigation, type ScreenProps } from '../../navigation/routes';
+import { useYardNavigation, type ScreenProps } from '../../routes';
 
 /** A new trip, from nothing or as a copy of another. */
 export const NewTripScreen = ({ route: { params } }: ScreenProps<'NewTrip'>) =>
@@ -16,7 +16,7 @@ export const NewTripScreen = ({ route: { params } }: ScreenProps<'NewTrip'>) =>
 
 const CopyOf = ({ tripId }: { tripId: string }) => {
   const { trip, ...read } = useTripRecord(tripId);
-  if (!trip) return <TripUnread title="New trip" {...read} />;
+  if (!trip) return <TripFallback title="New trip" {...read} />;
   return (
     <InTripsCenter key={tripId} tripId={tripId}>
       <NewTrip original={trip} />

@@ -3,7 +3,7 @@ import { DAY, instantAt } from '@outgate/domain';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp, yardFor } from '../../../test/renderApp';
 import { press, type } from '../../../test/taps';
-import { MOVE_LABELS } from '../../features/events/moveLabels';
+import { MOVE_LABELS } from '../../features/common/moveLabels';
 
 const ACTIONS = [...Object.values(MOVE_LABELS), 'Edit trip', 'Cancel trip', 'Correct billing'];
 

@@ -4,27 +4,27 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
+import { useRefresh } from '../../components/useRefresh';
+import { useTripRecord } from '../../data/cache/useTripRecord';
 import { BillingFacts } from '../../features/billing/BillingFacts';
 import { UnbilledBanner } from '../../features/billing/UnbilledBanner';
+import { TripFallback } from '../../features/common/TripFallback';
+import { useNextMoves } from '../../features/common/useNextMoves';
+import { Timeline } from '../../features/timeline/Timeline';
 import { GateCode } from '../../features/trips/detail/GateCode';
 import { StageTimes } from '../../features/trips/detail/StageTimes';
 import { Stepper } from '../../features/trips/detail/Stepper';
 import { TripActions } from '../../features/trips/detail/TripActions';
 import { TripFacts } from '../../features/trips/detail/TripFacts';
 import { TripHeading } from '../../features/trips/detail/TripHeading';
-import { useNextMoves } from '../../features/trips/detail/useNextMoves';
-import { Timeline } from '../../features/trips/timeline/Timeline';
-import { TripUnread } from '../../features/trips/TripUnread';
-import { useTripRecord } from '../../features/yard/useTripRecord';
-import { useRefresh } from '../../hooks/useRefresh';
 import { useWideScreen } from '../../hooks/useWideScreen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
 
 /** One trip: where it stands, what can be done to it, its facts and its timeline. */
 export const TripDetailScreen = ({ route }: ScreenProps<'TripDetail'>) => {
   const { trip, record, ...read } = useTripRecord(route.params.tripId);
-  return trip ? <TripPage trip={trip} record={record} /> : <TripUnread title="Trip" {...read} />;
+  return trip ? <TripPage trip={trip} record={record} /> : <TripFallback title="Trip" {...read} />;
 };
 
 const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRecord> }) => {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { FormProblem } from '../../components/form/FormProblem';
 import { Screen } from '../../components/Screen';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { DateOrderQuestion } from '../../features/tripImport/DateOrderQuestion';
 import { ImportResult } from '../../features/tripImport/ImportResult';
 import { ListPreview } from '../../features/tripImport/ListPreview';
@@ -11,8 +12,7 @@ import { rowsOfKind } from '../../features/tripImport/outcomes';
 import { commitLabel } from '../../features/tripImport/planText';
 import { useTripImport } from '../../features/tripImport/useTripImport';
 import { useDraftState } from '../../hooks/useDraft';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 import { pickFile, textAsUpload } from '../../services/filePicker';
 
 const pastedList = async (text: string) => ({ name: 'Pasted rows', file: textAsUpload(text) });

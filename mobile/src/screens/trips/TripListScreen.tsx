@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
-import { DayPassesButton } from '../../features/papers/DayPassesButton';
+import { useRefresh } from '../../components/useRefresh';
+import { useYard } from '../../data/cache/useYard';
+import { DayPassesButton } from '../../features/pdf/DayPassesButton';
 import { DayFilter } from '../../features/trips/list/DayFilter';
 import { NO_FILTERS, readFilters } from '../../features/trips/list/tripFilters';
 import { TripResults } from '../../features/trips/list/TripResults';
 import { TripSearchBox } from '../../features/trips/list/TripSearchBox';
 import { useTripSearch } from '../../features/trips/list/useTripSearch';
-import { useYard } from '../../features/yard/useYard';
-import { useRefresh } from '../../hooks/useRefresh';
 import { useCrampedScreen, useWideScreen } from '../../hooks/useWideScreen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
 
 const STATUS_CHOICES = [

@@ -1,7 +1,7 @@
 import type { Trip } from '@outgate/domain';
 import { cancellationSchema } from '@outgate/domain/schemas';
-import { useYard } from '../../yard/useYard';
-import { ReasonDialog } from '../ReasonDialog';
+import { useYard } from '../../../data/cache/useYard';
+import { ReasonDialog } from '../../common/ReasonDialog';
 
 interface CancelDialogProps {
   trip: Trip;

@@ -4,9 +4,9 @@ import QRCode from 'react-native-qrcode-svg';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { Txt } from '../../../components/Txt';
+import { useYard } from '../../../data/cache/useYard';
 import { themedStyles } from '../../../theme/themedStyles';
-import { TripPapers } from '../../papers/TripPapers';
-import { useYard } from '../../yard/useYard';
+import { TripPdfButtons } from '../../pdf/TripPdfButtons';
 
 interface GateCodeProps {
   trip: Trip;
@@ -25,7 +25,7 @@ export const GateCode = ({ trip }: GateCodeProps) => {
         <Txt variant="small" tone="second" center>
           Scan it at the gate to find this trip.
         </Txt>
-        <TripPapers trip={trip} />
+        <TripPdfButtons trip={trip} />
       </Section>
     </Card>
   );

@@ -13,8 +13,8 @@ import { Facts } from '../../../components/Facts';
 import { Hairline } from '../../../components/Hairline';
 import { Section } from '../../../components/Section';
 import { Txt } from '../../../components/Txt';
+import { useYard } from '../../../data/cache/useYard';
 import { themedStyles } from '../../../theme/themedStyles';
-import { useYard } from '../../yard/useYard';
 
 interface StageTimesProps {
   trip: Trip;

@@ -2,9 +2,9 @@ import { STATUS_NAMES, YARD_STATUSES, clockText, type Trip } from '@outgate/doma
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Txt } from '../../../components/Txt';
+import { useYard } from '../../../data/cache/useYard';
 import { useCrampedScreen } from '../../../hooks/useWideScreen';
 import { themedStyles } from '../../../theme/themedStyles';
-import { useYard } from '../../yard/useYard';
 
 interface StepperProps {
   trip: Trip;

@@ -4,11 +4,11 @@ import { View, useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
-import { useYardNavigation } from '../../../navigation/routes';
+import { useYard } from '../../../data/cache/useYard';
+import { useYardNavigation } from '../../../routes';
 import { themedStyles } from '../../../theme/themedStyles';
-import { useYard } from '../../yard/useYard';
+import { useNextMoves } from '../../common/useNextMoves';
 import { CancelDialog } from './CancelDialog';
-import { useNextMoves } from './useNextMoves';
 
 interface TripActionsProps {
   trip: Trip;

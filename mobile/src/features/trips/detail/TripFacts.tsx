@@ -2,7 +2,7 @@ import { countText, dayAndClockText, sealHiddenFrom, type Trip } from '@outgate/
 import { Card } from '../../../components/Card';
 import { Facts } from '../../../components/Facts';
 import { Section } from '../../../components/Section';
-import { useYard } from '../../yard/useYard';
+import { useYard } from '../../../data/cache/useYard';
 
 interface TripFactsProps {
   trip: Trip;

@@ -4,13 +4,13 @@ import { Banner } from '../../../components/Banner';
 import { Pill } from '../../../components/Pill';
 import { StatusPill } from '../../../components/StatusPill';
 import { Txt } from '../../../components/Txt';
+import { useQueuedEvents, useStuckEvent } from '../../../data/queue/queuedEvents';
 import { themedStyles } from '../../../theme/themedStyles';
-import { useQueuedEvents, useStuckEvent } from '../../sync/queuedEvents';
-import { StuckEventBanner } from '../StuckEventBanner';
-import { QUEUE_MARKS } from '../TripMarks';
-import { useWait } from '../useWait';
-import { WaitClock } from '../WaitClock';
-import { Whereabouts } from '../Whereabouts';
+import { StuckEventBanner } from '../../common/StuckEventBanner';
+import { QUEUE_MARKS } from '../../common/TripMarks';
+import { useWait } from '../../common/useWait';
+import { WaitClock } from '../../common/WaitClock';
+import { Whereabouts } from '../../common/Whereabouts';
 
 interface TripHeadingProps {
   trip: Trip;

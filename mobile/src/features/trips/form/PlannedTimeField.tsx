@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { Suggestions } from '../../../components/form/Suggestions';
-import { useNow } from '../../yard/useNow';
-import { useYard } from '../../yard/useYard';
+import { useNow } from '../../../data/cache/useNow';
+import { useYard } from '../../../data/cache/useYard';
 import type { TripFormState } from './useTripForm';
 
 const SLOT = HOUR / 2;

@@ -7,10 +7,10 @@ import {
   type Trip,
 } from '@outgate/domain';
 import { useState } from 'react';
+import { useOnlineAction } from '../../../data/cache/useOnlineAction';
+import { useYard } from '../../../data/cache/useYard';
 import { useDraftState } from '../../../hooks/useDraft';
-import { useOnlineAction } from '../../yard/useOnlineAction';
-import { useYard } from '../../yard/useYard';
-import type { EditConflict } from './ConflictDialog';
+import type { EditConflict } from '../../common/ConflictDialog';
 import { planOf, useTripForm, type TripEntry } from './useTripForm';
 
 /**

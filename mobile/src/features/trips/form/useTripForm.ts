@@ -3,8 +3,8 @@ import { lettersAndDigits, pickedTimeProblem, type TripPlan } from '@outgate/dom
 import { newTripSchema, rule } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
 import type * as z from 'zod';
+import { useYard } from '../../../data/cache/useYard';
 import { now } from '../../../services/clock';
-import { useYard } from '../../yard/useYard';
 
 const tripFormSchema = (timezone: string) =>
   newTripSchema.omit({ id: true, center_id: true }).extend({

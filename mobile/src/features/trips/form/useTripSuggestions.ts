@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
-import { useYard } from '../../yard/useYard';
+import { useYard } from '../../../data/cache/useYard';
 import type { TripFormState } from './useTripForm';
 
 /** What the center's recent trips offer each field. The form works just as well without them. */

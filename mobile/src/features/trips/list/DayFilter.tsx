@@ -5,9 +5,9 @@ import { Button } from '../../../components/Button';
 import { DateInput } from '../../../components/form/DateInput';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
+import { useNow } from '../../../data/cache/useNow';
+import { useYard } from '../../../data/cache/useYard';
 import { themedStyles } from '../../../theme/themedStyles';
-import { useNow } from '../../yard/useNow';
-import { useYard } from '../../yard/useYard';
 import type { TripFilters } from './tripFilters';
 
 type Days = Pick<TripFilters, 'from' | 'to'>;

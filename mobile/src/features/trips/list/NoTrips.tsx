@@ -1,6 +1,6 @@
 import { can } from '@outgate/domain';
 import { Blank } from '../../../components/Blank';
-import { useYard } from '../../yard/useYard';
+import { useYard } from '../../../data/cache/useYard';
 
 interface NoTripsProps {
   /** Given when filters may be what hides the trips. */

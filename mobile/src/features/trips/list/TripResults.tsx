@@ -7,8 +7,8 @@ import { Hairline } from '../../../components/Hairline';
 import { Skeleton } from '../../../components/Skeleton';
 import { Txt } from '../../../components/Txt';
 import { useWideScreen } from '../../../hooks/useWideScreen';
+import { TripCard } from '../../common/TripCard';
 import { NoTrips } from './NoTrips';
-import { TripCard } from '../TripCard';
 import { TripTableHead, TripTableRow } from './TripTable';
 import type { useTripSearch } from './useTripSearch';
 

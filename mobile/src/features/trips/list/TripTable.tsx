@@ -4,12 +4,12 @@ import { View, type ViewProps } from 'react-native';
 import { StatusPill } from '../../../components/StatusPill';
 import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
-import { useYardNavigation } from '../../../navigation/routes';
+import { useYard } from '../../../data/cache/useYard';
+import { useYardNavigation } from '../../../routes';
 import { themedStyles } from '../../../theme/themedStyles';
-import { useYard } from '../../yard/useYard';
-import { TripMarks } from '../TripMarks';
-import { useWait } from '../useWait';
-import { WaitClock } from '../WaitClock';
+import { TripMarks } from '../../common/TripMarks';
+import { useWait } from '../../common/useWait';
+import { WaitClock } from '../../common/WaitClock';
 
 /** Each column's heading and its share of the width. */
 const COLUMNS = {

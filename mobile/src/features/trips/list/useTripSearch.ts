@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { Unreachable } from '../../../api/Unreachable';
-import { useSignal } from '../../../store/signal';
-import { useBoard } from '../../yard/useBoard';
-import { useYard } from '../../yard/useYard';
-import { yardKeys } from '../../yard/yardKeys';
+import { useBoard } from '../../../data/cache/useBoard';
+import { useYard } from '../../../data/cache/useYard';
+import { yardKeys } from '../../../data/cache/yardKeys';
+import { useConnectivity } from '../../../store/connectivity';
 import { searchHeldTrips, type TripFilters } from './tripFilters';
 
 /** The trips that match, a page at a time. With no signal, Board's trips are searched instead. */
 export const useTripSearch = (filters: TripFilters) => {
   const { api, center } = useYard();
-  const reachable = useSignal((signal) => signal.reachable);
+  const reachable = useConnectivity((signal) => signal.reachable);
   const board = useBoard().data;
   const search = useInfiniteQuery({
     queryKey: [...yardKeys.lists(center.id), 'trips', filters],

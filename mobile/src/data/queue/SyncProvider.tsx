@@ -1,0 +1,95 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Api } from '../../api/Api';
+import { useApi } from '../../api/ApiContext';
+import { toast } from '../../components/toasts';
+import { now } from '../../services/clock';
+import { watchForeground } from '../../services/connectivity';
+import { deviceStorage } from '../../services/deviceStorage';
+import { watchOtherTabs } from '../../services/otherTabs';
+import { queuedPhotos } from '../../services/queuedPhotos';
+import { secureStorage } from '../../services/secureStorage';
+import { useConnectivity } from '../../store/connectivity';
+import { useSignedIn } from '../../store/signedIn';
+import { announceReceipt } from '../cache/useSyncedTrips';
+import { QUEUE_KEYS, type PendingOp } from './pendingOp';
+import { createQueue } from './queue';
+import { QueueContext } from './queueContext';
+
+const BLIP_MS = 2000;
+const WHERE_TO_LOOK = 'See More, Sync queue.';
+
+/** The phone may have changed hands since, so only people of the trip's center are told which. */
+const announceFailure = ({ type_label, trip, last_error, center_id }: PendingOp) => {
+  if (useSignedIn.getState().session?.user.center_ids.includes(center_id)) {
+    toast.bad(`${type_label} for ${trip.code} failed to sync`, `${last_error}. ${WHERE_TO_LOOK}`);
+  } else {
+    toast.bad('An event failed to sync', WHERE_TO_LOOK);
+  }
+};
+
+const queueOnDevice = (api: Api) =>
+  createQueue({
+    api,
+    storage: deviceStorage,
+    secrets: secureStorage,
+    photos: queuedPhotos,
+    now,
+    after: (ms, action) => {
+      const timer = setTimeout(action, ms);
+      return () => clearTimeout(timer);
+    },
+    onAccepted: announceReceipt,
+    onFailed: announceFailure,
+  });
+
+/** A blip does not count: one request that a proxy always cuts would be retried without pause. */
+const watchSignalReturn = (onReturn: () => void) => {
+  let lostAt = 0;
+  return useConnectivity.subscribe(({ reachable }, before) => {
+    if (reachable === before.reachable) return;
+    if (!reachable) lostAt = Date.now();
+    else if (Date.now() - lostAt > BLIP_MS) onReturn();
+  });
+};
+
+interface SyncProviderProps {
+  children: ReactNode;
+}
+
+/** Runs the queue for as long as the app does, whoever is signed in and when nobody is. */
+export const SyncProvider = ({ children }: SyncProviderProps) => {
+  const api = useApi();
+  const [queue] = useState(() => queueOnDevice(api));
+  const ownerId = useSignedIn(({ session }) => session?.user.id);
+  const token = useSignedIn(({ session }) => session?.token);
+
+  useEffect(() => {
+    // "Sign in again" replaces a session that is still open, and may have events to send.
+    if (token) void Promise.allSettled([queue.keepSession()]).then(queue.wake);
+    queue.setSession(ownerId && token ? { ownerId, token } : null);
+  }, [queue, ownerId, token]);
+
+  useEffect(() => {
+    const load = () =>
+      void queue
+        .load()
+        .catch(() =>
+          toast.bad('The sync queue could not be read', 'Close the app and open it again.'),
+        );
+    const resume = () => {
+      queue.wake();
+      load();
+    };
+    queue.start();
+    load();
+    const stops = [
+      watchSignalReturn(queue.wake),
+      watchForeground((inFront) => inFront && resume()),
+      watchOtherTabs(QUEUE_KEYS, load),
+      queue.stop,
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [queue]);
+
+  return <QueueContext value={queue}>{children}</QueueContext>;
+};

@@ -1,0 +1,84 @@
+import type { EventFields, Instant, Trip, User } from '@outgate/domain';
+
+/** How every key that the queue stores begins. */
+export const QUEUE_KEYS = 'outgate.queue.';
+
+/** Raise this when the stored shape changes, and teach `readOp` to open the older one. */
+export const OP_FORMAT = 1;
+
+/** An event as `POST /events` takes it, but for its photos, which get their paths on the way. */
+export interface QueuedEvent extends Omit<EventFields, 'photo_paths'> {
+  trip_id: string;
+  type_key: string;
+  /** The version that a step expects to find, or that a send to a dock saw. Others carry none. */
+  trip_version: number | null;
+  occurred_at: Instant;
+  captured_at: Instant;
+}
+
+/** An event on its way out of the phone, as it is stored. */
+export interface PendingOp {
+  format: typeof OP_FORMAT;
+  /** The event's own id, by which the server knows a repeat. */
+  id: string;
+  kind: 'event';
+  payload: QueuedEvent;
+  photo_ids: string[];
+  /** In whose name it is sent. */
+  owner: Pick<User, 'id' | 'name'>;
+  /** Who captured it, once it has been taken over or kept as a note. */
+  author?: PendingOp['owner'];
+  center_id: string;
+  /**
+   * The trip as its owner last saw it confirmed: enough to name it with no cache, and to tell what
+   * changed. Only `status` follows what the server has said since.
+   */
+  trip: Pick<Trip, 'code' | 'unit_plate' | 'status' | 'revision' | 'updated_at'>;
+  /** For a move to another dock: the step that had started loading, if that was still queued. */
+  queued_start_id?: string;
+  /** What the center called these at the time, for whoever reads the queue from another. */
+  type_label: string;
+  dock_label: string | null;
+  timezone: string;
+  state: 'pending' | 'failed';
+  attempts: number;
+  last_error: string | null;
+  /** What a retry must change not to fail again. The photo to leave out is put last in its list. */
+  remedy: 'version' | 'time' | 'photo' | 'owner' | null;
+  /** Rises from each op to the next, whatever the clock does, and so gives the queue its order. */
+  created_at: Instant;
+}
+
+/** What a form hands to the queue. */
+export type Capture = Omit<
+  PendingOp,
+  'format' | 'kind' | 'state' | 'attempts' | 'last_error' | 'remedy' | 'created_at'
+>;
+
+export const NO_FAILURE = { state: 'pending', last_error: null, remedy: null } as const;
+
+export const authorOf = ({ author, owner }: PendingOp) => author ?? owner;
+
+export const asSeen = ({
+  code,
+  unit_plate,
+  status,
+  revision,
+  updated_at,
+}: Trip): PendingOp['trip'] => ({
+  code,
+  unit_plate,
+  status,
+  revision,
+  updated_at,
+});
+
+/** Nothing for text that this release cannot read, which is left where it is for one that can. */
+export const readOp = (text: string | null) => {
+  try {
+    const op = JSON.parse(text ?? 'null') as PendingOp | null;
+    return op?.format === OP_FORMAT ? op : undefined;
+  } catch {
+    return undefined;
+  }
+};

@@ -1,0 +1,189 @@
+import {
+  Refusal,
+  notAfter,
+  stepOf,
+  stepsSkipped,
+  type Trip,
+  type TripEvent,
+} from '@outgate/domain';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { YardApi } from '../../api/Api';
+import { Unreachable } from '../../api/Unreachable';
+import type { QueueDependencies } from './dependencies';
+import type { OpStore } from './opStore';
+import type { PendingOp } from './pendingOp';
+import type { TokenStore } from './tokenStore';
+
+/** A photo that can never be sent: the server will not take it, or its file is gone. */
+class UnusablePhoto extends Error {
+  readonly photoId: string;
+
+  constructor(photoId: string, message: string) {
+    super(message);
+    this.photoId = photoId;
+  }
+}
+
+/** Whether the server has judged the request itself, so that asking again would change nothing. */
+const isFinal = (error: unknown): error is Refusal =>
+  error instanceof Refusal && error.status < 500 && error.code !== 'too_many_requests';
+
+const remedyFor = ({ code, fields }: Refusal) => {
+  if (code === 'version_mismatch' || code === 'invalid_transition') return 'version';
+  if (code === 'forbidden' || code === 'not_found') return 'owner';
+  return fields?.occurred_at || fields?.captured_at ? 'time' : null;
+};
+
+const afterError = (op: PendingOp, error: unknown): Partial<PendingOp> => {
+  const tried = {
+    attempts: op.attempts + 1,
+    last_error: error instanceof Error ? error.message : String(error),
+  };
+  if (error instanceof UnusablePhoto) {
+    const photo_ids = [...op.photo_ids.filter((id) => id !== error.photoId), error.photoId];
+    return { ...tried, state: 'failed', remedy: 'photo', photo_ids };
+  }
+  if (!isFinal(error)) return tried;
+  // Trips are never deleted, so one is missing only to someone who has lost its center.
+  if (error.code === 'not_found') tried.last_error = `${op.owner.name} is no longer in this center`;
+  return { ...tried, state: 'failed', remedy: remedyFor(error) };
+};
+
+/** The version that a later step follows on to from an accepted one, if it expects a lower one. */
+const raisedVersion = (accepted: TripEvent, { payload }: PendingOp) => {
+  const reached = stepOf(accepted.type_key)?.to;
+  const skipped = reached ? stepsSkipped(reached, payload.type_key) : -1;
+  const version = accepted.trip_version + skipped;
+  return skipped >= 0 && version > (payload.trip_version ?? 0) ? version : undefined;
+};
+
+/**
+ * A move that followed a queued loading start could not know which version that would get. It has
+ * seen the start on record, unless that is another event and came after the move.
+ */
+const versionSeen = async ({ payload, queued_start_id }: PendingOp, yard: YardApi) => {
+  if (!queued_start_id) return payload.trip_version;
+  const { trip, events } = await yard.tripRecord(payload.trip_id);
+  const start = events.findLast(({ type_key, voided }) => type_key === 'loading_start' && !voided);
+  if (!start || start.id === queued_start_id) return trip.version;
+  // The server may have dated a start just after its capture, to follow the arrival.
+  const startedAt = notAfter(start.captured_at, start.occurred_at);
+  return startedAt > payload.occurred_at ? start.trip_version - 1 : trip.version;
+};
+
+/** The queue's calls to the server. Each makes one try, and resolves to whether its work is done. */
+export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDependencies) => {
+  const { api, photos } = deps;
+  // Spares a weak signal the photos that got through last time. Sending one twice is harmless.
+  const uploaded = new Map<string, string>();
+
+  const upload = async (yard: YardApi, id: string, trip_id: string) => {
+    const file = await photos.open(id);
+    if (!file) throw new UnusablePhoto(id, 'A photo is no longer on this device');
+    try {
+      const { path } = await yard.uploadPhoto({ id, trip_id, file });
+      if (!path) throw new Unreachable();
+      uploaded.set(id, path);
+      return path;
+    } catch (error) {
+      const unusable = isFinal(error) && ['invalid_input', 'too_large'].includes(error.code);
+      throw unusable ? new UnusablePhoto(id, error.message) : error;
+    }
+  };
+
+  /** Takes an op off the phone. Its photos go second, so no op is ever left without them. */
+  const clear = async ({ id, photo_ids }: PendingOp) => {
+    await store.remove(id);
+    for (const photoId of photo_ids) uploaded.delete(photoId);
+    await Promise.allSettled(photo_ids.map(photos.remove));
+  };
+
+  const record = async (op: PendingOp, yard: YardApi) => {
+    const { id, payload } = op;
+    const photo_paths = [];
+    for (const photoId of op.photo_ids) {
+      photo_paths.push(uploaded.get(photoId) ?? (await upload(yard, photoId, payload.trip_id)));
+    }
+    const trip_version = await versionSeen(op, yard);
+    const discarded = !store.opsOf(payload.trip_id).some((queued) => queued.id === id);
+    if (discarded) return undefined;
+
+    // "Now" is left unsaid, so that the server can rein in a fast clock rather than refuse it.
+    const occurred_at = payload.occurred_at === payload.captured_at ? null : payload.occurred_at;
+    return yard.recordEvent({ ...payload, id, trip_version, occurred_at, photo_paths });
+  };
+
+  /** Tells a trip's ops of its status, and of the version that an accepted step leads them to. */
+  const catchUp = async ({ id, status }: Trip, accepted?: TripEvent) => {
+    for (const op of store.opsOf(id)) {
+      const trip_version = accepted && raisedVersion(accepted, op);
+      if (op.id === accepted?.id || (op.trip.status === status && !trip_version)) continue;
+      await store.amend(op.id, ({ trip, payload }) => ({
+        trip: { ...trip, status },
+        payload: { ...payload, ...(trip_version && { trip_version }) },
+      }));
+    }
+  };
+
+  const deliver = async (op: PendingOp, yard: YardApi) => {
+    const receipt = await record(op, yard).catch(async (error: unknown) => {
+      if (!(error instanceof UnusablePhoto)) throw error;
+      // Another tab may have sent the event and cleared its photos.
+      const { trip, events } = await yard.tripRecord(op.payload.trip_id);
+      const event = events.find(({ id }) => id === op.id);
+      if (!event) throw error;
+      return { trip, event };
+    });
+    if (receipt === undefined) return;
+    if (receipt?.event?.id !== op.id) throw new Unreachable();
+
+    deps.onAccepted(receipt);
+    // Before the op goes: if the app dies here, the repeat brings the same version back.
+    await catchUp(receipt.trip, receipt.event);
+    await clear(op);
+  };
+
+  /** Makes a call under a session, and forgets the session if the server says that it has ended. */
+  const under = async (token: string, call: (yard: YardApi) => Promise<void>) => {
+    try {
+      await call(api.actAs(token));
+    } catch (error) {
+      if (!(error instanceof Refusal && error.code === 'unauthorized')) throw error;
+      await tokens.drop(token);
+    }
+  };
+
+  return {
+    clear,
+
+    send: async (op: PendingOp, token: string) => {
+      try {
+        await under(token, (yard) => deliver(op, yard));
+        return true;
+      } catch (error) {
+        // The answer says nothing of an op that was changed while the request travelled.
+        const amended = await store.amend(op.id, (stored) =>
+          stored.state === 'pending' && shallow(stored.payload, op.payload)
+            ? afterError(stored, error)
+            : {},
+        );
+        if (amended?.state === 'failed') {
+          for (const photoId of op.photo_ids) uploaded.delete(photoId);
+          deps.onFailed(amended);
+        }
+        return amended?.state !== 'pending';
+      }
+    },
+
+    /** Never done: it is repeated for as long as one of the trip's events is held. */
+    checkTrip: async (tripId: string, token: string) => {
+      await under(token, async (yard) => catchUp((await yard.tripRecord(tripId)).trip));
+      return false;
+    },
+
+    endSession: async (token: string) => {
+      await under(token, (yard) => yard.closeSession().then(() => tokens.drop(token)));
+      return true;
+    },
+  };
+};

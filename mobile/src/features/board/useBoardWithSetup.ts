@@ -1,0 +1,15 @@
+import { useBoard } from '../../data/cache/useBoard';
+import { useYardSetup } from '../../data/cache/useYardSetup';
+
+/** The trips together with the setup, since without it a late trip or a busy dock would not show. */
+export const useBoardWithSetup = () => {
+  const board = useBoard();
+  const setup = useYardSetup();
+  const yard = board.data && setup.data && { trips: board.data, ...setup.data };
+  return {
+    yard,
+    // Left unread where there is a yard to show, or each poll with no signal would redraw it.
+    error: yard ? null : (board.error ?? setup.error),
+    reload: () => Promise.all([board.refetch(), setup.refetch()]),
+  };
+};

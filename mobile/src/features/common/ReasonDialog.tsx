@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Trip } from '@outgate/domain';
+import type { voidSchema } from '@outgate/domain/schemas';
+import { useForm } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
+import { Dialog } from '../../components/Dialog';
+import { dialogFor } from '../../components/form/dialogFor';
+import { TextField } from '../../components/form/TextField';
+import { useOnlineAction } from '../../data/cache/useOnlineAction';
+import { useYard } from '../../data/cache/useYard';
+
+interface ReasonDialogProps {
+  title: string;
+  message: string;
+  /** Stands out above the field. */
+  warning?: { title: string; message: string };
+  confirmLabel: string;
+  cancelLabel: string;
+  /** Names the action where it is refused for lack of signal. */
+  what: string;
+  schema: typeof voidSchema;
+  send: (reason: string) => Promise<{ trip: Trip }>;
+  onClose: () => void;
+}
+
+/** Asks why, before a change to a trip that cannot be undone. A failure keeps what was typed. */
+export const ReasonDialog = ({
+  warning,
+  what,
+  schema,
+  send,
+  onClose,
+  ...words
+}: ReasonDialogProps) => {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
+  const action = useOnlineAction(what, send, useYard().tripCache.absorb);
+  const dialog = dialogFor(form, ({ reason }) => action.mutateAsync(reason), onClose);
+
+  return (
+    <Dialog {...words} {...dialog} danger>
+      {warning && <Banner tone="bad" {...warning} />}
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        required
+        autoFocus
+        autoCorrect
+        onSubmitEditing={dialog.onConfirm}
+      />
+    </Dialog>
+  );
+};

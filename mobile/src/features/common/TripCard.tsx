@@ -1,0 +1,87 @@
+import { dayAndClockText, isOpen, type Trip } from '@outgate/domain';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { StatusPill } from '../../components/StatusPill';
+import { Txt } from '../../components/Txt';
+import { useYard } from '../../data/cache/useYard';
+import { useYardNavigation } from '../../routes';
+import { themedStyles } from '../../theme/themedStyles';
+import { IconLine } from './IconLine';
+import { TripMarks } from './TripMarks';
+import { useWait } from './useWait';
+import { WaitClock } from './WaitClock';
+import { Whereabouts } from './Whereabouts';
+
+interface TripCardProps {
+  trip: Trip;
+  /** In a `column` it is narrow and leaves the status to the heading. A `list` tells the plan. */
+  place: 'board' | 'column' | 'list';
+}
+
+/** A trip at a glance, which opens its detail. It redraws for its own trip and minutes alone. */
+export const TripCard = memo(({ trip, place }: TripCardProps) => {
+  const styles = useStyles();
+  const navigation = useYardNavigation();
+  const { timezone } = useYard().center;
+  const wait = useWait(trip);
+  const narrow = place === 'column';
+
+  return (
+    <Card
+      variant={wait.late ? 'late' : 'plain'}
+      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+      style={[styles.card, narrow && styles.narrow]}
+    >
+      <View style={styles.facts}>
+        <View style={styles.ends}>
+          <Txt variant="strong" style={styles.code}>
+            {trip.code}
+          </Txt>
+          {!narrow && <StatusPill status={trip.status} />}
+        </View>
+        <Txt variant="small" tone="second" numberOfLines={1}>
+          <Txt variant="smallBold">{trip.unit_plate}</Txt> ·{' '}
+          {narrow ? trip.destination : trip.carrier}
+        </Txt>
+        {!narrow && <IconLine icon="location-outline" text={trip.destination} />}
+      </View>
+      <TripMarks trip={trip} />
+      <View style={[styles.ends, styles.footer, wait.late && styles.lateFooter]}>
+        {place === 'list' ? (
+          <IconLine
+            icon="calendar-outline"
+            text={dayAndClockText(trip.planned_load_at, timezone)}
+          />
+        ) : (
+          <View style={styles.whereabouts}>
+            <Whereabouts trip={trip} />
+          </View>
+        )}
+        {(place !== 'list' || isOpen(trip.status)) && <WaitClock wait={wait} />}
+      </View>
+    </Card>
+  );
+});
+
+TripCard.displayName = 'TripCard';
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  card: { gap: space.sm, paddingVertical: space.md },
+  narrow: { paddingHorizontal: 10 },
+  facts: { gap: 2 },
+  code: { maxWidth: '100%' },
+  // Wide enough that a column's footers all take two lines, or all take one.
+  whereabouts: { minWidth: 112, maxWidth: '100%' },
+  ends: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
+  footer: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
+  // The card's edge colour, at a third of its strength.
+  lateFooter: { borderColor: `${colors.lateEdge}55` },
+}));

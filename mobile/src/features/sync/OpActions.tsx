@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { toast } from '../../components/toasts';
+import { choicesFor } from '../../data/queue/choices';
+import type { PendingOp } from '../../data/queue/pendingOp';
+import { useQueue } from '../../data/queue/queueContext';
+import { useHasSession } from '../../data/queue/queuedEvents';
+import { useSession } from '../../store/signedIn';
+import { themedStyles } from '../../theme/themedStyles';
+import { NeededByBanner } from './NeededByBanner';
+import { RetryAtAnotherTime } from './RetryAtAnotherTime';
+import { RetryOnChangedTrip } from './RetryOnChangedTrip';
+import { NOT_STORED, useDecision, useRetry, type DecisionProps } from './useDecision';
+
+const Discard = ({ op, onClose }: DecisionProps) => {
+  const queue = useQueue();
+  return (
+    <Dialog
+      title="Discard this event?"
+      message={`“${op.type_label}” for ${op.trip.code} will be deleted from this device${op.photo_ids.length ? ', with its photos' : ''}. This cannot be undone.`}
+      confirmLabel="Discard event"
+      danger
+      {...useDecision(() => queue.discard(op), onClose)}
+    >
+      <NeededByBanner op={op} />
+    </Dialog>
+  );
+};
+
+const KeepAsNote = ({ op, onClose }: DecisionProps) => {
+  const queue = useQueue();
+  const { user } = useSession();
+  return (
+    <Dialog
+      title="Keep it as a note?"
+      message={`A note on ${op.trip.code} will say what was captured, when and by whom, with its seal and photos. The trip’s status stays as it is.`}
+      confirmLabel="Add the note"
+      {...useDecision(() => queue.keepAsNote(op.id, user), onClose)}
+    >
+      <NeededByBanner op={op} />
+    </Dialog>
+  );
+};
+
+const TakeOver = (props: DecisionProps) => {
+  const { type_label, trip } = props.op;
+  const retry = useRetry(props, `“${type_label}” for ${trip.code} keeps its time and photos.`);
+  return <Dialog title="Take this event over?" confirmLabel="Send it" {...retry} />;
+};
+
+const DIALOGS = {
+  version: RetryOnChangedTrip,
+  time: RetryAtAnotherTime,
+  takeOver: TakeOver,
+  note: KeepAsNote,
+  discard: Discard,
+};
+
+interface OpActionsProps {
+  op: PendingOp;
+}
+
+/** The buttons for what the person signed in can do about an event. */
+export const OpActions = ({ op }: OpActionsProps) => {
+  const styles = useStyles();
+  const queue = useQueue();
+  const session = useSession();
+  const may = choicesFor(op, session, useHasSession());
+  const [open, setOpen] = useState<keyof typeof DIALOGS>();
+  if (!may.retry && !may.discard) return null;
+
+  const isOwn = op.owner.id === session.user.id;
+  const lacksSender = !isOwn && (op.state === 'pending' || op.remedy === 'owner');
+  const isWorthSending = lacksSender || op.remedy !== null;
+  const Decision = open && DIALOGS[open];
+
+  const retry = () => {
+    if (op.remedy === 'version' || op.remedy === 'time') return setOpen(op.remedy);
+    return isOwn ? queue.retry(op.id).catch(() => toast.bad(NOT_STORED)) : setOpen('takeOver');
+  };
+
+  const named = (label: string) => ({
+    label,
+    'aria-label': `${label}: ${op.type_label} for ${op.trip.code}`,
+    size: 'small' as const,
+    style: styles.action,
+  });
+
+  return (
+    <View style={styles.actions}>
+      {may.retry && (
+        <Button
+          {...named(lacksSender ? 'Take over' : 'Retry')}
+          variant={isWorthSending ? 'solid' : 'outline'}
+          onPress={retry}
+        />
+      )}
+      {may.keepAsNote && (
+        <Button
+          {...named('Keep as note')}
+          variant={isWorthSending ? 'outline' : 'solid'}
+          onPress={() => setOpen('note')}
+        />
+      )}
+      {may.discard && (
+        <Button
+          {...named('Discard')}
+          variant="outline"
+          tone="bad"
+          onPress={() => setOpen('discard')}
+        />
+      )}
+      {Decision && <Decision op={op} onClose={() => setOpen(undefined)} />}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+}));

@@ -1,0 +1,23 @@
+import { eventsAsEntered, msBetween, type TripRecord } from '@outgate/domain';
+import type { PendingOp } from '../../data/queue/pendingOp';
+
+/** A trip's events, its edits and what this phone has yet to send, in the order they happened. */
+export const timelineEntries = (
+  { events, changes }: Pick<TripRecord, 'events' | 'changes'> = { events: [], changes: [] },
+  queued: readonly PendingOp[],
+) => {
+  // An event is in both between the server storing it and its reply reaching the queue.
+  const unsent = queued.filter((op) => !events.some(({ id }) => id === op.id));
+  const stored = [
+    ...eventsAsEntered({ events, changes }).map((event) => ({
+      event,
+      at: event.occurred_at,
+      revision: event.revision,
+    })),
+    ...changes.map((change) => ({ change, at: change.made_at, revision: change.revision })),
+  ].sort((a, b) => a.revision - b.revision);
+
+  return [...stored, ...unsent.map((op) => ({ op, at: op.payload.occurred_at }))].sort((a, b) =>
+    msBetween(b.at, a.at),
+  );
+};

@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { createElement, useDeferredValue, type ComponentType } from 'react';
+import { Unreachable } from '../api/Unreachable';
+import { Failure } from '../components/Failure';
+import { Screen } from '../components/Screen';
+import { Skeleton } from '../components/Skeleton';
+import { InTripsCenter } from '../data/cache/InTripsCenter';
+import { useBoardWithSetup } from '../features/board/useBoardWithSetup';
+import type { ScreenName, ScreenProps } from '../routes';
+
+type LazyScreenProps = ScreenProps<Exclude<ScreenName, 'Board'>>;
+
+const RETRY_MS = 5000;
+
+/** Fetches the rest of the app, trying until it has it: the gate must not need a signal later. */
+const useLazyScreens = ({ enabled = true } = {}) =>
+  useQuery({
+    enabled,
+    queryKey: ['screens'],
+    queryFn: async () => (await import('./lazyScreens')).lazyScreens,
+    refetchInterval: ({ state }) => (state.data ? false : RETRY_MS),
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+
+/** Starts that fetch once Board has its answer, so that on a weak signal the trips come first. */
+export const PreloadLazyScreens = () => {
+  const { yard, error } = useBoardWithSetup();
+  useLazyScreens({ enabled: useDeferredValue(Boolean(yard ?? error), false) });
+  return null;
+};
+
+/** Any screen but Board, which alone is in the first bundle. */
+export const LazyScreen = (props: LazyScreenProps) => {
+  const { data: screens, isError, refetch } = useLazyScreens();
+  if (!screens) {
+    return (
+      <Screen title="Outgate">
+        {isError ? <Failure error={new Unreachable()} onRetry={refetch} /> : <Skeleton />}
+      </Screen>
+    );
+  }
+
+  const { name, params } = props.route;
+  const screen = createElement(screens[name] as ComponentType<LazyScreenProps>, props);
+  if (!params || !('tripId' in params)) return screen;
+  return <InTripsCenter tripId={params.tripId}>{screen}</InTripsCenter>;
+};
