@@ -5,9 +5,8 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { themedStyles } from '../theme/themedStyles';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { Overlay } from './Overlay';
+import { Overlay, Scrim } from './Overlay';
 import { RevealingScroll } from './RevealingScroll';
-import { Scrim } from './Scrim';
 import { Txt } from './Txt';
 
 interface DialogProps {

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { fonts } from '../theme/fonts';
 import type { Ink } from '../theme/theme';
-import { useInks } from '../theme/useInks';
+import { useInks } from '../theme/themedStyles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

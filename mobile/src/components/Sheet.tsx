@@ -12,8 +12,7 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
-import { Scrim } from './Scrim';
+import { Overlay, Scrim } from './Overlay';
 import { Txt } from './Txt';
 
 interface SheetProps {

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Ink } from '../theme/theme';
+import { useInks } from '../theme/themedStyles';
 import { typeScale, type TextVariant } from '../theme/typeScale';
-import { useInks } from '../theme/useInks';
 
 interface TxtProps extends TextProps {
   variant?: TextVariant;

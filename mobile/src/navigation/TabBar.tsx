@@ -5,7 +5,7 @@ import { Icon } from '../components/Icon';
 import { Logo } from '../components/Logo';
 import { Tappable } from '../components/Tappable';
 import { Txt } from '../components/Txt';
-import { useFailedCount } from '../data/queue/useFailedCount';
+import { useFailedCount } from '../data/queue/useQueue';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import type { Tab } from './tabs';

@@ -1,8 +1,8 @@
 import type { Identity, Instant } from '@outgate/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { watchOtherTabs } from '../services/browserTab';
 import { deviceStorage } from '../services/deviceStorage';
-import { watchOtherTabs } from '../services/otherTabs';
 import { secureStorage } from '../services/secureStorage';
 import { dropDrafts } from './drafts';
 

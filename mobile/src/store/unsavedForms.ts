@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { askBeforeExit } from '../services/pageExit';
+import { askBeforeExit } from '../services/browserTab';
 
 /** Above zero while any input is unsaved, in a form on any tab or in a draft. */
 export const useUnsavedForms = create(() => 0);

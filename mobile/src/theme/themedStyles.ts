@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { Theme } from './theme';
+import { inkColor, type Ink, type Theme } from './theme';
 import { useTheme } from './useTheme';
 
 /** Makes a hook for a style sheet that is built once per theme, on first use. */
@@ -16,3 +16,9 @@ export const themedStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheetFor(useTheme());
   };
 };
+
+/** A style for each ink. In a browser, a colour given inline is parsed again on every render. */
+export const useInks = themedStyles((theme) => {
+  const inks = [...Object.keys({ ...theme.text, ...theme.tones }), 'onAccent', 'onBad'] as Ink[];
+  return Object.fromEntries(inks.map((ink) => [ink, { color: inkColor(theme, ink) }]));
+});

@@ -2,18 +2,17 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { Api } from '../../api/Api';
 import { useApi } from '../../api/ApiContext';
 import { toast } from '../../components/toasts';
+import { watchOtherTabs } from '../../services/browserTab';
 import { now } from '../../services/clock';
 import { watchForeground } from '../../services/connectivity';
 import { deviceStorage } from '../../services/deviceStorage';
-import { watchOtherTabs } from '../../services/otherTabs';
 import { queuedPhotos } from '../../services/queuedPhotos';
 import { secureStorage } from '../../services/secureStorage';
 import { useConnectivity } from '../../store/connectivity';
 import { useSignedIn } from '../../store/signedIn';
-import { announceReceipt } from '../cache/useSyncedTrips';
 import { QUEUE_KEYS, type PendingOp } from './pendingOp';
 import { createQueue } from './queue';
-import { QueueContext } from './queueContext';
+import { QueueContext, receiptListeners } from './useQueue';
 
 const BLIP_MS = 2000;
 const WHERE_TO_LOOK = 'See More, Sync queue.';
@@ -38,7 +37,7 @@ const queueOnDevice = (api: Api) =>
       const timer = setTimeout(action, ms);
       return () => clearTimeout(timer);
     },
-    onAccepted: announceReceipt,
+    onAccepted: (receipt) => receiptListeners.forEach((listener) => listener(receipt)),
     onFailed: announceFailure,
   });
 

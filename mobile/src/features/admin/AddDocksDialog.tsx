@@ -4,11 +4,11 @@ import { dockRunSchema, rule } from '@outgate/domain/schemas';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { Dialog } from '../../components/Dialog';
-import { dialogFor } from '../../components/form/dialogFor';
+import { dialogFor } from '../../components/form/submitTo';
 import { TextField } from '../../components/form/TextField';
 import { useYard } from '../../data/cache/useYard';
+import { useAdminAction } from './adminQueries';
 import { abridged, dockLabelsIn } from './dockRun';
-import { useAdminAction } from './useAdminAction';
 
 const runProblem = (text: string) =>
   dockRunSchema.shape.labels.safeParse(dockLabelsIn(text)).error?.issues[0]?.message;

@@ -4,14 +4,14 @@ import { dockEditSchema, type DockEdit } from '@outgate/domain/schemas';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
-import { dialogFor } from '../../components/form/dialogFor';
+import { dialogFor } from '../../components/form/submitTo';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useBoard } from '../../data/cache/useBoard';
 import { useYard } from '../../data/cache/useYard';
-import { useProjectedTrips } from '../../data/queue/queuedEvents';
+import { useProjectedTrips } from '../../data/queue/useQueue';
+import { useAdminAction } from './adminQueries';
 import { changesTo } from './changesTo';
-import { useAdminAction } from './useAdminAction';
 
 interface DockDialogProps {
   dock: Dock;

@@ -3,12 +3,12 @@ import { hasFixedPhotoRule, type EventType } from '@outgate/domain';
 import { eventTypeEditSchema } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
 import { Dialog } from '../../components/Dialog';
-import { dialogFor } from '../../components/form/dialogFor';
+import { dialogFor } from '../../components/form/submitTo';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useYard } from '../../data/cache/useYard';
+import { useAdminAction } from './adminQueries';
 import { changesTo } from './changesTo';
-import { useAdminAction } from './useAdminAction';
 
 const schema = eventTypeEditSchema.required();
 const NEW_TYPE = { label: '', requires_photo: false, active: true };

@@ -1,7 +1,7 @@
 import type { EventType } from '@outgate/domain';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { eventLook } from '../timeline/eventLook';
+import { eventLook } from '../common/eventLook';
 
 interface EventTypeRowsProps {
   title: string;

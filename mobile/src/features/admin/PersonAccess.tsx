@@ -5,7 +5,7 @@ import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useYard } from '../../data/cache/useYard';
 import { accessSteps, type AccessStep } from './accessSteps';
-import { useAdminAction } from './useAdminAction';
+import { useAdminAction } from './adminQueries';
 
 interface PersonAccessProps {
   person: User;

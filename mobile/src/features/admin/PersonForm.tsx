@@ -18,10 +18,10 @@ import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { Screen } from '../../components/Screen';
 import { useYard } from '../../data/cache/useYard';
 import { useDraftState } from '../../hooks/useDraft';
+import { useAdminAction, type Announcement } from './adminQueries';
 import { CentersField } from './CentersField';
 import { changesTo } from './changesTo';
 import { PersonAccess } from './PersonAccess';
-import { useAdminAction, type Announcement } from './useAdminAction';
 import { useFollowStored } from './useFollowStored';
 
 const ROLE_CHOICES = ROLES.map((value) => ({ value, label: ROLE_NAMES[value] }));

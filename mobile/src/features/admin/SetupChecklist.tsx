@@ -5,7 +5,7 @@ import { Txt } from '../../components/Txt';
 import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
 import { useYardNavigation } from '../../routes';
-import { usePeople } from './adminReads';
+import { usePeople } from './adminQueries';
 import { SUBJECT_ICONS } from './subjectIcons';
 
 /** What a new center still needs before it can work. Only its supervisors see it, until it is done. */

@@ -10,9 +10,9 @@ import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
 import { useYard } from '../../data/cache/useYard';
 import { useDraftState } from '../../hooks/useDraft';
+import { useAdminAction } from './adminQueries';
 import { ThresholdCard } from './ThresholdCard';
 import { thresholdsFormSchema, thresholdValues, type ThresholdSettings } from './thresholdValues';
-import { useAdminAction } from './useAdminAction';
 import { useFollowStored } from './useFollowStored';
 
 interface ThresholdsFormProps {

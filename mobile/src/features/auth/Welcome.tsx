@@ -3,7 +3,6 @@ import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../../components/Logo';
 import { Txt } from '../../components/Txt';
-import { Wordmark } from '../../components/Wordmark';
 import { YardScene } from '../../components/YardScene';
 import { themedStyles } from '../../theme/themedStyles';
 
@@ -36,6 +35,16 @@ export const Welcome = ({ children }: WelcomeProps) => {
     </ScrollView>
   );
 };
+
+/** The name, in two tones. */
+const Wordmark = () => (
+  <Txt variant="display" role="heading">
+    Out
+    <Txt variant="display" tone="accent">
+      gate
+    </Txt>
+  </Txt>
+);
 
 const useStyles = themedStyles(({ colors, space }) => ({
   page: { backgroundColor: colors.canvas },

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Deferred } from '../../components/Deferred';
 import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { useProjectedTrip, useStuckEvent } from '../../data/queue/queuedEvents';
+import { useProjectedTrip, useStuckEvent } from '../../data/queue/useQueue';
 import { useYardNavigation } from '../../routes';
 import { StuckEventBanner } from '../common/StuckEventBanner';
 import { TripMarks } from '../common/TripMarks';
@@ -84,4 +84,14 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
       </Deferred>
     </>
   );
+};
+
+interface LikelyMoveProps {
+  trip: Trip;
+}
+
+/** The trip's next step. It belongs in the footer, under the same thumb for every truck. */
+export const LikelyMove = ({ trip }: LikelyMoveProps) => {
+  const [likely] = useNextMoves(trip);
+  return likely && <Button {...likely} />;
 };

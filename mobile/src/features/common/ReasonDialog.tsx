@@ -4,7 +4,7 @@ import type { voidSchema } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
-import { dialogFor } from '../../components/form/dialogFor';
+import { dialogFor } from '../../components/form/submitTo';
 import { TextField } from '../../components/form/TextField';
 import { useOnlineAction } from '../../data/cache/useOnlineAction';
 import { useYard } from '../../data/cache/useYard';

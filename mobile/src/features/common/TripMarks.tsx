@@ -1,7 +1,7 @@
 import type { Trip } from '@outgate/domain';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../components/Pill';
-import { useQueuedEvents } from '../../data/queue/queuedEvents';
+import { useQueuedEvents } from '../../data/queue/useQueue';
 
 export const QUEUE_MARKS = {
   pending: { label: 'Waiting to sync', tone: 'note', icon: 'cloud-upload-outline' },

@@ -1,8 +1,8 @@
 import { nextMoves, stepOf, type MoveKey, type Trip } from '@outgate/domain';
 import { useYard } from '../../data/cache/useYard';
-import { useProjectedTrip } from '../../data/queue/queuedEvents';
+import { useProjectedTrip } from '../../data/queue/useQueue';
 import { useYardNavigation } from '../../routes';
-import { eventLook } from '../timeline/eventLook';
+import { eventLook } from './eventLook';
 import { MOVE_LABELS } from './moveLabels';
 
 /**

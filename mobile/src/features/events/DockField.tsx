@@ -6,7 +6,7 @@ import { Field } from '../../components/form/Field';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
 import { useBoard } from '../../data/cache/useBoard';
-import { useProjectedTrips } from '../../data/queue/queuedEvents';
+import { useProjectedTrips } from '../../data/queue/useQueue';
 import { useCrampedScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import type { EventValues } from './eventValues';

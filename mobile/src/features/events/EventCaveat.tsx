@@ -4,7 +4,7 @@ import { useYard } from '../../data/cache/useYard';
 import { blockerOf } from '../../data/queue/order';
 import { authorOf } from '../../data/queue/pendingOp';
 import { queuedStartId } from '../../data/queue/projection';
-import { useHasSession, useProjectedTrip, useQueuedEvents } from '../../data/queue/queuedEvents';
+import { useHasSession, useProjectedTrip, useQueuedEvents } from '../../data/queue/useQueue';
 
 interface EventCaveatProps {
   trip: Trip;

@@ -1,6 +1,6 @@
 import { hasReached, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
-import { useProjectedTrip } from '../../data/queue/queuedEvents';
+import { useProjectedTrip } from '../../data/queue/useQueue';
 
 interface UncheckedSealBannerProps {
   trip: Trip;

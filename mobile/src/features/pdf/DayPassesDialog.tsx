@@ -2,6 +2,7 @@ import { localDay, type Day } from '@outgate/domain';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { DateInput } from '../../components/form/DateInput';
+import { IconButton } from '../../components/IconButton';
 import { useYard } from '../../data/cache/useYard';
 import { now } from '../../services/clock';
 import { usePrint } from './usePrint';
@@ -36,5 +37,21 @@ export const DayPassesDialog = ({ offeredDay, onClose }: DayPassesDialogProps) =
         error={day ? undefined : 'Loading day is required'}
       />
     </Dialog>
+  );
+};
+
+interface DayPassesButtonProps {
+  /** The day to offer, where it is not today. */
+  day?: Day;
+}
+
+/** A header button that prints the gate passes of a whole day. */
+export const DayPassesButton = ({ day }: DayPassesButtonProps) => {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <IconButton icon="print-outline" label="Print gate passes" onPress={() => setAsking(true)} />
+      {asking && <DayPassesDialog offeredDay={day} onClose={() => setAsking(false)} />}
+    </>
   );
 };

@@ -1,14 +1,18 @@
-import { presetPeriods, type Center } from '@outgate/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LIMITS, presetPeriods, type Center, type Period } from '@outgate/domain';
+import { reportRangeSchema, type ReportRange } from '@outgate/domain/schemas';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/ChipRow';
+import { Dialog } from '../../components/Dialog';
+import { DateField } from '../../components/form/DateField';
 import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
 import { useYard } from '../../data/cache/useYard';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
-import { RangeDialog } from './RangeDialog';
 import type { ChosenPeriod, ReportChoice } from './useReportChoice';
 import { periodText } from './wording';
 
@@ -84,6 +88,32 @@ export const ReportControls = ({ choice, onChoose }: ReportControlsProps) => {
         ))}
       </Sheet>
     </View>
+  );
+};
+
+interface RangeDialogProps {
+  range: ReportRange;
+  onChoose: (period: Period) => void;
+  onClose: () => void;
+}
+
+/** Asks for a first and a last day. */
+const RangeDialog = ({ range, onChoose, onClose }: RangeDialogProps) => {
+  const { control, handleSubmit } = useForm({
+    defaultValues: range,
+    resolver: zodResolver(reportRangeSchema),
+  });
+  return (
+    <Dialog
+      title="Choose dates"
+      message={`Up to ${LIMITS.reportDays} days, both ends included.`}
+      confirmLabel="Run report"
+      onConfirm={handleSubmit(onChoose)}
+      onClose={onClose}
+    >
+      <DateField control={control} name="from" label="From" required />
+      <DateField control={control} name="to" label="To" required />
+    </Dialog>
   );
 };
 

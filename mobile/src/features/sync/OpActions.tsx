@@ -1,18 +1,38 @@
+import { countOf } from '@outgate/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { toast } from '../../components/toasts';
 import { choicesFor } from '../../data/queue/choices';
+import { needs } from '../../data/queue/order';
 import type { PendingOp } from '../../data/queue/pendingOp';
-import { useQueue } from '../../data/queue/queueContext';
-import { useHasSession } from '../../data/queue/queuedEvents';
+import { useHasSession, useQueue, useQueuedEvents } from '../../data/queue/useQueue';
 import { useSession } from '../../store/signedIn';
 import { themedStyles } from '../../theme/themedStyles';
-import { NeededByBanner } from './NeededByBanner';
 import { RetryAtAnotherTime } from './RetryAtAnotherTime';
 import { RetryOnChangedTrip } from './RetryOnChangedTrip';
 import { NOT_STORED, useDecision, useRetry, type DecisionProps } from './useDecision';
+
+interface NeededByBannerProps {
+  op: PendingOp;
+}
+
+/** Names the later events that need a step, before it is taken out of the queue. */
+const NeededByBanner = ({ op }: NeededByBannerProps) => {
+  const names = useQueuedEvents(op.payload.trip_id)
+    .filter((later) => later.created_at > op.created_at && needs(later, op))
+    .map(({ type_label }) => `“${type_label}”`);
+  if (names.length === 0) return null;
+  return (
+    <Banner
+      tone="bad"
+      title={`Needed by ${countOf(names.length, 'later event')}`}
+      message={`Until this step is recorded, the server will refuse ${names.join(', ')}.`}
+    />
+  );
+};
 
 const Discard = ({ op, onClose }: DecisionProps) => {
   const queue = useQueue();

@@ -2,7 +2,7 @@ import { Banner } from '../../components/Banner';
 import { Txt } from '../../components/Txt';
 import { heldBy } from '../../data/queue/order';
 import type { PendingOp } from '../../data/queue/pendingOp';
-import { useHasSession, useQueuedEvents } from '../../data/queue/queuedEvents';
+import { useHasSession, useQueuedEvents } from '../../data/queue/useQueue';
 import { useConnectivity } from '../../store/connectivity';
 
 const ADVICE: Partial<Record<string, string>> = {

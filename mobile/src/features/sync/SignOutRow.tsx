@@ -2,8 +2,7 @@ import { countOf } from '@outgate/domain';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
-import { useQueue } from '../../data/queue/queueContext';
-import { useAllQueued } from '../../data/queue/queuedEvents';
+import { useAllQueued, useQueue } from '../../data/queue/useQueue';
 import { endSession, useSignedIn } from '../../store/signedIn';
 import { FORM_WOULD_BE_LOST, useUnsavedForms } from '../../store/unsavedForms';
 

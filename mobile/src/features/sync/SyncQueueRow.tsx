@@ -1,7 +1,6 @@
 import { countOf } from '@outgate/domain';
 import { ListRow } from '../../components/ListRow';
-import { useAllQueued } from '../../data/queue/queuedEvents';
-import { useFailedCount } from '../../data/queue/useFailedCount';
+import { useAllQueued, useFailedCount } from '../../data/queue/useQueue';
 
 interface SyncQueueRowProps {
   onPress: () => void;

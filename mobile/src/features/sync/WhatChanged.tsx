@@ -2,8 +2,8 @@ import { eventName, isOtherEvent, type TripRecord } from '@outgate/domain';
 import { View } from 'react-native';
 import { Txt } from '../../components/Txt';
 import type { PendingOp } from '../../data/queue/pendingOp';
+import { eventLook } from '../common/eventLook';
 import { ChangeRow } from '../timeline/ChangeRow';
-import { eventLook } from '../timeline/eventLook';
 import { timelineEntries } from '../timeline/timelineEntries';
 import { TimelineRow } from '../timeline/TimelineRow';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { authorOf, type PendingOp } from '../../data/queue/pendingOp';
 import type { Correction } from '../../data/queue/queue';
-import { useQueue } from '../../data/queue/queueContext';
+import { useQueue } from '../../data/queue/useQueue';
 import { useSession } from '../../store/signedIn';
 
 export const NOT_STORED = 'That could not be saved. This device’s storage may be full.';

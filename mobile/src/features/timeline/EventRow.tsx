@@ -1,13 +1,14 @@
 import { isBackdated, sealAsShown, syncedLate, voidProblem, type TripEvent } from '@outgate/domain';
 import { memo } from 'react';
 import { Button } from '../../components/Button';
+import { Txt } from '../../components/Txt';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
+import type { Ink } from '../../theme/theme';
+import { eventLook } from '../common/eventLook';
 import { useMomentText } from '../common/useMomentText';
 import { EventDetails } from './EventDetails';
-import { eventLook } from './eventLook';
 import { PhotoStrip } from './PhotoStrip';
-import { Remark } from './Remark';
 import { TimelineRow } from './TimelineRow';
 
 interface EventRowProps {
@@ -69,3 +70,19 @@ export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRo
 });
 
 EventRow.displayName = 'EventRow';
+
+interface RemarkProps {
+  mark: string;
+  tone: Ink;
+  text: string;
+}
+
+/** A coloured word about a row of the timeline, and what lies behind it. */
+const Remark = ({ mark, tone, text }: RemarkProps) => (
+  <Txt variant="caption" tone="second">
+    <Txt variant="captionStrong" tone={tone}>
+      {mark}
+    </Txt>{' '}
+    {text}
+  </Txt>
+);

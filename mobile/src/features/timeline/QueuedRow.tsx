@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Pill } from '../../components/Pill';
 import { Txt } from '../../components/Txt';
 import type { PendingOp } from '../../data/queue/pendingOp';
+import { eventLook } from '../common/eventLook';
 import { QUEUE_MARKS } from '../common/TripMarks';
-import { eventLook } from './eventLook';
 import { QueuedDetails } from './QueuedDetails';
 import { TimelineRow } from './TimelineRow';
 

@@ -17,7 +17,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { Txt } from '../../components/Txt';
 import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
-import { useQueuedEvents } from '../../data/queue/queuedEvents';
+import { useQueuedEvents } from '../../data/queue/useQueue';
 import { ChangeRow } from './ChangeRow';
 import { EventRow } from './EventRow';
 import { QueuedRow } from './QueuedRow';

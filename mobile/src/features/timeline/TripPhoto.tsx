@@ -1,11 +1,25 @@
 import { Image, type ImageSource } from 'expo-image';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { useYard } from '../../data/cache/useYard';
-import { useQueuedPhoto } from '../../data/queue/useQueuedPhoto';
+import { queuedPhotos } from '../../services/queuedPhotos';
 import { useConnectivity } from '../../store/connectivity';
+
+/** A source for expo-image that shows a photo still on the phone. */
+const useQueuedPhoto = (photoId: string) => {
+  const [source, setSource] = useState<{ uri: string }>();
+
+  useEffect(() => {
+    // A picture that cannot be opened stays blank here; sending it says what is wrong.
+    const shown = queuedPhotos.show(photoId).catch(() => undefined);
+    void shown.then((photo) => setSource(photo && { uri: photo.uri }));
+    return () => void shown.then((photo) => photo?.release());
+  }, [photoId]);
+
+  return source;
+};
 
 /** A photo on the server, or one still on this phone. */
 export type PhotoRef = { path: string } | { queuedId: string };

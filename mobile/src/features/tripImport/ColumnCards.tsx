@@ -1,6 +1,7 @@
 import {
-  IMPORT_FIELD_NAMES,
   IMPORT_FIELDS,
+  IMPORT_FIELD_NAMES,
+  mostColumnsFor,
   type ImportColumn,
   type ImportField,
 } from '@outgate/domain';
@@ -13,7 +14,16 @@ import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
 import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
-import { remap } from './remap';
+
+/** Every column's field once one is given `field`, which other columns give up as they must. */
+const remap = (columns: ImportColumn[], index: number, field: ImportField | null) => {
+  const rivals = columns.filter((column, at) => at !== index && column.field === field);
+  const displaced = field ? rivals.slice(mostColumnsFor(field) - 1) : [];
+  return columns.map((column, at) => {
+    if (at === index) return field;
+    return displaced.includes(column) ? null : column.field;
+  });
+};
 
 interface ColumnCardsProps {
   columns: ImportColumn[];

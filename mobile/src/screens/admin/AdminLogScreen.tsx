@@ -4,7 +4,7 @@ import { CardList } from '../../components/CardList';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useYard } from '../../data/cache/useYard';
-import { useChangeLog } from '../../features/admin/adminReads';
+import { useChangeLog } from '../../features/admin/adminQueries';
 import { LogCard } from '../../features/admin/LogCard';
 import { logLines } from '../../features/admin/logLines';
 import { QueryFallback } from '../../features/admin/QueryFallback';

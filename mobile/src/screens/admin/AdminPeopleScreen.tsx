@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { useYard } from '../../data/cache/useYard';
-import { usePeople } from '../../features/admin/adminReads';
+import { usePeople } from '../../features/admin/adminQueries';
 import { PeopleRows } from '../../features/admin/PeopleRows';
 import { QueryFallback } from '../../features/admin/QueryFallback';
 import type { ScreenProps } from '../../routes';

@@ -3,7 +3,7 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
-import { usePeople } from '../../features/admin/adminReads';
+import { usePeople } from '../../features/admin/adminQueries';
 import { PersonForm } from '../../features/admin/PersonForm';
 import { QueryFallback } from '../../features/admin/QueryFallback';
 import type { ScreenProps } from '../../routes';

@@ -3,7 +3,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
-import { usePeople } from '../../features/admin/adminReads';
+import { usePeople } from '../../features/admin/adminQueries';
 import { SetupChecklist } from '../../features/admin/SetupChecklist';
 import { SUBJECT_ICONS } from '../../features/admin/subjectIcons';
 import type { ScreenProps } from '../../routes';

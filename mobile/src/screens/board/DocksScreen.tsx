@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useRefresh } from '../../components/useRefresh';
 import { useYard } from '../../data/cache/useYard';
-import { useProjectedTrips } from '../../data/queue/queuedEvents';
+import { useProjectedTrips } from '../../data/queue/useQueue';
 import { DockTile } from '../../features/board/DockTile';
 import { StayAwake } from '../../features/board/StayAwake';
 import { useBoardWithSetup } from '../../features/board/useBoardWithSetup';

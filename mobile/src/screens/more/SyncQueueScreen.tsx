@@ -1,7 +1,7 @@
 import { Blank } from '../../components/Blank';
 import { CardList } from '../../components/CardList';
 import { Screen } from '../../components/Screen';
-import { useAllQueued } from '../../data/queue/queuedEvents';
+import { useAllQueued } from '../../data/queue/useQueue';
 import { OpCard } from '../../features/sync/OpCard';
 
 /** What this device has yet to send: failures first, since only those need a person. */

@@ -5,7 +5,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
 import { useRefresh } from '../../components/useRefresh';
 import { useYard } from '../../data/cache/useYard';
-import { DayPassesButton } from '../../features/pdf/DayPassesButton';
+import { DayPassesButton } from '../../features/pdf/DayPassesDialog';
 import { DayFilter } from '../../features/trips/list/DayFilter';
 import { NO_FILTERS, readFilters } from '../../features/trips/list/tripFilters';
 import { TripResults } from '../../features/trips/list/TripResults';

@@ -1,4 +1,5 @@
 import { can, isEditable, isOpen, type Trip } from '@outgate/domain';
+import { cancellationSchema } from '@outgate/domain/schemas';
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
@@ -7,8 +8,8 @@ import { Txt } from '../../../components/Txt';
 import { useYard } from '../../../data/cache/useYard';
 import { useYardNavigation } from '../../../routes';
 import { themedStyles } from '../../../theme/themedStyles';
+import { ReasonDialog } from '../../common/ReasonDialog';
 import { useNextMoves } from '../../common/useNextMoves';
-import { CancelDialog } from './CancelDialog';
 
 interface TripActionsProps {
   trip: Trip;
@@ -77,6 +78,30 @@ const Action = ({ label, icon, danger, onPress }: ActionProps) => {
         {label}
       </Txt>
     </Tappable>
+  );
+};
+
+interface CancelDialogProps {
+  trip: Trip;
+  onClose: () => void;
+}
+
+/** Cancels a trip, for a reason. */
+const CancelDialog = ({ trip, onClose }: CancelDialogProps) => {
+  const { api } = useYard();
+  const inYard = trip.status === 'assigned' ? '' : `${trip.unit_plate} is already in the yard. `;
+
+  return (
+    <ReasonDialog
+      title={`Cancel ${trip.code}?`}
+      message={`${inYard}Cancelling cannot be undone, but the trip can be copied as a new one.`}
+      confirmLabel="Cancel trip"
+      cancelLabel="Keep trip"
+      schema={cancellationSchema}
+      what="Cancelling a trip"
+      send={(reason) => api.cancelTrip(trip.id, reason)}
+      onClose={onClose}
+    />
   );
 };
 

@@ -4,7 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { Pill } from '../../../components/Pill';
 import { StatusPill } from '../../../components/StatusPill';
 import { Txt } from '../../../components/Txt';
-import { useQueuedEvents, useStuckEvent } from '../../../data/queue/queuedEvents';
+import { useQueuedEvents, useStuckEvent } from '../../../data/queue/useQueue';
 import { themedStyles } from '../../../theme/themedStyles';
 import { StuckEventBanner } from '../../common/StuckEventBanner';
 import { QUEUE_MARKS } from '../../common/TripMarks';

@@ -1,14 +1,16 @@
+import { can } from '@outgate/domain';
 import type { ScrollViewProps } from 'react-native';
 import { Banner } from '../../../components/Banner';
+import { Blank } from '../../../components/Blank';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { Failure } from '../../../components/Failure';
 import { Hairline } from '../../../components/Hairline';
 import { Skeleton } from '../../../components/Skeleton';
 import { Txt } from '../../../components/Txt';
+import { useYard } from '../../../data/cache/useYard';
 import { useWideScreen } from '../../../hooks/useWideScreen';
 import { TripCard } from '../../common/TripCard';
-import { NoTrips } from './NoTrips';
 import { TripTableHead, TripTableRow } from './TripTable';
 import type { useTripSearch } from './useTripSearch';
 
@@ -68,4 +70,30 @@ export const TripResults = ({ search, refreshControl, onClearFilters }: TripResu
       />
     </>
   );
+};
+
+interface NoTripsProps {
+  /** Given when filters may be what hides the trips. */
+  onClearFilters?: () => void;
+}
+
+/** An empty list of trips, in the words for the person's role. */
+const NoTrips = ({ onClearFilters }: NoTripsProps) => {
+  const { role } = useYard().user;
+  const title = role === 'traffic' ? 'No trips yet — create the first one' : 'No trips assigned';
+
+  if (onClearFilters) {
+    return (
+      <Blank
+        icon="search-outline"
+        title={title}
+        message="Nothing matches this search and these filters."
+        action={{ label: 'Clear filters', onPress: onClearFilters }}
+      />
+    );
+  }
+  const message = can(role, 'planTrips')
+    ? 'Choose New trip, or Import for a whole list.'
+    : 'Trips show here as soon as Traffic creates them.';
+  return <Blank icon="list-outline" title={title} message={message} />;
 };

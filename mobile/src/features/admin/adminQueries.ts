@@ -1,8 +1,29 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { toast } from '../../components/toasts';
 import { useOnlineAction } from '../../data/cache/useOnlineAction';
 import { useYard } from '../../data/cache/useYard';
 import { yardKeys } from '../../data/cache/yardKeys';
+
+/** The center's people by name, deactivated ones too. */
+export const usePeople = () => {
+  const { api, center } = useYard();
+  return useQuery({
+    queryKey: [...yardKeys.admin(center.id), 'people'],
+    queryFn: async () => (await api.users(center.id)).sort((a, b) => a.name.localeCompare(b.name)),
+  });
+};
+
+/** The center's admin changes, newest first. */
+export const useChangeLog = () => {
+  const { api, center } = useYard();
+  return useInfiniteQuery({
+    queryKey: [...yardKeys.admin(center.id), 'log'],
+    queryFn: ({ pageParam }) => api.adminLog({ center: center.id, cursor: pageParam || undefined }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next_cursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+};
 
 /** Good news, or a title and a caveat where the change did less than was asked. */
 export type Announcement = string | [title: string, caveat: string];

@@ -1,13 +1,25 @@
 import type { Trip } from '@outgate/domain';
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { EventReceipt } from '../../api/Api';
 import { useSignedIn } from '../../store/signedIn';
 import type { QueueView } from './opStore';
 import { isStuck } from './order';
 import type { PendingOp } from './pendingOp';
 import { projectTrip } from './projection';
-import { useQueue } from './queueContext';
+import type { Queue } from './queue';
 import { tokenOf } from './tokenStore';
+
+/** The queue outlives sessions, so each person's cache subscribes here while they are signed in. */
+export const receiptListeners = new Set<(receipt: EventReceipt) => void>();
+
+export const QueueContext = createContext<Queue | null>(null);
+
+export const useQueue = () => {
+  const queue = useContext(QueueContext);
+  if (!queue) throw new Error('useQueue needs a SyncProvider above it');
+  return queue;
+};
 
 const NONE: PendingOp[] = [];
 
@@ -47,3 +59,7 @@ export const useStuckEvent = (tripId: string) => {
   const hasSession = useHasSession();
   return useQueuedEvents(tripId).find((op) => isStuck(op, hasSession));
 };
+
+/** How many events on this device the server has refused, whoever captured them. */
+export const useFailedCount = () =>
+  useStore(useQueue().view, ({ ops }) => ops.filter(({ state }) => state === 'failed').length);
