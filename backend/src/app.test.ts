@@ -75,7 +75,7 @@ describe('a failure', () => {
 
   it('is a 503 while the database is gone, from /health too', async () => {
     const pool = openPool(server.database.url.replace(server.database.name, 'outgate_gone'));
-    const app = buildServer({ ...server.parts, pool }, { publicUrl: PUBLIC_URL });
+    const app = buildServer({ ...server.deps, pool }, { publicUrl: PUBLIC_URL });
     onTestFinished(() => app.close().then(() => pool.end()));
 
     expect((await server.app.inject('/health')).statusCode).toBe(200);
@@ -96,7 +96,7 @@ it('describes its calls to anyone, with no envelope', async () => {
 
 describe('behind a proxy', () => {
   const options = { publicUrl: PUBLIC_URL, trustProxy: '10.0.0.1,127.0.0.1' };
-  const app = buildServer(server.parts, options);
+  const app = buildServer(server.deps, options);
   afterAll(() => app.close());
 
   it.each([

@@ -6,15 +6,15 @@ import { healthRoutes } from './api/health.ts';
 import { signInPages } from './api/signInPages.ts';
 import { apiV1 } from './api/v1/router.ts';
 import { webApp } from './api/webApp.ts';
-import type { ServerParts } from './core/parts.ts';
+import type { ServerDependencies } from './core/dependencies.ts';
 import { RequestLog } from './core/requestLog.ts';
+import { createTripPublisher } from './live/publish.ts';
 import { trackRequests } from './middlewares/drain.ts';
 import { refuseUnknownAddress, sendRefusal } from './middlewares/errors.ts';
 import { limitByNetwork } from './middlewares/rateLimit.ts';
 import { parseWithSchemas } from './middlewares/schemas.ts';
 import { protectiveHeaders, requireHttps } from './middlewares/security.ts';
 import { housekeeping } from './services/housekeeping.ts';
-import { tripAnnouncer } from './services/live/announcer.ts';
 
 export interface ServerOptions {
   /** The address that people use, with no trailing slash. */
@@ -31,7 +31,7 @@ export interface ServerOptions {
 }
 
 /** The whole server, not yet listening, so that an entry point can still add to it. */
-export const buildServer = (parts: ServerParts, options: ServerOptions): FastifyInstance => {
+export const buildServer = (deps: ServerDependencies, options: ServerOptions): FastifyInstance => {
   const app: FastifyInstance = Fastify({
     https: options.tls ?? null,
     trustProxy: options.trustProxy,
@@ -47,9 +47,9 @@ export const buildServer = (parts: ServerParts, options: ServerOptions): Fastify
     forceCloseConnections: true,
   });
 
-  const announcer = tripAnnouncer(parts.pool, app.log);
-  app.addHook('onClose', () => announcer.finished());
-  app.decorate('parts', { ...parts, announcer, publicUrl: options.publicUrl, log: app.log });
+  const publisher = createTripPublisher(deps.pool, app.log);
+  app.addHook('onClose', () => publisher.finished());
+  app.decorate('deps', { ...deps, publisher, publicUrl: options.publicUrl, log: app.log });
   app.decorateRequest('caller');
   app.setErrorHandler(sendRefusal);
   app.addHook('onRequest', protectiveHeaders);

@@ -7,7 +7,7 @@ import { startMailbox } from '@outgate/dev/mailbox/mailbox.ts';
 import { ROLE_NAMES, type Center, type Role, type User } from '@outgate/domain';
 import { buildServer, type ServerOptions } from '../src/app.ts';
 import { smtpMailer } from '../src/core/mailer.ts';
-import type { ServerParts } from '../src/core/parts.ts';
+import type { ServerDependencies } from '../src/core/dependencies.ts';
 import { diskPhotoStore } from '../src/core/photoStore.ts';
 import { migrate } from '../src/database/migrate.ts';
 import { openPool } from '../src/database/pool.ts';
@@ -28,9 +28,9 @@ export type TestCaller = Awaited<ReturnType<TestServer['signIn']>>;
 
 /** The real server on a database, a mailbox, a photo folder and a clock of its own. */
 export const startTestServer = async ({
-  parts: replacements,
+  deps: replacements,
   ...options
-}: Partial<ServerOptions> & { parts?: Partial<ServerParts> } = {}) => {
+}: Partial<ServerOptions> & { deps?: Partial<ServerDependencies> } = {}) => {
   const database = await createScratchDatabase();
   const mailbox = await startMailbox();
   const photoFolder = await mkdtemp(join(tmpdir(), 'outgate-photos-'));
@@ -47,7 +47,7 @@ export const startTestServer = async ({
 
   return {
     app,
-    parts: app.parts,
+    deps: app.deps,
     pool,
     database,
     mailbox,
@@ -70,7 +70,7 @@ export const startTestServer = async ({
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
 
     addCenter: (fields: Partial<NewCenter> = {}) =>
-      addCenter(app.parts, {
+      addCenter(app.deps, {
         code: `DC${++serial}`,
         name: `Center ${serial}`,
         timezone: 'America/Mexico_City',
@@ -95,7 +95,7 @@ export const startTestServer = async ({
         ...fields,
       };
       await saveUser(pool, user);
-      const session = await openSession(app.parts, user.id);
+      const session = await openSession(app.deps, user.id);
       return { ...session, ...testClient(app, session.token) };
     },
 

@@ -31,7 +31,7 @@ export interface WantedTrip extends StepDetails, Partial<NewTrip> {
   status?: TripStatus;
 }
 
-interface TripMakerParts {
+interface TripMakerDependencies {
   now: () => number;
   newId: () => string;
   /** Uploaded for each departure. */
@@ -48,7 +48,7 @@ const stepsBetween = (from: TripStatus, to: TripStatus) =>
   STEPS.filter((step) => hasReached(to, step.to) && !hasReached(from, step.to));
 
 /** Makes trips in any status for tests, through the ordinary calls of any `YardApi`. */
-export const tripMaker = (yard: YardApi, { now, newId, photo }: TripMakerParts) => {
+export const tripMaker = (yard: YardApi, { now, newId, photo }: TripMakerDependencies) => {
   let made = 0;
 
   const anyDock = async ({ center_id }: Trip) => {

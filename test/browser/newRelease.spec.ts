@@ -23,7 +23,7 @@ const test = journey.extend({
     const rewrite = async (path, from, to) =>
       writeFile(path, (await readFile(path, 'utf8')).replace(from, to));
     const tls = { cert: await readFile(certificateFile()), key: await readFile(keyFile()) };
-    const host = buildServer(server.parts, { publicUrl: server.url, webBuild: at(), tls });
+    const host = buildServer(server.deps, { publicUrl: server.url, webBuild: at(), tls });
     const url = await host.listen({ host: '127.0.0.1', port: 0 });
     const pages = [];
     const scripts = await readdir(at(SCRIPTS));
@@ -38,8 +38,8 @@ const test = journey.extend({
         ),
       newPhone: async (options) => {
         const storageState = signedInStorage(url, staff.traffic);
-        const parts = { browser, server: { url, stops: 0 }, faults: faults.seen };
-        pages.push(await openPhone(parts, { storageState, ...options }));
+        const deps = { browser, server: { url, stops: 0 }, faults: faults.seen };
+        pages.push(await openPhone(deps, { storageState, ...options }));
         return pages.at(-1);
       },
       release: async () => {

@@ -24,7 +24,7 @@ afterAll(healthy.close);
 const startServer = async (timeouts?) => {
   const proxy = await startDatabaseProxy(healthy.database.url);
   const pool = openPool(proxy.url, timeouts);
-  const app = buildServer({ ...healthy.parts, pool }, { publicUrl: PUBLIC_URL });
+  const app = buildServer({ ...healthy.deps, pool }, { publicUrl: PUBLIC_URL });
   onTestFinished(async () => {
     proxy.close();
     await app.close();
@@ -161,11 +161,11 @@ describe('with one server paused inside an import', () => {
 
 test('a CSV that is read for longer than any timeout is whole', async () => {
   const { center, traffic } = await testYard(healthy);
-  const trips = await openTrips(healthy.parts, traffic, center, Array(1000).fill(PLAN));
+  const trips = await openTrips(healthy.deps, traffic, center, Array(1000).fill(PLAN));
   const { app } = await startServer(REQUEST_TIMEOUTS);
   const day = START.slice(0, 10);
 
-  const { body } = await exportTrips(app.parts, traffic, { center: center.id, from: day, to: day });
+  const { body } = await exportTrips(app.deps, traffic, { center: center.id, from: day, to: day });
   body.read(0);
   await pause(REQUEST_TIMEOUTS.answer + 500);
   expect((await text(body)).trim().split('\n')).toHaveLength(1 + trips.length);

@@ -29,8 +29,8 @@ test.each(formats)(
 
     const pool = openPool(database.url);
     await migrate(pool);
-    const parts = { pool, photos: diskPhotoStore(file('photos')), clock: testClock(saved.savedAt) };
-    const app = buildServer(parts, { publicUrl: PUBLIC_URL });
+    const deps = { pool, photos: diskPhotoStore(file('photos')), clock: testClock(saved.savedAt) };
+    const app = buildServer(deps, { publicUrl: PUBLIC_URL });
     onTestFinished(() => app.close().then(() => pool.end()));
     const supervisor = testClient(app, saved.token);
 

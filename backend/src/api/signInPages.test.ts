@@ -162,7 +162,7 @@ describe('a stranger or a deactivated person', () => {
   it('cannot be told by the wait, since a colleague’s mail is begun only after the page', async () => {
     const steps = [];
     const mailer = { check: async () => {}, send: async () => void steps.push('mail') };
-    const watched = await startTestServer({ parts: { mailer } });
+    const watched = await startTestServer({ deps: { mailer } });
     onTestFinished(watched.close);
     watched.app.addHook('onSend', async () => void steps.push('page'));
     const { user } = await watched.signIn('traffic', await watched.addCenter());
@@ -288,7 +288,7 @@ it('clears away codes, grants and sessions once they no longer count', async () 
   await visit.getGrant();
   const keptAfter = async (time) => {
     server.clock.advance(time);
-    await clearExpired(server.parts);
+    await clearExpired(server.deps);
     const count = async (table) =>
       (await server.pool.query(`SELECT FROM ${table} WHERE user_id = $1`, [user.id])).rowCount;
     return Promise.all(['sign_in_grants', 'sign_in_codes', 'sessions'].map(count));

@@ -58,8 +58,8 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
   app,
   options,
 ) => {
-  const { parts } = app;
-  const returns = [PHONE_APP, `${parts.publicUrl}/signed-in`, ...(options.returnAddresses ?? [])];
+  const { deps } = app;
+  const returns = [PHONE_APP, `${deps.publicUrl}/signed-in`, ...(options.returnAddresses ?? [])];
   const link = linkSchema(returns);
   const opening = link.extend({ change_email: z.string().optional() });
   const emailForm = link.extend({ email: z.string().catch('') });
@@ -94,7 +94,7 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
 
   // Someone who left to fetch their code may come back through the app, which opens the page anew.
   app.get('/', { config, schema: { querystring: opening } }, async ({ query }, reply) => {
-    const code = query.change_email ? undefined : await awaitedCode(parts, query.code_challenge);
+    const code = query.change_email ? undefined : await awaitedCode(deps, query.code_challenge);
     if (!code) return show(reply, 'email', query);
     return show(reply, 'code', { ...query, email: code.email, ...countdown(code.lifeLeft) });
   });
@@ -103,21 +103,21 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
     const email = emailField.safeParse(body.email);
     if (email.error) return show(reply, 'email', body, refusalFor(email.error, reply.request));
     const attempt = { ...body, email: email.data };
-    const sent = await orRefusal(sendCode(parts, attempt, networkOf(reply.request)));
+    const sent = await orRefusal(sendCode(deps, attempt, networkOf(reply.request)));
     // With no further wait, so that the page has left before any mail is begun.
     if (typeof sent === 'number') {
       return show(reply, 'code', { ...attempt, ...countdown(CODE_LIFE), codesSoFar: sent });
     }
 
-    const time = countdown(await codeLifeLeft(parts, attempt));
+    const time = countdown(await codeLifeLeft(deps, attempt));
     // When a second code is refused, the first may still be entered.
     return show(reply, time.secondsLeft ? 'code' : 'email', { ...attempt, ...time }, sent);
   });
 
   app.post('/code', { config, schema: { body: codeForm } }, async ({ body }, reply) => {
-    const grant = await orRefusal(redeemCode(parts, body, body.code));
+    const grant = await orRefusal(redeemCode(deps, body, body.code));
     if (grant instanceof Refusal) {
-      return show(reply, 'code', { ...body, ...countdown(await codeLifeLeft(parts, body)) }, grant);
+      return show(reply, 'code', { ...body, ...countdown(await codeLifeLeft(deps, body)) }, grant);
     }
     const answer = new URLSearchParams({ grant, state: body.state }).toString();
     return reply

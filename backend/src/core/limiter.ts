@@ -11,7 +11,7 @@ interface LimiterOptions {
   message: string;
 }
 
-export interface TurnRequest {
+export interface SlotRequest {
   owner: string;
   cost?: number;
   /** Gives up the place in line. */
@@ -20,7 +20,7 @@ export interface TurnRequest {
 
 export interface Limiter {
   /** Waits for a turn and gives the function that ends it, or refuses with a 429. */
-  acquire(request: TurnRequest): Promise<() => void>;
+  acquire(request: SlotRequest): Promise<() => void>;
 }
 
 /** Bounds the work that is under way. Owners take turns, so that none can crowd out the rest. */

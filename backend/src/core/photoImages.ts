@@ -5,7 +5,7 @@ import { countText, invalidInput, LIMITS, MINUTE, Refusal } from '@outgate/domai
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { WORKERS_FOLDER } from '../folders.ts';
-import { createLimiter, type TurnRequest } from './limiter.ts';
+import { createLimiter, type SlotRequest } from './limiter.ts';
 import type { PhotoImages } from './photoStore.ts';
 
 const THUMBNAIL_EDGE = 320;
@@ -100,7 +100,7 @@ const shrinkInChildProcess = async (bytes: Buffer) => {
 };
 
 /** Decodes the whole of an upload and encodes it afresh: upright, small, and with no metadata. */
-export const photoImagesOf = async (upload: Buffer, turn: TurnRequest): Promise<PhotoImages> => {
+export const photoImagesOf = async (upload: Buffer, turn: SlotRequest): Promise<PhotoImages> => {
   const format = formatOf(upload);
   if (!format) throw invalidInput({ file: 'A photo must be a JPEG, PNG or WebP image' });
   const bytes = format === 'png' ? withoutPackedExtras(upload) : upload;

@@ -45,5 +45,5 @@ export const requireHttps = async (request: FastifyRequest) => {
   const { protocol, headers, socket, routeOptions, server } = request;
   const stayedHere = !headers['x-forwarded-proto'] && THIS_HOST.test(socket.remoteAddress ?? '');
   if (protocol === 'https' || stayedHere || routeOptions.url === '/health') return;
-  throw new Refusal('forbidden', `Outgate is served only over HTTPS, at ${server.parts.publicUrl}`);
+  throw new Refusal('forbidden', `Outgate is served only over HTTPS, at ${server.deps.publicUrl}`);
 };

@@ -18,7 +18,7 @@ export const bearerToken = ({ headers }: FastifyRequest) =>
 
 /** Runs before the body is read, so that a caller with no right to send one cannot. */
 export const requireSession = async (request: FastifyRequest) => {
-  request.caller = await identify(request.server.parts, bearerToken(request));
+  request.caller = await identify(request.server.deps, bearerToken(request));
   const { duty } = request.routeOptions.config;
   if (duty) requireDuty(request.caller.user.role, duty);
 };

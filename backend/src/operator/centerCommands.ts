@@ -19,8 +19,8 @@ export const centerCommands = {
   'add-center': command(
     '--code MTY --name "Monterrey" --timezone America/Monterrey [--free-minutes 120]',
     newCenterOptions,
-    async (parts, { 'free-minutes': free_minutes, ...fields }) =>
-      `Added ${describe(await addCenter(parts, { ...fields, free_minutes }))}`,
+    async (deps, { 'free-minutes': free_minutes, ...fields }) =>
+      `Added ${describe(await addCenter(deps, { ...fields, free_minutes }))}`,
   ),
 
   'set-center': command(
@@ -28,10 +28,10 @@ export const centerCommands = {
     newCenterOptions
       .partial({ name: true, timezone: true })
       .extend({ active: activeOption.optional() }),
-    async (parts, { code, 'free-minutes': minutes, ...fields }) => {
-      const { id, free_minutes } = await centerWithCode(parts.pool, code);
+    async (deps, { code, 'free-minutes': minutes, ...fields }) => {
+      const { id, free_minutes } = await centerWithCode(deps.pool, code);
       const edit = { ...fields, free_minutes: minutes ?? free_minutes };
-      return describe(await editCenter(parts, OPERATOR, id, edit));
+      return describe(await editCenter(deps, OPERATOR, id, edit));
     },
   ),
 

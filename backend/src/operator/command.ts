@@ -3,13 +3,13 @@ import { Refusal } from '@outgate/domain';
 import * as z from 'zod';
 import type { Db } from '../database/pool.ts';
 import { findCenterByCode } from '../repositories/centers.ts';
-import type { AdminParts } from '../services/admin/adminChange.ts';
+import type { AdminDependencies } from '../services/admin/adminChange.ts';
 
 /** One of `npm run admin`'s commands. */
 interface Command {
   usage: string;
   /** Checks the arguments before any database is opened, and gives the work, which says what it did. */
-  prepare: (args: string[]) => (parts: AdminParts) => Promise<string>;
+  prepare: (args: string[]) => (deps: AdminDependencies) => Promise<string>;
 }
 
 /** An option that takes no value. */
@@ -29,7 +29,7 @@ const optionFor = (field: z.core.$ZodType): NonNullable<ParseArgsConfig['options
 export const command = <Schema extends z.ZodObject<z.ZodRawShape>>(
   usage: string,
   schema: Schema,
-  run: (parts: AdminParts, options: z.output<Schema>) => Promise<string>,
+  run: (deps: AdminDependencies, options: z.output<Schema>) => Promise<string>,
 ): Command => ({
   usage,
   prepare: (args) => {
@@ -37,7 +37,7 @@ export const command = <Schema extends z.ZodObject<z.ZodRawShape>>(
       Object.entries(schema.shape).map(([name, field]) => [name, optionFor(field)]),
     );
     const { data, error } = schema.safeParse({ ...parseArgs({ args, options }).values });
-    if (!error) return (parts) => run(parts, data);
+    if (!error) return (deps) => run(deps, data);
     throw new Error(
       error.issues.map(({ path, message }) => `--${String(path[0])}: ${message}`).join('\n'),
     );

@@ -12,7 +12,7 @@ await server.signIn('supervisor', monterrey, { external_subject: 'boss@example.c
 
 const run = async (line) => {
   const [name, ...args] = line.split(' ');
-  return { ...centerCommands, ...userCommands }[name].prepare(args)(server.parts);
+  return { ...centerCommands, ...userCommands }[name].prepare(args)(server.deps);
 };
 const person = (name) =>
   server.signIn('traffic', monterrey, { name, external_subject: `${name}@example.com` });

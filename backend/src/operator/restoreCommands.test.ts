@@ -7,7 +7,7 @@ import { restoreCommands } from './restoreCommands.ts';
 const startServer = async () => {
   const server = await startTestServer();
   onTestFinished(server.close);
-  return { server, afterRestore: () => restoreCommands['after-restore'].prepare([])(server.parts) };
+  return { server, afterRestore: () => restoreCommands['after-restore'].prepare([])(server.deps) };
 };
 
 it('ends every session, grant and code, and people can sign in again', async () => {

@@ -47,31 +47,31 @@ export const userCommands = {
   'add-user': command(
     '--email a@example.com --name "Name" --role traffic|operations|supervisor --center MTY [--center …]',
     newUserOptions,
-    async (parts, { email: external_subject, center, ...fields }) => {
+    async (deps, { email: external_subject, center, ...fields }) => {
       // A deactivated center may need a supervisor before it can be restored.
       const deactivatedToo = fields.role === 'supervisor';
-      const center_ids = await centerIds(parts.pool, center, { deactivatedToo });
-      const addition = await addUser(parts, OPERATOR, { ...fields, external_subject, center_ids });
-      await welcome(parts.pool, addition).catch(({ message }: Error) =>
+      const center_ids = await centerIds(deps.pool, center, { deactivatedToo });
+      const addition = await addUser(deps, OPERATOR, { ...fields, external_subject, center_ids });
+      await welcome(deps.pool, addition).catch(({ message }: Error) =>
         console.warn(`No welcome mail was sent:\n${message}`),
       );
       const outcome = addition.joined.length > 0 ? 'Added' : 'Already there:';
-      return `${outcome} ${describe(addition.user, await listCenters(parts.pool))}`;
+      return `${outcome} ${describe(addition.user, await listCenters(deps.pool))}`;
     },
   ),
 
   'set-user': command(
     '--email a@example.com [--name …] [--role …] [--center … (all of theirs)] [--active true|false] [--end-sessions] [--clear-limits]',
     userEditOptions,
-    async (parts, { email, center, 'end-sessions': end, 'clear-limits': clear, ...fields }) => {
-      const person = await findUserByAddress(parts.pool, email);
+    async (deps, { email, center, 'end-sessions': end, 'clear-limits': clear, ...fields }) => {
+      const person = await findUserByAddress(deps.pool, email);
       if (!person) throw new Refusal('not_found', `Nobody has the address ${email}`);
-      const centers = center && { center_ids: await centerIds(parts.pool, center) };
-      const user = await editUser(parts, OPERATOR, person.id, { ...fields, ...centers });
-      if (end) await endSessions(parts, OPERATOR, user.id);
-      if (clear) await clearSignInLimits(parts, OPERATOR, user.id);
+      const centers = center && { center_ids: await centerIds(deps.pool, center) };
+      const user = await editUser(deps, OPERATOR, person.id, { ...fields, ...centers });
+      if (end) await endSessions(deps, OPERATOR, user.id);
+      if (clear) await clearSignInLimits(deps, OPERATOR, user.id);
       const done = [end && 'Sessions ended', clear && 'Sign-in limits cleared'].filter(Boolean);
-      return [describe(user, await listCenters(parts.pool)), ...done].join('\n');
+      return [describe(user, await listCenters(deps.pool)), ...done].join('\n');
     },
   ),
 

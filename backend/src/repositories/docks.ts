@@ -1,6 +1,6 @@
 import { byCount, OPEN_STATUSES, type Dock } from '@outgate/domain';
+import type { ChangedTrip } from '../core/dependencies.ts';
 import type { Db } from '../database/pool.ts';
-import type { TripNotice } from './notices.ts';
 
 /** Deactivated docks too, in the order that people count them. */
 export const listDocks = async (db: Db, centerId: string) => {
@@ -21,7 +21,7 @@ export const saveDocks = (db: Db, docks: Dock[]) =>
 
 /** Gives a dock's label to the open trips at it, and names those that had another. */
 export const relabelTripsAt = async (db: Db, { id, center_id, label }: Dock) => {
-  const { rows } = await db.query<TripNotice>(
+  const { rows } = await db.query<ChangedTrip>(
     `UPDATE trips SET dock_label = $4::text, revision = revision + 1
      WHERE center_id = $1 AND status = ANY ($2) AND dock_id = $3 AND dock_label <> $4
      RETURNING id, center_id`,

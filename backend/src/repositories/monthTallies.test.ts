@@ -54,7 +54,7 @@ test('the months that are over are counted ahead, once, and add up to the true r
   const sql = 'SELECT first_day, xmin FROM month_tallies WHERE center_id = $1 ORDER BY first_day';
   const kept = async () => (await server.pool.query(sql, [center.id])).rows;
 
-  await prepareReports(server.parts);
+  await prepareReports(server.deps);
   const first = await kept();
   const { over_limit, flagged } = await expectTrueReport();
 

@@ -4,7 +4,7 @@ import type { Db } from '../database/pool.ts';
 import { CHANGE_JSON, TRIP_JSON } from './tripJson.ts';
 
 /** Until its transaction ends, any other import to the center waits here. */
-export const takeImportTurn = (db: Db, centerId: string) =>
+export const lockImports = (db: Db, centerId: string) =>
   db.query(`SELECT pg_advisory_xact_lock(hashtextextended('import ' || $1, 0))`, [centerId]);
 
 /** What a list called a trip. */

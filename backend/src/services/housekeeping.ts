@@ -1,6 +1,6 @@
 import { HOUR } from '@outgate/domain';
 import type { FastifyPluginAsync } from 'fastify';
-import type { Parts } from '../core/parts.ts';
+import type { Dependencies } from '../core/dependencies.ts';
 import { deleteExpiredSessions } from '../repositories/sessions.ts';
 import { deleteCodesIssuedBy } from '../repositories/signInCodes.ts';
 import { deleteExpiredGrants } from '../repositories/signInGrants.ts';
@@ -8,7 +8,7 @@ import { deleteExpiredNetworks } from '../repositories/signInNetworks.ts';
 import { prepareReports } from './monthTallies.ts';
 import { countedSince } from './signIn/limits.ts';
 
-export const clearExpired = async ({ pool, clock }: Parts) => {
+export const clearExpired = async ({ pool, clock }: Dependencies) => {
   const now = clock.now();
   await deleteCodesIssuedBy(pool, countedSince(now));
   await deleteExpiredGrants(pool, now);
@@ -20,8 +20,8 @@ export const clearExpired = async ({ pool, clock }: Parts) => {
 export const housekeeping: FastifyPluginAsync = async (app) => {
   let underWay = Promise.resolve();
   const doChores = () => {
-    underWay = clearExpired(app.parts)
-      .then(() => prepareReports(app.parts))
+    underWay = clearExpired(app.deps)
+      .then(() => prepareReports(app.deps))
       .catch((err: unknown) => app.log.warn({ err }, 'housekeeping failed'));
   };
   const timer = setInterval(doChores, HOUR).unref();

@@ -10,7 +10,7 @@ import {
   type Period,
 } from '@outgate/domain';
 import pLimit from 'p-limit';
-import type { Parts } from '../core/parts.ts';
+import type { Dependencies } from '../core/dependencies.ts';
 import { listCenters } from '../repositories/centers.ts';
 import { findSettledMonths, keepMonth, type SettledMonth } from '../repositories/monthTallies.ts';
 import { tallyPeriod } from '../repositories/reportTallies.ts';
@@ -19,7 +19,7 @@ import { tallyPeriod } from '../repositories/reportTallies.ts';
 export const reportTurn = pLimit(4);
 
 /** A month that is over is counted once, and again only if something in it changes. */
-export const tallyByMonth = async ({ pool }: Pick<Parts, 'pool'>, scope: CenterPeriod) => {
+export const tallyByMonth = async ({ pool }: Pick<Dependencies, 'pool'>, scope: CenterPeriod) => {
   const { center, now } = scope;
   const today = localDay(now, center.timezone);
   const months = wholeMonthsIn(scope).filter(({ to }) => to < today);
@@ -40,12 +40,12 @@ export const tallyByMonth = async ({ pool }: Pick<Parts, 'pool'>, scope: CenterP
 };
 
 /** Counts each center's last year, so that nobody who asks for it has to wait for its months. */
-export const prepareReports = async (parts: Pick<Parts, 'pool' | 'clock'>) => {
-  const now = parts.clock.now().toISOString();
-  for (const center of await listCenters(parts.pool)) {
+export const prepareReports = async (deps: Pick<Dependencies, 'pool' | 'clock'>) => {
+  const now = deps.clock.now().toISOString();
+  for (const center of await listCenters(deps.pool)) {
     const today = localDay(now, center.timezone);
     const { from } = monthOf(addDays(today, -LIMITS.reportDays));
     const to = addDays(monthOf(today).from, -1);
-    await tallyByMonth(parts, { center, now, from, to });
+    await tallyByMonth(deps, { center, now, from, to });
   }
 };

@@ -1,6 +1,6 @@
 import { invalidInput, type Page } from '@outgate/domain';
 
-export const strangeCursor = () =>
+export const invalidCursor = () =>
   invalidInput({ cursor: 'Cursor must come from an earlier page' });
 
 /** Reads one item more than a page, which shows whether another page follows. */

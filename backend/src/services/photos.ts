@@ -7,7 +7,7 @@ import {
   type TripEvent,
 } from '@outgate/domain';
 import pg from 'pg';
-import type { Parts } from '../core/parts.ts';
+import type { Dependencies } from '../core/dependencies.ts';
 import { photoImagesOf, requireIntact } from '../core/photoImages.ts';
 import type { PhotoSize } from '../core/photoStore.ts';
 import { isOutage } from '../database/failures.ts';
@@ -27,7 +27,7 @@ const photosAt = (db: Db, paths: string[]) =>
 
 /** The first upload of an id stands. Any other, sent later or at the same moment, gets its path. */
 export const storePhoto = async (
-  { pool, photos, clock }: Pick<Parts, 'pool' | 'photos' | 'clock'>,
+  { pool, photos, clock }: Pick<Dependencies, 'pool' | 'photos' | 'clock'>,
   caller: Caller,
   { id, trip_id, bytes }: { id: string; trip_id: string; bytes: Buffer },
   signal?: AbortSignal,
@@ -56,7 +56,7 @@ export const storePhoto = async (
 };
 
 export const readPhoto = async (
-  { pool, photos }: Pick<Parts, 'pool' | 'photos'>,
+  { pool, photos }: Pick<Dependencies, 'pool' | 'photos'>,
   caller: Caller,
   path: string,
   size: PhotoSize,
@@ -69,7 +69,7 @@ export type CheckedPhoto = Buffer | 'missing' | 'damaged';
 
 /** Gives a reader of these photos at full size, which says what is wrong with one and never fails. */
 export const checkedPhotoReader = async (
-  { pool, photos, log }: Pick<Parts, 'pool' | 'photos' | 'log'>,
+  { pool, photos, log }: Pick<Dependencies, 'pool' | 'photos' | 'log'>,
   paths: string[],
 ) => {
   const files = new Map((await photosAt(pool, paths)).map(({ id, file }) => [pathOf(id), file]));

@@ -9,14 +9,14 @@ import {
 } from '@outgate/domain';
 import type { ReportRange } from '@outgate/domain/schemas';
 import pLimit from 'p-limit';
-import type { Parts } from '../core/parts.ts';
+import type { Dependencies } from '../core/dependencies.ts';
 import { listEventTypes } from '../repositories/eventTypes.ts';
 import { tallyDepartures } from '../repositories/reportTallies.ts';
 import { listTripBatches, readTripBatch } from '../repositories/reportTrips.ts';
 import { listThresholds } from '../repositories/thresholds.ts';
 import { reportTurn, tallyByMonth } from './monthTallies.ts';
 
-type ReportParts = Pick<Parts, 'pool' | 'clock'>;
+type ReportDependencies = Pick<Dependencies, 'pool' | 'clock'>;
 
 /** However many are asked for, files share one of the pool's connections. */
 const fileTurn = pLimit(1);
@@ -25,7 +25,7 @@ const fileTurn = pLimit(1);
 const TRIPS_PER_BATCH = 100;
 
 const scopeOf = async (
-  { pool, clock }: ReportParts,
+  { pool, clock }: ReportDependencies,
   caller: Caller,
   { center, from, to }: ReportRange,
 ): Promise<ReportScope> => ({
@@ -37,11 +37,11 @@ const scopeOf = async (
   event_types: await listEventTypes(pool, center),
 });
 
-export const readReport = async (parts: ReportParts, caller: Caller, range: ReportRange) => {
-  const scope = await scopeOf(parts, caller, range);
+export const readReport = async (deps: ReportDependencies, caller: Caller, range: ReportRange) => {
+  const scope = await scopeOf(deps, caller, range);
   const [tallies, departedBefore] = await Promise.all([
-    tallyByMonth(parts, scope),
-    reportTurn(() => tallyDepartures(parts.pool, scope.center, periodBefore(scope))),
+    tallyByMonth(deps, scope),
+    reportTurn(() => tallyDepartures(deps.pool, scope.center, periodBefore(scope))),
   ]);
   return reportFrom(tallies, departedBefore, scope);
 };
@@ -51,15 +51,15 @@ export const readReport = async (parts: ReportParts, caller: Caller, range: Repo
  * repeated. Each batch is then read only when the reader is ready for it, and no connection is
  * held in between: a slow reader costs the database nothing.
  */
-export const exportTrips = async (parts: ReportParts, caller: Caller, range: ReportRange) => {
-  const scope = await scopeOf(parts, caller, range);
-  const batches = await fileTurn(() => listTripBatches(parts.pool, scope, TRIPS_PER_BATCH));
+export const exportTrips = async (deps: ReportDependencies, caller: Caller, range: ReportRange) => {
+  const scope = await scopeOf(deps, caller, range);
+  const batches = await fileTurn(() => listTripBatches(deps.pool, scope, TRIPS_PER_BATCH));
   const { name, mime, head, lineOf } = tripsCsvFor(scope);
 
   async function* text() {
     yield head;
     for (const ids of batches) {
-      yield (await fileTurn(() => readTripBatch(parts.pool, ids))).map(lineOf).join('');
+      yield (await fileTurn(() => readTripBatch(deps.pool, ids))).map(lineOf).join('');
     }
   }
 

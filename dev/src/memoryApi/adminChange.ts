@@ -20,7 +20,7 @@ export const logChange = (
     before: before ? { ...before } : null,
     after: after ? { ...after } : null,
   });
-  streams.announceSetup(subject.center_id);
+  streams.publishSetup(subject.center_id);
 };
 
 /** Edits a record in place, and gives it as it was and as it is. */

@@ -43,7 +43,7 @@ const systemTypesFirst = (a: EventType, b: EventType) =>
 const relabelTripsAt = ({ records, streams }: Asking, { id, center_id, label }: Dock) => {
   for (const trip of tripsIn(records, center_id)) {
     if (!isOpen(trip.status) || trip.dock_id !== id || trip.dock_label === label) continue;
-    streams.announceTrip(Object.assign(trip, { dock_label: label, revision: trip.revision + 1 }));
+    streams.publishTrip(Object.assign(trip, { dock_label: label, revision: trip.revision + 1 }));
   }
 };
 

@@ -40,8 +40,8 @@ export const createStreams = (mayBeOpen: (token: string, centerId: string) => bo
       review();
       return () => void streams.delete(stream);
     },
-    announceTrip: (trip: Trip) => tell(trip.center_id, (watcher) => watcher.onTrip(copyOf(trip))),
-    announceSetup: (centerId: string) => tell(centerId, (watcher) => watcher.onSetup()),
+    publishTrip: (trip: Trip) => tell(trip.center_id, (watcher) => watcher.onTrip(copyOf(trip))),
+    publishSetup: (centerId: string) => tell(centerId, (watcher) => watcher.onSetup()),
   };
 };
 

@@ -44,7 +44,7 @@ const decide = <Kind extends CommandKind>(
 
 const store = ({ records, streams }: Asking, { record, changed }: Outcome) => {
   records.trips.set(record.trip.id, record);
-  if (changed) streams.announceTrip(record.trip);
+  if (changed) streams.publishTrip(record.trip);
   return record.trip;
 };
 

@@ -46,19 +46,19 @@ const emptyServer = async () => {
 };
 
 test('leaves alone a database that has a center', async () => {
-  const { parts, addCenter, count } = await emptyServer();
+  const { deps, addCenter, count } = await emptyServer();
   await addCenter();
-  await seedDatabase(parts);
+  await seedDatabase(deps);
   expect([await count('centers'), await count('users')]).toEqual([1, 0]);
 });
 
 test('starts again after a run that was cut short', { timeout: 300_000 }, async () => {
-  const { parts, count } = await emptyServer();
-  const fullDisk = { ...parts.photos, save: () => Promise.reject(new Error('Disk full')) };
-  await expect(seedDatabase({ ...parts, photos: fullDisk })).rejects.toThrow('Disk full');
+  const { deps, count } = await emptyServer();
+  const fullDisk = { ...deps.photos, save: () => Promise.reject(new Error('Disk full')) };
+  await expect(seedDatabase({ ...deps, photos: fullDisk })).rejects.toThrow('Disk full');
   expect(await count(`trips WHERE status = 'billed'`)).toBeGreaterThan(3);
 
-  await seedDatabase(parts);
+  await seedDatabase(deps);
   expect([await count('centers'), await count('users')]).toEqual([2, 5]);
   expect(await count(`trips WHERE status = 'billed'`)).toBe(3);
   expect(await count(`trips WHERE status = 'departed'`)).toBeGreaterThan(200);

@@ -1,4 +1,4 @@
-import type { Parts } from '@outgate/backend/core/parts.ts';
+import type { Dependencies } from '@outgate/backend/core/dependencies.ts';
 import { inTransaction } from '@outgate/backend/database/transaction.ts';
 import type { Pool } from 'pg';
 import { makeSampleYard } from './makeSampleYard.ts';
@@ -21,7 +21,7 @@ const clearRecords = (pool: Pool) =>
 
 /** Makes the sample yard in a migrated database, unless that already has a center. */
 export const seedDatabase = async (
-  stores: Pick<Parts, 'pool' | 'photos'>,
+  stores: Pick<Dependencies, 'pool' | 'photos'>,
   onStart?: () => void,
 ) => {
   const { pool } = stores;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Parts } from '@outgate/backend/core/parts.ts';
+import type { Dependencies } from '@outgate/backend/core/dependencies.ts';
 import { OPERATOR } from '@outgate/backend/services/admin/author.ts';
 import { addCenter } from '@outgate/backend/services/admin/centers.ts';
 import { addDocks } from '@outgate/backend/services/admin/docks.ts';
 import { addUser } from '@outgate/backend/services/admin/people.ts';
 import { storePhoto } from '@outgate/backend/services/photos.ts';
-import { changeTrip, type TripParts } from '@outgate/backend/services/trips/changeTrip.ts';
+import { changeTrip, type TripDependencies } from '@outgate/backend/services/trips/changeTrip.ts';
 import { createTrip } from '@outgate/backend/services/trips/createTrip.ts';
 import { voidEvent } from '@outgate/backend/services/trips/voidEvent.ts';
 import {
@@ -18,23 +18,23 @@ import {
 import type { TripCalls, YardHost } from './host.ts';
 import { unitPhoto } from './unitPhoto.ts';
 
-type Stores = Pick<Parts, 'pool' | 'photos'>;
+type Stores = Pick<Dependencies, 'pool' | 'photos'>;
 
 const asReply = <Result extends Outcome>(outcome: Result) => ({ ...outcome, ...outcome.record });
 
-const serviceCalls = (parts: Stores & TripParts, caller: Caller): TripCalls => {
+const serviceCalls = (deps: Stores & TripDependencies, caller: Caller): TripCalls => {
   const change = <Kind extends CommandKind>(id: string, kind: Kind, input: CommandInput<Kind>) =>
-    changeTrip(parts, caller, id, { kind, input }).then(asReply);
+    changeTrip(deps, caller, id, { kind, input }).then(asReply);
   return {
-    createTrip: (trip) => createTrip(parts, caller, trip),
+    createTrip: (trip) => createTrip(deps, caller, trip),
     editTrip: (id, edit) => change(id, 'editTrip', edit),
     cancelTrip: (id, reason) => change(id, 'cancelTrip', { reason }),
     recordBilling: (id, billing) => change(id, 'recordBilling', { ...billing, id: randomUUID() }),
     correctBilling: (id, correction) => change(id, 'correctBilling', correction),
     recordEvent: (event) => change(event.trip_id, 'recordEvent', event),
-    voidEvent: (id, reason) => voidEvent(parts, caller, { id, reason }).then(asReply),
+    voidEvent: (id, reason) => voidEvent(deps, caller, { id, reason }).then(asReply),
     uploadPhoto: async ({ file, ...photo }) =>
-      storePhoto(parts, caller, {
+      storePhoto(deps, caller, {
         ...photo,
         bytes: Buffer.from(await (file as Blob).arrayBuffer()),
       }),
@@ -44,10 +44,10 @@ const serviceCalls = (parts: Stores & TripParts, caller: Caller): TripCalls => {
 /** Makes the sample yard through the server's own services, handing each call its clock. */
 export const serverHost = (stores: Stores): YardHost => {
   // Nobody is watching yet.
-  const announcer = { add: () => {}, finished: async () => {} };
+  const publisher = { add: () => {}, finished: async () => {} };
   const partsAt = (time: number) => ({
     ...stores,
-    announcer,
+    publisher,
     clock: { now: () => new Date(time) },
   });
   const atSetup = partsAt(Date.now() - 32 * DAY);

@@ -49,7 +49,7 @@ export const productionServer = async () => {
     pool,
     photoFolder: photos.path,
     /** What the server's own services need, to arrange things beside it as the operator does. */
-    parts: { pool, clock: systemClock },
+    deps: { pool, clock: systemClock },
     /** All that the process has printed. */
     log: '',
     /** How many times it has been stopped. */

@@ -44,7 +44,7 @@ let centers = 0;
 let people = 0;
 
 export const sessionFor = async (server: ProductionServer, userId: string): Promise<Person> => {
-  const session = await openSession(server.parts, userId);
+  const session = await openSession(server.deps, userId);
   return { ...session, yard: httpApi(server.url).actAs(session.token) };
 };
 
@@ -80,7 +80,7 @@ export const yardTest = test.extend<YardFixtures, { workerServer: ProductionServ
 
   addCenter: ({ server }, provide) =>
     provide((fields) =>
-      addCenter(server.parts, {
+      addCenter(server.deps, {
         code: `DC${++centers}`,
         name: 'Monterrey',
         timezone: 'America/Monterrey',

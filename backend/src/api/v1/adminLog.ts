@@ -14,6 +14,6 @@ export const adminLogRoutes: Routes = async (app) => {
         response: { 200: pageOf(adminLogEntryShape) },
       },
     },
-    async ({ caller, query }) => ({ data: await readAdminLog(app.parts, caller, query) }),
+    async ({ caller, query }) => ({ data: await readAdminLog(app.deps, caller, query) }),
   );
 };

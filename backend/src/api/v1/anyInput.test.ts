@@ -17,7 +17,7 @@ const RUNS_PER_FIELD = Number(process.env.INPUT_RUNS ?? 10);
 const seed = 20270107;
 
 const server = await startTestServer({
-  parts: { mailer: { send: async () => {}, check: async () => {} } },
+  deps: { mailer: { send: async () => {}, check: async () => {} } },
 });
 afterAll(server.close);
 const routes = await routesOf(server.app);

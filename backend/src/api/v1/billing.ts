@@ -21,7 +21,7 @@ export const billingRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body }, reply) => {
-      const { changed, record, event, billing } = await changeTrip(app.parts, caller, params.id, {
+      const { changed, record, event, billing } = await changeTrip(app.deps, caller, params.id, {
         kind: 'recordBilling',
         input: { ...body, id: body.id ?? randomUUID() },
       });
@@ -41,7 +41,7 @@ export const billingRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body }) => {
-      const { record } = await changeTrip(app.parts, caller, params.id, {
+      const { record } = await changeTrip(app.deps, caller, params.id, {
         kind: 'correctBilling',
         input: body,
       });

@@ -21,7 +21,7 @@ export const boardRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query, headers }, reply) => {
-      const board = await readBoard(app.parts, caller, query.center, headers['if-none-match']);
+      const board = await readBoard(app.deps, caller, query.center, headers['if-none-match']);
       reply.header('etag', board.etag).header('cache-control', 'private, no-cache');
       if (!board.json) return reply.code(304).send();
       return reply.type('application/json; charset=utf-8').send(board.json);

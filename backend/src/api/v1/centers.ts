@@ -16,7 +16,7 @@ export const centerRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body }) => ({
-      data: await editCenter(app.parts, caller, params.id, body),
+      data: await editCenter(app.deps, caller, params.id, body),
     }),
   );
 };

@@ -21,7 +21,7 @@ export const dockRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query }) => ({
-      data: { items: await readDocks(app.parts, caller, query.center) },
+      data: { items: await readDocks(app.deps, caller, query.center) },
     }),
   );
 
@@ -32,7 +32,7 @@ export const dockRoutes: Routes = async (app) => {
       schema: { summary: 'Add a dock', body: newDockSchema, response: { 201: dataOf(dockShape) } },
     },
     async ({ caller, body: { label, ...fields } }, reply) => {
-      const [dock] = await addDocks(app.parts, caller, { ...fields, labels: [label] });
+      const [dock] = await addDocks(app.deps, caller, { ...fields, labels: [label] });
       assert(dock, 'A run that adds nothing is refused');
       return reply.code(201).send({ data: dock });
     },
@@ -49,7 +49,7 @@ export const dockRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, body }, reply) =>
-      reply.code(201).send({ data: { items: await addDocks(app.parts, caller, body) } }),
+      reply.code(201).send({ data: { items: await addDocks(app.deps, caller, body) } }),
   );
 
   app.patch(
@@ -64,7 +64,7 @@ export const dockRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body }) => ({
-      data: await editDock(app.parts, caller, params.id, body),
+      data: await editDock(app.deps, caller, params.id, body),
     }),
   );
 };

@@ -19,7 +19,7 @@ export const eventTypeRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query }) => ({
-      data: { items: await readEventTypes(app.parts, caller, query.center) },
+      data: { items: await readEventTypes(app.deps, caller, query.center) },
     }),
   );
 
@@ -34,7 +34,7 @@ export const eventTypeRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, body }, reply) =>
-      reply.code(201).send({ data: await addEventType(app.parts, caller, body) }),
+      reply.code(201).send({ data: await addEventType(app.deps, caller, body) }),
   );
 
   app.patch(
@@ -49,7 +49,7 @@ export const eventTypeRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body }) => ({
-      data: await editEventType(app.parts, caller, params.id, body),
+      data: await editEventType(app.deps, caller, params.id, body),
     }),
   );
 };

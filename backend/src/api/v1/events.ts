@@ -18,7 +18,7 @@ export const eventRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, body }, reply) => {
-      const { changed, record, event } = await changeTrip(app.parts, caller, body.trip_id, {
+      const { changed, record, event } = await changeTrip(app.deps, caller, body.trip_id, {
         kind: 'recordEvent',
         input: body,
       });
@@ -37,7 +37,7 @@ export const eventRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body }) => {
-      const { record, event } = await voidEvent(app.parts, caller, { ...params, ...body });
+      const { record, event } = await voidEvent(app.deps, caller, { ...params, ...body });
       return { data: { trip: record.trip, event } };
     },
   );

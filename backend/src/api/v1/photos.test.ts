@@ -128,7 +128,7 @@ describe('an upload that cannot be stored', () => {
       yield 'The first half';
       throw new Error('No space left');
     }
-    const saving = server.parts.photos.save({ thumbnail: 'Whole', full: half() }, new Date());
+    const saving = server.deps.photos.save({ thumbnail: 'Whole', full: half() }, new Date());
     await expect(saving).rejects.toThrow('PHOTO_DIR cannot be written to');
     expect(await countFiles()).toBe(before);
   });

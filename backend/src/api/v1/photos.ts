@@ -3,7 +3,7 @@ import { choiceField, idField } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { createLimiter } from '../../core/limiter.ts';
 import { PHOTO_SIZES } from '../../core/photoStore.ts';
-import { holdTurn } from '../../middlewares/turns.ts';
+import { holdSlot } from '../../middlewares/concurrency.ts';
 import { readUpload, uploadSize } from '../../middlewares/upload.ts';
 import { readPhoto, storePhoto } from '../../services/photos.ts';
 import { dataOf, fileOf, type Routes } from '../routes.ts';
@@ -30,10 +30,10 @@ export const photoRoutes: Routes = async (app) => {
     },
     async (request, reply) => {
       const cost = uploadSize(request, LIMITS.photoBytes);
-      const closed = await holdTurn(uploads, reply, { cost });
+      const closed = await holdSlot(uploads, reply, { cost });
       const { fields, bytes } = await readUpload(request, 'A photo', LIMITS.photoBytes);
       const photo = { ...uploadFields.parse(fields), bytes };
-      const { path, created } = await storePhoto(app.parts, request.caller, photo, closed);
+      const { path, created } = await storePhoto(app.deps, request.caller, photo, closed);
       return reply.code(created ? 201 : 200).send({ data: { path } });
     },
   );
@@ -49,7 +49,7 @@ export const photoRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, query }, reply) => {
-      const image = await readPhoto(app.parts, caller, params.path, query.size);
+      const image = await readPhoto(app.deps, caller, params.path, query.size);
       reply.header('cache-control', 'private, max-age=31536000, immutable');
       return reply.type('image/jpeg').send(image);
     },

@@ -140,7 +140,7 @@ describe('the file', () => {
 describe('a long file', async () => {
   const yard = await yardAt();
   const plans = Array.from({ length: 500 }, () => PLAN);
-  const trips: Trip[] = await openTrips(server.parts, yard.traffic, yard.center, plans);
+  const trips: Trip[] = await openTrips(server.deps, yard.traffic, yard.center, plans);
   const address = `${await server.listen()}/api/v1/reports/trips.csv?${new URLSearchParams(yard.range())}`;
   const connectionsInUse = () => server.pool.totalCount - server.pool.idleCount;
 
@@ -158,7 +158,7 @@ describe('a long file', async () => {
 
   test('holds no connection for readers who have stalled', async () => {
     const files = await Promise.all(
-      Array.from({ length: 15 }, () => exportTrips(server.parts, yard.traffic, yard.range())),
+      Array.from({ length: 15 }, () => exportTrips(server.deps, yard.traffic, yard.range())),
     );
     for (const { body } of files) await body.iterator().next();
     await expect.poll(connectionsInUse, { timeout: 30_000 }).toBe(0);

@@ -14,7 +14,7 @@ export const reportRoutes: Routes = async (app) => {
         response: { 200: dataOf(reportShape) },
       },
     },
-    async ({ caller, query }) => ({ data: await readReport(app.parts, caller, query) }),
+    async ({ caller, query }) => ({ data: await readReport(app.deps, caller, query) }),
   );
 
   app.get(
@@ -30,7 +30,7 @@ export const reportRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query }, reply) => {
-      const { name, mime, body } = await exportTrips(app.parts, caller, query);
+      const { name, mime, body } = await exportTrips(app.deps, caller, query);
       return reply
         .type(mime)
         .header('content-disposition', `attachment; filename="${name}"`)

@@ -12,7 +12,7 @@ import { dockRoutes } from './docks.ts';
 import { eventRoutes } from './events.ts';
 import { eventTypeRoutes } from './eventTypes.ts';
 import { openApi } from './openApi.ts';
-import { paperRoutes } from './papers.ts';
+import { pdfRoutes } from './pdfs.ts';
 import { photoRoutes } from './photos.ts';
 import { reportRoutes } from './reports.ts';
 import { grantRoutes, sessionRoutes } from './sessions.ts';
@@ -31,7 +31,7 @@ const RESOURCES = [
   eventRoutes,
   photoRoutes,
   tripImportRoutes,
-  paperRoutes,
+  pdfRoutes,
   reportRoutes,
   centerRoutes,
   dockRoutes,
@@ -49,7 +49,7 @@ const signedInRoutes: Routes = async (app) => {
 export const apiV1: Routes = async (app) => {
   app.setNotFoundHandler(refuseUnknownAddress);
   app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header(SERVER_TIME_HEADER, app.parts.clock.now().getTime());
+    reply.header(SERVER_TIME_HEADER, app.deps.clock.now().getTime());
     // Devices are shared, so a copy that may be kept is good only for the session that fetched it.
     if (reply.hasHeader('cache-control')) reply.header('vary', 'authorization');
     else reply.header('cache-control', 'no-store');

@@ -30,7 +30,7 @@ export const grantRoutes: Routes = async (app) => {
         response: { 200: dataOf(sessionShape) },
       },
     },
-    async ({ body }) => ({ data: await redeemGrant(app.parts, body) }),
+    async ({ body }) => ({ data: await redeemGrant(app.deps, body) }),
   );
 };
 
@@ -54,12 +54,12 @@ export const sessionRoutes: Routes = async (app) => {
       },
     },
     ({ caller }) => ({
-      data: timeZoneTablesOf(caller.centers, app.parts.clock.now().toISOString()),
+      data: timeZoneTablesOf(caller.centers, app.deps.clock.now().toISOString()),
     }),
   );
 
   app.delete('/auth/session', { schema: { summary: 'Sign out', response } }, async (request) => {
-    await closeSession(app.parts, request.caller, bearerToken(request));
+    await closeSession(app.deps, request.caller, bearerToken(request));
     return { data: request.caller };
   });
 };

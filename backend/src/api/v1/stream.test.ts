@@ -5,7 +5,7 @@ import { openStream } from '../../../test/testStream.ts';
 import { PLAN, testYard } from '../../../test/testTrips.ts';
 import { buildServer } from '../../app.ts';
 import { openPool } from '../../database/pool.ts';
-import { announceSetupChange } from '../../repositories/notices.ts';
+import { publishSetupChange } from '../../live/publish.ts';
 import { openTrips } from '../../services/trips/openTrips.ts';
 
 const server = await startTestServer();
@@ -16,9 +16,9 @@ const elsewhere = await testYard(server);
 
 /** Writes go to the first server and streams to this one, so each test crosses the database. */
 const startSecondServer = async () => {
-  await server.parts.announcer.finished();
+  await server.deps.publisher.finished();
   const pool = openPool(server.database.url);
-  const app = buildServer({ ...server.parts, pool }, { publicUrl: PUBLIC_URL });
+  const app = buildServer({ ...server.deps, pool }, { publicUrl: PUBLIC_URL });
   onTestFinished(() => app.close().then(() => pool.end()));
   const origin = await app.listen({ host: '127.0.0.1', port: 0 });
   const watch = async (person = agent) => {
@@ -53,7 +53,7 @@ describe('a stream', () => {
   it('keeps each center’s trips and setup to itself', async () => {
     const { watch } = await startSecondServer();
     const [ours, theirs] = [await watch(), await watch(elsewhere.agent)];
-    await announceSetupChange(server.pool, elsewhere.center.id);
+    await publishSetupChange(server.pool, elsewhere.center.id);
     const theirTrip = await elsewhere.addTrip();
     expect([await theirs.next(), await theirs.next()]).toEqual([
       { kind: 'setup', data: {} },
@@ -68,11 +68,11 @@ describe('a stream', () => {
     const { watch } = await startSecondServer();
     const [stalled, keen] = [await watch(), await watch(traffic)];
     const wordy = Array(50).fill({ ...PLAN, notes: '🚚'.repeat(2000) });
-    const trips = await openTrips(server.parts, traffic, center, wordy);
+    const trips = await openTrips(server.deps, traffic, center, wordy);
     // Enough to fill the sockets' own buffers as well as ours.
     for (let round = 0; round < 60; round++) {
       await Promise.all(trips.map(keen.next));
-      server.parts.announcer.add(trips);
+      server.deps.publisher.add(trips);
     }
     await expect(stalled.rest()).rejects.toThrow('aborted');
     expect((await keen.next()).kind).toBe('trip');

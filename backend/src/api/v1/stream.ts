@@ -1,16 +1,16 @@
-import { LIMITS } from '@outgate/domain';
+import { LIMITS, requireCenter } from '@outgate/domain';
 import { centerQuery } from '@outgate/domain/schemas';
 import { createLimiter } from '../../core/limiter.ts';
+import { createStreams } from '../../live/streams.ts';
 import { bearerToken } from '../../middlewares/session.ts';
-import { holdTurn } from '../../middlewares/turns.ts';
-import { gatherAudience } from '../../services/live/audience.ts';
-import { watchCenter } from '../../services/live/watchCenter.ts';
+import { holdSlot } from '../../middlewares/concurrency.ts';
+import { identify } from '../../services/sessions.ts';
 import { fileOf, type Routes } from '../routes.ts';
 
 export const streamRoutes: Routes = async (app) => {
-  const audience = gatherAudience(app.parts.pool, app.log);
-  app.addHook('preClose', () => audience.close());
-  const streams = createLimiter({
+  const streams = createStreams(app.deps.pool, app.log);
+  app.addHook('preClose', () => streams.close());
+  const limiter = createLimiter({
     capacity: LIMITS.streamsPerServer,
     perOwner: LIMITS.streamsPerSession,
     waitMs: 0,
@@ -32,10 +32,13 @@ export const streamRoutes: Routes = async (app) => {
     },
     async (request, reply) => {
       const token = bearerToken(request);
-      await holdTurn(streams, reply, { owner: token });
-      const events = await watchCenter({ ...app.parts, audience }, request.caller, {
-        centerId: request.query.center,
-        token,
+      await holdSlot(limiter, reply, { owner: token });
+      const centerId = request.query.center;
+      requireCenter(request.caller, centerId);
+      const events = await streams.open({
+        userId: request.caller.user.id,
+        centerId,
+        checkAccess: async () => requireCenter(await identify(app.deps, token), centerId),
       });
       // Left to themselves, proxies would hold events back to buffer or compress them.
       reply.header('cache-control', 'no-store, no-transform').header('x-accel-buffering', 'no');

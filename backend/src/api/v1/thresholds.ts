@@ -14,7 +14,7 @@ export const thresholdRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query }) => ({
-      data: { items: await readThresholds(app.parts, caller, query.center) },
+      data: { items: await readThresholds(app.deps, caller, query.center) },
     }),
   );
 
@@ -28,6 +28,6 @@ export const thresholdRoutes: Routes = async (app) => {
         response: { 200: dataOf(thresholdShape) },
       },
     },
-    async ({ caller, body }) => ({ data: await setThreshold(app.parts, caller, body) }),
+    async ({ caller, body }) => ({ data: await setThreshold(app.deps, caller, body) }),
   );
 };

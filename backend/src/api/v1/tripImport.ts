@@ -16,7 +16,7 @@ import {
 } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { createLimiter } from '../../core/limiter.ts';
-import { holdTurn } from '../../middlewares/turns.ts';
+import { holdSlot } from '../../middlewares/concurrency.ts';
 import { readUpload, uploadSize } from '../../middlewares/upload.ts';
 import { importTrips } from '../../services/tripImport/importTrips.ts';
 import { dataOf, type Routes } from '../routes.ts';
@@ -126,7 +126,7 @@ export const tripImportRoutes: Routes = async (app) => {
       },
     },
     async (request, reply) => {
-      await holdTurn(imports, reply, { cost: uploadSize(request, LIMITS.importBytes) });
+      await holdSlot(imports, reply, { cost: uploadSize(request, LIMITS.importBytes) });
       const { fields, bytes } = await readUpload(request, 'An import', LIMITS.importBytes);
       const { center, commit } = request.query;
       const order = {
@@ -135,7 +135,7 @@ export const tripImportRoutes: Routes = async (app) => {
         answers: answersIn(fields.answers),
         commit: commit === 'true',
       };
-      return { data: await importTrips(app.parts, request.caller, order) };
+      return { data: await importTrips(app.deps, request.caller, order) };
     },
   );
 };

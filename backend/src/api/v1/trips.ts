@@ -18,7 +18,7 @@ import { recordShape, suggestionShape, tripShape } from './tripShapes.ts';
 const oneTrip = dataOf(z.object({ trip: tripShape }));
 
 export const tripRoutes: Routes = async (app) => {
-  const { parts } = app;
+  const { deps } = app;
 
   app.get(
     '/trips',
@@ -29,7 +29,7 @@ export const tripRoutes: Routes = async (app) => {
         response: { 200: pageOf(tripShape) },
       },
     },
-    async ({ caller, query }) => ({ data: await searchTrips(parts, caller, query) }),
+    async ({ caller, query }) => ({ data: await searchTrips(deps, caller, query) }),
   );
 
   app.get(
@@ -42,7 +42,7 @@ export const tripRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query }) => ({
-      data: { items: await suggestTrips(parts, caller, query.center) },
+      data: { items: await suggestTrips(deps, caller, query.center) },
     }),
   );
 
@@ -55,7 +55,7 @@ export const tripRoutes: Routes = async (app) => {
         response: { 200: dataOf(recordShape) },
       },
     },
-    async ({ caller, params }) => ({ data: await readTripRecord(parts, caller, params.id) }),
+    async ({ caller, params }) => ({ data: await readTripRecord(deps, caller, params.id) }),
   );
 
   app.post(
@@ -69,7 +69,7 @@ export const tripRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, body }, reply) => {
-      const { trip, created } = await createTrip(parts, caller, body);
+      const { trip, created } = await createTrip(deps, caller, body);
       return reply.code(created ? 201 : 200).send({ data: { trip } });
     },
   );
@@ -86,7 +86,7 @@ export const tripRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body: input }) => {
-      const { record } = await changeTrip(parts, caller, params.id, { kind: 'editTrip', input });
+      const { record } = await changeTrip(deps, caller, params.id, { kind: 'editTrip', input });
       return { data: { trip: record.trip } };
     },
   );
@@ -103,7 +103,7 @@ export const tripRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body: input }) => {
-      const { record } = await changeTrip(parts, caller, params.id, { kind: 'cancelTrip', input });
+      const { record } = await changeTrip(deps, caller, params.id, { kind: 'cancelTrip', input });
       return { data: { trip: record.trip } };
     },
   );

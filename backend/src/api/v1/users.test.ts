@@ -93,7 +93,7 @@ describe('a change to a person', () => {
     ['a new role', (person) => edit(person, { role: 'traffic' })],
     ['removal', (person) => edit(person, { center_ids: [] })],
     ['ended sessions', ({ user }) => supervisor.delete(`/users/${user.id}/sessions`)],
-    ['their center closing', () => editCenter(server.parts, OPERATOR, north.id, { active: false })],
+    ['their center closing', () => editCenter(server.deps, OPERATOR, north.id, { active: false })],
   ])('ends their open stream, on %s', async (_, change) => {
     const person = await server.signIn('operations', north);
     const stream = await openStream(origin, person, north.id);
@@ -149,10 +149,10 @@ describe('a person who also works in another supervisor’s center', () => {
 
   it('can be changed while that center is deactivated, and keeps their place in it', async () => {
     await server.signIn('supervisor', south);
-    await editCenter(server.parts, OPERATOR, south.id, { active: false });
+    await editCenter(server.deps, OPERATOR, south.id, { active: false });
     expect(await centersOf(shared)).toEqual(['North']);
     expect((await edit(shared, { name: 'Renamed' })).status).toBe(200);
-    await editCenter(server.parts, OPERATOR, south.id, { active: true });
+    await editCenter(server.deps, OPERATOR, south.id, { active: true });
     expect(await centersOf(shared)).toEqual(['North', 'South']);
   });
 });

@@ -27,7 +27,7 @@ export const userRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query }) => ({
-      data: { items: await readUsers(app.parts, caller, query.center) },
+      data: { items: await readUsers(app.deps, caller, query.center) },
     }),
   );
 
@@ -42,9 +42,9 @@ export const userRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, body, log }, reply) => {
-      const addition = await addUser(app.parts, caller, body);
+      const addition = await addUser(app.deps, caller, body);
       const added = addition.joined.length > 0;
-      const invited = await tryToWelcome(app.parts, addition, log);
+      const invited = await tryToWelcome(app.deps, addition, log);
       return reply.code(added ? 201 : 200).send({ data: { ...addition.user, added, invited } });
     },
   );
@@ -62,7 +62,7 @@ export const userRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body }) => ({
-      data: await editUser(app.parts, caller, params.id, body),
+      data: await editUser(app.deps, caller, params.id, body),
     }),
   );
 
@@ -77,7 +77,7 @@ export const userRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params }) => {
-      await endSessions(app.parts, caller, params.id);
+      await endSessions(app.deps, caller, params.id);
       return { data: null };
     },
   );
@@ -93,7 +93,7 @@ export const userRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params }) => {
-      await clearSignInLimits(app.parts, caller, params.id);
+      await clearSignInLimits(app.deps, caller, params.id);
       return { data: null };
     },
   );

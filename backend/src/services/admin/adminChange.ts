@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { AdminLogEntry, Instant } from '@outgate/domain';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import { insertLogEntries, lockAdministration } from '../../repositories/adminLog.ts';
-import { announceSetupChange } from '../../repositories/notices.ts';
+import { publishSetupChange } from '../../live/publish.ts';
 import type { Author } from './author.ts';
 
-export type AdminParts = Pick<Parts, 'pool' | 'clock'>;
+export type AdminDependencies = Pick<Dependencies, 'pool' | 'clock'>;
 
 type LogLine = Omit<AdminLogEntry, 'id' | 'made_at' | 'made_by_name'>;
 
@@ -28,7 +28,7 @@ export const changed = (before: object, after: object) =>
  * changes are few, so they all take turns: what `work` reads stays true until it is done.
  */
 export const adminChange = <Result>(
-  { pool, clock }: AdminParts,
+  { pool, clock }: AdminDependencies,
   author: Author,
   work: (change: AdminChange) => Promise<Result>,
 ): Promise<Result> =>
@@ -50,7 +50,7 @@ export const adminChange = <Result>(
       lines.map((line) => ({ ...line, ...by, made_at: now })),
     );
     for (const id of new Set(lines.map((line) => line.center_id))) {
-      await announceSetupChange(db, id);
+      await publishSetupChange(db, id);
     }
     return result;
   });

@@ -16,10 +16,10 @@ import {
   saveCenter,
 } from '../../repositories/centers.ts';
 import { saveEventTypes } from '../../repositories/eventTypes.ts';
-import { announceAccessChange } from '../../repositories/notices.ts';
+import { publishAccessChange } from '../../live/publish.ts';
 import { saveThresholds } from '../../repositories/thresholds.ts';
 import { listUsers } from '../../repositories/users.ts';
-import { added, adminChange, changed, type AdminParts } from './adminChange.ts';
+import { added, adminChange, changed, type AdminDependencies } from './adminChange.ts';
 import { OPERATOR, reaches, type Author } from './author.ts';
 
 export type NewCenter = Pick<Center, 'code' | 'name' | 'timezone'> & { free_minutes?: number };
@@ -52,10 +52,10 @@ const requireSupervisor = ({ code }: Center, staff: User[]) => {
 };
 
 export const addCenter = (
-  parts: AdminParts,
+  deps: AdminDependencies,
   { free_minutes = DEFAULT_FREE_MINUTES, ...fields }: NewCenter,
 ) =>
-  adminChange(parts, OPERATOR, async ({ db, log }) => {
+  adminChange(deps, OPERATOR, async ({ db, log }) => {
     if (await findCenterByCode(db, fields.code)) {
       throw new Refusal('duplicate', `There is already a center with the code ${fields.code}`);
     }
@@ -70,12 +70,12 @@ export const addCenter = (
   });
 
 export const editCenter = (
-  parts: AdminParts,
+  deps: AdminDependencies,
   author: Author,
   id: string,
   edit: Partial<Omit<Center, 'id' | 'code'>>,
 ) =>
-  adminChange(parts, author, async ({ db, log }) => {
+  adminChange(deps, author, async ({ db, log }) => {
     const before = await findCenter(db, id);
     if (!before || !reaches(author, [id])) throw new Refusal('not_found', 'Center not found');
     const timezone = edit.timezone ? await requireTimeZone(db, edit.timezone) : before.timezone;
@@ -85,7 +85,7 @@ export const editCenter = (
     if (center.active !== before.active) {
       const staff = await listUsers(db, id);
       if (center.active) requireSupervisor(center, staff);
-      await announceAccessChange(
+      await publishAccessChange(
         db,
         staff.map((person) => person.id),
       );

@@ -9,19 +9,19 @@ import {
 } from '@outgate/domain';
 import type { DockEdit, DockRun } from '@outgate/domain/schemas';
 import { findDock, listDocks, relabelTripsAt, saveDocks } from '../../repositories/docks.ts';
-import { sendTripNotices } from '../../repositories/notices.ts';
-import { added, adminChange, changed, type AdminParts } from './adminChange.ts';
+import { publishTripChanges } from '../../live/publish.ts';
+import { added, adminChange, changed, type AdminDependencies } from './adminChange.ts';
 import type { Author } from './author.ts';
 
 const about = ({ center_id, label }: Dock) =>
   ({ center_id, subject: 'dock', subject_name: label }) as const;
 
-export const readDocks = ({ pool }: AdminParts, caller: Caller, centerId: string) =>
+export const readDocks = ({ pool }: AdminDependencies, caller: Caller, centerId: string) =>
   listDocks(pool, requireCenter(caller, centerId).id);
 
 /** Adds the docks that the center lacks, and returns those. */
-export const addDocks = (parts: AdminParts, author: Author, run: DockRun) =>
-  adminChange(parts, author, async ({ db, now, log }) => {
+export const addDocks = (deps: AdminDependencies, author: Author, run: DockRun) =>
+  adminChange(deps, author, async ({ db, now, log }) => {
     const { center_id } = run;
     if (author) requireCenter(author, center_id);
     const docks = newDocks(run, await listDocks(db, center_id), now, randomUUID);
@@ -30,12 +30,12 @@ export const addDocks = (parts: AdminParts, author: Author, run: DockRun) =>
     return docks;
   });
 
-export const editDock = (parts: AdminParts, caller: Caller, id: string, edit: DockEdit) =>
-  adminChange(parts, caller, async ({ db, now, log }) => {
+export const editDock = (deps: AdminDependencies, caller: Caller, id: string, edit: DockEdit) =>
+  adminChange(deps, caller, async ({ db, now, log }) => {
     const before = requireVisible(caller, await findDock(db, id), 'Dock');
     const dock = relabelled(before, edit, await listDocks(db, before.center_id), now);
     await saveDocks(db, [dock]);
-    await sendTripNotices(db, await relabelTripsAt(db, dock));
+    await publishTripChanges(db, await relabelTripsAt(db, dock));
     log({ ...about(dock), ...changed(before, dock) });
     return dock;
   });

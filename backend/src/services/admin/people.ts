@@ -13,12 +13,18 @@ import {
 } from '@outgate/domain';
 import type { NewUser } from '@outgate/domain/schemas';
 import type { Db } from '../../database/pool.ts';
-import { announceAccessChange } from '../../repositories/notices.ts';
+import { publishAccessChange } from '../../live/publish.ts';
 import { deleteSessionsOf } from '../../repositories/sessions.ts';
 import { deleteCodesFor, spendCodesOf } from '../../repositories/signInCodes.ts';
 import { deleteGrantsOf } from '../../repositories/signInGrants.ts';
 import { findUser, findUserByAddress, listUsers, saveUser } from '../../repositories/users.ts';
-import { added, adminChange, changed, type AdminChange, type AdminParts } from './adminChange.ts';
+import {
+  added,
+  adminChange,
+  changed,
+  type AdminChange,
+  type AdminDependencies,
+} from './adminChange.ts';
 import { reaches, type Author } from './author.ts';
 
 const about = ({ name }: User, center_id: string) =>
@@ -37,7 +43,7 @@ const store = async ({ db, log }: AdminChange, before: User | undefined, after: 
     const what = before?.center_ids.includes(id) ? changed(before, after) : added(after);
     log({ ...about(after, id), ...what });
   }
-  await announceAccessChange(db, [after.id]);
+  await publishAccessChange(db, [after.id]);
 };
 
 /** Sign-ins that are half done end too, or a lost phone could finish one. */
@@ -45,15 +51,15 @@ const signOutEverywhere = async (db: Db, userId: string) => {
   await spendCodesOf(db, userId);
   await deleteGrantsOf(db, userId);
   await deleteSessionsOf(db, userId);
-  await announceAccessChange(db, [userId]);
+  await publishAccessChange(db, [userId]);
 };
 
-export const readUsers = ({ pool }: AdminParts, caller: Caller, centerId: string) =>
+export const readUsers = ({ pool }: AdminDependencies, caller: Caller, centerId: string) =>
   listUsers(pool, requireCenter(caller, centerId).id);
 
 /** `joined` holds the ids of the centers that are new to the person: none, on a repeat. */
-export const addUser = (parts: AdminParts, author: Author, fields: NewUser) =>
-  adminChange(parts, author, async (change) => {
+export const addUser = (deps: AdminDependencies, author: Author, fields: NewUser) =>
+  adminChange(deps, author, async (change) => {
     if (author) for (const id of fields.center_ids) requireCenter(author, id);
     const before = await findUserByAddress(change.db, fields.external_subject);
     const user = joinedPerson(before ?? { id: randomUUID(), active: true, ...fields }, fields);
@@ -61,8 +67,8 @@ export const addUser = (parts: AdminParts, author: Author, fields: NewUser) =>
     return { user, joined: user.center_ids.filter((id) => !before?.center_ids.includes(id)) };
   });
 
-export const editUser = (parts: AdminParts, author: Author, id: string, edit: PersonEdit) =>
-  adminChange(parts, author, async (change) => {
+export const editUser = (deps: AdminDependencies, author: Author, id: string, edit: PersonEdit) =>
+  adminChange(deps, author, async (change) => {
     const { db } = change;
     const before = await requirePerson(db, author, id);
     const user = editedPerson(before, edit);
@@ -73,8 +79,8 @@ export const editUser = (parts: AdminParts, author: Author, id: string, edit: Pe
     return user;
   });
 
-export const endSessions = (parts: AdminParts, author: Author, id: string) =>
-  adminChange(parts, author, async ({ db, log }) => {
+export const endSessions = (deps: AdminDependencies, author: Author, id: string) =>
+  adminChange(deps, author, async ({ db, log }) => {
     const person = await requirePerson(db, author, id);
     if (author) requireSupervision(author.user, person);
     await signOutEverywhere(db, id);
@@ -83,8 +89,8 @@ export const endSessions = (parts: AdminParts, author: Author, id: string) =>
     }
   });
 
-export const clearSignInLimits = (parts: AdminParts, author: Author, id: string) =>
-  adminChange(parts, author, async ({ db, log }) => {
+export const clearSignInLimits = (deps: AdminDependencies, author: Author, id: string) =>
+  adminChange(deps, author, async ({ db, log }) => {
     const person = await requirePerson(db, author, id);
     if (author) requireSupervision(author.user, person);
     await deleteCodesFor(db, person.external_subject);

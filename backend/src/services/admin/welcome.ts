@@ -1,11 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 import { ROLE_NAMES, type User } from '@outgate/domain';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { renderMail } from '../../core/views.ts';
 import { listCenters } from '../../repositories/centers.ts';
 
-type MailParts = Pick<Parts, 'pool' | 'mailer' | 'publicUrl'>;
+type MailDependencies = Pick<Dependencies, 'pool' | 'mailer' | 'publicUrl'>;
 
 export interface Addition {
   user: User;
@@ -18,7 +18,7 @@ const MAIL_WAIT_MS = 8000;
 
 /** Tells a person who has just been given centers where to sign in. Says whether a mail went. */
 export const sendWelcome = async (
-  { pool, mailer, publicUrl }: MailParts,
+  { pool, mailer, publicUrl }: MailDependencies,
   { user, joined }: Addition,
 ) => {
   if (!user.active || joined.length === 0) return false;
@@ -35,9 +35,9 @@ export const sendWelcome = async (
 };
 
 /** The person can sign in without the mail, so a slow or failed one is reported and not refused. */
-export const tryToWelcome = (parts: MailParts, addition: Addition, log: FastifyBaseLogger) =>
+export const tryToWelcome = (deps: MailDependencies, addition: Addition, log: FastifyBaseLogger) =>
   Promise.race([
-    sendWelcome(parts, addition).catch((err: unknown) => {
+    sendWelcome(deps, addition).catch((err: unknown) => {
       log.error({ err }, 'welcome not mailed');
       return false;
     }),

@@ -1,6 +1,6 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { instantAt, invalidInput, MINUTE, Refusal } from '@outgate/domain';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { digestOf } from '../../core/secrets.ts';
 import { renderMail } from '../../core/views.ts';
 import type { Db } from '../../database/pool.ts';
@@ -52,7 +52,7 @@ const usageFrom = async (
   isKnownNetwork: await isKnownNetwork(db, network, now),
 });
 
-const mailCode = ({ mailer, log }: Parts, to: string, code: string) =>
+const mailCode = ({ mailer, log }: Dependencies, to: string, code: string) =>
   mailer
     .send({
       to,
@@ -67,16 +67,16 @@ const mailCode = ({ mailer, log }: Parts, to: string, code: string) =>
  * Nothing that the asker can see or time tells whether the address is known: the mail server is
  * checked and a code is stored for anyone, and the mail itself leaves after the reply.
  */
-export const sendCode = async (parts: Parts, attempt: Attempt, network: string) => {
-  await parts.mailer.check().catch((err: unknown) => {
-    parts.log.error({ err }, 'mail server unavailable');
+export const sendCode = async (deps: Dependencies, attempt: Attempt, network: string) => {
+  await deps.mailer.check().catch((err: unknown) => {
+    deps.log.error({ err }, 'mail server unavailable');
     throw new Refusal('unavailable', 'Mail cannot be sent right now. Try again in a few minutes');
   });
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const { person, earlier } = await inTransaction(parts.pool, async (db) => {
+  const { person, earlier } = await inTransaction(deps.pool, async (db) => {
     await lockAddress(db, attempt.email);
-    const now = parts.clock.now();
+    const now = deps.clock.now();
     const codes = await listCodes(db, attempt.email, countedSince(now));
     requireRoomForCode(await usageFrom(db, network, codes, now), now);
     const person = await findUserByAddress(db, attempt.email);
@@ -90,19 +90,19 @@ export const sendCode = async (parts: Parts, attempt: Attempt, network: string) 
     });
     return { person, earlier: codesIn(attempt, codes) };
   });
-  if (person?.active) setImmediate(() => void mailCode(parts, attempt.email, code));
+  if (person?.active) setImmediate(() => void mailCode(deps, attempt.email, code));
   return earlier.length + 1;
 };
 
 /** Milliseconds for which the attempt's code is still good. */
-export const codeLifeLeft = async ({ pool, clock }: Parts, attempt: Attempt) => {
+export const codeLifeLeft = async ({ pool, clock }: Dependencies, attempt: Attempt) => {
   const now = clock.now();
   const [code] = codesIn(attempt, await listCodes(pool, attempt.email, countedSince(now)));
   return lifeLeft(code, now);
 };
 
 /** The code that an attempt is waiting for, if it is still good. */
-export const awaitedCode = async ({ pool, clock }: Parts, code_challenge: string) => {
+export const awaitedCode = async ({ pool, clock }: Dependencies, code_challenge: string) => {
   const code = await findLatestCode(pool, digestOf(code_challenge));
   const left = lifeLeft(code, clock.now());
   return code && left ? { email: code.address, lifeLeft: left } : undefined;
@@ -114,7 +114,11 @@ const wrongCode = (left: number) => {
 };
 
 /** Exchanges the right code for a grant. */
-export const redeemCode = async ({ pool, clock }: Parts, attempt: Attempt, typed: string) => {
+export const redeemCode = async (
+  { pool, clock }: Dependencies,
+  attempt: Attempt,
+  typed: string,
+) => {
   const digits = typed.replace(/\D/g, '');
   if (digits.length !== 6) throw invalidInput({ code: 'Enter the six digits from the mail' });
 

@@ -1,6 +1,6 @@
 import { instantAt, MINUTE, Refusal, type Session } from '@outgate/domain';
 import type { SessionRequest } from '@outgate/domain/schemas';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { digestOf, newSecret } from '../../core/secrets.ts';
 import type { Db } from '../../database/pool.ts';
 import { insertGrant, takeGrant } from '../../repositories/signInGrants.ts';
@@ -17,12 +17,12 @@ export const issueGrant = async (db: Db, user_id: string, code_challenge: string
 };
 
 export const redeemGrant = async (
-  parts: Parts,
+  deps: Dependencies,
   { grant, code_verifier }: SessionRequest,
 ): Promise<Session> => {
-  const taken = await takeGrant(parts.pool, digestOf(grant), parts.clock.now());
+  const taken = await takeGrant(deps.pool, digestOf(grant), deps.clock.now());
   if (taken?.code_challenge !== digestOf(code_verifier).toString('base64url')) {
     throw new Refusal('unauthorized', 'Sign-in failed, try again');
   }
-  return openSession(parts, taken.user_id);
+  return openSession(deps, taken.user_id);
 };

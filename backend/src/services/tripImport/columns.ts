@@ -11,7 +11,7 @@ import { excerptOf } from './cells.ts';
 import { likeliest, senseOf } from './headings.ts';
 import type { TripTable } from './table.ts';
 import { findTimeColumns, type SampledColumn } from './timeColumns.ts';
-import { mapInTurns } from './turns.ts';
+import { mapYielding } from './mapYielding.ts';
 
 const VALUES_TO_JUDGE_BY = 50;
 
@@ -41,7 +41,7 @@ export const readColumns = async (
   answered: (ImportField | null)[] | undefined,
   today: Day,
 ): Promise<ImportColumn[]> => {
-  const columns = await mapInTurns(headings.entries(), ([index, heading]) => ({
+  const columns = await mapYielding(headings.entries(), ([index, heading]) => ({
     ...senseOf(heading),
     index,
     heading,

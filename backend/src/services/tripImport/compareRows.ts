@@ -16,7 +16,7 @@ import { findTripsLike, type StoredTrip } from '../../repositories/tripImport.ts
 import { rowExcerpt } from './cells.ts';
 import { knownTrip, RESEMBLING_MS } from './knownTrip.ts';
 import { matchRows, type ListedRow, type Match } from './matchRows.ts';
-import { mapInTurns } from './turns.ts';
+import { mapYielding } from './mapYielding.ts';
 
 /** One call of the import. Retries share their `id`. */
 export interface ImportRun {
@@ -104,6 +104,6 @@ export const compareRows = async (db: Db, run: ImportRun, rows: ListedRow[]) => 
     times: rows.map(({ trip }) => trip.planned_load_at),
     nearMs: RESEMBLING_MS,
   });
-  const matches = await matchRows(rows, await mapInTurns(stored, knownTrip), same_as);
-  return mapInTurns(matches, (match): ComparedRow => ({ ...match, result: resultOf(run, match) }));
+  const matches = await matchRows(rows, await mapYielding(stored, knownTrip), same_as);
+  return mapYielding(matches, (match): ComparedRow => ({ ...match, result: resultOf(run, match) }));
 };

@@ -7,10 +7,10 @@ import {
   type ImportAnswers,
   type ImportReading,
 } from '@outgate/domain';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
-import { takeImportTurn } from '../../repositories/tripImport.ts';
+import { lockImports } from '../../repositories/tripImport.ts';
 import { compareRows } from './compareRows.ts';
 import { readTripList } from './readTripList.ts';
 import { storeRows } from './storeRows.ts';
@@ -24,7 +24,7 @@ interface ImportOrder {
 
 /** Says what a list would do to a center and, on `commit`, does it: all or nothing. */
 export const importTrips = async (
-  { pool, clock, announcer }: Pick<Parts, 'pool' | 'clock' | 'announcer'>,
+  { pool, clock, publisher }: Pick<Dependencies, 'pool' | 'clock' | 'publisher'>,
   caller: Caller,
   { centerId, bytes, answers, commit }: ImportOrder,
 ): Promise<ImportReading> => {
@@ -40,10 +40,10 @@ export const importTrips = async (
     const missing = missingColumnProblem(list.columns);
     if (missing) throw invalidInput({ columns: missing });
     const written = await inTransaction(pool, async (db) => {
-      await takeImportTurn(db, center.id);
+      await lockImports(db, center.id);
       return storeRows(db, run, await compare(db));
     });
-    announcer.add(written);
+    publisher.add(written);
   }
 
   // The reply comes from what is stored, so a retry with the same id gets the same one.

@@ -7,7 +7,7 @@ import {
   type KnownTrip,
   type Outline,
 } from './knownTrip.ts';
-import { mapInTurns } from './turns.ts';
+import { mapYielding } from './mapYielding.ts';
 
 export type ListedRow = Extract<ImportRow, { outcome: 'new' }>;
 
@@ -72,9 +72,9 @@ const offerResembling = async (
   isToldApart: (match: Match) => boolean,
 ) => {
   const free = new Set(trips);
-  const ranked = await mapInTurns(matches, (match) => nearestResembling(match, free));
+  const ranked = await mapYielding(matches, (match) => nearestResembling(match, free));
   const alike = ranked.filter(({ known }) => known).sort((a, b) => a.apart - b.apart);
-  await mapInTurns(alike, ({ match }) => {
+  await mapYielding(alike, ({ match }) => {
     match.resembling = nearestResembling(match, free).known;
     if (match.resembling && !isToldApart(match)) free.delete(match.resembling);
   });
@@ -86,11 +86,11 @@ export const matchRows = async (
   trips: KnownTrip[],
   sameAs: ImportAnswers['same_as'] = {},
 ) => {
-  const matches = await mapInTurns(rows, (row): Match => ({ row, outline: outlineOf(row.trip) }));
+  const matches = await mapYielding(rows, (row): Match => ({ row, outline: outlineOf(row.trip) }));
   const takenBy = new Map<KnownTrip, Match>();
   const unsettled = () => matches.filter(({ same, repeats }) => !same && !repeats);
   const pair = (candidatesOf: (match: Match) => KnownTrip[] | undefined) =>
-    mapInTurns(unsettled(), (match) => {
+    mapYielding(unsettled(), (match) => {
       match.same = candidatesOf(match)?.find((known) => !takenBy.has(known));
       if (match.same) takenBy.set(match.same, match);
     });
@@ -118,7 +118,7 @@ export const matchRows = async (
 
   const open = trips.filter(isOpen);
   const byCurrent = indexBy(open, ({ current }) => [current.key]);
-  await mapInTurns(unsettled(), (match) => {
+  await mapYielding(unsettled(), (match) => {
     const { code } = match.row.trip;
     const mayBe = (known: KnownTrip) =>
       codesAgree(match, known) && !(code && takenBy.get(known)?.row.trip.code);

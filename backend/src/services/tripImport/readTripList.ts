@@ -18,7 +18,7 @@ import { plannedTime, timeCellsOf } from './plannedTime.ts';
 import { readSheet } from './sheet.ts';
 import { findTripTable } from './table.ts';
 import { timeDoubts } from './timeDoubts.ts';
-import { mapInTurns } from './turns.ts';
+import { mapYielding } from './mapYielding.ts';
 
 const SPILLS =
   'This row has more cells than the list has columns. Put quotes around a value that holds the separator';
@@ -54,7 +54,7 @@ export const readTripList = async (
   const linesWithBlanks = new Set(
     filledRows.flatMap((row, at) => (row === table.rows[at] ? [] : row.line)),
   );
-  const timedRows = await mapInTurns(answers.fill_down ? filledRows : table.rows, (row) => ({
+  const timedRows = await mapYielding(answers.fill_down ? filledRows : table.rows, (row) => ({
     ...row,
     times: timeCellsOf(row.cells, columns, today),
   }));
@@ -80,7 +80,7 @@ export const readTripList = async (
   const zoneColumn = columns.findIndex(({ field }) => field === 'timezone');
 
   const repeatOf = repeatFinder();
-  const rows = await mapInTurns(timedRows, (row): ImportRow => {
+  const rows = await mapYielding(timedRows, (row): ImportRow => {
     const { line, cells, spills, times } = row;
     const invalid = (problem: string): ImportRow => ({
       line,

@@ -4,7 +4,7 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { isOverlong, tidyCell } from './cells.ts';
 import { hasEnoughCells, recordsIn, separatorOf, tooManyColumns } from './records.ts';
-import { mapInTurns } from './turns.ts';
+import { mapYielding } from './mapYielding.ts';
 
 export interface SheetRow {
   /** Its number in a spreadsheet, where a cell with line breaks is still one row. */
@@ -87,12 +87,12 @@ function* writtenRows(lines: string[], start: number, end: number) {
 export const readSheet = async (bytes: Buffer): Promise<SheetRow[]> => {
   const lines = textOf(bytes).split(/\r\n?|\n/, MAX_LINES + 1);
   if (lines.length > MAX_LINES) throw tooManyRows();
-  const ofTable = await mapInTurns(lines, isOfTable);
+  const ofTable = await mapYielding(lines, isOfTable);
   const [start, end] = [ofTable.indexOf(true), ofTable.lastIndexOf(true) + 1];
   if (start < 0) return [];
 
   const rows: SheetRow[] = [];
-  await mapInTurns(writtenRows(lines, start, end), async ({ line, cells }) => {
+  await mapYielding(writtenRows(lines, start, end), async ({ line, cells }) => {
     const width = cells.findLastIndex((cell) => cell.trim()) + 1;
     if (width === 0) return;
     if (width > LIMITS.importColumns) throw tooManyColumns();
@@ -103,7 +103,7 @@ export const readSheet = async (bytes: Buffer): Promise<SheetRow[]> => {
       line,
       overlong: [...written.keys()].filter((index) => isOverlong(written[index] ?? '')),
       // Tidying takes time by the square of a cell's length, if it is all accents.
-      cells: await mapInTurns(written, (cell) =>
+      cells: await mapYielding(written, (cell) =>
         tidyCell(isOverlong(cell) ? cell.slice(0, KEPT_OF_OVERLONG) : cell),
       ),
     });

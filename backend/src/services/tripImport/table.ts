@@ -5,7 +5,7 @@ import { holdsFigures, readHeader } from './headerRow.ts';
 import { senseOf } from './headings.ts';
 import { FEWEST_CELLS, median } from './records.ts';
 import { tooManyRows, unreadable, type SheetRow } from './sheet.ts';
-import { mapInTurns } from './turns.ts';
+import { mapYielding } from './mapYielding.ts';
 import { readWrittenTime } from './writtenTime.ts';
 
 /** The part of a sheet that lists trips. */
@@ -33,7 +33,7 @@ const FIELDS_OF_A_HEADER = 3;
 
 /** The row that heads the trips, if one does. */
 const findHeader = async (rows: SheetRow[], today: Day) => {
-  const top = await mapInTurns(
+  const top = await mapYielding(
     rows.filter((row) => row.cells.length > 1).slice(0, ROWS_ABOVE_A_TABLE),
     (row) => {
       const named = fieldsNamedIn(row);
@@ -72,7 +72,7 @@ const isRuledLine = ({ cells }: SheetRow) => !/[\p{L}\d]/u.test(cells.join());
 /** The rows that divide a list by day. The first of them may stand just above the headings. */
 const findBands = async (title: SheetRow | undefined, body: SheetRow[], today: Day) => {
   const bandsIn = async (rows: SheetRow[]) =>
-    (await mapInTurns(rows, (row) => dayBandOf(row, today) ?? [])).flat();
+    (await mapYielding(rows, (row) => dayBandOf(row, today) ?? [])).flat();
   const bands = await bandsIn(body.slice(0, body.findLastIndex(isWide) + 1));
   const startsWithTrips = (body.find(isWide)?.line ?? 0) < (bands[0]?.line ?? 0);
   return title && startsWithTrips ? [...(await bandsIn([title])), ...bands] : bands;
@@ -87,14 +87,14 @@ export const findTripTable = async (sheet: SheetRow[], today: Day): Promise<Trip
   const headTexts = new Set(headRows.map((row) => filled(row).join()));
 
   const body = (
-    await mapInTurns(sheet.slice(top + headRows.length), (row) =>
+    await mapYielding(sheet.slice(top + headRows.length), (row) =>
       isRuledLine(row) || isTotal(row) || headTexts.has(filled(row).join()) ? [] : row,
     )
   ).flat();
   const bands = await findBands(sheet[top - 1], body, today);
   const bandLines = new Set(bands.map(({ line }) => line));
   const rows = (
-    await mapInTurns(body, (row) => {
+    await mapYielding(body, (row) => {
       if (!hasDigit(row) && fieldsNamedIn(row) >= FIELDS_OF_A_HEADER) {
         throw unreadable(
           `Line ${row.line} starts a table with other columns. Import one table at a time`,

@@ -1,6 +1,6 @@
 import type { Day } from '@outgate/domain';
 import { GENERAL_TIME_RANK, likeliest, namesOtherMoment, type HeadingSense } from './headings.ts';
-import { mapInTurns } from './turns.ts';
+import { mapYielding } from './mapYielding.ts';
 import { readWrittenTime } from './writtenTime.ts';
 
 /** A column, with its first values and what its heading names. */
@@ -73,7 +73,7 @@ const rivalsOf = (chosen: JudgedColumn[], others: JudgedColumn[]) => {
 /** The columns that hold the planned time or, where that is open, those for the person to choose from. */
 export const findTimeColumns = async (columns: SampledColumn[], today: Day) => {
   const free = columns.filter(({ field = 'planned_load_at' }) => field === 'planned_load_at');
-  const judged = await mapInTurns(free, (column) => judge(column, today));
+  const judged = await mapYielding(free, (column) => judge(column, today));
   const named = judged.filter(({ field }) => field);
   const chosen = byHeading(named);
   const others = judged.filter((column) => column.isMostlyTimes && !chosen.includes(column));

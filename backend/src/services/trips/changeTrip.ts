@@ -9,14 +9,14 @@ import {
   type Outcome,
   type TripCommand,
 } from '@outgate/domain';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { violates } from '../../database/failures.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import { findRecordAndSetup, lockTrip, storeOutcome } from '../../repositories/tripRecords.ts';
 import { requireUploadedPhotos } from '../photos.ts';
 
-export type TripParts = Pick<Parts, 'pool' | 'clock' | 'announcer'>;
+export type TripDependencies = Pick<Dependencies, 'pool' | 'clock' | 'publisher'>;
 
 const setupNamedBy = ({ input }: TripCommand) => ('type_key' in input ? input : {});
 
@@ -35,9 +35,9 @@ const store = async (db: Db, outcome: Outcome) => {
   }
 };
 
-/** Every write to an existing trip: load it, ask the domain, store the answer, announce it. */
+/** Every write to an existing trip: load it, ask the domain, store the answer, publish it. */
 export const changeTrip = async <Kind extends CommandKind>(
-  { pool, clock, announcer }: TripParts,
+  { pool, clock, publisher }: TripDependencies,
   caller: Caller,
   tripId: string,
   command: TripCommand<Kind>,
@@ -60,6 +60,6 @@ export const changeTrip = async <Kind extends CommandKind>(
   while (!outcome) {
     outcome = await inTransaction(pool, (db) => lockTrip(db, tripId).then(() => attempt(db)));
   }
-  if (outcome.changed) announcer.add([outcome.record.trip]);
+  if (outcome.changed) publisher.add([outcome.record.trip]);
   return outcome;
 };

@@ -2,7 +2,7 @@ import { Refusal, requireCenter, type Caller } from '@outgate/domain';
 import { createLimiter } from '../../core/limiter.ts';
 import { REQUEST_TIMEOUTS } from '../../database/pool.ts';
 import { findTrip } from '../../repositories/trips.ts';
-import type { TripParts } from './changeTrip.ts';
+import type { TripDependencies } from './changeTrip.ts';
 import { openTrips, type TripEntry } from './openTrips.ts';
 
 /**
@@ -18,17 +18,17 @@ const openings = createLimiter({
 
 /** Sending the same id again gives the trip that it made, so a lost reply makes nothing twice. */
 export const createTrip = async (
-  parts: TripParts,
+  deps: TripDependencies,
   caller: Caller,
   { center_id, ...entry }: TripEntry & { center_id: string },
 ) => {
   const center = requireCenter(caller, center_id);
-  const findEarlier = async () => (entry.id ? findTrip(parts.pool, entry.id) : undefined);
+  const findEarlier = async () => (entry.id ? findTrip(deps.pool, entry.id) : undefined);
 
   let earlier = await findEarlier();
   if (!earlier) {
     const release = await openings.acquire({ owner: center.id });
-    const [trip] = await openTrips(parts, caller, center, [entry]).finally(release);
+    const [trip] = await openTrips(deps, caller, center, [entry]).finally(release);
     if (trip) return { trip, created: true };
     earlier = await findEarlier();
   }

@@ -9,7 +9,7 @@ afterAll(server.close);
 it('stores 2,000 trips, numbered in the order given', async () => {
   const { center, traffic, recordOf } = await testYard(server, { code: 'BIG' });
   const entries = Array.from({ length: 2000 }, (_, at) => ({ ...PLAN, notes: `BIG-${1001 + at}` }));
-  const trips = await openTrips(server.parts, traffic, center, entries);
+  const trips = await openTrips(server.deps, traffic, center, entries);
   expect(trips.map(({ code }) => code)).toEqual(entries.map(({ notes }) => notes));
   expect(await recordOf(trips[1999])).toMatchObject({
     trip: trips[1999],
@@ -22,7 +22,7 @@ it('draws no code that a later entry has typed, and leaves out what is taken', a
   const { id } = await addTrip('assigned', { code: 'TAKEN' });
   const entries = [{}, { code: 'MIX-1001' }, { code: 'TAKEN' }, { id }];
   const plans = entries.map((entry) => ({ ...PLAN, ...entry }));
-  const trips = await openTrips(server.parts, traffic, center, plans);
+  const trips = await openTrips(server.deps, traffic, center, plans);
   expect(trips.map(({ code }) => code)).toEqual(['MIX-1002', 'MIX-1001']);
 });
 

@@ -11,7 +11,7 @@ import {
 import type { Db } from '../../database/pool.ts';
 import { drawTripCodes } from '../../repositories/tripCodes.ts';
 import { findTakenTripIds, insertTrips } from '../../repositories/trips.ts';
-import type { TripParts } from './changeTrip.ts';
+import type { TripDependencies } from './changeTrip.ts';
 
 /** A trip to open. The server makes whichever of its id and code is missing. */
 export interface TripEntry extends Omit<TripOpening, 'id' | 'event_id' | 'center_id' | 'code'> {
@@ -67,13 +67,13 @@ export const storeNewTrips = async (
 };
 
 export const openTrips = async (
-  { pool, clock, announcer }: TripParts,
+  { pool, clock, publisher }: TripDependencies,
   { user: actor }: Caller,
   center: Center,
   entries: TripEntry[],
 ) => {
   const now = clock.now().toISOString();
   const trips = await storeNewTrips(pool, { actor, now, center }, entries);
-  announcer.add(trips);
+  publisher.add(trips);
   return trips;
 };

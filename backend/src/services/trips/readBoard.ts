@@ -1,5 +1,5 @@
 import { DEPARTED_STAYS_ON_BOARD, instantAt, requireCenter, type Caller } from '@outgate/domain';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { findBoard, findBoardTag } from '../../repositories/board.ts';
 
 interface Board {
@@ -14,7 +14,7 @@ const etagOf = (tag: string) => `W/"${tag}"`;
 const lastBuilt = new Map<string, Promise<Board>>();
 
 export const readBoard = async (
-  { pool, clock }: Pick<Parts, 'pool' | 'clock'>,
+  { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
   caller: Caller,
   centerId: string,
   seenEtags = '',

@@ -1,9 +1,9 @@
 import { requireVisible, type Caller, type TripRecord } from '@outgate/domain';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { findTripRecord } from '../../repositories/tripRecords.ts';
 
 export const readTripRecord = async (
-  { pool }: Pick<Parts, 'pool'>,
+  { pool }: Pick<Dependencies, 'pool'>,
   caller: Caller,
   tripId: string,
 ): Promise<TripRecord> => {

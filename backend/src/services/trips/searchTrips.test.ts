@@ -31,7 +31,7 @@ it('agrees with the domain on any text, short or full of wildcards', async () =>
     fc.string({ unit: fc.constantFrom(...letters), minLength, maxLength });
   const plans = fc.record({ code: text('AXÑ1%_\\-🚚', 4, 6), unit_plate: text('ABX1-', 5, 6) });
   const entries = fc.sample(plans, { seed: 7, numRuns: 60 }).map((plan) => ({ ...PLAN, ...plan }));
-  const trips = await openTrips(server.parts, yard.traffic, yard.center, entries);
+  const trips = await openTrips(server.deps, yard.traffic, yard.center, entries);
 
   const agrees = fc.asyncProperty(text('abxXñ1%_\\- 🚚', 0, 4), async (q) => {
     const matching = trips.filter(({ code, unit_plate }) =>
@@ -70,7 +70,7 @@ it.each([{}, { q: 'abc' }])('draws days in the center’s zone, on a 23-hour one
 
 it.each([{}, { q: 'a' }])('pages through equal times while trips are added (%o)', async (q) => {
   const yard = await testYard(server);
-  const trips = await openTrips(server.parts, yard.traffic, yard.center, Array(9).fill(PLAN));
+  const trips = await openTrips(server.deps, yard.traffic, yard.center, Array(9).fill(PLAN));
   const pages = [];
   for (let cursor = ''; cursor !== null;) {
     const { items, next_cursor } = (await pageOf(yard, { ...q, cursor, limit: 3 })).data;

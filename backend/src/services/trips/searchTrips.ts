@@ -1,9 +1,9 @@
 import { requireCenter, type Caller, type Page, type Trip } from '@outgate/domain';
 import { idField, instantField, type tripSearchSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { findTrips, type TripPosition } from '../../repositories/tripSearch.ts';
-import { readPage, strangeCursor } from '../paging.ts';
+import { readPage, invalidCursor } from '../paging.ts';
 
 const cursorParts = z.tuple([instantField('Cursor'), idField('Cursor')]);
 
@@ -11,13 +11,13 @@ const cursorAt = ({ planned_load_at, id }: TripPosition) => `${planned_load_at}_
 
 const positionOf = (cursor: string): TripPosition => {
   const { data } = cursorParts.safeParse(cursor.split('_'));
-  if (!data) throw strangeCursor();
+  if (!data) throw invalidCursor();
   const [planned_load_at, id] = data;
   return { planned_load_at, id };
 };
 
 export const searchTrips = async (
-  { pool }: Pick<Parts, 'pool'>,
+  { pool }: Pick<Dependencies, 'pool'>,
   caller: Caller,
   { center, cursor, limit, ...filter }: z.output<typeof tripSearchSchema>,
 ): Promise<Page<Trip>> => {

@@ -1,9 +1,12 @@
 import { requireCenter, type Caller } from '@outgate/domain';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { findRecentPlans } from '../../repositories/trips.ts';
 
 /** A few days of a busy center, which takes in its regular runs. */
 const RECENT_TRIPS = 300;
 
-export const suggestTrips = ({ pool }: Pick<Parts, 'pool'>, caller: Caller, centerId: string) =>
-  findRecentPlans(pool, requireCenter(caller, centerId).id, RECENT_TRIPS);
+export const suggestTrips = (
+  { pool }: Pick<Dependencies, 'pool'>,
+  caller: Caller,
+  centerId: string,
+) => findRecentPlans(pool, requireCenter(caller, centerId).id, RECENT_TRIPS);

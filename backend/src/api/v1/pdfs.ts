@@ -1,23 +1,23 @@
 import { centerQuery, dayField, idParams } from '@outgate/domain/schemas';
 import type { FastifyReply } from 'fastify';
 import { createLimiter } from '../../core/limiter.ts';
-import { holdTurn } from '../../middlewares/turns.ts';
-import type { Printout } from '../../services/papers/paper.ts';
-import { printDayPasses, printPass } from '../../services/papers/printPasses.ts';
-import { printRecord } from '../../services/papers/printRecord.ts';
+import { holdSlot } from '../../middlewares/concurrency.ts';
+import type { PdfFile } from '../../services/pdf/document.ts';
+import { printDayPasses, printPass } from '../../services/pdf/printPasses.ts';
+import { printRecord } from '../../services/pdf/printRecord.ts';
 import { fileOf, type Routes } from '../routes.ts';
 
 const response = { 200: fileOf('application/pdf', 'The PDF') };
 
-export const paperRoutes: Routes = async (app) => {
+export const pdfRoutes: Routes = async (app) => {
   const printing = createLimiter({
     capacity: 6,
     perOwner: 2,
     message: 'The server is busy with other PDFs. Try again shortly',
   });
 
-  const send = async (reply: FastifyReply, print: () => Promise<Printout>) => {
-    await holdTurn(printing, reply);
+  const send = async (reply: FastifyReply, print: () => Promise<PdfFile>) => {
+    await holdSlot(printing, reply);
     const { name, body } = await print();
     // Fastify would read it to its end, though it sends none of it.
     if (reply.request.method === 'HEAD') body.destroy();
@@ -30,7 +30,7 @@ export const paperRoutes: Routes = async (app) => {
   app.get(
     '/trips/:id/pass.pdf',
     { schema: { summary: 'Print a trip’s gate pass', params: idParams, response } },
-    async ({ caller, params }, reply) => send(reply, () => printPass(app.parts, caller, params.id)),
+    async ({ caller, params }, reply) => send(reply, () => printPass(app.deps, caller, params.id)),
   );
 
   app.get(
@@ -43,7 +43,7 @@ export const paperRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query }, reply) =>
-      send(reply, () => printDayPasses(app.parts, caller, query.center, query.day)),
+      send(reply, () => printDayPasses(app.deps, caller, query.center, query.day)),
   );
 
   app.get(
@@ -56,6 +56,6 @@ export const paperRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params }, reply) =>
-      send(reply, () => printRecord(app.parts, caller, params.id)),
+      send(reply, () => printRecord(app.deps, caller, params.id)),
   );
 };

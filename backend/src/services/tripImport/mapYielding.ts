@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 /** A request needs the event loop several times, and waits up to this long for each. */
 const TURN_MS = 2;
@@ -6,14 +6,14 @@ const TURN_MS = 2;
 let turnEnds = 0;
 
 /** Like `map`, but other requests are served every few milliseconds. */
-export const mapInTurns = async <Item, Result>(
+export const mapYielding = async <Item, Result>(
   items: Iterable<Item>,
   work: (item: Item) => Result | Promise<Result>,
 ) => {
   const results: Result[] = [];
   for (const item of items) {
     if (performance.now() > turnEnds) {
-      await letOthersRun();
+      await yieldToEventLoop();
       turnEnds = performance.now() + TURN_MS;
     }
     results.push(await work(item));

@@ -1,7 +1,7 @@
 import { clockText, dayText, LIMITS, localDay } from '@outgate/domain';
 import type { CheckedPhoto } from '../photos.ts';
 import { COLUMN, makeRoom, startSection } from './flow.ts';
-import { drawRule, heightOf, INK, write, type Lettering, type Paper } from './paper.ts';
+import { drawRule, heightOf, COLORS, write, type TextStyle, type PdfDocument } from './document.ts';
 import type { RecordEntry } from './recordEntries.ts';
 
 const WHEN = { x: COLUMN.x, width: 76 };
@@ -19,64 +19,69 @@ const linesOf = ({
   person,
   details,
   voiding,
-}: RecordEntry): (Lettering & { text: string })[] => [
+}: RecordEntry): (TextStyle & { text: string })[] => [
   { text: title, size: 10.5, font: 'heavy', strike: voiding !== null },
-  { text: person, size: 8.5, ink: INK.second },
+  { text: person, size: 8.5, color: COLORS.second },
   ...details.map((text) => ({ text, size: 9.5 })),
-  ...(voiding ? [{ text: voiding, size: 9.5, ink: INK.bad }] : []),
+  ...(voiding ? [{ text: voiding, size: 9.5, color: COLORS.bad }] : []),
 ];
 
 /** Photos go in uncropped and at full size, so that a seal can be read by zooming in. */
-const drawPhotos = (paper: Paper, photos: CheckedPhoto[]) => {
-  const y = makeRoom(paper, PHOTO_HEIGHT + PHOTO_GAP) + 4;
+const drawPhotos = (doc: PdfDocument, photos: CheckedPhoto[]) => {
+  const y = makeRoom(doc, PHOTO_HEIGHT + PHOTO_GAP) + 4;
   for (const [index, photo] of photos.entries()) {
     const x = WHAT.x + index * (PHOTO_WIDTH + PHOTO_GAP);
-    paper.rect(x, y, PHOTO_WIDTH, PHOTO_HEIGHT).fill(INK.panel);
+    doc.rect(x, y, PHOTO_WIDTH, PHOTO_HEIGHT).fill(COLORS.panel);
     if (Buffer.isBuffer(photo)) {
-      paper.image(photo, x, y, {
+      doc.image(photo, x, y, {
         fit: [PHOTO_WIDTH, PHOTO_HEIGHT],
         align: 'center',
         valign: 'center',
       });
     } else {
       const middle = { x, y: y + PHOTO_HEIGHT / 2 - 6, width: PHOTO_WIDTH };
-      write(paper, `Photo ${photo}`, { size: 9.5, ink: INK.bad, align: 'center' }, middle);
+      write(doc, `Photo ${photo}`, { size: 9.5, color: COLORS.bad, align: 'center' }, middle);
     }
   }
-  paper.y = y + PHOTO_HEIGHT + 4;
+  doc.y = y + PHOTO_HEIGHT + 4;
 };
 
-const drawEntry = (paper: Paper, entry: RecordEntry, photos: CheckedPhoto[], timezone: string) => {
+const drawEntry = (
+  doc: PdfDocument,
+  entry: RecordEntry,
+  photos: CheckedPhoto[],
+  timezone: string,
+) => {
   const lines = linesOf(entry);
   const height = lines.reduce(
-    (sum, line) => sum + heightOf(paper, line.text, line, WHAT.width) + 2,
+    (sum, line) => sum + heightOf(doc, line.text, line, WHAT.width) + 2,
     photos.length > 0 ? PHOTO_HEIGHT + PHOTO_GAP : 0,
   );
-  const y = makeRoom(paper, Math.min(height, KEPT_WHOLE));
-  write(paper, clockText(entry.at, timezone), { size: 10.5, font: 'heavy' }, { ...WHEN, y });
+  const y = makeRoom(doc, Math.min(height, KEPT_WHOLE));
+  write(doc, clockText(entry.at, timezone), { size: 10.5, font: 'heavy' }, { ...WHEN, y });
   write(
-    paper,
+    doc,
     dayText(localDay(entry.at, timezone)),
-    { size: 8.5, ink: INK.second },
-    { ...WHEN, y: paper.y + 2 },
+    { size: 8.5, color: COLORS.second },
+    { ...WHEN, y: doc.y + 2 },
   );
 
-  paper.y = y;
-  for (const line of lines) paper.y = write(paper, line.text, line, { ...WHAT, y: paper.y }) + 2;
-  if (photos.length > 0) drawPhotos(paper, photos);
-  drawRule(paper, { ...WHAT, y: paper.y + 6 });
-  paper.y += 14;
+  doc.y = y;
+  for (const line of lines) doc.y = write(doc, line.text, line, { ...WHAT, y: doc.y }) + 2;
+  if (photos.length > 0) drawPhotos(doc, photos);
+  drawRule(doc, { ...WHAT, y: doc.y + 6 });
+  doc.y += 14;
 };
 
 export async function* drawTimeline(
-  paper: Paper,
+  doc: PdfDocument,
   entries: RecordEntry[],
   timezone: string,
   photoAt: (path: string) => Promise<CheckedPhoto>,
 ) {
-  startSection(paper, 'Timeline');
+  startSection(doc, 'Timeline');
   for (const entry of entries) {
-    drawEntry(paper, entry, await Promise.all(entry.photoPaths.map(photoAt)), timezone);
+    drawEntry(doc, entry, await Promise.all(entry.photoPaths.map(photoAt)), timezone);
     yield;
   }
 }

@@ -1,8 +1,8 @@
 import type pg from 'pg';
-import { inBatches } from '../core/batches.ts';
 import type { Db } from '../database/pool.ts';
-import { ACCESS_CHANNEL, readTripNotice, SETUP_CHANNEL, TRIP_CHANNEL } from './notices.ts';
-import { TRIP_JSON } from './tripJson.ts';
+import { TRIP_JSON } from '../repositories/tripJson.ts';
+import { inBatches } from './batches.ts';
+import { ACCESS_CHANNEL, SETUP_CHANNEL, TRIP_CHANNEL } from './publish.ts';
 
 export interface Listener {
   /** Trips are read only for the centers that someone is watching. */
@@ -11,13 +11,13 @@ export interface Listener {
   onTrips(centerId: string, trips: string[]): void;
   onSetupChange(centerId: string): void;
   onAccessChange(userId: string): void;
-  /** Nothing more will be heard, and notices may have been missed. */
+  /** The connection is gone, and notifications may have been missed. */
   onLost(error: unknown): void;
 }
 
 const SUBSCRIBE = `LISTEN ${TRIP_CHANNEL}; LISTEN ${SETUP_CHANNEL}; LISTEN ${ACCESS_CHANNEL}`;
 
-/** A dead connection sounds like a quiet yard, so it has to answer a statement this often. */
+/** An idle connection can die without an error, so a statement tests it this often. */
 const HEARTBEAT_MS = 5_000;
 
 const findChangedTrips = async (db: Db, ids: string[]) => {
@@ -31,7 +31,7 @@ const findChangedTrips = async (db: Db, ids: string[]) => {
   return rows;
 };
 
-/** Hears every server's notices, on a connection of its own, until the result is called. */
+/** Listens to what every server publishes, on its own connection. Gives the function that stops. */
 export const listen = async (pool: pg.Pool, listener: Listener) => {
   const client = await pool.connect();
   let listening = true;
@@ -46,7 +46,8 @@ export const listen = async (pool: pg.Pool, listener: Listener) => {
     stop();
   };
 
-  // Read here, trips wait behind no request, and cannot overtake a notice that ends someone's access.
+  // Trips are read on this connection, so that they don't wait for the pool and cannot arrive
+  // before an earlier notification that ends someone's access.
   const changedTrips = inBatches<string>(async (ids) => {
     for (const { center_id, trips } of await findChangedTrips(client, ids)) {
       listener.onTrips(center_id, trips);
@@ -57,8 +58,8 @@ export const listen = async (pool: pg.Pool, listener: Listener) => {
     if (channel === SETUP_CHANNEL) listener.onSetupChange(payload);
     if (channel === ACCESS_CHANNEL) listener.onAccessChange(payload);
     if (channel === TRIP_CHANNEL) {
-      const { id, center_id } = readTripNotice(payload);
-      if (listener.isWatching(center_id)) changedTrips.add([id]);
+      const [centerId = '', tripId = ''] = payload.split(' ');
+      if (listener.isWatching(centerId)) changedTrips.add([tripId]);
     }
   });
 

@@ -1,28 +1,37 @@
+import type { Trip } from '@outgate/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
-import type { Announcer } from '../services/live/announcer.ts';
 import type { Clock } from './clock.ts';
 import type { Mailer } from './mailer.ts';
 import type { PhotoStore } from './photoStore.ts';
 
 /** What an entry point builds, hands to the server and closes after it. */
-export interface ServerParts {
+export interface ServerDependencies {
   pool: Pool;
   mailer: Mailer;
   photos: PhotoStore;
   clock: Clock;
 }
 
+export type ChangedTrip = Pick<Trip, 'id' | 'center_id'>;
+
+/** Tells every server which trips changed. */
+export interface TripPublisher {
+  add(trips: readonly ChangedTrip[]): void;
+  /** Resolves once everything added so far has been published. */
+  finished(): Promise<void>;
+}
+
 /** What services work with. Each takes the ones it needs, as its first argument. */
-export interface Parts extends ServerParts {
+export interface Dependencies extends ServerDependencies {
   /** The address that people use, with no trailing slash. */
   publicUrl: string;
   log: FastifyBaseLogger;
-  announcer: Announcer;
+  publisher: TripPublisher;
 }
 
 declare module 'fastify' {
   interface FastifyInstance {
-    parts: Parts;
+    deps: Dependencies;
   }
 }

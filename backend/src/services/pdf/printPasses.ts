@@ -10,31 +10,35 @@ import {
   type Day,
   type Trip,
 } from '@outgate/domain';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { findTrip, findTripsLoadingOn } from '../../repositories/trips.ts';
 import { drawCutLine, drawGatePass, PASS_HEIGHT } from './gatePass.ts';
-import { print, type Drawing } from './paper.ts';
+import { print, type Drawing } from './document.ts';
 
-type PassParts = Pick<Parts, 'pool' | 'clock'>;
+type PassDependencies = Pick<Dependencies, 'pool' | 'clock'>;
 
 const passesFor = (center: Center, trips: Trip[]): Drawing =>
-  function* (paper) {
+  function* (doc) {
     for (const [index, trip] of trips.entries()) {
-      if (index % 2 === 0) drawCutLine(paper.addPage());
-      else paper.translate(0, PASS_HEIGHT);
-      drawGatePass(paper, center, trip);
+      if (index % 2 === 0) drawCutLine(doc.addPage());
+      else doc.translate(0, PASS_HEIGHT);
+      drawGatePass(doc, center, trip);
       yield;
     }
   };
 
-export const printPass = async ({ pool, clock }: PassParts, caller: Caller, tripId: string) => {
+export const printPass = async (
+  { pool, clock }: PassDependencies,
+  caller: Caller,
+  tripId: string,
+) => {
   const trip = requireVisible(caller, await findTrip(pool, tripId), 'Trip');
   const center = requireCenter(caller, trip.center_id);
   return print({ title: `Gate pass ${trip.code}`, now: clock.now() }, passesFor(center, [trip]));
 };
 
 export const printDayPasses = async (
-  { pool, clock }: PassParts,
+  { pool, clock }: PassDependencies,
   caller: Caller,
   centerId: string,
   day: Day,

@@ -1,5 +1,5 @@
 import type { FastifyReply } from 'fastify';
-import type { Limiter, TurnRequest } from '../core/limiter.ts';
+import type { Limiter, SlotRequest } from '../core/limiter.ts';
 import { onReplyClosed } from './drain.ts';
 
 /** A connection that moves no byte for this long is cut, which frees its turn. */
@@ -9,10 +9,10 @@ const STALL_MS = 30_000;
  * Waits for a turn, by default the caller's, and holds it until the reply has been sent or the
  * caller has gone. The signal that it gives aborts then.
  */
-export const holdTurn = async (
+export const holdSlot = async (
   limiter: Limiter,
   reply: FastifyReply,
-  { owner = reply.request.caller.user.id, cost }: Partial<Omit<TurnRequest, 'signal'>> = {},
+  { owner = reply.request.caller.user.id, cost }: Partial<Omit<SlotRequest, 'signal'>> = {},
 ) => {
   // Fastify's `request.signal` will not do: it aborts as soon as the request's body has been read.
   const closing = new AbortController();

@@ -71,7 +71,7 @@ describe('a long PDF', async () => {
   /** Padded, so that a few of them fill a connection's buffers. */
   const heavy = Buffer.concat([await picture().jpeg().toBuffer()], 2_000_000);
   const useHeavyPhotos = () =>
-    vi.spyOn(server.parts.photos, 'read').mockImplementation(async () => Readable.from(heavy));
+    vi.spyOn(server.deps.photos, 'read').mockImplementation(async () => Readable.from(heavy));
 
   it('is drawn no faster than it is read, and holds up its own reader alone', async () => {
     const [reader, read] = [await newcomer(), useHeavyPhotos()];

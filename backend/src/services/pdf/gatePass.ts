@@ -7,16 +7,16 @@ import {
   type Trip,
 } from '@outgate/domain';
 import {
-  drawMasthead,
+  drawHeader,
   drawRule,
-  INK,
+  COLORS,
   PAGE,
   write,
   writeLabel,
   writeToFit,
-  type Paper,
-  type Spot,
-} from './paper.ts';
+  type PdfDocument,
+  type Position,
+} from './document.ts';
 import { drawQrCode } from './qrCode.ts';
 
 /** Two passes share a sheet. */
@@ -29,7 +29,7 @@ const BESIDE_QR = { x: 244, width: 295 };
 const FIRST_HALF = { x: 244, width: 165 };
 const SECOND_HALF = { x: 421, width: 118 };
 
-interface PassFact extends Spot {
+interface PassFact extends Position {
   label: string;
   value: string | null;
   size?: number;
@@ -52,38 +52,33 @@ const factsOf = (center: Center, trip: Trip): PassFact[] => [
 ];
 
 /** Draws a pass at the top of the page. It shows no seal: the gate must read that off the unit. */
-export const drawGatePass = (paper: Paper, center: Center, trip: Trip) => {
-  paper
+export const drawGatePass = (doc: PdfDocument, center: Center, trip: Trip) => {
+  doc
     .roundedRect(FRAME.x, FRAME.y, FRAME.width, FRAME.height, 14)
     .lineWidth(1)
-    .stroke(INK.hairline);
-  drawMasthead(paper, 'Gate pass', center, { ...ACROSS, y: 43 });
-  drawRule(paper, { ...FRAME, y: 84 });
+    .stroke(COLORS.hairline);
+  drawHeader(doc, 'Gate pass', center, { ...ACROSS, y: 43 });
+  drawRule(doc, { ...FRAME, y: 84 });
 
-  drawQrCode(paper, tripLink(center.code, trip.code), { ...QR, y: 108 });
-  const [caption, ink] = isOpen(trip.status)
-    ? ['Show this code at the gate', INK.second]
-    : [`${STATUS_NAMES[trip.status]}: no longer valid`, INK.bad];
-  write(paper, caption, { size: 9.5, font: 'bold', align: 'center', ink }, { ...QR, y: 289 });
+  drawQrCode(doc, tripLink(center.code, trip.code), { ...QR, y: 108 });
+  const [caption, color] = isOpen(trip.status)
+    ? ['Show this code at the gate', COLORS.second]
+    : [`${STATUS_NAMES[trip.status]}: no longer valid`, COLORS.bad];
+  write(doc, caption, { size: 9.5, font: 'bold', align: 'center', color }, { ...QR, y: 289 });
 
-  for (const { label, value, size = 13, ...spot } of factsOf(center, trip)) {
+  for (const { label, value, size = 13, ...position } of factsOf(center, trip)) {
     if (!value) continue;
-    writeLabel(paper, label, spot);
-    const box = { ...spot, y: spot.y + 10, height: 27 };
-    writeToFit(
-      paper,
-      value.replace(/\s+/g, ' '),
-      { size, font: size > 13 ? 'heavy' : 'bold' },
-      box,
-    );
+    writeLabel(doc, label, position);
+    const box = { ...position, y: position.y + 10, height: 27 };
+    writeToFit(doc, value.replace(/\s+/g, ' '), { size, font: size > 13 ? 'heavy' : 'bold' }, box);
   }
 };
 
-export const drawCutLine = (paper: Paper) =>
-  paper
+export const drawCutLine = (doc: PdfDocument) =>
+  doc
     .moveTo(0, PASS_HEIGHT)
     .lineTo(PAGE.width, PASS_HEIGHT)
     .lineWidth(0.5)
     .dash(4, { space: 4 })
-    .stroke(INK.faint)
+    .stroke(COLORS.faint)
     .undash();

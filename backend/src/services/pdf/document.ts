@@ -1,12 +1,12 @@
 import { createRequire } from 'node:module';
 import { Readable } from 'node:stream';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { mark, type Center } from '@outgate/domain';
 import PDFDocument from 'pdfkit';
 
-export type Paper = PDFKit.PDFDocument;
+export type PdfDocument = PDFKit.PDFDocument;
 
-export interface Printout {
+export interface PdfFile {
   name: string;
   body: Readable;
 }
@@ -14,13 +14,13 @@ export interface Printout {
 /** As wide as A4 and as tall as Letter, so that it prints at full size on either. In points. */
 export const PAGE = { width: 595, height: 792 };
 
-export const INK = {
+export const COLORS = {
   main: '#111827',
   second: '#4B5563',
   faint: '#656D7C',
   accent: '#635BFF',
   bad: '#DA1212',
-  badWash: '#FEF2F2',
+  badBackground: '#FEF2F2',
   late: '#92400E',
   hairline: '#D9DDF0',
   panel: '#F5F3FF',
@@ -31,104 +31,112 @@ const inter = (weight: string) =>
 
 const FONTS = { body: inter('500Medium'), bold: inter('700Bold'), heavy: inter('800ExtraBold') };
 
-export interface Lettering {
+export interface TextStyle {
   size: number;
   font?: keyof typeof FONTS;
-  ink?: string;
+  color?: string;
   spacing?: number;
   align?: 'center' | 'right';
   strike?: boolean;
 }
 
-export interface Spot {
+export interface Position {
   x: number;
   y: number;
   width: number;
 }
 
-const SMALLEST_TYPE = 5.5;
+const MIN_FONT_SIZE = 5.5;
 
-const setType = (paper: Paper, { size, font = 'body', spacing, align, strike }: Lettering) => {
-  paper.font(FONTS[font], size);
+const applyStyle = (
+  doc: PdfDocument,
+  { size, font = 'body', spacing, align, strike }: TextStyle,
+) => {
+  doc.font(FONTS[font], size);
   return { characterSpacing: spacing, align, strike };
 };
 
 /** A font draws a tab or any other control character as a box. */
 const printable = (text: string) => text.normalize('NFC').replace(/(?!\n)\p{Cc}/gu, ' ');
 
-export const heightOf = (paper: Paper, text: string, lettering: Lettering, width: number) =>
-  paper.heightOfString(printable(text), { ...setType(paper, lettering), width });
+export const heightOf = (doc: PdfDocument, text: string, style: TextStyle, width: number) =>
+  doc.heightOfString(printable(text), { ...applyStyle(doc, style), width });
 
 /** Writes text that wraps, onto further pages unless given a height. Gives the `y` beneath it. */
 export const write = (
-  paper: Paper,
+  doc: PdfDocument,
   text: string,
-  lettering: Lettering,
-  { x, y, ...bounds }: Spot & { height?: number; ellipsis?: boolean },
+  style: TextStyle,
+  { x, y, ...bounds }: Position & { height?: number; ellipsis?: boolean },
 ) => {
-  const options = { ...setType(paper, lettering), ...bounds };
-  return paper.fillColor(lettering.ink ?? INK.main).text(printable(text), x, y, options).y;
+  const options = { ...applyStyle(doc, style), ...bounds };
+  return doc.fillColor(style.color ?? COLORS.main).text(printable(text), x, y, options).y;
 };
 
 /** Shrinks the type until the text fits its box. Only what the smallest cannot hold is cut short. */
 export const writeToFit = (
-  paper: Paper,
+  doc: PdfDocument,
   text: string,
-  lettering: Lettering,
-  box: Spot & { height: number },
+  style: TextStyle,
+  box: Position & { height: number },
 ): number => {
-  const overflows = heightOf(paper, text, lettering, box.width) > box.height;
-  const size = lettering.size * 0.9;
-  return overflows && size >= SMALLEST_TYPE
-    ? writeToFit(paper, text, { ...lettering, size }, box)
-    : write(paper, text, lettering, { ...box, ellipsis: overflows });
+  const overflows = heightOf(doc, text, style, box.width) > box.height;
+  const size = style.size * 0.9;
+  return overflows && size >= MIN_FONT_SIZE
+    ? writeToFit(doc, text, { ...style, size }, box)
+    : write(doc, text, style, { ...box, ellipsis: overflows });
 };
 
-export const writeLabel = (paper: Paper, text: string, spot: Spot, more?: Partial<Lettering>) =>
+export const writeLabel = (
+  doc: PdfDocument,
+  text: string,
+  position: Position,
+  more?: Partial<TextStyle>,
+) =>
   write(
-    paper,
+    doc,
     text.toUpperCase(),
-    { size: 7, font: 'bold', ink: INK.faint, spacing: 0.5, ...more },
-    spot,
+    { size: 7, font: 'bold', color: COLORS.faint, spacing: 0.5, ...more },
+    position,
   );
 
-export const drawRule = (paper: Paper, { x, y, width }: Spot) =>
-  paper
+export const drawRule = (doc: PdfDocument, { x, y, width }: Position) =>
+  doc
     .moveTo(x, y)
     .lineTo(x + width, y)
     .lineWidth(0.75)
-    .stroke(INK.hairline);
+    .stroke(COLORS.hairline);
 
-export const MASTHEAD_HEIGHT = 28;
+export const HEADER_HEIGHT = 28;
 
-/** The logo and the paper's title, with the center opposite. */
-export const drawMasthead = (
-  paper: Paper,
+/** The logo and the document's title, with the center opposite. */
+export const drawHeader = (
+  doc: PdfDocument,
   title: string,
   center: Center,
-  { x, y, width }: Spot,
+  { x, y, width }: Position,
 ) => {
-  paper
+  doc
     .save()
     .translate(x, y)
-    .scale(MASTHEAD_HEIGHT / mark.size);
-  paper.roundedRect(0, 0, mark.size, mark.size, mark.cornerRadius).fill(INK.accent);
-  paper.path(mark.barrier).fill('white', 'even-odd');
-  paper
+    .scale(HEADER_HEIGHT / mark.size);
+  doc.roundedRect(0, 0, mark.size, mark.size, mark.cornerRadius).fill(COLORS.accent);
+  doc.path(mark.barrier).fill('white', 'even-odd');
+  doc
     .path(mark.arrow)
     .lineWidth(mark.arrowWidth)
     .lineCap('round')
     .lineJoin('round')
     .stroke('white');
-  paper.restore();
+  doc.restore();
 
   const left = { x: x + 37, width: 120 };
   const right = { x: x + 160, width: width - 160 };
-  writeLabel(paper, 'Outgate', { ...left, y }, { ink: INK.accent });
-  write(paper, title, { size: 15, font: 'heavy' }, { ...left, y: y + 10 });
-  writeLabel(paper, `Center ${center.code}`, { ...right, y }, { align: 'right' });
+  writeLabel(doc, 'Outgate', { ...left, y }, { color: COLORS.accent });
+  write(doc, title, { size: 15, font: 'heavy' }, { ...left, y: y + 10 });
+  writeLabel(doc, `Center ${center.code}`, { ...right, y }, { align: 'right' });
   writeToFit(
-    paper,
+    doc,
     center.name,
     { size: 12, font: 'bold', align: 'right' },
     { ...right, y: y + 12, height: 22 },
@@ -142,11 +150,11 @@ interface PrintJob {
   bufferPages?: boolean;
 }
 
-/** Draws on a paper that starts with no pages, and yields wherever it can be paused. */
-export type Drawing = (paper: Paper) => Iterator<void> | AsyncIterator<void>;
+/** Draws on a document that starts with no pages, and yields wherever it can be paused. */
+export type Drawing = (doc: PdfDocument) => Iterator<void> | AsyncIterator<void>;
 
 async function* bytesOf({ title, now, bufferPages }: PrintJob, draw: Drawing) {
-  const paper = new PDFDocument({
+  const doc = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margins: { top: 44, bottom: 62, left: 0, right: 0 },
     autoFirstPage: false,
@@ -155,17 +163,17 @@ async function* bytesOf({ title, now, bufferPages }: PrintJob, draw: Drawing) {
     displayTitle: true,
     info: { Title: title, Creator: 'Outgate', CreationDate: now },
   });
-  const steps = draw(paper);
+  const steps = draw(doc);
   while (!(await steps.next()).done) {
-    yield (paper.read() as Buffer | null) ?? '';
-    await letOthersRun();
+    yield (doc.read() as Buffer | null) ?? '';
+    await yieldToEventLoop();
   }
-  paper.end();
-  yield* paper;
+  doc.end();
+  yield* doc;
 }
 
 /** A PDF that is drawn only as fast as its body is read, and no further once that is destroyed. */
-export const print = (job: PrintJob, draw: Drawing): Printout => ({
+export const print = (job: PrintJob, draw: Drawing): PdfFile => ({
   name: `${job.title.match(/\w+/g)?.join('-')}.pdf`,
   body: Readable.from(bytesOf(job, draw), { objectMode: false }),
 });

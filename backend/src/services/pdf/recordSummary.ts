@@ -15,46 +15,48 @@ import {
   type TripRecord,
 } from '@outgate/domain';
 import { COLUMN, drawFacts, startSection } from './flow.ts';
-import { INK, write, writeLabel, writeToFit, type Paper } from './paper.ts';
+import { COLORS, write, writeLabel, writeToFit, type PdfDocument } from './document.ts';
 
 const inMinutes = (minutes: number | null) => (minutes === null ? null : minutesText(minutes));
 
-const drawTitlePanel = (paper: Paper, trip: Trip) => {
-  const { y } = paper;
+const drawTitlePanel = (doc: PdfDocument, trip: Trip) => {
+  const { y } = doc;
   const inside = { x: COLUMN.x + 18, width: COLUMN.width - 36 };
   const flagged = trip.seal_mismatch || trip.status === 'cancelled';
   const status = STATUS_NAMES[trip.status] + (trip.seal_mismatch ? ' · Seal mismatch' : '');
 
-  paper.roundedRect(COLUMN.x, y, COLUMN.width, 66, 12).fill(flagged ? INK.badWash : INK.panel);
-  writeLabel(paper, 'Trip', { ...inside, y: y + 15 });
+  doc
+    .roundedRect(COLUMN.x, y, COLUMN.width, 66, 12)
+    .fill(flagged ? COLORS.badBackground : COLORS.panel);
+  writeLabel(doc, 'Trip', { ...inside, y: y + 15 });
   writeToFit(
-    paper,
+    doc,
     trip.code,
     { size: 22, font: 'heavy' },
     { ...inside, y: y + 25, width: 270, height: 28 },
   );
-  writeLabel(paper, 'Status', { ...inside, y: y + 15 }, { align: 'right' });
+  writeLabel(doc, 'Status', { ...inside, y: y + 15 }, { align: 'right' });
   write(
-    paper,
+    doc,
     status,
-    { size: 14, font: 'heavy', align: 'right', ink: flagged ? INK.bad : INK.main },
+    { size: 14, font: 'heavy', align: 'right', color: flagged ? COLORS.bad : COLORS.main },
     { ...inside, y: y + 31 },
   );
-  paper.y = y + 84;
+  doc.y = y + 84;
 };
 
-const drawPlan = (paper: Paper, trip: Trip) => {
-  drawFacts(paper, [
+const drawPlan = (doc: PdfDocument, trip: Trip) => {
+  drawFacts(doc, [
     { label: 'Destination', value: trip.destination },
     { label: 'Carrier', value: trip.carrier },
     { label: 'Driver', value: trip.driver_name },
   ]);
-  drawFacts(paper, [
+  drawFacts(doc, [
     { label: 'Plate', value: trip.unit_plate },
     { label: 'Trailer', value: trip.trailer_no },
     { label: 'Dock', value: trip.dock_label },
   ]);
-  if (trip.notes) drawFacts(paper, [{ label: 'Notes', value: trip.notes }]);
+  if (trip.notes) drawFacts(doc, [{ label: 'Notes', value: trip.notes }]);
 };
 
 const punctuality = (delay: number | null) => {
@@ -62,15 +64,15 @@ const punctuality = (delay: number | null) => {
   return delay > 0 ? `${minutesText(delay)} after the planned time` : 'By the planned time';
 };
 
-const drawTimes = (paper: Paper, trip: Trip, { timezone, free_minutes }: Center) => {
+const drawTimes = (doc: PdfDocument, trip: Trip, { timezone, free_minutes }: Center) => {
   const at = (instant: Instant | null) => instant && dayAndClockText(instant, timezone);
-  startSection(paper, 'Waiting and detention');
-  drawFacts(paper, [
+  startSection(doc, 'Waiting and detention');
+  drawFacts(doc, [
     { label: 'Planned loading', value: at(trip.planned_load_at) },
     { label: 'Arrival', value: at(trip.arrived_at), detail: punctuality(arrivalDelay(trip)) },
     { label: 'Departure', value: at(trip.departed_at) },
   ]);
-  drawFacts(paper, [
+  drawFacts(doc, [
     { label: 'On site', value: inMinutes(minutesOnSite(trip)) },
     {
       label: 'Free time',
@@ -84,30 +86,30 @@ const drawTimes = (paper: Paper, trip: Trip, { timezone, free_minutes }: Center)
     },
   ]);
 
-  startSection(paper, 'Time in each status');
+  startSection(doc, 'Time in each status');
   drawFacts(
-    paper,
+    doc,
     STEPS.map((step) => ({
       label: STATUS_NAMES[step.from],
       value: inMinutes(stageMinutes(trip, step)),
-      ...(trip.over_limit.includes(step.from) && { ink: INK.late, detail: 'Over the limit' }),
+      ...(trip.over_limit.includes(step.from) && { color: COLORS.late, detail: 'Over the limit' }),
     })),
   );
 };
 
-const drawLoad = (paper: Paper, { trip, billing }: TripRecord) => {
-  startSection(paper, 'Seals and billing');
-  drawFacts(paper, [
+const drawLoad = (doc: PdfDocument, { trip, billing }: TripRecord) => {
+  startSection(doc, 'Seals and billing');
+  drawFacts(doc, [
     { label: 'Pallets', value: trip.pallet_count },
     { label: 'Expected seal', value: trip.expected_seal },
     {
       label: 'Outgoing seal',
       value: trip.departed_at && trip.seal_no,
-      ...(trip.seal_mismatch && { ink: INK.bad, detail: 'Differs from the expected seal' }),
+      ...(trip.seal_mismatch && { color: COLORS.bad, detail: 'Differs from the expected seal' }),
     },
   ]);
   if (!billing) return;
-  drawFacts(paper, [
+  drawFacts(doc, [
     { label: 'Document number', value: billing.document_no },
     { label: 'Amount', value: moneyText(billing.amount_minor, billing.currency) },
     { label: 'Document date', value: dayText(billing.document_date) },
@@ -115,9 +117,9 @@ const drawLoad = (paper: Paper, { trip, billing }: TripRecord) => {
 };
 
 /** What a claim turns on, ahead of the timeline that proves it. */
-export const drawRecordSummary = (paper: Paper, record: TripRecord, center: Center) => {
-  drawTitlePanel(paper, record.trip);
-  drawPlan(paper, record.trip);
-  drawTimes(paper, record.trip, center);
-  drawLoad(paper, record);
+export const drawRecordSummary = (doc: PdfDocument, record: TripRecord, center: Center) => {
+  drawTitlePanel(doc, record.trip);
+  drawPlan(doc, record.trip);
+  drawTimes(doc, record.trip, center);
+  drawLoad(doc, record);
 };

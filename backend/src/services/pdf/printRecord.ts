@@ -7,35 +7,35 @@ import {
   type Caller,
   type TripRecord,
 } from '@outgate/domain';
-import type { Parts } from '../../core/parts.ts';
+import type { Dependencies } from '../../core/dependencies.ts';
 import { listEventTypes } from '../../repositories/eventTypes.ts';
 import { checkedPhotoReader } from '../photos.ts';
 import { readTripRecord } from '../trips/readTripRecord.ts';
 import { COLUMN } from './flow.ts';
 import {
-  drawMasthead,
+  drawHeader,
   drawRule,
-  INK,
-  MASTHEAD_HEIGHT,
+  COLORS,
+  HEADER_HEIGHT,
   PAGE,
   print,
   writeToFit,
-  type Paper,
-} from './paper.ts';
+  type PdfDocument,
+} from './document.ts';
 import { recordEntries } from './recordEntries.ts';
 import { drawRecordSummary } from './recordSummary.ts';
 import { drawTimeline } from './recordTimeline.ts';
 
 /** Every page says what it belongs to and how many there are, so that none can go missing unseen. */
-const drawFooters = (paper: Paper, provenance: string) => {
-  const { count } = paper.bufferedPageRange();
-  const lettering = { size: 7.5, ink: INK.faint };
+const drawFooters = (doc: PdfDocument, provenance: string) => {
+  const { count } = doc.bufferedPageRange();
+  const style = { size: 7.5, color: COLORS.faint };
   const box = { ...COLUMN, y: PAGE.height - 40, height: 20 };
   for (let page = 0; page < count; page++) {
-    paper.switchToPage(page);
-    drawRule(paper, { ...COLUMN, y: box.y - 7 });
-    writeToFit(paper, provenance, lettering, { ...box, width: box.width - 64 });
-    writeToFit(paper, `Page ${page + 1} of ${count}`, { ...lettering, align: 'right' }, box);
+    doc.switchToPage(page);
+    drawRule(doc, { ...COLUMN, y: box.y - 7 });
+    writeToFit(doc, provenance, style, { ...box, width: box.width - 64 });
+    writeToFit(doc, `Page ${page + 1} of ${count}`, { ...style, align: 'right' }, box);
   }
 };
 
@@ -54,26 +54,26 @@ const asShownTo = ({ user }: Caller, record: TripRecord): TripRecord => {
 
 /** Everything recorded about a trip, to settle a claim. */
 export const printRecord = async (
-  parts: Pick<Parts, 'pool' | 'photos' | 'clock' | 'log'>,
+  deps: Pick<Dependencies, 'pool' | 'photos' | 'clock' | 'log'>,
   caller: Caller,
   tripId: string,
 ) => {
-  const record = asShownTo(caller, await readTripRecord(parts, caller, tripId));
+  const record = asShownTo(caller, await readTripRecord(deps, caller, tripId));
   const { code, center_id } = record.trip;
   const center = requireCenter(caller, center_id);
   const { timezone } = center;
-  const entries = recordEntries(record, await listEventTypes(parts.pool, center_id), timezone);
+  const entries = recordEntries(record, await listEventTypes(deps.pool, center_id), timezone);
   const photoPaths = entries.flatMap((entry) => entry.photoPaths);
-  const photoAt = await checkedPhotoReader(parts, photoPaths);
-  const now = parts.clock.now();
+  const photoAt = await checkedPhotoReader(deps, photoPaths);
+  const now = deps.clock.now();
   const issued = `Issued ${dayAndClockText(now.toISOString(), timezone)} by ${caller.user.name}`;
 
-  return print({ title: `Trip record ${code}`, now, bufferPages: true }, async function* (paper) {
-    const { y } = paper.addPage();
-    drawMasthead(paper, 'Trip record', center, { ...COLUMN, y });
-    paper.y = y + MASTHEAD_HEIGHT + 16;
-    drawRecordSummary(paper, record, center);
-    yield* drawTimeline(paper, entries, timezone, photoAt);
-    drawFooters(paper, `${code} · Times are in ${timezone} · ${issued}`);
+  return print({ title: `Trip record ${code}`, now, bufferPages: true }, async function* (doc) {
+    const { y } = doc.addPage();
+    drawHeader(doc, 'Trip record', center, { ...COLUMN, y });
+    doc.y = y + HEADER_HEIGHT + 16;
+    drawRecordSummary(doc, record, center);
+    yield* drawTimeline(doc, entries, timezone, photoAt);
+    drawFooters(doc, `${code} · Times are in ${timezone} · ${issued}`);
   });
 };
