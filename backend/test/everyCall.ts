@@ -1,7 +1,7 @@
 import { ROLES, type Role, type YardStatus } from '@outgate/domain';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import { START, type TestServer } from './testServer.ts';
-import { accepted, eventFor, FIGURES, photoForm, PLAN, type testYard } from './testTrips.ts';
+import { accepted, eventFor, BILLING_FIELDS, photoForm, PLAN, type testYard } from './testTrips.ts';
 
 export interface Input {
   params?: Record<string, unknown>;
@@ -83,7 +83,7 @@ export const CALLS: Record<string, Call> = {
   'POST /trips': writesCenter(TRAFFIC, () => PLAN),
   'PATCH /trips/:id': onTrip(TRAFFIC, 'assigned', { version: 1, carrier: 'Another' }),
   'POST /trips/:id/cancel': onTrip(TRAFFIC, 'assigned', { reason: 'Plans changed' }),
-  'POST /trips/:id/billing': onTrip(TRAFFIC, 'loaded', FIGURES),
+  'POST /trips/:id/billing': onTrip(TRAFFIC, 'loaded', BILLING_FIELDS),
   'PATCH /trips/:id/billing': onTrip(TRAFFIC, 'billed', { amount_minor: 100, reason: 'A typo' }),
 
   'POST /events': {

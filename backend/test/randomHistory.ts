@@ -15,7 +15,7 @@ import { listEventTypes } from '../src/repositories/eventTypes.ts';
 import { storeOutcome } from '../src/repositories/tripRecords.ts';
 import { insertTrips } from '../src/repositories/trips.ts';
 import type { TestServer } from './testServer.ts';
-import { FIGURES, PLAN, type testYard } from './testTrips.ts';
+import { BILLING_FIELDS, PLAN, type testYard } from './testTrips.ts';
 
 /** Often a round number of minutes, or a millisecond short of one, where rounding would show. */
 const span = (most: number) =>
@@ -65,7 +65,7 @@ const commandFor = (
   }
   const step = STEPS.find(({ from }) => kind === 'step' && from === trip.status);
   if (step?.key === 'billing') {
-    return { kind: 'recordBilling', input: { ...FIGURES, ...money, id } };
+    return { kind: 'recordBilling', input: { ...BILLING_FIELDS, ...money, id } };
   }
   const type_key = step?.key ?? (kind === 'reseal' ? 'seal_replaced' : 'inspection');
   const fields = {

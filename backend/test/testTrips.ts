@@ -11,7 +11,7 @@ export const PLAN = {
   planned_load_at: START,
 };
 
-export const FIGURES = {
+export const BILLING_FIELDS = {
   document_no: 'F-2041',
   amount_minor: 125_000,
   currency: 'MXN',
@@ -66,7 +66,7 @@ export const testYard = async (server: TestServer, fields: Partial<Center> = {})
   const advance = async (trip: Trip, given: object = {}) => {
     const { key } = STEPS.find(({ from }) => from === trip.status)!;
     if (key === 'billing') {
-      return accepted(traffic.post(`/trips/${trip.id}/billing`, { ...FIGURES, ...given }));
+      return accepted(traffic.post(`/trips/${trip.id}/billing`, { ...BILLING_FIELDS, ...given }));
     }
     const needed = {
       arrival: {},

@@ -5,11 +5,16 @@ import { dayText } from './timeText.ts';
 
 export const dockText = (label: string) => (/^dock\b/i.test(label) ? label : `Dock ${label}`);
 
-export type EventFigures = Pick<TripEvent, 'dock_label' | 'pallet_count' | 'seal_no'> &
+export type EventSummaryFields = Pick<TripEvent, 'dock_label' | 'pallet_count' | 'seal_no'> &
   Partial<Pick<TripEvent, 'billing'>>;
 
 /** What was entered with an event, on one line: `22 pallets · Seal S-100`. */
-export const eventFiguresText = ({ dock_label, pallet_count, seal_no, billing }: EventFigures) =>
+export const eventSummaryText = ({
+  dock_label,
+  pallet_count,
+  seal_no,
+  billing,
+}: EventSummaryFields) =>
   [
     dock_label && dockText(dock_label),
     pallet_count && countOf(pallet_count, 'pallet'),

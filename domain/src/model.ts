@@ -109,7 +109,7 @@ export interface Trip extends TripPlan, StageTimes {
   revision: number;
 }
 
-export interface BillingFigures {
+export interface BillingFields {
   document_no: string;
   amount_minor: number;
   currency: Currency;
@@ -117,7 +117,7 @@ export interface BillingFigures {
 }
 
 /** Shares its id with its `billing` event. */
-export interface Billing extends BillingFigures {
+export interface Billing extends BillingFields {
   id: string;
   trip_id: string;
   recorded_by: string;
@@ -144,7 +144,7 @@ export interface TripEvent extends EventFields {
   recorded_by: string;
   recorded_by_name: string;
   dock_label: string | null;
-  billing: BillingFigures | null;
+  billing: BillingFields | null;
   /** The threshold in force for the stage that this event ended. */
   limit_minutes: number | null;
   /** The trip's version once this event was accepted. For a send to a dock, the one it saw. */
@@ -159,7 +159,7 @@ export interface TripEvent extends EventFields {
 }
 
 export interface FieldChange {
-  field: keyof TripPlan | keyof BillingFigures;
+  field: keyof TripPlan | keyof BillingFields;
   from: string | number | null;
   to: string | number | null;
 }

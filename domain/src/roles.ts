@@ -12,8 +12,8 @@ export const ROLE_NAMES: Record<Role, string> = {
   supervisor: 'Supervisor',
 };
 
-/** Whose job each duty is. Supervisors may do all of them. */
-const DUTIES = {
+/** The role that has each permission. Supervisors have them all. */
+const PERMISSIONS = {
   planTrips: { role: 'traffic', refusal: 'Only Traffic can create, edit or cancel trips' },
   bill: { role: 'traffic', refusal: 'Only Traffic can record billing' },
   workGate: { role: 'operations', refusal: 'Only Operations can record this event' },
@@ -21,21 +21,23 @@ const DUTIES = {
   administer: { role: 'supervisor', refusal: 'Only a supervisor can do this' },
 } as const satisfies Record<string, { role: Role; refusal: string }>;
 
-export type Duty = keyof typeof DUTIES;
+export type Permission = keyof typeof PERMISSIONS;
 
-export const can = (role: Role, duty: Duty) => role === 'supervisor' || role === DUTIES[duty].role;
+export const can = (role: Role, permission: Permission) =>
+  role === 'supervisor' || role === PERMISSIONS[permission].role;
 
-export const requireDuty = (role: Role, duty: Duty) => {
-  if (!can(role, duty)) throw new Refusal('forbidden', DUTIES[duty].refusal);
+export const requirePermission = (role: Role, permission: Permission) => {
+  if (!can(role, permission)) throw new Refusal('forbidden', PERMISSIONS[permission].refusal);
 };
 
-const dutyToRecord = (typeKey: string): Duty => (typeKey === 'billing' ? 'bill' : 'workGate');
+const permissionToRecord = (typeKey: string): Permission =>
+  typeKey === 'billing' ? 'bill' : 'workGate';
 
 export const mayRecord = (role: Role, typeKey: string) =>
-  isOtherEvent(typeKey) || can(role, dutyToRecord(typeKey));
+  isOtherEvent(typeKey) || can(role, permissionToRecord(typeKey));
 
 export const requireRightToRecord = (role: Role, typeKey: string) => {
-  if (!mayRecord(role, typeKey)) requireDuty(role, dutyToRecord(typeKey));
+  if (!mayRecord(role, typeKey)) requirePermission(role, permissionToRecord(typeKey));
 };
 
 export type MoveKey = Step['key'] | 'dock_assigned';

@@ -9,7 +9,7 @@ type Labelled = Pick<Dock, 'id' | 'label' | 'active' | 'deactivated_at'>;
 const KEY_LENGTH = 40;
 
 /** Labels that differ only in case or accents would be taken for each other. */
-const plain = (label: string) =>
+const labelKey = (label: string) =>
   label
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -22,15 +22,15 @@ const standing = (active: boolean, since: Instant) => ({
 });
 
 const requireFreeLabel = (label: string, others: Labelled[]) => {
-  const holder = others.find((other) => plain(other.label) === plain(label));
+  const holder = others.find((other) => labelKey(other.label) === labelKey(label));
   if (!holder) return;
   const message = `${holder.label} already exists${holder.active ? '' : ', and can be restored'}`;
   throw new Refusal('duplicate', message, { label: message });
 };
 
 const newLabels = (labels: string[], docks: Dock[]) => {
-  const taken = new Set(docks.map(({ label }) => plain(label)));
-  const fresh = labels.filter((label) => !taken.has(plain(label)) && taken.add(plain(label)));
+  const taken = new Set(docks.map(({ label }) => labelKey(label)));
+  const fresh = labels.filter((label) => !taken.has(labelKey(label)) && taken.add(labelKey(label)));
   if (fresh.length > 0) return fresh;
   if (labels.length === 1) requireFreeLabel(labels.join(), docks);
   throw new Refusal('duplicate', 'All of these docks already exist');
@@ -86,7 +86,7 @@ export const editedEventType = (
 };
 
 const keyFor = (label: string, taken: Set<string>) => {
-  const words = plain(label)
+  const words = labelKey(label)
     .toLowerCase()
     .match(/[a-z0-9]+/g);
   const stem = words?.join('_').slice(0, KEY_LENGTH) ?? 'event';

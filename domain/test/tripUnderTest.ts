@@ -19,7 +19,7 @@ export const agent = { id: 'omar', name: 'Omar', role: 'operations' };
 export const otherAgent = { id: 'olga', name: 'Olga', role: 'operations' };
 export const supervisor = { id: 'sara', name: 'Sara', role: 'supervisor' };
 
-export const FIGURES = {
+export const BILLING_FIELDS = {
   document_no: 'F-1',
   amount_minor: 125000,
   currency: 'MXN',
@@ -82,7 +82,7 @@ export const tripUnderTest = () => {
     add: (type_key, fields = {}, actor = supervisor) => {
       const id = `event-${it.trip.revision}`;
       if (type_key === 'billing') {
-        return it.apply('recordBilling', { id, ...FIGURES, ...fields }, actor).event;
+        return it.apply('recordBilling', { id, ...BILLING_FIELDS, ...fields }, actor).event;
       }
       const entry = { id, type_key, trip_version: it.trip.version, ...GOOD_FIELDS[type_key] };
       return it.apply('recordEvent', { ...entry, ...fields }, actor).event;

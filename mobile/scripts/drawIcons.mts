@@ -1,7 +1,7 @@
 // Draws the app's icons and splash from its mark. The results are committed.
 import { fileURLToPath } from 'node:url';
-import { mark } from '@outgate/domain';
 import sharp from 'sharp';
+import mark from '../assets/mark.json' with { type: 'json' };
 import { lightColors } from '../src/theme/colors.ts';
 
 const { accent, onAccent } = lightColors;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE, reportOf } from '@outgate/domain';
+import { reportOf } from '@outgate/dev/memoryApi/reportOf.ts';
+import { DAY, MINUTE } from '@outgate/domain';
 import { expect } from 'vitest';
 import { contract, each, refusalOf } from './contract.ts';
 
@@ -10,7 +11,7 @@ const planIn = (center, fields = {}) => ({
   planned_load_at: '2027-01-07T15:00:00-06:00',
   ...fields,
 });
-const FIGURES = {
+const BILLING_FIELDS = {
   document_no: 'F-1',
   amount_minor: 125_000,
   currency: 'MXN',
@@ -77,7 +78,7 @@ contract('trips', {
 
   async 'billing is stored once, and can be corrected'({ traffic, makeTrip }) {
     const { id } = await makeTrip({ status: 'loaded' });
-    const billing = { id: randomUUID(), ...FIGURES };
+    const billing = { id: randomUUID(), ...BILLING_FIELDS };
     const billed = await traffic.recordBilling(id, billing);
     expect(billed).toMatchObject({
       trip: { status: 'billed' },
@@ -88,7 +89,7 @@ contract('trips', {
 
     expect(await traffic.correctBilling(id, { amount_minor: 99, reason: 'Typo' })).toMatchObject({
       trip: { version: billed.trip.version },
-      billing: { ...FIGURES, amount_minor: 99 },
+      billing: { ...BILLING_FIELDS, amount_minor: 99 },
     });
   },
 
@@ -114,7 +115,7 @@ contract('trips', {
     await supervisor.voidEvent((await traffic.tripRecord(id)).billing.id, 'Wrong customer');
     expect(await traffic.report(range)).not.toEqual(report);
 
-    const bill = () => traffic.recordBilling(id, { ...FIGURES, document_no: 'F-2' });
+    const bill = () => traffic.recordBilling(id, { ...BILLING_FIELDS, document_no: 'F-2' });
     const answers = await Promise.allSettled([bill(), bill()]);
     expect(each(answers, 'status').sort()).toEqual(['fulfilled', 'rejected']);
     const { trip, events, billing } = await traffic.tripRecord(id);

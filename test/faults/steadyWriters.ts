@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { Unreachable } from '@outgate/mobile/src/api/Unreachable.ts';
-import { eventFor, FIGURES, picture, PLAN } from '../../backend/test/testTrips.ts';
+import { eventFor, BILLING_FIELDS, picture, PLAN } from '../../backend/test/testTrips.ts';
 
 const PHONES = 4;
 
@@ -51,7 +51,9 @@ export const steadyWriters = (yard, dock, signal: AbortSignal) => {
       [trip] = await Promise.all([record(trip, 'arrival'), record(trip, 'inspection')]);
       trip = await record(trip, 'loading_start', { dock_id: dock.id });
       trip = await record(trip, 'loading_end', { pallet_count: 22, seal_no: 'S-1' });
-      trip = keep(await insist(yard.recordBilling, trip.id, { ...FIGURES, id: randomUUID() }));
+      trip = keep(
+        await insist(yard.recordBilling, trip.id, { ...BILLING_FIELDS, id: randomUUID() }),
+      );
       acknowledged.trips.push(await record(trip, 'departure', { seal_no: 'S-1' }));
     }
   };

@@ -9,7 +9,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { testClient } from '../../backend/test/testClient.ts';
 import { testClock } from '../../backend/test/testClock.ts';
 import { PUBLIC_URL } from '../../backend/test/testServer.ts';
-import { FIGURES, PLAN, accepted } from '../../backend/test/testTrips.ts';
+import { BILLING_FIELDS, PLAN, accepted } from '../../backend/test/testTrips.ts';
 import { repliesTo } from './replies.ts';
 
 const formats = (await readdir(import.meta.dirname)).filter((name) => /^\d+$/.test(name));
@@ -42,7 +42,9 @@ test.each(formats)(
     const { items } = await accepted(supervisor.get('/thresholds', { center: saved.center_id }));
     expect(items.at(-1)).toMatchObject({ max_minutes: null, last_minutes: 30 });
 
-    const billed = await accepted(supervisor.post(`/trips/${saved.loadedTrip}/billing`, FIGURES));
+    const billed = await accepted(
+      supervisor.post(`/trips/${saved.loadedTrip}/billing`, BILLING_FIELDS),
+    );
     const created = await accepted(
       supervisor.post('/trips', { ...PLAN, center_id: saved.center_id }),
     );

@@ -20,4 +20,4 @@ export const fileOf = (mime: string, description: string) => ({
 });
 
 /** A route's `config` when only supervisors may call it. */
-export const FOR_SUPERVISORS = { duty: 'administer' } as const;
+export const FOR_SUPERVISORS = { permission: 'administer' } as const;

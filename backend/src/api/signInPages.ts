@@ -1,11 +1,12 @@
 import { join } from 'node:path';
 import formBody from '@fastify/formbody';
 import staticFiles from '@fastify/static';
-import { APP_SCHEME, mark, Refusal } from '@outgate/domain';
+import { APP_SCHEME, Refusal } from '@outgate/domain';
 import { emailField } from '@outgate/domain/schemas';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import { mark } from '../core/mark.ts';
 import { renderPage } from '../core/views.ts';
 import { VIEWS_FOLDER, WEB_FONTS_FOLDER } from '../folders.ts';
 import { refusalFor, refuseUnknownAddress } from '../middlewares/errors.ts';

@@ -1,4 +1,4 @@
-import { requireDuty, type Caller, type Duty } from '@outgate/domain';
+import { requirePermission, type Caller, type Permission } from '@outgate/domain';
 import type { FastifyRequest } from 'fastify';
 import { identify } from '../services/sessions.ts';
 
@@ -8,8 +8,8 @@ declare module 'fastify' {
     caller: Caller;
   }
   interface FastifyContextConfig {
-    /** Keeps a route to the roles that have this duty. */
-    duty?: Duty;
+    /** Keeps a route to the roles that have this permission. */
+    permission?: Permission;
   }
 }
 
@@ -19,6 +19,6 @@ export const bearerToken = ({ headers }: FastifyRequest) =>
 /** Runs before the body is read, so that a caller with no right to send one cannot. */
 export const requireSession = async (request: FastifyRequest) => {
   request.caller = await identify(request.server.deps, bearerToken(request));
-  const { duty } = request.routeOptions.config;
-  if (duty) requireDuty(request.caller.user.role, duty);
+  const { permission } = request.routeOptions.config;
+  if (permission) requirePermission(request.caller.user.role, permission);
 };

@@ -1,4 +1,5 @@
-import { HOUR, STAGE_NAMES, STATUS_NAMES, addDays, reportOf, tripsCsvOf } from '@outgate/domain';
+import { reportOf, tripsCsvOf } from '@outgate/dev/memoryApi/reportOf.ts';
+import { HOUR, STAGE_NAMES, STATUS_NAMES, addDays } from '@outgate/domain';
 import type { Report } from '@outgate/domain';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';

@@ -1,4 +1,4 @@
-import type { BillingFigures, Dock, EventType, Trip, TripChange, TripEvent } from '@outgate/domain';
+import type { BillingFields, Dock, EventType, Trip, TripChange, TripEvent } from '@outgate/domain';
 
 // PostgreSQL writes these records as JSON several times faster than Node can assemble their rows.
 
@@ -60,7 +60,7 @@ export const TRIP_JSON = jsonOf<Trip>('t', {
   ...CHANGING,
 });
 
-const BILLING_JSON = jsonOf<BillingFigures>('b', {
+const BILLING_JSON = jsonOf<BillingFields>('b', {
   document_no: plain,
   amount_minor: plain,
   currency: plain,

@@ -3,8 +3,8 @@ import {
   ROLE_NAMES,
   Refusal,
   instantAt,
-  requireDuty,
-  type Duty,
+  requirePermission,
+  type Permission,
   type Identity,
   type Session,
 } from '@outgate/domain';
@@ -58,10 +58,10 @@ export const parse = <Output>(schema: ZodType<Output>, input: unknown) => {
 /** A call's input, once it is known to come from someone whose job that is. */
 export const inputFor = <Output>(
   { caller }: { caller: Identity },
-  duty: Duty,
+  permission: Permission,
   schema: ZodType<Output>,
   input: unknown,
 ) => {
-  requireDuty(caller.user.role, duty);
+  requirePermission(caller.user.role, permission);
   return parse(schema, input);
 };

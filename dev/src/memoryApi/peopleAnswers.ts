@@ -3,7 +3,7 @@ import {
   joinedPerson,
   Refusal,
   requireCenter,
-  requireDuty,
+  requirePermission,
   requireRightToEdit,
   requireSupervision,
   requireSupervisorKept,
@@ -18,7 +18,7 @@ import type { Answers, Asking } from './answers.ts';
 import { staffOf, withId, type Records } from './records.ts';
 
 const colleague = ({ records, caller }: Asking, userId: string) => {
-  requireDuty(caller.user.role, 'administer');
+  requirePermission(caller.user.role, 'administer');
   const user = withId(records.users, userId);
   if (user?.center_ids.some((id) => withId(caller.centers, id))) return user;
   throw new Refusal('not_found', 'Person not found');
@@ -55,7 +55,7 @@ export const peopleAnswers = {
   closeSession: ({ records, token }) => void records.sessions.delete(token),
 
   users({ records, caller }, centerId) {
-    requireDuty(caller.user.role, 'administer');
+    requirePermission(caller.user.role, 'administer');
     const staff = staffOf(records, requireCenter(caller, centerId).id);
     return staff.sort((a, b) => a.name.localeCompare(b.name, 'en'));
   },

@@ -1,8 +1,9 @@
-import { reportOf, requireCenter, tripsCsvOf } from '@outgate/domain';
+import { requireCenter } from '@outgate/domain';
 import { reportRangeSchema, type ReportRange } from '@outgate/domain/schemas';
 import { inputFor } from './access.ts';
 import type { Answers, Asking } from './answers.ts';
 import { inCenter, recordsIn } from './records.ts';
+import { reportOf, tripsCsvOf } from './reportOf.ts';
 
 const scopeOf = ({ records, caller }: Asking, range: ReportRange) => {
   const { center, ...days } = inputFor({ caller }, 'readReports', reportRangeSchema, range);

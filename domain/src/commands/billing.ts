@@ -1,5 +1,5 @@
 import type {
-  BillingFigures,
+  BillingFields,
   FieldChange,
   Instant,
   Trip,
@@ -8,7 +8,7 @@ import type {
   TripRecord,
 } from '../model.ts';
 import { Refusal } from '../refusal.ts';
-import { can, requireDuty, type Role } from '../roles.ts';
+import { can, requirePermission, type Role } from '../roles.ts';
 import type { TripStatus } from '../statuses.ts';
 import { setterOf } from '../timeline.ts';
 import { requireStatus } from './guards.ts';
@@ -37,7 +37,7 @@ const replaceBilling = (
   entered: Pick<TripEvent, 'id' | 'billing'>,
   context: CommandContext,
 ): EventOutcome => {
-  requireDuty(context.actor.role, 'bill');
+  requirePermission(context.actor.role, 'bill');
   const { trip } = record;
   const event = newEvent(
     {
@@ -56,7 +56,7 @@ const replaceBilling = (
 
 export const recordBilling = (
   record: TripRecord,
-  { id, occurred_at, ...figures }: BillingFigures & { id: string; occurred_at?: Instant | null },
+  { id, occurred_at, ...figures }: BillingFields & { id: string; occurred_at?: Instant | null },
   context: CommandContext,
 ) => {
   const isRepeat = record.events.some((event) => event.id === id);
@@ -81,7 +81,7 @@ const correctedBetween = (changes: readonly TripChange[], after: number, before 
     .flatMap(({ fields }) => fields);
 
 /** An amount means nothing without its currency, so the two count as one figure. */
-const figureOf = ({ field }: FieldChange) => (field === 'currency' ? 'amount_minor' : field);
+const billingValueOf = ({ field }: FieldChange) => (field === 'currency' ? 'amount_minor' : field);
 
 /** Leaves `version` alone, so that a departure waiting in a phone's queue still goes through. */
 export const correctBilling = (
@@ -90,10 +90,10 @@ export const correctBilling = (
     reason,
     trip_revision,
     ...wanted
-  }: Partial<BillingFigures> & { reason: string; trip_revision?: number | null },
+  }: Partial<BillingFields> & { reason: string; trip_revision?: number | null },
   context: CommandContext,
 ): Outcome => {
-  requireDuty(context.actor.role, 'bill');
+  requirePermission(context.actor.role, 'bill');
   requireStatus(record.trip, CORRECTABLE, 'Correcting billing');
   const billed = record.events.find(({ id }) => id === record.billing?.id);
   if (!billed?.billing) throw new Refusal('conflict', 'This trip’s billing is voided');
@@ -101,8 +101,8 @@ export const correctBilling = (
   if (fields.length === 0) return { changed: false, record };
 
   const seen = trip_revision ?? record.trip.revision;
-  const unseen = correctedBetween(record.changes, seen).map(figureOf);
-  if (billed.revision > seen || fields.some((field) => unseen.includes(figureOf(field)))) {
+  const unseen = correctedBetween(record.changes, seen).map(billingValueOf);
+  if (billed.revision > seen || fields.some((field) => unseen.includes(billingValueOf(field)))) {
     throw new Refusal('version_mismatch', 'Billing has changed since you last saw it');
   }
   const event = { ...billed, billing: { ...billed.billing, ...newValues(fields) } };

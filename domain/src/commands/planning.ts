@@ -1,6 +1,6 @@
 import { settleTime } from '../eventTime.ts';
 import type { Instant, Trip, TripPlan, TripRecord } from '../model.ts';
-import { requireDuty } from '../roles.ts';
+import { requirePermission } from '../roles.ts';
 import { OPEN_STATUSES, isEditable } from '../statuses.ts';
 import { summarize } from '../summary.ts';
 import { requireStatus, requireVersion } from './guards.ts';
@@ -31,7 +31,7 @@ export const openTrip = (
   context: Pick<CommandContext, 'actor' | 'now' | 'timezone'>,
 ): EventOutcome => {
   const { actor, now, timezone } = context;
-  requireDuty(actor.role, 'planTrips');
+  requirePermission(actor.role, 'planTrips');
   const bounds = { earliest: undefined, latest: now, timezone };
   const occurred_at = settleTime('assigned_at', assigned_at, bounds);
   const event = newEvent(
@@ -68,7 +68,7 @@ export const editTrip = (
   { version, ...wanted }: Partial<TripPlan> & { version: number },
   context: CommandContext,
 ): Outcome => {
-  requireDuty(context.actor.role, 'planTrips');
+  requirePermission(context.actor.role, 'planTrips');
   requireStatus(record.trip, OPEN_STATUSES.filter(isEditable), 'Editing');
   requireVersion(record.trip, version);
   const fields = differences(record.trip, wanted);
@@ -82,7 +82,7 @@ export const cancelTrip = (
   { reason }: { reason: string },
   context: CommandContext,
 ): Outcome => {
-  requireDuty(context.actor.role, 'planTrips');
+  requirePermission(context.actor.role, 'planTrips');
   requireStatus(record.trip, OPEN_STATUSES, 'Cancelling');
   const trip: Partial<Trip> = {
     status: 'cancelled',

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import {
-  FIGURES,
+  BILLING_FIELDS,
   agent,
   minute,
   otherAgent,
@@ -99,9 +99,9 @@ test('voided billing keeps its figures, and the trip can be billed again', () =>
 test('a billing repeated after its void gives its own figures, and bills nothing', () => {
   const trip = tripUnderTest().reach('loaded');
   const { id } = trip.void(trip.add('billing')).event;
-  expect(trip.apply('recordBilling', { id, ...FIGURES })).toMatchObject({
+  expect(trip.apply('recordBilling', { id, ...BILLING_FIELDS })).toMatchObject({
     changed: false,
-    billing: { id, ...FIGURES },
+    billing: { id, ...BILLING_FIELDS },
     record: { billing: null },
   });
 });

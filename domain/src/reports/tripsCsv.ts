@@ -1,4 +1,4 @@
-import type { BillingFigures, Trip } from '../model.ts';
+import type { BillingFields, Trip } from '../model.ts';
 import { amountText } from '../money.ts';
 import { STAGE_NAMES, detentionMinutes, isLate, stageMinutes } from '../stages.ts';
 import { STATUS_NAMES, STEPS, TRIP_STATUSES } from '../statuses.ts';
@@ -9,7 +9,7 @@ import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';
 /** What one line of the file is written from. */
 export interface CsvTrip extends Trip {
   arrival_seal: string | null;
-  billing: BillingFigures | null;
+  billing: BillingFields | null;
 }
 
 interface Column {

@@ -13,7 +13,7 @@ import {
   wholeNumber,
 } from './fields.ts';
 
-const billingFiguresSchema = body({
+const billingFieldsSchema = body({
   document_no: requiredText('Document number'),
   amount_minor: z
     .number({ error: requiredOr('Amount', 'must be a number') })
@@ -22,12 +22,12 @@ const billingFiguresSchema = body({
   document_date: dayField('Document date'),
 });
 
-export const newBillingSchema = billingFiguresSchema.extend({
+export const newBillingSchema = billingFieldsSchema.extend({
   id: idField('Id').optional(),
   occurred_at: instantField('Time').nullish(),
 });
 
-export const billingCorrectionSchema = billingFiguresSchema.partial().extend({
+export const billingCorrectionSchema = billingFieldsSchema.partial().extend({
   reason: requiredText('Reason', LIMITS.noteLength),
   trip_revision: wholeNumber('Trip revision').nullish(),
 });

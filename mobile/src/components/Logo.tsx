@@ -1,5 +1,5 @@
-import { mark } from '@outgate/domain';
 import Svg, { Path, Rect } from 'react-native-svg';
+import mark from '../../assets/mark.json';
 import { useTheme } from '../theme/useTheme';
 
 /** The mark alone, for use inside an Svg. */

@@ -1,11 +1,11 @@
-import { can, type Duty, type Role } from '@outgate/domain';
+import { can, type Permission, type Role } from '@outgate/domain';
 import type { ScreenName, TabName } from '../routes';
 
 export interface Stop {
   name: ScreenName;
   /** Its address within its tab. */
   path: string;
-  duty?: Duty;
+  permission?: Permission;
 }
 
 export interface Tab {
@@ -13,7 +13,7 @@ export interface Tab {
   label: string;
   icon: 'grid' | 'list' | 'scan' | 'bar-chart' | 'ellipsis-horizontal-circle';
   path: string;
-  duty?: Duty;
+  permission?: Permission;
   /** The first is the tab's own screen. */
   stops: [Stop, ...Stop[]];
 }
@@ -21,12 +21,12 @@ export interface Tab {
 const TRIP = ':tripId([0-9a-f-]{36})';
 
 const TRIP_STOPS: Stop[] = [
-  { name: 'NewTrip', path: 'new', duty: 'planTrips' },
+  { name: 'NewTrip', path: 'new', permission: 'planTrips' },
   { name: 'TripDetail', path: TRIP },
-  { name: 'EditTrip', path: `${TRIP}/edit`, duty: 'planTrips' },
+  { name: 'EditTrip', path: `${TRIP}/edit`, permission: 'planTrips' },
   { name: 'EventForm', path: `${TRIP}/record/:typeKey?` },
-  { name: 'Billing', path: `${TRIP}/billing`, duty: 'bill' },
-  { name: 'CorrectBilling', path: `${TRIP}/billing/correct`, duty: 'bill' },
+  { name: 'Billing', path: `${TRIP}/billing`, permission: 'bill' },
+  { name: 'CorrectBilling', path: `${TRIP}/billing/correct`, permission: 'bill' },
 ];
 
 const TABS: Tab[] = [
@@ -47,7 +47,7 @@ const TABS: Tab[] = [
     path: 'trips',
     stops: [
       { name: 'TripList', path: '' },
-      { name: 'TripImport', path: 'import', duty: 'planTrips' },
+      { name: 'TripImport', path: 'import', permission: 'planTrips' },
     ],
   },
   {
@@ -55,7 +55,7 @@ const TABS: Tab[] = [
     label: 'Capture',
     icon: 'scan',
     path: 'capture',
-    duty: 'workGate',
+    permission: 'workGate',
     stops: [{ name: 'Capture', path: '' }],
   },
   {
@@ -63,7 +63,7 @@ const TABS: Tab[] = [
     label: 'Reports',
     icon: 'bar-chart',
     path: 'reports',
-    duty: 'readReports',
+    permission: 'readReports',
     stops: [{ name: 'Reports', path: '' }],
   },
   {
@@ -75,20 +75,21 @@ const TABS: Tab[] = [
       { name: 'More', path: '' },
       { name: 'Profile', path: 'profile' },
       { name: 'SyncQueue', path: 'sync-queue' },
-      { name: 'Admin', path: 'admin', duty: 'administer' },
-      { name: 'AdminDocks', path: 'admin/docks', duty: 'administer' },
-      { name: 'AdminEventTypes', path: 'admin/event-types', duty: 'administer' },
-      { name: 'AdminThresholds', path: 'admin/thresholds', duty: 'administer' },
-      { name: 'AdminPeople', path: 'admin/people', duty: 'administer' },
-      { name: 'AdminPerson', path: 'admin/person/:userId?', duty: 'administer' },
-      { name: 'AdminLog', path: 'admin/log', duty: 'administer' },
+      { name: 'Admin', path: 'admin', permission: 'administer' },
+      { name: 'AdminDocks', path: 'admin/docks', permission: 'administer' },
+      { name: 'AdminEventTypes', path: 'admin/event-types', permission: 'administer' },
+      { name: 'AdminThresholds', path: 'admin/thresholds', permission: 'administer' },
+      { name: 'AdminPeople', path: 'admin/people', permission: 'administer' },
+      { name: 'AdminPerson', path: 'admin/person/:userId?', permission: 'administer' },
+      { name: 'AdminLog', path: 'admin/log', permission: 'administer' },
     ],
   },
 ];
 
 /** The tabs that a role has, each with the screens that the role may open in it. */
 export const tabsFor = (role: Role): Tab[] => {
-  const allowed = ({ duty }: { duty?: Duty }) => !duty || can(role, duty);
+  const allowed = ({ permission }: { permission?: Permission }) =>
+    !permission || can(role, permission);
   return TABS.filter(allowed).map(({ stops: [first, ...rest], ...tab }) => ({
     ...tab,
     stops: [first, ...[...rest, ...TRIP_STOPS].filter(allowed)],

@@ -12,7 +12,7 @@ export const billingRoutes: Routes = async (app) => {
   app.post(
     '/trips/:id/billing',
     {
-      config: { duty: 'bill' },
+      config: { permission: 'bill' },
       schema: {
         summary: 'Bill a trip that is Loaded, or replace a voided billing',
         params: idParams,
@@ -32,7 +32,7 @@ export const billingRoutes: Routes = async (app) => {
   app.patch(
     '/trips/:id/billing',
     {
-      config: { duty: 'bill' },
+      config: { permission: 'bill' },
       schema: {
         summary: 'Correct the billing of a trip that is Billed or Departed',
         params: idParams,

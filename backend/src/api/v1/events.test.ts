@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@outgate/domain';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { START, startTestServer } from '../../../test/testServer.ts';
-import { eventFor, FIGURES, testYard } from '../../../test/testTrips.ts';
+import { eventFor, BILLING_FIELDS, testYard } from '../../../test/testTrips.ts';
 import { saveDocks } from '../../repositories/docks.ts';
 
 const server = await startTestServer();
@@ -78,7 +78,7 @@ describe('an event', () => {
 
     const refusal = { error: { code: 'duplicate', message: 'Another event has this id' } };
     expect((await send(eventFor(trip, 'note', { id }))).json()).toEqual(refusal);
-    const billing = await traffic.post(`/trips/${trip.id}/billing`, { ...FIGURES, id });
+    const billing = await traffic.post(`/trips/${trip.id}/billing`, { ...BILLING_FIELDS, id });
     expect([billing.status, billing.json()]).toEqual([409, refusal]);
     expect((await recordOf(trip)).trip).toEqual(trip);
     expect(await elsewhere.recordOf(theirs.trip)).toEqual(before);

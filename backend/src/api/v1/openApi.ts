@@ -34,7 +34,7 @@ export const openApi = plugin(async (app) => {
     },
     transform: (document) => {
       const { schema, route, url } = document;
-      const { duty, upload } = route.config ?? {};
+      const { permission, upload } = route.config ?? {};
       const described = {
         ...schema,
         ...(upload && {
@@ -43,7 +43,7 @@ export const openApi = plugin(async (app) => {
         }),
         hide: schema?.hide ?? !url.startsWith(app.prefix),
         response: { ...(schema?.response as object), default: failureShape },
-        'x-roles': duty && ROLES.filter((role) => can(role, duty)),
+        'x-roles': permission && ROLES.filter((role) => can(role, permission)),
       };
       return jsonSchemaTransform({ ...document, schema: described });
     },

@@ -4,7 +4,7 @@ import { LIMITS, MINUTE } from '@outgate/domain';
 import { afterAll, describe, expect, test } from 'vitest';
 import { pagesOf } from '../../../test/pdfReading.ts';
 import { START, startTestServer } from '../../../test/testServer.ts';
-import { accepted, eventFor, FIGURES, testYard } from '../../../test/testTrips.ts';
+import { accepted, eventFor, BILLING_FIELDS, testYard } from '../../../test/testTrips.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -163,7 +163,7 @@ describe('a trip record', () => {
     ({ trip } = await yard.advance(trip, { seal_no: 'S-999' }));
     await accepted(
       yard.traffic.patch(`/trips/${trip.id}/billing`, {
-        ...FIGURES,
+        ...BILLING_FIELDS,
         amount_minor: 130_000,
         reason: 'Tolls were left out',
       }),

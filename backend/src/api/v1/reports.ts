@@ -7,7 +7,7 @@ export const reportRoutes: Routes = async (app) => {
   app.get(
     '/reports',
     {
-      config: { duty: 'readReports' },
+      config: { permission: 'readReports' },
       schema: {
         summary: 'A center’s figures for a range of days',
         querystring: reportRangeSchema,
@@ -20,7 +20,7 @@ export const reportRoutes: Routes = async (app) => {
   app.get(
     '/reports/trips.csv',
     {
-      config: { duty: 'readReports' },
+      config: { permission: 'readReports' },
       // Brotli makes this file no smaller, and takes far more memory over it.
       compress: { encodings: ['gzip'] },
       schema: {

@@ -118,7 +118,7 @@ export const tripImportRoutes: Routes = async (app) => {
   app.post(
     '/trips/import',
     {
-      config: { duty: 'planTrips', upload: z.object({ answers: answersSchema.optional() }) },
+      config: { permission: 'planTrips', upload: z.object({ answers: answersSchema.optional() }) },
       schema: {
         summary: 'Preview or import a list of trips',
         querystring: importQuery,

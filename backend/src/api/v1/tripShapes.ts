@@ -49,14 +49,14 @@ export const tripShape = planShape
   })
   .meta({ id: 'Trip' }) satisfies z.ZodType<Trip>;
 
-const figuresShape = z.object({
+const billingFieldsShape = z.object({
   document_no: text,
   amount_minor: z.int(),
   currency: z.enum(CURRENCIES),
   document_date: z.iso.date(),
 });
 
-export const billingShape = figuresShape
+export const billingShape = billingFieldsShape
   .extend({ id, trip_id: id, recorded_by: id })
   .meta({ id: 'Billing' }) satisfies z.ZodType<Billing>;
 
@@ -76,7 +76,7 @@ export const eventShape = z
     dock_id: id.nullable(),
     dock_label: text.nullable(),
     photo_paths: z.array(text),
-    billing: figuresShape.nullable(),
+    billing: billingFieldsShape.nullable(),
     limit_minutes: z.int().nullable().describe('The threshold of the stage that it ended'),
     trip_version: z
       .int()
@@ -92,7 +92,7 @@ export const eventShape = z
   })
   .meta({ id: 'TripEvent' }) satisfies z.ZodType<TripEvent>;
 
-const changedField = z.enum([...planShape.keyof().options, ...figuresShape.keyof().options]);
+const changedField = z.enum([...planShape.keyof().options, ...billingFieldsShape.keyof().options]);
 const fieldValue = z.union([text, z.number(), z.null()]);
 
 export const fieldChangeShape = z.object({ field: changedField, from: fieldValue, to: fieldValue });

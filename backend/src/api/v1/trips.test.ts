@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@outgate/domain';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { START, startTestServer } from '../../../test/testServer.ts';
-import { FIGURES, PLAN, testYard } from '../../../test/testTrips.ts';
+import { BILLING_FIELDS, PLAN, testYard } from '../../../test/testTrips.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -138,7 +138,7 @@ describe('editing and cancelling', () => {
       await traffic.get(`/trips/${id}`),
       await traffic.patch(`/trips/${id}`, { version: 1, carrier: 'Other' }),
       await traffic.post(`/trips/${id}/cancel`, { reason: 'Not ours' }),
-      await traffic.post(`/trips/${id}/billing`, FIGURES),
+      await traffic.post(`/trips/${id}/billing`, BILLING_FIELDS),
       await traffic.patch(`/trips/${id}/billing`, { reason: 'Typo' }),
     ];
     for (const id of [(await elsewhere.addTrip()).id, randomUUID()]) {
@@ -152,7 +152,7 @@ describe('editing and cancelling', () => {
 describe('billing', () => {
   it('is stored once however often it is sent, with the largest amount intact', async () => {
     const trip = await addTrip('loaded');
-    const bill = { ...FIGURES, id: randomUUID(), amount_minor: Number.MAX_SAFE_INTEGER };
+    const bill = { ...BILLING_FIELDS, id: randomUUID(), amount_minor: Number.MAX_SAFE_INTEGER };
     const replies = await times(3, () => traffic.post(`/trips/${trip.id}/billing`, bill));
     expect(statusesOf(replies)).toEqual([200, 200, 201]);
     const { billing } = await recordOf(trip);
@@ -162,7 +162,7 @@ describe('billing', () => {
 
   it('goes to one of two people who bill at once', async () => {
     const trip = await addTrip('loaded');
-    const replies = await times(2, () => traffic.post(`/trips/${trip.id}/billing`, FIGURES));
+    const replies = await times(2, () => traffic.post(`/trips/${trip.id}/billing`, BILLING_FIELDS));
     expect(statusesOf(replies)).toEqual([201, 409]);
   });
 
@@ -175,7 +175,7 @@ describe('billing', () => {
     const { events, billing } = await recordOf(trip);
     expect(billing.document_no).toBe('F-2042');
     expect(events.slice(-2)).toMatchObject([
-      { voided: true, billing: FIGURES },
+      { voided: true, billing: BILLING_FIELDS },
       { voided: false, billing: { document_no: 'F-2042' } },
     ]);
   });
@@ -186,7 +186,7 @@ describe('billing', () => {
     const { data } = await traffic.patch(`/trips/${trip.id}/billing`, correction);
     expect(data.trip).toEqual({ ...trip, revision: trip.revision + 1 });
     expect(await recordOf(trip)).toMatchObject({
-      billing: { ...FIGURES, amount_minor: 99 },
+      billing: { ...BILLING_FIELDS, amount_minor: 99 },
       changes: [{ reason: 'Typo', fields: [{ field: 'amount_minor', from: 125_000, to: 99 }] }],
     });
   });

@@ -61,7 +61,7 @@ export const tripRoutes: Routes = async (app) => {
   app.post(
     '/trips',
     {
-      config: { duty: 'planTrips' },
+      config: { permission: 'planTrips' },
       schema: {
         summary: 'Create a trip',
         body: newTripSchema,
@@ -77,7 +77,7 @@ export const tripRoutes: Routes = async (app) => {
   app.patch(
     '/trips/:id',
     {
-      config: { duty: 'planTrips' },
+      config: { permission: 'planTrips' },
       schema: {
         summary: 'Edit a trip that is Assigned or Arrived',
         params: idParams,
@@ -94,7 +94,7 @@ export const tripRoutes: Routes = async (app) => {
   app.post(
     '/trips/:id/cancel',
     {
-      config: { duty: 'planTrips' },
+      config: { permission: 'planTrips' },
       schema: {
         summary: 'Cancel a trip',
         params: idParams,

@@ -1,8 +1,9 @@
 import { createRequire } from 'node:module';
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { mark, type Center } from '@outgate/domain';
+import type { Center } from '@outgate/domain';
 import PDFDocument from 'pdfkit';
+import { mark } from '../../core/mark.ts';
 
 export type PdfDocument = PDFKit.PDFDocument;
 

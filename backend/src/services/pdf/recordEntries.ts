@@ -1,7 +1,7 @@
 import {
   CHANGE_NAMES,
   dayAndClockText,
-  eventFiguresText,
+  eventSummaryText,
   eventName,
   FIELD_NAMES,
   fieldValueText,
@@ -38,7 +38,7 @@ const eventEntry = (event: TripEvent, types: EventType[], timezone: string): Rec
     title: eventName(event.type_key, types),
     person: event.recorded_by_name,
     details: present([
-      eventFiguresText(event),
+      eventSummaryText(event),
       event.note,
       isBackdated(event) && `Backdated: entered ${at(captured_at)}`,
       syncedLate(event) && `Synced late: received ${at(synced_at)}`,

@@ -2,7 +2,8 @@ import { stripVTControlCharacters } from 'node:util';
 import { LIMITS } from '@outgate/domain';
 
 /** In lower case and without accents, for comparing. */
-export const plain = (text: string) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+export const foldText = (text: string) =>
+  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 
 export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 
@@ -46,7 +47,7 @@ const PLACEHOLDER = new RegExp(`^(/*|${PLACEHOLDERS.join('|')})$`);
 
 /** Whether a cell only says that its value is not known yet. An empty one says so too. */
 export const isPlaceholder = (cell: string) =>
-  saysBlank(cell) || PLACEHOLDER.test(plain(cell).replace(/[^\p{L}\d/]/gu, ''));
+  saysBlank(cell) || PLACEHOLDER.test(foldText(cell).replace(/[^\p{L}\d/]/gu, ''));
 
 /** What becomes of León in the wrong encoding: LeÃ³n, or a mark in place of the ó. */
 const GARBLED_LETTER = /\uFFFD|[ÂÃ][¡-¿‘“‰š‡ƒ•]|â€/;

@@ -1,5 +1,5 @@
 import { addDays, type DateOrder, type Day } from '@outgate/domain';
-import { excerptOf, plain, withHyphens } from './cells.ts';
+import { excerptOf, foldText, withHyphens } from './cells.ts';
 import type { SheetRow } from './sheet.ts';
 import { findDate, findWeekday, nextDayLike, type WrittenDate } from './writtenDate.ts';
 import { LONGEST_TIME } from './writtenTime.ts';
@@ -24,7 +24,7 @@ export const dayBandOf = ({ line, cells }: SheetRow, today: Day): DayBand | unde
   const text = filled.join(' ');
   if (filled.length > 2 || text.length > LONGEST_TIME) return undefined;
 
-  const words = plain(withHyphens(text));
+  const words = foldText(withHyphens(text));
   const date = findDate(words, today);
   const besideDate = words.replace(date?.text ?? '', '');
   const weekday = findWeekday(besideDate);

@@ -3,12 +3,12 @@ import { namesOtherMoment, senseOf } from './headings.ts';
 import type { SheetRow } from './sheet.ts';
 
 /** A heading may be numbered, like "Trailer 2". A date, a time or a plate has more digits. */
-export const holdsFigures = ({ cells }: SheetRow) => cells.some((cell) => /\d\D*\d/.test(cell));
+export const holdsNumbers = ({ cells }: SheetRow) => cells.some((cell) => /\d\D*\d/.test(cell));
 
 /** Whether a cell of `upper` was merged over two headings in `lower`, which leaves a blank after it. */
 const spans = (upper: SheetRow, lower: SheetRow) => {
   const isTitle = upper.cells.findLastIndex(Boolean) <= lower.cells.findIndex(Boolean);
-  if (isTitle || upper.line + 1 !== lower.line || [upper, lower].some(holdsFigures)) return false;
+  if (isTitle || upper.line + 1 !== lower.line || [upper, lower].some(holdsNumbers)) return false;
   return upper.cells.some(
     (cell, at) => cell && !upper.cells[at + 1] && lower.cells[at] && lower.cells[at + 1],
   );

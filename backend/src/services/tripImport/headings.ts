@@ -1,5 +1,5 @@
 import type { ImportField } from '@outgate/domain';
-import { plain } from './cells.ts';
+import { foldText } from './cells.ts';
 
 export interface HeadingSense {
   field: ImportField;
@@ -112,7 +112,7 @@ const KNOWN = HEADINGS.map(({ tiers, ...known }) => ({
 }));
 
 const wordsOf = (heading: string) =>
-  (plain(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).match(/\p{L}+|\d+|#/gu) ?? [])
+  (foldText(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).match(/\p{L}+|\d+|#/gu) ?? [])
     .filter((word) => !LINKS.includes(word))
     .map((word) => (NUMBER.includes(word) ? '#' : word));
 

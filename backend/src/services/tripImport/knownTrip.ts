@@ -1,11 +1,11 @@
 import { HOUR, minuteOf, type TripChange, type TripPlan } from '@outgate/domain';
 import type { StoredTrip } from '../../repositories/tripImport.ts';
-import { plain } from './cells.ts';
+import { foldText } from './cells.ts';
 
 /** How far apart in time a row and a trip can be and still resemble each other. */
 export const RESEMBLING_MS = 12 * HOUR;
 
-const lettersOf = (text: string) => plain(text).replace(/[\p{P}\s]/gu, '');
+const lettersOf = (text: string) => foldText(text).replace(/[\p{P}\s]/gu, '');
 
 /** What a trip is known by when it has no code: its plate, destination and time. */
 export const outlineOf = (

@@ -1,7 +1,7 @@
 import { LIMITS, type Day } from '@outgate/domain';
-import { plain } from './cells.ts';
+import { foldText } from './cells.ts';
 import { dayBandOf, type DayBand } from './dayBands.ts';
-import { holdsFigures, readHeader } from './headerRow.ts';
+import { holdsNumbers, readHeader } from './headerRow.ts';
 import { senseOf } from './headings.ts';
 import { FEWEST_CELLS, median } from './records.ts';
 import { tooManyRows, unreadable, type SheetRow } from './sheet.ts';
@@ -56,12 +56,14 @@ const findHeader = async (rows: SheetRow[], today: Day) => {
     );
   }
   // The headings are strange to us, or were not copied: the person will say what each column is.
-  return above.findLast(({ row }) => isWide(row) && !holdsFigures(row))?.row;
+  return above.findLast(({ row }) => isWide(row) && !holdsNumbers(row))?.row;
 };
 
 const isTotal = (row: SheetRow) => {
   const words = filled(row).filter((cell) => !/^[$€£]? ?\d/.test(cell));
-  return words.length === 1 && /^\W*(sub|grand? )?-?tota(l|ls|les|is)\b/.test(plain(words.join()));
+  return (
+    words.length === 1 && /^\W*(sub|grand? )?-?tota(l|ls|les|is)\b/.test(foldText(words.join()))
+  );
 };
 
 /** Like "Night shift". With a digit in it, it may be a trip that someone left unfinished. */

@@ -1,5 +1,5 @@
 import type { Day } from '@outgate/domain';
-import { oneLine, plain, withHyphens } from './cells.ts';
+import { oneLine, foldText, withHyphens } from './cells.ts';
 import { findDate, serialDate, SPREADSHEET_EPOCH, type WrittenDate } from './writtenDate.ts';
 
 /** What one cell says of a moment: its date, its time of day or both. */
@@ -74,7 +74,7 @@ const readSerial = ({ days = '', fraction = '' }, today: Day): WrittenTime | und
 /** Reads the whole of a cell as a date, a time or both. Anything left over makes it unreadable. */
 export const readWrittenTime = (cell: string, today: Day): WrittenTime | undefined => {
   if (cell.length > LONGEST_TIME) return undefined;
-  const text = plain(withHyphens(oneLine(cell)));
+  const text = foldText(withHyphens(oneLine(cell)));
   const serial = SERIAL.exec(text)?.groups;
   if (serial) return readSerial(serial, today);
 

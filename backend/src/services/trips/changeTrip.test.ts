@@ -3,7 +3,7 @@ import { applyCommand, isOnBoard, MINUTE, OPEN_STATUSES, Refusal, STEPS } from '
 import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
 import { START, startTestServer } from '../../../test/testServer.ts';
-import { eventFor, FIGURES, testYard } from '../../../test/testTrips.ts';
+import { eventFor, BILLING_FIELDS, testYard } from '../../../test/testTrips.ts';
 import { listDocks } from '../../repositories/docks.ts';
 import { listEventTypes } from '../../repositories/eventTypes.ts';
 import { listThresholds } from '../../repositories/thresholds.ts';
@@ -36,7 +36,7 @@ const commandFor = ({ action, pick, text, backdate }, { trip, events }, photo) =
   const occurred_at = new Date(server.clock.now().getTime() - backdate).toISOString();
   const command = (kind, method, path, input) => ({ kind, method, path, input });
   const address = `/trips/${trip.id}`;
-  const figures = { ...FIGURES, document_no: text, amount_minor: 1 + pick * 2 ** 40 };
+  const figures = { ...BILLING_FIELDS, document_no: text, amount_minor: 1 + pick * 2 ** 40 };
 
   if (action.startsWith('void')) {
     const { id } =

@@ -7,7 +7,7 @@ import {
   newValues,
   pickedTimeProblem,
   readAmount,
-  type BillingFigures,
+  type BillingFields,
   type Currency,
   type FieldChange,
   type Trip,
@@ -49,7 +49,7 @@ type BillingEntry = z.output<ReturnType<typeof billingFormSchema>>;
 
 /** A billing's figures, and the trip's revision when they were read. */
 export interface SeenBilling {
-  figures: BillingFigures;
+  figures: BillingFields;
   revision: number;
 }
 
@@ -64,7 +64,7 @@ export const billingSeenIn = ({
   return figures ? { figures, revision } : undefined;
 };
 
-const asTyped = (figures: BillingFigures) => ({
+const asTyped = (figures: BillingFields) => ({
   ...figures,
   amount_minor: amountText(figures.amount_minor).replaceAll(',', ''),
 });

@@ -1,15 +1,15 @@
-import { eventFiguresText, type EventFigures } from '@outgate/domain';
+import { eventSummaryText, type EventSummaryFields } from '@outgate/domain';
 import { Txt } from '../../components/Txt';
 import { STRUCK } from './TimelineRow';
 
-interface EventDetailsProps extends EventFigures {
+interface EventDetailsProps extends EventSummaryFields {
   note: string | null;
   voided?: boolean;
 }
 
-/** What was entered with an event: its figures on one line, then its note. */
-export const EventDetails = ({ note, voided, ...figures }: EventDetailsProps) =>
-  [eventFiguresText(figures), note].filter(Boolean).map((text, index) => (
+/** What was entered with an event: its summary on one line, then its note. */
+export const EventDetails = ({ note, voided, ...summary }: EventDetailsProps) =>
+  [eventSummaryText(summary), note].filter(Boolean).map((text, index) => (
     <Txt
       key={index}
       variant="small"

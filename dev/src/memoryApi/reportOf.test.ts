@@ -1,6 +1,5 @@
+import type { Billing, ReportScope, Trip, TripRecord } from '@outgate/domain';
 import { expect, test } from 'vitest';
-import type { Billing, Trip, TripRecord } from '../model.ts';
-import type { ReportScope } from './period.ts';
 import { reportOf, tripsCsvOf } from './reportOf.ts';
 
 const at = (clock: string, day = '2027-01-07') => new Date(`${day}T${clock}-06:00`).toISOString();

@@ -1,14 +1,31 @@
-import type { Trip, TripRecord } from '../model.ts';
-import { detentionMinutes, isLate, minutesInStatus, stageMinutes } from '../stages.ts';
-import { STEPS, isOpen } from '../statuses.ts';
-import { msBetween } from '../time.ts';
-import { localDay } from '../timeText.ts';
-import type { LateTrip } from './figures.ts';
-import { holdsDay, periodBefore, type ReportScope } from './period.ts';
-import { countsOf, groupsOf, sumOf } from './statistics.ts';
-import { MOST_LISTED, byId, longestFirst, reportFrom, type VisitTally } from './tallies.ts';
-import { tripsCsvFor } from './tripsCsv.ts';
-import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';
+import {
+  arrivalDelay,
+  byId,
+  countedAt,
+  countsOf,
+  detentionMinutes,
+  groupsOf,
+  holdsDay,
+  isLate,
+  isOpen,
+  localDay,
+  longestFirst,
+  minutesInStatus,
+  minutesOnSite,
+  MOST_LISTED,
+  msBetween,
+  periodBefore,
+  reportFrom,
+  stageMinutes,
+  STEPS,
+  sumOf,
+  tripsCsvFor,
+  type LateTrip,
+  type ReportScope,
+  type Trip,
+  type TripRecord,
+  type VisitTally,
+} from '@outgate/domain';
 
 const dayOf = (trip: Trip, { center, now }: ReportScope) =>
   localDay(countedAt(trip, now), center.timezone);
