@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -29,6 +31,41 @@ const wholeLibraries = {
   regex: '^(date-fns|@expo/vector-icons|@expo-google-fonts/inter)$',
   message: 'Import the one part you need: the whole library would land in the bundle.',
 };
+
+const app = join(import.meta.dirname, 'mobile/src');
+const features = readdirSync(join(app, 'features')).map((name) => `features/${name}`);
+const sharedFeatures = [
+  ['features/events', 'features/pdf', 'features/timeline'],
+  ['features/common'],
+];
+
+/** A folder of the app imports only from the rows below its own. */
+const appOrder = [
+  ['navigation'],
+  ['screens'],
+  features.filter((folder) => !sharedFeatures.flat().includes(folder)),
+  ...sharedFeatures,
+  ['data/cache'],
+  ['data/queue'],
+  ['routes.ts'],
+  ['components'],
+  ['hooks'],
+  ['store'],
+  ['services'],
+  ['api', 'config', 'theme'],
+  ['utils'],
+];
+
+const appZones = appOrder.flatMap((row, index) =>
+  row.map((target) => ({
+    target,
+    from: appOrder
+      .slice(0, index + 1)
+      .flat()
+      .filter((folder) => folder !== target),
+    message: `${target} may import only from the folders below it in docs/architecture.md.`,
+  })),
+);
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/dist-phones', '**/.expo', '.data', 'mobile/{android,ios}']),
@@ -70,12 +107,11 @@ export default defineConfig(
     },
   },
   layer('mobile/src', [...tooling, 'backend'], [wholeLibraries]),
-  layer('mobile/src/features', [...tooling, 'backend', 'screens'], [wholeLibraries]),
-  layer(
-    'mobile/src/{api,components,services,store,theme}',
-    [...tooling, 'backend', 'navigation', 'screens', 'features'],
-    [wholeLibraries],
-  ),
+  {
+    files: ['mobile/src/**'],
+    ignores: tests,
+    rules: { 'import/no-restricted-paths': ['error', { basePath: app, zones: appZones }] },
+  },
   layer('backend', [...tooling, 'mobile']),
   layer('backend/src/services', [...tooling, 'mobile', 'api', 'middlewares']),
   layer('backend/src/repositories', [...tooling, 'mobile', 'api', 'middlewares', 'services']),
