@@ -12,12 +12,17 @@ const root = fileURLToPath(new URL('../..', import.meta.url));
 /** Development tools, stand-ins, sample people and tests, wherever they are. */
 const NOT_FOR_RELEASE = /^\/?(dev|test|bench|\w+\/test)\/|\.test\.tsx?$/;
 
+const FORM_LIBRARIES = ['zod', 'react-hook-form'];
+
+const formLibrariesIn = (sources: string[]) =>
+  FORM_LIBRARIES.filter((name) => sources.some((path) => path.includes(`/node_modules/${name}/`)));
+
 const filesIn = async (folder: string, ending: string) =>
   (await readdir(folder, { recursive: true })).filter((name) => name.endsWith(ending)).sort();
 
 /** The bundler's own list of what it put in. */
-const sourcesIn = async (folder: string): Promise<string[]> => {
-  const maps = await filesIn(folder, '.js.map');
+const sourcesIn = async (folder: string, bundle = '.js'): Promise<string[]> => {
+  const maps = await filesIn(folder, `${bundle}.map`);
   const texts = await Promise.all(maps.map((name) => readFile(join(folder, name), 'utf8')));
   return texts.flatMap((text) => JSON.parse(text).sources);
 };
@@ -30,7 +35,7 @@ test('the server holds nothing from dev/', async () => {
   expect(sources.filter((path) => NOT_FOR_RELEASE.test(path))).toEqual([]);
 });
 
-test('the web app holds nothing from dev/', async () => {
+test('the web app holds nothing from dev/, and its first bundle no form library', async () => {
   test.slow();
   // It ships without source maps, so it is exported again with them.
   const mapped = test.info().outputPath('web');
@@ -44,4 +49,11 @@ test('the web app holds nothing from dev/', async () => {
   );
   expect(sources).toEqual(expect.arrayContaining(['/mobile/index.ts', '/domain/src/roles.ts']));
   expect(sources.filter((path) => NOT_FOR_RELEASE.test(path))).toEqual([]);
+
+  const page = await readFile(join(mapped, 'index.html'), 'utf8');
+  const scripts = [...page.matchAll(/<script src="(.+?)"/g)].map(([, src]) => posix.basename(src));
+  const first = (await Promise.all(scripts.map((name) => sourcesIn(mapped, name)))).flat();
+  expect(first).toContain('/mobile/src/screens/board/BoardScreen.tsx');
+  expect(formLibrariesIn(first)).toEqual([]);
+  expect(formLibrariesIn(sources)).toEqual(FORM_LIBRARIES);
 });
