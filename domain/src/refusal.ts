@@ -1,3 +1,4 @@
+/** Where codes share a status, the most general one is last. */
 const HTTP_STATUSES = {
   unauthorized: 401,
   forbidden: 403,
@@ -17,6 +18,11 @@ const HTTP_STATUSES = {
 export type RefusalCode = keyof typeof HTTP_STATUSES;
 
 export const REFUSAL_CODES = Object.keys(HTTP_STATUSES) as RefusalCode[];
+
+/** The most general code for an HTTP error status. A timeout or a server's fault may be retried. */
+export const refusalCodeFor = (status: number): RefusalCode =>
+  REFUSAL_CODES.findLast((code) => HTTP_STATUSES[code] === status) ??
+  (status === 408 || status >= 500 ? 'unavailable' : 'invalid_input');
 
 /** A message for each field that is wrong. */
 export type FieldProblems = Record<string, string>;

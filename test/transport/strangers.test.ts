@@ -27,6 +27,7 @@ test.each([
   [200, '{"status":"ok"}'],
   [401, '{"error":"login required"}'],
   [401, '{"error":{"code":401,"message":"Proxy login required"}}'],
+  [401, '{"error":{"code":"proxy_login","message":"Proxy login required"}}'],
   [403, '{"data":null}'],
 ])('%i %s counts as unreachable, and ends no session', async (status, body) => {
   const { yard, contacts } = await replying(status, body);
@@ -40,6 +41,26 @@ test('our own 401 ends the session, on a download too', async () => {
   const { yard, contacts } = await replying(401, JSON.stringify({ error }));
   await expect(yard.gatePass('trip')).rejects.toThrow(Refusal);
   expect(contacts).toEqual([{ reached: true, endedToken: 'token' }]);
+});
+
+test.each([
+  [401, 'unauthorized'],
+  [403, 'forbidden'],
+  [409, 'conflict'],
+  [422, 'invalid_input'],
+  [410, 'invalid_input'],
+  [408, 'unavailable'],
+  [429, 'too_many_requests'],
+  [507, 'unavailable'],
+])('a newer server’s %i with a code that the app lacks counts as %s', async (status, code) => {
+  const error = { code: 'yard_closed', message: 'The yard is closed', fields: { dock_id: 'Shut' } };
+  const { yard, contacts } = await answeredBy((_, reply) =>
+    reply.writeHead(status, { [SERVER_TIME_HEADER]: Date.now() }).end(JSON.stringify({ error })),
+  );
+  await expect(yard.me()).rejects.toMatchObject({ ...error, name: 'Refusal', code });
+  expect(contacts).toMatchObject([
+    { reached: true, endedToken: status === 401 ? 'token' : undefined },
+  ]);
 });
 
 test('a PDF that the server is too busy for is asked for again', async () => {

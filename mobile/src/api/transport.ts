@@ -2,8 +2,8 @@ import {
   REFUSAL_CODES,
   Refusal,
   SERVER_TIME_HEADER,
+  refusalCodeFor,
   type FieldProblems,
-  type RefusalCode,
 } from '@outgate/domain';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Contact, Download } from './Api';
@@ -15,7 +15,7 @@ const BUSY_PAUSES_MS = [1000, 2000, 4000, 8000, 15_000];
 
 interface Envelope {
   data?: unknown;
-  error?: { code: RefusalCode; message: string; fields?: FieldProblems };
+  error?: { code: string; message: string; fields?: FieldProblems };
 }
 
 /** Guest Wi-Fi and proxies answer with pages of their own, under any status. Those come out empty. */
@@ -32,6 +32,17 @@ const fileIn = ({ data, headers, status }: AxiosResponse<ArrayBuffer>): Envelope
   const name = /filename="(.+?)"/.exec(String(headers['content-disposition']))?.[1];
   if (!name || status !== 200) return envelopeOf(new TextDecoder().decode(bytes));
   return { data: { name, mime: headers['content-type'], bytes } };
+};
+
+/**
+ * A newer server may send a code that this app lacks, which then goes by its HTTP status. The time
+ * header tells such a reply from a proxy's own JSON, which must not end a session or fail an event.
+ */
+const refusalIn = (error: Envelope['error'], { status, headers }: AxiosResponse) => {
+  if (!error) return undefined;
+  const known = REFUSAL_CODES.find((code) => code === error.code);
+  if (!known && !headers[SERVER_TIME_HEADER]) return undefined;
+  return new Refusal(known ?? refusalCodeFor(status), error.message, error.fields);
 };
 
 /** For the heavy calls that someone waits on. The queue and the stream retry by themselves. */
@@ -72,7 +83,7 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
     const headers = { ...config.headers, ...(token && bearer(token)) };
     const response = await http.request<Body>({ ...config, headers });
     const { data, error } = open(response);
-    const refusal = error && REFUSAL_CODES.includes(error.code) ? error : undefined;
+    const refusal = refusalIn(error, response);
     // A reply that can be cached may bear the time at which it was first sent.
     const serverTime = response.headers.etag ? 0 : Number(response.headers[SERVER_TIME_HEADER]);
     if (!refusal && (data === undefined || response.status >= 300)) throw unreachable();
@@ -82,7 +93,7 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
       clock: serverTime ? { serverTime, roundTrip: Date.now() - sentAt } : undefined,
       endedToken: refusal?.code === 'unauthorized' ? token : undefined,
     });
-    if (refusal) throw new Refusal(refusal.code, refusal.message, refusal.fields);
+    if (refusal) throw refusal;
     return data;
   };
 
