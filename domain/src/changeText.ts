@@ -1,5 +1,6 @@
 import type { FieldChange, TripChange } from './model.ts';
 import { amountText } from './money.ts';
+import { mapPlanFields } from './planFields.ts';
 import { dayAndClockText, dayText } from './timeText.ts';
 
 export const CHANGE_NAMES: Record<TripChange['kind'], string> = {
@@ -9,13 +10,7 @@ export const CHANGE_NAMES: Record<TripChange['kind'], string> = {
 };
 
 export const FIELD_NAMES: Record<FieldChange['field'], string> = {
-  destination: 'Destination',
-  carrier: 'Carrier',
-  unit_plate: 'Plate',
-  trailer_no: 'Trailer number',
-  driver_name: 'Driver name',
-  planned_load_at: 'Planned loading time',
-  notes: 'Notes',
+  ...mapPlanFields(({ label }) => label),
   document_no: 'Document number',
   amount_minor: 'Amount',
   currency: 'Currency',

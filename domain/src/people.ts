@@ -13,14 +13,6 @@ export interface PersonEdit extends Partial<Omit<User, 'id' | 'external_subject'
   remove_center_ids?: string[];
 }
 
-/** A person, and what came of adding them. */
-export interface AddedPerson extends User {
-  /** False if they were already in every center asked for. */
-  added: boolean;
-  /** Whether the mail server took their welcome mail. */
-  invited: boolean;
-}
-
 const without = (ids: string[], others: string[]) => ids.filter((id) => !others.includes(id));
 
 /** A change to a person applies in all their centers, so it takes a supervisor of them all. */

@@ -1,14 +1,5 @@
-import type { Center, Instant } from './model.ts';
+import type { Center, ClockChange, Instant, TimeZoneTables } from './model.ts';
 import { DAY, MINUTE, instantAt } from './time.ts';
-
-export interface ClockChange {
-  at: Instant;
-  /** How far the clocks are ahead of UTC from then on. */
-  offset_minutes: number;
-}
-
-/** Each zone's clock changes in order, by the zone's name. The first is where the table starts. */
-export type TimeZoneTables = Record<string, ClockChange[]>;
 
 /** How many years a table reaches before and after the present one. */
 const TABLE_YEARS = 10;

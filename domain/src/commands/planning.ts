@@ -1,5 +1,6 @@
 import { settleTime } from '../eventTime.ts';
-import type { Instant, Trip, TripPlan, TripRecord } from '../model.ts';
+import type { Instant, Trip, TripRecord } from '../model.ts';
+import { planOf, type PlanEntry, type TripPlan } from '../planFields.ts';
 import { requirePermission } from '../roles.ts';
 import { OPEN_STATUSES, isEditable } from '../statuses.ts';
 import { summarize } from '../summary.ts';
@@ -14,20 +15,18 @@ import {
   type Outcome,
 } from './outcome.ts';
 
-export interface TripOpening extends Omit<TripPlan, 'trailer_no' | 'notes'> {
+export interface TripOpening extends PlanEntry {
   id: string;
   /** The id for its `trip_assigned` event. */
   event_id: string;
   center_id: string;
   code: string;
-  trailer_no?: string | null;
-  notes?: string | null;
   assigned_at?: Instant | null;
 }
 
 /** A new trip in Assigned, with its automatic first event. */
 export const openTrip = (
-  { event_id, assigned_at, trailer_no = null, notes = null, ...plan }: TripOpening,
+  { id, event_id, center_id, code, assigned_at, ...plan }: TripOpening,
   context: Pick<CommandContext, 'actor' | 'now' | 'timezone'>,
 ): EventOutcome => {
   const { actor, now, timezone } = context;
@@ -37,7 +36,7 @@ export const openTrip = (
   const event = newEvent(
     {
       id: event_id,
-      trip_id: plan.id,
+      trip_id: id,
       type_key: 'trip_assigned',
       occurred_at,
       trip_version: 1,
@@ -46,9 +45,10 @@ export const openTrip = (
     context,
   );
   const trip: Trip = {
-    ...plan,
-    trailer_no,
-    notes,
+    ...planOf(plan),
+    id,
+    center_id,
+    code,
     status: 'assigned',
     status_since: occurred_at,
     ...summarize([event], 'assigned'),

@@ -1,9 +1,8 @@
-import type { Day } from '../model.ts';
+import type { Day, LateTrip, Report, VisitFigures } from '../model.ts';
 import { CURRENCIES } from '../money.ts';
 import { OPEN_STATUSES, TRIP_STATUSES, type OpenStatus, type TripStatus } from '../statuses.ts';
 import { byCount, nameKey } from '../text.ts';
 import { addDays, daysIn } from '../time.ts';
-import type { LateTrip, Report, VisitFigures } from './figures.ts';
 import { periodBefore, type ReportScope } from './period.ts';
 import { groupsOf, roundedRatio, spreadOf, sumOf, type Histogram } from './statistics.ts';
 

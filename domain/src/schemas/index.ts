@@ -4,4 +4,5 @@ export * from './fields.ts';
 export * from './people.ts';
 export * from './reports.ts';
 export * from './setup.ts';
+export * from './tripImport.ts';
 export * from './trips.ts';

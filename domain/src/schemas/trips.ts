@@ -1,5 +1,11 @@
 import type * as z from 'zod';
 import { LIMITS } from '../limits.ts';
+import {
+  mapPlanFields,
+  type PlanField,
+  type PlanKey,
+  type RequiredPlanKey,
+} from '../planFields.ts';
 import { TRIP_STATUSES } from '../statuses.ts';
 import { tidyCode, tidyPlate } from '../text.ts';
 import {
@@ -16,18 +22,23 @@ import {
   wholeNumber,
 } from './fields.ts';
 
-const tripPlanSchema = body({
-  destination: requiredText('Destination'),
-  carrier: requiredText('Carrier'),
-  unit_plate: trimmedText('Plate')
-    .overwrite(tidyPlate)
-    .min(1, 'Plate is required')
-    .regex(/^[A-Z0-9-]{5,10}$/, 'Plate must be 5 to 10 letters, digits or hyphens'),
-  trailer_no: optional(boundedText('Trailer number')),
-  driver_name: requiredText('Driver name'),
-  planned_load_at: instantField('Planned loading time'),
-  notes: optional(boundedText('Notes', LIMITS.noteLength)),
-});
+const planFieldSchema = ({ type, label, required }: PlanField) => {
+  if (type === 'time') return instantField(label);
+  if (type === 'plate') {
+    return trimmedText(label)
+      .overwrite(tidyPlate)
+      .min(1, `${label} is required`)
+      .regex(/^[A-Z0-9-]{5,10}$/, `${label} must be 5 to 10 letters, digits or hyphens`);
+  }
+  const maxLength = type === 'note' ? LIMITS.noteLength : LIMITS.nameLength;
+  return required ? requiredText(label, maxLength) : optional(boundedText(label, maxLength));
+};
+
+const tripPlanSchema = body(
+  mapPlanFields(planFieldSchema) as {
+    [Key in PlanKey]: Key extends RequiredPlanKey ? z.ZodString : ReturnType<typeof optional>;
+  },
+);
 
 export const newTripSchema = tripPlanSchema.extend({
   id: idField('Id').optional(),

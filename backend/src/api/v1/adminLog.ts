@@ -1,7 +1,7 @@
+import { adminLogEntryShape } from '@outgate/domain/records';
 import { pageQuery } from '@outgate/domain/schemas';
 import { readAdminLog } from '../../services/admin/adminLog.ts';
 import { FOR_SUPERVISORS, pageOf, type Routes } from '../routes.ts';
-import { adminLogEntryShape } from './setupShapes.ts';
 
 export const adminLogRoutes: Routes = async (app) => {
   app.get(

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { billingShape, eventShape, tripShape } from '@outgate/domain/records';
 import { billingCorrectionSchema, idParams, newBillingSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { changeTrip } from '../../services/trips/changeTrip.ts';
 import { dataOf, type Routes } from '../routes.ts';
-import { billingShape, eventShape, tripShape } from './tripShapes.ts';
 
 const billedTrip = z.object({ trip: tripShape, billing: billingShape.nullable() });
 const receipt = dataOf(z.object({ trip: tripShape, event: eventShape, billing: billingShape }));

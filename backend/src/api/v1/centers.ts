@@ -1,7 +1,7 @@
+import { centerShape } from '@outgate/domain/records';
 import { centerEditSchema, idParams } from '@outgate/domain/schemas';
 import { editCenter } from '../../services/admin/centers.ts';
 import { dataOf, FOR_SUPERVISORS, type Routes } from '../routes.ts';
-import { centerShape } from './setupShapes.ts';
 
 export const centerRoutes: Routes = async (app) => {
   app.patch(

@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import { dockShape } from '@outgate/domain/records';
 import {
   centerQuery,
   dockEditSchema,
@@ -8,7 +9,6 @@ import {
 } from '@outgate/domain/schemas';
 import { addDocks, editDock, readDocks } from '../../services/admin/docks.ts';
 import { dataOf, FOR_SUPERVISORS, itemsOf, type Routes } from '../routes.ts';
-import { dockShape } from './setupShapes.ts';
 
 export const dockRoutes: Routes = async (app) => {
   app.get(

@@ -1,3 +1,4 @@
+import { eventTypeShape } from '@outgate/domain/records';
 import {
   centerQuery,
   eventTypeEditSchema,
@@ -6,7 +7,6 @@ import {
 } from '@outgate/domain/schemas';
 import { addEventType, editEventType, readEventTypes } from '../../services/admin/eventTypes.ts';
 import { dataOf, FOR_SUPERVISORS, itemsOf, type Routes } from '../routes.ts';
-import { eventTypeShape } from './setupShapes.ts';
 
 export const eventTypeRoutes: Routes = async (app) => {
   app.get(

@@ -1,9 +1,9 @@
+import { eventShape, tripShape } from '@outgate/domain/records';
 import { idParams, newEventSchema, voidSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { changeTrip } from '../../services/trips/changeTrip.ts';
 import { voidEvent } from '../../services/trips/voidEvent.ts';
 import { dataOf, type Routes } from '../routes.ts';
-import { eventShape, tripShape } from './tripShapes.ts';
 
 const receipt = dataOf(z.object({ trip: tripShape, event: eventShape }));
 

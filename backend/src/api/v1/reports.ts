@@ -1,7 +1,7 @@
+import { reportShape } from '@outgate/domain/records';
 import { reportRangeSchema } from '@outgate/domain/schemas';
 import { exportTrips, readReport } from '../../services/reports.ts';
 import { dataOf, fileOf, type Routes } from '../routes.ts';
-import { reportShape } from './reportShapes.ts';
 
 export const reportRoutes: Routes = async (app) => {
   app.get(

@@ -1,21 +1,11 @@
 import { timeZoneTablesOf } from '@outgate/domain';
+import { identityShape, sessionShape, timeZonesShape } from '@outgate/domain/records';
 import { sessionRequestSchema } from '@outgate/domain/schemas';
-import * as z from 'zod';
 import { SIGNED_OUT } from '../../middlewares/rateLimit.ts';
 import { bearerToken } from '../../middlewares/session.ts';
 import { closeSession } from '../../services/sessions.ts';
 import { redeemGrant } from '../../services/signIn/grants.ts';
 import { dataOf, type Routes } from '../routes.ts';
-import { centerShape, userShape } from './setupShapes.ts';
-
-const identityShape = z.object({ user: userShape, centers: z.array(centerShape) });
-
-const sessionShape = identityShape.extend({ token: z.string(), expires_at: z.iso.datetime() });
-
-const timeZonesShape = z.record(
-  z.string(),
-  z.array(z.object({ at: z.iso.datetime(), offset_minutes: z.int() })),
-);
 
 /** The one call that needs no session. */
 export const grantRoutes: Routes = async (app) => {

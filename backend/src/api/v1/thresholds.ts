@@ -1,7 +1,7 @@
+import { thresholdShape } from '@outgate/domain/records';
 import { centerQuery, thresholdSchema } from '@outgate/domain/schemas';
 import { readThresholds, setThreshold } from '../../services/admin/thresholds.ts';
 import { dataOf, FOR_SUPERVISORS, itemsOf, type Routes } from '../routes.ts';
-import { thresholdShape } from './setupShapes.ts';
 
 export const thresholdRoutes: Routes = async (app) => {
   app.get(

@@ -1,3 +1,4 @@
+import { recordShape, suggestionShape, tripShape } from '@outgate/domain/records';
 import {
   cancellationSchema,
   centerQuery,
@@ -13,7 +14,6 @@ import { readTripRecord } from '../../services/trips/readTripRecord.ts';
 import { searchTrips } from '../../services/trips/searchTrips.ts';
 import { suggestTrips } from '../../services/trips/suggestTrips.ts';
 import { dataOf, itemsOf, pageOf, type Routes } from '../routes.ts';
-import { recordShape, suggestionShape, tripShape } from './tripShapes.ts';
 
 const oneTrip = dataOf(z.object({ trip: tripShape }));
 

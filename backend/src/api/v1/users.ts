@@ -1,3 +1,4 @@
+import { addedPersonShape, userShape } from '@outgate/domain/records';
 import { centerQuery, idParams, newUserSchema, userEditSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import {
@@ -9,10 +10,9 @@ import {
 } from '../../services/admin/people.ts';
 import { tryToWelcome } from '../../services/admin/welcome.ts';
 import { dataOf, FOR_SUPERVISORS, itemsOf, type Routes } from '../routes.ts';
-import { userShape } from './setupShapes.ts';
 
 const person = dataOf(userShape);
-const addedPerson = dataOf(userShape.extend({ added: z.boolean(), invited: z.boolean() }));
+const addedPerson = dataOf(addedPersonShape);
 const nothing = dataOf(z.null());
 
 export const userRoutes: Routes = async (app) => {

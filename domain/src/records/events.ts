@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import { CURRENCIES } from '../money.ts';
+import { day, id, instant, text } from './values.ts';
+
+export const billingFieldsShape = z.object({
+  document_no: text,
+  amount_minor: z.int(),
+  currency: z.enum(CURRENCIES),
+  document_date: day,
+});
+
+/** Shares its id with its `billing` event. */
+export const billingShape = billingFieldsShape
+  .extend({ id, trip_id: id, recorded_by: id })
+  .meta({ id: 'Billing' });
+
+/** What a person enters on an event form. */
+const eventFieldsShape = z.object({
+  note: text.nullable(),
+  seal_no: text.nullable(),
+  pallet_count: z.int().nullable(),
+  dock_id: id.nullable(),
+  photo_paths: z.array(text),
+});
+
+export const eventShape = z
+  .object({
+    id,
+    trip_id: id,
+    type_key: text,
+    occurred_at: instant,
+    captured_at: instant.describe('When it was saved on the device'),
+    synced_at: instant.describe('When the server stored it'),
+    recorded_by: id,
+    recorded_by_name: text,
+    ...eventFieldsShape.shape,
+    dock_label: text.nullable(),
+    billing: billingFieldsShape.nullable(),
+    limit_minutes: z.int().nullable().describe('The threshold of the stage that it ended'),
+    trip_version: z
+      .int()
+      .describe(
+        'The version of the trip once this was accepted; for dock_assigned, the one it saw',
+      ),
+    /** The trip's revision once this event was accepted. */
+    revision: z.int(),
+    voided: z.boolean(),
+    void_reason: text.nullable(),
+    voided_at: instant.nullable(),
+    voided_by: id.nullable(),
+    voided_by_name: text.nullable(),
+  })
+  .meta({ id: 'TripEvent' });
+
+export type BillingFields = z.infer<typeof billingFieldsShape>;
+export type Billing = z.infer<typeof billingShape>;
+export type EventFields = z.infer<typeof eventFieldsShape>;
+export type TripEvent = z.infer<typeof eventShape>;
