@@ -1,6 +1,6 @@
 import { config as loadEnvFile } from 'dotenv';
 import { systemClock } from './core/clock.ts';
-import { databaseSettings, readSettings, relyingOn } from './core/settings.ts';
+import { databaseSettings, readSettings, usingSetting } from './core/settings.ts';
 import { migrate } from './database/migrate.ts';
 import { openPool } from './database/pool.ts';
 import { centerCommands } from './operator/centerCommands.ts';
@@ -24,7 +24,7 @@ const run = async ([name = '', ...args]: string[]) => {
   const pool = openPool(readSettings(databaseSettings).DATABASE_URL);
   try {
     // The first center is usually made before the server has ever run.
-    await relyingOn('DATABASE_URL', () => migrate(pool));
+    await usingSetting('DATABASE_URL', () => migrate(pool));
     return await work({ pool, clock: systemClock });
   } finally {
     await pool.end();

@@ -13,7 +13,7 @@ import { trackRequests } from './middlewares/drain.ts';
 import { refuseUnknownAddress, sendRefusal } from './middlewares/errors.ts';
 import { limitByNetwork } from './middlewares/rateLimit.ts';
 import { parseWithSchemas } from './middlewares/schemas.ts';
-import { protectiveHeaders, requireHttps } from './middlewares/security.ts';
+import { securityHeaders, requireHttps } from './middlewares/security.ts';
 import { housekeeping } from './services/housekeeping.ts';
 
 export interface ServerOptions {
@@ -41,7 +41,7 @@ export const buildServer = (deps: ServerDependencies, options: ServerOptions): F
     bodyLimit: LIMITS.jsonBytes,
     // Long enough for a photo on one bar of signal.
     requestTimeout: 5 * MINUTE,
-    // It limits closing hooks too, and one of those waits 20 s for requests under way.
+    // This also limits close hooks, and one of those waits 20 s for requests in flight.
     pluginTimeout: MINUTE,
     frameworkErrors: sendRefusal,
     forceCloseConnections: true,
@@ -52,7 +52,7 @@ export const buildServer = (deps: ServerDependencies, options: ServerOptions): F
   app.decorate('deps', { ...deps, publisher, publicUrl: options.publicUrl, log: app.log });
   app.decorateRequest('caller');
   app.setErrorHandler(sendRefusal);
-  app.addHook('onRequest', protectiveHeaders);
+  app.addHook('onRequest', securityHeaders);
   if (options.trustProxy) app.addHook('onRequest', requireHttps);
   limitByNetwork(app);
   parseWithSchemas(app);

@@ -2,26 +2,26 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import { config as loadEnvFile } from 'dotenv';
 import { buildServer } from './app.ts';
 import { systemClock } from './core/clock.ts';
-import { endpointFor } from './core/endpoint.ts';
+import { listenOptionsFor } from './core/listenOptions.ts';
 import { smtpMailer } from './core/mailer.ts';
 import { diskPhotoStore } from './core/photoStore.ts';
-import { readSettings, relyingOn, serverSettings, SettingsProblem } from './core/settings.ts';
+import { readSettings, usingSetting, serverSettings, SettingsProblem } from './core/settings.ts';
 import { migrate } from './database/migrate.ts';
 import { openPool, REQUEST_TIMEOUTS } from './database/pool.ts';
 import { WEB_BUILD_FOLDER } from './folders.ts';
 
 const start = async () => {
   const settings = readSettings(serverSettings);
-  const { host, port, tls } = await endpointFor(settings);
-  await relyingOn('PHOTO_DIR', async () => {
+  const { host, port, tls } = await listenOptionsFor(settings);
+  await usingSetting('PHOTO_DIR', async () => {
     await mkdir(settings.PHOTO_DIR, { recursive: true });
     await access(settings.PHOTO_DIR, constants.W_OK);
   });
-  const mailer = await relyingOn('SMTP_URL', () =>
+  const mailer = await usingSetting('SMTP_URL', () =>
     smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, settings.PUBLIC_URL),
   );
   const migrationPool = openPool(settings.DATABASE_URL);
-  const migrations = await relyingOn('DATABASE_URL', () => migrate(migrationPool));
+  const migrations = await usingSetting('DATABASE_URL', () => migrate(migrationPool));
   await migrationPool.end();
   const pool = openPool(settings.DATABASE_URL, REQUEST_TIMEOUTS);
 
@@ -32,7 +32,7 @@ const start = async () => {
       tls,
       trustProxy: settings.TRUST_PROXY,
       webBuild: WEB_BUILD_FOLDER,
-      // PostgreSQL quotes a refused row in `detail`, and pg hangs its whole client on some errors.
+      // Redacted: `detail` can quote a refused row, and pg attaches its client to some errors.
       logger: { level: settings.LOG_LEVEL, redact: ['err.detail', 'err.client'] },
     },
   );
@@ -50,8 +50,8 @@ const start = async () => {
     process.on(signal, () => void (stopping ??= stop(signal)));
   }
 
-  await relyingOn('HOST and PORT', () => app.listen({ host, port }));
-  // People who are signed in need no mail, so the gate stays open while it is down.
+  await usingSetting('HOST and PORT', () => app.listen({ host, port }));
+  // A failed check is only logged: people who are signed in can work without mail.
   mailer
     .check()
     .catch((err: unknown) => app.log.error({ err }, 'SMTP_URL cannot be used: nobody can sign in'));

@@ -8,7 +8,7 @@ export class DatabaseSetupProblem extends Error {
   constructor(problem: string, advice: string) {
     const line = 'DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/outgate_dev';
     super(`${problem}\n${advice} in a file named .env, beside package.json:\n\n  ${line}\n`);
-    // The fault is in the machine's setup, so a stack would only bury the advice.
+    // The problem is in the machine's setup, so a stack trace would only hide the message.
     this.stack = this.message;
   }
 }

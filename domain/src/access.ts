@@ -11,7 +11,7 @@ export const requireCenter = ({ centers }: Caller, centerId: string): Center => 
   return center;
 };
 
-/** A record that was looked up by id. Another center's is as missing as one that never was. */
+/** A record that was looked up by id. Another center's record is reported as not found. */
 export const requireVisible = <Found extends { center_id: string }>(
   { centers }: Caller,
   found: Found | undefined,

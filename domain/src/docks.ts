@@ -3,7 +3,7 @@ import { hasReached, type TripStatus } from './statuses.ts';
 import { byCount } from './text.ts';
 import { setterOf } from './timeline.ts';
 
-/** What can keep a dock busy. When several units name one dock, the first here speaks for it. */
+/** The ways that a dock can be busy. With several units at one dock, the earliest in this list wins. */
 const BUSY_USES = ['loading', 'loaded', 'reserved'] as const;
 
 export type DockUse = (typeof BUSY_USES)[number] | 'free';
@@ -30,7 +30,7 @@ export interface DockState {
   trips: Trip[];
 }
 
-/** Every dock that is active or still holds a unit, in the order people count: D2 before D10. */
+/** Every dock that is active or still holds a unit, in natural order: D2 before D10. */
 export const dockStates = (docks: readonly Dock[], trips: readonly Trip[]): DockState[] =>
   [...docks]
     .sort((a, b) => byCount(a.label, b.label))
@@ -43,8 +43,8 @@ export const dockStates = (docks: readonly Dock[], trips: readonly Trip[]): Dock
     .filter(({ dock, use }) => dock.active || use !== 'free');
 
 /**
- * A trip's dock, from its events in timeline order. Until loading starts it is the last one that
- * the unit was sent to. From then on only a send by someone who had seen that start moves the unit.
+ * A trip's dock, from its events in timeline order. Until loading starts, it is the last dock
+ * assigned. After that, an assignment counts only if its author had seen the loading start.
  */
 export const dockOf = (events: readonly TripEvent[], status: TripStatus) => {
   const lastStart = setterOf(events, 'loading');
@@ -56,19 +56,20 @@ export const dockOf = (events: readonly TripEvent[], status: TripStatus) => {
   return { dock_id: last?.dock_id ?? null, dock_label: last?.dock_label ?? null };
 };
 
-interface Send extends Pick<TripEvent, 'recorded_by' | 'captured_at'> {
+interface DockAssignment extends Pick<TripEvent, 'recorded_by' | 'captured_at'> {
   trip_version?: number | null;
 }
 
 /**
- * The version that a send to a dock saw. One that does not say is taken to have seen a loading
- * start if, by its capture, the server had stored that start or the same person had saved it.
+ * The trip version that a dock assignment's author saw. If it gives none, they count as having seen
+ * a loading start that, by then, the server had stored or they had saved themselves.
  */
-export const versionSeenBy = (send: Send, { trip, events }: TripRecord) => {
-  const claimed = send.trip_version;
+export const versionSeenBy = (assignment: DockAssignment, { trip, events }: TripRecord) => {
+  const claimed = assignment.trip_version;
   if (typeof claimed === 'number') return Math.max(1, Math.min(claimed, trip.version));
   const start = setterOf(events, 'loading');
   if (!start) return trip.version;
-  const knownFrom = start.recorded_by === send.recorded_by ? start.captured_at : start.synced_at;
-  return send.captured_at < knownFrom ? start.trip_version - 1 : trip.version;
+  const knownFrom =
+    start.recorded_by === assignment.recorded_by ? start.captured_at : start.synced_at;
+  return assignment.captured_at < knownFrom ? start.trip_version - 1 : trip.version;
 };

@@ -76,8 +76,8 @@ const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}\.\d{3}$/;
 export type AmountReading = { minor: number; problem?: never } | { minor?: never; problem: string };
 
 /**
- * Reads an amount as people type it, without ever passing through a fraction. Given a currency, it
- * refuses another's sign or code.
+ * Reads an amount as people type it, with no floating-point step. Given a currency, it refuses the
+ * sign or code of any other.
  */
 export const readAmount = (typed: string, currency?: Currency): AmountReading => {
   const { text, signs } = splitSigns(typed);

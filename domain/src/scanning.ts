@@ -12,29 +12,29 @@ type Findable = Pick<Trip, 'code' | 'unit_plate' | 'status' | 'status_since' | '
  * A handheld scanner presses the keys of a US keyboard. Under another layout its punctuation comes
  * out as other marks (`T-1042` as `T'1042`), so only letters and digits are compared.
  */
-const skeleton = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
+const alphanumeric = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
 
-/** After how many letters and digits each mark stands: 2 in `R1-12`, and 3 in `R11-2`. */
-const dividers = (text: string) =>
+/** Where the punctuation is, counted in letters and digits: 2 in `R1-12`, and 3 in `R11-2`. */
+const punctuationPlaces = (text: string) =>
   Array.from(
     text.matchAll(/[a-z0-9][^a-z0-9]+(?=[a-z0-9])/gi),
-    ({ index }) => skeleton(text.slice(0, index + 1)).length,
+    ({ index }) => alphanumeric(text.slice(0, index + 1)).length,
   );
 
-/** Whether `text` is `whole`, but for marks that it changes or leaves out. */
+/** Whether `text` equals `whole`, allowing punctuation to be changed or left out, but not added. */
 const spells = (text: string, whole: string) =>
-  skeleton(text) !== '' &&
-  skeleton(text) === skeleton(whole) &&
-  dividers(text).every((place) => dividers(whole).includes(place));
+  alphanumeric(text) !== '' &&
+  alphanumeric(text) === alphanumeric(whole) &&
+  punctuationPlaces(text).every((place) => punctuationPlaces(whole).includes(place));
 
 const retype = (text: string, typed: string, meant: string) =>
   Array.from(text.toLowerCase(), (key) => meant[typed.indexOf(key)] ?? key).join('');
 
-/** The text, and what it was meant to be under the two layouts that move letters as well. */
+/** The text, and its corrections for the French and German layouts, which also move letters. */
 const spellingsOf = (text: string) => [
   text,
   retype(text, `aqzw,?m!)&é"'(-è_çà1234567890`, 'qawzmm:/-1234567890!@#$%^&*()'),
-  // German is known by the link's colon. Without that, a typed Z could only be taken for a Z.
+  // A German layout turns the link's colon into ö. Without that sign, Y and Z are not swapped.
   ...(/ö/i.test(text) ? [retype(text, 'yz', 'zy')] : []),
 ];
 
@@ -52,15 +52,15 @@ const unescaped = (part: string) => {
   }
 };
 
-/** What a scan or a typed text asks for. A link to another center's trip asks for nothing. */
+/** The texts to look up for a scan or a typed text. A link to another center's trip gives none. */
 const readScan = (scan: string, centerCode: string) => {
   const text = withoutInvisibles(scan).trim();
-  // A trip's own code may start as a prefix does.
+  // Also try the whole text: a trip's code may only look like it starts with a barcode prefix.
   const spellings = [...spellingsOf(text.replace(SYMBOLOGY, '')), text];
   const links = spellings.map((each) => LINK.exec(each)).filter((link) => link !== null);
   if (links.length === 0) return { kind: 'typed', wanted: spellings } as const;
   const wanted = links.flatMap(([, , center = '', code = '']) =>
-    skeleton(unescaped(center)) === skeleton(centerCode) ? [unescaped(code)] : [],
+    alphanumeric(unescaped(center)) === alphanumeric(centerCode) ? [unescaped(code)] : [],
   );
   return { kind: text.includes('://') ? 'link' : 'garbledLink', wanted } as const;
 };
@@ -84,11 +84,11 @@ export const tripsNamedBy = <Found extends Findable>(
 
   const [first = ''] = wanted;
   const numbered = kind === 'typed' && /^\d+$/.test(first) && `${centerCode}-${first}`;
-  // A scanner changes marks, where a person also adds them or leaves them out.
+  // A scanner only changes punctuation. A person may also add it or leave it out.
   const names = (text: string, { code, unit_plate }: Found) =>
     kind === 'garbledLink'
       ? spells(text, code) && spells(code, text)
-      : spells(text, code) || spells(code, text) || spells(skeleton(text), unit_plate);
+      : spells(text, code) || spells(code, text) || spells(alphanumeric(text), unit_plate);
   const isNamed = (trip: Found) =>
     exact.includes(trip) || trip.code === numbered || wanted.some((text) => names(text, trip));
   return trips.filter(isNamed).sort(openThenLatest);
@@ -96,13 +96,13 @@ export const tripsNamedBy = <Found extends Findable>(
 
 /** Whether a text is this trip's plate, which the unit's other trips have too. */
 export const isPlateOf = (scan: string, centerCode: string, { unit_plate }: Findable) =>
-  readScan(scan, centerCode).wanted.some((text) => skeleton(text) === skeleton(unit_plate));
+  readScan(scan, centerCode).wanted.some((text) => alphanumeric(text) === alphanumeric(unit_plate));
 
 /** Trips whose code or plate holds a text, to offer while it is being typed. */
 export const tripsResembling = <Found extends Findable>(typed: string, trips: readonly Found[]) => {
-  const key = skeleton(typed);
+  const key = alphanumeric(typed);
   const resembles = ({ code, unit_plate }: Found) =>
-    skeleton(code).includes(key) || skeleton(unit_plate).includes(key);
+    alphanumeric(code).includes(key) || alphanumeric(unit_plate).includes(key);
   return key.length < 2 ? [] : trips.filter(resembles).sort(openThenLatest);
 };
 

@@ -5,7 +5,7 @@ export const countText = (count: number) => count.toLocaleString('en-US');
 export const countOf = (count: number, noun: string) =>
   `${countText(count)} ${noun}${count === 1 ? '' : 's'}`;
 
-/** What codes and plates are compared by: case, spaces and hyphens are no difference. */
+/** What codes and plates are compared by: ignores case, spaces and hyphens. */
 export const matchKey = (text: string) => text.toUpperCase().replace(/[\s\u2010-\u2015-]/g, '');
 
 export const lettersAndDigits = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, '');
@@ -17,11 +17,11 @@ const INVISIBLE =
 // Joiners shape emoji, Persian and Indic text. Among Latin, Greek and Cyrillic they do nothing.
 const IDLE_JOINERS = /(^|[\s!-\u052F])[\u200C\u200D]+(?=$|[\s!-\u052F])/g;
 
-/** Drops the unseen marks that text picks up in a chat, a PDF or a scanner. */
+/** Drops the invisible characters that text picks up in a chat, a PDF or a scanner. */
 export const withoutInvisibles = (text: string) =>
   text.replace(INVISIBLE, '').replace(IDLE_JOINERS, '$1');
 
-/** What names are compared by: accents, dots, commas and apostrophes are no difference either. */
+/** What names are compared by: also ignores accents, dots, commas and apostrophes. */
 export const nameKey = (text: string) =>
   matchKey(text)
     .normalize('NFD')
@@ -34,7 +34,7 @@ export const tidyCode = (text: string) => text.trim().toUpperCase();
 // Made when first needed, since that takes a slow phone several frames.
 let collator: Intl.Collator | undefined;
 
-/** Orders labels as people count: D2 before D10. */
+/** Sorts labels in natural order: D2 before D10. */
 export const byCount = (a: string, b: string) =>
   (collator ??= new Intl.Collator('en', { numeric: true })).compare(a, b);
 

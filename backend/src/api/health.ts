@@ -2,7 +2,7 @@ import { SERVER_TIME_HEADER } from '@outgate/domain';
 import type { Routes } from './routes.ts';
 
 export const healthRoutes: Routes = async (app) => {
-  // Phones and load balancers ask all day long, so only a failure is worth a line in the log.
+  // Phones and load balancers poll this, so only failures are logged.
   app.get('/health', { logLevel: 'warn' }, async (_request, reply) => {
     const { pool, photos, clock } = app.deps;
     await pool.query('SELECT 1');

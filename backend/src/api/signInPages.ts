@@ -18,7 +18,7 @@ import { CODE_LIFE } from '../services/signIn/limits.ts';
 const PHONE_APP = `${APP_SCHEME}://signed-in`;
 const error = 'This sign-in link is not valid';
 
-/** What the app opened the page with. The forms carry it along, so that no cookie is needed. */
+/** What the app opened the page with. The forms carry it in hidden fields, so no cookie is needed. */
 const linkSchema = (returnAddresses: string[]) =>
   z.object(
     {
@@ -67,7 +67,7 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
   const codeForm = link.extend({ email: emailField, code: z.string().catch('') });
 
   const own = [SELF];
-  // Browsers hold the redirect that answers a form to form-action too.
+  // Browsers also apply form-action to the redirect that answers a form.
   const formAction = [SELF, ...new Set(returns.map(policySource))];
   app.addHook(
     'onRequest',
@@ -105,7 +105,7 @@ export const signInPages: FastifyPluginAsyncZod<{ returnAddresses?: string[] }> 
     if (email.error) return show(reply, 'email', body, refusalFor(email.error, reply.request));
     const attempt = { ...body, email: email.data };
     const sent = await orRefusal(sendCode(deps, attempt, networkOf(reply.request)));
-    // With no further wait, so that the page has left before any mail is begun.
+    // Nothing more is awaited here, so the page is sent before the mail starts.
     if (typeof sent === 'number') {
       return show(reply, 'code', { ...attempt, ...countdown(CODE_LIFE), codesSoFar: sent });
     }

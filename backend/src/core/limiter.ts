@@ -7,23 +7,23 @@ interface LimiterOptions {
   perOwner?: number;
   /** By default well inside the 15 s after which the app gives up on a call. */
   waitMs?: number;
-  /** What someone who cannot have a turn is told. */
+  /** The refusal's message when no slot comes free in time. */
   message: string;
 }
 
 export interface SlotRequest {
   owner: string;
   cost?: number;
-  /** Gives up the place in line. */
+  /** Cancels the wait. */
   signal?: AbortSignal;
 }
 
 export interface Limiter {
-  /** Waits for a turn and gives the function that ends it, or refuses with a 429. */
+  /** Waits for a slot and gives the function that releases it, or refuses with a 429. */
   acquire(request: SlotRequest): Promise<() => void>;
 }
 
-/** Bounds the work that is under way. Owners take turns, so that none can crowd out the rest. */
+/** Limits concurrent work. Owners are served round-robin, so that none can starve the rest. */
 export const createLimiter = ({
   capacity,
   perOwner = capacity,
@@ -48,7 +48,7 @@ export const createLimiter = ({
     count(owner, cost);
     return () => {
       count(owner, -cost);
-      // Whoever has just had a turn goes to the back of the line.
+      // The owner that was just served moves to the back of the queue.
       for (const next of [...waiting]) {
         if (next.owner === owner && waiting.delete(next)) waiting.add(next);
       }

@@ -17,7 +17,7 @@ export interface Mailer {
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-// Mail servers turn away a sender that opens many connections, as a change of shift would.
+// Mail servers refuse a sender with many connections, which a whole shift signing in would open.
 const CONNECTIONS = 3;
 
 /** Anyone can cause a check, and each is a connection, so its result is reused for this long. */

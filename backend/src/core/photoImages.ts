@@ -10,8 +10,8 @@ import type { PhotoImages } from './photoStore.ts';
 
 const THUMBNAIL_EDGE = 320;
 
-/** How each format begins, in hex. Nothing else reaches a decoder: SVG is an image too. */
-const STARTS = { jpeg: /^ffd8ff/, png: /^89504e470d0a1a0a/, webp: /^52494646.{8}57454250/ };
+/** Each format's first bytes, in hex. Checked first, because sharp would also decode SVG and others. */
+const SIGNATURES = { jpeg: /^ffd8ff/, png: /^89504e470d0a1a0a/, webp: /^52494646.{8}57454250/ };
 
 const PNG_SIGNATURE_BYTES = 8;
 /** A chunk's length, type and checksum. */
@@ -19,19 +19,19 @@ const PNG_FRAME_BYTES = 12;
 /** Room for a screen's or a camera's colour profile. */
 const PNG_PROFILE_BYTES = 8 * 1024;
 
-// The app's photos, which it has shrunk already, never wait behind a camera's originals.
+// Two limiters, so that the app's small photos never wait behind a camera's full-size ones.
 const message = 'The server is busy with other photos. Try again shortly';
 const smallPhotos = createLimiter({ capacity: 1, waitMs: 20_000, message });
 const largePhotos = createLimiter({ capacity: 1, message });
 
-/** Node has four threads for such work. One stays free to compress replies and write files. */
-const checkTurn = pLimit(2);
+/** Node's thread pool has four threads. One stays free to compress replies and write files. */
+const limitDecoding = pLimit(2);
 
 // No image is decoded twice, so a cache would only hold on to memory.
 sharp.cache(false);
 
 const formatOf = (bytes: Buffer) =>
-  Object.entries(STARTS).find(([, start]) => start.test(bytes.toString('hex', 0, 12)))?.[0];
+  Object.entries(SIGNATURES).find(([, start]) => start.test(bytes.toString('hex', 0, 12)))?.[0];
 
 const refuseDamaged = (): never => {
   throw invalidInput({ file: 'The photo is damaged or incomplete' });
@@ -41,7 +41,7 @@ const refuseDamaged = (): never => {
  * Drops a PNG's text, and an outsize colour profile. They can unpack to a thousand times their
  * size, and the decoder unpacks them even to read the header.
  */
-const withoutPackedExtras = (png: Buffer) => {
+const withoutCompressedChunks = (png: Buffer) => {
   const kept = Buffer.alloc(png.length);
   let length = png.copy(kept, 0, 0, PNG_SIGNATURE_BYTES);
   for (let at = length; at + PNG_FRAME_BYTES <= png.length;) {
@@ -93,22 +93,22 @@ const shrinkInChildProcess = async (bytes: Buffer) => {
     [join(WORKERS_FOLDER, 'shrinkPhoto.js'), String(LIMITS.photoLongEdge)],
     { encoding: 'buffer', maxBuffer: Infinity, timeout: MINUTE },
   );
-  // If the process dies before it has read this, its exit says why.
+  // Ignore a broken pipe: if the child dies early, its exit status has the real error.
   shrinking.child.stdin?.on('error', () => {}).end(bytes);
   const { stdout } = await shrinking;
   return stdout.length > 0 ? stdout : refuseDamaged();
 };
 
 /** Decodes the whole of an upload and encodes it afresh: upright, small, and with no metadata. */
-export const photoImagesOf = async (upload: Buffer, turn: SlotRequest): Promise<PhotoImages> => {
+export const photoImagesOf = async (upload: Buffer, slot: SlotRequest): Promise<PhotoImages> => {
   const format = formatOf(upload);
   if (!format) throw invalidInput({ file: 'A photo must be a JPEG, PNG or WebP image' });
-  const bytes = format === 'png' ? withoutPackedExtras(upload) : upload;
+  const bytes = format === 'png' ? withoutCompressedChunks(upload) : upload;
   const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseDamaged);
   requireWithinLimits(header);
 
   const isSmall = Math.max(header.width, header.height) <= LIMITS.photoLongEdge;
-  const release = await (isSmall ? smallPhotos : largePhotos).acquire(turn);
+  const release = await (isSmall ? smallPhotos : largePhotos).acquire(slot);
   try {
     const small = isSmall ? bytes : await shrinkInChildProcess(bytes);
     const full = await jpegWithin(LIMITS.photoLongEdge, small).catch(refuseDamaged);
@@ -121,5 +121,5 @@ export const photoImagesOf = async (upload: Buffer, turn: SlotRequest): Promise<
 /** Throws unless a stored photo still decodes to its last row. */
 export const requireIntact = async (stored: Buffer) => {
   if (formatOf(stored) !== 'jpeg') throw new Error('The stored photo is not a JPEG');
-  await checkTurn(() => sharp(stored).resize(64, 64, { fit: 'fill' }).raw().toBuffer());
+  await limitDecoding(() => sharp(stored).resize(64, 64, { fit: 'fill' }).raw().toBuffer());
 };

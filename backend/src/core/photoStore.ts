@@ -12,7 +12,7 @@ export type PhotoImages = Record<PhotoSize, Buffer>;
 
 /** Where photos are kept. */
 export interface PhotoStore {
-  /** Gives the photo's new name once it would outlive a power cut. A failure leaves no file. */
+  /** Gives the photo's new name once it is flushed to disk. A failure leaves no file. */
   save(images: PhotoImages, now: Date): Promise<string>;
   read(name: string, size: PhotoSize): Promise<Readable>;
   remove(name: string): Promise<void>;
@@ -30,7 +30,7 @@ const unwritable = (cause: unknown): never => {
 /** About the size of a photo, so that a disk with only a few blocks left counts as full. */
 const PROBE = Buffer.alloc(512 * 1024);
 
-/** A new file is not safe until the folder that lists it is. Windows sees to that by itself. */
+/** A new file is durable only once its folder is flushed too. Windows does that itself. */
 const syncFolder = async (path: string) => {
   if (process.platform === 'win32') return;
   const folder = await open(path);
@@ -42,7 +42,7 @@ const writeProbe = async (folder: string) => {
   const path = join(folder, `${randomUUID()}.probe`);
   const file = await open(path, 'wx');
   try {
-    // Unlisted before it is written, so that neither a crash nor a backup keeps it.
+    // Unlinked before it is written, so that no crash leaves it behind and no backup copies it.
     await rm(path);
     await file.writeFile(PROBE);
   } finally {

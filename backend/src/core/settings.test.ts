@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'dotenv';
 import { expect, it } from 'vitest';
-import { endpointFor } from './endpoint.ts';
+import { listenOptionsFor } from './listenOptions.ts';
 import { readSettings, serverSettings } from './settings.ts';
 
 const exampleFile = await readFile(new URL('../../../.env.example', import.meta.url), 'utf8');
@@ -45,10 +45,13 @@ it('writes the public address as a browser does', () => {
 
 it('keeps plain HTTP on loopback unless told otherwise', async () => {
   const behindProxy = { TLS_CERT_FILE: '', TLS_KEY_FILE: '', TRUST_PROXY: '10.0.0.0/24, ::1' };
-  expect(await endpointFor(settingsWith(behindProxy))).toEqual({ host: '127.0.0.1', port: 8080 });
+  expect(await listenOptionsFor(settingsWith(behindProxy))).toEqual({
+    host: '127.0.0.1',
+    port: 8080,
+  });
 });
 
 it('does not fall back on plain HTTP when given half of a certificate', () =>
-  expect(endpointFor(settingsWith({ TLS_KEY_FILE: '', TRUST_PROXY: '127.0.0.1' }))).rejects.toThrow(
-    'must both be set',
-  ));
+  expect(
+    listenOptionsFor(settingsWith({ TLS_KEY_FILE: '', TRUST_PROXY: '127.0.0.1' })),
+  ).rejects.toThrow('must both be set'));

@@ -10,7 +10,7 @@ const must = (rule: string) => ({
     input === undefined ? `is not set. It must ${rule}` : `must ${rule}`,
 });
 
-/** As psql would. pg falls back on $USER, which a service often lacks. */
+/** Defaults the user name to the OS user, as psql does. pg uses $USER, which a service often lacks. */
 const withUser = (address: string) => {
   const url = new URL(address);
   if (url.username || url.searchParams.has('user') || process.env.PGUSER) return address;
@@ -82,7 +82,10 @@ export const readSettings = <Schema extends z.ZodType>(
 };
 
 /** Runs a step that depends on a setting, and names the setting if the step fails. */
-export const relyingOn = async <Result>(setting: string, step: () => Result | Promise<Result>) => {
+export const usingSetting = async <Result>(
+  setting: string,
+  step: () => Result | Promise<Result>,
+) => {
   try {
     return await step();
   } catch (error) {

@@ -2,7 +2,7 @@ import { runner } from 'node-pg-migrate';
 import type pg from 'pg';
 import { MIGRATIONS_FOLDER } from '../folders.ts';
 
-/** Applies the missing migrations, all or none, and names them. Servers take turns at it. */
+/** Applies the missing migrations in one transaction, under a lock, and gives their names. */
 export const migrate = async (pool: pg.Pool): Promise<string[]> => {
   const client = await pool.connect();
   try {

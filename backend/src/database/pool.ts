@@ -25,8 +25,8 @@ interface Timeouts {
 }
 
 /**
- * For serving requests. A paused server's locks are freed before anyone waiting on them gives up,
- * and `connection` plus `answer` is under the app's 15 s, so that it hears a 503 and not silence.
+ * For serving requests. `idleTransaction` frees a paused server's locks before those who wait on
+ * them time out. `connection` plus `answer` is under the app's 15 s timeout, so the app gets a 503.
  */
 export const REQUEST_TIMEOUTS: Timeouts = {
   idleTransaction: 5_000,
@@ -60,14 +60,14 @@ export const openPool = (connectionString: string, timeouts = MAINTENANCE_TIMEOU
     verify: (client, done) => client.query(settings.join(';'), done),
     connectionTimeoutMillis: timeouts.connection,
     query_timeout: timeouts.answer,
-    // Prepared statements live in their connection, so keep it through a quiet spell.
+    // Prepared statements belong to a connection, so keep idle connections for a while.
     idleTimeoutMillis: 300_000,
     // A frozen PostgreSQL never closes its end, which would keep a stopped server's process alive.
     allowExitOnIdle: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
   });
-  // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
-  const survive = () => {};
-  return pool.on('error', survive).on('connect', (client) => client.on('error', survive));
+  // A lost connection fails its query and leaves the pool. An unhandled error event would crash Node.
+  const ignoreError = () => {};
+  return pool.on('error', ignoreError).on('connect', (client) => client.on('error', ignoreError));
 };

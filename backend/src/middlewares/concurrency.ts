@@ -2,12 +2,12 @@ import type { FastifyReply } from 'fastify';
 import type { Limiter, SlotRequest } from '../core/limiter.ts';
 import { onReplyClosed } from './drain.ts';
 
-/** A connection that moves no byte for this long is cut, which frees its turn. */
+/** A connection that is idle for this long is closed, which frees its slot. */
 const STALL_MS = 30_000;
 
 /**
- * Waits for a turn, by default the caller's, and holds it until the reply has been sent or the
- * caller has gone. The signal that it gives aborts then.
+ * Takes a slot, by default in the caller's name, until the reply has been sent or the caller has
+ * disconnected. The returned signal aborts at that point.
  */
 export const holdSlot = async (
   limiter: Limiter,

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
-const PATIENCE_MS = 20_000;
+const DRAIN_TIMEOUT_MS = 20_000;
 
 /** Calls back once, when a reply has been sent or its caller has gone. */
 export const onReplyClosed = ({ raw, request: { socket } }: FastifyReply, callback: () => void) => {
@@ -11,27 +11,27 @@ export const onReplyClosed = ({ raw, request: { socket } }: FastifyReply, callba
     callback();
   };
   raw.on('close', close);
-  // A reply that is pipelined behind another is never told that its connection has closed.
+  // A reply that is pipelined behind another gets no close event, so listen on the socket.
   if (!raw.socket) socket.prependListener('close', close);
   if (socket.destroyed) close();
 };
 
-/** Counts the requests under way. The returned function waits, within reason, until none is. */
+/** Counts the requests in flight. The returned function waits for them to finish, up to a timeout. */
 export const trackRequests = (app: FastifyInstance) => {
-  const traffic = new EventEmitter();
-  let underWay = 0;
-  const finish = () => --underWay || traffic.emit('drained');
+  const emitter = new EventEmitter();
+  let inFlight = 0;
+  const finish = () => --inFlight || emitter.emit('drained');
 
   app.addHook('onRequest', (_request, reply, done) => {
-    underWay++;
+    inFlight++;
     onReplyClosed(reply, finish);
     done();
   });
 
   return async () => {
-    if (!underWay) return;
-    await once(traffic, 'drained', { signal: AbortSignal.timeout(PATIENCE_MS) }).catch(() =>
-      app.log.warn({ requests: underWay }, 'closing with requests unfinished'),
+    if (!inFlight) return;
+    await once(emitter, 'drained', { signal: AbortSignal.timeout(DRAIN_TIMEOUT_MS) }).catch(() =>
+      app.log.warn({ requests: inFlight }, 'closing with requests unfinished'),
     );
   };
 };

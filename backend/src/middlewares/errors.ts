@@ -1,5 +1,5 @@
 import { LIMITS, Refusal } from '@outgate/domain';
-import { refusalOver } from '@outgate/domain/schemas';
+import { refusalFromZod } from '@outgate/domain/schemas';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { PhotoStoreUnwritable } from '../core/photoStore.ts';
@@ -14,7 +14,7 @@ const UNREADABLE: Record<string, string> = {
 /** What to tell the caller about an error. One that is not the caller's doing is also logged. */
 export const refusalFor = (error: FastifyError | ZodError, request: FastifyRequest): Refusal => {
   if (error instanceof Refusal) return error;
-  if (error instanceof ZodError) return refusalOver(error);
+  if (error instanceof ZodError) return refusalFromZod(error);
   if (error.statusCode === 413) {
     return new Refusal('too_large', `A request body can be at most ${LIMITS.jsonBytes / 1024} KB`);
   }
@@ -33,7 +33,7 @@ export const refusalFor = (error: FastifyError | ZodError, request: FastifyReque
 /** Every failure leaves in the same envelope. */
 export const sendRefusal = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
   const { status, code, message, fields } = refusalFor(error, request);
-  // The route may already have described the file that it meant to send.
+  // The route may already have set the headers of a file.
   reply.removeHeader('content-disposition').removeHeader('etag');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   reply.code(status).type('application/json').header('cache-control', 'no-store');

@@ -7,15 +7,15 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 const IPV6_PREFIX = 48;
 
 /**
- * Where a request came from, as limits count it. A forwarded value that is not a bare address
- * counts as the proxy's own: with a port in it, each connection would pass for another network.
+ * The network that rate limits count a request under. A forwarded value that is not a bare address
+ * counts as the proxy's: with a port in it, each connection would look like a new network.
  */
 export const networkOf = ({ ip, socket }: FastifyRequest) =>
   normalizeIP(isIP(ip) ? ip : (socket.remoteAddress ?? ''), IPV6_PREFIX);
 
 /**
- * A route's `config` when anyone may call it. A whole shift shares one network. Each route counts
- * apart, so that someone who has a code can still finish.
+ * A route's `config` when anyone may call it. The limit is high because a whole shift shares one
+ * network. Each route has its own count, so that someone who has a code can still finish.
  */
 export const SIGNED_OUT = { rateLimit: { max: 500, timeWindow: 10 * MINUTE } };
 

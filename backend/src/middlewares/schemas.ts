@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ZodType } from 'zod';
 import { unknownAddress } from './errors.ts';
 
-/** In an edit, a blank clears its field. Anywhere else it is how many programs leave one out. */
+/** In an edit, a blank value clears its field. In other requests it counts as left out. */
 const EDITS = ['PATCH', 'PUT'];
 
 const withoutBlanks = (input: unknown) =>

@@ -25,10 +25,10 @@ const asHook =
     setHeaders(request.raw, reply.raw, () => done());
 
 /** For every reply: HSTS, helmet's other headers, and a content policy that allows nothing. */
-export const protectiveHeaders = asHook(
+export const securityHeaders = asHook(
   helmet({
     contentSecurityPolicy: policy({}),
-    // Other hosts under the organization's name are not ours to speak for.
+    // Subdomains may be other services, which may not have HTTPS.
     strictTransportSecurity: { includeSubDomains: false },
     // It would cut the web app off from the window in which a person signs in.
     crossOriginOpenerPolicy: false,

@@ -16,7 +16,7 @@ declare module 'fastify' {
 export const bearerToken = ({ headers }: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 
-/** Runs before the body is read, so that a caller with no right to send one cannot. */
+/** Runs before the body is read, so that an unauthorized caller's upload is never taken in. */
 export const requireSession = async (request: FastifyRequest) => {
   request.caller = await identify(request.server.deps, bearerToken(request));
   const { permission } = request.routeOptions.config;

@@ -8,7 +8,10 @@ import type { AdminDependencies } from '../services/admin/adminChange.ts';
 /** One of `npm run admin`'s commands. */
 interface Command {
   usage: string;
-  /** Checks the arguments before any database is opened, and gives the work, which says what it did. */
+  /**
+   * Parses the arguments, with no database yet. The returned function runs the command and gives
+   * its output.
+   */
   prepare: (args: string[]) => (deps: AdminDependencies) => Promise<string>;
 }
 

@@ -3,7 +3,7 @@ import type { Db } from '../database/pool.ts';
 
 type NewLogEntry = Omit<AdminLogEntry, 'id'> & { made_by: string | null };
 
-/** Holds off every other admin change until the transaction ends. Nothing else waits for it. */
+/** Blocks other admin changes, and nothing else, until the transaction ends. */
 export const lockAdministration = (db: Db) =>
   db.query(`SELECT pg_advisory_xact_lock(hashtextextended('administration', 0))`);
 

@@ -18,7 +18,7 @@ export const saveCenter = (db: Db, center: Center) =>
     [center],
   );
 
-/** PostgreSQL's spelling of a time zone, if it knows the zone: it draws the day boundaries. */
+/** PostgreSQL's name for a time zone, if it has one. It must, since SQL works out a center's days. */
 export const findTimeZone = async (db: Db, name: string) => {
   const sql = 'SELECT name FROM pg_timezone_names WHERE lower(name) = lower($1)';
   return (await db.query<{ name: string }>(sql, [name])).rows[0]?.name;

@@ -2,7 +2,7 @@ import { byCount, OPEN_STATUSES, type Dock } from '@outgate/domain';
 import type { ChangedTrip } from '../core/dependencies.ts';
 import type { Db } from '../database/pool.ts';
 
-/** Deactivated docks too, in the order that people count them. */
+/** Includes deactivated docks. In natural order: D2 before D10. */
 export const listDocks = async (db: Db, centerId: string) => {
   const { rows } = await db.query<Dock>('SELECT * FROM docks WHERE center_id = $1', [centerId]);
   return rows.sort((a, b) => byCount(a.label, b.label));
@@ -19,7 +19,7 @@ export const saveDocks = (db: Db, docks: Dock[]) =>
     [JSON.stringify(docks)],
   );
 
-/** Gives a dock's label to the open trips at it, and names those that had another. */
+/** Copies a dock's label to the open trips at it, and gives the trips that changed. */
 export const relabelTripsAt = async (db: Db, { id, center_id, label }: Dock) => {
   const { rows } = await db.query<ChangedTrip>(
     `UPDATE trips SET dock_label = $4::text, revision = revision + 1

@@ -7,7 +7,10 @@ export const CODES_SKIPPED_PER_RESTORE = 10_000;
 export const RESTORE_MARKER = `coalesce(
   (SELECT id::text FROM restores ORDER BY restored_at DESC LIMIT 1), '')`;
 
-/** The backup brought back sessions, grants, sign-in codes and trip codes that may be used up. */
+/**
+ * Invalidates what a backup brings back that may since have been used: sessions, grants, sign-in
+ * codes and trip numbers.
+ */
 export const recordRestore = (db: Db) =>
   db.query(
     `WITH sessions AS (DELETE FROM sessions),

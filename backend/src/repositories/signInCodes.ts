@@ -13,7 +13,7 @@ export interface SignInCode {
   used: boolean;
 }
 
-/** Makes everything done for one address take turns, on every server, until the transaction ends. */
+/** Locks an address, across all servers, until the transaction ends. */
 export const lockAddress = (db: Db, address: string) =>
   db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [address]);
 

@@ -1,7 +1,7 @@
 import { OPEN_STATUSES, type Threshold } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 
-/** One for each open status, in the order that a trip meets them. */
+/** One for each open status, in the order of a trip's steps. */
 export const listThresholds = async (db: Db, centerId: string) => {
   const { rows } = await db.query<Threshold>(
     'SELECT * FROM thresholds WHERE center_id = $1 ORDER BY array_position($2::text[], status)',

@@ -5,7 +5,7 @@ import { CODES_SKIPPED_PER_RESTORE } from './restores.ts';
 // A center with no counter in a backup may still have issued codes before the restore.
 const NEW_COUNTER = `1000 + ${CODES_SKIPPED_PER_RESTORE} * (SELECT count(*)::integer FROM restores)`;
 
-/** Uses up the center's next numbers, from 1001, and gives the codes among them that are free. */
+/** Takes the center's next numbers, starting at 1001, and gives the codes that no trip has. */
 export const drawTripCodes = async (db: Db, center: Center, count: number) => {
   const { rows } = await db.query<{ code: string }>({
     name: 'draw-trip-codes',

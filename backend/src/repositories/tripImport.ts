@@ -7,7 +7,7 @@ import { CHANGE_JSON, TRIP_JSON } from './tripJson.ts';
 export const lockImports = (db: Db, centerId: string) =>
   db.query(`SELECT pg_advisory_xact_lock(hashtextextended('import ' || $1, 0))`, [centerId]);
 
-/** What a list called a trip. */
+/** How an imported list identified a trip. */
 export interface Listing extends Pick<
   ListedTrip,
   'code' | 'destination' | 'unit_plate' | 'planned_load_at'

@@ -12,7 +12,7 @@ export const findTakenTripIds = async (db: Db, among: { id: string }[]) => {
   return new Set(rows.map(({ id }) => id));
 };
 
-/** Stores opened trips at one stroke, and gives them back without any whose id or code is taken. */
+/** Inserts new trips in one statement and gives them, skipping any whose id or code is taken. */
 export const insertTrips = async (db: Db, opened: EventOutcome[]) => {
   const trips = opened.map(({ record }) => record.trip);
   const events = opened.map(({ event, record }) => ({

@@ -1,7 +1,7 @@
 import type { User } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 
-// A place in a deactivated center is kept for its return, but counts for nothing until then.
+// Membership of a deactivated center stays stored, but is left out until the center is restored.
 const USERS = `
   SELECT u.*, ARRAY(
     SELECT c.id FROM user_centers m JOIN centers c ON c.id = m.center_id

@@ -25,7 +25,7 @@ const photosAt = (db: Db, paths: string[]) =>
     paths.flatMap((path) => PATH.exec(path)?.[1] ?? []),
   );
 
-/** The first upload of an id stands. Any other, sent later or at the same moment, gets its path. */
+/** The first upload of an id is kept. Later or concurrent uploads of that id get the same path. */
 export const storePhoto = async (
   { pool, photos, clock }: Pick<Dependencies, 'pool' | 'photos' | 'clock'>,
   caller: Caller,
@@ -67,7 +67,7 @@ export const readPhoto = async (
 
 export type CheckedPhoto = Buffer | 'missing' | 'damaged';
 
-/** Gives a reader of these photos at full size, which says what is wrong with one and never fails. */
+/** Gives a function that reads these photos at full size. It returns a problem instead of throwing. */
 export const checkedPhotoReader = async (
   { pool, photos, log }: Pick<Dependencies, 'pool' | 'photos' | 'log'>,
   paths: string[],

@@ -46,7 +46,7 @@ export const readAddresses = () => {
     host,
     listenOn: lan ? '0.0.0.0' : '127.0.0.1',
     ports: { app: port, server: port + 1, mailbox: port + 2 },
-    // A browser lends its camera to plain HTTP only on loopback, so this one never moves to the LAN.
+    // Browsers allow the camera over plain HTTP only on localhost, so this stays there with --lan.
     web: `http://localhost:${port}`,
     expoGo: `exp://${host}:${port}`,
   };

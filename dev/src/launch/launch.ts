@@ -20,8 +20,8 @@ const answers = (url: string) =>
   );
 
 /**
- * Starts a package's program and waits until it answers at `readyAt`. Its chatter is shown from
- * then until it is stopped, its errors always. If it ends, everything else does too.
+ * Starts a package's program and waits until it answers at `readyAt`. Its output is shown from then
+ * on, and its errors always. If it exits, everything else is stopped.
  */
 export const keepRunning = async (
   [program, ...args]: [string, ...string[]],

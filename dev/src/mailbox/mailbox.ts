@@ -67,7 +67,7 @@ export const startMailbox = async ({
       }, done);
     },
   });
-  // A sender that is stopped halfway through a mail must not take the mailbox with it.
+  // A sender that disconnects mid-mail must not crash the mailbox.
   smtp.on('error', () => {});
   smtp.server.on('connection', () => connections++);
   await once(smtp.listen(port, '127.0.0.1'), 'listening');

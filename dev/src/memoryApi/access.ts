@@ -8,7 +8,7 @@ import {
   type Identity,
   type Session,
 } from '@outgate/domain';
-import { refusalOver } from '@outgate/domain/schemas';
+import { refusalFromZod } from '@outgate/domain/schemas';
 import type { ZodType } from 'zod';
 import { withId, type Records } from './records.ts';
 
@@ -36,7 +36,7 @@ export const openSession = (records: Records, user_id: string): Session => {
   return { token, expires_at, ...identify(records, token) };
 };
 
-/** With no mail to send a code by, one picks a person, and their address is the grant. */
+/** The people to pick from at sign-in. There is no mail, so a person's address serves as the grant. */
 export const signInChoices = ({ users, centers }: Records) =>
   users.map(({ external_subject, name, role, center_ids }) => {
     const places = center_ids.map((id) => withId(centers, id)?.name);
@@ -52,10 +52,10 @@ export const redeemGrant = (records: Records, grant: string) => {
 export const parse = <Output>(schema: ZodType<Output>, input: unknown) => {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  throw refusalOver(result.error);
+  throw refusalFromZod(result.error);
 };
 
-/** A call's input, once it is known to come from someone whose job that is. */
+/** Checks the caller's permission, then parses the call's input. */
 export const inputFor = <Output>(
   { caller }: { caller: Identity },
   permission: Permission,

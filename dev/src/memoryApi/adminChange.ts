@@ -1,11 +1,11 @@
 import type { AdminLogEntry } from '@outgate/domain';
-import type { Asking } from './answers.ts';
+import type { CallContext } from './handlers.ts';
 
 type Subject = Pick<AdminLogEntry, 'center_id' | 'subject' | 'subject_name'>;
 
 /** Writes a change in the log and tells open screens of it, unless it changed nothing. */
 export const logChange = (
-  { records, streams, caller }: Asking,
+  { records, streams, caller }: CallContext,
   subject: Subject,
   action: AdminLogEntry['action'],
   { before, after }: { before?: object; after?: object } = {},

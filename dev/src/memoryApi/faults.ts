@@ -12,11 +12,11 @@ export interface Call {
 /** With `lostReply` the call does its work, and the caller hears `Unreachable` all the same. */
 export type Failure = 'unreachable' | 'lostReply' | Refusal;
 
-/** Which calls a fault touches. Left empty, it is all of them until it is lifted. */
+/** Which calls a fault applies to. By default, all of them until it is removed. */
 export interface FaultScope {
   only?: CallName | CallName[];
   when?: (call: Call) => boolean;
-  /** Lifts itself after this many calls. Open streams are not counted, nor cut. */
+  /** Removes the fault after this many calls. Such a fault leaves open streams alone. */
   times?: number;
 }
 
@@ -25,11 +25,11 @@ interface Fault extends FaultScope {
   wait?: () => Promise<unknown>;
 }
 
-/** The ways in which the stand-in has been told to misbehave. */
+/** Failures and delays that tests inject into calls. */
 export const createFaults = (onChange: () => void) => {
   const faults = new Set<Fault>();
 
-  const touching = (call: Call) =>
+  const matching = (call: Call) =>
     [...faults].filter(
       ({ only = call.name, when }) => [only].flat().includes(call.name) && (when?.(call) ?? true),
     );
@@ -45,16 +45,16 @@ export const createFaults = (onChange: () => void) => {
 
   return {
     /** Waits out the call's delays, then says how it is to fail, if it is. */
-    async meet(call: Call) {
-      const met = touching(call);
-      const failing = met.find((fault) => fault.failure);
-      const used = met.filter((fault) => fault.wait ?? fault === failing);
+    async apply(call: Call) {
+      const matched = matching(call);
+      const failing = matched.find((fault) => fault.failure);
+      const used = matched.filter((fault) => fault.wait ?? fault === failing);
       for (const fault of used) if (fault.times && --fault.times === 0) faults.delete(fault);
       for (const fault of used) await fault.wait?.();
       return failing?.failure;
     },
 
-    cutsStream: (call: Call) => touching(call).some(({ failure, times }) => failure && !times),
+    cutsStream: (call: Call) => matching(call).some(({ failure, times }) => failure && !times),
 
     controls: {
       /** Fails calls until the returned function is called. */
@@ -68,14 +68,14 @@ export const createFaults = (onChange: () => void) => {
       hold: (scope?: FaultScope) => {
         let release = () => {};
         const released = new Promise<void>((resolve) => (release = resolve));
-        const lift = add({ ...scope, wait: () => released });
+        const remove = add({ ...scope, wait: () => released });
         return () => {
-          lift();
+          remove();
           release();
         };
       },
 
-      /** Lifts every fault from the calls to come. */
+      /** Removes every fault. */
       recover: () => {
         faults.clear();
         onChange();

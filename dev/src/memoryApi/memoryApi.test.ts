@@ -7,7 +7,7 @@ import { memoryApi } from './memoryApi.ts';
 
 const NOON = Date.parse('2027-01-07T18:00:00Z');
 
-const arrange = async () => {
+const fixtures = async () => {
   const clock = { time: NOON };
   const api = memoryApi({ now: () => clock.time });
   const center = api.addCenter();
@@ -27,12 +27,12 @@ const arrange = async () => {
 afterEach(() => vi.useRealTimers());
 
 test.each(TRIP_STATUSES)('makes a trip that is %s', async (status) => {
-  const { api, center } = await arrange();
+  const { api, center } = await fixtures();
   expect(await api.makeTrip(center, { status })).toMatchObject({ status });
 });
 
 test('dates a made trip as asked', async () => {
-  const { api, center } = await arrange();
+  const { api, center } = await fixtures();
   const trip = await api.makeTrip(center, { status: 'arrived', minutesAgo: 61, stepMinutes: 9 });
   expect(trip).toMatchObject({
     assigned_at: '2027-01-07T16:50:00.000Z',
@@ -41,7 +41,7 @@ test('dates a made trip as asked', async () => {
 });
 
 test('stores nothing while unreachable, and works again once it recovers', async () => {
-  const { api, agent, yard, trip, arrival, contacts } = await arrange();
+  const { api, agent, yard, trip, arrival, contacts } = await fixtures();
   api.fail('unreachable');
   await expect(yard.recordEvent(arrival)).rejects.toBeInstanceOf(Unreachable);
   expect(contacts.mock.calls).toEqual([[{ reached: false }]]);
@@ -52,23 +52,23 @@ test('stores nothing while unreachable, and works again once it recovers', async
 });
 
 test('stores a call whose reply is lost', async () => {
-  const { api, yard, trip, arrival } = await arrange();
+  const { api, yard, trip, arrival } = await fixtures();
   api.fail('lostReply', { times: 1 });
   await expect(yard.recordEvent(arrival)).rejects.toBeInstanceOf(Unreachable);
   expect((await yard.tripRecord(trip.id)).trip.status).toBe('arrived');
 });
 
 test('refuses only the calls named', async () => {
-  const { api, yard, center, arrival } = await arrange();
-  const lift = api.fail(new Refusal('unavailable', 'Back soon'), { only: 'recordEvent' });
+  const { api, yard, center, arrival } = await fixtures();
+  const remove = api.fail(new Refusal('unavailable', 'Back soon'), { only: 'recordEvent' });
   await expect(yard.recordEvent(arrival)).rejects.toMatchObject({ status: 503 });
   expect(await yard.board(center.id)).toMatchObject([{ status: 'assigned' }]);
-  lift();
+  remove();
   expect((await yard.recordEvent(arrival)).event.id).toBe(arrival.id);
 });
 
 test('delays and holds calls', async () => {
-  const { api, yard } = await arrange();
+  const { api, yard } = await fixtures();
   vi.useFakeTimers();
   const [delayed, held] = [vi.fn(), vi.fn()];
   api.delay(5000, { times: 1 });
@@ -86,7 +86,7 @@ test('delays and holds calls', async () => {
 });
 
 test('a stream drops with the signal, misses what happens, and reopens', async () => {
-  const { api, yard, center, trip } = await arrange();
+  const { api, yard, center, trip } = await fixtures();
   const watcher = { onOpen: vi.fn(), onDrop: vi.fn(), onTrip: vi.fn(), onSetup: vi.fn() };
   yard.watch(center.id, watcher);
   await vi.waitFor(() => expect(watcher.onOpen).toHaveBeenCalledOnce());
@@ -100,7 +100,7 @@ test('a stream drops with the signal, misses what happens, and reopens', async (
 });
 
 test('a session ends when told to, or after seven days', async () => {
-  const { api, clock, agent, yard, contacts } = await arrange();
+  const { api, clock, agent, yard, contacts } = await fixtures();
   api.expireSessions(agent.user);
   await expect(yard.me()).rejects.toMatchObject({ status: 401 });
   expect(contacts).toHaveBeenCalledWith(expect.objectContaining({ endedToken: agent.token }));
@@ -111,7 +111,7 @@ test('a session ends when told to, or after seven days', async () => {
 });
 
 test('replies are copies', async () => {
-  const { yard, center } = await arrange();
+  const { yard, center } = await fixtures();
   (await yard.board(center.id))[0].status = 'departed';
   expect(await yard.board(center.id)).toMatchObject([{ status: 'assigned' }]);
 });

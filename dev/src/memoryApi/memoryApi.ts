@@ -3,12 +3,12 @@ import type { Api, Contact } from '@outgate/mobile/src/api/Api.ts';
 import { Unreachable } from '@outgate/mobile/src/api/Unreachable.ts';
 import { tripMaker } from '../tripMaker.ts';
 import { identityOf, openSession, redeemGrant, signInChoices } from './access.ts';
-import { arranging } from './arranging.ts';
 import { createFaults, type Call } from './faults.ts';
-import { endSessions } from './peopleAnswers.ts';
+import { createFixtures } from './fixtures.ts';
+import { endSessions } from './peopleHandlers.ts';
 import { copyOf, emptyRecords, withId, type RecordOptions } from './records.ts';
 import { createStreams } from './streams.ts';
-import { yardApi, type Line } from './yardApi.ts';
+import { yardApi, type Transport } from './yardApi.ts';
 
 export interface MemoryApiOptions extends RecordOptions {
   /** A page that lets one pick a person, and returns with their address as the grant. */
@@ -32,13 +32,13 @@ const attempt = <Data>(work: () => Data): Data | Refusal => {
   }
 };
 
-/** An `Api` with no server behind it, with ways to arrange its yard and to make it misbehave. */
+/** An `Api` with no server behind it, with methods to set up its data and to inject faults. */
 export const memoryApi = ({
   signInPage = 'https://outgate.invalid/sign-in',
   ...options
 }: MemoryApiOptions = {}) => {
   const records = emptyRecords(options);
-  const arrange = arranging(records);
+  const fixtures = createFixtures(records);
   const calls: Call[] = [];
   const listeners = new Set<(contact: Contact) => void>();
   const faults = createFaults((): void => streams.review());
@@ -50,9 +50,9 @@ export const memoryApi = ({
 
   const report = (contact: Contact) => listeners.forEach((listener) => listener(contact));
 
-  const line: Line = async (call, work) => {
+  const transport: Transport = async (call, work) => {
     calls.push(call);
-    const failure = await faults.meet(call);
+    const failure = await faults.apply(call);
     const reply = failure && failure !== 'lostReply' ? failure : attempt(work);
     streams.review();
     if (reply === 'unreachable' || failure === 'lostReply') {
@@ -69,8 +69,8 @@ export const memoryApi = ({
     return reply;
   };
 
-  /** Somebody else's phone: no fault touches it, and the app under test hears nothing of it. */
-  const clearLine: Line = async (_call, work) => {
+  /** For calls from another phone: faults don't apply, and the app's observers are not told. */
+  const directTransport: Transport = async (_call, work) => {
     streams.review();
     return copyOf(work());
   };
@@ -82,24 +82,26 @@ export const memoryApi = ({
       return `${signInPage}?${new URLSearchParams({ ...request, people }).toString()}`;
     },
     openSession: (request) =>
-      line({ name: 'openSession', args: [request] }, () => redeemGrant(records, request.grant)),
-    actAs: (token) => yardApi({ records, streams, token }, line),
+      transport({ name: 'openSession', args: [request] }, () =>
+        redeemGrant(records, request.grant),
+      ),
+    actAs: (token) => yardApi({ records, streams, token }, transport),
     observe: (listener) => {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
   };
 
-  /** A session, with `yard` calls that go round every fault. */
+  /** A session, with `yard` calls that bypass every fault. */
   const sessionFor = (user: Pick<User, 'id'>) => {
     const session = copyOf(openSession(records, user.id));
-    const yard = yardApi({ records, streams, token: session.token }, clearLine);
+    const yard = yardApi({ records, streams, token: session.token }, directTransport);
     return { ...session, yard };
   };
 
   /** Makes trips as a supervisor of every center, who is on no center's staff. */
   const trips = tripMaker(
-    yardApi({ records, streams, token: '' }, clearLine, () => ({
+    yardApi({ records, streams, token: '' }, directTransport, () => ({
       centers: records.centers,
       user: { ...TRIP_MAKER, center_ids: records.centers.map(({ id }) => id) },
     })),
@@ -113,7 +115,7 @@ export const memoryApi = ({
   return {
     ...api,
     ...faults.controls,
-    ...arrange,
+    ...fixtures,
     ...trips,
     /** Everything stored, to look at. */
     records,
@@ -123,7 +125,7 @@ export const memoryApi = ({
 
     /** A new person with an open session. */
     signIn: (role: Role, centers: Center | Center[], fields?: Partial<User>) =>
-      sessionFor(arrange.addPerson(role, centers, fields)),
+      sessionFor(fixtures.addPerson(role, centers, fields)),
 
     /** Ends one person's sessions, or everyone's. */
     expireSessions: (user?: Pick<User, 'id'>) => {

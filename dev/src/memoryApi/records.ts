@@ -69,6 +69,6 @@ export const pageOf = <Item extends { id: string }>(
 
 const holdsFile = (value: unknown) => ['file', 'bytes'].some((field) => field in Object(value));
 
-/** A value as it would come off the wire, sharing nothing with the original. Files travel whole. */
+/** A deep copy, as if the value had been sent as JSON. Files are passed as they are. */
 export const copyOf = <Value>(value: Value): Value =>
   value === undefined || holdsFile(value) ? value : (JSON.parse(JSON.stringify(value)) as Value);

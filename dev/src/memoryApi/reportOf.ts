@@ -107,7 +107,7 @@ const eventsIn = (records: readonly TripRecord[], scope: ReportScope) =>
     .flatMap(({ events }) => events.filter((event) => !event.voided))
     .filter((event) => holdsDay(scope, localDay(event.occurred_at, scope.center.timezone)));
 
-/** A report counted from whole records, of any centers. The server's SQL is held to agree with it. */
+/** A report computed from trip records, of any centers. Tests check the server's SQL against it. */
 export const reportOf = (records: readonly TripRecord[], scope: ReportScope) => {
   const counted = countedIn(records, scope);
   const trips = counted.map(({ trip }) => trip);

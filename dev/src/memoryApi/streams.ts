@@ -9,16 +9,16 @@ interface Stream {
   isOpen?: boolean;
 }
 
-/** Like a real stream, a watcher never hears anything in the middle of its own call. */
+/** As with a real stream, a watcher is never called synchronously from its own call. */
 const soon = (action: () => void) => void Promise.resolve().then(action);
 
 export const createStreams = (mayBeOpen: (token: string, centerId: string) => boolean) => {
   const streams = new Set<Stream>();
 
-  const tell = (centerId: string, news: (watcher: Watcher) => void) =>
+  const broadcast = (centerId: string, notify: (watcher: Watcher) => void) =>
     soon(() => {
       for (const stream of streams) {
-        if (stream.isOpen && stream.centerId === centerId) news(stream.watcher);
+        if (stream.isOpen && stream.centerId === centerId) notify(stream.watcher);
       }
     });
 
@@ -40,8 +40,9 @@ export const createStreams = (mayBeOpen: (token: string, centerId: string) => bo
       review();
       return () => void streams.delete(stream);
     },
-    publishTrip: (trip: Trip) => tell(trip.center_id, (watcher) => watcher.onTrip(copyOf(trip))),
-    publishSetup: (centerId: string) => tell(centerId, (watcher) => watcher.onSetup()),
+    publishTrip: (trip: Trip) =>
+      broadcast(trip.center_id, (watcher) => watcher.onTrip(copyOf(trip))),
+    publishSetup: (centerId: string) => broadcast(centerId, (watcher) => watcher.onSetup()),
   };
 };
 

@@ -1,30 +1,30 @@
 import { isOnBoard, localDay, matchKey, Refusal, requireCenter, type Trip } from '@outgate/domain';
 import { tripSearchSchema } from '@outgate/domain/schemas';
 import { parse } from './access.ts';
-import type { Answers, Asking } from './answers.ts';
+import type { Handlers, CallContext } from './handlers.ts';
 import { pageOf, tripsIn, withId } from './records.ts';
 
-export const visibleRecord = ({ records, caller }: Asking, tripId?: string, what = 'Trip') => {
+export const visibleRecord = ({ records, caller }: CallContext, tripId?: string, what = 'Trip') => {
   const record = tripId && records.trips.get(tripId);
   if (record && withId(caller.centers, record.trip.center_id)) return record;
   throw new Refusal('not_found', `${what} not found`);
 };
 
-const centerTrips = ({ records, caller }: Asking, centerId: string) =>
+const centerTrips = ({ records, caller }: CallContext, centerId: string) =>
   tripsIn(records, requireCenter(caller, centerId).id);
 
 const latestPlannedFirst = (a: Trip, b: Trip) =>
   b.planned_load_at.localeCompare(a.planned_load_at) || b.id.localeCompare(a.id);
 
 export const tripReads = {
-  board: (asking, centerId) =>
-    centerTrips(asking, centerId).filter((trip) => isOnBoard(trip, asking.records.now())),
+  board: (context, centerId) =>
+    centerTrips(context, centerId).filter((trip) => isOnBoard(trip, context.records.now())),
 
-  searchTrips(asking, search) {
+  searchTrips(context, search) {
     const { center, status, q = '', from, to, ...page } = parse(tripSearchSchema, search);
-    const { timezone } = requireCenter(asking.caller, center);
+    const { timezone } = requireCenter(context.caller, center);
     const isInRange = (day: string) => day >= (from ?? day) && day <= (to ?? day);
-    const found = centerTrips(asking, center).filter(
+    const found = centerTrips(context, center).filter(
       (trip) =>
         (!status || trip.status === status) &&
         [trip.code, trip.unit_plate].some((text) => matchKey(text).includes(matchKey(q))) &&
@@ -33,10 +33,10 @@ export const tripReads = {
     return pageOf(found.sort(latestPlannedFirst), page);
   },
 
-  tripRecord: (asking, tripId) => visibleRecord(asking, tripId),
+  tripRecord: (context, tripId) => visibleRecord(context, tripId),
 
-  tripSuggestions(asking, centerId) {
-    const recent = centerTrips(asking, centerId)
+  tripSuggestions(context, centerId) {
+    const recent = centerTrips(context, centerId)
       .reverse()
       .map(({ destination, carrier, unit_plate, trailer_no, driver_name }) => ({
         destination,
@@ -47,4 +47,4 @@ export const tripReads = {
       }));
     return [...new Map(recent.map((each) => [JSON.stringify(each), each])).values()];
   },
-} satisfies Partial<Answers>;
+} satisfies Partial<Handlers>;

@@ -20,14 +20,14 @@ import {
   voidSchema,
 } from '@outgate/domain/schemas';
 import { inputFor, parse } from './access.ts';
-import type { Answers, Asking } from './answers.ts';
+import type { Handlers, CallContext } from './handlers.ts';
 import { inCenter, tripsIn, withId, type Records } from './records.ts';
 import { visibleRecord } from './tripReads.ts';
 
 const FIRST_TRIP_NUMBER = 1001;
 
 const decide = <Kind extends CommandKind>(
-  { records, caller }: Asking,
+  { records, caller }: CallContext,
   record: TripRecord,
   kind: Kind,
   input: CommandInput<Kind>,
@@ -42,7 +42,7 @@ const decide = <Kind extends CommandKind>(
   return applyCommand(record, { kind, input }, context);
 };
 
-const store = ({ records, streams }: Asking, { record, changed }: Outcome) => {
+const store = ({ records, streams }: CallContext, { record, changed }: Outcome) => {
   records.trips.set(record.trip.id, record);
   if (changed) streams.publishTrip(record.trip);
   return record.trip;
@@ -58,15 +58,15 @@ const freeCode = (center: Center, taken: Set<string>) => {
 };
 
 export const tripWrites = {
-  createTrip(asking, input) {
-    const { records, caller } = asking;
+  createTrip(context, input) {
+    const { records, caller } = context;
     const {
       id = records.newId(),
       code,
       ...plan
-    } = inputFor(asking, 'planTrips', newTripSchema, input);
+    } = inputFor(context, 'planTrips', newTripSchema, input);
     const center = requireCenter(caller, plan.center_id);
-    if (records.trips.has(id)) return { trip: visibleRecord(asking, id).trip };
+    if (records.trips.has(id)) return { trip: visibleRecord(context, id).trip };
 
     const taken = new Set(tripsIn(records, center.id).map((trip) => trip.code));
     if (code && taken.has(code)) {
@@ -77,59 +77,59 @@ export const tripWrites = {
       { ...plan, id, event_id: records.newId(), code: code ?? freeCode(center, taken) },
       { actor: caller.user, now: records.now(), timezone: center.timezone },
     );
-    return { trip: store(asking, outcome) };
+    return { trip: store(context, outcome) };
   },
 
-  editTrip(asking, tripId, edit) {
-    const input = inputFor(asking, 'planTrips', tripEditSchema, edit);
-    const outcome = decide(asking, visibleRecord(asking, tripId), 'editTrip', input);
-    return { trip: store(asking, outcome) };
+  editTrip(context, tripId, edit) {
+    const input = inputFor(context, 'planTrips', tripEditSchema, edit);
+    const outcome = decide(context, visibleRecord(context, tripId), 'editTrip', input);
+    return { trip: store(context, outcome) };
   },
 
-  cancelTrip(asking, tripId, reason) {
-    const input = inputFor(asking, 'planTrips', cancellationSchema, { reason });
-    const outcome = decide(asking, visibleRecord(asking, tripId), 'cancelTrip', input);
-    return { trip: store(asking, outcome) };
+  cancelTrip(context, tripId, reason) {
+    const input = inputFor(context, 'planTrips', cancellationSchema, { reason });
+    const outcome = decide(context, visibleRecord(context, tripId), 'cancelTrip', input);
+    return { trip: store(context, outcome) };
   },
 
-  recordBilling(asking, tripId, billing) {
+  recordBilling(context, tripId, billing) {
     const input = {
-      id: asking.records.newId(),
-      ...inputFor(asking, 'bill', newBillingSchema, billing),
+      id: context.records.newId(),
+      ...inputFor(context, 'bill', newBillingSchema, billing),
     };
-    const outcome = decide(asking, visibleRecord(asking, tripId), 'recordBilling', input);
-    return { trip: store(asking, outcome), event: outcome.event, billing: outcome.billing };
+    const outcome = decide(context, visibleRecord(context, tripId), 'recordBilling', input);
+    return { trip: store(context, outcome), event: outcome.event, billing: outcome.billing };
   },
 
-  correctBilling(asking, tripId, correction) {
-    const input = inputFor(asking, 'bill', billingCorrectionSchema, correction);
-    const outcome = decide(asking, visibleRecord(asking, tripId), 'correctBilling', input);
-    return { trip: store(asking, outcome), billing: outcome.record.billing };
+  correctBilling(context, tripId, correction) {
+    const input = inputFor(context, 'bill', billingCorrectionSchema, correction);
+    const outcome = decide(context, visibleRecord(context, tripId), 'correctBilling', input);
+    return { trip: store(context, outcome), billing: outcome.record.billing };
   },
 
-  recordEvent(asking, event) {
+  recordEvent(context, event) {
     const { trip_id, ...entry } = parse(newEventSchema, event);
-    const outcome = decide(asking, visibleRecord(asking, trip_id), 'recordEvent', entry);
-    const isUploaded = (path: string) => asking.records.photos.get(path)?.trip_id === trip_id;
+    const outcome = decide(context, visibleRecord(context, trip_id), 'recordEvent', entry);
+    const isUploaded = (path: string) => context.records.photos.get(path)?.trip_id === trip_id;
     if (!outcome.event.photo_paths.every(isUploaded)) {
       throw invalidInput({ photo_paths: 'A photo was not uploaded for this trip' });
     }
-    if (outcome.changed && tripHolding(asking.records, entry.id)) {
+    if (outcome.changed && tripHolding(context.records, entry.id)) {
       throw new Refusal('duplicate', 'Another event has this id');
     }
-    return { trip: store(asking, outcome), event: outcome.event };
+    return { trip: store(context, outcome), event: outcome.event };
   },
 
-  voidEvent(asking, id, reason) {
+  voidEvent(context, id, reason) {
     const input = { id, ...parse(voidSchema, { reason }) };
-    const record = visibleRecord(asking, tripHolding(asking.records, id), 'Event');
-    const outcome = decide(asking, record, 'voidEvent', input);
-    return { trip: store(asking, outcome), event: outcome.event };
+    const record = visibleRecord(context, tripHolding(context.records, id), 'Event');
+    const outcome = decide(context, record, 'voidEvent', input);
+    return { trip: store(context, outcome), event: outcome.event };
   },
 
-  uploadPhoto(asking, { id, trip_id, file }) {
-    const { photos } = asking.records;
-    visibleRecord(asking, trip_id);
+  uploadPhoto(context, { id, trip_id, file }) {
+    const { photos } = context.records;
+    visibleRecord(context, trip_id);
     const path = `${id}.jpg`;
     const first = photos.get(path);
     if (!first) {
@@ -139,4 +139,4 @@ export const tripWrites = {
     }
     return { path };
   },
-} satisfies Partial<Answers>;
+} satisfies Partial<Handlers>;

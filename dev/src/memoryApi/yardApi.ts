@@ -1,26 +1,26 @@
 import { Refusal } from '@outgate/domain';
 import type { YardApi } from '@outgate/mobile/src/api/Api.ts';
 import { identify } from './access.ts';
-import type { Answers, Asking, Requests } from './answers.ts';
 import type { Call } from './faults.ts';
-import { peopleAnswers } from './peopleAnswers.ts';
+import type { Handlers, CallContext, Requests } from './handlers.ts';
+import { peopleHandlers } from './peopleHandlers.ts';
 import { copyOf } from './records.ts';
-import { reportAnswers } from './reportAnswers.ts';
-import { setupAnswers } from './setupAnswers.ts';
+import { reportHandlers } from './reportHandlers.ts';
+import { setupHandlers } from './setupHandlers.ts';
 import { tripReads } from './tripReads.ts';
 import { tripWrites } from './tripWrites.ts';
 
-/** Carries a call to its work, and the reply back. */
-export type Line = <Reply>(call: Call, work: () => Reply) => Promise<Reply>;
+/** Runs a call's handler and gives its reply, as the network would. */
+export type Transport = <Reply>(call: Call, work: () => Reply) => Promise<Reply>;
 
 const needsServer = (what: string) => () => {
   throw new Refusal('conflict', `${what} needs the real server: start it with npm run dev`);
 };
 
-const answers: Answers = {
-  ...peopleAnswers,
-  ...reportAnswers,
-  ...setupAnswers,
+const handlers: Handlers = {
+  ...peopleHandlers,
+  ...reportHandlers,
+  ...setupHandlers,
   ...tripReads,
   ...tripWrites,
   importTrips: needsServer('Importing'),
@@ -29,11 +29,11 @@ const answers: Answers = {
   tripRecordPdf: needsServer('A trip record'),
 };
 
-/** The calls of one session, each sent down `line`. */
+/** The calls of one session, each made through `transport`. */
 export const yardApi = (
-  session: Omit<Asking, 'caller'>,
-  line: Line,
-  whoAsks = () => identify(session.records, session.token),
+  session: Omit<CallContext, 'caller'>,
+  transport: Transport,
+  identifyCaller = () => identify(session.records, session.token),
 ): YardApi => {
   const { records, streams, token } = session;
 
@@ -41,10 +41,12 @@ export const yardApi = (
     (name: keyof Requests) =>
     (...given: unknown[]) => {
       const args = given.map(copyOf);
-      const answer = answers[name] as (asking: Asking, ...args: unknown[]) => unknown;
-      return line({ name, args, token }, () => answer({ ...session, caller: whoAsks() }, ...args));
+      const handler = handlers[name] as (context: CallContext, ...args: unknown[]) => unknown;
+      return transport({ name, args, token }, () =>
+        handler({ ...session, caller: identifyCaller() }, ...args),
+      );
     };
-  const names = Object.keys(answers) as (keyof Requests)[];
+  const names = Object.keys(handlers) as (keyof Requests)[];
 
   return {
     ...(Object.fromEntries(names.map((name) => [name, request(name)])) as Requests),

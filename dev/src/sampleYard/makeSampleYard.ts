@@ -1,8 +1,8 @@
 import type { Center, Role } from '@outgate/domain';
-import { actOut, assign, type Crew } from './actOut.ts';
 import type { YardHost } from './host.ts';
+import { playScenario, assign, type Crew } from './playScenario.ts';
 import { SAMPLE_CENTERS, SAMPLE_PEOPLE } from './roster.ts';
-import { storiesOf, type Story } from './stories.ts';
+import { scenariosOf, type Scenario } from './scenarios.ts';
 
 const TRIPS_AT_ONCE = 6;
 
@@ -21,10 +21,11 @@ const hireEveryone = async (host: YardHost, centers: Center[]) => {
   };
 };
 
-const workThrough = async (crew: Crew, stories: Story[], now: number) => {
-  const waiting = stories.values();
+const workThrough = async (crew: Crew, scenarios: Scenario[], now: number) => {
+  const waiting = scenarios.values();
   const lane = async () => {
-    for (const story of waiting) await actOut(crew, story, await assign(crew, story), now);
+    for (const scenario of waiting)
+      await playScenario(crew, scenario, await assign(crew, scenario), now);
   };
   const lanes = Array.from({ length: TRIPS_AT_ONCE }, lane);
   // A failure is reported only once nothing is still writing.
@@ -42,7 +43,7 @@ export const makeSampleYard = async (host: YardHost, now: number) => {
     sites.push({
       center,
       docks: await host.addDocks(center, labels),
-      stories: storiesOf(sample, now),
+      scenarios: scenariosOf(sample, now),
     });
   }
   const personFor = await hireEveryone(
@@ -50,8 +51,8 @@ export const makeSampleYard = async (host: YardHost, now: number) => {
     sites.map(({ center }) => center),
   );
 
-  for (const { center, docks, stories } of sites) {
+  for (const { center, docks, scenarios } of sites) {
     const [traffic, operations] = [personFor('traffic', center), personFor('operations', center)];
-    await workThrough({ host, center, docks, traffic, operations }, stories, now);
+    await workThrough({ host, center, docks, traffic, operations }, scenarios, now);
   }
 };

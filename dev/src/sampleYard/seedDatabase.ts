@@ -4,10 +4,10 @@ import type { Pool } from 'pg';
 import { makeSampleYard } from './makeSampleYard.ts';
 import { serverHost } from './serverHost.ts';
 
-/** A table that exists only while the sample is being made, so the next start knows of a cut run. */
+/** A table that exists only while the sample is being made, which reveals an interrupted run. */
 const UNFINISHED = 'unfinished_sample_yard';
 
-/** Records refuse to be deleted, so their guards are lifted for the length of one transaction. */
+/** Triggers forbid deleting records, so they are disabled for one transaction. */
 const clearRecords = (pool: Pool) =>
   inTransaction(pool, async (db) => {
     const { rows: guarded } = await db.query<{ name: string }>(

@@ -56,15 +56,15 @@ const replaceBilling = (
 
 export const recordBilling = (
   record: TripRecord,
-  { id, occurred_at, ...figures }: BillingFields & { id: string; occurred_at?: Instant | null },
+  { id, occurred_at, ...values }: BillingFields & { id: string; occurred_at?: Instant | null },
   context: CommandContext,
 ) => {
   const isRepeat = record.events.some((event) => event.id === id);
   const voided = !isRepeat && lacksBilling(record.trip) && setterOf(record.events, 'billed');
   const head = { id, type_key: 'billing', occurred_at };
   const outcome = voided
-    ? replaceBilling(record, voided, { id, billing: figures }, context)
-    : addEvent(record, head, context, () => ({ billing: figures }));
+    ? replaceBilling(record, voided, { id, billing: values }, context)
+    : addEvent(record, head, context, () => ({ billing: values }));
   const billing = billingOf(outcome.event);
   if (!billing) throw new Refusal('duplicate', 'Another event has this id');
   return { ...outcome, billing };
@@ -73,15 +73,15 @@ export const recordBilling = (
 export const canCorrectBilling = (role: Role, { trip, billing }: TripRecord) =>
   can(role, 'bill') && CORRECTABLE.includes(trip.status) && billing !== null;
 
-/** The figures that were corrected between two revisions, oldest first. */
+/** The billing fields that were corrected between two revisions, oldest first. */
 const correctedBetween = (changes: readonly TripChange[], after: number, before = Infinity) =>
   changes
     .filter(({ kind }) => kind === 'billing_correction')
     .filter(({ revision }) => revision > after && revision < before)
     .flatMap(({ fields }) => fields);
 
-/** An amount means nothing without its currency, so the two count as one figure. */
-const billingValueOf = ({ field }: FieldChange) => (field === 'currency' ? 'amount_minor' : field);
+/** An amount means nothing without its currency, so a change to either conflicts with both. */
+const conflictKey = ({ field }: FieldChange) => (field === 'currency' ? 'amount_minor' : field);
 
 /** Leaves `version` alone, so that a departure waiting in a phone's queue still goes through. */
 export const correctBilling = (
@@ -101,22 +101,22 @@ export const correctBilling = (
   if (fields.length === 0) return { changed: false, record };
 
   const seen = trip_revision ?? record.trip.revision;
-  const unseen = correctedBetween(record.changes, seen).map(billingValueOf);
-  if (billed.revision > seen || fields.some((field) => unseen.includes(billingValueOf(field)))) {
+  const unseen = correctedBetween(record.changes, seen).map(conflictKey);
+  if (billed.revision > seen || fields.some((field) => unseen.includes(conflictKey(field)))) {
     throw new Refusal('version_mismatch', 'Billing has changed since you last saw it');
   }
   const event = { ...billed, billing: { ...billed.billing, ...newValues(fields) } };
   return write(record, { event, change: { kind: 'billing_correction', reason, fields } }, context);
 };
 
-/** A record's events, each billing with the figures that its author entered before any correction. */
+/** A record's events, with each billing as it was entered, before any correction. */
 export const eventsAsEntered = ({ events, changes }: Pick<TripRecord, 'events' | 'changes'>) =>
   events.map((event): TripEvent => {
     if (!event.billing) return event;
     const later = events.filter(({ billing, revision }) => billing && revision > event.revision);
     const replacedAt = Math.min(...later.map(({ revision }) => revision));
     const billing = correctedBetween(changes, event.revision, replacedAt).reduceRight(
-      (figures, { field, from }) => ({ ...figures, [field]: from }),
+      (values, { field, from }) => ({ ...values, [field]: from }),
       event.billing,
     );
     return { ...event, billing };

@@ -47,7 +47,10 @@ export const liveBilling = (events: readonly TripEvent[]) => {
   return event ? billingOf(event) : null;
 };
 
-/** Ends every accepted command: puts the write in the record and summarizes the trip afresh. */
+/**
+ * The last step of every accepted command: adds the write to the record, and recomputes the
+ * summary.
+ */
 export const write = (
   record: TripRecord,
   { trip: fields, event, change: made }: Write,

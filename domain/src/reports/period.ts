@@ -10,7 +10,7 @@ export interface Period {
 }
 
 export interface EarlierPeriod extends Period {
-  /** Set while the later period is still running: this one is counted only as far. */
+  /** Set while the later period is unfinished: this one is counted only up to this instant. */
   until: Instant | null;
 }
 
@@ -69,7 +69,7 @@ export const cutAround = ({ from, to }: Period, months: Period[]) => {
   return [before, ...months, after].filter((part) => part.from <= part.to);
 };
 
-/** A range that moves with the calendar. `key` names it in an address. */
+/** A range relative to today. `key` names it in a URL. */
 export interface PresetPeriod extends Period {
   key: string;
   label: string;
@@ -84,7 +84,10 @@ export const presetPeriods = (today: Day): PresetPeriod[] => [
   { key: 'last-month', label: 'Last month', ...monthOf(addDays(firstOfMonth(today), -1)) },
 ];
 
-/** The month before a month, or else as many days just before. A morning is set against a morning. */
+/**
+ * The period to compare with: the previous month for a month, or else as many days just before. If
+ * the period includes today, the earlier one is counted only up to the same point in it.
+ */
 export const periodBefore = (scope: ReportScope): EarlierPeriod => {
   const month = monthOf(scope.from);
   const to = addDays(scope.from, -1);

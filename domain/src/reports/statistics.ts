@@ -30,7 +30,7 @@ export const addedCounts = (parts: readonly Record<string, number>[]) => {
   return Object.fromEntries(sums);
 };
 
-/** Percentiles fall between neighbours, as they do in a spreadsheet's MEDIAN and PERCENTILE. */
+/** Percentiles are interpolated, like a spreadsheet's MEDIAN and PERCENTILE. */
 export const spreadOf = (histogram: Histogram) => {
   const bins = Object.entries(histogram)
     .map(([key, trips]) => ({ minutes: Number(key), trips, total: Number(key) * trips }))

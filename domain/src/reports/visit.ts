@@ -2,7 +2,10 @@ import type { Instant, Trip } from '../model.ts';
 import { isOpen } from '../statuses.ts';
 import { minutesBetween } from '../time.ts';
 
-/** The moment whose day a trip counts on. A voided departure that left it Departed still dates it. */
+/**
+ * The instant that decides which day a trip counts on. A Departed trip keeps it even if its
+ * departure is voided.
+ */
 export const countedAt = (trip: Pick<Trip, 'status' | 'status_since'>, now: Instant) =>
   isOpen(trip.status) ? now : trip.status_since;
 

@@ -10,7 +10,7 @@ import {
   wholeNumber,
 } from './fields.ts';
 
-/** Only the shape: `eventFieldProblems` judges the values, after the trip's state has had its say. */
+/** Checks only the shape. `eventFieldProblems` checks the values, after the trip's status. */
 export const newEventSchema = body({
   id: idField('Id'),
   trip_id: idField('Trip'),

@@ -4,7 +4,7 @@ import { invalidInput, type FieldProblems } from '../refusal.ts';
 import { textProblem, withoutInvisibles } from '../text.ts';
 
 /** Refuses input with the first message for each field, in the order of its schema's fields. */
-export const refusalOver = ({ issues }: z.ZodError) => {
+export const refusalFromZod = ({ issues }: z.ZodError) => {
   const problems: FieldProblems = {};
   for (const { path, message } of issues) problems[String(path[0] ?? 'body')] ??= message;
   return invalidInput(problems);
@@ -22,7 +22,7 @@ export const rule =
     if (message) context.addIssue({ code: 'custom', message });
   };
 
-/** Invisible marks are dropped unless they are all there is, so no field goes missing by it. */
+/** Drops invisible characters, unless that would leave the text empty. */
 export const trimmedText = (label: string) =>
   z
     .string({ error: requiredOr(label, 'must be text') })

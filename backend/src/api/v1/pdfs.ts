@@ -19,7 +19,7 @@ export const pdfRoutes: Routes = async (app) => {
   const send = async (reply: FastifyReply, print: () => Promise<PdfFile>) => {
     await holdSlot(printing, reply);
     const { name, body } = await print();
-    // Fastify would read it to its end, though it sends none of it.
+    // For HEAD, Fastify would draw the whole PDF only to discard it.
     if (reply.request.method === 'HEAD') body.destroy();
     return reply
       .type('application/pdf')

@@ -50,7 +50,7 @@ export const apiV1: Routes = async (app) => {
   app.setNotFoundHandler(refuseUnknownAddress);
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, app.deps.clock.now().getTime());
-    // Devices are shared, so a copy that may be kept is good only for the session that fetched it.
+    // Devices are shared, so a cached reply must be reused only by the session that fetched it.
     if (reply.hasHeader('cache-control')) reply.header('vary', 'authorization');
     else reply.header('cache-control', 'no-store');
     done();

@@ -2,8 +2,8 @@ import { LIMITS, requireCenter } from '@outgate/domain';
 import { centerQuery } from '@outgate/domain/schemas';
 import { createLimiter } from '../../core/limiter.ts';
 import { createStreams } from '../../live/streams.ts';
-import { bearerToken } from '../../middlewares/session.ts';
 import { holdSlot } from '../../middlewares/concurrency.ts';
+import { bearerToken } from '../../middlewares/session.ts';
 import { identify } from '../../services/sessions.ts';
 import { fileOf, type Routes } from '../routes.ts';
 
@@ -40,7 +40,7 @@ export const streamRoutes: Routes = async (app) => {
         centerId,
         checkAccess: async () => requireCenter(await identify(app.deps, token), centerId),
       });
-      // Left to themselves, proxies would hold events back to buffer or compress them.
+      // Without these headers, proxies buffer or compress the events, which delays them.
       reply.header('cache-control', 'no-store, no-transform').header('x-accel-buffering', 'no');
       return reply.type('text/event-stream; charset=utf-8').send(events);
     },

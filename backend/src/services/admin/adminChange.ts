@@ -3,8 +3,8 @@ import type { AdminLogEntry, Instant } from '@outgate/domain';
 import type { Dependencies } from '../../core/dependencies.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
-import { insertLogEntries, lockAdministration } from '../../repositories/adminLog.ts';
 import { publishSetupChange } from '../../live/publish.ts';
+import { insertLogEntries, lockAdministration } from '../../repositories/adminLog.ts';
 import type { Author } from './author.ts';
 
 export type AdminDependencies = Pick<Dependencies, 'pool' | 'clock'>;
@@ -24,8 +24,8 @@ export const changed = (before: object, after: object) =>
   ({ action: 'changed', before: { ...before }, after: { ...after } }) as const;
 
 /**
- * Commits a change together with its lines in the log and its notice to open screens. Admin
- * changes are few, so they all take turns: what `work` reads stays true until it is done.
+ * Commits a change with its log entries and its notification to open screens. Admin changes are
+ * rare, so they all share one lock: nothing that `work` reads can change under it.
  */
 export const adminChange = <Result>(
   { pool, clock }: AdminDependencies,

@@ -9,6 +9,7 @@ import {
   type User,
 } from '@outgate/domain';
 import type { Db } from '../../database/pool.ts';
+import { publishAccessChange } from '../../live/publish.ts';
 import {
   findCenter,
   findCenterByCode,
@@ -16,18 +17,17 @@ import {
   saveCenter,
 } from '../../repositories/centers.ts';
 import { saveEventTypes } from '../../repositories/eventTypes.ts';
-import { publishAccessChange } from '../../live/publish.ts';
 import { saveThresholds } from '../../repositories/thresholds.ts';
 import { listUsers } from '../../repositories/users.ts';
 import { added, adminChange, changed, type AdminDependencies } from './adminChange.ts';
-import { OPERATOR, reaches, type Author } from './author.ts';
+import { OPERATOR, managesAny, type Author } from './author.ts';
 
 export type NewCenter = Pick<Center, 'code' | 'name' | 'timezone'> & { free_minutes?: number };
 
 const about = ({ id, name }: Center) =>
   ({ center_id: id, subject: 'center', subject_name: name }) as const;
 
-const knownToPhones = (timeZone: string) => {
+const isKnownToIntl = (timeZone: string) => {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
   } catch {
@@ -35,14 +35,14 @@ const knownToPhones = (timeZone: string) => {
   }
 };
 
-/** Only a place's name will do: PostgreSQL reads one like CET as an offset with no summer time. */
+/** Accepts only names like America/Monterrey: PostgreSQL reads CET as a fixed offset. */
 const requireTimeZone = async (db: Db, name: string) => {
   const zone = await findTimeZone(db, name);
-  if (zone && /\/|^UTC$/.test(zone) && knownToPhones(zone)) return zone;
+  if (zone && /\/|^UTC$/.test(zone) && isKnownToIntl(zone)) return zone;
   throw invalidInput({ timezone: 'Time zone must be a name like America/Monterrey' });
 };
 
-/** Supervisors can step down while a center is deactivated. One with no people yet is as if new. */
+/** A center can lose its supervisors while deactivated. One with no people at all needs none yet. */
 const requireSupervisor = ({ code }: Center, staff: User[]) => {
   if (staff.length === 0 || staff.some(isActiveSupervisor)) return;
   throw new Refusal(
@@ -77,7 +77,7 @@ export const editCenter = (
 ) =>
   adminChange(deps, author, async ({ db, log }) => {
     const before = await findCenter(db, id);
-    if (!before || !reaches(author, [id])) throw new Refusal('not_found', 'Center not found');
+    if (!before || !managesAny(author, [id])) throw new Refusal('not_found', 'Center not found');
     const timezone = edit.timezone ? await requireTimeZone(db, edit.timezone) : before.timezone;
     const center = { ...before, ...edit, timezone };
     await saveCenter(db, center);

@@ -8,8 +8,8 @@ import {
   type Dock,
 } from '@outgate/domain';
 import type { DockEdit, DockRun } from '@outgate/domain/schemas';
-import { findDock, listDocks, relabelTripsAt, saveDocks } from '../../repositories/docks.ts';
 import { publishTripChanges } from '../../live/publish.ts';
+import { findDock, listDocks, relabelTripsAt, saveDocks } from '../../repositories/docks.ts';
 import { added, adminChange, changed, type AdminDependencies } from './adminChange.ts';
 import type { Author } from './author.ts';
 

@@ -25,18 +25,18 @@ import {
   type AdminChange,
   type AdminDependencies,
 } from './adminChange.ts';
-import { reaches, type Author } from './author.ts';
+import { managesAny, type Author } from './author.ts';
 
 const about = ({ name }: User, center_id: string) =>
   ({ center_id, subject: 'user', subject_name: name, before: null, after: null }) as const;
 
 const requirePerson = async (db: Db, author: Author, id: string) => {
   const person = await findUser(db, id);
-  if (person && reaches(author, person.center_ids)) return person;
+  if (person && managesAny(author, person.center_ids)) return person;
   throw new Refusal('not_found', 'Person not found');
 };
 
-/** Every center that the person joins, keeps or leaves reads of the change in its own log. */
+/** Logs the change in every center that the person joins, stays in or leaves. */
 const store = async ({ db, log }: AdminChange, before: User | undefined, after: User) => {
   await saveUser(db, after);
   for (const id of new Set([...(before?.center_ids ?? []), ...after.center_ids])) {
@@ -46,7 +46,7 @@ const store = async ({ db, log }: AdminChange, before: User | undefined, after: 
   await publishAccessChange(db, [after.id]);
 };
 
-/** Sign-ins that are half done end too, or a lost phone could finish one. */
+/** Also cancels pending codes and grants, or a lost phone could finish signing in. */
 const signOutEverywhere = async (db: Db, userId: string) => {
   await spendCodesOf(db, userId);
   await deleteGrantsOf(db, userId);

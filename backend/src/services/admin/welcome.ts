@@ -34,7 +34,7 @@ export const sendWelcome = async (
   return true;
 };
 
-/** The person can sign in without the mail, so a slow or failed one is reported and not refused. */
+/** The person can sign in without the mail, so a slow or failed mail gives false and never throws. */
 export const tryToWelcome = (deps: MailDependencies, addition: Addition, log: FastifyBaseLogger) =>
   Promise.race([
     sendWelcome(deps, addition).catch((err: unknown) => {

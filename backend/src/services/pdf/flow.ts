@@ -30,7 +30,7 @@ export interface Fact {
   label: string;
   value: string | number | null | undefined;
   color?: string;
-  /** A quieter line beneath. */
+  /** A secondary line beneath the value. */
   detail?: string;
 }
 

@@ -12,8 +12,8 @@ import {
 } from '@outgate/domain';
 import type { Dependencies } from '../../core/dependencies.ts';
 import { findTrip, findTripsLoadingOn } from '../../repositories/trips.ts';
-import { drawCutLine, drawGatePass, PASS_HEIGHT } from './gatePass.ts';
 import { print, type Drawing } from './document.ts';
+import { drawCutLine, drawGatePass, PASS_HEIGHT } from './gatePass.ts';
 
 type PassDependencies = Pick<Dependencies, 'pool' | 'clock'>;
 

@@ -11,7 +11,6 @@ import type { Dependencies } from '../../core/dependencies.ts';
 import { listEventTypes } from '../../repositories/eventTypes.ts';
 import { checkedPhotoReader } from '../photos.ts';
 import { readTripRecord } from '../trips/readTripRecord.ts';
-import { COLUMN } from './flow.ts';
 import {
   drawHeader,
   drawRule,
@@ -22,11 +21,12 @@ import {
   writeToFit,
   type PdfDocument,
 } from './document.ts';
+import { COLUMN } from './flow.ts';
 import { recordEntries } from './recordEntries.ts';
 import { drawRecordSummary } from './recordSummary.ts';
 import { drawTimeline } from './recordTimeline.ts';
 
-/** Every page says what it belongs to and how many there are, so that none can go missing unseen. */
+/** Names the record and the page count on every page, so that a missing page is noticed. */
 const drawFooters = (doc: PdfDocument, provenance: string) => {
   const { count } = doc.bufferedPageRange();
   const style = { size: 7.5, color: COLORS.faint };
@@ -39,7 +39,7 @@ const drawFooters = (doc: PdfDocument, provenance: string) => {
   }
 };
 
-/** A record as this person's screens show it: billings as entered, and the seal check still blind. */
+/** A record as this person's screens show it: billings as entered, and the expected seal hidden. */
 const asShownTo = ({ user }: Caller, record: TripRecord): TripRecord => {
   const hidden = sealHiddenFrom(user, record.trip);
   return {

@@ -14,8 +14,8 @@ import {
   type Trip,
   type TripRecord,
 } from '@outgate/domain';
-import { COLUMN, drawFacts, startSection } from './flow.ts';
 import { COLORS, write, writeLabel, writeToFit, type PdfDocument } from './document.ts';
+import { COLUMN, drawFacts, startSection } from './flow.ts';
 
 const inMinutes = (minutes: number | null) => (minutes === null ? null : minutesText(minutes));
 
@@ -116,7 +116,7 @@ const drawLoad = (doc: PdfDocument, { trip, billing }: TripRecord) => {
   ]);
 };
 
-/** What a claim turns on, ahead of the timeline that proves it. */
+/** The facts that matter most in a claim, printed above the timeline. */
 export const drawRecordSummary = (doc: PdfDocument, record: TripRecord, center: Center) => {
   drawTitlePanel(doc, record.trip);
   drawPlan(doc, record.trip);

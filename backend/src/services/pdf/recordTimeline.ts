@@ -1,7 +1,7 @@
 import { clockText, dayText, LIMITS, localDay } from '@outgate/domain';
 import type { CheckedPhoto } from '../photos.ts';
-import { COLUMN, makeRoom, startSection } from './flow.ts';
 import { drawRule, heightOf, COLORS, write, type TextStyle, type PdfDocument } from './document.ts';
+import { COLUMN, makeRoom, startSection } from './flow.ts';
 import type { RecordEntry } from './recordEntries.ts';
 
 const WHEN = { x: COLUMN.x, width: 76 };
@@ -12,7 +12,7 @@ const PHOTO_WIDTH = (WHAT.width + PHOTO_GAP) / LIMITS.photosPerEvent - PHOTO_GAP
 const PHOTO_HEIGHT = PHOTO_WIDTH * 0.75;
 
 /** An entry taller than this may be split between pages. */
-const KEPT_WHOLE = 240;
+const MAX_UNSPLIT_HEIGHT = 240;
 
 const linesOf = ({
   title,
@@ -57,7 +57,7 @@ const drawEntry = (
     (sum, line) => sum + heightOf(doc, line.text, line, WHAT.width) + 2,
     photos.length > 0 ? PHOTO_HEIGHT + PHOTO_GAP : 0,
   );
-  const y = makeRoom(doc, Math.min(height, KEPT_WHOLE));
+  const y = makeRoom(doc, Math.min(height, MAX_UNSPLIT_HEIGHT));
   write(doc, clockText(entry.at, timezone), { size: 10.5, font: 'heavy' }, { ...WHEN, y });
   write(
     doc,

@@ -34,7 +34,8 @@ export interface Attempt {
   code_challenge: string;
 }
 
-// A plain hash of six digits is undone in a blink. The key is not stored while the code is live.
+// Keyed, because a plain hash of six digits is easy to reverse. The key is not stored while the code
+// is valid.
 const hashOf = (code: string, { code_challenge }: Attempt) =>
   createHmac('sha256', code_challenge).update(code).digest();
 
@@ -62,10 +63,9 @@ const mailCode = ({ mailer, log }: Dependencies, to: string, code: string) =>
     .catch((err: unknown) => log.error({ err }, 'sign-in code not mailed'));
 
 /**
- * Gives the number of codes that the attempt has asked for, with this one.
- *
- * Nothing that the asker can see or time tells whether the address is known: the mail server is
- * checked and a code is stored for anyone, and the mail itself leaves after the reply.
+ * Gives how many codes the attempt has asked for, this one included. Neither the reply nor its
+ * timing reveals whether the address is known: the mail server is checked and a code is stored for
+ * anyone, and the mail is sent after the reply.
  */
 export const sendCode = async (deps: Dependencies, attempt: Attempt, network: string) => {
   await deps.mailer.check().catch((err: unknown) => {
@@ -130,7 +130,7 @@ export const redeemCode = async (
     if (!code || !lifeLeft(code, now)) {
       throw invalidInput({ code: 'This code can no longer be used. Ask for a new one' });
     }
-    // By the network that asked, since a phone may have moved to another while its mail came.
+    // Counted against the network that asked for the code: the phone may have changed networks since.
     requireRoomForTry(await usageFrom(db, code.network, codes, now));
     if (timingSafeEqual(code.code_hash, hashOf(digits, attempt)) && code.user_id) {
       await spendCode(db, code.id);

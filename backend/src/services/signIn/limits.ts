@@ -8,8 +8,8 @@ const TRIES_PER_CODE = 5;
 export const NETWORK_KNOWN_FOR = 30 * DAY;
 
 /**
- * How many codes an address gets in an hour, and how many wrong tries in a day. The total bounds
- * guessing. No one network can use it up, and unknown ones together leave some for the known.
+ * How many codes an address gets in an hour, and how many wrong tries in a day. The total limits
+ * guessing. One network cannot use all of it, and neither can all unknown networks together.
  */
 const ALLOWANCE = { perNetwork: 10, totalIfUnknown: 15, total: 20 };
 

@@ -10,19 +10,22 @@ export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 /** Word processors turn the hyphens of codes, plates and dates into dashes. */
 export const withHyphens = (text: string) => text.replace(/[\u2010-\u2015\u2212]/g, '-');
 
-/** Enough of a text to know it by. */
+/** The start of a text, on one line. */
 export const excerptOf = (text: string, length = 40) =>
   oneLine(text).replace(new RegExp(`^(.{${length}}).+`, 'u'), '$1…');
 
 export const rowExcerpt = (cells: (string | null)[]) =>
   excerptOf(cells.filter(Boolean).join(' · '), 120);
 
-/** Whether a cell has more characters than the longest field. A character is one or two units. */
+/** Whether a cell has more characters than the longest field. A character is 1 or 2 UTF-16 units. */
 export const isOverlong = (cell: string) =>
   cell.length > LIMITS.noteLength &&
   Array.from(cell.trim().slice(0, 2 * LIMITS.noteLength + 1)).length > LIMITS.noteLength;
 
-/** What a person sees in a cell: no invisible characters, and no guard against formulas. */
+/**
+ * A cell as a person sees it: without invisible characters, or the apostrophe that escapes a
+ * formula.
+ */
 export const tidyCell = (cell: string) =>
   stripVTControlCharacters(cell.trim())
     .replace(/((?:^|[;\t\n])[ "]*)'(?=[=+\-@＝＋－＠])/g, '$1')
@@ -52,7 +55,7 @@ export const isPlaceholder = (cell: string) =>
 /** What becomes of León in the wrong encoding: LeÃ³n, or a mark in place of the ó. */
 const GARBLED_LETTER = /\uFFFD|[ÂÃ][¡-¿‘“‰š‡ƒ•]|â€/;
 
-/** What was done to a cell before it reached us, if its value did not survive. */
+/** The problem with a cell whose value a spreadsheet or a wrong encoding has destroyed. */
 export const damageTo = (cell: string) => {
   if (/^#(#+|N\/[AD]|[¡¿]?[\p{Lu}/0]+[!?])$/u.test(cell)) return 'is a spreadsheet error';
   if (/^\d([.,]\d+)?E\+\d\d$/.test(cell)) return 'lost its digits. Format the column as text';

@@ -9,9 +9,9 @@ import {
 } from '@outgate/domain';
 import { excerptOf } from './cells.ts';
 import { likeliest, senseOf } from './headings.ts';
+import { mapYielding } from './mapYielding.ts';
 import type { TripTable } from './table.ts';
 import { findTimeColumns, type SampledColumn } from './timeColumns.ts';
-import { mapYielding } from './mapYielding.ts';
 
 const VALUES_TO_JUDGE_BY = 50;
 

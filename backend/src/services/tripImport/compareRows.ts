@@ -15,8 +15,8 @@ import type { Db } from '../../database/pool.ts';
 import { findTripsLike, type StoredTrip } from '../../repositories/tripImport.ts';
 import { rowExcerpt } from './cells.ts';
 import { knownTrip, RESEMBLING_MS } from './knownTrip.ts';
-import { matchRows, type ListedRow, type Match } from './matchRows.ts';
 import { mapYielding } from './mapYielding.ts';
+import { matchRows, type ListedRow, type Match } from './matchRows.ts';
 
 /** One call of the import. Retries share their `id`. */
 export interface ImportRun {
@@ -55,7 +55,7 @@ export const rowBeside = (
 
   if (importOf(1) === run.id) return { line, outcome: 'new', trip, listed_code };
   if (status === 'cancelled' && make_anew?.includes(line)) {
-    // A cancelled trip keeps its code, so the one made in its place draws another.
+    // A cancelled trip keeps its code, so its replacement gets a new one.
     const anew = { trip: { ...listed, code: null }, listed_code: listed.code ?? undefined };
     return { line, outcome: 'new', ...anew, replaces: stored.code };
   }
@@ -96,7 +96,7 @@ const resultOf = (run: ImportRun, { row, same, resembling, repeats }: Match): Im
   return { ...result, resembles };
 };
 
-/** Sets a list's rows beside the center's trips, and says what each would do. */
+/** Compares a list's rows with the center's trips, and says what each would do. */
 export const compareRows = async (db: Db, run: ImportRun, rows: ListedRow[]) => {
   const { same_as = {} } = run.answers;
   const stored = await findTripsLike(db, run.center, {

@@ -24,12 +24,12 @@ const doubtOver = ({ text, day_first, month_first }: WrittenDate): DateDoubt => 
 
 const readsBothWays = (date: WrittenDate) => date.day_first && date.month_first;
 
-/** A Friday's rows and a Monday's are still one list. */
+/** Dates this far apart, such as a Friday and a Monday, can belong to one list. */
 const DAYS_TOGETHER = 3;
 
 /**
- * Whether the one date that proves an order may be a slip of the keyboard: it lies days from all
- * the others, or the other order would bring them nearer to today.
+ * Whether the only date that decides the order may be a typo: it is days away from all the others,
+ * or the other order would put them nearer to today.
  */
 const mayBeMistyped = (proof: WrittenDate, others: WrittenDate[], order: DateOrder, today: Day) => {
   const nearestTo = (day: Day, reading: DateOrder) =>

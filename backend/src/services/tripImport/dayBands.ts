@@ -36,7 +36,8 @@ export const dayBandOf = ({ line, cells }: SheetRow, today: Day): DayBand | unde
   const mayBeUnfinishedTrip = filled.length > 1 || /[a-z]-?\d|\d{3}/.test(rest);
   if (mayBeUnfinishedTrip) return undefined;
   if (!date) return PLAIN_WEEKDAY.test(words) ? { line, text, weekday } : undefined;
-  // Among other words, "1/2" and "5 de Mayo" need not be dates, so the rows beneath will ask.
+  // Among other words, "1/2" and "5 de Mayo" may not be dates. Left undated, the rows below get an
+  // error.
   return { line, text, date: (weekday ?? /\d{4}|\d\D\d+\D\d/.test(date.text)) ? date : undefined };
 };
 
@@ -44,7 +45,7 @@ export const dayBandOf = ({ line, cells }: SheetRow, today: Day): DayBand | unde
 const daysOfBands = (bands: DayBand[], order: DateOrder, firstDay: Day | undefined) => {
   let from = firstDay;
   return bands.map(({ date, weekday }) => {
-    // A numbered weekday is the same day, whichever day of that week was answered.
+    // "Monday 12" is searched from six days back, so any day of its week works as the answer.
     const day = date
       ? date[order]
       : from && weekday && nextDayLike(weekday, weekday.number ? addDays(from, -6) : from);

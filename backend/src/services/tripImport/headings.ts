@@ -12,7 +12,7 @@ const bestRanked = <Column extends { rank?: number }>(candidates: Column[]) => {
   return candidates.filter(({ rank }) => rank === best);
 };
 
-/** With more that are equally likely than the field can take, none: the person chooses. */
+/** The best-ranked columns. If more are tied than the field takes, none: the person must choose. */
 export const likeliest = <Column extends { rank?: number }>(candidates: Column[], most = 1) => {
   const best = bestRanked(candidates);
   return best.length <= most ? best : [];
@@ -103,7 +103,7 @@ const TIME_TIERS = [LOADING, PLANNED, CALENDAR];
 export const GENERAL_TIME_RANK = TIME_TIERS.indexOf(CALENDAR);
 const MAYBE_WHEN = list('loading, pickup, carregamento, coleta');
 
-// Only plates come in the plural: "Cajas" counts boxes.
+// Only plate headings may be plural: "Cajas" means a count of boxes, not trailers.
 const keyOf = (words: string[]) => words.join('').replace(/(placa|plate)s/, '$1');
 
 const KNOWN = HEADINGS.map(({ tiers, ...known }) => ({

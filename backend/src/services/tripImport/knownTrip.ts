@@ -7,8 +7,8 @@ export const RESEMBLING_MS = 12 * HOUR;
 
 const lettersOf = (text: string) => foldText(text).replace(/[\p{P}\s]/gu, '');
 
-/** What a trip is known by when it has no code: its plate, destination and time. */
-export const outlineOf = (
+/** What identifies a trip that has no code: its plate, destination and time. */
+export const fingerprintOf = (
   trip: Pick<TripPlan, 'unit_plate' | 'destination' | 'planned_load_at'>,
 ) => {
   const [plate, destination] = [lettersOf(trip.unit_plate), lettersOf(trip.destination)];
@@ -16,24 +16,24 @@ export const outlineOf = (
   return { plate, destination, time, key: [plate, destination, time].join('\n') };
 };
 
-export type Outline = ReturnType<typeof outlineOf>;
+export type Fingerprint = ReturnType<typeof fingerprintOf>;
 
-export const resemble = (a: Outline, b: Outline) =>
+export const resemble = (a: Fingerprint, b: Fingerprint) =>
   Math.abs(a.time - b.time) <= RESEMBLING_MS &&
   Number(a.plate === b.plate) +
     Number(a.destination === b.destination) +
     Number(a.time === b.time) >=
     2;
 
-/** A stored trip, with everything that a list may know it by. */
+/** A stored trip, with every code and fingerprint that a list may use for it. */
 export interface KnownTrip extends StoredTrip {
   /** The codes that people gave it, in the form or in a list. */
   givenCodes: string[];
-  current: Outline;
+  current: Fingerprint;
   /** As a list last gave it, or else as it was made. */
-  lastListed: Outline;
+  lastListed: Fingerprint;
   /** Those two, and every other that it has had. */
-  outlines: Outline[];
+  fingerprints: Fingerprint[];
 }
 
 export const codesOf = ({ trip, givenCodes }: KnownTrip) => [trip.code, ...givenCodes];
@@ -46,9 +46,9 @@ const undo = (plan: TripPlan, { fields }: TripChange): TripPlan => ({
 export const knownTrip = (stored: StoredTrip): KnownTrip => {
   const { trip, edits, listings, code_was_drawn } = stored;
   let plan: TripPlan = trip;
-  const earlier = edits.toReversed().map((edit) => outlineOf((plan = undo(plan, edit))));
-  const listed = listings.map(outlineOf);
-  const current = outlineOf(trip);
+  const earlier = edits.toReversed().map((edit) => fingerprintOf((plan = undo(plan, edit))));
+  const listed = listings.map(fingerprintOf);
+  const current = fingerprintOf(trip);
   const listedCodes = listings.flatMap(({ code }) => code ?? []);
   return {
     ...stored,
@@ -57,6 +57,6 @@ export const knownTrip = (stored: StoredTrip): KnownTrip => {
       : [trip.code, ...listedCodes],
     current,
     lastListed: listed.at(-1) ?? earlier.at(-1) ?? current,
-    outlines: [current, ...earlier, ...listed],
+    fingerprints: [current, ...earlier, ...listed],
   };
 };

@@ -19,7 +19,7 @@ const NAMES: ImportField[] = ['destination', 'carrier', 'driver_name'];
 const standsIn = ({ field, heading }: ImportColumn, cell: string) => {
   if (field === 'unit_plate') return isPlaceholder(cell) || /^[0 -]+$/.test(cell);
   if (!field || !NAMES.includes(field)) return false;
-  // Stores go by their numbers. Any other name has a letter.
+  // A store may be named by its number alone. Any other name needs a letter.
   return /\p{L}/u.test(cell) ? isPlaceholder(cell) : !(/[1-9]/.test(cell) && namesStore(heading));
 };
 

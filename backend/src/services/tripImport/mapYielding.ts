@@ -1,9 +1,9 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-/** A request needs the event loop several times, and waits up to this long for each. */
-const TURN_MS = 2;
+/** How long to work before yielding. Another request waits this long at each of its steps. */
+const SLICE_MS = 2;
 
-let turnEnds = 0;
+let sliceEnds = 0;
 
 /** Like `map`, but other requests are served every few milliseconds. */
 export const mapYielding = async <Item, Result>(
@@ -12,9 +12,9 @@ export const mapYielding = async <Item, Result>(
 ) => {
   const results: Result[] = [];
   for (const item of items) {
-    if (performance.now() > turnEnds) {
+    if (performance.now() > sliceEnds) {
       await yieldToEventLoop();
-      turnEnds = performance.now() + TURN_MS;
+      sliceEnds = performance.now() + SLICE_MS;
     }
     results.push(await work(item));
   }

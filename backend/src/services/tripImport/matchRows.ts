@@ -1,11 +1,11 @@
 import type { ImportAnswers, ImportRow } from '@outgate/domain';
 import {
   codesOf,
-  outlineOf,
+  fingerprintOf,
   resemble,
   RESEMBLING_MS,
   type KnownTrip,
-  type Outline,
+  type Fingerprint,
 } from './knownTrip.ts';
 import { mapYielding } from './mapYielding.ts';
 
@@ -14,10 +14,10 @@ export type ListedRow = Extract<ImportRow, { outcome: 'new' }>;
 /** A row, and what it turned out to be. */
 export interface Match {
   row: ListedRow;
-  outline: Outline;
+  fingerprint: Fingerprint;
   /** The trip that it stands for. No other row has the same. */
   same?: KnownTrip;
-  /** The trip that it may stand for, which is the person's to say. */
+  /** A similar trip. The person must say whether it is the same one. */
   resembling?: KnownTrip;
   /** The line that already stands for its trip. */
   repeats?: { line: number; code: string };
@@ -42,22 +42,24 @@ const indexBy = (trips: KnownTrip[], keysOf: (known: KnownTrip) => string[]) => 
   return index;
 };
 
-/** Surest first: an edit in the app can give one trip the outline that another had. */
-const OUTLINE_KEYS: ((known: KnownTrip) => string[])[] = [
+/** Most reliable first: an edit in the app can give one trip the fingerprint that another had. */
+const FINGERPRINT_KEYS: ((known: KnownTrip) => string[])[] = [
   ({ lastListed }) => [lastListed.key],
   ({ current }) => [current.key],
-  ({ outlines }) => outlines.map(({ key }) => key),
+  ({ fingerprints }) => fingerprints.map(({ key }) => key),
 ];
 
 /** Lowest for the trip with the row's driver, and then for the nearest in time. */
-const distance = ({ row, outline }: Match, { trip, current }: KnownTrip) =>
+const distance = ({ row, fingerprint }: Match, { trip, current }: KnownTrip) =>
   (row.trip.driver_name === trip.driver_name ? 0 : RESEMBLING_MS) +
-  Math.abs(outline.time - current.time);
+  Math.abs(fingerprint.time - current.time);
 
 const nearestResembling = (match: Match, trips: Iterable<KnownTrip>) => {
   let nearest: { known?: KnownTrip; apart: number } = { apart: Number.MAX_VALUE };
   for (const known of trips) {
-    const isAlike = known.outlines.some((outline) => resemble(outline, match.outline));
+    const isAlike = known.fingerprints.some((fingerprint) =>
+      resemble(fingerprint, match.fingerprint),
+    );
     if (!isAlike || !codesAgree(match, known)) continue;
     const apart = distance(match, known);
     if (apart < nearest.apart) nearest = { known, apart };
@@ -65,18 +67,21 @@ const nearestResembling = (match: Match, trips: Iterable<KnownTrip>) => {
   return { match, ...nearest };
 };
 
-/** Offers each trip to the row most like it, and to the next one only if that was told apart. */
+/**
+ * Suggests each trip for its most similar row, and for the next row only if the person rejected
+ * that.
+ */
 const offerResembling = async (
   matches: Match[],
   trips: KnownTrip[],
-  isToldApart: (match: Match) => boolean,
+  wasRejected: (match: Match) => boolean,
 ) => {
   const free = new Set(trips);
   const ranked = await mapYielding(matches, (match) => nearestResembling(match, free));
   const alike = ranked.filter(({ known }) => known).sort((a, b) => a.apart - b.apart);
   await mapYielding(alike, ({ match }) => {
     match.resembling = nearestResembling(match, free).known;
-    if (match.resembling && !isToldApart(match)) free.delete(match.resembling);
+    if (match.resembling && !wasRejected(match)) free.delete(match.resembling);
   });
 };
 
@@ -86,7 +91,10 @@ export const matchRows = async (
   trips: KnownTrip[],
   sameAs: ImportAnswers['same_as'] = {},
 ) => {
-  const matches = await mapYielding(rows, (row): Match => ({ row, outline: outlineOf(row.trip) }));
+  const matches = await mapYielding(rows, (row): Match => ({
+    row,
+    fingerprint: fingerprintOf(row.trip),
+  }));
   const takenBy = new Map<KnownTrip, Match>();
   const unsettled = () => matches.filter(({ same, repeats }) => !same && !repeats);
   const pair = (candidatesOf: (match: Match) => KnownTrip[] | undefined) =>
@@ -99,12 +107,12 @@ export const matchRows = async (
   for (const group of [trips.filter((known) => !isCancelled(known)), trips.filter(isCancelled)]) {
     const byCode = indexBy(group, codesOf);
     await pair(({ row }) => byCode.get(row.trip.code));
-    for (const keysOf of OUTLINE_KEYS) {
-      const byOutline = indexBy(group, keysOf);
+    for (const keysOf of FINGERPRINT_KEYS) {
+      const byFingerprint = indexBy(group, keysOf);
       await pair((match) =>
         byCode.has(match.row.trip.code)
           ? []
-          : byOutline.get(match.outline.key)?.filter((known) => codesAgree(match, known)),
+          : byFingerprint.get(match.fingerprint.key)?.filter((known) => codesAgree(match, known)),
       );
     }
   }
@@ -125,7 +133,7 @@ export const matchRows = async (
     const wanted =
       byCode.get(code)?.[0] ??
       answeredFor(match)[0] ??
-      byCurrent.get(match.outline.key)?.find(mayBe);
+      byCurrent.get(match.fingerprint.key)?.find(mayBe);
     const other = wanted && takenBy.get(wanted);
     if (other) match.repeats = { line: other.row.line, code: wanted.trip.code };
   });

@@ -21,7 +21,7 @@ export interface TimeCell {
   doubt?: string;
 }
 
-/** What a row's date and time leave unsaid. */
+/** What is needed to turn a row's date and time into an instant. */
 interface ListCalendar {
   timezone: string;
   order: DateOrder;

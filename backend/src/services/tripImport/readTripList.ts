@@ -2,6 +2,8 @@ import {
   localDay,
   missingColumnProblem,
   type ImportAnswers,
+  type ImportColumn,
+  type ImportField,
   type ImportReading,
   type ImportRow,
   type Instant,
@@ -11,25 +13,41 @@ import { rowExcerpt } from './cells.ts';
 import { readColumns } from './columns.ts';
 import { settleDateOrder } from './dateOrder.ts';
 import { dayFinder } from './dayBands.ts';
-import { outlineOf } from './knownTrip.ts';
+import { fingerprintOf } from './knownTrip.ts';
 import { listedTrip } from './listedTrip.ts';
-import { filledDown } from './mergedCells.ts';
+import { mapYielding } from './mapYielding.ts';
 import { plannedTime, timeCellsOf } from './plannedTime.ts';
-import { readSheet } from './sheet.ts';
+import { readSheet, type SheetRow } from './sheet.ts';
 import { findTripTable } from './table.ts';
 import { timeDoubts } from './timeDoubts.ts';
-import { mapYielding } from './mapYielding.ts';
+
+/** The fields that lists merge across rows. A blank plate or driver usually means "not known yet". */
+const SHARED: (ImportField | null)[] = ['destination', 'carrier', 'planned_load_at'];
+
+/** The rows as they would be if their blanks were cells merged downward. Others stay the same objects. */
+export const filledDown = <Row extends SheetRow>(rows: Row[], columns: ImportColumn[]) => {
+  const shared = columns.flatMap(({ field }, index) => (SHARED.includes(field) ? index : []));
+  let above: Row | undefined;
+  return rows.map((row) => {
+    // No merged cell reaches across a blank line, a subtitle or a total.
+    const upper = above?.line === row.line - 1 ? above.cells : [];
+    const blanks = shared.filter((index) => upper[index] && !row.cells[index]);
+    const cellAt = (index: number) => (blanks.includes(index) ? upper : row.cells)[index] ?? '';
+    above = blanks.length > 0 ? { ...row, cells: [...columns.keys()].map(cellAt) } : row;
+    return above;
+  });
+};
 
 const SPILLS =
   'This row has more cells than the list has columns. Put quotes around a value that holds the separator';
 
 const IF_MERGED = 'If its blank cell is merged with the one above, choose “Fill blanks from above”';
 
-/** Gives a check that each trip in turn repeats none before it. */
+/** Gives a function to call on each row in order, which finds repeats of an earlier row. */
 const repeatFinder = () => {
   const lines = new Map<string, number>();
   return (trip: ListedTrip, line: number) => {
-    const { key } = outlineOf(trip);
+    const { key } = fingerprintOf(trip);
     const earlier = lines.get(trip.code ?? key);
     if (earlier) {
       return `Repeats the ${trip.code ? 'trip code' : 'plate, destination and time'} of line ${earlier}`;

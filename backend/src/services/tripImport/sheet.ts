@@ -3,8 +3,8 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { isOverlong, tidyCell } from './cells.ts';
-import { hasEnoughCells, recordsIn, separatorOf, tooManyColumns } from './records.ts';
 import { mapYielding } from './mapYielding.ts';
+import { hasEnoughCells, splitRows, separatorOf, tooManyColumns } from './splitRows.ts';
 
 export interface SheetRow {
   /** Its number in a spreadsheet, where a cell with line breaks is still one row. */
@@ -20,8 +20,8 @@ const MAX_SHEET_ROWS = 2 * LIMITS.importRows;
 /** Blank lines and a cell's own line breaks count too. An old workbook saves 65,536 rows. */
 const MAX_LINES = 100_000;
 
-/** More than the longest cells of a real row could hold, and few enough to parse in one turn. */
-const MAX_MARKS_IN_A_ROW = 10_000;
+/** More quotation marks than a real row holds, and few enough to parse without yielding. */
+const MAX_QUOTES_IN_A_ROW = 10_000;
 
 const KEPT_OF_OVERLONG = 100;
 
@@ -30,8 +30,8 @@ const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
 const PDF_OR_PICTURE = /^%PDF|[\u0001-\u0007]/;
 
-/** Given more code pages to choose from, the few accents of a short list would be guessed at. */
-const SAVED_AS = {
+/** The encodings to detect. With more, a short list's few accents would often be misdetected. */
+const ENCODINGS = {
   includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252', 'cp850'],
   maxBytes: LIMITS.importBytes,
 };
@@ -46,7 +46,7 @@ const isMarkup = (text: string) =>
   /^\s*(<|MIME-Version:)/i.test(text) && /<(\w+:)?(\?xml|html|table|workbook)\b/i.test(text);
 
 const textOf = (bytes: Buffer) => {
-  const text = iconv.decode(bytes, chardet.detect(bytes, SAVED_AS).encoding ?? 'utf-8');
+  const text = iconv.decode(bytes, chardet.detect(bytes, ENCODINGS).encoding ?? 'utf-8');
   if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4)) || isMarkup(text)) {
     throw unreadable('This file is a workbook. Paste its rows, or save it as CSV and choose that');
   }
@@ -68,9 +68,9 @@ function* writtenRows(lines: string[], start: number, end: number) {
 
   const table = lines.slice(start, end);
   const delimiter = separatorOf(table);
-  for (const record of recordsIn(table, delimiter)) {
+  for (const record of splitRows(table, delimiter)) {
     line += 1;
-    if (record.split('"', MAX_MARKS_IN_A_ROW).length === MAX_MARKS_IN_A_ROW) {
+    if (record.split('"', MAX_QUOTES_IN_A_ROW).length === MAX_QUOTES_IN_A_ROW) {
       throw new Refusal('too_large', `Line ${line} has too many quotation marks`);
     }
     const { data, errors } = Papa.parse<string[]>(`${record}\n`, { delimiter, newline: '\n' });
@@ -102,7 +102,7 @@ export const readSheet = async (bytes: Buffer): Promise<SheetRow[]> => {
     rows.push({
       line,
       overlong: [...written.keys()].filter((index) => isOverlong(written[index] ?? '')),
-      // Tidying takes time by the square of a cell's length, if it is all accents.
+      // Normalizing a cell that is all accents takes quadratic time, so overlong cells are cut first.
       cells: await mapYielding(written, (cell) =>
         tidyCell(isOverlong(cell) ? cell.slice(0, KEPT_OF_OVERLONG) : cell),
       ),

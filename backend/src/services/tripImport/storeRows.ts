@@ -8,7 +8,7 @@ import { rowBeside, type ComparedRow, type ImportRun } from './compareRows.ts';
 import { codesOf, type KnownTrip } from './knownTrip.ts';
 import type { ListedRow, Match } from './matchRows.ts';
 
-/** An edit looks at none of it. */
+/** Editing a trip reads no setup. */
 const NO_SETUP = { docks: [], event_types: [], thresholds: [] };
 
 /** Edits a trip as its row says, judged afresh in case someone wrote it since it was compared. */
@@ -30,13 +30,13 @@ const updateTrip = async (db: Db, run: ImportRun, listed: ListedRow, known: Know
   return outcome.record.trip;
 };
 
-/** Whether the trip already goes by the row's code or, if the row has none, by its outline. */
-const isKnownBy = ({ row: { trip }, outline }: Match, known: KnownTrip) =>
+/** Whether the trip already has the row's code or, if the row has none, its fingerprint. */
+const isKnownBy = ({ row: { trip }, fingerprint }: Match, known: KnownTrip) =>
   trip.code
     ? codesOf(known).includes(trip.code)
-    : known.outlines.some(({ key }) => key === outline.key);
+    : known.fingerprints.some(({ key }) => key === fingerprint.key);
 
-/** Makes and edits trips as the rows say, keeps what the list called each, and gives those written. */
+/** Creates and edits trips as the rows say, stores their listings, and gives the trips that changed. */
 export const storeRows = async (db: Db, run: ImportRun, compared: ComparedRow[]) => {
   const wasWritten = ({ import_id, revision }: Listing) => import_id === run.id && revision;
   const pending = compared.filter(({ same }) => !same?.listings.some(wasWritten));
@@ -64,7 +64,7 @@ export const storeRows = async (db: Db, run: ImportRun, compared: ComparedRow[])
     run,
     wanted.map(({ entry }) => entry),
   );
-  // A row that was not made had its code typed into the trip form in the last instant.
+  // A row is missing here if someone took its code in the trip form since the comparison.
   const madeIds = new Set(made.map(({ id }) => id));
   for (const { row, entry } of wanted) if (madeIds.has(entry.id)) keep(row, entry.id, 1);
 

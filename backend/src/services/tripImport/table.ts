@@ -1,12 +1,50 @@
 import { LIMITS, type Day } from '@outgate/domain';
-import { foldText } from './cells.ts';
+import { foldText, oneLine } from './cells.ts';
 import { dayBandOf, type DayBand } from './dayBands.ts';
-import { holdsNumbers, readHeader } from './headerRow.ts';
-import { senseOf } from './headings.ts';
-import { FEWEST_CELLS, median } from './records.ts';
-import { tooManyRows, unreadable, type SheetRow } from './sheet.ts';
+import { namesOtherMoment, senseOf } from './headings.ts';
 import { mapYielding } from './mapYielding.ts';
+import { tooManyRows, unreadable, type SheetRow } from './sheet.ts';
+import { FEWEST_CELLS, median } from './splitRows.ts';
 import { readWrittenTime } from './writtenTime.ts';
+
+/** A heading may be numbered, like "Trailer 2". A date, a time or a plate has more digits. */
+export const holdsNumbers = ({ cells }: SheetRow) => cells.some((cell) => /\d\D*\d/.test(cell));
+
+/** Whether a cell of `upper` was merged over two headings in `lower`, which leaves a blank after it. */
+const spans = (upper: SheetRow, lower: SheetRow) => {
+  const isTitle = upper.cells.findLastIndex(Boolean) <= lower.cells.findIndex(Boolean);
+  if (isTitle || upper.line + 1 !== lower.line || [upper, lower].some(holdsNumbers)) return false;
+  return upper.cells.some(
+    (cell, at) => cell && !upper.cells[at + 1] && lower.cells[at] && lower.cells[at + 1],
+  );
+};
+
+const joinedHeading = (upper: string, lower: string) => {
+  const both = `${upper} ${lower}`.trim();
+  const known = [both, `${lower} ${upper}`].find(senseOf);
+  return known ?? (senseOf(lower) && !namesOtherMoment(upper) ? lower : both);
+};
+
+const joinedHeadings = (upper: string[], lower: string[]) =>
+  Array.from({ length: Math.max(upper.length, lower.length) }, (_, at) => {
+    const above = upper.slice(0, at + 1).findLast(Boolean) ?? '';
+    return lower[at] ? joinedHeading(above, lower[at]) : (upper[at] ?? '');
+  });
+
+/** A header's headings, which may run over two rows, and the rows that hold them. */
+export const readHeader = (sheet: SheetRow[], header: SheetRow) => {
+  const at = sheet.indexOf(header);
+  for (const first of [at, at - 1]) {
+    const [upper, lower] = [sheet[first], sheet[first + 1]];
+    if (upper && lower && spans(upper, lower)) {
+      return {
+        headings: joinedHeadings(upper.cells, lower.cells).map(oneLine),
+        rows: [upper, lower],
+      };
+    }
+  }
+  return { headings: header.cells.map(oneLine), rows: [header] };
+};
 
 /** The part of a sheet that lists trips. */
 export interface TripTable {
@@ -44,7 +82,7 @@ const findHeader = async (rows: SheetRow[], today: Day) => {
   );
   const firstTrip = top.findIndex(({ isTrip }) => isTrip);
 
-  // A title can pass for a trip, so failing the rows above that one, any of them may be the header.
+  // A title can look like a trip, so if no header is above the first trip, look below it too.
   const above = firstTrip < 0 ? top : top.slice(0, firstTrip);
   const [header = top.find(({ isHeader }) => isHeader)] = above
     .filter(({ isHeader }) => isHeader)
@@ -55,7 +93,7 @@ const findHeader = async (rows: SheetRow[], today: Day) => {
       'No list of trips was found. It needs columns for destination, carrier, plate, driver and planned loading time',
     );
   }
-  // The headings are strange to us, or were not copied: the person will say what each column is.
+  // The headings are unknown or missing: the person will say what each column is.
   return above.findLast(({ row }) => isWide(row) && !holdsNumbers(row))?.row;
 };
 

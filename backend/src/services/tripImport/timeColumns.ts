@@ -37,7 +37,7 @@ const byHeading = (named: JudgedColumn[]) => {
 
   const [date] = likeliest(dated.length > 0 ? dated : unread);
   if (dated.length > 0 && !date) return [];
-  // A column of times that is as likely still counts, so that a disagreement comes to light.
+  // An equally ranked column of times is read too, so that rows where the two disagree are reported.
   if (date?.hasClocks) {
     return [date, ...likeliest(clocks.filter(({ rank }) => rank <= Math.ceil(date.rank)))];
   }

@@ -4,7 +4,7 @@ import type { TimeCell } from './plannedTime.ts';
 
 const ENGLISH_HEADING = /date|day|time|load|pick|app|planned|sched/i;
 
-/** A column of times that is blank throughout is not read, but still shows where the times belong. */
+/** An all-blank column of times is not read, but its heading shows that times belong there. */
 const isForTimes = ({ field, heading, sample }: ImportColumn) =>
   (field ?? (sample ? null : senseOf(heading)?.field)) === 'planned_load_at';
 

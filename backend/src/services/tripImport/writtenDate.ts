@@ -11,7 +11,7 @@ import {
 /** A date as each order reads it; undefined where that order gives no such day. */
 export type WrittenDate = Record<DateOrder, Day | undefined> & {
   text: string;
-  /** What a program puts before a time that has no date. */
+  /** A placeholder date, which a program puts before a time that has none. */
   isZero?: boolean;
   /** The day that "mar 12" is if it means martes, not March. */
   tuesday?: Day;
@@ -124,7 +124,7 @@ const tuesdayIn = (text: string, inMarch: Day | undefined, today: Day) => {
   return tuesday && inMarch && inMarch >= lastWeek && inMarch <= tuesday ? undefined : tuesday;
 };
 
-/** Programs count days from the turn of one of these years. */
+/** The years of the epochs that programs use as placeholder dates. */
 const ZERO_YEAR = /^(0001|1601|1753|(18)?99|(00|19|20)?00|(19)?(04|70))$/;
 
 const isTurnOfYear = (a: number, b: number) =>

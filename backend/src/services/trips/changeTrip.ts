@@ -27,7 +27,7 @@ const store = async (db: Db, outcome: Outcome) => {
   try {
     return await storeOutcome(db, outcome);
   } catch (error) {
-    // The other trip may be another center's, so nothing more is said of it.
+    // The id's trip may belong to another center, so the message does not name it.
     if (violates(error, 'trip_events_pkey')) {
       throw new Refusal('duplicate', 'Another event has this id');
     }
@@ -55,7 +55,7 @@ export const changeTrip = async <Kind extends CommandKind>(
     return !outcome.changed || (await store(db, outcome)) ? outcome : undefined;
   };
 
-  // Races are rare, so the first attempt takes no lock. Whoever loses one queues for their turn.
+  // Races are rare, so the first attempt takes no lock. The loser of a race retries under the lock.
   let outcome = await attempt(pool);
   while (!outcome) {
     outcome = await inTransaction(pool, (db) => lockTrip(db, tripId).then(() => attempt(db)));

@@ -6,8 +6,8 @@ import type { TripDependencies } from './changeTrip.ts';
 import { openTrips, type TripEntry } from './openTrips.ts';
 
 /**
- * An import holds its center's trip codes until it ends. Calls that wait for them do so here, and
- * not each on one of the pool's connections, which Board and the gate need.
+ * An import locks its center's code counter until it ends. Calls wait for it here, so that they
+ * don't use up the pool's connections, which Board and the gate need.
  */
 const openings = createLimiter({
   capacity: 4,

@@ -62,8 +62,8 @@ export const storeNewTrips = async (
   const missed = entries.filter(({ id, code }) => !code && !stored.has(id));
   if (missed.length === 0) return trips;
   const taken = await findTakenTripIds(db, missed);
-  const unlucky = missed.filter(({ id }) => !taken.has(id));
-  return [...trips, ...(await storeNewTrips(db, context, unlucky))];
+  const collided = missed.filter(({ id }) => !taken.has(id));
+  return [...trips, ...(await storeNewTrips(db, context, collided))];
 };
 
 export const openTrips = async (

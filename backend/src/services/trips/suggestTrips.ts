@@ -2,7 +2,7 @@ import { requireCenter, type Caller } from '@outgate/domain';
 import type { Dependencies } from '../../core/dependencies.ts';
 import { findRecentPlans } from '../../repositories/trips.ts';
 
-/** A few days of a busy center, which takes in its regular runs. */
+/** A few days at a busy center, which is enough to include its regular trips. */
 const RECENT_TRIPS = 300;
 
 export const suggestTrips = (

@@ -14,10 +14,10 @@ import {
 import { newUserSchema, userEditSchema } from '@outgate/domain/schemas';
 import { inputFor } from './access.ts';
 import { amend, logChange } from './adminChange.ts';
-import type { Answers, Asking } from './answers.ts';
+import type { Handlers, CallContext } from './handlers.ts';
 import { staffOf, withId, type Records } from './records.ts';
 
-const colleague = ({ records, caller }: Asking, userId: string) => {
+const colleague = ({ records, caller }: CallContext, userId: string) => {
   requirePermission(caller.user.role, 'administer');
   const user = withId(records.users, userId);
   if (user?.center_ids.some((id) => withId(caller.centers, id))) return user;
@@ -25,19 +25,19 @@ const colleague = ({ records, caller }: Asking, userId: string) => {
 };
 
 const logAbout = (
-  asking: Asking,
+  context: CallContext,
   user: User,
   action: AdminLogEntry['action'],
   change: { before?: User; after?: User } = {},
 ) => {
   for (const center_id of new Set([...user.center_ids, ...(change.before?.center_ids ?? [])])) {
-    logChange(asking, { center_id, subject: 'user', subject_name: user.name }, action, change);
+    logChange(context, { center_id, subject: 'user', subject_name: user.name }, action, change);
   }
 };
 
-const subordinate = (asking: Asking, userId: string) => {
-  const user = colleague(asking, userId);
-  requireSupervision(asking.caller.user, user);
+const subordinate = (context: CallContext, userId: string) => {
+  const user = colleague(context, userId);
+  requireSupervision(context.caller.user, user);
   return user;
 };
 
@@ -47,7 +47,7 @@ export const endSessions = ({ sessions }: Records, userId?: string) => {
   }
 };
 
-export const peopleAnswers = {
+export const peopleHandlers = {
   me: ({ caller }) => caller,
 
   timeZones: ({ records, caller }) => timeZoneTablesOf(caller.centers, records.now()),
@@ -60,38 +60,38 @@ export const peopleAnswers = {
     return staff.sort((a, b) => a.name.localeCompare(b.name, 'en'));
   },
 
-  addUser(asking, input) {
-    const { records, caller } = asking;
-    const person = inputFor(asking, 'administer', newUserSchema, input);
+  addUser(context, input) {
+    const { records, caller } = context;
+    const person = inputFor(context, 'administer', newUserSchema, input);
     for (const id of person.center_ids) requireCenter(caller, id);
     const known = records.users.find((user) => user.external_subject === person.external_subject);
     const user: User = known ?? { active: true, ...person, id: records.newId(), center_ids: [] };
     const { before } = amend(user, joinedPerson(user, person));
     if (!known) records.users.push(user);
     const joined = user.center_ids.filter((id) => !before.center_ids.includes(id));
-    logAbout(asking, { ...user, center_ids: joined }, 'added', { after: user });
-    logAbout(asking, before, 'changed', { before, after: user });
+    logAbout(context, { ...user, center_ids: joined }, 'added', { after: user });
+    logAbout(context, before, 'changed', { before, after: user });
     const added = joined.length > 0;
     return { ...user, added, invited: added && user.active };
   },
 
-  editUser(asking, userId, input) {
-    const edit = inputFor(asking, 'administer', userEditSchema, input);
-    const user = colleague(asking, userId);
+  editUser(context, userId, input) {
+    const edit = inputFor(context, 'administer', userEditSchema, input);
+    const user = colleague(context, userId);
     const after = editedPerson(user, edit);
-    requireRightToEdit(asking.caller.user, user, after);
-    requireSupervisorKept(user, after, asking.records.users);
-    logAbout(asking, after, 'changed', amend(user, after));
-    if (!user.active) endSessions(asking.records, userId);
+    requireRightToEdit(context.caller.user, user, after);
+    requireSupervisorKept(user, after, context.records.users);
+    logAbout(context, after, 'changed', amend(user, after));
+    if (!user.active) endSessions(context.records, userId);
     return user;
   },
 
-  endSessions(asking, userId) {
-    logAbout(asking, subordinate(asking, userId), 'sessions_ended');
-    endSessions(asking.records, userId);
+  endSessions(context, userId) {
+    logAbout(context, subordinate(context, userId), 'sessions_ended');
+    endSessions(context.records, userId);
   },
 
-  // Sign-in here has no codes to limit, so only the log hears of this.
-  clearSignInLimits: (asking, userId) =>
-    logAbout(asking, subordinate(asking, userId), 'sign_in_limits_cleared'),
-} satisfies Partial<Answers>;
+  // Sign-in here has no codes to limit, so this only writes to the log.
+  clearSignInLimits: (context, userId) =>
+    logAbout(context, subordinate(context, userId), 'sign_in_limits_cleared'),
+} satisfies Partial<Handlers>;

@@ -9,7 +9,7 @@ import {
 } from '@outgate/domain';
 import type { NewEvent } from '@outgate/domain/schemas';
 import type { CallsAt, YardHost } from './host.ts';
-import type { Story, Twist } from './stories.ts';
+import type { Scenario, Variation } from './scenarios.ts';
 
 /** A center and the people who work its trips. */
 export interface Crew {
@@ -20,34 +20,42 @@ export interface Crew {
   operations: CallsAt;
 }
 
-/** When something is done, how, and the twist that calls for it if it is not routine. */
-type Beat = [time: number, act: (time: number) => Promise<{ trip: Trip }>, twist?: Twist];
+/** An action with its time, and the variation that it belongs to if it is not routine. */
+type TimedAction = [
+  time: number,
+  act: (time: number) => Promise<{ trip: Trip }>,
+  variation?: Variation,
+];
 
 /** Photos take most of the time, so older trips share one small picture of their unit. */
 const OLD_PHOTO = { seal_no: null, width: 320 };
 
-export const assign = async ({ center, traffic }: Crew, story: Story) => {
-  const { tardiness, ...unit } = story.unit;
-  const { trip } = await traffic(story.reached.assigned).createTrip({
+export const assign = async ({ center, traffic }: Crew, scenario: Scenario) => {
+  const { tardiness, ...unit } = scenario.unit;
+  const { trip } = await traffic(scenario.reached.assigned).createTrip({
     ...unit,
     center_id: center.id,
-    destination: story.route.destination,
-    planned_load_at: instantAt(story.plannedAt),
+    destination: scenario.route.destination,
+    planned_load_at: instantAt(scenario.plannedAt),
     notes:
-      story.route.currency === 'USD' ? 'Export load. Customs papers go with the driver.' : null,
+      scenario.route.currency === 'USD' ? 'Export load. Customs papers go with the driver.' : null,
   });
   return trip;
 };
 
-/** Takes an assigned trip through as much of its story as has happened by `now`. */
-export const actOut = async (crew: Crew, story: Story, trip: Trip, now: number) => {
+/** Records the steps of an assigned trip's scenario that fall before `now`. */
+export const playScenario = async (crew: Crew, scenario: Scenario, trip: Trip, now: number) => {
   const { host, center, docks, traffic, operations } = crew;
-  const { assigned, arrived, loading, loaded, billed, departed } = story.reached;
+  const { assigned, arrived, loading, loaded, billed, departed } = scenario.reached;
   const serial = Number(trip.code.split('-')[1]);
-  const dock = (offset = 0) => ({ dock_id: docks[(story.dockNumber + offset) % docks.length]?.id });
+  const dock = (offset = 0) => ({
+    dock_id: docks[(scenario.dockNumber + offset) % docks.length]?.id,
+  });
   const seal = (offset = 0) => ({ seal_no: `S-${470_000 + serial * 7 + offset}` });
-  const outgoing = seal(story.twist === 'sealReplaced' || story.twist === 'wrongSeal' ? 3 : 0);
-  const amount_minor = story.route.rate * story.pallets * 116;
+  const outgoing = seal(
+    scenario.variation === 'sealReplaced' || scenario.variation === 'wrongSeal' ? 3 : 0,
+  );
+  const amount_minor = scenario.route.rate * scenario.pallets * 116;
 
   const event = (type_key: string, fields: Partial<NewEvent>) => (time: number) =>
     operations(time).recordEvent({
@@ -62,7 +70,10 @@ export const actOut = async (crew: Crew, story: Story, trip: Trip, now: number) 
     const photo = {
       id: host.newId(),
       trip_id: trip.id,
-      file: await host.photoOf({ ...story.unit, ...(time < now - DAY ? OLD_PHOTO : { seal_no }) }),
+      file: await host.photoOf({
+        ...scenario.unit,
+        ...(time < now - DAY ? OLD_PHOTO : { seal_no }),
+      }),
     };
     const { path } = await operations(time).uploadPhoto(photo);
     return event(type_key, { seal_no, photo_paths: [path] })(time);
@@ -76,8 +87,8 @@ export const actOut = async (crew: Crew, story: Story, trip: Trip, now: number) 
   const bill = (time: number) =>
     traffic(time).recordBilling(trip.id, {
       document_no: `F${center.code}-${20_000 + serial}`,
-      amount_minor: story.twist === 'billingTypo' ? amount_minor * 10 : amount_minor,
-      currency: story.route.currency,
+      amount_minor: scenario.variation === 'billingTypo' ? amount_minor * 10 : amount_minor,
+      currency: scenario.route.currency,
       document_date: localDay(instantAt(time), center.timezone),
     });
 
@@ -89,7 +100,7 @@ export const actOut = async (crew: Crew, story: Story, trip: Trip, now: number) 
     traffic(time).correctBilling(trip.id, { amount_minor, reason: 'Typed one zero too many' });
 
   const arrive = departed > now - DAY ? photographed('arrival', null) : event('arrival', {});
-  const beats: Beat[] = [
+  const actions: TimedAction[] = [
     [assigned + 15 * MINUTE, changeDriver, 'driverChanged'],
     [assigned + 40 * MINUTE, cancel, 'cancelled'],
     [arrived, arrive],
@@ -105,7 +116,7 @@ export const actOut = async (crew: Crew, story: Story, trip: Trip, now: number) 
       event('incident', { note: 'A pallet tipped over. Restacked' }),
       'damage',
     ],
-    [loaded, event('loading_end', { ...seal(), pallet_count: story.pallets })],
+    [loaded, event('loading_end', { ...seal(), pallet_count: scenario.pallets })],
     [
       loaded + 8 * MINUTE,
       event('seal_replaced', { ...outgoing, note: 'Reopened to recount' }),
@@ -116,8 +127,8 @@ export const actOut = async (crew: Crew, story: Story, trip: Trip, now: number) 
     [departed + 45 * MINUTE, correctBill, 'billingTypo'],
   ];
 
-  for (const [time, act, twist = story.twist] of beats) {
+  for (const [time, act, variation = scenario.variation] of actions) {
     if (time > now || trip.status === 'cancelled') return;
-    if (twist === story.twist) ({ trip } = await act(time));
+    if (variation === scenario.variation) ({ trip } = await act(time));
   }
 };

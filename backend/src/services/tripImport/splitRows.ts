@@ -7,7 +7,7 @@ export const FEWEST_CELLS = 5;
 const SAMPLE_LINES = 50;
 const SAMPLE_LENGTH = 16_000;
 
-/** A cell as a program quotes it: each mark inside is doubled. */
+/** A properly quoted cell, in which each quotation mark is doubled. */
 const QUOTED_CELL = '"[^"]*(?:""[^"]*)*" *';
 
 export const tooManyColumns = () =>
@@ -23,7 +23,7 @@ export const separatorOf = (lines: string[]) => {
   const sample = lines.slice(0, SAMPLE_LINES);
   const rowsWith = (separator: string) =>
     sample.filter((line) => hasEnoughCells(line, separator)).length;
-  // A clipboard's loose quotation marks would mislead the parser's own guess.
+  // Pasted text has unescaped quotation marks, which mislead the parser's guess of the separator.
   if (rowsWith('\t') > Math.max(...[',', ';', '|'].map(rowsWith))) return '\t';
   const text = sample.join('\n').slice(0, SAMPLE_LENGTH);
   return Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta.delimiter;
@@ -33,7 +33,7 @@ export const separatorOf = (lines: string[]) => {
  * The text of each row, ready for the parser: a cell's line breaks stay inside its row, and
  * quotation marks that are only text are escaped. A clipboard leaves those as they were typed.
  */
-export function* recordsIn(lines: string[], separator: string) {
+export function* splitRows(lines: string[], separator: string) {
   const table = `${lines.join('\n')}\n`;
   const ends = `${separator}\n`;
   const breakOrMark = new RegExp(`\n|(?<![^${ends}])"[^${ends}]*`, 'g');
@@ -61,7 +61,7 @@ export function* recordsIn(lines: string[], separator: string) {
     const quoted = quotedCell.exec(table)?.[0] ?? '';
     if (quoted === text) continue;
     const lastLine = line + quoted.split('\n').length - 1;
-    // A program saved any other file, so only a ditto mark typed in later can be text there.
+    // Text that was not pasted is properly quoted, except for a ditto mark typed in by hand.
     const mayBeText = mayBePasted || text === '"';
     if (mayBeText && (!quoted || swallowsCells(quoted, lines.slice(line, lastLine + 1)))) {
       record += `${table.slice(copied, index)}"${text.replaceAll('"', '""')}"`;

@@ -1,8 +1,8 @@
 import { DAY, HOUR, MINUTE, type YardStatus } from '@outgate/domain';
 import { ROUTES, UNITS, type Route, type SampleCenter, type Unit } from './roster.ts';
 
-/** How often each departure from routine happens. */
-const TWIST_ODDS = {
+/** The probability of each variation from a routine trip. */
+const VARIATION_ODDS = {
   cancelled: 0.04,
   driverChanged: 0.04,
   inspected: 0.12,
@@ -13,22 +13,22 @@ const TWIST_ODDS = {
   billingTypo: 0.02,
 };
 
-export type Twist = keyof typeof TWIST_ODDS;
+export type Variation = keyof typeof VARIATION_ODDS;
 
-/** One trip's life. Whatever is timed after the present has not happened. */
-export interface Story {
+/** One trip's plan and step times. Steps timed in the future are not recorded. */
+export interface Scenario {
   unit: Unit;
   route: Route;
   pallets: number;
-  /** Counted round the center's docks. */
+  /** An index into the center's docks, which wraps around. */
   dockNumber: number;
   plannedAt: number;
   reached: Record<YardStatus, number>;
-  twist: Twist | undefined;
+  variation: Variation | undefined;
 }
 
-/** The yard as it stands: each trip's status, its minutes in it, and what befell it. */
-const ON_BOARD: [YardStatus, number, Twist?][] = [
+/** The trips on Board: each one's status, its minutes in that status, and its variation. */
+const ON_BOARD: [YardStatus, number, Variation?][] = [
   ['loading', 28, 'wrongDock'],
   ['loading', 104, 'damage'],
   ['loaded', 12, 'sealReplaced'],
@@ -53,71 +53,74 @@ const HISTORY_DAYS = 30;
 const SHIFT_START = 12 * HOUR;
 const SHARE_BY_WEEKDAY = [0.3, 1.1, 1, 0.9, 1.1, 1.3, 0.6];
 
-/** The same rolls on every run, each from 0 up to 1. */
-const dice = (seed: number) => () => (seed = (seed * 48_271) % 0x7fffffff) / 0x7fffffff;
+/** A seeded generator of numbers from 0 up to 1, so that every run is the same. */
+const seededRandom = (seed: number) => () => (seed = (seed * 48_271) % 0x7fffffff) / 0x7fffffff;
 
 const nth = <Item>(items: readonly Item[], index: number) =>
   items[Math.floor(index) % items.length] as Item;
 
-const storyTeller = (roll: () => number) => {
-  let told = 0;
+const scenarioMaker = (random: () => number) => {
+  let made = 0;
   /** Usually near `least` minutes, and now and then near `most`. */
   const lasting = (least: number, most: number) =>
-    Math.round((least + (most - least) * roll() * roll()) * MINUTE);
-  const anyTwist = () =>
-    (Object.keys(TWIST_ODDS) as Twist[]).find((twist) => roll() < TWIST_ODDS[twist]);
+    Math.round((least + (most - least) * random() * random()) * MINUTE);
+  const anyVariation = () =>
+    (Object.keys(VARIATION_ODDS) as Variation[]).find(
+      (variation) => random() < VARIATION_ODDS[variation],
+    );
 
-  return (assigned: number): Story => {
+  return (assigned: number): Scenario => {
     // In rotation, so that no unit is in the yard twice.
-    const unit = nth(UNITS, ++told * 5);
+    const unit = nth(UNITS, ++made * 5);
     const arrived = assigned + lasting(55, 150);
     const loading = arrived + lasting(12, 90);
     const loaded = loading + lasting(35, 125);
     const billed = loaded + lasting(10, 75);
     const departed = billed + lasting(6, 40);
-    const planned = arrived - (unit.tardiness + (roll() - 0.5) * 60) * MINUTE;
+    const planned = arrived - (unit.tardiness + (random() - 0.5) * 60) * MINUTE;
     return {
       unit,
-      route: nth(ROUTES, roll() * ROUTES.length),
-      pallets: 14 + Math.floor(roll() * 15),
-      dockNumber: told,
+      route: nth(ROUTES, random() * ROUTES.length),
+      pallets: 14 + Math.floor(random() * 15),
+      dockNumber: made,
       plannedAt: Math.round(planned / (15 * MINUTE)) * 15 * MINUTE,
       reached: { assigned, arrived, loading, loaded, billed, departed },
-      twist: anyTwist(),
+      variation: anyVariation(),
     };
   };
 };
 
-/** Moves a story so that it reached `status` at the given time, and has gone no further. */
-const pausedIn = (story: Story, status: YardStatus, since: number): Story => {
-  const shift = since - story.reached[status];
-  const moved = Object.entries(story.reached).map(([each, time]) => [
+/** Shifts a scenario so that it reached `status` at the given time, and has gone no further. */
+const pausedIn = (scenario: Scenario, status: YardStatus, since: number): Scenario => {
+  const shift = since - scenario.reached[status];
+  const moved = Object.entries(scenario.reached).map(([each, time]) => [
     each,
     time + shift > since ? Infinity : time + shift,
   ]);
-  const plannedAt = story.plannedAt + shift - (shift % (15 * MINUTE));
-  return { ...story, plannedAt, reached: Object.fromEntries(moved) as Story['reached'] };
+  const plannedAt = scenario.plannedAt + shift - (shift % (15 * MINUTE));
+  return { ...scenario, plannedAt, reached: Object.fromEntries(moved) as Scenario['reached'] };
 };
 
 /** A month of finished trips, then those on Board, in the order that they were assigned. */
-export const storiesOf = ({ docks, tripsADay }: SampleCenter, now: number): Story[] => {
-  const roll = dice(docks * 1_000_003);
-  const tell = storyTeller(roll);
+export const scenariosOf = ({ docks, tripsADay }: SampleCenter, now: number): Scenario[] => {
+  const random = seededRandom(docks * 1_000_003);
+  const newScenario = scenarioMaker(random);
 
   // A center with half the docks gets every second one.
   const onBoard = ON_BOARD.filter((_, index) => docks > 6 || index % 2 === 0).map(
-    ([status, minutes, twist]) => pausedIn({ ...tell(now), twist }, status, now - minutes * MINUTE),
+    ([status, minutes, variation]) =>
+      pausedIn({ ...newScenario(now), variation }, status, now - minutes * MINUTE),
   );
 
   const shifts = Array.from({ length: HISTORY_DAYS + 1 }, (_, day) => {
     const start = now - (now % DAY) - (HISTORY_DAYS - day) * DAY + SHIFT_START;
     const share = nth(SHARE_BY_WEEKDAY, new Date(start).getUTCDay());
-    const length = Math.round(tripsADay * share * (0.8 + 0.4 * roll()));
+    const length = Math.round(tripsADay * share * (0.8 + 0.4 * random()));
     return Array.from({ length }, (_, turn) =>
-      tell(start + Math.round(((turn + roll()) / length) * 11 * HOUR)),
+      newScenario(start + Math.round(((turn + random()) / length) * 11 * HOUR)),
     );
   });
-  // The past is over before Board's units arrive, so that none shares a dock or is in two places.
+  // History ends before Board's units arrive, so that no dock or unit is in use twice at once.
   const history = shifts.flat().filter(({ reached }) => reached.departed < now - 5 * HOUR);
 
   return [...history, ...onBoard].sort((a, b) => a.reached.assigned - b.reached.assigned);

@@ -9,8 +9,8 @@ import {
 } from '@outgate/domain';
 import { copyOf, inCenter, type Records } from './records.ts';
 
-/** What the operator's command and a supervisor would have set up beforehand. */
-export const arranging = (records: Records) => ({
+/** Adds centers, docks and people directly, for tests and the sample yard. */
+export const createFixtures = (records: Records) => ({
   /** A center with the starter event types and default thresholds. The first is Monterrey. */
   addCenter: (fields: Partial<Center> = {}): Center => {
     const number = records.centers.length + 1;

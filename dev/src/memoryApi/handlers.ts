@@ -6,18 +6,18 @@ import type { Streams } from './streams.ts';
 /** The calls that are one request and one reply. */
 export type Requests = Omit<YardApi, 'watch' | 'photoSource'>;
 
-/** Who is asking, and of what. */
-export interface Asking {
+/** The caller, and the state that the call works on. */
+export interface CallContext {
   records: Records;
   streams: Streams;
   caller: Identity;
   token: string;
 }
 
-/** Each call's work. It is done in one go, so writes take turns with no locking. */
-export type Answers = {
+/** A handler for each call. They are synchronous, so writes need no locking. */
+export type Handlers = {
   [Name in keyof Requests]: (
-    asking: Asking,
+    context: CallContext,
     ...args: Parameters<Requests[Name]>
   ) => Awaited<ReturnType<Requests[Name]>>;
 };

@@ -1,11 +1,11 @@
 import { requireCenter } from '@outgate/domain';
 import { reportRangeSchema, type ReportRange } from '@outgate/domain/schemas';
 import { inputFor } from './access.ts';
-import type { Answers, Asking } from './answers.ts';
+import type { Handlers, CallContext } from './handlers.ts';
 import { inCenter, recordsIn } from './records.ts';
 import { reportOf, tripsCsvOf } from './reportOf.ts';
 
-const scopeOf = ({ records, caller }: Asking, range: ReportRange) => {
+const scopeOf = ({ records, caller }: CallContext, range: ReportRange) => {
   const { center, ...days } = inputFor({ caller }, 'readReports', reportRangeSchema, range);
   return {
     ...days,
@@ -16,15 +16,15 @@ const scopeOf = ({ records, caller }: Asking, range: ReportRange) => {
   };
 };
 
-export const reportAnswers = {
-  report: (asking, range) =>
-    reportOf(recordsIn(asking.records, range.center), scopeOf(asking, range)),
+export const reportHandlers = {
+  report: (context, range) =>
+    reportOf(recordsIn(context.records, range.center), scopeOf(context, range)),
 
-  reportCsv(asking, range) {
+  reportCsv(context, range) {
     const { text, ...file } = tripsCsvOf(
-      recordsIn(asking.records, range.center),
-      scopeOf(asking, range),
+      recordsIn(context.records, range.center),
+      scopeOf(context, range),
     );
     return { ...file, bytes: new TextEncoder().encode(text) };
   },
-} satisfies Partial<Answers>;
+} satisfies Partial<Handlers>;

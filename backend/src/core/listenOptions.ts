@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
-import { relyingOn, SettingsProblem, type ServerSettings } from './settings.ts';
+import { usingSetting, SettingsProblem, type ServerSettings } from './settings.ts';
 
 const readCertificate = async ({ TLS_CERT_FILE, TLS_KEY_FILE }: ServerSettings) => {
   if (!TLS_CERT_FILE || !TLS_KEY_FILE) {
@@ -8,15 +8,15 @@ const readCertificate = async ({ TLS_CERT_FILE, TLS_KEY_FILE }: ServerSettings) 
       'TLS_CERT_FILE and TLS_KEY_FILE must both be set, or else TRUST_PROXY if TLS ends at a proxy',
     );
   }
-  const cert = await relyingOn('TLS_CERT_FILE', () => readFile(TLS_CERT_FILE));
-  const key = await relyingOn('TLS_KEY_FILE', () => readFile(TLS_KEY_FILE));
-  await relyingOn('TLS_CERT_FILE', () => createSecureContext({ cert }));
-  await relyingOn('TLS_KEY_FILE', () => createSecureContext({ cert, key }));
+  const cert = await usingSetting('TLS_CERT_FILE', () => readFile(TLS_CERT_FILE));
+  const key = await usingSetting('TLS_KEY_FILE', () => readFile(TLS_KEY_FILE));
+  await usingSetting('TLS_CERT_FILE', () => createSecureContext({ cert }));
+  await usingSetting('TLS_KEY_FILE', () => createSecureContext({ cert, key }));
   return { cert, key };
 };
 
 /** Where and how to listen. Plain HTTP is for a proxy alone, so by default it stays on loopback. */
-export const endpointFor = async (settings: ServerSettings) => {
+export const listenOptionsFor = async (settings: ServerSettings) => {
   const { HOST, PORT, PUBLIC_URL, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY } = settings;
   if (TRUST_PROXY && !TLS_CERT_FILE && !TLS_KEY_FILE) {
     return { host: HOST ?? '127.0.0.1', port: PORT ?? 8080, tls: undefined };
