@@ -6,8 +6,6 @@ export default defineConfig({
   globalSetup: './browser/support/prepareRun.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  // A journey that passes only on its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   // Generous, for a slow and busy machine. Nothing waits them out unless it is failing.
   timeout: 180_000,

@@ -1,11 +1,13 @@
 import { DAY, HOUR } from '@outgate/domain';
-import { button, takePhoto, tap } from './support/gate.ts';
+import { takePhoto } from './support/gate.ts';
 import {
+  button,
   cutSignal,
   expect,
   expectAccessible,
   restoreSignal,
   shown,
+  tap,
   test,
 } from './support/journey.ts';
 
@@ -58,7 +60,8 @@ test('signing in again near a session’s end leaves the form open', async ({ op
   const page = await openApp();
   await signIn(page, 'traffic');
   await expect(page.getByRole('tab', { name: 'Board' })).toBeVisible();
-  await page.evaluate(
+  // Changed before the app starts again, since a running app may write over it.
+  await page.addInitScript(
     (age) => {
       const identity = JSON.parse(localStorage.getItem('outgate.identity'));
       identity.expires_at = new Date(Date.parse(identity.expires_at) - age);

@@ -1,11 +1,11 @@
 import { HOUR, instantAt, localDay } from '@outgate/domain';
-import { expect, expectAccessible, shown, test } from './support/journey.ts';
+import { expect, expectAccessible, shown, tapOn, test } from './support/journey.ts';
 import { askForCode, enterCode } from './support/signIn.ts';
 
 const button = (page, name) => page.getByRole('button', { name });
 
 const confirm = async (page, name) => {
-  await button(page.getByRole('dialog'), name).click();
+  await tapOn(button(page.getByRole('dialog'), name));
   await expect(page.getByRole('dialog')).toBeHidden();
 };
 
@@ -18,20 +18,20 @@ test('docks reach the gate as they are added, renamed, deactivated and restored'
   const offered = agent.getByRole('radiogroup', { name: 'Dock' }).getByRole('radio');
   const page = await openAs('supervisor');
 
-  await button(page, 'Add your docks').click();
-  await button(page, 'Add docks').click();
+  await tapOn(button(page, 'Add your docks'));
+  await tapOn(button(page, 'Add docks'));
   await page.getByLabel('Label').fill('D9 to D11');
   await expectAccessible(page);
   await confirm(page, 'Add');
   await expect(offered).toHaveText([/D9/, /D10/, /D11/]);
 
-  await button(page, 'Edit D10').click();
+  await tapOn(button(page, 'Edit D10'));
   await page.getByRole('switch', { name: 'Active' }).uncheck();
   await confirm(page, 'Save');
   await expect(offered).toHaveText([/D9/, /D11/]);
   await expectAccessible(page);
 
-  await button(page, 'Edit D10').click();
+  await tapOn(button(page, 'Edit D10'));
   await page.getByLabel('Label').fill('Ramp');
   await page.getByRole('switch', { name: 'Active' }).press('Space');
   await page.getByLabel('Label').press('Enter');
@@ -57,18 +57,18 @@ test('a new event type reaches the gate with its photo rule, until it is deactiv
   const agent = await openAs('operations', { path: `/trips/${trip.id}/record` });
   const page = await openAs('supervisor', { path: '/more/admin' });
 
-  await button(page, 'Event types').click();
-  await button(page, 'Add event type').click();
+  await tapOn(button(page, 'Event types'));
+  await tapOn(button(page, 'Add event type'));
   await page.getByRole('switch', { name: 'Requires photo' }).check();
   await page.getByLabel('Label').fill('Fumigation');
   await confirm(page, 'Add');
   await expectAccessible(page);
 
   await agent.getByLabel('Event type').selectOption({ label: 'Fumigation' });
-  await button(agent, 'Save').click();
+  await tapOn(button(agent, 'Save'));
   await expect(shown(agent, 'A photo is required').first()).toBeVisible();
 
-  await button(page, 'Fumigation').click();
+  await tapOn(button(page, 'Fumigation'));
   await page.getByRole('switch', { name: 'Active' }).uncheck();
   await confirm(page, 'Save');
   await expect(agent.getByLabel('Event type')).not.toContainText('Fumigation');
@@ -84,13 +84,13 @@ test('a threshold decides which cards are late on another person’s Board', asy
   await expect(card).not.toContainText('Late');
 
   await page.getByLabel('Arrived is late after').fill('20');
-  await button(page, 'Save').click();
+  await tapOn(button(page, 'Save'));
   await expect(card).toContainText('Late');
   await expectAccessible(page);
 
-  await button(page, 'Thresholds').click();
+  await tapOn(button(page, 'Thresholds'));
   await page.getByRole('switch', { name: 'Arrived' }).uncheck();
-  await button(page, 'Save').click();
+  await tapOn(button(page, 'Save'));
   await expect(card).not.toContainText('Late');
 });
 
@@ -105,11 +105,11 @@ test('the free time sets the detention in another person’s report', async ({
   const page = await openAs('supervisor', { path: '/more/admin/thresholds' });
 
   await page.getByLabel('Free time').fill('an hour');
-  await button(page, 'Save').click();
+  await tapOn(button(page, 'Save'));
   await expect(shown(page, 'Free minutes must be a whole number')).toBeInViewport({ ratio: 1 });
   await expect(page.getByLabel('Free time')).toBeFocused();
   await page.getByLabel('Free time').fill('43');
-  await button(page, 'Save').click();
+  await tapOn(button(page, 'Save'));
   await expect(page.getByRole('heading', { name: 'Admin' })).toBeVisible();
 
   const day = localDay(trip.departed_at, center.timezone);
@@ -129,10 +129,10 @@ test('a new person is invited and signs in, then gets another role, then is remo
   const address = `jose.${center.code}@example.com`.toLowerCase();
   const page = await openAs('supervisor', { path: '/more/admin/people' });
 
-  await button(page, 'Add person').click();
+  await tapOn(button(page, 'Add person'));
   await page.getByLabel('Work email').fill(address);
   await page.getByLabel('Name', { exact: true }).fill('José Muñoz');
-  await button(page, 'Add and invite').click();
+  await tapOn(button(page, 'Add and invite'));
   expect((await server.mailbox.nextMail(address)).text).toContain(server.url);
   await expectAccessible(page);
 
@@ -140,14 +140,14 @@ test('a new person is invited and signs in, then gets another role, then is remo
   await signIn(jose, { user: { external_subject: address } });
   await expect(jose.getByRole('tab', { name: 'Capture' })).toBeVisible();
 
-  await button(page, 'José Muñoz').click();
+  await tapOn(button(page, 'José Muñoz'));
   await page.getByLabel('Role').selectOption('traffic');
-  await button(page, 'Save').click();
+  await tapOn(button(page, 'Save'));
   await expect(jose.getByRole('tab', { name: 'Reports' })).toBeVisible();
   await expect(jose.getByRole('tab', { name: 'Capture' })).toBeHidden();
 
-  await button(page, 'José Muñoz').click();
-  await button(page, 'Remove from Monterrey').click();
+  await tapOn(button(page, 'José Muñoz'));
+  await tapOn(button(page, 'Remove from Monterrey'));
   await confirm(page, 'Remove');
   await expect(shown(jose, 'You have no center')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'People' })).toBeVisible();
@@ -167,17 +167,17 @@ test('a lost phone is signed out, and so is a person who is deactivated, until r
   });
   await expect(board).toBeVisible();
 
-  await button(page, 'End all sessions').click();
+  await tapOn(button(page, 'End all sessions'));
   await confirm(page, 'End sessions');
   await expect(shown(agent, /Your session has ended/)).toBeVisible();
   await signIn(agent, 'operations');
   await expect(board).toBeVisible();
 
-  await button(page, 'Deactivate this person').click();
+  await tapOn(button(page, 'Deactivate this person'));
   await confirm(page, 'Deactivate');
   await expect(shown(agent, /Your session has ended/)).toBeVisible();
 
-  await button(page, 'Restore this person').click();
+  await tapOn(button(page, 'Restore this person'));
   await confirm(page, 'Restore');
   await signIn(agent, 'operations');
   await expect(board).toBeVisible();
@@ -196,15 +196,15 @@ test('someone who asked for too many codes signs in once their limits are cleare
   const signInPage = await askForCode(agent, address);
   for (let codes = 1; codes <= 10; codes++) {
     await server.mailbox.nextCode(address);
-    await button(signInPage, 'Resend code').click();
+    await tapOn(button(signInPage, 'Resend code'));
   }
   await expect(signInPage.getByText(/has had too many codes/)).toBeVisible();
 
   const page = await openAs('supervisor', { path: `/more/admin/person/${id}` });
-  await button(page, 'Clear sign-in limits').click();
+  await tapOn(button(page, 'Clear sign-in limits'));
   await confirm(page, 'Clear limits');
 
-  await button(signInPage, 'Resend code').click();
+  await tapOn(button(signInPage, 'Resend code'));
   await enterCode(signInPage, await server.mailbox.nextCode(address));
   await expect(agent.getByRole('tab', { name: 'Board' })).toBeVisible();
 });

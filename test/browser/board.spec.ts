@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { DESK, SMALL_PHONE, expect, expectAccessible, test } from './support/journey.ts';
+import { DESK, expect, expectAccessible, SMALL_PHONE, tapOn, test } from './support/journey.ts';
 
 const AMBER = 'rgb(254, 243, 199)';
 
@@ -16,7 +16,7 @@ test('a trip that arrived 61 minutes ago is amber', async ({ openAs, makeTrip })
   await expect(cards(page).first()).toContainText('Late');
   await expect(cards(page).last()).not.toHaveCSS('background-color', AMBER);
 
-  await page.getByRole('radio', { name: 'Late' }).click();
+  await tapOn(page.getByRole('radio', { name: 'Late' }));
   await expect(page).toHaveURL(/\/board\?show=late$/);
   await page.reload();
   await expectCards(page, late);
@@ -41,7 +41,7 @@ test('the wall’s six columns, and Docks, follow other people’s work', async 
   await expectCards(page, trip, flagged);
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'Docks' }).click();
+  await tapOn(page.getByRole('button', { name: 'Docks' }));
   await expect(column('D1')).toContainText(`Loading${trip.unit_plate}`);
   await advanceTrip(loading, 'cancelled');
   await expect(column('D1')).toContainText('Free');
@@ -58,15 +58,15 @@ test('the table’s search and filters survive Back and a reload', async ({ open
   await expect(cards(page).first()).toHaveAccessibleName(/Status: .* Destination: Saltillo/);
 
   await page.getByRole('searchbox').pressSequentially('abc 12');
-  await page.getByRole('radio', { name: 'Arrived' }).click();
-  await page.getByRole('button', { name: 'Date: Any day' }).click();
+  await tapOn(page.getByRole('radio', { name: 'Arrived' }));
+  await tapOn(page.getByRole('button', { name: 'Date: Any day' }));
   await page.getByLabel('From', { exact: true }).fill('2030-01-10');
   await page.getByLabel('To', { exact: true }).fill('2030-01-10');
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Show these days' }).click();
+  await tapOn(page.getByRole('button', { name: 'Show these days' }));
   await expectCards(page, wanted);
 
-  await cards(page).click();
+  await tapOn(cards(page));
   await expect(page.getByRole('list', { name: 'Timeline' })).toBeVisible();
   await page.goBack();
   await expectCards(page, wanted);

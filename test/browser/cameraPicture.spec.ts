@@ -1,5 +1,5 @@
-import { openCapture, scanByHand, tap } from './support/gate.ts';
-import { expect, test } from './support/journey.ts';
+import { openCapture, scanByHand } from './support/gate.ts';
+import { expect, tap, test } from './support/journey.ts';
 
 test('the shutter works where a live picture never counts as fully loaded, as in WebKitGTK', async ({
   openAs,

@@ -1,15 +1,23 @@
-import { button, tap } from './support/gate.ts';
-import { expect, openTab, shown, SMALL_PHONE, test } from './support/journey.ts';
+import {
+  button,
+  expect,
+  openTab,
+  shown,
+  SMALL_PHONE,
+  tap,
+  tapOn,
+  test,
+} from './support/journey.ts';
 
 test('typed text outlasts the browser’s Back and Reload, unless it is given up', async ({
   openAs,
 }) => {
   const page = await openAs('traffic', { path: '/trips' });
-  await page.getByRole('button', { name: 'New trip' }).first().click();
+  await tapOn(page.getByRole('button', { name: 'New trip' }).first());
   await page.getByLabel('Destination').fill('León');
 
   await page.goBack();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await tapOn(page.getByRole('button', { name: 'Keep editing' }));
   await expect(page).toHaveURL(/\/trips\/new$/);
 
   const refused = page.waitForEvent('dialog').then((question) => question.dismiss());
@@ -18,7 +26,7 @@ test('typed text outlasts the browser’s Back and Reload, unless it is given up
   await expect(page.getByLabel('Destination')).toHaveValue('León');
 
   await page.goBack();
-  await page.getByRole('button', { name: 'Discard' }).click();
+  await tapOn(page.getByRole('button', { name: 'Discard' }));
   await expect(page.getByRole('heading', { name: 'Trips', exact: true })).toBeVisible();
   await expect(page).toHaveURL(/\/trips$/);
 });
@@ -35,7 +43,7 @@ test('a missing time is brought into view when Save is pressed far above it', as
   await page.getByLabel('Destination').fill('León');
   await expect(planned).not.toBeInViewport();
 
-  await page.getByRole('button', { name: 'Create trip' }).click();
+  await tapOn(page.getByRole('button', { name: 'Create trip' }));
 
   await expect(shown(page, /is required/)).toBeInViewport();
   await expect(planned).toBeFocused();
@@ -46,9 +54,9 @@ test('a dialog with little room scrolls to what is wrong', async ({ openAs, make
   const aboveKeyboard = { width: 320, height: 360 };
   const page = await openAs('traffic', { path: `/trips/${trip.id}`, viewport: aboveKeyboard });
   const dialog = page.getByRole('dialog');
-  await page.getByRole('button', { name: 'Cancel trip' }).click();
+  await tapOn(page.getByRole('button', { name: 'Cancel trip' }));
 
-  await dialog.getByRole('button', { name: 'Cancel trip' }).click();
+  await tapOn(dialog.getByRole('button', { name: 'Cancel trip' }));
 
   await expect(dialog.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });

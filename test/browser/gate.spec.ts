@@ -1,7 +1,16 @@
 import { DAY, instantAt, tripLink } from '@outgate/domain';
 import sharp from 'sharp';
-import { button, openCapture, scanByHand, tap } from './support/gate.ts';
-import { expect, expectAccessible, shown, SMALL_PHONE, test } from './support/journey.ts';
+import { openCapture, scanByHand } from './support/gate.ts';
+import {
+  button,
+  expect,
+  expectAccessible,
+  shown,
+  SMALL_PHONE,
+  tap,
+  tapOn,
+  test,
+} from './support/journey.ts';
 
 test('Operations scans a QR code and registers arrival with a seal and a photo in four taps', async ({
   openAs,
@@ -63,7 +72,7 @@ test('on a small phone, no long name pushes the next step or Save out of sight',
   await scanByHand(page, trip.code);
   await expect(button(page, 'Start loading')).toBeInViewport({ ratio: 1 });
   await tap(page, 'Start loading');
-  await page.getByRole('radio', { name: long }).click();
+  await tapOn(page.getByRole('radio', { name: long }));
 
   await expect(shown(page, 'This dock is busy')).toBeInViewport();
   await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
@@ -92,7 +101,7 @@ test('a time two days back is refused', async ({ openAs, makeTrip, staff, center
   const trip = await makeTrip({ status: 'arrived' });
   const page = await openAs('operations', { path: `/trips/${trip.id}` });
   await tap(page, 'Start loading');
-  await page.getByRole('radio', { name: 'D1, Loading' }).click();
+  await tapOn(page.getByRole('radio', { name: 'D1, Loading' }));
   await page.getByLabel('Time', { exact: true }).fill(instantAt(Date.now() - 2 * DAY).slice(0, 16));
   await tap(page, 'Save');
 

@@ -1,5 +1,5 @@
-import { button, takePhoto, tap } from './support/gate.ts';
-import { DESK, expect, openTab, shown, test } from './support/journey.ts';
+import { takePhoto } from './support/gate.ts';
+import { button, DESK, expect, openTab, shown, tap, test } from './support/journey.ts';
 
 test('Tab stops only on what can be seen, and never moves the app', async ({
   openAs,

@@ -1,7 +1,7 @@
 import { unitPhoto } from '@outgate/dev/sampleYard/unitPhoto.ts';
 import sharp from 'sharp';
-import { button, openCapture, scanByHand, tap } from './support/gate.ts';
-import { cutSignal, expect, shown, test } from './support/journey.ts';
+import { openCapture, scanByHand } from './support/gate.ts';
+import { button, cutSignal, expect, shown, tap, test } from './support/journey.ts';
 import { silenceSignal } from './support/phone.ts';
 
 const chooseFromGallery = async (page, files) => {

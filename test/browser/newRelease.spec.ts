@@ -4,8 +4,15 @@ import { buildServer } from '@outgate/backend/app.ts';
 import { WEB_BUILD_FOLDER } from '@outgate/backend/folders.ts';
 import { MINUTE } from '@outgate/domain';
 import { certificateFile, keyFile } from './support/certificate.ts';
-import { button, tap } from './support/gate.ts';
-import { expect, openTab, readyForOffline, shown, test as journey } from './support/journey.ts';
+import {
+  button,
+  expect,
+  openTab,
+  readyForOffline,
+  shown,
+  tap,
+  test as journey,
+} from './support/journey.ts';
 import { openPhone, signedInStorage } from './support/phone.ts';
 import { scratchFolder } from './support/scratchFolder.ts';
 

@@ -1,4 +1,4 @@
-import { expect, readyForOffline, test } from './support/journey.ts';
+import { expect, readyForOffline, tapOn, test } from './support/journey.ts';
 
 test('with the server gone the app starts signed in, and catches up when it returns', async ({
   openAs,
@@ -18,7 +18,7 @@ test('with the server gone the app starts signed in, and catches up when it retu
   await server.stop();
   await page.reload();
   await expect(page.getByText(/You’re offline. Last update .*\d\d:\d\d/)).toBeVisible();
-  await page.getByRole('button', { name: trip.code }).click();
+  await tapOn(page.getByRole('button', { name: trip.code }));
   await expect(page.getByRole('status', { name: 'Status: Arrived' })).toBeVisible();
 
   await server.start();
@@ -30,7 +30,7 @@ test('with the server gone the app starts signed in, and catches up when it retu
 test('a screen’s address survives reload and Back', async ({ openAs, makeTrip }) => {
   const trip = await makeTrip();
   const page = await openAs('traffic');
-  await page.getByRole('button', { name: trip.code }).click();
+  await tapOn(page.getByRole('button', { name: trip.code }));
   await expect(page).toHaveURL(`/board/${trip.id}`);
 
   await page.reload();

@@ -1,5 +1,5 @@
 import { tripLink } from '@outgate/domain';
-import { openCapture, openSyncQueue, scanByHand, takePhoto, tap } from './support/gate.ts';
+import { openCapture, openSyncQueue, scanByHand, takePhoto } from './support/gate.ts';
 import {
   cutSignal,
   expect,
@@ -8,6 +8,8 @@ import {
   readyForOffline,
   restoreSignal,
   shown,
+  tap,
+  tapOn,
   test,
 } from './support/journey.ts';
 
@@ -162,7 +164,7 @@ test('the next agent on a shared phone sends what the last one left, with nothin
   await saveArrival(page, trip);
   await scanByHand(page, trip.code);
   await tap(page, 'Start loading');
-  await page.getByRole('radio').first().click();
+  await tapOn(page.getByRole('radio').first());
   await tap(page, 'Save');
   await scanByHand(page, trip.code);
   await tap(page, 'End loading');
@@ -174,7 +176,7 @@ test('the next agent on a shared phone sends what the last one left, with nothin
   await staff.traffic.yard.editTrip(trip.id, { version: trip.version, notes: 'Fragile load' });
   await openTab(page, 'More');
   await tap(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await tapOn(page.getByRole('dialog').getByRole('button', { name: 'Sign out' }));
   await restoreSignal(page);
   await signIn(page, next);
 

@@ -3,14 +3,15 @@ import { addDays, localDay, type Center } from '@outgate/domain';
 import type { Page } from '@playwright/test';
 import { csvRows } from '../../backend/test/csvRows.ts';
 import {
-  DESK,
-  SMALL_PHONE,
   cutSignal,
+  DESK,
   expect,
   expectAccessible,
   openTab,
   restoreSignal,
   shown,
+  SMALL_PHONE,
+  tapOn,
   test,
 } from './support/journey.ts';
 
@@ -46,15 +47,15 @@ test('a week’s report is shared as a file with a row of stage minutes for each
   const { from, to } = daysAroundNow(center, 7);
   const page = await openAs('traffic');
   await openTab(page, 'Reports');
-  await page.getByRole('button', { name: /^Dates/ }).click();
+  await tapOn(page.getByRole('button', { name: /^Dates/ }));
   await page.getByLabel('From', { exact: true }).fill(from);
   await page.getByLabel('To', { exact: true }).fill(to);
-  await page.getByRole('button', { name: 'Run report' }).click();
+  await tapOn(page.getByRole('button', { name: 'Run report' }));
   await expect(bar(page, 'Departed: 3')).toBeVisible();
   await expect(bar(page, 'Loading: 25 min. Median 20 · 90th percentile 40')).toBeVisible();
 
   const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share CSV' }).click();
+  await tapOn(page.getByRole('button', { name: 'Share CSV' }));
   const download = await downloading;
   expect(download.suggestedFilename()).toBe(`trips-${center.code}-${from}-to-${to}.csv`);
   const rows = csvRows(await readFile(await download.path(), 'utf8'));
@@ -81,13 +82,13 @@ test('the center and the dates survive a reload, and a visit to a flagged trip',
   const page = await openAs('supervisor', { path, ...DESK });
   const flagged = card(page, 'Seal mismatches').getByRole('button', { name: trip.code });
   await expect(flagged).toContainText('Expected S-1001, left with S-666');
-  await flagged.click();
+  await tapOn(flagged);
   await expect(page).toHaveURL(`/reports/${trip.id}`);
   await page.goBack();
   await expect(page).toHaveURL(path);
   await expect(flagged).toBeVisible();
 
-  await page.getByRole('radio', { name: 'Last month' }).click();
+  await tapOn(page.getByRole('radio', { name: 'Last month' }));
   await expect(page).not.toHaveURL(path);
   await page.reload();
   await expect(page.getByRole('radio', { name: 'Last month' })).toBeChecked();
@@ -102,7 +103,7 @@ test('with no signal a report fails in plain sight, and loads by itself once the
   const page = await openAs('traffic', { path: addressFor(center, 10) });
   await expect(bar(page, 'Assigned: 1')).toBeVisible();
   await cutSignal(page);
-  await page.getByRole('radio', { name: 'This month' }).click();
+  await tapOn(page.getByRole('radio', { name: 'This month' }));
   await expect(shown(page, 'The report could not be loaded')).toBeVisible();
   await expect(card(page, 'Trips per status')).toBeHidden();
   await expectAccessible(page);
@@ -125,13 +126,10 @@ for (const screen of [SMALL_PHONE, DESK]) {
 
     await chart.getByRole('button', { name: 'Earlier days' }).press('Enter');
     await expect(bar(page, /: 1 departed$/)).toBeHidden();
-    await chart
-      .locator('svg')
-      .last()
-      .click({ position: { x: 1, y: 20 }, force: true });
+    await tapOn(chart.locator('svg').last(), { position: { x: 1, y: 20 }, force: true });
     await expect(chart.getByRole('button', { name: 'Earlier days' })).toBeDisabled();
 
-    await page.getByRole('button', { name: 'See all 4: Late now' }).click();
+    await tapOn(page.getByRole('button', { name: 'See all 4: Late now' }));
     await expect(page.getByRole('dialog').getByRole('button', { name: center.code })).toHaveCount(
       4,
     );

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, openTab, shown, test } from './support/journey.ts';
+import { expect, expectAccessible, openTab, shown, tapOn, test } from './support/journey.ts';
 import { askForCode, enterCode } from './support/signIn.ts';
 
 const signInButton = (page) => page.getByRole('button', { name: 'Sign in' });
@@ -25,7 +25,7 @@ test('people share a phone, each signing in with a mailed code and getting their
 
     await openTab(page, 'More');
     const closing = page.waitForResponse((reply) => reply.request().method() === 'DELETE');
-    await page.getByRole('button', { name: 'Sign out' }).click();
+    await tapOn(page.getByRole('button', { name: 'Sign out' }));
     expect((await closing).ok()).toBe(true);
   }
 
@@ -43,7 +43,7 @@ test('Sign out reaches a second tab', async ({ openAs, makeTrip, allowErrors }) 
   await second.goto('/');
   await expect(cardOf(second, trip)).toBeVisible();
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await tapOn(page.getByRole('button', { name: 'Sign out' }));
 
   await expect(signInButton(second)).toBeVisible();
   await expect(cardOf(second, trip)).toHaveCount(0);
@@ -71,16 +71,16 @@ test('a person with two centers picks one, and switches in Profile', async ({
   await signIn(page, person);
   await expect(page.getByRole('heading', { name: 'Choose a center' })).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Guadalajara' }).click();
+  await tapOn(page.getByRole('button', { name: 'Guadalajara' }));
   await expect(cardOf(page, inGuadalajara)).toBeVisible();
   await expect(cardOf(page, inMonterrey)).toBeHidden();
 
   await openTab(page, 'More');
   await expect(page.getByRole('button', { name: 'Profile' })).toBeVisible();
-  await page.getByRole('button', { name: 'Profile' }).click();
+  await tapOn(page.getByRole('button', { name: 'Profile' }));
   await expect(shown(page, person.user.external_subject)).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Monterrey' }).click();
+  await tapOn(page.getByRole('button', { name: 'Monterrey' }));
   await expect(cardOf(page, inMonterrey)).toBeVisible();
   await expect(cardOf(page, inGuadalajara)).toBeHidden();
 
@@ -146,7 +146,7 @@ test('the sign-in page opens within the tap, as WebKit demands, and again at its
 
   await page.reload();
   const opening = page.waitForEvent('popup');
-  await signInButton(page).click();
+  await tapOn(signInButton(page));
   await enterCode(await opening, code);
   await expect(page.getByRole('heading', { name: 'Board' })).toBeVisible();
 });

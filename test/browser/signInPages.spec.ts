@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { expect, expectAccessible, SMALL_PHONE, test } from './support/journey.ts';
+import { expect, expectAccessible, SMALL_PHONE, tapOn, test } from './support/journey.ts';
 import { enterCode } from './support/signIn.ts';
 
 const path = `/sign-in?${new URLSearchParams({
@@ -47,7 +47,7 @@ test('a person corrects their address, mistypes the code, lets it expire and ask
   await expectAccessible(page);
 
   await sendCodeTo(page, 'maria@example.com');
-  await page.getByRole('link', { name: 'Change email' }).click();
+  await tapOn(page.getByRole('link', { name: 'Change email' }));
   await sendCodeTo(page, address);
   const code = await server.mailbox.nextCode(address);
   await enterCode(page, code === '000000' ? '000001' : '000000');
@@ -58,7 +58,7 @@ test('a person corrects their address, mistypes the code, lets it expire and ask
 
   await page.clock.setSystemTime(Date.now() + 11 * 60_000);
   await expect(page.getByRole('timer')).toHaveText('Expired');
-  await page.getByRole('button', { name: 'Resend code' }).click();
+  await tapOn(page.getByRole('button', { name: 'Resend code' }));
   await expect(page.getByRole('status')).toContainText('New code requested');
   await expectAccessible(page);
   expect(await server.mailbox.nextCode(address)).toMatch(/^\d{6}$/);

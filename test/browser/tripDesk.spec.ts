@@ -1,17 +1,17 @@
 import type { Page } from '@playwright/test';
 import {
-  DESK,
+  button,
   cutSignal,
+  DESK,
   expect,
   expectAccessible,
   openTab,
   restoreSignal,
   shown,
+  tap,
   test,
 } from './support/journey.ts';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 const timeline = (page: Page) => page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
 const expectStatus = (page: Page, status: string) =>
@@ -23,17 +23,17 @@ test('Traffic creates the first trip, which is Assigned on Board and has one eve
   const page = await openAs('traffic');
   await openTab(page, 'Trips');
   await expect(shown(page, 'No trips yet — create the first one')).toBeVisible();
-  await button(page, 'New trip').click();
+  await tap(page, 'New trip');
   await field(page, 'Destination').fill('León');
   await field(page, 'Carrier').fill('Fletes Muñoz');
   await field(page, 'Unit plate').fill('abc-123');
-  await button(page, 'Create trip').click();
+  await tap(page, 'Create trip');
   await expect(shown(page, 'Driver name is required')).toBeVisible();
   await expectAccessible(page);
 
   await field(page, 'Driver name').fill('Ana Ruiz');
   await field(page, 'Planned loading time').fill('2030-03-01T10:00');
-  await button(page, 'Create trip').click();
+  await tap(page, 'Create trip');
   await expect(timeline(page)).toHaveText([/Trip assigned.*Teresa Garza/]);
   await expect(shown(page, '1 Mar 2030, 10:00')).toBeVisible();
 
@@ -52,20 +52,20 @@ test('only Traffic can bill a Loaded trip, and the agent sees it become Billed',
   await expect(button(gate, /bill/i)).toHaveCount(0);
 
   const page = await openAs('traffic', { path, timezoneId: 'Pacific/Kiritimati' });
-  await button(page, 'Record billing').click();
+  await tap(page, 'Record billing');
   await field(page, 'Document number').fill('F-2041');
   await field(page, 'Amount').fill('1250.00');
   await field(page, 'Document date').fill('2027-01-07');
   await expectAccessible(page);
 
   await cutSignal(page);
-  await button(page, 'Save billing').click();
+  await tap(page, 'Save billing');
   await expect(shown(page, /Billing is online only/)).toBeVisible();
   await restoreSignal(page);
   await expect(shown(page, /You’re offline/)).toBeHidden();
   await expectStatus(gate, 'Loaded');
 
-  await button(page, 'Save billing').click();
+  await tap(page, 'Save billing');
   await expectStatus(page, 'Billed');
   await expect(shown(page, '1,250.00 MXN')).toBeVisible();
   await expect(shown(page, '7 Jan 2027')).toBeVisible();
@@ -90,13 +90,13 @@ test('an agent voids their loading start of 10 minutes ago, and the trip is Arri
     captured_at: new Date(Date.now() - 10 * 60_000).toISOString(),
   });
   const page = await openAs('operations');
-  await button(page, new RegExp(trip.code)).click();
-  await button(page, 'Void Loading start').click();
+  await tap(page, new RegExp(trip.code));
+  await tap(page, 'Void Loading start');
   await expect(page.getByRole('dialog')).toContainText('The trip will return to Arrived.');
   await expectAccessible(page);
 
   await field(page, 'Reason').fill('Wrong unit');
-  await button(page, 'Void event').click();
+  await tap(page, 'Void event');
   await expectStatus(page, 'Arrived');
   await expect(timeline(page).last()).toHaveText(
     /Loading start.*Voided .* by Omar Salinas: Wrong unit/,
@@ -113,14 +113,14 @@ test('an edit meets a colleague’s, and neither is lost', async ({
   allowErrors(/409/);
   const trip = await makeTrip();
   const page = await openAs('traffic', { path: `/trips/${trip.id}` });
-  await button(page, 'Edit trip').click();
+  await tap(page, 'Edit trip');
   await field(page, 'Driver name').fill('Luz Peña');
   await staff.supervisor.yard.editTrip(trip.id, { version: 1, destination: 'Reynosa' });
-  await button(page, 'Save changes').click();
+  await tap(page, 'Save changes');
   await expect(page.getByRole('dialog')).toContainText(/Sofía Leal edited it.*Saltillo.*Reynosa/);
   await expectAccessible(page);
 
-  await button(page, 'Save my changes').click();
+  await tap(page, 'Save my changes');
   await expect(timeline(page)).toHaveText([
     /Trip assigned/,
     /Sofía LealDestination: Saltillo → Reynosa$/,
@@ -131,17 +131,17 @@ test('an edit meets a colleague’s, and neither is lost', async ({
 test('a billing is corrected after the unit has gone', async ({ openAs, makeTrip }) => {
   const trip = await makeTrip({ status: 'departed', outgoingSeal: 'S-9', stepMinutes: 45 });
   const page = await openAs('traffic', { path: `/trips/${trip.id}` });
-  await button(page, 'Open Departure photo 1').click();
+  await tap(page, 'Open Departure photo 1');
   await expect(page.getByRole('img', { name: 'Departure, photo 1 of 1' })).toBeVisible();
-  await button(page, 'Zoom in').click();
+  await tap(page, 'Zoom in');
   await expectAccessible(page);
   await page.keyboard.press('Escape');
 
-  await button(page, 'Correct billing').click();
+  await tap(page, 'Correct billing');
   await field(page, 'Amount').fill('1.520,00');
   await field(page, 'Currency').selectOption('USD');
   await field(page, 'Reason').fill('Digits swapped');
-  await button(page, 'Save correction').click();
+  await tap(page, 'Save correction');
   await expect(timeline(page).last()).toHaveText(/1,250.00 → 1,520.00.*MXN → USD.*Digits swapped/);
   await expect(shown(page, '1,520.00 USD')).toBeVisible();
   await expectStatus(page, 'Departed');
@@ -162,10 +162,10 @@ test('a voided billing is replaced in its place, and the unit can still leave', 
     type_key: 'inspection',
   });
   const supervisor = await openAs('supervisor', { path });
-  await button(supervisor, 'Void Billing').click();
+  await tap(supervisor, 'Void Billing');
   await expect(supervisor.getByRole('dialog')).toContainText('The trip will stay Billed');
   await field(supervisor, 'Reason').fill('Wrong customer');
-  await button(supervisor, 'Void event').click();
+  await tap(supervisor, 'Void event');
   await expect(shown(supervisor, 'Not billed')).toBeVisible();
 
   const gate = await openAs('operations', { path });
@@ -175,11 +175,11 @@ test('a voided billing is replaced in its place, and the unit can still leave', 
   const page = await openAs('traffic', { path });
   await expect(timeline(page)).toHaveCount(6);
   await expectAccessible(page);
-  await button(page, 'Record billing').click();
+  await tap(page, 'Record billing');
   await field(page, 'Document number').fill('F-2042');
   await field(page, 'Amount').fill('$18,430.50 MXN');
   await expect(field(page, 'Billed at')).toHaveCount(0);
-  await button(page, 'Save billing').click();
+  await tap(page, 'Save billing');
 
   await expect(timeline(page)).toContainText([
     /1,250.00 MXN.*Voided .* Wrong customer/,

@@ -1,6 +1,6 @@
 import { addDays, localDay } from '@outgate/domain';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, openTab, shown, test } from './support/journey.ts';
+import { expect, expectAccessible, openTab, shown, tapOn, test } from './support/journey.ts';
 
 /** The server gets the next such request and does its work, but the page never hears so. */
 const loseReplyTo = async (page: Page, urlPattern: string) => {
@@ -22,14 +22,14 @@ test('a changed list updates the plan, though its reply is lost, and makes nothi
   const day = addDays(localDay(new Date().toISOString(), center.timezone), 1);
   const page = await openAs('traffic', { path: '/trips/import' });
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  const toggle = (name: string) => page.getByRole('switch', { name }).click();
+  const toggle = (name: string) => tapOn(page.getByRole('switch', { name }));
   const preview = async (...rows: string[]) => {
     const list = [
       'Trip,Destination,Plate,Driver,Time,Date,Carrier',
       ...rows.map((row) => `${row},${day},Rápidos`),
     ];
     await page.getByLabel('Rows from a spreadsheet').fill(list.join('\n').replaceAll(',', '\t'));
-    await button('Preview').click();
+    await tapOn(button('Preview'));
   };
   const { yard } = staff.supervisor;
   const plan = () => yard.board(center.id);
@@ -41,8 +41,8 @@ test('a changed list updates the plan, though its reply is lost, and makes nothi
     ',Sayula,JAL-400,Paz,21:30',
   );
   await expect(shown(page, /^4 trips for \w+day .*, 05:00 to 21:30$/)).toBeVisible();
-  await button('Import 4 trips').click();
-  await button('Import another list').click();
+  await tapOn(button('Import 4 trips'));
+  await tapOn(button('Import another list'));
 
   const made = Object.fromEntries((await plan()).map((trip) => [trip.destination, trip]));
   await yard.editTrip(made.Tala!.id, { version: 1, unit_plate: 'JAL-111' });
@@ -56,7 +56,7 @@ test('a changed list updates the plan, though its reply is lost, and makes nothi
   );
   await expect(button('Answer 1 question first')).toBeDisabled();
   await expect(shown(page, `Is this the same trip as ${made.Sayula!.code}?`)).toBeVisible();
-  await page.getByRole('radio', { name: 'Same trip' }).click();
+  await tapOn(page.getByRole('radio', { name: 'Same trip' }));
   await toggle('Update changed trips');
   await expect(shown(page, 'Driver name changes from Inés to Noé')).toBeVisible();
   await expect(shown(page, /^Plate stays JAL-111, as edited in the app/)).toBeVisible();
@@ -67,10 +67,10 @@ test('a changed list updates the plan, though its reply is lost, and makes nothi
   await expectAccessible(page);
 
   await loseReplyTo(page, '*commit=true*');
-  await commit.click();
+  await tapOn(commit);
   await expect(shown(page, /the server did not answer/)).toBeVisible();
   await expect(shown(page, /You’re offline/)).toBeHidden();
-  await commit.click();
+  await tapOn(commit);
   await expect(shown(page, '1 trip imported, 2 trips updated')).toBeVisible();
 
   expect(
@@ -79,7 +79,7 @@ test('a changed list updates the plan, though its reply is lost, and makes nothi
       .sort(),
   ).toEqual(['Ameca JAL-200 Leo', 'Cocula JAL-300 Eva', 'Sayula JAL-444 Paz', 'Tala JAL-111 Noé']);
   await openTab(page, 'Board');
-  await button(/RUTA-1/).click();
+  await tapOn(button(/RUTA-1/));
   await expect(
     page.getByRole('list', { name: 'Timeline' }).getByRole('listitem').last(),
   ).toHaveText(/Trip edited.*Inés.*Noé/);

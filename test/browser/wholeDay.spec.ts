@@ -3,16 +3,20 @@ import { addDays, clockText, HOUR, instantAt, localDay } from '@outgate/domain';
 import type { Page } from '@playwright/test';
 import { pagesOf, printFirstPage } from '../../backend/test/pdfReading.ts';
 import { takePhoto } from './support/gate.ts';
-import { DESK, expect, expectAccessible, openTab, shown, test } from './support/journey.ts';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import {
+  button,
+  DESK,
+  expect,
+  expectAccessible,
+  openTab,
+  shown,
+  tap,
+  tapOn,
+  test,
+} from './support/journey.ts';
 
 const pdfFrom = async (page: Page, buttonName: string) => {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, buttonName).click(),
-  ]);
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, buttonName)]);
   return readFile(await download.path());
 };
 
@@ -38,10 +42,10 @@ test('a day runs from the imported list, through a printed pass and a wrong seal
       `GDL-0712;Tepic;Saguaro Lines;PENDIENTE;Leo Paz;${time}`,
     ].join('\r\n');
     await openTab(desk, 'Trips');
-    await button(desk, /^Import/).click();
+    await tap(desk, /^Import/);
     const [chooser] = await Promise.all([
       desk.waitForEvent('filechooser'),
-      button(desk, 'Choose a CSV file').click(),
+      tap(desk, 'Choose a CSV file'),
     ]);
     await chooser.setFiles({
       name: 'salidas.csv',
@@ -49,22 +53,22 @@ test('a day runs from the imported list, through a printed pass and a wrong seal
       buffer: Buffer.from(list, 'latin1'),
     });
 
-    await button(desk, 'Unidad: Unused').click();
-    await desk.getByRole('radio', { name: 'Plate' }).click();
+    await tap(desk, 'Unidad: Unused');
+    await tapOn(desk.getByRole('radio', { name: 'Plate' }));
     await desk.getByLabel('Loading day').fill(day);
     await expect(shown(desk, 'Plate “PENDIENTE” is a placeholder')).toBeVisible();
     await expectAccessible(desk);
-    await button(desk, 'Import 2 trips').click();
+    await tap(desk, 'Import 2 trips');
     await expect(shown(desk, '2 trips imported')).toBeVisible();
   });
 
   const pass = await test.step('and prints the passes', async () => {
-    await button(desk, 'Print gate passes').click();
+    await tap(desk, 'Print gate passes');
     const [sheet] = await pagesOf(await pdfFrom(desk, 'Get passes'));
     expect(sheet.text).toMatch(/GDL-0710.*Inés Ibáñez.*GDL-0711/);
 
-    await button(desk, 'Done').click();
-    await button(desk, /GDL-0710/).click();
+    await tap(desk, 'Done');
+    await tap(desk, /GDL-0710/);
     return printFirstPage(await pdfFrom(desk, 'Gate pass'), 2);
   });
 
@@ -72,13 +76,13 @@ test('a day runs from the imported list, through a printed pass and a wrong seal
     await camera.showPicture(pass);
     await expect(shown(gate, 'Inés Ibáñez')).toBeVisible();
     await camera.showUnit();
-    await button(gate, step).click();
+    await tap(gate, step);
   };
 
   await test.step('the gate scans the paper and lets the unit in', async () => {
     await openTab(gate, 'Capture');
     await scanPassFor('Register arrival');
-    await button(gate, 'Save').click();
+    await tap(gate, 'Save');
     await expect(desk.getByRole('status', { name: 'Status: Arrived' })).toBeVisible();
   });
 
@@ -94,9 +98,9 @@ test('a day runs from the imported list, through a printed pass and a wrong seal
     await gate.getByLabel('Outgoing seal').fill('S-9002');
     await takePhoto(gate);
     await expect(button(gate, 'Remove photo 1')).toBeVisible();
-    await button(gate, 'Save').click();
+    await tap(gate, 'Save');
     await expect(shown(gate, 'The seal does not match')).toBeVisible();
-    await button(gate, 'Save anyway').click();
+    await tap(gate, 'Save anyway');
     await expect(desk.getByRole('status', { name: 'Status: Departed' })).toBeVisible();
   });
 
@@ -106,7 +110,7 @@ test('a day runs from the imported list, through a printed pass and a wrong seal
     expect(pages.at(-1)!.images).toBe(1);
 
     await openTab(desk, 'Board');
-    await desk.getByRole('radio', { name: 'Flagged' }).click();
+    await tapOn(desk.getByRole('radio', { name: 'Flagged' }));
     await expect(button(desk, /GDL-0710/)).toContainText('Seal mismatch');
     await expect(button(desk, /GDL-0711/)).toBeHidden();
   });

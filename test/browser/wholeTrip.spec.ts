@@ -1,5 +1,5 @@
-import { takePhoto, tap } from './support/gate.ts';
-import { DESK, expect, openTab, test } from './support/journey.ts';
+import { takePhoto } from './support/gate.ts';
+import { DESK, expect, openTab, tap, tapOn, test } from './support/journey.ts';
 
 const type = (page, name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
 
@@ -18,7 +18,7 @@ test('Traffic and Operations take a trip through all six statuses, while a super
 
   await test.step('Assigned', async () => {
     await openTab(office, 'Trips');
-    await office.getByRole('button', { name: 'New trip' }).first().click();
+    await tapOn(office.getByRole('button', { name: 'New trip' }).first());
     await type(office, 'Destination', 'Querétaro');
     await type(office, 'Carrier', 'Transportes Muñoz');
     await type(office, 'Unit plate', 'abc-123');
@@ -29,7 +29,7 @@ test('Traffic and Operations take a trip through all six statuses, while a super
   });
 
   await test.step('Arrived', async () => {
-    await gate.getByRole('button', card).click();
+    await tapOn(gate.getByRole('button', card));
     await tap(gate, 'Register arrival');
     await takePhoto(gate);
     await tap(gate, 'Save');
@@ -38,7 +38,7 @@ test('Traffic and Operations take a trip through all six statuses, while a super
 
   await test.step('Loading', async () => {
     await tap(gate, 'Start loading');
-    await gate.getByRole('radio', { name: 'D2' }).click();
+    await tapOn(gate.getByRole('radio', { name: 'D2' }));
     await tap(gate, 'Save');
     await expectOnWall('Loading');
   });
@@ -67,7 +67,7 @@ test('Traffic and Operations take a trip through all six statuses, while a super
     await expectOnWall('Departed');
   });
 
-  await wall.getByRole('button', card).click();
+  await tapOn(wall.getByRole('button', card));
   await wall.reload();
   await expect(wall.getByRole('list', { name: 'Timeline' }).getByRole('listitem')).toHaveText([
     /Trip assigned.*Teresa Garza/,

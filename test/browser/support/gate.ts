@@ -1,21 +1,5 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { expect, type Page } from '@playwright/test';
-import { openTab, shown } from './journey.ts';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-/** Any quicker, and two taps on one spot would be a double tap. */
-const BETWEEN_TAPS_MS = 400;
-const lastTapAt = new WeakMap<Page, number>();
-
-export const tap = async (page: Page, ...names: (string | RegExp)[]) => {
-  for (const name of names) {
-    await pause(Math.max(0, (lastTapAt.get(page) ?? 0) + BETWEEN_TAPS_MS - Date.now()));
-    await button(page, name).click();
-    lastTapAt.set(page, Date.now());
-  }
-};
+import { openTab, shown, tap } from './journey.ts';
 
 /** Types as a handheld scanner does: into whatever has the focus, and then Enter. */
 export const scanByHand = async (page: Page, code: string) => {

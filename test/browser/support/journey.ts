@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
+import { tapOn } from './taps.ts';
 
 export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility.ts';
 export { cutSignal, readyForOffline, restoreSignal } from './phone.ts';
 export { test } from './phoneFixtures.ts';
 export { DESK, PHONE, SMALL_PHONE } from './screens.ts';
+export { button, tap, tapOn } from './taps.ts';
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export const openTab = (page: Page, name: string) => tapOn(page.getByRole('tab', { name }));
 
 const HIDDEN_SCREEN = '[aria-hidden=true]:has([role=heading])';
 
