@@ -49,7 +49,7 @@ export interface Api {
   openSession: (request: SessionRequest) => Promise<Session>;
   /** Calls made under one session. The queue sends each event under its owner's. */
   actAs: (token: string) => YardApi;
-  /** Hears how every call went, until the returned function is called. */
+  /** Reports the outcome of every call, until the returned function is called. */
   observe: (listener: (contact: Contact) => void) => () => void;
 }
 

@@ -1,4 +1,4 @@
-/** No answer came from our server: no signal, a timeout, or somebody else's page in its place. */
+/** No reply came from our server: no signal, a timeout, or a proxy's page in its place. */
 export class Unreachable extends Error {
   override readonly name = 'Unreachable';
 

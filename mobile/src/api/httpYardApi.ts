@@ -5,7 +5,7 @@ import { watchStream } from './liveStream';
 import { inStreamSlot } from './streamSlot';
 import { bearer, retryWhileBusy, type Transport } from './transport';
 
-/** On one bar of signal a photo could never be sent in the time that other calls get. */
+/** On a weak signal a photo needs longer than other calls get. */
 const PHOTO_TIMEOUT_MS = 120_000;
 
 const formWith = (fields: Record<string, string>, file: Upload) => {

@@ -2,7 +2,7 @@ import type { Trip } from '@outgate/domain';
 import EventSource from 'react-native-sse';
 import type { Watcher } from './Api';
 
-/** The server pings every 20 s, so this much silence means that the line is dead. */
+/** The server pings every 20 s, so this much silence means that the connection is dead. */
 const SILENCE_MS = 27_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
@@ -30,22 +30,22 @@ export const watchStream = (
     timer = setTimeout(action, ms);
   };
 
-  const hangUp = () => {
+  const disconnect = () => {
     clearTimeout(timer);
     source?.removeAllEventListeners();
     source?.close();
   };
 
   const retry = () => {
-    hangUp();
+    disconnect();
     working = false;
     const backoff = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
-    // Spread out, so that a whole yard does not return to a restarted server at once.
+    // Jitter, so that a whole yard does not reconnect to a restarted server at once.
     after(backoff * (0.5 + Math.random() / 2), connect);
     watcher.onDrop();
   };
 
-  const awaitSignOfLife = () =>
+  const resetSilenceTimer = () =>
     after(SILENCE_MS, () => {
       // A stream that never opens may only be held back by a proxy, while calls get through.
       if (working) onSilence();
@@ -53,7 +53,7 @@ export const watchStream = (
     });
 
   const connect = () => {
-    hangUp();
+    disconnect();
     let isOpen = false;
     let trips = 0;
     source = new EventSource(url, {
@@ -62,11 +62,11 @@ export const watchStream = (
       timeoutBeforeConnection: 0,
       lineEndingCharacter: '\n',
     });
-    awaitSignOfLife();
+    resetSilenceTimer();
 
-    // Open means our ping, not a 200: guest Wi-Fi sends those too.
+    // Only our ping counts as open, since a guest Wi-Fi page also answers 200.
     source.addEventListener('ping', () => {
-      awaitSignOfLife();
+      resetSilenceTimer();
       if (isOpen) return;
       isOpen = working = true;
       failures = 0;
@@ -74,7 +74,7 @@ export const watchStream = (
     });
     source.addEventListener('trip', ({ data }) => {
       // On a slow line a ping can wait behind a burst of trips.
-      awaitSignOfLife();
+      resetSilenceTimer();
       if (++trips === TRIPS_PER_CONNECTION) connect();
       if (data) watcher.onTrip(JSON.parse(data) as Trip);
     });
@@ -84,5 +84,5 @@ export const watchStream = (
   };
 
   connect();
-  return hangUp;
+  return disconnect;
 };

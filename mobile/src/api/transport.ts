@@ -10,7 +10,7 @@ import type { Contact, Download } from './Api';
 import { Unreachable } from './Unreachable';
 
 const TIMEOUT_MS = 15_000;
-/** With the five seconds that the server lets each try wait, about a minute in all. */
+/** With up to five seconds of waiting on the server for each try, about a minute in all. */
 const BUSY_PAUSES_MS = [1000, 2000, 4000, 8000, 15_000];
 
 interface Envelope {
@@ -18,7 +18,7 @@ interface Envelope {
   error?: { code: string; message: string; fields?: FieldProblems };
 }
 
-/** Guest Wi-Fi and proxies answer with pages of their own, under any status. Those come out empty. */
+/** Guest Wi-Fi and proxies answer with their own pages, under any status. Those parse to `{}`. */
 const envelopeOf = (text: string): Envelope => {
   try {
     return (JSON.parse(text) as Envelope | null) ?? {};
@@ -84,7 +84,7 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
     const response = await http.request<Body>({ ...config, headers });
     const { data, error } = open(response);
     const refusal = refusalIn(error, response);
-    // A reply that can be cached may bear the time at which it was first sent.
+    // A cached reply may carry the time at which it was first sent.
     const serverTime = response.headers.etag ? 0 : Number(response.headers[SERVER_TIME_HEADER]);
     if (!refusal && (data === undefined || response.status >= 300)) throw unreachable();
 
@@ -97,7 +97,7 @@ export const createTransport = (serverUrl: string, report: (contact: Contact) =>
     return data;
   };
 
-  /** A large file may take any time, so long as it keeps coming. */
+  /** A download times out only when no bytes arrive, so a large file may take any time. */
   const download = (config: AxiosRequestConfig, token: string) => {
     const stall = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;

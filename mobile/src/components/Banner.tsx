@@ -21,7 +21,7 @@ interface BannerProps {
   tone?: keyof typeof NOTICE_ICONS;
   icon?: IconName;
   action?: { label: string; onPress: () => unknown };
-  /** A cross, after the action. */
+  /** Adds a close button after the action. */
   dismiss?: BannerProps['action'];
 }
 

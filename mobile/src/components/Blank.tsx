@@ -18,7 +18,7 @@ interface BlankProps {
   children?: ReactNode;
 }
 
-/** Stands where there is nothing to show, and says what to do next. */
+/** An empty state, which says what to do next. */
 export const Blank = ({ icon, title, message, tone, action, children }: BlankProps) => {
   const styles = useStyles();
   return (

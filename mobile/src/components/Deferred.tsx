@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** What lies below the fold. It is drawn just after the rest, and never holds up a tap. */
+/** Renders content below the fold at low priority, so that it never delays a tap. */
 export const Deferred = ({ children }: { children: ReactNode }) =>
   useDeferredValue(true, false) && children;

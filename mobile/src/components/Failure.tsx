@@ -6,7 +6,7 @@ interface FailureProps {
   onRetry: () => unknown;
 }
 
-/** Stands where something could not be loaded. */
+/** A load error, with a button to try again. */
 export const Failure = ({ error, title = 'This could not be loaded', onRetry }: FailureProps) => (
   <Blank
     icon="alert-circle-outline"

@@ -9,7 +9,7 @@ interface FieldBoxProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The edge around every input: violet with the focus, red with an error. */
+/** The border of every input: violet when focused, red with an error. */
 export const FieldBox = ({ focused, invalid, children, style }: FieldBoxProps) => {
   const styles = useStyles();
   return (

@@ -1,7 +1,7 @@
 import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 
-/** A layer over the whole screen, system bars included, whichever way the phone is held. */
+/** A modal over the whole screen, system bars included, in any orientation. */
 export const Overlay = (props: ModalProps) => (
   <Modal
     statusBarTranslucent
@@ -15,7 +15,7 @@ interface ScrimProps {
   onPress: () => void;
 }
 
-/** Dims the screen behind a dialog or sheet. It takes taps, but is no stop for the keyboard. */
+/** Dims the screen behind a dialog or sheet. It takes taps, but is not in the tab order. */
 export const Scrim = ({ onPress }: ScrimProps) => (
   <View
     onStartShouldSetResponder={() => true}

@@ -7,7 +7,7 @@ const HEADROOM = 16;
 /** Scrolls the screen or dialog to a part of it. */
 export const RevealContext = createContext<((part: View | null) => void) | null>(null);
 
-/** A scroll view whose parts can ask to be seen, as a wrong field does. */
+/** A scroll view whose children can scroll themselves into view, as an invalid field does. */
 export const RevealingScroll = ({ contentContainerStyle, children, ...rest }: ScrollViewProps) => {
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);

@@ -20,7 +20,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** False for a body that scrolls by itself, such as a CardList. It gets no gutters. */
   scroll?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
-  /** A tap beside the input leaves it the focus, which a handheld scanner needs. */
+  /** A tap outside the input does not blur it, which a handheld scanner needs. */
   keepsFocus?: boolean;
   children: ReactNode;
 }
@@ -38,7 +38,7 @@ export const Screen = ({
 }: ScreenProps) => {
   const styles = useStyles();
   const appBanner = useContext(ScreenBannerContext);
-  const clearance = useClearance();
+  const clearance = useScreenInsets();
   const column = !wide && styles.column;
 
   return (
@@ -75,7 +75,7 @@ export const Screen = ({
 };
 
 /** The safe area, less the edge that the tab bar or the side rail already keeps clear. */
-const useClearance = () => {
+const useScreenInsets = () => {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const rail = useWideScreen();

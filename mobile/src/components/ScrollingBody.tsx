@@ -3,7 +3,7 @@ import { View, type ScrollViewProps } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
 import { RevealingScroll } from './RevealingScroll';
 
-/** A screen's content, between the gutters. A hairline parts it from the header once it has moved. */
+/** A screen's scrolling content. A line appears under the header once it has scrolled. */
 export const ScrollingBody = ({ style, children, ...scrolling }: ScrollViewProps) => {
   const styles = useStyles();
   const [moved, setMoved] = useState(false);

@@ -8,7 +8,7 @@ interface SkeletonProps {
   height?: number;
 }
 
-/** Quiet blocks in the shape of what is loading. */
+/** Placeholder blocks in the shape of what is loading. */
 export const Skeleton = ({ rows = 3, columns = 1, height = 112 }: SkeletonProps) => {
   const styles = useStyles();
   return (

@@ -1,7 +1,7 @@
 import { Switch } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 
-/** The phone's own switch, to look at. SwitchRow takes the tap. */
+/** The native switch, for display only. SwitchRow handles the tap. */
 export const SwitchFace = ({ on }: { on: boolean }) => {
   const { colors } = useTheme();
   return (

@@ -11,7 +11,9 @@ import { isStrayTap } from './strayTaps';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
-  /** What it does, if that must not be set off by the tail of a double tap on something else. */
+  /**
+   * Names the action, so that the second half of a double tap on another control cannot trigger it.
+   */
   guardedAction?: string;
   style?: StyleProp<ViewStyle>;
 }

@@ -6,7 +6,7 @@ import { typeScale, type TextVariant } from '../theme/typeScale';
 interface TxtProps extends TextProps {
   variant?: TextVariant;
   tone?: Ink;
-  /** Figures of equal width, for minutes, counts and money. */
+  /** Digits of equal width, for minutes, counts and money. */
   tabular?: boolean;
   center?: boolean;
 }

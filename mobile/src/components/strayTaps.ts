@@ -18,7 +18,7 @@ export const isStrayTap = (control: string, event?: GestureResponderEvent) => {
   );
 };
 
-/** Two taps with typing between them are no double tap, however quick a handheld scanner is. */
+/** Typing between two taps means that they are not a double tap, however quick the scanner. */
 export const forgetLastTap = () => {
   last = undefined;
 };

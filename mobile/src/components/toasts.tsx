@@ -23,7 +23,7 @@ const show = (tone: Notice['tone'], visibilityTime: number) => (title: string, d
   AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
 };
 
-/** Says in passing what just happened. Bad news stays longer. */
+/** Shows a toast. An error stays longer. */
 export const toast = { good: show('good', 2500), note: show('note', 4000), bad: show('bad', 6000) };
 
 const NoticeCard = ({ tone, title, detail }: Notice) => {

@@ -11,7 +11,7 @@ const readers = new Map<string, Record<string, () => unknown>>();
 
 const keyOf = ({ ownerId, centerId, screen }: Origin) => hashKey([ownerId, centerId, screen]);
 
-/** Whose form this is and where, with the draft that they left of it, if any. */
+/** The form's owner, center and screen, with their draft of it, if any. */
 const useOrigin = () => {
   const { name, params } = useRoute();
   const [opened] = useState(() => {
@@ -55,7 +55,7 @@ export const useDraft = (isWanted: () => boolean) => {
   const close = useEffectEvent(() => {
     const parts = Object.entries(readers.get(key) ?? {});
     readers.delete(key);
-    // Sign out has already asked.
+    // Sign out has already warned that the form will be lost.
     if (!origin || !isWanted() || useSignedIn.getState().endedBy === 'signOut') return;
     const state = Object.fromEntries(parts.map(([name, read]) => [name, read()]));
     kept.current = { ...origin, state, keptAt: Date.now() };

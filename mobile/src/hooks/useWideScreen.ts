@@ -4,14 +4,14 @@ import { useWindowDimensions } from 'react-native';
 const WIDE_FROM = 1024;
 const SMALLEST_PHONE = 320;
 
-/** The window's width as its text finds it: at twice the size, there is half the room. */
-const useRoom = () => {
+/** The window's width divided by the text scale. */
+const useScaledWidth = () => {
   const { width, fontScale } = useWindowDimensions();
   return width / Math.max(1, fontScale);
 };
 
 /** Whether there is room for the desk layout: a side rail, columns and tables. */
-export const useWideScreen = (): boolean => useRoom() >= WIDE_FROM;
+export const useWideScreen = (): boolean => useScaledWidth() >= WIDE_FROM;
 
 /** Whether large text leaves less room than the smallest phone has, so that rows must fold. */
-export const useCrampedScreen = (): boolean => useRoom() < SMALLEST_PHONE;
+export const useCrampedScreen = (): boolean => useScaledWidth() < SMALLEST_PHONE;

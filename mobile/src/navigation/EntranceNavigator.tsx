@@ -11,7 +11,7 @@ const Stack = createNativeStackNavigator<
   ScreenParams & Record<'SignIn' | 'CenterPicker', undefined>
 >();
 
-/** Fetches nothing but the code of the Sync queue's screen. */
+/** A query client only for loading the Sync queue screen's code. */
 const queries = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false } },
 });

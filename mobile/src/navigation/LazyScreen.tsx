@@ -12,7 +12,7 @@ type LazyScreenProps = ScreenProps<Exclude<ScreenName, 'Board'>>;
 
 const RETRY_MS = 5000;
 
-/** Fetches the rest of the app, trying until it has it: the gate must not need a signal later. */
+/** Loads the other screens, retrying until it succeeds, so that the gate works offline later. */
 const useLazyScreens = ({ enabled = true } = {}) =>
   useQuery({
     enabled,
@@ -23,7 +23,7 @@ const useLazyScreens = ({ enabled = true } = {}) =>
     gcTime: Infinity,
   });
 
-/** Starts that fetch once Board has its answer, so that on a weak signal the trips come first. */
+/** Starts that load once Board has its data, so that on a weak signal the trips come first. */
 export const PreloadLazyScreens = () => {
   const { yard, error } = useBoardWithSetup();
   useLazyScreens({ enabled: useDeferredValue(Boolean(yard ?? error), false) });

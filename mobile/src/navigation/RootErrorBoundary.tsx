@@ -4,7 +4,7 @@ import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Welcome } from '../features/auth/Welcome';
 
-/** Catches a screen that fails to draw. The queue sits above it, and carries on sending. */
+/** Catches a render error. The queue is mounted above it, and carries on sending. */
 export class RootErrorBoundary extends Component<{ children: ReactNode }> {
   override state = { crashed: false };
 

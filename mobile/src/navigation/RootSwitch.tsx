@@ -18,7 +18,7 @@ export const RootSwitch = () => {
   const session = useSignedIn((state) => state.session);
   const center = session && centerOf(session);
 
-  // The address belongs to the first visit. Another person or center starts again at Board.
+  // The launch address applies only once. Another person or center starts at Board.
   const visit = center && `${session.token}/${center.id}`;
   const [visits, setVisits] = useState({ last: '', count: 0 });
   if (visit && visit !== visits.last) setVisits({ last: visit, count: visits.count + 1 });
@@ -55,7 +55,7 @@ interface YardProps {
 
 /** One person's screens, each under the banners that apply. */
 const Yard = ({ session, center, followsAddress }: YardProps) => {
-  // Above the navigator, which in a browser replaces the address that sign-in returns by.
+  // Above the navigator, which in a browser overwrites the sign-in return address.
   const signIn = useSignIn();
   const banners = (
     <>

@@ -21,7 +21,7 @@ export const TabBar = ({ tabs, state, navigation, insets }: TabBarProps) => {
   const failed = useFailedCount();
 
   const open = ({ name }: Tab) => {
-    // The tab's stack hears this, and returns to its first screen if the tab was open already.
+    // The tab's stack handles this event: if the tab was already open, it pops to its first screen.
     const target = state.routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     if (state.routes[state.index]?.name !== name) navigation.navigate(name);
@@ -73,7 +73,7 @@ interface TabFaceProps {
   badge: number;
 }
 
-/** The bar is redrawn on every move between screens, most of which change no tab. */
+/** Memoised, since the bar rerenders on every navigation, and most change no tab. */
 const TabFace = memo(({ tab, selected, badge }: TabFaceProps) => {
   const styles = useStyles();
   const tone = selected ? 'accent' : 'faint';

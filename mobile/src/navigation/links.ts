@@ -27,7 +27,7 @@ export const linksFor = (tabs: Tab[], centerCode: string): LinkingOptions<TabPar
       ]),
     ),
   },
-  // The usual start names no screen, and is spared the work of compiling every address.
+  // The usual start has no path, so it skips compiling the route patterns.
   getStateFromPath: (path, config) =>
     path === '/' ? undefined : getStateFromPath(asSearch(path, centerCode), config),
 });

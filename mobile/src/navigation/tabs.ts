@@ -1,7 +1,7 @@
 import { can, type Permission, type Role } from '@outgate/domain';
 import type { ScreenName, TabName } from '../routes';
 
-export interface Stop {
+export interface TabScreen {
   name: ScreenName;
   /** Its address within its tab. */
   path: string;
@@ -15,12 +15,12 @@ export interface Tab {
   path: string;
   permission?: Permission;
   /** The first is the tab's own screen. */
-  stops: [Stop, ...Stop[]];
+  stops: [TabScreen, ...TabScreen[]];
 }
 
 const TRIP = ':tripId([0-9a-f-]{36})';
 
-const TRIP_STOPS: Stop[] = [
+const TRIP_SCREENS: TabScreen[] = [
   { name: 'NewTrip', path: 'new', permission: 'planTrips' },
   { name: 'TripDetail', path: TRIP },
   { name: 'EditTrip', path: `${TRIP}/edit`, permission: 'planTrips' },
@@ -92,6 +92,6 @@ export const tabsFor = (role: Role): Tab[] => {
     !permission || can(role, permission);
   return TABS.filter(allowed).map(({ stops: [first, ...rest], ...tab }) => ({
     ...tab,
-    stops: [first, ...[...rest, ...TRIP_STOPS].filter(allowed)],
+    stops: [first, ...[...rest, ...TRIP_SCREENS].filter(allowed)],
   }));
 };

@@ -1,6 +1,6 @@
 import type { Upload } from '../api/Api';
 
-/** Where photos wait to be sent, by id, safe from restarts and from the system's tidying. */
+/** Stores queued photos by id, where they survive restarts and cache clearing. */
 export interface QueuedPhotoStore {
   keep: (id: string, draftUri: string) => Promise<void>;
   /** The photo as an upload takes it, unless it is gone. */

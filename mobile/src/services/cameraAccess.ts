@@ -2,10 +2,10 @@ import { PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { watchForeground } from './connectivity';
 
-/** Whether the camera may be used. It looks again when the app returns, as it does from Settings. */
+/** Whether the camera may be used. It checks again when the app returns, as from Settings. */
 export const useCameraAccess = ({ askAtOnce }: { askAtOnce: boolean }) => {
   const [permission, request, refresh] = useCameraPermissions();
-  // Android pauses the app for the question, even when access has been granted already.
+  // A permission request pauses the app on Android, even when access is already granted.
   const mustAsk = askAtOnce && permission?.granted === false;
   useEffect(() => void (mustAsk && request()), [mustAsk, request]);
   useEffect(() => watchForeground((inFront) => inFront && void refresh()), [refresh]);
@@ -13,7 +13,7 @@ export const useCameraAccess = ({ askAtOnce }: { askAtOnce: boolean }) => {
   return {
     granted: !!permission?.granted,
     denied: permission?.status === PermissionStatus.DENIED,
-    /** The question was closed without an answer, or has not been put. */
+    /** The permission prompt was dismissed, or has not been shown. */
     unanswered: permission?.status === PermissionStatus.UNDETERMINED,
     ask: async () => permission?.granted || (await request()).granted,
   };

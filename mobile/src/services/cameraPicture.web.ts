@@ -5,7 +5,7 @@ const LONGEST_WAIT_MS = 5000;
 
 const videoIn = (stage: unknown) => stage instanceof HTMLElement && stage.querySelector('video');
 
-/** Gives up after a while, so that a silent browser cannot keep the shutter locked. */
+/** Times out, so that a browser that never shows a picture cannot keep the shutter disabled. */
 const next = (video: HTMLVideoElement, event: keyof HTMLVideoElementEventMap) =>
   new Promise((done) => {
     video.addEventListener(event, done, { once: true });
@@ -29,7 +29,7 @@ export const awaitFullPicture = async (stage: unknown): Promise<void> => {
   if (track.getSettings().width !== width) await resized;
 };
 
-/** expo-camera's own wants HAVE_ENOUGH_DATA, which WebKit may never report of a live picture. */
+/** expo-camera's own capture needs HAVE_ENOUGH_DATA, which WebKit may never report for live video. */
 export const takePicture = ({ stage }: { stage: unknown }) => {
   const video = videoIn(stage);
   const context = document.createElement('canvas').getContext('2d');

@@ -9,7 +9,7 @@ let offset = 0;
 /** A reading of the phone's clock, such as a query's `dataUpdatedAt`, by the server's clock. */
 export const correctedTime = (phoneMs: number) => instantAt(phoneMs + offset);
 
-/** The true time, however wrong the phone's clock is. */
+/** The current time, corrected to the server's clock. */
 export const now = () => correctedTime(Date.now());
 
 export const restoreClock = async () => {
@@ -17,14 +17,14 @@ export const restoreClock = async () => {
 };
 
 /**
- * Learns from a reply that has just arrived. The server stamped it somewhere within the round
- * trip, so a slow reply proves little, and the offset moves only when the reply contradicts it.
+ * Updates the offset from a reply that has just arrived. The server's time lies somewhere within
+ * the round trip, so the offset moves only when it is outside that range.
  */
 export const correctClock = async (reply: { serverTime: number; roundTrip: number }) => {
   const margin = Math.round(reply.roundTrip / 2);
   const measured = reply.serverTime + margin - Date.now();
   if (Math.abs(measured - offset) <= margin + NOISE_MS) return;
   offset = measured;
-  // On a full phone the offset still holds until the app closes, and the next reply renews it.
+  // If storage is full, the offset lasts until the app closes, and the next reply sets it again.
   await AsyncStorage.setItem(OFFSET_KEY, String(offset)).catch(() => undefined);
 };

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
-/** Tells when the system thinks that a network came or went. That is a hint, never proof. */
+/** Reports the system's network changes. They do not prove that the server can be reached. */
 export const watchNetwork = (healthUrl: string, onChange: (connected: boolean) => void) => {
   // Left alone, NetInfo probes a Google address. Our own calls are the only probe we need.
   NetInfo.configure({ reachabilityUrl: healthUrl, reachabilityShouldRun: () => false });
@@ -15,7 +15,7 @@ export const watchNetwork = (healthUrl: string, onChange: (connected: boolean) =
 
 /** Tells when the app comes to the front or leaves it. */
 export const watchForeground = (onChange: (inFront: boolean) => void) => {
-  // A tab opened behind another hears of no change until it is first shown.
+  // A tab opened in the background gets no event until it is first shown.
   if (AppState.currentState === 'background') onChange(false);
   const subscription = AppState.addEventListener('change', (state) => onChange(state === 'active'));
   return () => subscription.remove();

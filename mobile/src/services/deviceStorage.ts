@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export const READS_KEY = 'outgate.reads';
 
 /** Runs a write. If it fails, as on full storage, drops the saved reads and tries once more. */
-export const makingRoom = (write: () => Promise<void>) =>
+export const withCacheEviction = (write: () => Promise<void>) =>
   write().catch(async () => {
     await AsyncStorage.removeItem(READS_KEY);
     await write();
@@ -13,5 +13,6 @@ export const makingRoom = (write: () => Promise<void>) =>
 /** AsyncStorage, for what cannot be fetched again. */
 export const deviceStorage = {
   ...AsyncStorage,
-  setItem: (key: string, value: string) => makingRoom(() => AsyncStorage.setItem(key, value)),
+  setItem: (key: string, value: string) =>
+    withCacheEviction(() => AsyncStorage.setItem(key, value)),
 };

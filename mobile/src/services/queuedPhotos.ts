@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { makingRoom } from './deviceStorage';
+import { withCacheEviction } from './deviceStorage';
 import type { QueuedPhotoStore } from './QueuedPhotoStore';
 
-// An update can move the documents folder, so a photo's address is worked out afresh each time.
+// Queued photos, in the app's documents folder, since the system may clear the cache at any time.
 const folder = () => new Directory(Paths.document, 'queued-photos');
 const fileOf = (id: string) => new File(folder(), `${id}.jpg`);
 
@@ -11,7 +11,7 @@ export const queuedPhotos: QueuedPhotoStore = {
   keep: async (id, draftUri) => {
     folder().create({ idempotent: true, intermediates: true });
     // A copy, so that the form still has its photo if the save fails after this.
-    await makingRoom(async () => new File(draftUri).copy(fileOf(id), { overwrite: true }));
+    await withCacheEviction(async () => new File(draftUri).copy(fileOf(id), { overwrite: true }));
   },
   open: async (id) => {
     const file = fileOf(id);

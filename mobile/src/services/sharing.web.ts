@@ -3,7 +3,7 @@ import type { Download } from '../api/Api';
 // Safari reads the address only once the person has agreed to the download.
 const KEEP_ADDRESS_MS = 60_000;
 
-/** What was downloaded is the browser's to keep. */
+/** The browser owns downloaded files, so there is nothing to delete. */
 export const forgetSharedFiles = () => {};
 
 /** Downloads the file. */

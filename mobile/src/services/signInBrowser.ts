@@ -15,8 +15,8 @@ export const openSignInPage = async (url: string) => {
 };
 
 /**
- * Hears links that come by another way: Android reports the page closed before its link arrives,
- * and may stop the app altogether while the person fetches the code from their mail.
+ * Watches for return links outside the browser call: Android reports the page closed before its
+ * link arrives, and may stop the app while the person fetches the code from their mail.
  */
 export const watchReturnLinks = (onLink: (url: string) => void) => {
   const inPopup = WebBrowser.maybeCompleteAuthSession().type === 'success';

@@ -25,7 +25,7 @@ export const useDrafts = create<Draft[]>(() => []);
 const setDrafts = (drafts: Draft[]) => {
   const recent = drafts.filter(({ keptAt }) => Date.now() - keptAt < DAY);
   useDrafts.setState(recent, true);
-  // On a full phone they still last as long as the app runs.
+  // If storage is full, they still last as long as the app runs.
   if (STORED) deviceStorage.setItem(DRAFTS_KEY, JSON.stringify(recent)).catch(() => undefined);
 };
 

@@ -26,7 +26,7 @@ interface SignedIn {
 
 export const useSignedIn = create<SignedIn>(() => ({ session: undefined, endedBy: null }));
 
-/** Who is signed in, for what is also shown to a person with no center. */
+/** The session, for screens that a person with no center also sees. */
 export const useSession = () => {
   const session = useSignedIn((state) => state.session);
   if (!session) throw new Error('useSession needs a signed-in person');
@@ -37,7 +37,7 @@ export const useSession = () => {
 export const centerOf = ({ centers, centerId }: SignedInSession) =>
   centers.length === 1 ? centers[0] : centers.find(({ id }) => id === centerId);
 
-// A full phone must not stop anyone working: at worst they sign in again after a restart.
+// Full storage must not stop anyone working: at worst they sign in again after a restart.
 const remember = ({ token, ...identity }: SignedInSession) =>
   deviceStorage
     .setItem(IDENTITY_KEY, JSON.stringify(identity))
@@ -74,7 +74,7 @@ const amendSession = (fields: Partial<SignedInSession>) => {
   void remember(session);
 };
 
-/** Takes in what the server now says of the person whose token this is. */
+/** Updates the stored identity from the server's, if this token is still the current one. */
 export const refreshIdentity = (token: string, { user, centers }: Identity) => {
   const { session } = useSignedIn.getState();
   if (session?.token !== token) return;

@@ -19,6 +19,6 @@ export const keepTimeZones = async (sent: TimeZoneTables) => {
   const before = useTimeZones.getState();
   const tables = replaceEqualDeep(before, { ...before, ...sent });
   useTimeZones.setState(tables, true);
-  // On a full phone they still hold until the app closes, and are read again at the next start.
+  // If storage is full, they last until the app closes, and are fetched again at the next start.
   await AsyncStorage.setItem(TABLES_KEY, JSON.stringify(tables)).catch(() => undefined);
 };

@@ -35,7 +35,7 @@ export const lightText = { main: '#111827', second: '#4B5563', faint: '#656D7C' 
 
 export const darkText: typeof lightText = { main: '#F2F3F8', second: '#A7ADC6', faint: '#9095AC' };
 
-/** Each meaning has an ink and the opaque wash behind it. Amber means late and nothing else. */
+/** Each tone has a text colour (`ink`) and an opaque background (`wash`). Amber means only late. */
 export const lightTones = {
   accent: { ink: '#5A51FF', wash: '#F3EEFF' },
   neutral: { ink: '#4B5563', wash: '#F1F1F3' },

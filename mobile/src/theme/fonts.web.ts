@@ -3,7 +3,7 @@ import medium from '@fontsource/inter/files/inter-latin-500-normal.woff2';
 import bold from '@fontsource/inter/files/inter-latin-700-normal.woff2';
 import heavy from '@fontsource/inter/files/inter-latin-800-normal.woff2';
 
-// Inter's Latin letters are a fourteenth of its size. The system's font draws any others.
+// Inter's Latin subset is a fourteenth of its size. The system's font draws other characters.
 export const fonts = {
   medium: 'InterMedium, system-ui, sans-serif',
   bold: 'InterBold, system-ui, sans-serif',

@@ -34,10 +34,10 @@ export const darkTheme: Theme = {
   scene: darkScene,
 };
 
-/** A meaning or a trip status, which has an ink and a wash. */
+/** A meaning or a trip status, which has a text colour and a background. */
 export type Tone = keyof Theme['tones'];
 
-/** Anything that text or an icon can be drawn in. */
+/** The name of any colour for text or an icon. */
 export type Ink = Tone | keyof Theme['text'] | 'onAccent' | 'onBad';
 
 export const inkColor = (theme: Theme, ink: Ink): string => {

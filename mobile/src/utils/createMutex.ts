@@ -1,4 +1,4 @@
-/** Gives a function that starts each piece of work only when the one before it has ended. */
+/** Returns a function that runs async work one call at a time, in order. */
 export const createMutex = () => {
   let lastTurn: Promise<unknown> = Promise.resolve();
   return <Result>(work: () => Promise<Result>) => {

@@ -1,11 +1,11 @@
 import type { FieldValues } from 'react-hook-form';
 import { useBoundText, type Binding } from './binding';
 import { ChoicePicker } from './ChoicePicker';
-import { Field, type Labelling } from './Field';
+import { Field, type FieldLabelProps } from './Field';
 import type { Choice } from './pickers';
 
 interface ChoiceFieldProps<Values extends FieldValues, Output>
-  extends Binding<Values, Output>, Labelling {
+  extends Binding<Values, Output>, FieldLabelProps {
   options: readonly Choice[];
 }
 

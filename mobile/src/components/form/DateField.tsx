@@ -1,10 +1,10 @@
 import type { FieldValues } from 'react-hook-form';
 import { useBoundText, type Binding } from './binding';
 import { DateInput } from './DateInput';
-import type { Labelling } from './Field';
+import type { FieldLabelProps } from './Field';
 
 interface DateFieldProps<Values extends FieldValues, Output>
-  extends Binding<Values, Output>, Labelling {}
+  extends Binding<Values, Output>, FieldLabelProps {}
 
 /** A form's plain date: YYYY-MM-DD, or empty. */
 export const DateField = <Values extends FieldValues, Output>({

@@ -1,11 +1,11 @@
 import type { FieldValues } from 'react-hook-form';
 import { IconButton } from '../IconButton';
 import { useBoundText, type Binding } from './binding';
-import { Field, type Labelling } from './Field';
+import { Field, type FieldLabelProps } from './Field';
 import { MomentPicker } from './MomentPicker';
 
 interface DateTimeFieldProps<Values extends FieldValues, Output>
-  extends Binding<Values, Output>, Labelling {
+  extends Binding<Values, Output>, FieldLabelProps {
   /** The zone in which the time is shown and picked. */
   timezone: string;
 }

@@ -12,14 +12,14 @@ import { themedStyles } from '../../theme/themedStyles';
 import { RevealContext } from '../RevealingScroll';
 import { Txt } from '../Txt';
 
-export interface Labelling {
+export interface FieldLabelProps {
   label: string;
   required?: boolean;
   hint?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export interface FieldProps extends Labelling {
+export interface FieldProps extends FieldLabelProps {
   /** Given the form's ref, the field takes the focus and scrolls into view when it is wrong. */
   ref?: Ref<{ focus: () => void }>;
   inputRef?: RefObject<TextInput | null>;
@@ -64,7 +64,7 @@ export const Field = ({
       focus: () => {
         if (inputRef) inputRef.current?.focus();
         else if (Platform.OS === 'web') focusFirstControl(field.current);
-        // Once the error is drawn, and the footer has grown to point at it.
+        // Waits until the error has rendered and the footer has grown.
         requestAnimationFrame(() => wrong.current && reveal?.(field.current));
       },
     }),

@@ -62,7 +62,7 @@ export const MomentPicker = ({
       );
       return;
     }
-    // Wheels report only a turn, so what they open on has to count as chosen.
+    // iOS reports a value only when a wheel turns, so the initial value counts as chosen.
     if (!openedAt && !value && !emptyIsNow) onValueChange(minuteOf(present));
     setOpenedAt(openedAt ? null : present);
   };

@@ -5,7 +5,7 @@ import { looselyIncludes } from '../../utils/looselyIncludes';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
 
-/** A thumb can scroll sideways. A mouse cannot, so a desk gets only as many as fit. */
+/** A mouse cannot scroll sideways, so a wide screen shows only as many as fit. */
 const MOST_SHOWN = { phone: 6, desk: 3 };
 
 interface SuggestionsProps {

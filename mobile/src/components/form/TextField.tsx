@@ -4,13 +4,13 @@ import type { FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { InputBox, type InputBoxProps } from '../InputBox';
 import { useBoundText, type Binding } from './binding';
-import { Field, type Labelling } from './Field';
+import { Field, type FieldLabelProps } from './Field';
 import { Suggestions } from './Suggestions';
 
 interface TextFieldProps<Values extends FieldValues, Output>
   extends
     Binding<Values, Output>,
-    Labelling,
+    FieldLabelProps,
     Omit<InputBoxProps, 'value' | 'onChangeText' | 'onBlur' | 'invalid' | 'style' | 'ref'> {
   /** Applied on leaving the field: changing text while it is typed doubles letters on Android. */
   tidy?: (text: string) => string;

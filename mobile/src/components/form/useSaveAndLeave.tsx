@@ -9,11 +9,11 @@ import { useFormGuard } from './useFormGuard';
 
 interface Saveable<Values extends FieldValues, Entry, Saved> {
   form: UseFormReturn<Values, unknown, Entry>;
-  /** Comes to null when the form has to stay open. */
+  /** Resolves to null when the form has to stay open. */
   saving: UseMutationResult<Saved, Error, Entry>;
 }
 
-/** A form's way out: the footer that saves it, and the question before it is left unsaved. */
+/** A form's Save footer, and the dialog that asks before it is left unsaved. */
 export const useSaveAndLeave = <Values extends FieldValues, Entry, Saved>(
   label: string,
   { form, saving }: Saveable<Values, Entry, Saved>,

@@ -19,7 +19,7 @@ interface YardProviderProps {
 }
 
 const newQueryClient = () => {
-  // Calls are tried whatever the system says of the network, and `useLiveYard` does the retrying.
+  // Calls are tried even when the system reports no network. `useLiveYard` does the retrying.
   const queries = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
@@ -49,7 +49,7 @@ export const YardProvider = ({ session, center, children }: YardProviderProps) =
   useEffect(
     () => () => {
       forgetSharedFiles();
-      // After the screens have let go of their reads, or each would start a day's timer.
+      // After the screens have unsubscribed, or each query would start a day-long cleanup timer.
       queueMicrotask(() => queries.clear());
     },
     [queries],
@@ -59,7 +59,7 @@ export const YardProvider = ({ session, center, children }: YardProviderProps) =
 
   const onRestored = () => {
     forgetOtherCenters(queries, centers);
-    // What was not saved is asked for before the screens are drawn, and travels meanwhile.
+    // Prefetch whatever was not restored, so that it loads while the screens render.
     void Promise.allSettled([
       queries.query({ ...tripCache.boardQuery(center.id), staleTime: 'static' }),
       queries.query({ ...setupQuery(api, center.id), staleTime: 'static' }),
@@ -77,6 +77,6 @@ export const YardProvider = ({ session, center, children }: YardProviderProps) =
   );
 };
 
-/** Reading what was saved takes a moment; drawing empty screens first would only take longer. */
+/** Renders nothing until the cache is restored, since rendering empty screens first is slower. */
 const OnceRestored = ({ children }: { children: ReactNode }) =>
   useIsRestoring() ? null : children;

@@ -19,13 +19,13 @@ import { centerOf, useSignedIn } from '../../store/signedIn';
 
 /** Raise it when a saved read changes shape: what was saved is then dropped and read again. */
 const READS_FORMAT = 1;
-/** Android reads back at most 2 MB a key, and has 6 MB in all, which the queue needs more. */
+/** Android reads at most 2 MB a key and stores 6 MB in all, and the queue has priority. */
 const MOST_BYTES = 1_800_000;
 const FEWEST_BYTES = 50_000;
 const MOST_TIMELINES = 40;
-/** Whatever changed a read is also changing the screen, which goes first. */
-const DRAWING_MS = 300;
-/** What is saved, the most needed first. */
+/** Saving waits this long, so that the screen renders a change first. */
+const SAVE_DELAY_MS = 300;
+/** The kinds of query that are saved, highest priority first. */
 const SAVED: unknown[] = ['setup', 'board', 'record'];
 
 type SavedRead = PersistedClient['clientState']['queries'][number];
@@ -70,7 +70,7 @@ const whatFits = (reads: SavedRead[], room: number) => {
   return kept;
 };
 
-/** A read whose last refresh failed is saved as what it last held. */
+/** A query whose last refresh failed is saved with its last good data. */
 const lastGood = (read: SavedRead): SavedRead => ({
   ...read,
   state: { ...read.state, status: 'success', error: null, fetchFailureReason: null },
@@ -109,7 +109,7 @@ export const savedReadsOf = (
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),
-      // Writes trail the changes by a second, and must not outlive the person's access.
+      // Writes lag by a second, and must not happen after the person has lost access.
       setItem: async (key, value) => {
         const { session } = useSignedIn.getState();
         if (session?.user.id === userId && centerOf(session)) {
@@ -118,7 +118,7 @@ export const savedReadsOf = (
       },
     },
     serialize: async (reads) => {
-      await new Promise((resume) => setTimeout(resume, DRAWING_MS));
+      await new Promise((resume) => setTimeout(resume, SAVE_DELAY_MS));
       return JSON.stringify(cutTo(MOST_BYTES, reads));
     },
     // Storage that is nearly full may still have room for half as much.

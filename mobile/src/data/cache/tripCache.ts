@@ -14,8 +14,8 @@ import { yardKeys } from './yardKeys';
 const byId = (trips: Trip[] = []) => new Map(trips.map((trip) => [trip.id, trip]));
 
 /**
- * Board out of these copies of its trips. Replies and pushes overtake each other, so the highest
- * revision wins. What has not changed stays the same object, so that its card is not redrawn.
+ * Merges copies of trips into Board. Replies and pushes arrive in any order, so the highest
+ * revision wins. An unchanged trip stays the same object, so that its card is not redrawn.
  */
 const nextBoard = (before: Trip[] | undefined, copies: Trip[]) => {
   const newest = byId();
@@ -38,13 +38,13 @@ const recordWith = (record: TripRecord, trip: Trip, event?: TripEvent): TripReco
   return { ...record, trip, events, billing: liveBilling(events) };
 };
 
-/** Keeps every cached copy of a trip as new as the newest one heard of. */
+/** Keeps every cached copy of a trip at the newest revision received. */
 export const createTripCache = (queries: QueryClient, api: YardApi) => {
   const readsUnderWay = new Set<Trip[]>();
-  // These have left Board, so no revision there would stop a late reply from bringing one back.
+  // Trips that have left Board, remembered so that a late reply cannot put one back.
   const cancelled = new Set<string>();
 
-  /** A read's reply, and the changes heard while it travelled, which it may or may not hold. */
+  /** A query's reply, with the changes received while it was in flight, which it may lack. */
   const withNews = async <Reply>(read: Promise<Reply>) => {
     const news: Trip[] = [];
     readsUnderWay.add(news);
@@ -66,7 +66,7 @@ export const createTripCache = (queries: QueryClient, api: YardApi) => {
     const trips = heard.filter((trip) => trip.status === 'cancelled' || !cancelled.has(trip.id));
     for (const news of readsUnderWay) news.push(...trips);
     const key = yardKeys.board(centerId);
-    // News of some trips does not make the rest any fresher.
+    // An update to some trips does not change when the whole Board was last fetched.
     const updatedAt = queries.getQueryState(key)?.dataUpdatedAt;
     queries.setQueryData<Trip[]>(key, (board) => board && nextBoard(board, [...board, ...trips]), {
       updatedAt,

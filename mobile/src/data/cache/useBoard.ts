@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useYard } from './useYard';
 
 /**
- * The center's open and lately departed trips, in no order: cached, live, and there offline.
+ * The center's open and recently departed trips, unordered: cached, live, and available offline.
  * `data` outlasts a failed refresh, so show `error` only where there is none.
  */
 export const useBoard = <Selected = Trip[]>(select?: (trips: Trip[]) => Selected) => {

@@ -7,12 +7,12 @@ import { watchForeground, watchNetwork } from '../../services/connectivity';
 import { useConnectivity } from '../../store/connectivity';
 import { useYard } from './useYard';
 
-/** A push can be lost between commit and notice, so even a live Board is read again now and then. */
+/** A push can be lost between commit and notification, so Board is polled even with a stream. */
 const POLL_MS = { streaming: 60_000, withoutStream: 5000 };
 /** A burst of pushes, as from an import, is drawn once. */
-const GATHER_MS = 50;
+const BATCH_MS = 50;
 const LISTS_MS = 2000;
-/** A signal that flickers must not set off a storm of reads. */
+/** Limits how often a flickering signal restarts the stream and its reads. */
 const SETTLE_MS = 1000;
 
 const LIVE_READS: unknown[] = ['identity', 'board', 'setup', 'record', 'admin'];
@@ -21,7 +21,7 @@ const wasCutOff = ({ state }: Query) => state.error instanceof Unreachable;
 const isFirstRead = (query: Query) => isLive(query) && query.state.data === undefined;
 
 /** Runs `action` once, `ms` after the first of any number of calls. */
-const gathered = (ms: number, action: () => void) => {
+const throttled = (ms: number, action: () => void) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const run = () => {
     timer = undefined;
@@ -41,18 +41,18 @@ export const useLiveYard = () => {
     let nextPoll: ReturnType<typeof setTimeout> | undefined;
     let stopStream: (() => void) | undefined;
     const pushed: Trip[] = [];
-    const drawPushed = gathered(GATHER_MS, () =>
+    const drawPushed = throttled(BATCH_MS, () =>
       tripCache.absorbPushed(center.id, pushed.splice(0)),
     );
-    const refreshLists = gathered(LISTS_MS, () => tripCache.refreshLists(center.id));
+    const refreshLists = throttled(LISTS_MS, () => tripCache.refreshLists(center.id));
 
-    /** After a gap, reads under way start again: they may have been answered before it ended. */
+    /** After a gap in the stream, reads in flight restart, since their answers may predate its end. */
     const readAgain = ({ afterGap = false } = {}) => {
       clearTimeout(nextPoll);
       const { reachable } = useConnectivity.getState();
       const quiet = streaming && reachable;
       nextPoll = setTimeout(readAgain, quiet ? POLL_MS.streaming : POLL_MS.withoutStream);
-      // React Query lets a first read run on, so another has to follow it.
+      // React Query does not cancel a query's first fetch, so another has to follow it.
       const overtaken = afterGap && queries.isFetching({ predicate: isFirstRead }) > 0;
       const reading = queries.invalidateQueries({ predicate: isLive }, { cancelRefetch: afterGap });
       if (overtaken) void reading.then(() => queries.invalidateQueries({ predicate: isLive }));
@@ -89,8 +89,8 @@ export const useLiveYard = () => {
       stopStream = undefined;
     };
 
-    // A stream from before the signal came or went is not to be trusted, or waited for.
-    const startAfresh = gathered(SETTLE_MS, () => stopStream && follow());
+    // When connectivity changes the stream may be dead or in a long backoff, so restart it.
+    const restartStream = throttled(SETTLE_MS, () => stopStream && follow());
 
     follow();
     const stops = [
@@ -99,9 +99,9 @@ export const useLiveYard = () => {
         if (!connected) useConnectivity.setState({ reachable: false });
         else if (stopStream) follow();
       }),
-      useConnectivity.subscribe(startAfresh.soon),
+      useConnectivity.subscribe(restartStream.soon),
       rest,
-      startAfresh.cancel,
+      restartStream.cancel,
       drawPushed.cancel,
       refreshLists.cancel,
     ];

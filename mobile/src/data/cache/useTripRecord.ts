@@ -16,6 +16,7 @@ export const useTripRecord = (tripId: string) => {
   );
   const read = record.data?.trip;
   const trip = listed && listed.revision > (read?.revision ?? 0) ? listed : read;
-  // Left unread where there is a trip to show, or each poll with no signal would redraw its form.
+  // React Query rerenders for the fields that are read. With a trip to show, `error` is not read,
+  // so a failed poll does not redraw the form.
   return { trip, record, error: trip ? null : record.error, refetch: record.refetch };
 };

@@ -16,7 +16,7 @@ export interface Yard {
 
 export const YardContext = createContext<Yard | null>(null);
 
-/** Who is working where, for every signed-in screen. */
+/** The signed-in person, their center and their API, for every signed-in screen. */
 export const useYard = () => {
   const yard = use(YardContext);
   if (!yard) throw new Error('useYard needs a signed-in person with a center');

@@ -17,7 +17,7 @@ import { QueueContext, receiptListeners } from './useQueue';
 const BLIP_MS = 2000;
 const WHERE_TO_LOOK = 'See More, Sync queue.';
 
-/** The phone may have changed hands since, so only people of the trip's center are told which. */
+/** Someone else may be signed in by now, so the trip is named only to people of its center. */
 const announceFailure = ({ type_label, trip, last_error, center_id }: PendingOp) => {
   if (useSignedIn.getState().session?.user.center_ids.includes(center_id)) {
     toast.bad(`${type_label} for ${trip.code} failed to sync`, `${last_error}. ${WHERE_TO_LOOK}`);
@@ -41,7 +41,7 @@ const queueOnDevice = (api: Api) =>
     onFailed: announceFailure,
   });
 
-/** A blip does not count: one request that a proxy always cuts would be retried without pause. */
+/** Ignores brief losses, or a request that a proxy always cuts would be retried with no backoff. */
 const watchSignalReturn = (onReturn: () => void) => {
   let lostAt = 0;
   return useConnectivity.subscribe(({ reachable }, before) => {

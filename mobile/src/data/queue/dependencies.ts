@@ -5,7 +5,7 @@ import type { KeyValueStore } from './opStore';
 import type { PendingOp } from './pendingOp';
 import type { SecretStore } from './tokenStore';
 
-/** All that the queue needs of the device and the app. It reaches for nothing else. */
+/** Everything that the queue needs from the device and the app. */
 export interface QueueDependencies {
   api: Pick<Api, 'actAs'>;
   storage: KeyValueStore;
@@ -15,7 +15,7 @@ export interface QueueDependencies {
   now: () => Instant;
   /** Runs an action later, unless the returned function is called first. */
   after: (ms: number, action: () => void) => () => void;
-  /** Called while the event is still queued, so that screens never show it in neither place. */
+  /** Called before the event leaves the queue, so that it is always in the queue or the cache. */
   onAccepted: (receipt: EventReceipt) => void;
   onFailed: (op: PendingOp) => void;
 }

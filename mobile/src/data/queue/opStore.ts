@@ -42,8 +42,8 @@ const viewOf = (unordered: PendingOp[], before: QueueView): QueueView => {
 };
 
 /**
- * The ops on disk, one key each, and a copy in memory to draw from. Every change is one write of
- * one key, so the app can die between any two, and browser tabs cannot overwrite each other's ops.
+ * The stored ops, one key each, and an in-memory copy for rendering. Every change writes one key,
+ * so the app can be killed between any two, and browser tabs cannot overwrite each other's ops.
  */
 export const createOpStore = (storage: KeyValueStore) => {
   const view = createStore<QueueView>(() => ({ ops: [], byTrip: new Map() }));
@@ -79,7 +79,7 @@ export const createOpStore = (storage: KeyValueStore) => {
         return write({ format: OP_FORMAT, kind: 'event', ...capture, ...fresh });
       }),
 
-    /** Changes the op as it is on disk now. One that has left, from any tab, stays gone. */
+    /** Updates the op as it is stored now. One that any tab has removed is not written back. */
     amend: (id: string, change: (op: PendingOp) => Partial<PendingOp>) =>
       withLock(async () => {
         const op = readOp(await storage.getItem(keyOf(id)));

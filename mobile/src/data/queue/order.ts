@@ -4,13 +4,13 @@ import type { PendingOp } from './pendingOp';
 export type HasSession = (ownerId: string) => boolean;
 
 /** An event that is queued, or about to be. */
-interface Follower extends Pick<PendingOp, 'queued_start_id'> {
+interface DependentEvent extends Pick<PendingOp, 'queued_start_id'> {
   trip: Pick<PendingOp['trip'], 'status'>;
   payload: { type_key: string };
 }
 
 /** Whether `earlier` is a step that lies between a trip's status and the one that `later` needs. */
-export const needs = (later: Follower, { payload: { type_key } }: PendingOp) => {
+export const needs = (later: DependentEvent, { payload: { type_key } }: PendingOp) => {
   const [first = 'assigned'] = statusesAccepting(later.payload.type_key);
   const needed = later.queued_start_id ? 'loading' : first;
   return stepsSkipped(later.trip.status, type_key) >= 0 && stepsSkipped(needed, type_key) < 0;
@@ -20,9 +20,9 @@ export const needs = (later: Follower, { payload: { type_key } }: PendingOp) => 
 export const isStuck = ({ state, owner }: PendingOp, hasSession: HasSession) =>
   state === 'failed' || !hasSession(owner.id);
 
-/** The stuck step that an event needs, among those queued before it, unless it was taken afresh. */
+/** The stuck step queued earlier that an event needs, unless that step was captured again. */
 export const blockerOf = (
-  event: Follower,
+  event: DependentEvent,
   earlier: readonly PendingOp[],
   hasSession: HasSession,
 ) => {

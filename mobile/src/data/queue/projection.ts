@@ -12,9 +12,9 @@ import { needs } from './order';
 import type { PendingOp, QueuedEvent } from './pendingOp';
 
 /**
- * The queued events that a person can count on. Another person's failure is left out, so that
- * whoever has the phone now can take the step afresh. So is a skip that the server refused, or one
- * over a step that is left out, so that the missing step is offered.
+ * The queued events that count toward a trip's projected state. Another person's failure is left
+ * out, so that whoever is signed in can record the step again. So is a skip that the server
+ * refused, or one over a step that is left out, so that the missing step is offered.
  */
 const countedOn = (status: TripStatus, tripOps: readonly PendingOp[], userId?: string) => {
   const counted: PendingOp[] = [];
@@ -33,7 +33,7 @@ const countedOn = (status: TripStatus, tripOps: readonly PendingOp[], userId?: s
   return counted;
 };
 
-/** Whether a send had not seen the loading start. Each step since has raised the version by one. */
+/** Whether a send to a dock predates the loading start. Each step since raised the version by one. */
 const missedStart = ({ status, version }: Trip, { trip_version }: QueuedEvent) =>
   hasReached(status, 'loading') &&
   (trip_version ?? version) < version + stepsSkipped(status, 'loading_end');
@@ -70,7 +70,9 @@ interface Draft {
   payload: { type_key: string };
 }
 
-/** If a new event moves a unit that is loading only by this phone's queue, the step that says so. */
+/**
+ * For a move to another dock: the id of the loading start that it follows, if that is still queued.
+ */
 export const queuedStartId = ({ owner, trip, payload }: Draft, tripOps: readonly PendingOp[]) => {
   if (payload.type_key !== 'dock_assigned' || hasReached(trip.status, 'loading')) return undefined;
   const startsLoading = (op: PendingOp) => stepsSkipped('arrived', op.payload.type_key) >= 0;

@@ -23,10 +23,10 @@ export interface Correction {
 }
 
 /**
- * The one way out of the phone. Events are stored first and sent from there: in order within a
- * trip, each trip by itself, and again until the server answers. An event is held back only while
- * it needs a step that is stuck here. The server knows a repeat by its id, so sending twice is
- * always safe and nothing here needs a lock.
+ * Every event is stored first and sent from storage: in order within a trip, independently across
+ * trips, and again until the server answers. An event is held back only while it needs a step that
+ * is stuck here. The server recognises a repeat by its id, so sending twice is safe and nothing
+ * here needs a lock.
  */
 export const createQueue = (deps: QueueDependencies) => {
   const { photos, now } = deps;
@@ -82,7 +82,7 @@ export const createQueue = (deps: QueueDependencies) => {
     /** Reads what is stored: at the start, and again whenever another browser tab has changed it. */
     load: async () => {
       await store.load();
-      // Second, since a kept session with no op in sight would be ended.
+      // After the ops, since a kept session with no op loaded would be ended.
       await tokens.load();
       runDue();
     },
@@ -113,7 +113,10 @@ export const createQueue = (deps: QueueDependencies) => {
       return heldBy(op, tripOps(), hasSession);
     },
 
-    /** Whoever retries another person's event takes it over, and so answers for what they change. */
+    /**
+     * Retrying another person's event makes it the retrier's, who is then responsible for any
+     * change.
+     */
     retry: (id: string, { by, trip, times }: Correction = {}) =>
       revive(id, (op) => {
         const { payload = op.payload, ...ownership } = takenOver(op, by ?? op.owner);
@@ -125,7 +128,7 @@ export const createQueue = (deps: QueueDependencies) => {
         };
       }),
 
-    /** The note keeps the event's id, so an event that did get through gains no double. */
+    /** The note reuses the event's id, so there is no duplicate if the event did reach the server. */
     keepAsNote: (id: string, keeper: PendingOp['owner']) =>
       revive(id, (op) => keptAsNote(op, keeper, now())),
 

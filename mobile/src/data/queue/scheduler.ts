@@ -13,10 +13,10 @@ export interface Task {
   run: () => Promise<boolean>;
 }
 
-/** Runs whichever tasks are due, a few at a time, each again and ever more slowly until it is done. */
+/** Runs due tasks a few at a time, and retries each with exponential backoff until it is done. */
 export const createScheduler = (dueTasks: () => Task[], after: QueueDependencies['after']) => {
   const busyGroups = new Set<string>();
-  /** The tasks that have been tried. One that is waiting out its pause has the means to end it. */
+  /** The tasks that have been tried. `cancelPause` is set while one waits for its next try. */
   const retries = new Map<string, { tries: number; cancelPause?: () => void }>();
   let running = false;
 
@@ -50,13 +50,13 @@ export const createScheduler = (dueTasks: () => Task[], after: QueueDependencies
     }
     const next = due
       .filter(({ key, group }) => !busyGroups.has(group) && !retries.get(key)?.cancelPause)
-      // Least tried first, so that one trip's trouble never holds up another's.
+      // Fewest tries first, so that a failing trip never delays another.
       .sort((a, b) => triesOf(a) - triesOf(b))
       .slice(0, TASKS_AT_ONCE - busyGroups.size);
     for (const task of next) void run(task);
   };
 
-  /** Cuts every pause short, when there is reason to think that another try would go better. */
+  /** Retries every waiting task now, as when the signal returns. */
   const wake = () => {
     for (const [key, { tries, cancelPause }] of retries) {
       cancelPause?.();

@@ -14,7 +14,7 @@ import type { OpStore } from './opStore';
 import type { PendingOp } from './pendingOp';
 import type { TokenStore } from './tokenStore';
 
-/** A photo that can never be sent: the server will not take it, or its file is gone. */
+/** A photo that can never be sent: the server refuses it, or its file is gone. */
 class UnusablePhoto extends Error {
   readonly photoId: string;
 
@@ -24,7 +24,7 @@ class UnusablePhoto extends Error {
   }
 }
 
-/** Whether the server has judged the request itself, so that asking again would change nothing. */
+/** Whether the server refused the request itself, so that a retry would get the same answer. */
 const isFinal = (error: unknown): error is Refusal =>
   error instanceof Refusal && error.status < 500 && error.code !== 'too_many_requests';
 
@@ -49,7 +49,9 @@ const afterError = (op: PendingOp, error: unknown): Partial<PendingOp> => {
   return { ...tried, state: 'failed', remedy: remedyFor(error) };
 };
 
-/** The version that a later step follows on to from an accepted one, if it expects a lower one. */
+/**
+ * The version that a later step should expect after an accepted one, if higher than it expects now.
+ */
 const raisedVersion = (accepted: TripEvent, { payload }: PendingOp) => {
   const reached = stepOf(accepted.type_key)?.to;
   const skipped = reached ? stepsSkipped(reached, payload.type_key) : -1;
@@ -58,8 +60,9 @@ const raisedVersion = (accepted: TripEvent, { payload }: PendingOp) => {
 };
 
 /**
- * A move that followed a queued loading start could not know which version that would get. It has
- * seen the start on record, unless that is another event and came after the move.
+ * The version to send. A dock move captured after a queued loading start could not know that step's
+ * version. It counts as having seen the stored start, unless that is another event, later than the
+ * move.
  */
 const versionSeen = async ({ payload, queued_start_id }: PendingOp, yard: YardApi) => {
   if (!queued_start_id) return payload.trip_version;
@@ -74,7 +77,7 @@ const versionSeen = async ({ payload, queued_start_id }: PendingOp, yard: YardAp
 /** The queue's calls to the server. Each makes one try, and resolves to whether its work is done. */
 export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDependencies) => {
   const { api, photos } = deps;
-  // Spares a weak signal the photos that got through last time. Sending one twice is harmless.
+  // Photos already uploaded, so that a retry skips them. Sending one twice is harmless.
   const uploaded = new Map<string, string>();
 
   const upload = async (yard: YardApi, id: string, trip_id: string) => {
@@ -91,7 +94,7 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
     }
   };
 
-  /** Takes an op off the phone. Its photos go second, so no op is ever left without them. */
+  /** Removes an op, and only then its photos, so that no op is ever left without them. */
   const clear = async ({ id, photo_ids }: PendingOp) => {
     await store.remove(id);
     for (const photoId of photo_ids) uploaded.delete(photoId);
@@ -108,12 +111,12 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
     const discarded = !store.opsOf(payload.trip_id).some((queued) => queued.id === id);
     if (discarded) return undefined;
 
-    // "Now" is left unsaid, so that the server can rein in a fast clock rather than refuse it.
+    // "Now" is sent as null, so that the server clamps a fast clock's time rather than refuse it.
     const occurred_at = payload.occurred_at === payload.captured_at ? null : payload.occurred_at;
     return yard.recordEvent({ ...payload, id, trip_version, occurred_at, photo_paths });
   };
 
-  /** Tells a trip's ops of its status, and of the version that an accepted step leads them to. */
+  /** Updates a trip's ops with its status, and with the version that follows an accepted step. */
   const catchUp = async ({ id, status }: Trip, accepted?: TripEvent) => {
     for (const op of store.opsOf(id)) {
       const trip_version = accepted && raisedVersion(accepted, op);
@@ -138,7 +141,7 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
     if (receipt?.event?.id !== op.id) throw new Unreachable();
 
     deps.onAccepted(receipt);
-    // Before the op goes: if the app dies here, the repeat brings the same version back.
+    // Before the op is removed: if the app is killed here, the resend returns the same version.
     await catchUp(receipt.trip, receipt.event);
     await clear(op);
   };
@@ -161,7 +164,7 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
         await under(token, (yard) => deliver(op, yard));
         return true;
       } catch (error) {
-        // The answer says nothing of an op that was changed while the request travelled.
+        // The error does not apply to an op that was changed while the request was in flight.
         const amended = await store.amend(op.id, (stored) =>
           stored.state === 'pending' && shallow(stored.payload, op.payload)
             ? afterError(stored, error)
@@ -175,7 +178,9 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
       }
     },
 
-    /** Never done: it is repeated for as long as one of the trip's events is held. */
+    /**
+     * Always resolves to false, so that it repeats for as long as one of the trip's events is held.
+     */
     checkTrip: async (tripId: string, token: string) => {
       await under(token, async (yard) => catchUp((await yard.tripRecord(tripId)).trip));
       return false;

@@ -4,7 +4,7 @@ import { QUEUE_KEYS } from './pendingOp';
 
 const KEY = `${QUEUE_KEYS}sessions`;
 
-/** Where tokens are safe: the keychain, on a phone. */
+/** Secure storage: the keychain, on a phone. */
 export interface SecretStore {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
@@ -42,13 +42,13 @@ export const createTokenStore = (secrets: SecretStore) => {
     tokenOf: (ownerId: string) => tokenOf(sessions.getState(), ownerId),
     setCurrent: (current: Sessions['current']) => sessions.setState({ current }),
 
-    /** Holds on to the current session past Sign out. */
+    /** Stores the current session's token, so that it can still send after Sign out. */
     keepCurrent: async () => {
       const { current } = sessions.getState();
       if (!current) return;
       await update(({ [current.ownerId]: earlier, ...others }) => ({
         ...others,
-        // An earlier session of theirs has still to be ended, so it stays, under no person's id.
+        // Their earlier session has yet to be ended, so its token is kept under another key.
         ...(earlier && earlier !== current.token && { [earlier]: earlier }),
         [current.ownerId]: current.token,
       }));

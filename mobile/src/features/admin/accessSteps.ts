@@ -2,7 +2,7 @@ import { supervisesAllOf, type User } from '@outgate/domain';
 import type { IconName } from '../../components/Icon';
 import type { Yard } from '../../data/cache/useYard';
 
-/** Something a supervisor can do about a person's access, with the words that go around it. */
+/** Something a supervisor can do about a person's access, with its labels and messages. */
 export interface AccessStep {
   title: string;
   detail: string;
@@ -16,7 +16,7 @@ export interface AccessStep {
   run: () => Promise<unknown>;
 }
 
-/** The steps that this supervisor may take with this person. */
+/** The access actions that this supervisor may take on this person. */
 export const accessSteps = ({ api, center, user }: Yard, person: User): AccessStep[] => {
   const { id, name } = person;
 

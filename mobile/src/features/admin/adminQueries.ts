@@ -25,7 +25,7 @@ export const useChangeLog = () => {
   });
 };
 
-/** Good news, or a title and a caveat where the change did less than was asked. */
+/** A success message, or a title and a caveat where the change did less than was asked. */
 export type Announcement = string | [title: string, caveat: string];
 
 /** An admin change. It is done once the lists show it, and `announce` then says what happened. */

@@ -1,7 +1,7 @@
 import { LIMITS } from '@outgate/domain';
 
-const THROUGH = /\s+(?:to|-)\s+|\s*(?:\.{2,}|[…–—])\s*/i;
-// A bare hyphen makes a run only between like ends: "D1-D24" and "1-12" are, "A1-2" is a label.
+const RANGE_SEPARATOR = /\s+(?:to|-)\s+|\s*(?:\.{2,}|[…–—])\s*/i;
+// A bare hyphen is a range only if both ends share a prefix: "D1-D24" and "1-12", but not "A1-2".
 const HYPHENATED_RUN = /^(\D*)(\d+)-\1(\d+)$/i;
 const NUMBERED = /^(.*?)(\d{1,9})(\D*)$/;
 
@@ -11,7 +11,7 @@ const numbered = (label = '') => {
 };
 
 const expand = (part: string): string[] => {
-  const ends = part.replace(HYPHENATED_RUN, '$1$2 to $3').split(THROUGH);
+  const ends = part.replace(HYPHENATED_RUN, '$1$2 to $3').split(RANGE_SEPARATOR);
   const first = numbered(ends[0]);
   const last = numbered(ends[1]);
   if (ends.length !== 2 || !first || !last) return [part];
@@ -20,7 +20,7 @@ const expand = (part: string): string[] => {
   const numbers = [Number(first.digits), Number(last.digits)];
   const from = Math.min(...numbers);
   const width = /^0\d/.test(first.digits) ? first.digits.length : 1;
-  // One past the limit is enough to have the run refused.
+  // Expanding one past the limit is enough for validation to refuse the range.
   const length = Math.min(Math.max(...numbers) - from, LIMITS.docksPerRun) + 1;
   return Array.from(
     { length },

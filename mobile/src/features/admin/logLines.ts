@@ -49,12 +49,12 @@ const FIELDS: [name: string, label: string, word: Wording][] = [
   ['active', 'State', (value) => (value ? 'Active' : 'Deactivated')],
 ];
 
-/** Of something new, the title has said these already. */
-const SAID_BY_ADDING = ['name', 'label', 'active'];
+/** For a newly added record, the title already shows these. */
+const FIELDS_IN_TITLE = ['name', 'label', 'active'];
 
 const detailsOf = ({ before, after }: AdminLogEntry, centers: Center[]): LogLine['details'] =>
   FIELDS.flatMap(([name, label, word]) => {
-    if (!after || !(name in after) || (!before && SAID_BY_ADDING.includes(name))) return [];
+    if (!after || !(name in after) || (!before && FIELDS_IN_TITLE.includes(name))) return [];
     const to = word(after[name], centers);
     const from = before ? word(before[name], centers) : undefined;
     return from === to ? [] : [{ label, from, to }];

@@ -2,7 +2,7 @@ import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-/** Has a form show other supervisors' changes, for as long as this one has made none. */
+/** Resets a form to other supervisors' changes, until this one edits it. */
 export const useFollowStored = <Values extends FieldValues, Output, Stored extends Values>(
   form: UseFormReturn<Values, unknown, Output>,
   stored: Stored | undefined,

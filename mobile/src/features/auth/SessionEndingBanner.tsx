@@ -7,10 +7,10 @@ import { useConnectivity } from '../../store/connectivity';
 import { useSession } from '../../store/signedIn';
 import type { useSignIn } from './useSignIn';
 
-/** How long before a session's end the offer is made, and made again if it was put off. */
+/** How long before a session ends to offer signing in again, and to repeat a dismissed offer. */
 const OFFERS = [12 * HOUR, HOUR];
 
-const usePutOff = create<{ expires_at?: string; offer?: number }>(() => ({}));
+const useDismissedOffer = create<{ expires_at?: string; offer?: number }>(() => ({}));
 
 interface SessionEndingBannerProps {
   signIn: ReturnType<typeof useSignIn>;
@@ -24,7 +24,9 @@ export const SessionEndingBanner = ({ signIn }: SessionEndingBannerProps) => {
   const offer = useNow((time) =>
     OFFERS.findLast((ms) => expires_at && Date.parse(expires_at) - Date.parse(time) <= ms),
   );
-  const putOff = usePutOff((last) => last.expires_at === expires_at && last.offer === offer);
+  const putOff = useDismissedOffer(
+    (last) => last.expires_at === expires_at && last.offer === offer,
+  );
   if (!expires_at || !offer || putOff || !reachable) return null;
 
   const ending = `Your session ends at ${clockText(expires_at, center.timezone)}.`;
@@ -35,7 +37,10 @@ export const SessionEndingBanner = ({ signIn }: SessionEndingBannerProps) => {
       tone={signIn.failed ? 'bad' : 'note'}
       message={signIn.failed ? 'Sign-in failed, try again' : ending}
       action={{ label: 'Sign in again', onPress: signIn.start }}
-      dismiss={{ label: 'Not now', onPress: () => usePutOff.setState({ expires_at, offer }) }}
+      dismiss={{
+        label: 'Not now',
+        onPress: () => useDismissedOffer.setState({ expires_at, offer }),
+      }}
     />
   );
 };

@@ -10,7 +10,7 @@ interface WelcomeProps {
   children: ReactNode;
 }
 
-/** The signed-out page. Its picture gives way on a short phone, to keep the button in sight. */
+/** The signed-out page. Its picture shrinks on a short phone, to keep the button visible. */
 export const Welcome = ({ children }: WelcomeProps) => {
   const styles = useStyles();
   const { height } = useWindowDimensions();

@@ -32,8 +32,8 @@ const storedAttempt = async () => {
 };
 
 /**
- * Gives the address of the sign-in page for a PKCE exchange. An attempt is kept until it is
- * redeemed: its page may still be open, and its mailed code is good in no other.
+ * Returns the address of the sign-in page for a PKCE exchange. An attempt is reused until it is
+ * redeemed: its page may still be open, and its mailed code works only for it.
  */
 export const beginAttempt = async (api: Api, fresh: Attempt) => {
   const stored = await storedAttempt();
@@ -62,7 +62,7 @@ const redeem = async (api: Api, link: string) => {
 const withLock = createMutex();
 
 /**
- * Signs in with a return link that answers the current attempt, and ignores any other. Links take
- * turns, since the same one can arrive from both the browser and the system.
+ * Signs in with a return link that matches the current attempt, and ignores any other. Links are
+ * handled one at a time, since the same one can arrive from both the browser and the system.
  */
 export const finishAttempt = (api: Api, link: string) => withLock(() => redeem(api, link));

@@ -5,7 +5,7 @@ import { useConnectivity } from '../../store/connectivity';
 import { endSession, followOtherTabs, restoreSession, useSignedIn } from '../../store/signedIn';
 import { restoreTimeZones } from '../../store/timeZones';
 
-const learnFrom = (contact: Contact) => {
+const applyContact = (contact: Contact) => {
   if (useConnectivity.getState().reachable !== contact.reached) {
     useConnectivity.setState({ reachable: contact.reached });
   }
@@ -15,12 +15,12 @@ const learnFrom = (contact: Contact) => {
   if (token && contact.endedToken === token) void endSession('server');
 };
 
-/** Restores the session, then learns from every call: the signal, the time, a session's end. */
+/** Restores the session, then updates connectivity, the clock and the session from every call. */
 export const useServerContact = (api: Api) => {
   useEffect(
     () => void Promise.allSettled([restoreClock(), restoreTimeZones()]).then(restoreSession),
     [],
   );
   useEffect(() => followOtherTabs(), []);
-  useEffect(() => api.observe(learnFrom), [api]);
+  useEffect(() => api.observe(applyContact), [api]);
 };

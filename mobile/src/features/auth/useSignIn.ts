@@ -3,12 +3,12 @@ import { useApi } from '../../api/ApiContext';
 import { openSignInPage, watchReturnLinks } from '../../services/signInBrowser';
 import { beginAttempt, finishAttempt, newAttempt } from './signInAttempt';
 
-/** Signing in through the server's page. Success shows as the session beginning. */
+/** Signs in through the server's page. On success the session store changes. */
 export const useSignIn = () => {
   const api = useApi();
   const [failed, setFailed] = useState(false);
   const [finishing, setFinishing] = useState(0);
-  // Made ahead of the tap: WebKit blocks a window that opens only after a hash has been waited for.
+  // Made before the tap: WebKit blocks a popup that opens after awaiting a hash.
   const [freshAttempt] = useState(newAttempt);
   // The system refuses to open a second page, which would show as a failure.
   const pageIsOpen = useRef(false);

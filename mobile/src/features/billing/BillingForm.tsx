@@ -43,7 +43,7 @@ interface BillingFormProps {
   billing?: SeenBilling;
 }
 
-/** The figures of a trip's invoice or waybill, entered or corrected. */
+/** The form for a trip's invoice or waybill, new or corrected. */
 export const BillingForm = ({ trip, startCurrency, billing }: BillingFormProps) => {
   const styles = useStyles();
   const navigation = useYardNavigation();

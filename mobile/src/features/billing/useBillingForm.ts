@@ -47,7 +47,7 @@ const billingFormSchema = (trip: Trip, timezone: string, currency: Currency, cor
 type BillingValues = z.input<ReturnType<typeof billingFormSchema>>;
 type BillingEntry = z.output<ReturnType<typeof billingFormSchema>>;
 
-/** A billing's figures, and the trip's revision when they were read. */
+/** A billing's values, and the trip's revision when they were read. */
 export interface SeenBilling {
   figures: BillingFields;
   revision: number;
@@ -59,7 +59,7 @@ export const billingSeenIn = ({
   billing,
 }: TripRecord): SeenBilling | undefined => {
   const figures = events.find(({ id }) => id === billing?.id)?.billing;
-  // Not the trip's own revision, which a push raises before the figures have been read again.
+  // Not the trip's own revision, which a push raises before the billing has been read again.
   const revision = Math.max(...[...events, ...changes].map((entry) => entry.revision));
   return figures ? { figures, revision } : undefined;
 };
@@ -70,8 +70,8 @@ const asTyped = (figures: BillingFields) => ({
 });
 
 /**
- * The one form that bills a trip or, given its billing, corrects that. If someone else corrected the
- * same figure meanwhile, nothing is saved and `conflict` says what they did.
+ * The form that bills a trip or, given its billing, corrects that. If someone else corrected the
+ * same field meanwhile, nothing is saved and `conflict` says what they did.
  */
 export const useBillingForm = (trip: Trip, currency: Currency, billing?: SeenBilling) => {
   const { api, center, tripCache } = useYard();
@@ -98,7 +98,7 @@ export const useBillingForm = (trip: Trip, currency: Currency, billing?: SeenBil
     const receipt = await api.recordBilling(trip.id, { ...figures, id, occurred_at });
     tripCache.absorb(receipt);
     await rememberCurrency(figures.currency);
-    // An earlier try got through without its reply, and the form has been changed since.
+    // An earlier try was stored but its reply was lost, and the form has been changed since.
     if (receipt.billing && differences(receipt.billing, figures).length > 0) {
       const correction = { ...figures, reason: 'Changed before the first save was confirmed' };
       tripCache.absorb(await api.correctBilling(trip.id, correction));
@@ -126,7 +126,7 @@ export const useBillingForm = (trip: Trip, currency: Currency, billing?: SeenBil
     return null;
   };
 
-  // Only what this person changed is sent, so someone else's correction of another figure stands.
+  // Only what this person changed is sent, so someone else's correction of another field is kept.
   const correct = async (
     before: SeenBilling,
     { reason, occurred_at, ...figures }: BillingEntry,

@@ -37,7 +37,7 @@ export const boardGroups = (
     const inStatus = shown.filter((trip) => trip.status === status);
     return {
       status,
-      // Nobody waits once they have left, so there the latest departure leads.
+      // Departed trips have no wait, so the latest departure comes first.
       trips: status === 'departed' ? inStatus.reverse() : inStatus,
       lateCount: inStatus.filter((trip) => late.includes(trip)).length,
     };

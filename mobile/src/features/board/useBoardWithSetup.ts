@@ -8,7 +8,7 @@ export const useBoardWithSetup = () => {
   const yard = board.data && setup.data && { trips: board.data, ...setup.data };
   return {
     yard,
-    // Left unread where there is a yard to show, or each poll with no signal would redraw it.
+    // With data to show, `error` is not read, so a failed poll does not rerender Board.
     error: yard ? null : (board.error ?? setup.error),
     reload: () => Promise.all([board.refetch(), setup.refetch()]),
   };

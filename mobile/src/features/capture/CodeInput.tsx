@@ -13,8 +13,8 @@ interface CodeInputProps {
 }
 
 /**
- * Takes a code from a thumb or from a handheld scanner. It holds the focus so that a scanner can
- * type at any time, but raises the keyboard only when touched, since that would hide the camera.
+ * Takes a typed or scanned code. It keeps the focus so that a handheld scanner can type at any
+ * time, but opens the keyboard only when touched, since that would hide the camera.
  */
 export const CodeInput = ({ round, onType, onEnter }: CodeInputProps) => {
   // Uncontrolled: a scanner types faster than a round trip through React, and would lose keys.

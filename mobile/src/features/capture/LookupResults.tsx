@@ -8,18 +8,18 @@ import { UnitCard } from '../events/UnitCard';
 import type { Lookup } from './useLookup';
 
 const MOST_SUGGESTIONS = 8;
-const MOST_ECHOED = 60;
+const LONGEST_QUOTED = 60;
 
 interface LookupResultsProps {
   lookup: Lookup;
 }
 
-/** What a code turned up short of one trip: several, some like it, or none. */
+/** The results when a code did not match exactly one trip: several, similar ones, or none. */
 export const LookupResults = ({ lookup }: LookupResultsProps) => {
   const { text, choices, exact, typing, searching, notFound, unasked, pick } = lookup;
   const moment = useMomentText();
   const shown = exact ? choices : choices.slice(0, MOST_SUGGESTIONS);
-  const echo = `“${text.trim().slice(0, MOST_ECHOED)}${text.length > MOST_ECHOED ? '…' : ''}”`;
+  const echo = `“${text.trim().slice(0, LONGEST_QUOTED)}${text.length > LONGEST_QUOTED ? '…' : ''}”`;
   const similar = typing ? 'Matching trips' : 'Similar trips';
   const matching = searching ? 'Found so far' : `${choices.length} trips match. Choose one`;
 

@@ -66,7 +66,7 @@ export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
       {access.granted && decoder.isSuccess && (
         <Camera
           facing="back"
-          // Starting the camera can put out a torch that was lit before it.
+          // Starting the camera can turn off a torch that was already on.
           enableTorch={torch && camera === 'ready'}
           barcodeScannerSettings={QR_ONLY}
           onBarcodeScanned={({ data }) => latestOnScan.current(data)}

@@ -13,21 +13,21 @@ import { useYard } from '../../data/cache/useYard';
 import { yardKeys } from '../../data/cache/yardKeys';
 import { useConnectivity } from '../../store/connectivity';
 
-interface Asked {
-  /** Counts the fresh starts. */
+interface LookupInput {
+  /** Goes up by one each time the lookup is reset. */
   round: number;
   text: string;
-  /** Whether the text is whole, or still being typed. */
+  /** Whether the text is complete, or still being typed. */
   whole: boolean;
   pickedId?: string;
 }
 
-/** Finds the trip at the gate on the phone, and asks the server too when Board cannot settle it. */
+/** Finds a trip in the cached Board, and asks the server too when that is not conclusive. */
 export const useLookup = () => {
   const { api, center } = useYard();
   const reachable = useConnectivity((signal) => signal.reachable);
   const { data: board = [] } = useBoard();
-  const [{ round, text, whole, pickedId }, setAsked] = useState<Asked>({
+  const [{ round, text, whole, pickedId }, setInput] = useState<LookupInput>({
     round: 0,
     text: '',
     whole: false,
@@ -54,7 +54,7 @@ export const useLookup = () => {
     round,
     text,
     choices,
-    /** Whether the choices are named in full, or only resemble the text. */
+    /** Whether the choices match the text exactly, or only resemble it. */
     exact: matches.length > 0,
     /** The only match, or the one picked. Of several, none is ever chosen for the agent. */
     trip:
@@ -62,21 +62,21 @@ export const useLookup = () => {
     typing: !whole && text.trim() !== '',
     searching,
     notFound: whole && matches.length === 0 && !searching,
-    /** The server might have known more, but could not be asked. */
+    /** The server might have had more matches, but was unreachable. */
     unasked: !!q && !search.data && !searching,
 
-    type: (typed: string) => setAsked({ round, text: typed, whole: false }),
-    enter: (entered: string) => setAsked({ round, text: entered, whole: true }),
-    /** A camera repeats itself, and may see other codes beside the trip's. */
+    type: (typed: string) => setInput({ round, text: typed, whole: false }),
+    enter: (entered: string) => setInput({ round, text: entered, whole: true }),
+    /** A camera reports a code repeatedly, and may see other codes beside the trip's. */
     scan: (scanned: string) =>
-      setAsked((held) =>
+      setInput((held) =>
         held.text === scanned || tripsNamedBy(held.text, center.code, board).length > 0
           ? held
           : { round: held.round, text: scanned, whole: true },
       ),
-    pick: ({ id }: Trip) => setAsked({ round: round + 1, text, whole, pickedId: id }),
+    pick: ({ id }: Trip) => setInput({ round: round + 1, text, whole, pickedId: id }),
     reset: useCallback(
-      () => setAsked((held) => ({ round: held.round + 1, text: '', whole: false })),
+      () => setInput((held) => ({ round: held.round + 1, text: '', whole: false })),
       [],
     ),
   };

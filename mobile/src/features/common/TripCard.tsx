@@ -15,7 +15,7 @@ import { Whereabouts } from './Whereabouts';
 
 interface TripCardProps {
   trip: Trip;
-  /** In a `column` it is narrow and leaves the status to the heading. A `list` tells the plan. */
+  /** A `column` card is narrow and omits the status. A `list` card adds the plan. */
   place: 'board' | 'column' | 'list';
 }
 

@@ -10,7 +10,7 @@ interface TripFallbackProps {
   refetch: () => unknown;
 }
 
-/** A screen about a trip that is not here: still being read, not found, or out of reach. */
+/** The screen for a trip that is loading, not found, or unreachable. */
 export const TripFallback = ({ title, error, refetch }: TripFallbackProps) => {
   const missing = error instanceof Refusal && error.code === 'not_found';
   return (

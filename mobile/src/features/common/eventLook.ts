@@ -15,7 +15,7 @@ const LOOKS = new Map<string, EventLook>([
   ['incident', { icon: 'warning-outline', tone: 'bad' }],
 ]);
 
-/** A status event wears the status that it sets. */
+/** A status event takes the icon and colour of the status that it sets. */
 export const eventLook = (typeKey: string): EventLook => {
   const status = statusSetBy(typeKey);
   if (status) return { icon: STATUS_ICONS[status], tone: status };

@@ -23,7 +23,7 @@ const WHY_BUSY = {
   loaded: 'is loaded and has not left',
 };
 
-/** The docks as the other trips leave them, free ones first, and the one that the form holds. */
+/** The docks with the other trips that occupy them, free ones first, and the one that is chosen. */
 const useDockChoice = ({ control, docks, tripId }: DockFieldProps) => {
   const { field, fieldState } = useController({ control, name: 'dock_id' });
   const others = useProjectedTrips(useBoard().data).filter(({ id }) => id !== tripId);

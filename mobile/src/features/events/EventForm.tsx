@@ -34,7 +34,7 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
   const needsDock = requiresField(type, 'dock_id');
   const needsPhoto = requiresField(type, 'photo_paths');
 
-  // Each field follows the form by itself, so the steps of a save need not redraw them.
+  // Each field subscribes to the form itself, so saving need not rerender them.
   const fields = useMemo(
     () => (
       <EventFields

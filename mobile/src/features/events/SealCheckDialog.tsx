@@ -11,7 +11,7 @@ interface SealCheckDialogProps {
   onClose: () => void;
 }
 
-/** Says that the outgoing seal is wrong, never what it should be: that would only get copied. */
+/** Says that the outgoing seal is wrong. It hides the expected one, which could just be copied. */
 export const SealCheckDialog = ({
   control,
   tripId,

@@ -6,7 +6,7 @@ interface UncheckedSealBannerProps {
   trip: Trip;
 }
 
-/** Says when there is no seal to compare a departure's with, so that silence is not taken for a match. */
+/** Says when there is no expected seal to compare with, so that nobody assumes a match. */
 export const UncheckedSealBanner = ({ trip }: UncheckedSealBannerProps) => {
   if (useProjectedTrip(trip).expected_seal !== null) return null;
   const message = hasReached(trip.status, 'loaded')

@@ -12,7 +12,7 @@ interface UnitCardProps {
   children?: ReactNode;
 }
 
-/** A trip as the gate knows it: by the plate on the truck in front of them. */
+/** A trip's card for the gate, led by the unit's plate. */
 export const UnitCard = ({ trip, onPress, children }: UnitCardProps) => {
   const styles = useStyles();
   return (

@@ -29,7 +29,7 @@ export const BarChart = ({ bars, outOf = 1 }: BarChartProps) => {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const longest = Math.max(outOf, ...bars.flatMap(({ value, reach = 0 }) => [value, reach]));
-  // One among thousands still shows.
+  // A very small value still gets a visible bar.
   const widthOf = (value: number) => `${value > 0 ? Math.max(2, (100 * value) / longest) : 0}%`;
   const shape = { height: THICKNESS, rx: THICKNESS / 2 };
 

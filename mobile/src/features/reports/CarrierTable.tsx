@@ -19,7 +19,7 @@ interface CarrierTableProps {
   carriers: Report['carriers'];
 }
 
-/** Who kept whom waiting, sorted by any column. On a phone each name takes a line of its own. */
+/** Each carrier's waits, sortable by any column. On a phone each name takes a line of its own. */
 export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) => {
   const styles = useStyles();
   const wide = useWideScreen();

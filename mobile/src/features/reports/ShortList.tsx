@@ -31,7 +31,7 @@ interface ShortListProps extends Listing<TripLine> {
 export const ShortList = ({ title, total, items, kept, figureTone }: ShortListProps) => {
   const styles = useStyles();
   const navigation = useYardNavigation();
-  // The sheet steps aside for a trip's detail, and is there again after Back.
+  // The sheet closes while a trip's detail is open, and reopens after Back.
   const focused = useIsFocused();
   const [open, setOpen] = useState(false);
   const cut = total > items.length;

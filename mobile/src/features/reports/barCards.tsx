@@ -43,7 +43,7 @@ const stageBar = ({ stage, average_minutes, median_minutes, p90_minutes }: Stage
       : `Median ${countText(median_minutes)} · 90th percentile ${countText(p90_minutes)}`,
 });
 
-/** How long each stage takes, as a rule and at its worst. */
+/** How long each stage takes, typically and at its worst. */
 export const MinutesPerStage = ({ report }: BarCardProps) => (
   <ChartCard title="Average minutes per stage" note="9 in 10 trips finish within the pale bar">
     <BarChart bars={report.stages.map(stageBar)} />

@@ -7,7 +7,7 @@ import { useOnlineAction } from '../../data/cache/useOnlineAction';
 import { useYard } from '../../data/cache/useYard';
 import { shareFile } from '../../services/sharing';
 
-/** Read again each minute and on coming back, not on every push: a year is too much for that. */
+/** Refetched each minute and on return, not on every push, since a year's report is costly. */
 export const useReport = (range: ReportRange) => {
   const { api } = useYard();
   return useQuery({

@@ -19,11 +19,11 @@ export interface ReportChoice {
   period: ChosenPeriod;
   /** In that center. */
   today: Day;
-  /** Why the address asked for something else, if it did. */
+  /** Why the address's own choice was not used, if it was not. */
   problem?: string;
 }
 
-/** What an address asks for. By default, or where it cannot be had, this week in one's own center. */
+/** The center and range in the address. If missing or invalid, this week in the current center. */
 export const useReportChoice = (params: ScreenParams['Reports'] = {}): ReportChoice => {
   const yard = useYard();
   const { center: code = yard.center.code, range, from, to } = params;

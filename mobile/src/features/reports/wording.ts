@@ -1,6 +1,6 @@
 import { countOf, dayText, minutesText, shortDayText, type Period } from '@outgate/domain';
 
-/** Stands for a figure that has nothing to be worked out from, which is not the same as zero. */
+/** Shown for a figure that has no data, which is not the same as zero. */
 export const NO_FIGURE = '–';
 
 export const HOW_TRIPS_COUNT =

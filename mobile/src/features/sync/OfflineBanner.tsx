@@ -7,7 +7,7 @@ import { useYard } from '../../data/cache/useYard';
 import { correctedTime } from '../../services/clock';
 import { useConnectivity } from '../../store/connectivity';
 
-/** Says when the screen shows what was last heard rather than what is, and how old that is. */
+/** Says when the screen shows cached data, and how old it is. */
 export const OfflineBanner = () => {
   const { center } = useYard();
   const reachable = useConnectivity((signal) => signal.reachable);

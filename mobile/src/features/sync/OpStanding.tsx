@@ -14,7 +14,7 @@ interface OpStandingProps {
   op: PendingOp;
 }
 
-/** Why an event failed, in the server's words, or what it is waiting for. */
+/** Why an event failed, as the server put it, or what it is waiting for. */
 export const OpStanding = ({ op }: OpStandingProps) => {
   const hasSession = useHasSession();
   const reachable = useConnectivity((signal) => signal.reachable);

@@ -25,7 +25,7 @@ export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRo
   const moment = useMomentText();
   const voidable = useNow((now) => !event.voided && !voidProblem(user, event, now));
   const { icon, tone } = eventLook(event.type_key);
-  // Its author still sees it while they can void it, to catch a slip of the thumb.
+  // Its author still sees it while they can void it, to catch a typing mistake.
   const seal = voidable ? event.seal_no : sealAsShown(event.seal_no, hiddenSeal);
 
   return (
@@ -77,7 +77,7 @@ interface RemarkProps {
   text: string;
 }
 
-/** A coloured word about a row of the timeline, and what lies behind it. */
+/** A coloured label on a timeline row, with its explanation. */
 const Remark = ({ mark, tone, text }: RemarkProps) => (
   <Txt variant="caption" tone="second">
     <Txt variant="captionStrong" tone={tone}>

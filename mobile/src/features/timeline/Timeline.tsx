@@ -63,7 +63,7 @@ export const Timeline = ({ trip, read }: TimelineProps) => {
   return (
     <Card>
       <Section title="Timeline">
-        {!record && <Unread read={read} />}
+        {!record && <TimelineFallback read={read} />}
         {rows.length > 0 && (
           <View role="list" aria-label="Timeline">
             {rows.slice(0, FIRST_ROWS)}
@@ -78,7 +78,7 @@ export const Timeline = ({ trip, read }: TimelineProps) => {
   );
 };
 
-const Unread = ({ read: { error, refetch } }: Pick<TimelineProps, 'read'>) => {
+const TimelineFallback = ({ read: { error, refetch } }: Pick<TimelineProps, 'read'>) => {
   if (!error) return <Skeleton rows={2} height={60} />;
   if (error instanceof Unreachable) {
     return (

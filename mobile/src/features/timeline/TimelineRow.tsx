@@ -24,7 +24,7 @@ interface TimelineRowProps {
   children?: ReactNode;
 }
 
-/** One line of a trip's story on the rail: what, when and who, then its details. */
+/** One timeline entry: what, when and who, then its details. */
 export const TimelineRow = ({
   title,
   icon,

@@ -24,12 +24,12 @@ const useQueuedPhoto = (photoId: string) => {
 /** A photo on the server, or one still on this phone. */
 export type PhotoRef = { path: string } | { queuedId: string };
 
-interface Showing {
+interface PhotoDisplayProps {
   size: 'thumbnail' | 'full';
   alt: string;
 }
 
-interface TripPhotoProps extends Showing {
+interface TripPhotoProps extends PhotoDisplayProps {
   photo: PhotoRef;
 }
 
@@ -37,18 +37,22 @@ interface TripPhotoProps extends Showing {
 export const TripPhoto = ({ photo, ...showing }: TripPhotoProps) =>
   'path' in photo ? <Stored {...photo} {...showing} /> : <Queued {...photo} {...showing} />;
 
-const Stored = ({ path, size, alt }: Showing & { path: string }) => {
+const Stored = ({ path, size, alt }: PhotoDisplayProps & { path: string }) => {
   const { api } = useYard();
   // A new source with headers is fetched again, even for the same address.
   const source = useMemo(() => api.photoSource(path, size), [api, path, size]);
   return <Picture source={source} size={size} alt={alt} />;
 };
 
-const Queued = ({ queuedId, ...showing }: Showing & { queuedId: string }) => (
+const Queued = ({ queuedId, ...showing }: PhotoDisplayProps & { queuedId: string }) => (
   <Picture source={useQueuedPhoto(queuedId)} {...showing} />
 );
 
-const Picture = ({ source, size, alt }: Showing & { source: ImageSource | undefined }) => {
+const Picture = ({
+  source,
+  size,
+  alt,
+}: PhotoDisplayProps & { source: ImageSource | undefined }) => {
   const signal = useConnectivity();
   // A failure holds only until the signal changes, and then the photo is tried again.
   const [failedUnder, setFailedUnder] = useState<typeof signal>();

@@ -6,7 +6,7 @@ export const timelineEntries = (
   { events, changes }: Pick<TripRecord, 'events' | 'changes'> = { events: [], changes: [] },
   queued: readonly PendingOp[],
 ) => {
-  // An event is in both between the server storing it and its reply reaching the queue.
+  // An event is both stored and queued until the server's reply reaches the queue.
   const unsent = queued.filter((op) => !events.some(({ id }) => id === op.id));
   const stored = [
     ...eventsAsEntered({ events, changes }).map((event) => ({

@@ -15,7 +15,7 @@ import { SheetRow } from '../../components/SheetRow';
 import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 
-/** Every column's field once one is given `field`, which other columns give up as they must. */
+/** Every column's field after one is set to `field`, which is cleared from any conflicting column. */
 const remap = (columns: ImportColumn[], index: number, field: ImportField | null) => {
   const rivals = columns.filter((column, at) => at !== index && column.field === field);
   const displaced = field ? rivals.slice(mostColumnsFor(field) - 1) : [];

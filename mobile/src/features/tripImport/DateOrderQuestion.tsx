@@ -24,7 +24,7 @@ interface DateOrderQuestionProps {
   onAnswer: (order: DateOrder) => void;
 }
 
-/** Asks which way a list's dates run. Neither answer is offered as the likelier. */
+/** Asks whether a list's dates put the day or the month first. Neither answer is preselected. */
 export const DateOrderQuestion = ({ doubt, usual, busy, onAnswer }: DateOrderQuestionProps) => {
   const styles = useStyles();
   const { center } = useYard();

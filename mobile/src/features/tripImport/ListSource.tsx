@@ -15,7 +15,7 @@ interface ListSourceProps {
   busy: boolean;
 }
 
-/** The two ways to hand a list over, and what it has to hold. */
+/** Paste or pick a file, with the columns that a list needs. */
 export const ListSource = ({ pasted, onPaste, onChooseFile, busy }: ListSourceProps) => {
   const styles = useStyles();
   return (

@@ -14,7 +14,7 @@ interface ReadingChoicesProps extends Answering {
   busy: boolean;
 }
 
-/** How a list's dates, blanks and columns were read, with the means to put each right. */
+/** How a list's dates, blanks and columns were read, with controls to correct each. */
 export const ReadingChoices = ({ reading, answers, busy, onAnswer }: ReadingChoicesProps) => {
   const wide = useWideScreen();
   const { columns, date_order, date_doubt, undated, has_blanks } = reading;

@@ -23,7 +23,7 @@ const inWords = ({ field, from, to }: FieldChange, timezone: string) => ({
   listed: fieldValueText(field, to, timezone),
 });
 
-/** What becomes of each thing that the list says differently from the stored trip. */
+/** What happens to each field in which the list differs from the stored trip. */
 const differenceLines = (row: TripRow, timezone: string) => {
   if (row.outcome === 'new') {
     return (row.resembles?.differences ?? []).map((difference) => {
@@ -44,7 +44,7 @@ const differenceLines = (row: TripRow, timezone: string) => {
   return row.listed_code ? [code, ...lines] : lines;
 };
 
-/** How a row stands to a stored trip, and what the person can decide about it. */
+/** How a row matches a stored trip, and what the person can decide about it. */
 export const RowChoices = ({ row, answers, onAnswer }: RowChoicesProps) => {
   const styles = useStyles();
   const { timezone } = useYard().center;

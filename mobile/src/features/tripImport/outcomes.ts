@@ -2,7 +2,7 @@ import type { ImportAnswers, ImportOutcome, ImportRow } from '@outgate/domain';
 
 export type TripRow = Exclude<ImportRow, { outcome: 'invalid' }>;
 
-/** What a row is to the person reading the preview, which is finer than its outcome. */
+/** A row's kind in the preview, which is more specific than its outcome. */
 export const ROW_KINDS = {
   new: { label: 'New', tone: 'good', icon: 'add-circle-outline' },
   unsure: { label: 'To answer', tone: 'accent', icon: 'help-circle-outline' },

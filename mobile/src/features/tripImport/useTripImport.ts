@@ -11,7 +11,7 @@ import type { Upload } from '../../api/Api';
 import { useOnlineAction } from '../../data/cache/useOnlineAction';
 import { useYard } from '../../data/cache/useYard';
 import { yardKeys } from '../../data/cache/yardKeys';
-import { keepHabits, layoutOf, recallHabits } from './listHabits';
+import { savePreferences, layoutOf, loadPreferences } from './importPreferences';
 
 export interface TripList {
   name: string;
@@ -38,7 +38,7 @@ export const useTripImport = () => {
   const { api, center } = useYard();
   const queries = useQueryClient();
   const [step, setStep] = useState<ImportStep>({ at: 'source' });
-  // An answer given while another is on its way builds on that one.
+  // An answer given while another is in flight builds on that one.
   const [lastSent, setLastSent] = useState<ImportAnswers>({});
   const action = useOnlineAction('Importing', (work: () => Promise<ImportStep>) => work());
   // Only the latest call's `onSuccess` runs, so a slow reply never replaces a newer one.
@@ -72,7 +72,7 @@ export const useTripImport = () => {
       advance(async () => {
         const list = await choice;
         if (!list) return { at: 'source' };
-        const { date_order, columns, layout } = await recallHabits(center.id);
+        const { date_order, columns, layout } = await loadPreferences(center.id);
         // With an id, a retry after a lost reply is told what the first try stored.
         const answers = { date_order, import_id: randomUUID() };
         const first = await preview({ ...list, answers });
@@ -85,7 +85,7 @@ export const useTripImport = () => {
       if (answer.date_order) answers.date_order_confirmed = true;
       setLastSent(answers);
       advance(async () => {
-        if (answer.date_order) await keepHabits(center.id, { date_order: answer.date_order });
+        if (answer.date_order) await savePreferences(center.id, { date_order: answer.date_order });
         return preview({ ...draft, answers });
       });
     },
@@ -97,7 +97,7 @@ export const useTripImport = () => {
           void queries.invalidateQueries({ queryKey });
         }
         const { columns } = draft.answers;
-        if (columns) await keepHabits(center.id, { columns, layout: layoutOf(reading) });
+        if (columns) await savePreferences(center.id, { columns, layout: layoutOf(reading) });
         return { at: 'result', draft, reading };
       }),
 

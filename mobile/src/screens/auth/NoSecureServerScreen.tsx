@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { Welcome } from '../../features/auth/Welcome';
 
-/** All there is of an app that was built without an HTTPS address. It calls nothing. */
+/** The only screen of an app that was built without an HTTPS address. It calls nothing. */
 export const NoSecureServerScreen = () => {
   useEffect(() => SplashScreen.hide(), []);
   return (

@@ -9,10 +9,10 @@ import { Txt } from '../../components/Txt';
 import { useRefresh } from '../../components/useRefresh';
 import { useYard } from '../../data/cache/useYard';
 import { SetupChecklist } from '../../features/admin/SetupChecklist';
-import { BoardBlank } from '../../features/board/BoardBlank';
 import { BoardColumns } from '../../features/board/BoardColumns';
 import { boardGroups, type BoardFilter } from '../../features/board/boardGroups';
 import { BoardList } from '../../features/board/BoardList';
+import { EmptyBoard } from '../../features/board/EmptyBoard';
 import { StatusCounts } from '../../features/board/StatusCounts';
 import { StayAwake } from '../../features/board/StayAwake';
 import { useBoardTime } from '../../features/board/useBoardTime';
@@ -95,7 +95,7 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
         </View>
       )}
       {blank && (
-        <BoardBlank
+        <EmptyBoard
           filter={counts.all > 0 ? filter : null}
           onClearFilters={() => navigation.setParams({ show: undefined, status: undefined })}
         />

@@ -18,7 +18,7 @@ export const CaptureScreen = () => {
   // Cleared on leaving, so that the way back from Save leads straight to the scanner.
   useFocusEffect(useCallback(() => reset, [reset]));
   const scanning = !typing && choices.length === 0;
-  // Suggestions give way to the next key, so a scanner's Enter never waits behind them.
+  // Deferred, so that rendering suggestions never delays a scanner's keys.
   const suggest = (text: string) => startTransition(() => lookup.type(text));
 
   return (

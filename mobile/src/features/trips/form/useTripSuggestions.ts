@@ -20,7 +20,7 @@ export const useTripSuggestions = ({ control, getValues, setValue }: TripFormSta
     plates: fleet.map((trip) => trip.unit_plate),
     drivers: fleet.map((trip) => trip.driver_name),
 
-    /** A unit brings its last carrier, trailer and driver, to whichever of those is still empty. */
+    /** Choosing a unit fills its last carrier, trailer and driver into whichever are still empty. */
     fillFromUnit: (plate: string) => {
       const unit = fleet.find((trip) => trip.unit_plate === plate);
       for (const field of ['carrier', 'trailer_no', 'driver_name'] as const) {

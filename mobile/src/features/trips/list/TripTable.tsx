@@ -62,13 +62,13 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
       </Cell>
       <Cell under="Unit">
         <Txt variant="smallBold">{trip.unit_plate}</Txt>
-        <Beneath text={trip.trailer_no} />
+        <CellSubtitle text={trip.trailer_no} />
       </Cell>
       <Cell under="Carrier and driver">
         <Txt variant="small" numberOfLines={1}>
           {trip.carrier}
         </Txt>
-        <Beneath text={trip.driver_name} />
+        <CellSubtitle text={trip.driver_name} />
       </Cell>
       <Cell under="Destination">
         <Txt variant="small" numberOfLines={2}>
@@ -96,7 +96,7 @@ interface CellProps extends Pick<ViewProps, 'style' | 'children'> {
   blank?: boolean;
 }
 
-/** A screen reader takes a line as one button, so each cell says its own heading, unseen. */
+/** A screen reader reads a row as one button, so each cell includes its heading as hidden text. */
 const Cell = ({ under, blank, style, children }: CellProps) => (
   <View style={[COLUMNS[under], style]}>
     <Txt style={useStyles().unseen}>{!blank && `${under}: `}</Txt>
@@ -104,7 +104,7 @@ const Cell = ({ under, blank, style, children }: CellProps) => (
   </View>
 );
 
-const Beneath = ({ text }: { text: string | null }) =>
+const CellSubtitle = ({ text }: { text: string | null }) =>
   text !== null && (
     <Txt variant="caption" tone="second" numberOfLines={1}>
       {text}

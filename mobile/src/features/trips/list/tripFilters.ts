@@ -16,7 +16,7 @@ export const readFilters = (params: TripFilters = {}): TripFilters => {
   };
 };
 
-/** The server's search, over the trips that this phone holds. */
+/** The same search as the server's, over the cached trips. */
 export const searchHeldTrips = (
   trips: readonly Trip[],
   { q = '', status, from, to }: TripFilters,

@@ -10,14 +10,14 @@ const NO_MATCH = {
   flagged: { icon: 'shield-checkmark-outline', tone: 'good', title: 'No seal here is flagged' },
 } as const;
 
-interface BoardBlankProps {
+interface EmptyBoardProps {
   /** What hides the trips, when there are some. */
   filter: BoardFilter | null;
   onClearFilters: () => void;
 }
 
 /** A Board with no card on it, and what to do about that. */
-export const BoardBlank = ({ filter, onClearFilters }: BoardBlankProps) => {
+export const EmptyBoard = ({ filter, onClearFilters }: EmptyBoardProps) => {
   const navigation = useYardNavigation();
   const plans = can(useYard().user.role, 'planTrips');
   if (filter) {
