@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import { IconButton } from './IconButton';
 
-/** Pull-to-refresh, and a Refresh button for a mouse. Background polls show no spinner. */
+/** Pull-to-refresh, and a button for where pulling is not possible. Polls show no spinner. */
 export const useRefresh = (reload: () => Promise<unknown>) => {
   const { accent } = useTheme().colors;
   const [askedBy, setAskedBy] = useState<'pull' | 'button' | null>(null);

@@ -25,7 +25,9 @@ const paramsOf = ({ screen }: Draft): { tripId?: string; typeKey?: string } => s
 const tabFor = (role: Role, draft: Draft) => {
   const { typeKey } = paramsOf(draft);
   if (typeKey && !mayRecord(role, typeKey)) return undefined;
-  return tabsFor(role).find(({ stops }) => stops.some(({ name }) => name === draft.screen.name));
+  return tabsFor(role).find(({ screens }) =>
+    screens.some(({ name }) => name === draft.screen.name),
+  );
 };
 
 /** Tells a person of their latest draft, and leads back to it. */

@@ -30,7 +30,7 @@ export const TabStack = ({ tab }: TabStackProps) => {
   return (
     <InertWhileHidden>
       <Stack.Navigator screenOptions={{ headerShown: false, animation, title: tab.label }}>
-        {tab.stops.map(({ name }) =>
+        {tab.screens.map(({ name }) =>
           name === 'Board' ? (
             <Stack.Screen key={name} name={name} component={BoardScreen} />
           ) : (

@@ -17,12 +17,12 @@ export const linksFor = (tabs: Tab[], centerCode: string): LinkingOptions<TabPar
   prefixes: [`${APP_SCHEME}://`],
   config: {
     screens: Object.fromEntries(
-      tabs.map(({ name, path, stops }) => [
+      tabs.map(({ name, path, screens }) => [
         name,
         {
           path,
-          initialRouteName: stops[0].name,
-          screens: Object.fromEntries(stops.map((stop) => [stop.name, stop.path])),
+          initialRouteName: screens[0].name,
+          screens: Object.fromEntries(screens.map((screen) => [screen.name, screen.path])),
         },
       ]),
     ),

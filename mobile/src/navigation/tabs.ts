@@ -15,7 +15,7 @@ export interface Tab {
   path: string;
   permission?: Permission;
   /** The first is the tab's own screen. */
-  stops: [TabScreen, ...TabScreen[]];
+  screens: [TabScreen, ...TabScreen[]];
 }
 
 const TRIP = ':tripId([0-9a-f-]{36})';
@@ -35,7 +35,7 @@ const TABS: Tab[] = [
     label: 'Board',
     icon: 'grid',
     path: 'board',
-    stops: [
+    screens: [
       { name: 'Board', path: '' },
       { name: 'Docks', path: 'docks' },
     ],
@@ -45,7 +45,7 @@ const TABS: Tab[] = [
     label: 'Trips',
     icon: 'list',
     path: 'trips',
-    stops: [
+    screens: [
       { name: 'TripList', path: '' },
       { name: 'TripImport', path: 'import', permission: 'planTrips' },
     ],
@@ -56,7 +56,7 @@ const TABS: Tab[] = [
     icon: 'scan',
     path: 'capture',
     permission: 'workGate',
-    stops: [{ name: 'Capture', path: '' }],
+    screens: [{ name: 'Capture', path: '' }],
   },
   {
     name: 'ReportsTab',
@@ -64,14 +64,14 @@ const TABS: Tab[] = [
     icon: 'bar-chart',
     path: 'reports',
     permission: 'readReports',
-    stops: [{ name: 'Reports', path: '' }],
+    screens: [{ name: 'Reports', path: '' }],
   },
   {
     name: 'MoreTab',
     label: 'More',
     icon: 'ellipsis-horizontal-circle',
     path: 'more',
-    stops: [
+    screens: [
       { name: 'More', path: '' },
       { name: 'Profile', path: 'profile' },
       { name: 'SyncQueue', path: 'sync-queue' },
@@ -90,8 +90,8 @@ const TABS: Tab[] = [
 export const tabsFor = (role: Role): Tab[] => {
   const allowed = ({ permission }: { permission?: Permission }) =>
     !permission || can(role, permission);
-  return TABS.filter(allowed).map(({ stops: [first, ...rest], ...tab }) => ({
+  return TABS.filter(allowed).map(({ screens: [first, ...rest], ...tab }) => ({
     ...tab,
-    stops: [first, ...[...rest, ...TRIP_SCREENS].filter(allowed)],
+    screens: [first, ...[...rest, ...TRIP_SCREENS].filter(allowed)],
   }));
 };

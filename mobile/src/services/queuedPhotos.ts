@@ -2,11 +2,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { withCacheEviction } from './deviceStorage';
 import type { QueuedPhotoStore } from './QueuedPhotoStore';
 
-// Queued photos, in the app's documents folder, since the system may clear the cache at any time.
+// An update can move the documents folder, so a photo's address is computed each time.
 const folder = () => new Directory(Paths.document, 'queued-photos');
 const fileOf = (id: string) => new File(folder(), `${id}.jpg`);
 
-/** Queued photos, in the app's documents folder: the system empties the cache when it likes. */
+/** Queued photos, in the app's documents folder, since the system may clear the cache. */
 export const queuedPhotos: QueuedPhotoStore = {
   keep: async (id, draftUri) => {
     folder().create({ idempotent: true, intermediates: true });

@@ -30,7 +30,7 @@ const SAVED: unknown[] = ['setup', 'board', 'record'];
 
 type SavedRead = PersistedClient['clientState']['queries'][number];
 
-const need = ({ queryKey }: SavedRead) => SAVED.indexOf(queryKey[0]);
+const priorityOf = ({ queryKey }: SavedRead) => SAVED.indexOf(queryKey[0]);
 
 const bytesOf = (value: unknown) => new TextEncoder().encode(JSON.stringify(value)).length;
 
@@ -57,7 +57,9 @@ const boardWithin = (room: number, board: SavedRead): SavedRead => {
 const whatFits = (reads: SavedRead[], room: number) => {
   const kept: SavedRead[] = [];
   let timelines = 0;
-  reads.sort((a, b) => need(a) - need(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  reads.sort(
+    (a, b) => priorityOf(a) - priorityOf(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
   for (const read of reads) {
     const [kind] = read.queryKey;
     if (kind === 'record' && ++timelines > MOST_TIMELINES) break;

@@ -24,10 +24,10 @@ export const SessionEndingBanner = ({ signIn }: SessionEndingBannerProps) => {
   const offer = useNow((time) =>
     OFFERS.findLast((ms) => expires_at && Date.parse(expires_at) - Date.parse(time) <= ms),
   );
-  const putOff = useDismissedOffer(
+  const dismissed = useDismissedOffer(
     (last) => last.expires_at === expires_at && last.offer === offer,
   );
-  if (!expires_at || !offer || putOff || !reachable) return null;
+  if (!expires_at || !offer || dismissed || !reachable) return null;
 
   const ending = `Your session ends at ${clockText(expires_at, center.timezone)}.`;
 

@@ -16,7 +16,7 @@ export const loadPreferences = async (centerId: string) =>
   JSON.parse((await AsyncStorage.getItem(keyOf(centerId))) ?? '{}') as ImportPreferences;
 
 export const savePreferences = async (centerId: string, learned: ImportPreferences) => {
-  const habits = { ...(await loadPreferences(centerId)), ...learned };
+  const merged = { ...(await loadPreferences(centerId)), ...learned };
   // If storage is full the import still goes ahead, and the question comes again next time.
-  await AsyncStorage.setItem(keyOf(centerId), JSON.stringify(habits)).catch(() => undefined);
+  await AsyncStorage.setItem(keyOf(centerId), JSON.stringify(merged)).catch(() => undefined);
 };
