@@ -1,56 +1,133 @@
+import { eventKind } from './eventKinds.ts';
 import { LIMITS } from './limits.ts';
-import type { EventFields } from './model.ts';
+import type { EventFields, EventType, TripEvent } from './model.ts';
+import { moneyText } from './money.ts';
 import type { FieldProblems } from './refusal.ts';
-import { countText, textProblem } from './text.ts';
+import { countOf, countText, textProblem } from './text.ts';
+import { dayText } from './timeText.ts';
 
-/** What the checks need to know of an event's type. */
-export interface EventDemands {
-  key: string;
-  requires_photo: boolean;
+export type EventFieldName = keyof EventFields;
+
+/** What was entered with an event, whether it is stored or still queued. */
+export type EnteredFields = Partial<Pick<TripEvent, EventFieldName | 'dock_label' | 'billing'>>;
+
+interface EventField<Value> {
+  label: string;
+  /** Its value where nothing was entered, as on every event that is older than the field. */
+  empty: Value;
+  /** What is said if it is required and empty, in place of "<label> is required". */
+  missing?: string;
+  problem?(value: NonNullable<Value>): string | undefined;
+  /** How it reads on the timeline, in the Sync queue and in the PDF. Null if it is shown apart. */
+  text(value: NonNullable<Value>, event: EnteredFields): string | null | undefined;
+  /** How it reads once its event is kept as a note, if not as `text`. */
+  noteText?(value: NonNullable<Value>, event: EnteredFields): string | null | undefined;
 }
 
-const REQUIRED = new Map<string, (keyof EventFields)[]>([
-  ['dock_assigned', ['dock_id']],
-  ['loading_start', ['dock_id']],
-  ['loading_end', ['pallet_count', 'seal_no']],
-  ['departure', ['seal_no', 'photo_paths']],
-  ['seal_replaced', ['seal_no', 'note']],
-]);
-
 export const TOO_MANY_PHOTOS = `An event can have at most ${LIMITS.photosPerEvent} photos`;
+const TOO_FEW_PALLETS = 'Pallet count must be at least 1';
 
-export const requiresField = (type: EventDemands, field: keyof EventFields) =>
-  (field === 'photo_paths' && type.requires_photo) || !!REQUIRED.get(type.key)?.includes(field);
+export const dockText = (label: string) => (/^dock\b/i.test(label) ? label : `Dock ${label}`);
 
-const palletProblem = (count: number) => {
-  if (count < 1) return 'Pallet count must be at least 1';
-  if (count > LIMITS.pallets) return `Pallet count can be at most ${countText(LIMITS.pallets)}`;
-  return Number.isInteger(count) ? undefined : 'Pallet count must be a whole number';
+/** An event's own fields, in the order that they are checked and shown. */
+export const EVENT_FIELDS: { [Name in EventFieldName]: EventField<EventFields[Name]> } = {
+  dock_id: {
+    label: 'Dock',
+    empty: null,
+    text: (_id, { dock_label }) => dock_label && dockText(dock_label),
+    noteText: (_id, { dock_label }) => dock_label && `Dock: ${dock_label}`,
+  },
+  pallet_count: {
+    label: 'Pallet count',
+    empty: null,
+    missing: TOO_FEW_PALLETS,
+    problem: (count) => {
+      if (count < 1) return TOO_FEW_PALLETS;
+      if (count > LIMITS.pallets) return `Pallet count can be at most ${countText(LIMITS.pallets)}`;
+      return Number.isInteger(count) ? undefined : 'Pallet count must be a whole number';
+    },
+    text: (count) => countOf(count, 'pallet'),
+    noteText: (count) => `Pallets: ${countText(count)}`,
+  },
+  seal_no: {
+    label: 'Seal number',
+    empty: null,
+    problem: (seal) => textProblem('Seal number', seal, LIMITS.nameLength),
+    text: (seal) => `Seal ${seal}`,
+  },
+  photo_paths: {
+    label: 'Photos',
+    empty: [],
+    missing: 'A photo is required',
+    problem: (paths) => (paths.length > LIMITS.photosPerEvent ? TOO_MANY_PHOTOS : undefined),
+    text: () => null,
+  },
+  note: {
+    label: 'Note',
+    empty: null,
+    problem: (note) => textProblem('Note', note, LIMITS.noteLength),
+    text: () => null,
+  },
 };
+
+const allFields = () => Object.entries(EVENT_FIELDS) as [EventFieldName, EventField<unknown>][];
+
+const isFilled = (value: unknown): value is NonNullable<unknown> =>
+  Array.isArray(value) ? value.length > 0 : (value ?? '') !== '';
+
+/** The fields in which something was entered. */
+export const filledFields = (event: EnteredFields) =>
+  allFields().flatMap(([name, field]) => {
+    const value = event[name];
+    return isFilled(value) && value !== field.empty ? [{ name, field, value }] : [];
+  });
+
+/** Every field, and nothing else. One that is not given, or not `wanted`, is empty. */
+export const eventFieldsOf = (given: EnteredFields, wanted = (_name: EventFieldName) => true) =>
+  Object.fromEntries(
+    allFields().map(([name, { empty }]) => [
+      name,
+      wanted(name) && isFilled(given[name]) ? given[name] : empty,
+    ]),
+  ) as EventFields;
+
+export const isCommonField = (name: EventFieldName) => name === 'note' || name === 'photo_paths';
+
+/** Whether a kind's form asks for a field. The API takes any field with any kind. */
+export const takesField = (typeKey: string, name: EventFieldName) =>
+  isCommonField(name) || !!eventKind(typeKey).fields?.[name];
+
+/** What the checks need to know of an event's type. */
+export type EventDemands = Pick<EventType, 'key' | 'requires_photo'>;
+
+export const requiresField = ({ key, requires_photo }: EventDemands, name: EventFieldName) =>
+  (name === 'photo_paths' && requires_photo) || eventKind(key).fields?.[name] === 'required';
 
 /** What is wrong with an event's fields. The forms and the server both ask. */
-export const eventFieldProblems = (type: EventDemands, fields: EventFields): FieldProblems => {
-  const { dock_id, pallet_count, seal_no, note, photo_paths } = fields;
-  const ifRequired = (field: keyof EventFields, message: string | undefined) =>
-    requiresField(type, field) && message;
-  const problems = {
-    dock_id: !dock_id && ifRequired('dock_id', 'Dock is required'),
-    pallet_count:
-      pallet_count === null
-        ? ifRequired('pallet_count', palletProblem(0))
-        : palletProblem(pallet_count),
-    seal_no: seal_no
-      ? textProblem('Seal number', seal_no, LIMITS.nameLength)
-      : ifRequired('seal_no', 'Seal number is required'),
-    photo_paths:
-      photo_paths.length > LIMITS.photosPerEvent
-        ? TOO_MANY_PHOTOS
-        : photo_paths.length === 0 && ifRequired('photo_paths', 'A photo is required'),
-    note: note
-      ? textProblem('Note', note, LIMITS.noteLength)
-      : ifRequired('note', 'Note is required'),
-  };
-  return Object.fromEntries(
-    Object.entries(problems).flatMap(([field, problem]) => (problem ? [[field, problem]] : [])),
+export const eventFieldProblems = (type: EventDemands, fields: EventFields): FieldProblems =>
+  Object.fromEntries(
+    allFields().flatMap(([name, field]) => {
+      const value = fields[name];
+      const problem = isFilled(value)
+        ? field.problem?.(value)
+        : requiresField(type, name) && (field.missing ?? `${field.label} is required`);
+      return problem ? [[name, problem]] : [];
+    }),
   );
-};
+
+/** What was entered with an event, on one line: `22 pallets · Seal S-100`. */
+export const eventSummaryText = ({ billing, ...event }: EnteredFields) =>
+  [
+    ...filledFields(event).map(({ field, value }) => field.text(value, event)),
+    billing && moneyText(billing.amount_minor, billing.currency),
+    billing && `${billing.document_no} of ${dayText(billing.document_date)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+/** A sentence for each field that was entered with an event, and that a note has no place for. */
+export const noteSentences = (event: EnteredFields) =>
+  filledFields(event).flatMap(({ name, field, value }) => {
+    const text = field.noteText?.(value, event) ?? field.text(value, event);
+    return text && !takesField('note', name) ? `${text}.` : [];
+  });

@@ -1,6 +1,7 @@
+import { statusSetBy } from './eventKinds.ts';
 import type { Instant, Trip, TripEvent } from './model.ts';
 import { invalidInput } from './refusal.ts';
-import { YARD_STATUSES, isOpen, statusSetBy } from './statuses.ts';
+import { YARD_STATUSES, isOpen } from './statuses.ts';
 import { DAY, MINUTE, minuteOf, msBetween } from './time.ts';
 import { clockText, momentText } from './timeText.ts';
 

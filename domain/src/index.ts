@@ -13,9 +13,8 @@ export {
 } from './commands/voiding.ts';
 export * from './docks.ts';
 export * from './eventFields.ts';
-export * from './eventText.ts';
+export * from './eventKinds.ts';
 export * from './eventTime.ts';
-export * from './eventTypes.ts';
 export * from './limits.ts';
 export type * from './model.ts';
 export * from './money.ts';

@@ -1,6 +1,4 @@
-import { isOtherEvent } from './eventTypes.ts';
 import { Refusal } from './refusal.ts';
-import { STEPS, statusesAccepting, type Step, type TripStatus } from './statuses.ts';
 
 export const ROLES = ['traffic', 'operations', 'supervisor'] as const;
 
@@ -29,21 +27,3 @@ export const can = (role: Role, permission: Permission) =>
 export const requirePermission = (role: Role, permission: Permission) => {
   if (!can(role, permission)) throw new Refusal('forbidden', PERMISSIONS[permission].refusal);
 };
-
-const permissionToRecord = (typeKey: string): Permission =>
-  typeKey === 'billing' ? 'bill' : 'workGate';
-
-export const mayRecord = (role: Role, typeKey: string) =>
-  isOtherEvent(typeKey) || can(role, permissionToRecord(typeKey));
-
-export const requireRightToRecord = (role: Role, typeKey: string) => {
-  if (!mayRecord(role, typeKey)) requirePermission(role, permissionToRecord(typeKey));
-};
-
-export type MoveKey = Step['key'] | 'dock_assigned';
-
-const MOVES: MoveKey[] = [...STEPS.map((step) => step.key), 'dock_assigned'];
-
-/** The events that would move a trip on and that this role may record, likeliest first. */
-export const nextMoves = (role: Role, status: TripStatus) =>
-  MOVES.filter((key) => statusesAccepting(key).includes(status) && mayRecord(role, key));

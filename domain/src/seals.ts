@@ -31,7 +31,7 @@ export const sealAsShown = (seal: string | null, hidden: string | null) =>
 /** The seals of a unit in the yard, after one more event. From loading end on, one is expected. */
 export const sealsAfter = (
   seals: Seals,
-  { type_key, seal_no }: Pick<TripEvent, 'type_key' | 'seal_no'>,
+  { type_key, seal_no }: { type_key: string; seal_no?: string | null },
 ): Seals => {
   if (!seal_no) return seals;
   switch (type_key) {

@@ -1,4 +1,4 @@
-import { STARTER_EVENT_TYPES, isServerWritten } from './eventTypes.ts';
+import { STARTER_EVENT_TYPES, isServerWritten } from './eventKinds.ts';
 import type { Dock, EventType, Instant, Threshold, YardSetup } from './model.ts';
 import { invalidInput, Refusal } from './refusal.ts';
 import { DEFAULT_THRESHOLDS } from './stages.ts';

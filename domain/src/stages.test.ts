@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { minute } from '../test/tripUnderTest.ts';
+import { stepOf } from './eventKinds.ts';
 import { detentionMinutes, isLate, isOnBoard, stageMinutes } from './stages.ts';
-import { stepOf } from './statuses.ts';
 
 const arrived = { status: 'arrived', status_since: minute(0) };
 

@@ -1,5 +1,6 @@
+import type { Step } from './eventKinds.ts';
 import type { Instant, StageTimes, Threshold, Trip } from './model.ts';
-import { isOpen, type OpenStatus, type Step } from './statuses.ts';
+import { isOpen, type OpenStatus } from './statuses.ts';
 import { DAY, minutesBetween, msBetween } from './time.ts';
 
 /** Each stage is named for the status that the trip spends it in. */

@@ -1,9 +1,9 @@
 import { dockOf } from './docks.ts';
-import type { SystemEventKey } from './eventTypes.ts';
+import { STEPS, type SystemEventKey } from './eventKinds.ts';
 import type { TripEvent } from './model.ts';
 import { sealsOf } from './seals.ts';
 import { exceeds, stageMinutes } from './stages.ts';
-import { STEPS, type TripStatus } from './statuses.ts';
+import type { TripStatus } from './statuses.ts';
 
 const lastOf = (events: readonly TripEvent[], ...keys: SystemEventKey[]) =>
   events.findLast((event) => keys.some((key) => key === event.type_key));

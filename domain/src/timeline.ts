@@ -1,5 +1,6 @@
+import { statusSetBy } from './eventKinds.ts';
 import type { TripEvent } from './model.ts';
-import { statusSetBy, type TripStatus } from './statuses.ts';
+import type { TripStatus } from './statuses.ts';
 import { msBetween } from './time.ts';
 
 /** By when they happened, then by the order stored. */

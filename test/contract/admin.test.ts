@@ -1,4 +1,4 @@
-import { SYSTEM_EVENT_NAMES } from '@outgate/domain';
+import { SYSTEM_EVENT_KEYS } from '@outgate/domain';
 import { expect } from 'vitest';
 import { contract, each, refusalOf } from './contract.ts';
 
@@ -26,7 +26,7 @@ contract('admin', {
     const edited = await supervisor.editEventType(added.id, { requires_photo: true });
     const types = await agent.eventTypes(center.id);
     expect(each(types, 'key')).toEqual([
-      ...Object.keys(SYSTEM_EVENT_NAMES),
+      ...SYSTEM_EVENT_KEYS,
       'bascula_2',
       'incident',
       'inspection',

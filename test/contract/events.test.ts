@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE } from '@outgate/domain';
+import { DAY, MINUTE, eventFieldsOf } from '@outgate/domain';
 import sharp from 'sharp';
 import { expect } from 'vitest';
+import { SAMPLE_FIELDS } from '../../domain/test/sampleFields.ts';
 import { PHOTO, contract, each, eventOn, refusalOf } from './contract.ts';
 
 contract('events', {
@@ -18,6 +19,20 @@ contract('events', {
       '5 billing',
       '6 departure',
     ]);
+  },
+
+  async 'every field of an event is stored, and is empty where it was left out'({
+    agent,
+    makeTrip,
+  }) {
+    const trip = await makeTrip({ status: 'loading' });
+    const { path } = await agent.uploadPhoto({ id: randomUUID(), trip_id: trip.id, file: PHOTO });
+    const fields = { ...SAMPLE_FIELDS, dock_id: trip.dock_id, photo_paths: [path] };
+    const { event } = await agent.recordEvent(eventOn(trip, 'note', fields));
+    const { events } = await agent.tripRecord(trip.id);
+    expect(event).toMatchObject(fields);
+    expect(events.at(-1)).toEqual(event);
+    expect(events[0]).toMatchObject(eventFieldsOf({}));
   },
 
   async 'a send moves a unit only if it had seen the loading start, also after a void'({

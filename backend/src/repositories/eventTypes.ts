@@ -1,4 +1,4 @@
-import { SYSTEM_EVENT_NAMES, type EventType } from '@outgate/domain';
+import { SYSTEM_EVENT_KEYS, type EventType } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 
 /** Deactivated types too. The system's come first, in the order that a trip meets them. */
@@ -6,7 +6,7 @@ export const listEventTypes = async (db: Db, centerId: string) => {
   const { rows } = await db.query<EventType>(
     `SELECT * FROM event_types WHERE center_id = $1
      ORDER BY array_position($2::text[], key::text), lower(label)`,
-    [centerId, Object.keys(SYSTEM_EVENT_NAMES)],
+    [centerId, SYSTEM_EVENT_KEYS],
   );
   return rows;
 };

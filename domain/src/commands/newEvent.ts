@@ -1,3 +1,4 @@
+import { eventFieldsOf } from '../eventFields.ts';
 import type { Actor, Instant, TripEvent } from '../model.ts';
 
 type Essentials = Pick<
@@ -14,12 +15,8 @@ export const newEvent = (
   synced_at: now,
   recorded_by: actor.id,
   recorded_by_name: actor.name,
-  note: null,
-  seal_no: null,
-  pallet_count: null,
-  dock_id: null,
+  ...eventFieldsOf({}),
   dock_label: null,
-  photo_paths: [],
   billing: null,
   limit_minutes: null,
   voided: false,

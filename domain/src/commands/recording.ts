@@ -1,12 +1,11 @@
 import { versionSeenBy } from '../docks.ts';
-import { eventFieldProblems } from '../eventFields.ts';
+import { eventFieldProblems, eventFieldsOf } from '../eventFields.ts';
+import { eventKind, eventName, isServerWritten, statusesAccepting, stepOf } from '../eventKinds.ts';
 import { earliestTimeFor, notAfter, settleTime } from '../eventTime.ts';
-import { eventName, isServerWritten } from '../eventTypes.ts';
 import type { EventFields, Instant, TripEvent, TripRecord } from '../model.ts';
 import { invalidInput } from '../refusal.ts';
-import { requireRightToRecord } from '../roles.ts';
+import { requirePermission } from '../roles.ts';
 import { limitFor } from '../stages.ts';
-import { statusesAccepting, stepOf } from '../statuses.ts';
 import { setterOf } from '../timeline.ts';
 import { requireStatus, requireVersion } from './guards.ts';
 import { newEvent } from './newEvent.ts';
@@ -36,7 +35,8 @@ export const addEvent = (
 ): EventOutcome => {
   const { trip, events } = record;
   const { id, type_key } = head;
-  requireRightToRecord(context.actor.role, type_key);
+  const { permission } = eventKind(type_key);
+  if (permission) requirePermission(context.actor.role, permission);
   const stored = events.find((event) => event.id === id);
   if (stored) return { changed: false, record, event: stored };
   requireStatus(trip, statusesAccepting(type_key), eventName(type_key));
@@ -81,13 +81,7 @@ const checkedFields = (entry: EventEntry, capturedAt: Instant, context: CommandC
     throw invalidInput({ type_key: `Event type ${type.label} is deactivated` });
   }
 
-  const fields: EventFields = {
-    note: entry.note ?? null,
-    seal_no: entry.seal_no ?? null,
-    pallet_count: entry.pallet_count ?? null,
-    dock_id: entry.dock_id ?? null,
-    photo_paths: entry.photo_paths ?? [],
-  };
+  const fields = eventFieldsOf(entry);
   const requires_photo = type.requires_photo && (type.photo_required_at ?? '') <= capturedAt;
   const problems = eventFieldProblems({ key: type.key, requires_photo }, fields);
   if (Object.keys(problems).length > 0) throw invalidInput(problems);

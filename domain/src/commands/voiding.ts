@@ -1,6 +1,7 @@
+import { statusSetBy, stepOf } from '../eventKinds.ts';
 import type { Actor, Instant, TripEvent, TripRecord } from '../model.ts';
 import { Refusal } from '../refusal.ts';
-import { hasReached, statusSetBy, stepOf } from '../statuses.ts';
+import { hasReached } from '../statuses.ts';
 import { DAY, MINUTE, msBetween } from '../time.ts';
 import { setterOf, standingStatusEvents } from '../timeline.ts';
 import { write, type CommandContext, type EventOutcome } from './outcome.ts';

@@ -1,7 +1,8 @@
+import { STEPS } from '../eventKinds.ts';
 import type { BillingFields, Trip } from '../model.ts';
 import { amountText } from '../money.ts';
 import { STAGE_NAMES, detentionMinutes, isLate, stageMinutes } from '../stages.ts';
-import { STATUS_NAMES, STEPS, TRIP_STATUSES } from '../statuses.ts';
+import { STATUS_NAMES, TRIP_STATUSES } from '../statuses.ts';
 import { spreadsheetsMisread, textCell, timeCellsIn } from './csvCells.ts';
 import type { ReportScope } from './period.ts';
 import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';

@@ -1,5 +1,5 @@
-import { LIMITS, countText, dayAndClockText, type Instant } from '@outgate/domain';
-import { authorOf, type PendingOp } from './pendingOp';
+import { LIMITS, dayAndClockText, noteSentences, type Instant } from '@outgate/domain';
+import { authorOf, queuedFields, type PendingOp } from './pendingOp';
 
 type Person = PendingOp['owner'];
 
@@ -23,7 +23,7 @@ export const takenOver = (op: PendingOp, taker: Person): Partial<PendingOp> => {
 
 /** An event that cannot be recorded as itself, as a note stamped now, so the evidence survives. */
 export const keptAsNote = (op: PendingOp, keeper: Person, now: Instant): Partial<PendingOp> => {
-  const { trip_id, occurred_at, seal_no, pallet_count, note } = op.payload;
+  const { trip_id, occurred_at, note } = op.payload;
   const when = dayAndClockText(occurred_at, op.timezone);
   return {
     ...ownedBy(op, keeper),
@@ -31,6 +31,7 @@ export const keptAsNote = (op: PendingOp, keeper: Person, now: Instant): Partial
     dock_label: null,
     queued_start_id: undefined,
     payload: {
+      ...queuedFields('note', op.payload),
       trip_id,
       type_key: 'note',
       trip_version: null,
@@ -38,13 +39,9 @@ export const keptAsNote = (op: PendingOp, keeper: Person, now: Instant): Partial
       captured_at: now,
       note: noteOf(
         `${op.type_label} on ${when}, captured by ${authorOf(op).name} but not recorded.`,
-        op.dock_label && `Dock: ${op.dock_label}.`,
-        pallet_count && `Pallets: ${countText(pallet_count)}.`,
+        ...noteSentences({ ...op.payload, dock_label: op.dock_label }),
         note,
       ),
-      seal_no,
-      pallet_count: null,
-      dock_id: null,
     },
   };
 };

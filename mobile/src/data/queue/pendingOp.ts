@@ -1,4 +1,11 @@
-import type { EventFields, Instant, Trip, User } from '@outgate/domain';
+import {
+  eventFieldsOf,
+  takesField,
+  type EventFields,
+  type Instant,
+  type Trip,
+  type User,
+} from '@outgate/domain';
 
 /** How every key that the queue stores begins. */
 export const QUEUE_KEYS = 'outgate.queue.';
@@ -6,8 +13,11 @@ export const QUEUE_KEYS = 'outgate.queue.';
 /** Raise this when the stored shape changes, and teach `readOp` to open the older one. */
 export const OP_FORMAT = 1;
 
-/** An event as `POST /events` takes it, but for its photos, which get their paths on the way. */
-export interface QueuedEvent extends Omit<EventFields, 'photo_paths'> {
+/**
+ * An event as `POST /events` takes it, but for its photos, which get their paths on the way. One
+ * that an earlier release queued lacks the fields that were added since.
+ */
+export interface QueuedEvent extends Partial<Omit<EventFields, 'photo_paths'>> {
   trip_id: string;
   type_key: string;
   /** The version that a step expects to find, or that a send to a dock saw. Others carry none. */
@@ -15,6 +25,12 @@ export interface QueuedEvent extends Omit<EventFields, 'photo_paths'> {
   occurred_at: Instant;
   captured_at: Instant;
 }
+
+/** The fields of a queued event. Any that its kind's form does not ask for is empty. */
+export const queuedFields = (typeKey: string, entered: Partial<EventFields>) => {
+  const { photo_paths: _, ...fields } = eventFieldsOf(entered, (name) => takesField(typeKey, name));
+  return fields;
+};
 
 /** An event on its way out of the phone, as it is stored. */
 export interface PendingOp {

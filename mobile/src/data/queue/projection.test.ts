@@ -1,7 +1,9 @@
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
-import { nextMoves } from '@outgate/domain';
+import { SYSTEM_EVENT_KEYS, isOtherEvent, nextMoves, takesField } from '@outgate/domain';
 import { randomUUID } from 'expo-crypto';
 import fc from 'fast-check';
+import { SAMPLE_FIELDS } from '../../../../domain/test/sampleFields.ts';
+import { queuedFields } from './pendingOp';
 import { expectedVersion, projectTrip } from './projection';
 
 const NOW = '2027-01-07T16:00:00.000Z';
@@ -22,20 +24,18 @@ test('a projected trip is the trip that the server makes of the same events', as
 
     for (const pick of picks) {
       const before = projectTrip(seen, ops);
-      const choices = [...nextMoves('operations', before.status), 'seal_replaced', 'note'];
+      const choices = [
+        ...nextMoves('operations', before.status),
+        ...SYSTEM_EVENT_KEYS.filter(isOtherEvent),
+      ];
       const type_key = choices[pick % choices.length];
-      const dock = ['loading_start', 'dock_assigned'].includes(type_key)
-        ? docks[pick % 2]
-        : undefined;
+      const dock = takesField(type_key, 'dock_id') ? docks[pick % 2] : undefined;
       const payload = {
         trip_id: seen.id,
         type_key,
         trip_version: expectedVersion(before, type_key),
         occurred_at: NOW,
-        note: 'Checked',
-        seal_no: `S-${pick}`,
-        pallet_count: type_key === 'loading_end' ? 12 : null,
-        dock_id: dock?.id,
+        ...queuedFields(type_key, { ...SAMPLE_FIELDS, seal_no: `S-${pick}`, dock_id: dock?.id }),
       };
       ops.push({ state: 'pending', payload, dock_label: dock?.label });
 

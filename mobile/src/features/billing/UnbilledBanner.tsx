@@ -1,8 +1,7 @@
-import { can, lacksBilling, type Trip } from '@outgate/domain';
+import { can, eventAction, lacksBilling, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { useYard } from '../../data/cache/useYard';
 import { useYardNavigation } from '../../routes';
-import { MOVE_LABELS } from '../common/moveLabels';
 
 interface UnbilledBannerProps {
   trip: Trip;
@@ -20,7 +19,7 @@ export const UnbilledBanner = ({ trip }: UnbilledBannerProps) => {
       tone="bad"
       title="Not billed"
       message="Its billing was voided. Reports count no amount until Traffic records another."
-      action={can(role, 'bill') ? { label: MOVE_LABELS.billing, onPress: bill } : undefined}
+      action={can(role, 'bill') ? { label: eventAction('billing'), onPress: bill } : undefined}
     />
   );
 };

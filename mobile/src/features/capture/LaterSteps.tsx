@@ -1,6 +1,7 @@
 import {
   STATUS_NAMES,
   STEPS,
+  eventAction,
   isServerWritten,
   momentText,
   stepsSkipped,
@@ -16,7 +17,6 @@ import { useBoard } from '../../data/cache/useBoard';
 import { useYard } from '../../data/cache/useYard';
 import { correctedTime, now } from '../../services/clock';
 import { useConnectivity } from '../../store/connectivity';
-import { MOVE_LABELS } from '../common/moveLabels';
 
 interface LaterStepsProps {
   status: TripStatus;
@@ -46,7 +46,7 @@ export const LaterSteps = ({ status, onChoose }: LaterStepsProps) => {
             key={step.key}
             icon={STATUS_ICONS[step.to]}
             tone="neutral"
-            title={MOVE_LABELS[step.key]}
+            title={eventAction(step.key)}
             onPress={() => setWanted(step)}
           />
         ))}

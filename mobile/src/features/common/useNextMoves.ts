@@ -1,9 +1,8 @@
-import { nextMoves, stepOf, type MoveKey, type Trip } from '@outgate/domain';
+import { eventAction, nextMoves, stepOf, type Trip } from '@outgate/domain';
 import { useYard } from '../../data/cache/useYard';
 import { useProjectedTrip } from '../../data/queue/useQueue';
 import { useYardNavigation } from '../../routes';
 import { eventLook } from './eventLook';
-import { MOVE_LABELS } from './moveLabels';
 
 /**
  * The buttons for what this person can do next, as if this phone's queue had gone through: the
@@ -14,8 +13,8 @@ export const useNextMoves = (trip: Trip) => {
   const { role } = useYard().user;
   const { id: tripId, status } = useProjectedTrip(trip);
 
-  const buttonFor = (typeKey: MoveKey) => ({
-    label: MOVE_LABELS[typeKey],
+  const buttonFor = (typeKey: string) => ({
+    label: eventAction(typeKey),
     icon: eventLook(typeKey).icon,
     onPress: () =>
       typeKey === 'billing'

@@ -1,12 +1,20 @@
-import { isOtherEvent, requiresField, type YardSetup } from '@outgate/domain';
-import type { ReactNode } from 'react';
+import {
+  EVENT_FIELDS,
+  eventKind,
+  isCommonField,
+  isOtherEvent,
+  requiresField,
+  type EventFieldName,
+  type YardSetup,
+} from '@outgate/domain';
+import { Fragment, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { TextField } from '../../components/form/TextField';
 import { useYard } from '../../data/cache/useYard';
 import { DockField } from './DockField';
-import { SEAL_LABELS, demandsOf, otherEventTypes, type EventValues } from './eventValues';
+import { demandsOf, otherEventTypes, type EventValues } from './eventValues';
 
 interface EventFieldsProps {
   control: Control<EventValues>;
@@ -21,17 +29,25 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
   const { timezone } = useYard().center;
   const type = demandsOf(typeKey, setup.event_types);
   const isOther = isOtherEvent(typeKey);
-  const countsPallets = requiresField(type, 'pallet_count');
-  const sealLabel = SEAL_LABELS.get(typeKey);
-  const note = (
-    <TextField
-      control={control}
-      name="note"
-      label="Note"
-      required={requiresField(type, 'note')}
-      multiline
-    />
-  );
+  const { fields = {}, labels } = eventKind(typeKey);
+  const own = (Object.keys(fields) as EventFieldName[]).filter((name) => !isCommonField(name));
+  const typed = <Name extends EventFieldName>(name: Name) => ({
+    control,
+    name,
+    label: labels?.[name] ?? EVENT_FIELDS[name].label,
+    required: requiresField(type, name),
+    autoFocus: !isOther && name === own[0],
+  });
+  const inputs: Record<EventFieldName, ReactNode> = {
+    dock_id: <DockField control={control} docks={setup.docks} tripId={tripId} />,
+    pallet_count: <TextField {...typed('pallet_count')} inputMode="numeric" />,
+    // Enter does nothing, nor moves the focus: a handheld scanner sends one after a barcode.
+    seal_no: (
+      <TextField {...typed('seal_no')} autoCapitalize="characters" submitBehavior="submit" />
+    ),
+    photo_paths: photoField,
+    note: <TextField {...typed('note')} multiline />,
+  };
 
   return (
     <>
@@ -47,35 +63,13 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
           }))}
         />
       )}
-      {requiresField(type, 'dock_id') && (
-        <DockField control={control} docks={setup.docks} tripId={tripId} />
-      )}
-      {countsPallets && (
-        <TextField
-          control={control}
-          name="pallet_count"
-          label="Pallet count"
-          required
-          inputMode="numeric"
-          autoFocus
-        />
-      )}
-      {sealLabel && (
-        // Enter does nothing, nor moves the focus: a handheld scanner sends one after a barcode.
-        <TextField
-          control={control}
-          name="seal_no"
-          label={sealLabel}
-          required={requiresField(type, 'seal_no')}
-          autoCapitalize="characters"
-          submitBehavior="submit"
-          autoFocus={!isOther && !countsPallets}
-        />
-      )}
-      {isOther && note}
-      {photoField}
+      {own.map((name) => (
+        <Fragment key={name}>{inputs[name]}</Fragment>
+      ))}
+      {isOther && inputs.note}
+      {inputs.photo_paths}
       <DateTimeField control={control} name="occurred_at" label="Time" timezone={timezone} />
-      {!isOther && note}
+      {!isOther && inputs.note}
     </>
   );
 };

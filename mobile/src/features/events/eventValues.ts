@@ -1,25 +1,27 @@
 import {
   eventFieldProblems,
+  filledFields,
   isOtherEvent,
   lettersAndDigits,
   pickedTimeProblem,
   requiresField,
   type EventDemands,
+  type EventFields,
   type EventType,
   type Instant,
   type TimeBounds,
 } from '@outgate/domain';
 import type { FieldErrors } from 'react-hook-form';
+import { queuedFields } from '../../data/queue/pendingOp';
 import type { DraftPhoto } from '../../data/queue/queue';
 
 /** An event form, as typed. */
-export interface EventValues {
+export interface EventValues extends Omit<EventFields, 'pallet_count' | 'photo_paths'> {
   type_key: string;
-  dock_id: string | null;
   pallet_count: string;
   seal_no: string;
-  photos: DraftPhoto[];
   note: string;
+  photos: DraftPhoto[];
   /** Null for the moment of Save. */
   occurred_at: Instant | null;
 }
@@ -27,14 +29,8 @@ export interface EventValues {
 /** What a form opens with. The type is empty for an "other" event that is yet to be chosen. */
 export type EventStart = Pick<EventValues, 'type_key' | 'seal_no' | 'occurred_at'>;
 
-/** The types that take a seal, and what each calls it. */
-export const SEAL_LABELS = new Map([
-  ['arrival', 'Seal number'],
-  ['loading_end', 'Seal number'],
-  ['departure', 'Outgoing seal number'],
-  ['seal_replaced', 'New seal number'],
-  ['note', 'Seal number'],
-]);
+/** A text starts as '', so that one that is typed and deleted again is no unsaved change. */
+export const BLANK_VALUES = { ...queuedFields('', {}), pallet_count: '', note: '', photos: [] };
 
 export const otherEventTypes = (types: readonly EventType[]) =>
   types.filter(({ key, active }) => active && isOtherEvent(key));
@@ -46,18 +42,20 @@ export const demandsOf = (key: string, types: readonly EventType[]): EventDemand
 const countIn = (text: string) => (text ? Number(/^-?\d+$/.exec(text)?.[0]) : null);
 
 /** What was typed, as an event holds it, less any field that its type does not show. */
-export const fieldsOf = (values: EventValues, type: EventDemands) => ({
-  dock_id: requiresField(type, 'dock_id') ? values.dock_id : null,
-  pallet_count: countIn(values.pallet_count.trim()),
-  seal_no: (SEAL_LABELS.has(type.key) && values.seal_no.trim()) || null,
-  note: values.note.trim() || null,
-});
+export const fieldsOf = (values: EventValues, typeKey: string) =>
+  queuedFields(typeKey, {
+    ...values,
+    pallet_count: countIn(values.pallet_count.trim()),
+    seal_no: values.seal_no.trim(),
+    note: values.note.trim(),
+  });
 
 /** What only the form refuses. The API takes these, so that no queued event fails over them. */
 const formProblems = (values: EventValues, type: EventDemands) => {
-  const { seal_no, note } = fieldsOf(values, type);
+  const fields = fieldsOf(values, type.key);
+  const { seal_no } = fields;
   const willHavePhoto = values.photos.length > 0 || requiresField(type, 'photo_paths');
-  const isEmpty = !note && !seal_no && !willHavePhoto;
+  const isEmpty = filledFields(fields).length === 0 && !willHavePhoto;
   return {
     seal_no: seal_no && !lettersAndDigits(seal_no) && 'Seal number must have a letter or a digit',
     note: isOtherEvent(type.key) && isEmpty && 'Note is required, unless you add a photo',
@@ -71,7 +69,7 @@ export const errorsIn = (
   bounds: TimeBounds,
 ): FieldErrors<EventValues> => {
   const { photo_paths: photos, ...others } = eventFieldProblems(type, {
-    ...fieldsOf(values, type),
+    ...fieldsOf(values, type.key),
     photo_paths: values.photos.map(({ id }) => id),
   });
   const problems = {

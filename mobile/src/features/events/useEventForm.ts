@@ -20,7 +20,14 @@ import { useYardNavigation } from '../../routes';
 import { now } from '../../services/clock';
 import { deletePhoto } from '../../services/photos';
 import { useConnectivity } from '../../store/connectivity';
-import { demandsOf, errorsIn, fieldsOf, type EventStart, type EventValues } from './eventValues';
+import {
+  BLANK_VALUES,
+  demandsOf,
+  errorsIn,
+  fieldsOf,
+  type EventStart,
+  type EventValues,
+} from './eventValues';
 
 type Stage = 'editing' | 'checkingSeal' | 'saving' | 'saved' | 'notSaved';
 
@@ -56,13 +63,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
     event_types.find(({ key, active }) => active && key === wanted)?.key ?? '';
 
   const form = useForm<EventValues>({
-    defaultValues: {
-      ...start,
-      dock_id: activeDock(projected().dock_id),
-      pallet_count: '',
-      photos: [],
-      note: '',
-    },
+    defaultValues: { ...BLANK_VALUES, ...start, dock_id: activeDock(projected().dock_id) },
     resolver: (values) => {
       const latest = now();
       const earliest = earliestTimeFor(projected(), values.type_key, latest);
@@ -80,7 +81,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
 
   const captureOf = (values: EventValues) => {
     const { type_key } = values;
-    const fields = fieldsOf(values, demandsOf(type_key, event_types));
+    const fields = fieldsOf(values, type_key);
     const captured_at = now();
     return {
       id: eventId,

@@ -1,9 +1,8 @@
-import { eventSummaryText, type EventSummaryFields } from '@outgate/domain';
+import { eventSummaryText, type EnteredFields } from '@outgate/domain';
 import { Txt } from '../../components/Txt';
 import { STRUCK } from './TimelineRow';
 
-interface EventDetailsProps extends EventSummaryFields {
-  note: string | null;
+interface EventDetailsProps extends EnteredFields {
   voided?: boolean;
 }
 

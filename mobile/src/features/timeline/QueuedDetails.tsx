@@ -11,7 +11,7 @@ interface QueuedDetailsProps {
 /** What was entered with an event that is still on this phone, and its photos. */
 export const QueuedDetails = ({ op }: QueuedDetailsProps) => {
   const { user } = useSession();
-  const { seal_no, type_key } = op.payload;
+  const { seal_no = null, type_key } = op.payload;
   // Until the queue has synced, any seal after arrival may turn out to be the expected one.
   const hidesSeal =
     user.role === 'operations' && authorOf(op).id !== user.id && type_key !== 'arrival';

@@ -1,4 +1,4 @@
-import { SYSTEM_EVENT_NAMES, type EventType } from '@outgate/domain';
+import { SYSTEM_EVENT_KEYS, type EventType } from '@outgate/domain';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -17,9 +17,7 @@ export const AdminEventTypesScreen = () => {
 
   const types = setup.data.event_types;
   const own = types.filter(({ is_system }) => !is_system);
-  const system = Object.keys(SYSTEM_EVENT_NAMES).flatMap((key) =>
-    types.filter((type) => type.key === key),
-  );
+  const system = SYSTEM_EVENT_KEYS.flatMap((key) => types.filter((type) => type.key === key));
   const edit = (type: EventType) => setDialog({ type });
 
   return (

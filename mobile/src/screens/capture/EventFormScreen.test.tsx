@@ -1,6 +1,16 @@
 import { camera, photoFile } from '../../../test/fakeCamera';
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
-import { MINUTE, invalidInput } from '@outgate/domain';
+import {
+  EVENT_FIELDS,
+  MINUTE,
+  SYSTEM_EVENT_KEYS,
+  eventKind,
+  invalidInput,
+  isCommonField,
+  isServerWritten,
+  statusesAccepting,
+  takesField,
+} from '@outgate/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { renderApp } from '../../../test/renderApp';
@@ -36,6 +46,19 @@ test('Save tapped twice records one event', async () => {
   await recorded();
   expect(api.calls.filter(({ name }) => name === 'recordEvent')).toHaveLength(1);
 });
+
+test.each(SYSTEM_EVENT_KEYS.filter((key) => !isServerWritten(key)))(
+  'the form for %s shows its kind’s fields, and no others',
+  async (key) => {
+    await openForm(key, { status: statusesAccepting(key)[0] });
+    await screen.findByLabelText('Note');
+    for (const [name, { label }] of Object.entries(EVENT_FIELDS)) {
+      if (isCommonField(name)) continue;
+      const shown = screen.queryAllByLabelText(eventKind(key).labels?.[name] ?? label).length > 0;
+      expect([name, shown]).toEqual([name, takesField(key, name)]);
+    }
+  },
+);
 
 test('loading end says beside each field what is wrong with it', async () => {
   const { added, recorded } = await openForm('loading_end', { status: 'loading' });

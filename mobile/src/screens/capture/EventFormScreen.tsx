@@ -1,18 +1,19 @@
-import { eventName, isServerWritten, mayRecord, type EventType, type Role } from '@outgate/domain';
+import {
+  eventAction,
+  isServerWritten,
+  mayRecord,
+  type EventType,
+  type Role,
+} from '@outgate/domain';
 import { instantField } from '@outgate/domain/schemas';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
 import { useTripRecord } from '../../data/cache/useTripRecord';
 import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
-import { MOVE_LABELS } from '../../features/common/moveLabels';
 import { TripFallback } from '../../features/common/TripFallback';
 import { EventForm } from '../../features/events/EventForm';
 import type { ScreenProps } from '../../routes';
-
-const TITLES = new Map(
-  Object.entries({ ...MOVE_LABELS, seal_replaced: eventName('seal_replaced') }),
-);
 
 const timeParam = instantField('Time').nullable().catch(null);
 
@@ -25,7 +26,7 @@ export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
   const { role } = useYard().user;
   const { trip, ...record } = useTripRecord(tripId);
   const setup = useYardSetup();
-  const title = TITLES.get(typeKey) ?? 'Other event';
+  const title = eventAction(typeKey);
 
   if (!trip || !setup.data) {
     const { error, refetch } = trip ? setup : record;

@@ -1,11 +1,11 @@
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
-import { DAY, instantAt } from '@outgate/domain';
+import { DAY, SYSTEM_EVENT_KEYS, eventKind, instantAt } from '@outgate/domain';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderApp, yardFor } from '../../../test/renderApp';
 import { press, type } from '../../../test/taps';
-import { MOVE_LABELS } from '../../features/common/moveLabels';
 
-const ACTIONS = [...Object.values(MOVE_LABELS), 'Edit trip', 'Cancel trip', 'Correct billing'];
+const MOVES = SYSTEM_EVENT_KEYS.flatMap((key) => eventKind(key).action ?? []);
+const ACTIONS = [...MOVES, 'Edit trip', 'Cancel trip', 'Correct billing'];
 
 const shows = (status) => screen.findByLabelText(`Status: ${status}`);
 const timeline = () => screen.findByLabelText('Timeline');

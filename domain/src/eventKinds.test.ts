@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { nextMoves } from './roles.ts';
+import { nextMoves } from './eventKinds.ts';
 
 test.each([
   ['assigned', [], ['arrival']],
