@@ -117,8 +117,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
     // The queue has its own copies.
     for (const { uri } of values.photos) deletePhoto(uri);
     guard.release();
-    // Not urgent, so "Saved" is on the screen before the work of leaving it begins.
-    startTransition(() => setStage('saved'));
+    setStage('saved');
   };
 
   useEffect(() => {
