@@ -8,24 +8,23 @@ const ON_BOARD = `trips t WHERE center_id = $1
 
 // Every write raises a revision, so the tag changes whenever a trip does, or comes, or goes.
 // A restore sets revisions back, so the same ones can then stand for other writes.
-const TAG = `to_hex(hashtextextended(
-  ${RESTORE_MARKER}, coalesce(bit_xor(hashtextextended(id::text, revision)), 0))) AS tag`;
+const ETAG = `format('W/"%s"', to_hex(hashtextextended(
+  ${RESTORE_MARKER}, coalesce(bit_xor(hashtextextended(id::text, revision)), 0))))`;
 
-export const findBoardTag = async (db: Db, centerId: string, departedSince: Instant) => {
-  const { rows } = await db.query({
-    name: 'find-board-tag',
-    text: `SELECT ${TAG} FROM ${ON_BOARD}`,
-    values: [centerId, departedSince],
-  });
-  return (rows[0] as { tag: string }).tag;
-};
+const FIND_BOARD = `
+  SELECT etag, CASE WHEN strpos($3, etag) = 0 THEN
+    (SELECT coalesce(json_agg(${TRIP_JSON}), '[]')::text FROM ${ON_BOARD})
+  END AS trips
+  FROM (SELECT ${ETAG} AS etag FROM ${ON_BOARD}) board`;
 
-/** `trips` is a JSON list of Trips, as text. */
-export const findBoard = async (db: Db, centerId: string, departedSince: Instant) => {
-  const { rows } = await db.query({
-    name: 'find-board',
-    text: `SELECT ${TAG}, coalesce(json_agg(${TRIP_JSON}), '[]')::text AS trips FROM ${ON_BOARD}`,
-    values: [centerId, departedSince],
-  });
-  return rows[0] as { tag: string; trips: string };
+/** `trips` is a JSON list of Trips, as text, or null if the caller has already seen this ETag. */
+export const findBoard = async (
+  db: Db,
+  centerId: string,
+  departedSince: Instant,
+  seenEtags = '',
+) => {
+  const values = [centerId, departedSince, seenEtags];
+  const { rows } = await db.query({ name: 'find-board', text: FIND_BOARD, values });
+  return rows[0] as { etag: string; trips: string | null };
 };

@@ -1,22 +1,22 @@
 import type { Identity, Instant } from '@outgate/domain';
-import { gatheredRead } from '../database/gatheredRead.ts';
 import type { Db } from '../database/pool.ts';
 
-export const findIdentity = gatheredRead<{ token_hash: string; now: Date }, Identity>(
-  'find-identity',
-  { token_hash: 'text', now: 'timestamptz' },
-  `SELECT json_build_object(
-     'user', json_build_object('id', u.id, 'external_subject', u.external_subject,
-       'name', u.name, 'role', u.role, 'active', u.active, 'center_ids', coalesce(own.ids, '[]')),
-     'centers', coalesce(own.centers, '[]')
-   )
-   FROM sessions s JOIN users u ON u.id = s.user_id, LATERAL (
-     SELECT json_agg(c.id ORDER BY c.name) AS ids, json_agg(c ORDER BY c.name) AS centers
-     FROM user_centers m JOIN centers c ON c.id = m.center_id
-     WHERE m.user_id = u.id AND c.active
-   ) own
-   WHERE s.token_hash = decode(asked.token_hash, 'hex') AND s.expires_at > asked.now AND u.active`,
-);
+const FIND_IDENTITY = `
+  SELECT
+    json_build_object('id', u.id, 'external_subject', u.external_subject, 'name', u.name,
+      'role', u.role, 'active', u.active, 'center_ids', coalesce(own.ids, '[]')) AS user,
+    coalesce(own.centers, '[]') AS centers
+  FROM sessions s JOIN users u ON u.id = s.user_id, LATERAL (
+    SELECT json_agg(c.id ORDER BY c.name) AS ids, json_agg(c ORDER BY c.name) AS centers
+    FROM user_centers m JOIN centers c ON c.id = m.center_id
+    WHERE m.user_id = u.id AND c.active
+  ) own
+  WHERE s.token_hash = $1 AND s.expires_at > $2 AND u.active`;
+
+export const findIdentity = async (db: Db, tokenHash: Buffer, now: Date) => {
+  const query = { name: 'find-identity', text: FIND_IDENTITY, values: [tokenHash, now] };
+  return (await db.query<Identity>(query)).rows[0];
+};
 
 export const insertSession = (db: Db, tokenHash: Buffer, userId: string, expiresAt: Instant) =>
   db.query('INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)', [

@@ -1,5 +1,4 @@
 import { liveBilling, type Outcome, type TripRecord, type YardSetup } from '@outgate/domain';
-import { gatheredRead } from '../database/gatheredRead.ts';
 import type { Db } from '../database/pool.ts';
 import {
   CHANGE_JSON,
@@ -37,28 +36,24 @@ interface Named {
   dock_id?: string | null;
 }
 
-const readRecordAndSetup = gatheredRead<Named & { trip: string }, RecordRow & YardSetup>(
-  'find-record-and-setup',
-  { trip: 'uuid', type_key: 'text', dock_id: 'uuid' },
-  `SELECT row_to_json(found) FROM (
-     SELECT ${RECORD_COLUMNS},
-       ARRAY(
-         SELECT ${EVENT_TYPE_JSON} FROM event_types y
-         WHERE center_id = t.center_id AND key = asked.type_key
-       ) AS event_types,
-       ARRAY(
-         SELECT ${DOCK_JSON} FROM docks d WHERE center_id = t.center_id AND id = asked.dock_id
-       ) AS docks,
-       ARRAY(SELECT h FROM thresholds h WHERE center_id = t.center_id) AS thresholds
-     FROM trips t WHERE t.id = asked.trip
-   ) found`,
-);
+const FIND_RECORD_AND_SETUP = `
+  SELECT ${RECORD_COLUMNS},
+    to_json(ARRAY(
+      SELECT ${EVENT_TYPE_JSON} FROM event_types y WHERE center_id = t.center_id AND key = $2
+    )) AS event_types,
+    to_json(ARRAY(SELECT ${DOCK_JSON} FROM docks d WHERE center_id = t.center_id AND id = $3)) AS docks,
+    to_json(ARRAY(SELECT h FROM thresholds h WHERE center_id = t.center_id)) AS thresholds
+  FROM trips t WHERE t.id = $1`;
 
 /** A trip's record, with its center's thresholds and the one event type and dock that are named. */
 export const findRecordAndSetup = async (db: Db, trip: string, { type_key, dock_id }: Named) => {
-  const found = await readRecordAndSetup(db, { trip, type_key, dock_id });
-  if (!found) return undefined;
-  const { event_types, docks, thresholds, ...row } = found;
+  const { rows } = await db.query<RecordRow & YardSetup>({
+    name: 'find-record-and-setup',
+    text: FIND_RECORD_AND_SETUP,
+    values: [trip, type_key, dock_id],
+  });
+  if (!rows[0]) return undefined;
+  const { event_types, docks, thresholds, ...row } = rows[0];
   const setup = { event_types, docks, thresholds };
   return { center_id: row.trip.center_id, record: recordOf(row), setup };
 };

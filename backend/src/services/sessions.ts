@@ -13,8 +13,7 @@ export const identify = async (
   { pool, clock }: SessionDependencies,
   token: string,
 ): Promise<Caller> => {
-  const token_hash = digestOf(token).toString('hex');
-  const identity = token && (await findIdentity(pool, { token_hash, now: clock.now() }));
+  const identity = token && (await findIdentity(pool, digestOf(token), clock.now()));
   if (!identity) throw new Refusal('unauthorized', 'Your session has ended. Sign in again');
   return identity;
 };

@@ -21,10 +21,11 @@ export const boardRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, query, headers }, reply) => {
-      const board = await readBoard(app.deps, caller, query.center, headers['if-none-match']);
-      reply.header('etag', board.etag).header('cache-control', 'private, no-cache');
-      if (!board.json) return reply.code(304).send();
-      return reply.type('application/json; charset=utf-8').send(board.json);
+      const seenEtags = headers['if-none-match'];
+      const { etag, trips } = await readBoard(app.deps, caller, query.center, seenEtags);
+      reply.header('etag', etag).header('cache-control', 'private, no-cache');
+      if (!trips) return reply.code(304).send();
+      return reply.type('application/json; charset=utf-8').send(`{"data":{"trips":${trips}}}`);
     },
   );
 };
