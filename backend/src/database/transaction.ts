@@ -22,3 +22,10 @@ export const inTransaction = async <Result>(
     client.release(broken);
   }
 };
+
+/** Every read that `work` makes sees the database as it was at the first of them. */
+export const inSnapshot = <Result>(pool: pg.Pool, work: (db: pg.PoolClient) => Promise<Result>) =>
+  inTransaction(pool, async (db) => {
+    await db.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    return work(db);
+  });

@@ -5,7 +5,6 @@ import { deleteExpiredSessions } from '../repositories/sessions.ts';
 import { deleteCodesIssuedBy } from '../repositories/signInCodes.ts';
 import { deleteExpiredGrants } from '../repositories/signInGrants.ts';
 import { deleteExpiredNetworks } from '../repositories/signInNetworks.ts';
-import { prepareReports } from './monthTallies.ts';
 import { countedSince } from './signIn/limits.ts';
 
 export const clearExpired = async ({ pool, clock }: Dependencies) => {
@@ -20,9 +19,9 @@ export const clearExpired = async ({ pool, clock }: Dependencies) => {
 export const housekeeping: FastifyPluginAsync = async (app) => {
   let underWay = Promise.resolve();
   const doChores = () => {
-    underWay = clearExpired(app.deps)
-      .then(() => prepareReports(app.deps))
-      .catch((err: unknown) => app.log.warn({ err }, 'housekeeping failed'));
+    underWay = clearExpired(app.deps).catch((err: unknown) =>
+      app.log.warn({ err }, 'housekeeping failed'),
+    );
   };
   const timer = setInterval(doChores, HOUR).unref();
   app.addHook('onListen', async () => doChores());

@@ -3,6 +3,7 @@ import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from
 import { csvRows } from '../../../test/csvRows.ts';
 import { START, startTestServer } from '../../../test/testServer.ts';
 import { PLAN, accepted, testYard } from '../../../test/testTrips.ts';
+import { inTransaction } from '../../database/transaction.ts';
 import { exportTrips } from '../../services/reports.ts';
 import { openTrips } from '../../services/trips/openTrips.ts';
 
@@ -96,6 +97,31 @@ describe('the report', () => {
     await accepted(supervisor.post(`/events/${event.id}/void`, { reason: 'Wrong unit' }));
     expect(await report()).toMatchObject({ trips: 0, billed: [] });
     expect(await report('2027-01-08')).toMatchObject({ trips: 1, billed, flagged: { total: 0 } });
+  });
+
+  test('shows no part of a change that was committed while it was being read', async () => {
+    const { addTrip, report, center } = await yardAt();
+    await addTrip('arrived');
+    server.clock.advance(10 * MINUTE);
+    const before = await report();
+
+    const { reading } = await inTransaction(server.pool, async (db) => {
+      // The report reads the event types, and then waits here to count.
+      await db.query('LOCK trip_events');
+      await db.query(`UPDATE event_types SET label = label || '!' WHERE center_id = $1`, [
+        center.id,
+      ]);
+      await db.query('UPDATE thresholds SET max_minutes = 1 WHERE center_id = $1', [center.id]);
+      const reading = report();
+      const waiting = `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`;
+      await expect
+        .poll(async () => (await db.query(waiting)).rowCount, { timeout: 30_000 })
+        .toBe(1);
+      return { reading };
+    });
+
+    expect(await reading).toEqual(before);
+    expect((await report()).late_now.total).toBe(before.late_now.total + 1);
   });
 });
 
