@@ -9,22 +9,14 @@ import {
 import type { Db } from '../database/pool.ts';
 import { TRIP_JSON } from './tripJson.ts';
 
-// A trigram index needs three letters. So each key is also stored with an x around every letter,
-// where `xAx` finds A and `AxB` finds AB. Keys are upper case, so this x is never one of theirs.
-const spread = (key: string) => Array.from(key).join('x');
-
-/** What `trip_search` holds for a trip. */
+/**
+ * What `trip_search` holds for a trip. Text of one or two letters has no trigram, so a search for
+ * it may read all of a center's terms. They must stay short for that to be quick.
+ */
 export const searchTermsOf = ({ code, unit_plate }: Pick<Trip, 'code' | 'unit_plate'>) =>
-  [code, unit_plate]
-    .map(matchKey)
-    .map((key) => `${key} x${spread(key)}x`)
-    .join(' ');
+  [code, unit_plate].map(matchKey).join(' ');
 
-const patternFor = (key: string) => {
-  const letters = Array.from(key).length;
-  const term = letters === 1 ? `x${key}x` : letters === 2 ? spread(key) : key;
-  return `%${term.replace(/[\\%_]/g, '\\$&')}%`;
-};
+const patternFor = (key: string) => `%${key.replace(/[\\%_]/g, '\\$&')}%`;
 
 export type TripPosition = Pick<Trip, 'planned_load_at' | 'id'>;
 
