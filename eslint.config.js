@@ -27,6 +27,7 @@ const layer = (folder, above, more = []) => ({
 });
 
 const tooling = ['dev', 'test', 'bench'];
+const aboveServices = [...tooling, 'mobile', 'api', 'middlewares', 'operator'];
 const wholeLibraries = {
   regex: '^(date-fns|@expo/vector-icons|@expo-google-fonts/inter)$',
   message: 'Import the one part you need: the whole library would land in the bundle.',
@@ -113,8 +114,10 @@ export default defineConfig(
     rules: { 'import/no-restricted-paths': ['error', { basePath: app, zones: appZones }] },
   },
   layer('backend', [...tooling, 'mobile']),
-  layer('backend/src/services', [...tooling, 'mobile', 'api', 'middlewares']),
-  layer('backend/src/repositories', [...tooling, 'mobile', 'api', 'middlewares', 'services']),
+  layer('backend/src/services', aboveServices),
+  layer('backend/src/live', [...aboveServices, 'services']),
+  layer('backend/src/repositories', [...aboveServices, 'services', 'live']),
+  layer('backend/src/{core,database}', [...aboveServices, 'services', 'live', 'repositories']),
   layer(
     'domain',
     [...tooling, 'mobile', 'backend'],

@@ -1,28 +1,16 @@
 import { FIELD_NAMES } from './changeText.ts';
+import type { ImportField } from './importFields.ts';
 import type { DateDoubt, ImportColumn } from './model.ts';
 import { PLAN_FIELDS, PLAN_KEYS } from './planFields.ts';
 import { Refusal } from './refusal.ts';
 
-/** What a column of a trip list can hold. */
-export const IMPORT_FIELDS = [
-  'code',
-  ...PLAN_KEYS.flatMap((key) => (key === 'planned_load_at' ? ([key, 'timezone'] as const) : [key])),
-] as const;
-
-export type ImportField = (typeof IMPORT_FIELDS)[number];
-
-export const DATE_ORDERS = ['day_first', 'month_first'] as const;
-
-export type DateOrder = (typeof DATE_ORDERS)[number];
+export * from './importFields.ts';
 
 export const IMPORT_FIELD_NAMES: Record<ImportField, string> = {
   ...FIELD_NAMES,
   code: 'Trip code',
   timezone: 'Time zone',
 };
-
-export const mostColumnsFor = (field: ImportField) =>
-  field === 'code' || field === 'timezone' ? 1 : (PLAN_FIELDS[field].mostColumns ?? 1);
 
 /** Names what every trip needs and no column holds. */
 export const missingColumnProblem = (columns: readonly ImportColumn[]) => {

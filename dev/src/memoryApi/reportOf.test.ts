@@ -104,7 +104,7 @@ test('the file has a cancelled trip’s amount in a last column of its own', () 
   const [head, ...rows] = tripsCsvOf(records, today)
     .text.trim()
     .split('\r\n')
-    .map((transport) => line.split(','));
+    .map((line) => line.split(','));
   expect(head.slice(-2)).toEqual(['Numbers as typed', 'Cancelled amount']);
   expect(rows.map((row) => [row[head.indexOf('Amount')], row.at(-1)])).toEqual([
     ['1250.00', ''],

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DATE_ORDERS, IMPORT_FIELDS } from '../tripImport.ts';
+import { DATE_ORDERS, IMPORT_FIELDS } from '../importFields.ts';
 import { TRIP_STATUSES } from '../statuses.ts';
 import { fieldChangeShape, planShape } from './trips.ts';
 import { id, text } from './values.ts';
