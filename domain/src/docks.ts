@@ -1,7 +1,7 @@
 import type { Dock, Trip, TripEvent, TripRecord } from './model.ts';
 import { hasReached, type TripStatus } from './statuses.ts';
-import { byCount } from './text.ts';
-import { setterOf } from './timeline.ts';
+import { naturalOrder } from './text.ts';
+import { lastEventSetting } from './timeline.ts';
 
 /** The ways that a dock can be busy. With several units at one dock, the earliest in this list wins. */
 const BUSY_USES = ['loading', 'loaded', 'reserved'] as const;
@@ -33,7 +33,7 @@ export interface DockState {
 /** Every dock that is active or still holds a unit, in natural order: D2 before D10. */
 export const dockStates = (docks: readonly Dock[], trips: readonly Trip[]): DockState[] =>
   [...docks]
-    .sort((a, b) => byCount(a.label, b.label))
+    .sort((a, b) => naturalOrder(a.label, b.label))
     .map((dock): DockState => {
       const named = trips.filter((trip) => trip.dock_id === dock.id);
       const holding = (use: DockUse) => named.filter((trip) => USE_BY_STATUS[trip.status] === use);
@@ -47,7 +47,7 @@ export const dockStates = (docks: readonly Dock[], trips: readonly Trip[]): Dock
  * assigned. After that, an assignment counts only if its author had seen the loading start.
  */
 export const dockOf = (events: readonly TripEvent[], status: TripStatus) => {
-  const lastStart = setterOf(events, 'loading');
+  const lastStart = lastEventSetting(events, 'loading');
   // A loading start that was voided without rolling the trip back still says where the unit is.
   const start = lastStart?.voided && !hasReached(status, 'loading') ? undefined : lastStart;
   const isMove = ({ type_key, voided, trip_version }: TripEvent) =>
@@ -67,7 +67,7 @@ interface DockAssignment extends Pick<TripEvent, 'recorded_by' | 'captured_at'> 
 export const versionSeenBy = (assignment: DockAssignment, { trip, events }: TripRecord) => {
   const claimed = assignment.trip_version;
   if (typeof claimed === 'number') return Math.max(1, Math.min(claimed, trip.version));
-  const start = setterOf(events, 'loading');
+  const start = lastEventSetting(events, 'loading');
   if (!start) return trip.version;
   const knownFrom =
     start.recorded_by === assignment.recorded_by ? start.captured_at : start.synced_at;

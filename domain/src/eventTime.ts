@@ -30,14 +30,14 @@ const problemWith = (time: Instant, { earliest, latest, timezone }: TimeBounds, 
   return undefined;
 };
 
-/** Why a form refuses a picked time. Pickers know no seconds, so the bound's own minute passes. */
+/** Why a form refuses a picked time. Pickers have no seconds, so bounds are compared by the minute. */
 export const pickedTimeProblem = (picked: Instant, { earliest, ...bounds }: TimeBounds) =>
   picked
     ? problemWith(picked, { ...bounds, earliest: earliest && minuteOf(earliest) }, 0)
     : 'Finish the date and time, or reset them to now';
 
-/** The time to store: the one asked for, or the bound that it drifted just past. */
-export const settleTime = (
+/** The time to store. One that is outside its bounds by no more than clock drift is clamped. */
+export const clampTime = (
   field: string,
   wanted: Instant | null | undefined,
   bounds: TimeBounds,
@@ -58,7 +58,7 @@ export const notAfter = (time: Instant | null | undefined, latest: Instant) =>
  */
 export const earliestTimeFor = (trip: Trip, typeKey: string, capturedAt: Instant) => {
   const liveSteps = YARD_STATUSES.flatMap((status) => trip[`${status}_at`] ?? []);
-  // With every step voided, an open trip still has the clock of its status.
+  // If every step is voided, an open trip's bound is when it entered its status.
   const steps = liveSteps.length === 0 && isOpen(trip.status) ? [trip.status_since] : liveSteps;
   return steps.findLast((time) => statusSetBy(typeKey) || time <= capturedAt);
 };

@@ -33,7 +33,7 @@ export const editedPerson = (person: User, edit: PersonEdit): User => {
   return { ...person, ...fields, center_ids: without([...centers], remove_center_ids).sort() };
 };
 
-/** The edit that moves a person from one list of centers to another, and touches no third. */
+/** The edit that turns one list of centers into another, and leaves all other centers alone. */
 export const centerChanges = (before: string[], after: string[]): PersonEdit => ({
   add_center_ids: without(after, before),
   remove_center_ids: without(before, after),

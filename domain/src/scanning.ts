@@ -1,6 +1,6 @@
 import type { Trip } from './model.ts';
 import { isOpen } from './statuses.ts';
-import { byCount, tidyCode, withoutInvisibles } from './text.ts';
+import { naturalOrder, tidyCode, withoutInvisibles } from './text.ts';
 import { msBetween } from './time.ts';
 import { APP_SCHEME } from './tripLink.ts';
 
@@ -70,7 +70,7 @@ const latestFirst = (a: Findable, b: Findable) =>
 
 const openThenLatest = (a: Findable, b: Findable) =>
   Number(isOpen(b.status)) - Number(isOpen(a.status)) ||
-  (isOpen(a.status) ? byCount(a.code, b.code) : latestFirst(a, b));
+  (isOpen(a.status) ? naturalOrder(a.code, b.code) : latestFirst(a, b));
 
 /** Every trip that a QR code, a trip code, the number of a code that we made, or a plate names. */
 export const tripsNamedBy = <Found extends Findable>(

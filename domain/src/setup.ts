@@ -8,7 +8,7 @@ type Labelled = Pick<Dock, 'id' | 'label' | 'active' | 'deactivated_at'>;
 
 const KEY_LENGTH = 40;
 
-/** Labels that differ only in case or accents would be taken for each other. */
+/** What labels are compared by: two that differ only in case or accents count as the same. */
 const labelKey = (label: string) =>
   label
     .normalize('NFKD')

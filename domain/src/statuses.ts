@@ -1,6 +1,6 @@
 export const OPEN_STATUSES = ['assigned', 'arrived', 'loading', 'loaded', 'billed'] as const;
 
-/** The way through the yard, in order. */
+/** The statuses that a trip passes through, in order. */
 export const YARD_STATUSES = [...OPEN_STATUSES, 'departed'] as const;
 
 export const TRIP_STATUSES = [...YARD_STATUSES, 'cancelled'] as const;
@@ -24,6 +24,6 @@ export const isOpen = (status: TripStatus): status is OpenStatus =>
 
 export const isEditable = (status: TripStatus) => status === 'assigned' || status === 'arrived';
 
-/** Whether a trip has come at least this far. A cancelled trip is off the way altogether. */
+/** Whether a trip is in this status or a later one. False for a cancelled trip. */
 export const hasReached = (status: TripStatus, milestone: YardStatus) =>
   status !== 'cancelled' && YARD_STATUSES.indexOf(status) >= YARD_STATUSES.indexOf(milestone);

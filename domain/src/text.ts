@@ -35,7 +35,7 @@ export const tidyCode = (text: string) => text.trim().toUpperCase();
 let collator: Intl.Collator | undefined;
 
 /** Sorts labels in natural order: D2 before D10. */
-export const byCount = (a: string, b: string) =>
+export const naturalOrder = (a: string, b: string) =>
   (collator ??= new Intl.Collator('en', { numeric: true })).compare(a, b);
 
 // A NUL or half of a surrogate pair: PostgreSQL stores neither.

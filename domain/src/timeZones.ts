@@ -29,7 +29,7 @@ const formatterFor = (timezone: string) => {
   }
 };
 
-/** By the zone data of whatever runs this, which on a phone may be years old. */
+/** The offset according to the runtime's own zone data, which on a phone may be years old. */
 const builtInOffset = (epochMs: number, timezone: string) => {
   const formatter = formatters.get(timezone) ?? formatterFor(timezone);
   formatters.set(timezone, formatter);
@@ -53,7 +53,7 @@ const clockChangesBetween = (from: number, to: number, timezone: string): ClockC
   ];
 };
 
-// Finding a table takes tens of milliseconds, and a whole shift asks for it at once.
+// Cached: building a table takes tens of milliseconds, and a whole shift asks for it at once.
 const found = new Map<string, ClockChange[]>();
 
 const tableOf = (timezone: string, year: number) => {

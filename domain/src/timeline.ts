@@ -7,14 +7,14 @@ import { msBetween } from './time.ts';
 export const inTimelineOrder = (events: readonly TripEvent[]) =>
   [...events].sort((a, b) => msBetween(b.occurred_at, a.occurred_at) || a.revision - b.revision);
 
-/** The status events that a trip stands on. Its assignment counts even when voided. */
+/** A trip's live status events, plus its assignment even when that is voided. */
 export const standingStatusEvents = (events: readonly TripEvent[]) =>
   events.filter(
     (event) => statusSetBy(event.type_key) && (!event.voided || event.type_key === 'trip_assigned'),
   );
 
 /** The event that last put the trip in a status, voided since or not. */
-export const setterOf = (events: readonly TripEvent[], status: TripStatus) =>
+export const lastEventSetting = (events: readonly TripEvent[], status: TripStatus) =>
   events
     .filter((event) => statusSetBy(event.type_key) === status)
     .sort((a, b) => a.revision - b.revision)

@@ -25,7 +25,7 @@ export const missingColumnProblem = (columns: readonly ImportColumn[]) => {
   return `No column was found for ${names.join(', ')}${choice}`;
 };
 
-/** Asks for the `date_order` answer. The doubt travels in `fields`, where `dateDoubtIn` finds it. */
+/** Asks for the `date_order` answer. `dateDoubtIn` reads the ambiguous date back from `fields`. */
 export const askDateOrder = (line: number, doubt: DateDoubt) => {
   const message = `The date ${doubt.written} on line ${line} is ambiguous: ${doubt.day_first} or ${doubt.month_first}? Say whether the day or the month comes first`;
   return new Refusal('invalid_input', message, { date_order: message, ...doubt });

@@ -14,7 +14,7 @@ export const inTransaction = async <Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    // Closing the connection rolls back too, without a second wait on a silent database.
+    // Closing the connection also rolls back, and does not wait on an unreachable database again.
     broken = isOutage(error as Error);
     if (!broken) await client.query('ROLLBACK').catch(() => (broken = true));
     throw error;

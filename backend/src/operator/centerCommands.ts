@@ -2,7 +2,7 @@ import type { Center } from '@outgate/domain';
 import { centerSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { listCenters } from '../repositories/centers.ts';
-import { OPERATOR } from '../services/admin/author.ts';
+import { OPERATOR } from '../services/admin/adminChange.ts';
 import { addCenter, editCenter } from '../services/admin/centers.ts';
 import { activeOption, centerWithCode, command } from './command.ts';
 

@@ -6,7 +6,7 @@ import { smtpMailer } from '../core/mailer.ts';
 import { mailSettings, readSettings } from '../core/settings.ts';
 import { listCenters } from '../repositories/centers.ts';
 import { findUserByAddress, listUsers } from '../repositories/users.ts';
-import { OPERATOR } from '../services/admin/author.ts';
+import { OPERATOR } from '../services/admin/adminChange.ts';
 import { addUser, clearSignInLimits, editUser, endSessions } from '../services/admin/people.ts';
 import { sendWelcome, type Addition } from '../services/admin/welcome.ts';
 import { activeOption, centerWithCode, command, flag } from './command.ts';

@@ -6,8 +6,8 @@ import { TRIP_JSON } from './tripJson.ts';
 const ON_BOARD = `trips t WHERE center_id = $1
   AND (status = ANY ('{${OPEN_STATUSES.join()}}') OR status = 'departed' AND status_since >= $2)`;
 
-// Every write raises a revision, so the tag changes whenever a trip does, or comes, or goes.
-// A restore sets revisions back, so the same ones can then stand for other writes.
+// Every write raises a revision, so the tag changes when a trip changes, is added or leaves. A
+// restore rolls revisions back and they are used again, so the tag includes the restore too.
 const ETAG = `format('W/"%s"', to_hex(hashtextextended(
   ${RESTORE_MARKER}, coalesce(bit_xor(hashtextextended(id::text, revision)), 0))))`;
 

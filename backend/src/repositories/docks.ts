@@ -1,11 +1,11 @@
-import { byCount, OPEN_STATUSES, type Dock } from '@outgate/domain';
+import { naturalOrder, OPEN_STATUSES, type Dock } from '@outgate/domain';
 import type { ChangedTrip } from '../core/dependencies.ts';
 import type { Db } from '../database/pool.ts';
 
 /** Includes deactivated docks. In natural order: D2 before D10. */
 export const listDocks = async (db: Db, centerId: string) => {
   const { rows } = await db.query<Dock>('SELECT * FROM docks WHERE center_id = $1', [centerId]);
-  return rows.sort((a, b) => byCount(a.label, b.label));
+  return rows.sort((a, b) => naturalOrder(a.label, b.label));
 };
 
 export const findDock = async (db: Db, id: string) =>

@@ -1,7 +1,7 @@
 import { SYSTEM_EVENT_KEYS, type EventType } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 
-/** Deactivated types too. The system's come first, in the order that a trip meets them. */
+/** Includes deactivated types. System types come first, in the order of a trip's steps. */
 export const listEventTypes = async (db: Db, centerId: string) => {
   const { rows } = await db.query<EventType>(
     `SELECT * FROM event_types WHERE center_id = $1

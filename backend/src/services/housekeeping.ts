@@ -2,9 +2,11 @@ import { HOUR } from '@outgate/domain';
 import type { FastifyPluginAsync } from 'fastify';
 import type { Dependencies } from '../core/dependencies.ts';
 import { deleteExpiredSessions } from '../repositories/sessions.ts';
-import { deleteCodesIssuedBy } from '../repositories/signInCodes.ts';
-import { deleteExpiredGrants } from '../repositories/signInGrants.ts';
-import { deleteExpiredNetworks } from '../repositories/signInNetworks.ts';
+import {
+  deleteCodesIssuedBy,
+  deleteExpiredGrants,
+  deleteExpiredNetworks,
+} from '../repositories/signIn.ts';
 import { countedSince } from './signIn/limits.ts';
 
 export const clearExpired = async ({ pool, clock }: Dependencies) => {
@@ -15,7 +17,7 @@ export const clearExpired = async ({ pool, clock }: Dependencies) => {
   await deleteExpiredSessions(pool, now);
 };
 
-/** Chores for the start and every hour. Nothing relies on their being on time. */
+/** Runs at start and every hour. Nothing depends on when it runs. */
 export const housekeeping: FastifyPluginAsync = async (app) => {
   let underWay = Promise.resolve();
   const doChores = () => {

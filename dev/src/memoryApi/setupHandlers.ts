@@ -1,5 +1,5 @@
 import {
-  byCount,
+  naturalOrder,
   customEventType,
   editedEventType,
   editedThreshold,
@@ -41,7 +41,7 @@ const about = (subject: 'dock' | 'event_type', { center_id, label }: Dock | Even
 const systemTypesFirst = (a: EventType, b: EventType) =>
   a.is_system || b.is_system
     ? Number(b.is_system) - Number(a.is_system)
-    : byCount(a.label, b.label);
+    : naturalOrder(a.label, b.label);
 
 const relabelTripsAt = ({ records, streams }: CallContext, { id, center_id, label }: Dock) => {
   for (const trip of tripsIn(records, center_id)) {
@@ -52,7 +52,7 @@ const relabelTripsAt = ({ records, streams }: CallContext, { id, center_id, labe
 
 export const setupHandlers = {
   docks: (context, centerId) =>
-    listed(context, context.records.docks, centerId).sort((a, b) => byCount(a.label, b.label)),
+    listed(context, context.records.docks, centerId).sort((a, b) => naturalOrder(a.label, b.label)),
 
   addDocks(context, input) {
     const { records } = context;

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '@outgate/backend/core/dependencies.ts';
-import { OPERATOR } from '@outgate/backend/services/admin/author.ts';
+import { OPERATOR } from '@outgate/backend/services/admin/adminChange.ts';
 import { addCenter } from '@outgate/backend/services/admin/centers.ts';
 import { addDocks } from '@outgate/backend/services/admin/docks.ts';
 import { addUser } from '@outgate/backend/services/admin/people.ts';
 import { storePhoto } from '@outgate/backend/services/photos.ts';
-import { changeTrip, type TripDependencies } from '@outgate/backend/services/trips/changeTrip.ts';
-import { createTrip } from '@outgate/backend/services/trips/createTrip.ts';
-import { voidEvent } from '@outgate/backend/services/trips/voidEvent.ts';
+import {
+  changeTrip,
+  voidEvent,
+  type TripDependencies,
+} from '@outgate/backend/services/trips/changeTrip.ts';
+import { createTrip } from '@outgate/backend/services/trips/openTrips.ts';
 import {
   DAY,
   type Caller,

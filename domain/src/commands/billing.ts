@@ -10,7 +10,7 @@ import type {
 import { Refusal } from '../refusal.ts';
 import { can, requirePermission, type Role } from '../roles.ts';
 import type { TripStatus } from '../statuses.ts';
-import { setterOf } from '../timeline.ts';
+import { lastEventSetting } from '../timeline.ts';
 import { requireStatus } from './guards.ts';
 import { newEvent } from './newEvent.ts';
 import {
@@ -60,7 +60,8 @@ export const recordBilling = (
   context: CommandContext,
 ) => {
   const isRepeat = record.events.some((event) => event.id === id);
-  const voided = !isRepeat && lacksBilling(record.trip) && setterOf(record.events, 'billed');
+  const voided =
+    !isRepeat && lacksBilling(record.trip) && lastEventSetting(record.events, 'billed');
   const head = { id, type_key: 'billing', occurred_at };
   const outcome = voided
     ? replaceBilling(record, voided, { id, billing: values }, context)

@@ -1,4 +1,4 @@
-import { settleTime } from '../eventTime.ts';
+import { clampTime } from '../eventTime.ts';
 import type { Instant, Trip, TripRecord } from '../model.ts';
 import { planOf, type PlanEntry, type TripPlan } from '../planFields.ts';
 import { requirePermission } from '../roles.ts';
@@ -32,7 +32,7 @@ export const openTrip = (
   const { actor, now, timezone } = context;
   requirePermission(actor.role, 'planTrips');
   const bounds = { earliest: undefined, latest: now, timezone };
-  const occurred_at = settleTime('assigned_at', assigned_at, bounds);
+  const occurred_at = clampTime('assigned_at', assigned_at, bounds);
   const event = newEvent(
     {
       id: event_id,

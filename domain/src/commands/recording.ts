@@ -1,12 +1,12 @@
 import { versionSeenBy } from '../docks.ts';
 import { eventFieldProblems, eventFieldsOf } from '../eventFields.ts';
 import { eventKind, eventName, isServerWritten, statusesAccepting, stepOf } from '../eventKinds.ts';
-import { earliestTimeFor, notAfter, settleTime } from '../eventTime.ts';
+import { earliestTimeFor, notAfter, clampTime } from '../eventTime.ts';
 import type { EventFields, Instant, TripEvent, TripRecord } from '../model.ts';
 import { invalidInput } from '../refusal.ts';
 import { requirePermission } from '../roles.ts';
 import { limitFor } from '../stages.ts';
-import { setterOf } from '../timeline.ts';
+import { lastEventSetting } from '../timeline.ts';
 import { requireStatus, requireVersion } from './guards.ts';
 import { newEvent } from './newEvent.ts';
 import { write, type CommandContext, type EventOutcome } from './outcome.ts';
@@ -24,8 +24,8 @@ export interface EventEntry extends EventHead, Partial<EventFields> {
 }
 
 /**
- * Adds an event, checking in the order that gives a queued one its most useful answer: the right
- * to record it, a repeat, the trip's status, whatever `checkedDetails` refuses, then its time.
+ * Adds an event. The order of the checks gives a queued event its most useful refusal: permission,
+ * a repeat, the trip's status, `checkedDetails`, then its time.
  */
 export const addEvent = (
   record: TripRecord,
@@ -44,8 +44,8 @@ export const addEvent = (
   const captured_at = notAfter(head.captured_at, context.now);
   const details = checkedDetails(captured_at);
   // The trip's summary leaves out a voided assignment, but nothing can have come before it.
-  const assigned_at = setterOf(events, 'assigned')?.occurred_at ?? null;
-  const occurred_at = settleTime('occurred_at', head.occurred_at, {
+  const assigned_at = lastEventSetting(events, 'assigned')?.occurred_at ?? null;
+  const occurred_at = clampTime('occurred_at', head.occurred_at, {
     earliest: earliestTimeFor({ ...trip, assigned_at }, type_key, captured_at),
     latest: captured_at,
     timezone: context.timezone,
@@ -70,7 +70,7 @@ export const addEvent = (
   return { ...write(record, { trip: moved, event }, context), event };
 };
 
-/** Setup is judged as it stood at capture, so a change to it never fails a queued event. */
+/** Checked against the setup at the time of capture, so a later change never fails a queued event. */
 const wasActive = (item: { active: boolean; deactivated_at: Instant | null }, at: Instant) =>
   item.active || (item.deactivated_at !== null && at < item.deactivated_at);
 

@@ -3,7 +3,7 @@ import type { Actor, Instant, TripEvent, TripRecord } from '../model.ts';
 import { Refusal } from '../refusal.ts';
 import { hasReached } from '../statuses.ts';
 import { DAY, MINUTE, msBetween } from '../time.ts';
-import { setterOf, standingStatusEvents } from '../timeline.ts';
+import { lastEventSetting, standingStatusEvents } from '../timeline.ts';
 import { write, type CommandContext, type EventOutcome } from './outcome.ts';
 
 const OWN_VOID_MINUTES = 30;
@@ -20,7 +20,7 @@ export const voidProblem = (actor: Actor, event: TripEvent, now: Instant) => {
 /** The status and clock that a trip returns to once this event is voided; null if it stays. */
 export const rollbackOnVoid = ({ trip, events }: TripRecord, eventId: string) => {
   const after = events.map((event) => (event.id === eventId ? { ...event, voided: true } : event));
-  const setter = setterOf(after, trip.status);
+  const setter = lastEventSetting(after, trip.status);
   // A replacement billing is stored after the departure, so it follows one that has the same time.
   const holds = (event: TripEvent) => !event.voided && (event === setter || !event.billing);
   if (!setter || after.slice(after.indexOf(setter)).some(holds)) return null;
@@ -39,7 +39,7 @@ export const voidLeavesUnbilled = (record: TripRecord, event: TripEvent) =>
 export const stepLostOnVoid = (record: TripRecord, event: TripEvent, now: Instant) => {
   if (voidLeavesUnbilled(record, event)) return undefined;
   const undone = rollbackOnVoid(record, event.id)
-    ? setterOf(record.events, record.trip.status)
+    ? lastEventSetting(record.events, record.trip.status)
     : event;
   const isLost = undone && stepOf(undone.type_key) && msBetween(undone.occurred_at, now) > DAY;
   return isLost ? undone : undefined;

@@ -1,7 +1,7 @@
 import type { Day, LateTrip, Report, VisitFigures } from '../model.ts';
 import { CURRENCIES } from '../money.ts';
 import { OPEN_STATUSES, TRIP_STATUSES, type OpenStatus, type TripStatus } from '../statuses.ts';
-import { byCount, nameKey } from '../text.ts';
+import { naturalOrder, nameKey } from '../text.ts';
 import { addDays, daysIn } from '../time.ts';
 import { periodBefore, type ReportScope } from './period.ts';
 import { groupsOf, roundedRatio, spreadOf, sumOf, type Histogram } from './statistics.ts';
@@ -54,7 +54,7 @@ const visitFigures = (tallies: VisitTally[]): VisitFigures => ({
 type CarrierTrips = Pick<CarrierTally, 'carrier' | 'trips'>;
 
 const busiestFirst = (a: CarrierTrips, b: CarrierTrips) =>
-  b.trips - a.trips || byCount(a.carrier, b.carrier);
+  b.trips - a.trips || naturalOrder(a.carrier, b.carrier);
 
 const usualSpelling = (tallies: CarrierTally[]) =>
   groupsOf(tallies, ({ carrier }) => carrier)

@@ -13,9 +13,9 @@ const linesField = (label: string) => {
 export const importAnswersSchema = z
   .object(
     {
-      /** It stands, unless most of the list's dates contradict it. */
+      /** Used unless most of the list's dates contradict it. */
       date_order: choiceField('Date order', DATE_ORDERS),
-      /** The order was chosen for this very list, so it stands even then. */
+      /** The order was chosen for this list, so it is used even if most dates contradict it. */
       date_order_confirmed: flagField('Date order confirmed'),
       /** The day of a list that gives times and no dates, or the first of one divided by weekdays. */
       day: dayField('Day'),

@@ -1,8 +1,7 @@
 import { eventShape, tripShape } from '@outgate/domain/records';
 import { idParams, newEventSchema, voidSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
-import { changeTrip } from '../../services/trips/changeTrip.ts';
-import { voidEvent } from '../../services/trips/voidEvent.ts';
+import { changeTrip, voidEvent } from '../../services/trips/changeTrip.ts';
 import { dataOf, type Routes } from '../routes.ts';
 
 const receipt = dataOf(z.object({ trip: tripShape, event: eventShape }));

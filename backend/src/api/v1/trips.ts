@@ -9,10 +9,8 @@ import {
 } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { changeTrip } from '../../services/trips/changeTrip.ts';
-import { createTrip } from '../../services/trips/createTrip.ts';
-import { readTripRecord } from '../../services/trips/readTripRecord.ts';
-import { searchTrips } from '../../services/trips/searchTrips.ts';
-import { suggestTrips } from '../../services/trips/suggestTrips.ts';
+import { createTrip } from '../../services/trips/openTrips.ts';
+import { readTripRecord, searchTrips, suggestTrips } from '../../services/trips/readTrips.ts';
 import { dataOf, itemsOf, pageOf, type Routes } from '../routes.ts';
 
 const oneTrip = dataOf(z.object({ trip: tripShape }));

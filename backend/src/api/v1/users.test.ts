@@ -2,7 +2,7 @@ import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vite
 import { signInVisit } from '../../../test/signInVisit.ts';
 import { PUBLIC_URL, startTestServer } from '../../../test/testServer.ts';
 import { openStream } from '../../../test/testStream.ts';
-import { OPERATOR } from '../../services/admin/author.ts';
+import { OPERATOR } from '../../services/admin/adminChange.ts';
 import { editCenter } from '../../services/admin/centers.ts';
 
 const server = await startTestServer();

@@ -1,11 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { AdminLogEntry, Instant } from '@outgate/domain';
+import type { AdminLogEntry, Caller, Instant } from '@outgate/domain';
 import type { Dependencies } from '../../core/dependencies.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import { publishSetupChange } from '../../live/publish.ts';
 import { insertLogEntries, lockAdministration } from '../../repositories/adminLog.ts';
-import type { Author } from './author.ts';
+
+/** Whoever runs `npm run admin`. They have the database's password, so they may change any center. */
+export const OPERATOR = null;
+
+/** Who makes an admin change: a supervisor, or the operator. */
+export type Author = Caller | typeof OPERATOR;
+
+/** Whether any of these centers is the author's. */
+export const managesAny = (author: Author, centerIds: string[]) =>
+  author === OPERATOR || centerIds.some((id) => author.user.center_ids.includes(id));
 
 export type AdminDependencies = Pick<Dependencies, 'pool' | 'clock'>;
 

@@ -19,8 +19,15 @@ import {
 import { saveEventTypes } from '../../repositories/eventTypes.ts';
 import { saveThresholds } from '../../repositories/thresholds.ts';
 import { listUsers } from '../../repositories/users.ts';
-import { added, adminChange, changed, type AdminDependencies } from './adminChange.ts';
-import { OPERATOR, managesAny, type Author } from './author.ts';
+import {
+  added,
+  adminChange,
+  changed,
+  managesAny,
+  OPERATOR,
+  type AdminDependencies,
+  type Author,
+} from './adminChange.ts';
 
 export type NewCenter = Pick<Center, 'code' | 'name' | 'timezone'> & { free_minutes?: number };
 

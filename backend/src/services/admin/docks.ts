@@ -10,8 +10,7 @@ import {
 import type { DockEdit, DockRun } from '@outgate/domain/schemas';
 import { publishTripChanges } from '../../live/publish.ts';
 import { findDock, listDocks, relabelTripsAt, saveDocks } from '../../repositories/docks.ts';
-import { added, adminChange, changed, type AdminDependencies } from './adminChange.ts';
-import type { Author } from './author.ts';
+import { added, adminChange, changed, type AdminDependencies, type Author } from './adminChange.ts';
 
 const about = ({ center_id, label }: Dock) =>
   ({ center_id, subject: 'dock', subject_name: label }) as const;

@@ -15,17 +15,17 @@ import type { NewUser } from '@outgate/domain/schemas';
 import type { Db } from '../../database/pool.ts';
 import { publishAccessChange } from '../../live/publish.ts';
 import { deleteSessionsOf } from '../../repositories/sessions.ts';
-import { deleteCodesFor, spendCodesOf } from '../../repositories/signInCodes.ts';
-import { deleteGrantsOf } from '../../repositories/signInGrants.ts';
+import { deleteCodesFor, deleteGrantsOf, spendCodesOf } from '../../repositories/signIn.ts';
 import { findUser, findUserByAddress, listUsers, saveUser } from '../../repositories/users.ts';
 import {
   added,
   adminChange,
   changed,
+  managesAny,
   type AdminChange,
   type AdminDependencies,
+  type Author,
 } from './adminChange.ts';
-import { managesAny, type Author } from './author.ts';
 
 const about = ({ name }: User, center_id: string) =>
   ({ center_id, subject: 'user', subject_name: name, before: null, after: null }) as const;

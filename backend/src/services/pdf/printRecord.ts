@@ -10,7 +10,7 @@ import {
 import type { Dependencies } from '../../core/dependencies.ts';
 import { listEventTypes } from '../../repositories/eventTypes.ts';
 import { checkedPhotoReader } from '../photos.ts';
-import { readTripRecord } from '../trips/readTripRecord.ts';
+import { readTripRecord } from '../trips/readTrips.ts';
 import {
   drawHeader,
   drawRule,

@@ -9,12 +9,13 @@ import {
   countWrongTry,
   findLatestCode,
   insertCode,
+  isKnownNetwork,
   listCodes,
   lockAddress,
+  saveKnownNetwork,
   spendCode,
   type SignInCode,
-} from '../../repositories/signInCodes.ts';
-import { isKnownNetwork, saveKnownNetwork } from '../../repositories/signInNetworks.ts';
+} from '../../repositories/signIn.ts';
 import { findUserByAddress } from '../../repositories/users.ts';
 import { issueGrant } from './grants.ts';
 import {

@@ -3,7 +3,7 @@ import type { SessionRequest } from '@outgate/domain/schemas';
 import type { Dependencies } from '../../core/dependencies.ts';
 import { digestOf, newSecret } from '../../core/secrets.ts';
 import type { Db } from '../../database/pool.ts';
-import { insertGrant, takeGrant } from '../../repositories/signInGrants.ts';
+import { insertGrant, takeGrant } from '../../repositories/signIn.ts';
 import { openSession } from '../sessions.ts';
 
 const GRANT_LIFE = 2 * MINUTE;

@@ -1,5 +1,5 @@
 import { DAY, HOUR, instantAt, MINUTE, Refusal } from '@outgate/domain';
-import type { SignInCode } from '../../repositories/signInCodes.ts';
+import type { SignInCode } from '../../repositories/signIn.ts';
 
 export const CODE_LIFE = 10 * MINUTE;
 const TRIES_PER_CODE = 5;

@@ -4,6 +4,7 @@ import {
   requireCenter,
   requireVisible,
   type Caller,
+  type CommandInput,
   type CommandKind,
   type CommandOutcome,
   type Outcome,
@@ -13,7 +14,12 @@ import type { Dependencies } from '../../core/dependencies.ts';
 import { violates } from '../../database/failures.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
-import { findRecordAndSetup, lockTrip, storeOutcome } from '../../repositories/tripRecords.ts';
+import {
+  findEventPlace,
+  findRecordAndSetup,
+  lockTrip,
+  storeOutcome,
+} from '../../repositories/tripRecords.ts';
 import { requireUploadedPhotos } from '../photos.ts';
 
 export type TripDependencies = Pick<Dependencies, 'pool' | 'clock' | 'publisher'>;
@@ -62,4 +68,13 @@ export const changeTrip = async <Kind extends CommandKind>(
   }
   if (outcome.changed) publisher.add([outcome.record.trip]);
   return outcome;
+};
+
+export const voidEvent = async (
+  deps: TripDependencies,
+  caller: Caller,
+  input: CommandInput<'voidEvent'>,
+) => {
+  const { trip_id } = requireVisible(caller, await findEventPlace(deps.pool, input.id), 'Event');
+  return changeTrip(deps, caller, trip_id, { kind: 'voidEvent', input });
 };

@@ -1,4 +1,4 @@
-import { byCount, type YardSetup } from '@outgate/domain';
+import { naturalOrder, type YardSetup } from '@outgate/domain';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { YardApi } from '../../api/Api';
 import { useYard } from './useYard';
@@ -13,7 +13,11 @@ export const setupQuery = (api: YardApi, centerId: string) =>
         api.eventTypes(centerId),
         api.thresholds(centerId),
       ]);
-      return { docks: docks.sort((a, b) => byCount(a.label, b.label)), event_types, thresholds };
+      return {
+        docks: docks.sort((a, b) => naturalOrder(a.label, b.label)),
+        event_types,
+        thresholds,
+      };
     },
   });
 

@@ -1,5 +1,5 @@
 import {
-  byCount,
+  naturalOrder,
   minutesText,
   ROLE_NAMES,
   STATUS_NAMES,
@@ -99,7 +99,7 @@ export const logLines = (entries: AdminLogEntry[], centers: Center[]): LogLine[]
   return [...changes.values()].map(({ entry, names }) => {
     const line = lineOf(entry, centers);
     if (names.length === 1) return line;
-    const details = [{ label: 'Labels', to: abridged(names.sort(byCount)) }];
+    const details = [{ label: 'Labels', to: abridged(names.sort(naturalOrder)) }];
     return { ...line, title: `Added ${names.length} docks`, details };
   });
 };

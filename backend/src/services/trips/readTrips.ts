@@ -1,9 +1,37 @@
-import { requireCenter, type Caller, type Page, type Trip } from '@outgate/domain';
+import {
+  requireCenter,
+  requireVisible,
+  type Caller,
+  type Page,
+  type Trip,
+  type TripRecord,
+} from '@outgate/domain';
 import { idField, instantField, type tripSearchSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import type { Dependencies } from '../../core/dependencies.ts';
+import { findTripRecord } from '../../repositories/tripRecords.ts';
+import { findRecentPlans } from '../../repositories/trips.ts';
 import { findTrips, type TripPosition } from '../../repositories/tripSearch.ts';
 import { readPage, invalidCursor } from '../paging.ts';
+
+export const readTripRecord = async (
+  { pool }: Pick<Dependencies, 'pool'>,
+  caller: Caller,
+  tripId: string,
+): Promise<TripRecord> => {
+  const record = await findTripRecord(pool, tripId);
+  const found = record && { record, center_id: record.trip.center_id };
+  return requireVisible(caller, found, 'Trip').record;
+};
+
+/** A few days at a busy center, which is enough to include its regular trips. */
+const RECENT_TRIPS = 300;
+
+export const suggestTrips = (
+  { pool }: Pick<Dependencies, 'pool'>,
+  caller: Caller,
+  centerId: string,
+) => findRecentPlans(pool, requireCenter(caller, centerId).id, RECENT_TRIPS);
 
 const cursorParts = z.tuple([instantField('Cursor'), idField('Cursor')]);
 
