@@ -21,7 +21,6 @@ export * from './money.ts';
 export * from './people.ts';
 export * from './planFields.ts';
 export * from './refusal.ts';
-export { addTallies } from './reports/addTallies.ts';
 export * from './reports/period.ts';
 export { countsOf, groupsOf, sumOf } from './reports/statistics.ts';
 export * from './reports/tallies.ts';
