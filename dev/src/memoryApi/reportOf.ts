@@ -1,6 +1,5 @@
 import {
   arrivalDelay,
-  byId,
   countedAt,
   countsOf,
   detentionMinutes,
@@ -9,7 +8,6 @@ import {
   isLate,
   isOpen,
   localDay,
-  longestFirst,
   minutesInStatus,
   minutesOnSite,
   MOST_LISTED,
@@ -26,6 +24,11 @@ import {
   type TripRecord,
   type VisitTally,
 } from '@outgate/domain';
+
+const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
+
+const longestFirst = (late: LateTrip[]) =>
+  [...late].sort((a, b) => b.minutes - a.minutes || byId(a, b));
 
 const dayOf = (trip: Trip, { center, now }: ReportScope) =>
   localDay(countedAt(trip, now), center.timezone);

@@ -47,26 +47,9 @@ export const weekOf = (day: Day): Period => {
 
 const firstOfMonth = (day: Day) => `${day.slice(0, 7)}-01`;
 
-export const monthOf = (day: Day): Period => {
+const monthOf = (day: Day): Period => {
   const from = firstOfMonth(day);
   return { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) };
-};
-
-/** The calendar months that lie wholly within a period. */
-export const wholeMonthsIn = ({ from, to }: Period): Period[] => {
-  const month = monthOf(from);
-  if (month.to > to) return [];
-  const later = month.to < to ? wholeMonthsIn({ from: addDays(month.to, 1), to }) : [];
-  return month.from === from ? [month, ...later] : later;
-};
-
-/** A period in order: a run of its months, and whatever days lie before and after them. */
-export const cutAround = ({ from, to }: Period, months: Period[]) => {
-  const [first, last] = [months[0], months.at(-1)];
-  if (!first || !last) return [{ from, to }];
-  const before = { from, to: addDays(first.from, -1) };
-  const after = { from: addDays(last.to, 1), to };
-  return [before, ...months, after].filter((part) => part.from <= part.to);
 };
 
 /** A range relative to today. `key` names it in a URL. */

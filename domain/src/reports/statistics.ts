@@ -22,14 +22,6 @@ export const groupsOf = <Item>(items: readonly Item[], keyOf: (item: Item) => st
 export const countsOf = (values: readonly (string | number)[]): Record<string, number> =>
   Object.fromEntries(groupsOf(values, String).map((group) => [group[0], group.length]));
 
-export const addedCounts = (parts: readonly Record<string, number>[]) => {
-  const sums = new Map<string, number>();
-  for (const [key, count] of parts.flatMap((part) => Object.entries(part))) {
-    sums.set(key, (sums.get(key) ?? 0) + count);
-  }
-  return Object.fromEntries(sums);
-};
-
 /** Percentiles are interpolated, like a spreadsheet's MEDIAN and PERCENTILE. */
 export const spreadOf = (histogram: Histogram) => {
   const bins = Object.entries(histogram)

@@ -1,4 +1,4 @@
-import type { Day, LateTrip, Report, VisitFigures } from '../model.ts';
+import type { Day, Report, VisitFigures } from '../model.ts';
 import { CURRENCIES } from '../money.ts';
 import { OPEN_STATUSES, TRIP_STATUSES, type OpenStatus, type TripStatus } from '../statuses.ts';
 import { naturalOrder, nameKey } from '../text.ts';
@@ -7,11 +7,6 @@ import { periodBefore, type ReportScope } from './period.ts';
 import { groupsOf, roundedRatio, spreadOf, sumOf, type Histogram } from './statistics.ts';
 
 export const MOST_LISTED = { trips: 50, carriers: 100 } as const;
-
-export const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
-
-export const longestFirst = (late: LateTrip[]) =>
-  [...late].sort((a, b) => b.minutes - a.minutes || byId(a, b));
 
 /** Sums over some trips. */
 export interface VisitTally {
