@@ -1,7 +1,12 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import type { Day, Instant } from './model.ts';
+
+/** A moment in `toISOString()` form, so that comparing the text compares the time. */
+export type Instant = string;
+
+/** A calendar day in no time zone: `YYYY-MM-DD`. */
+export type Day = string;
 
 export const MINUTE = millisecondsInMinute;
 export const HOUR = millisecondsInHour;

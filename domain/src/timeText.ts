@@ -1,5 +1,5 @@
-import type { Day, Instant } from './model.ts';
 import { countText } from './text.ts';
+import type { Day, Instant } from './time.ts';
 import { wallClockAt } from './timeZones.ts';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');

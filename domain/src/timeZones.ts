@@ -1,5 +1,5 @@
-import type { Center, ClockChange, Instant, TimeZoneTables } from './model.ts';
-import { DAY, MINUTE, instantAt } from './time.ts';
+import type { Center, ClockChange, TimeZoneTables } from './records/setup.ts';
+import { DAY, MINUTE, instantAt, type Instant } from './time.ts';
 
 /** How many years a table reaches before and after the present one. */
 const TABLE_YEARS = 10;
