@@ -7,7 +7,7 @@ import {
   type User,
 } from '@outgate/domain';
 
-/** How every key that the queue stores begins. */
+/** The prefix of every key that the queue stores. */
 export const QUEUE_KEYS = 'outgate.queue.';
 
 /** Raise this when the stored shape changes, and teach `readOp` to open the older one. */
@@ -32,7 +32,7 @@ export const queuedFields = (typeKey: string, entered: Partial<EventFields>) => 
   return fields;
 };
 
-/** An event on its way out of the phone, as it is stored. */
+/** A queued event, as it is stored. */
 export interface PendingOp {
   format: typeof OP_FORMAT;
   /** The event's own id, by which the server knows a repeat. */
@@ -52,16 +52,16 @@ export interface PendingOp {
   trip: Pick<Trip, 'code' | 'unit_plate' | 'status' | 'revision' | 'updated_at'>;
   /** For a move to another dock: the step that had started loading, if that was still queued. */
   queued_start_id?: string;
-  /** What the center called these at the time, for whoever reads the queue from another. */
+  /** Copied at capture, so that the queue can be shown while another center is open. */
   type_label: string;
   dock_label: string | null;
   timezone: string;
   state: 'pending' | 'failed';
   attempts: number;
   last_error: string | null;
-  /** What a retry must change not to fail again. The photo to leave out is put last in its list. */
+  /** What a retry must change to succeed. For `photo`, the bad photo is last in `photo_ids`. */
   remedy: 'version' | 'time' | 'photo' | 'owner' | null;
-  /** Rises from each op to the next, whatever the clock does, and so gives the queue its order. */
+  /** Always later than the previous op's, even if the clock goes back. It orders the queue. */
   created_at: Instant;
 }
 
@@ -89,7 +89,7 @@ export const asSeen = ({
   updated_at,
 });
 
-/** Nothing for text that this release cannot read, which is left where it is for one that can. */
+/** Undefined for a format that this release cannot read. That op stays stored for one that can. */
 export const readOp = (text: string | null) => {
   try {
     const op = JSON.parse(text ?? 'null') as PendingOp | null;

@@ -23,7 +23,7 @@ interface LaterStepsProps {
   onChoose: (key: Step['key']) => void;
 }
 
-/** Out of touch, the phone may have missed a step, so those further on are offered after a warning. */
+/** Offline, the phone may have missed a step, so later steps are offered after a warning. */
 export const LaterSteps = ({ status, onChoose }: LaterStepsProps) => {
   const { timezone } = useYard().center;
   const reachable = useConnectivity((signal) => signal.reachable);

@@ -55,7 +55,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
   // A second tap can land before the button has been redrawn as busy.
   const underWay = useRef(false);
 
-  // Read when needed: following the queue would redraw the form for its own event as it closes.
+  // Read on demand: subscribing would rerender the closing form when its own event is queued.
   const projected = () => projectedIn(queue.view.getState().byTrip, trip);
   const activeDock = (wanted: string | null) =>
     docks.find(({ id, active }) => active && id === wanted)?.id ?? null;
