@@ -19,16 +19,16 @@ export const clearExpired = async ({ pool, clock }: Dependencies) => {
 
 /** Runs at start and every hour. Nothing depends on when it runs. */
 export const housekeeping: FastifyPluginAsync = async (app) => {
-  let underWay = Promise.resolve();
-  const doChores = () => {
-    underWay = clearExpired(app.deps).catch((err: unknown) =>
+  let running = Promise.resolve();
+  const run = () => {
+    running = clearExpired(app.deps).catch((err: unknown) =>
       app.log.warn({ err }, 'housekeeping failed'),
     );
   };
-  const timer = setInterval(doChores, HOUR).unref();
-  app.addHook('onListen', async () => doChores());
+  const timer = setInterval(run, HOUR).unref();
+  app.addHook('onListen', async () => run());
   app.addHook('onClose', async () => {
     clearInterval(timer);
-    await underWay;
+    await running;
   });
 };

@@ -25,7 +25,7 @@ import { timeDoubts } from './timeDoubts.ts';
 const SHARED: (ImportField | null)[] = ['destination', 'carrier', 'planned_load_at'];
 
 /** The rows as they would be if their blanks were cells merged downward. Others stay the same objects. */
-export const filledDown = <Row extends SheetRow>(rows: Row[], columns: ImportColumn[]) => {
+const filledDown = <Row extends SheetRow>(rows: Row[], columns: ImportColumn[]) => {
   const shared = columns.flatMap(({ field }, index) => (SHARED.includes(field) ? index : []));
   let above: Row | undefined;
   return rows.map((row) => {

@@ -8,7 +8,7 @@ import { FEWEST_CELLS, median } from './splitRows.ts';
 import { readWrittenTime } from './writtenTime.ts';
 
 /** A heading may be numbered, like "Trailer 2". A date, a time or a plate has more digits. */
-export const holdsNumbers = ({ cells }: SheetRow) => cells.some((cell) => /\d\D*\d/.test(cell));
+const holdsNumbers = ({ cells }: SheetRow) => cells.some((cell) => /\d\D*\d/.test(cell));
 
 /** Whether a cell of `upper` was merged over two headings in `lower`, which leaves a blank after it. */
 const spans = (upper: SheetRow, lower: SheetRow) => {
@@ -32,7 +32,7 @@ const joinedHeadings = (upper: string[], lower: string[]) =>
   });
 
 /** A header's headings, which may run over two rows, and the rows that hold them. */
-export const readHeader = (sheet: SheetRow[], header: SheetRow) => {
+const readHeader = (sheet: SheetRow[], header: SheetRow) => {
   const at = sheet.indexOf(header);
   for (const first of [at, at - 1]) {
     const [upper, lower] = [sheet[first], sheet[first + 1]];
