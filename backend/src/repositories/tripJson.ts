@@ -1,3 +1,4 @@
+import { EVENT_FIELDS, filledFields, type TripEvent } from '@outgate/domain';
 import {
   billingFieldsShape,
   changeShape,
@@ -40,8 +41,27 @@ export const TRIP_JSON = jsonOf('t', tripShape);
 
 const BILLING_JSON = jsonOf('b', billingFieldsShape);
 
+/** Constraints and reports read these. An event's other fields are kept in `extra_fields`. */
+const FIELD_COLUMNS = ['note', 'seal_no', 'pallet_count', 'dock_id', 'photo_paths'];
+
+const EXTRA_FIELDS = Object.entries(EVENT_FIELDS)
+  .filter(([name]) => !FIELD_COLUMNS.includes(name))
+  .map(
+    ([name, { empty }]) =>
+      [name, `coalesce(e.extra_fields->'${name}', '${JSON.stringify(empty)}')`] as const,
+  );
+
+/** An event as a row of trip_events. An empty field takes no space. */
+export const eventRow = (event: TripEvent, center_id: string) => {
+  const extra = filledFields(event)
+    .filter(({ name }) => !FIELD_COLUMNS.includes(name))
+    .map(({ name, value }) => [name, value] as const);
+  return { ...event, center_id, extra_fields: extra.length > 0 ? Object.fromEntries(extra) : null };
+};
+
 /** The row `e` of trip_events, as a TripEvent. */
 export const EVENT_JSON = jsonOf('e', eventShape, {
+  ...Object.fromEntries(EXTRA_FIELDS),
   billing: `(SELECT ${BILLING_JSON} FROM billings b WHERE e.type_key = 'billing' AND b.id = e.id)`,
 });
 

@@ -7,6 +7,7 @@ import {
   EVENT_JSON,
   EVENT_TYPE_JSON,
   TRIP_JSON,
+  eventRow,
 } from './tripJson.ts';
 import { searchTermsOf } from './tripSearch.ts';
 
@@ -95,7 +96,7 @@ export const storeOutcome = async (db: Db, { record: { trip }, event, change }: 
     text: STORE_OUTCOME,
     values: [
       trip,
-      event && { ...event, center_id: trip.center_id },
+      event && eventRow(event, trip.center_id),
       event?.billing && { ...event, ...event.billing },
       change && { ...change, trip_id: trip.id },
       change?.kind === 'edit' ? searchTermsOf(trip) : null,

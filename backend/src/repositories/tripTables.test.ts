@@ -21,6 +21,7 @@ it.each([
   ]),
   `UPDATE trips SET code = 'OTHER'`,
   `UPDATE trip_events SET seal_no = 'S-999' WHERE type_key = 'departure'`,
+  `UPDATE trip_events SET extra_fields = '{"added": true}' WHERE NOT voided`,
   `UPDATE trip_events SET occurred_at = occurred_at - interval '1 hour' WHERE NOT voided`,
   `UPDATE trip_events SET void_reason = 'Reworded' WHERE voided`,
   `UPDATE trip_events SET voided = false, void_reason = null, voided_at = null, voided_by = null,

@@ -1,6 +1,7 @@
 import { OPEN_STATUSES } from '@outgate/domain';
 import type { Center, Day, EventOutcome, Trip, TripSuggestion } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
+import { eventRow } from './tripJson.ts';
 import { searchTermsOf } from './tripSearch.ts';
 
 export const findTrip = async (db: Db, id: string) =>
@@ -15,10 +16,7 @@ export const findTakenTripIds = async (db: Db, among: { id: string }[]) => {
 /** Inserts new trips in one statement and gives them, skipping any whose id or code is taken. */
 export const insertTrips = async (db: Db, opened: EventOutcome[]) => {
   const trips = opened.map(({ record }) => record.trip);
-  const events = opened.map(({ event, record }) => ({
-    ...event,
-    center_id: record.trip.center_id,
-  }));
+  const events = opened.map(({ event, record }) => eventRow(event, record.trip.center_id));
   const byId = <Row>(rows: Row[]) => Object.fromEntries(trips.map(({ id }, at) => [id, rows[at]]));
   const { rows } = await db.query<{ id: string }>({
     name: 'insert-trips',

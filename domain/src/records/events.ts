@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { CURRENCIES } from '../money.ts';
+import { idField, requiredText, trimmedText } from '../schemas/fields.ts';
 import { day, id, instant, text } from './values.ts';
 
 export const billingFieldsShape = z.object({
@@ -14,13 +15,16 @@ export const billingShape = billingFieldsShape
   .extend({ id, trip_id: id, recorded_by: id })
   .meta({ id: 'Billing' });
 
-/** What a person enters on an event form. */
-const eventFieldsShape = z.object({
-  note: text.nullable(),
-  seal_no: text.nullable(),
-  pallet_count: z.int().nullable(),
-  dock_id: id.nullable(),
-  photo_paths: z.array(text),
+/**
+ * What a person enters with an event, as it is sent and as it is answered. Only the shape:
+ * `EVENT_FIELDS` judges the values, after the trip's state has had its say.
+ */
+export const eventFieldsShape = z.object({
+  note: trimmedText('Note').nullable(),
+  seal_no: trimmedText('Seal number').nullable(),
+  pallet_count: z.number('Pallet count must be a number').meta({ type: 'integer' }).nullable(),
+  dock_id: idField('Dock').nullable(),
+  photo_paths: z.array(requiredText('Photo path'), 'Photos must be a list'),
 });
 
 export const eventShape = z
