@@ -1,3 +1,5 @@
+import { dayAndClockText } from './timeText.ts';
+
 export interface PlanField {
   /** Decides how it is checked, typed in and read from a list. A `reference` is like `R-204`. */
   type: 'name' | 'plate' | 'reference' | 'time' | 'note';
@@ -119,3 +121,16 @@ export const mapPlanFields = <Value>(valueOf: (field: PlanField, key: PlanKey) =
 /** The plan fields alone, with null for each that is left out. */
 export const planOf = (entry: PlanEntry) =>
   mapPlanFields((_, key) => entry[key] ?? null) as TripPlan;
+
+/**
+ * Each plan field as people read it. A layout names those that it places by hand and takes the rest
+ * together, so that a new field shows without being named.
+ */
+export const planFacts = (plan: TripPlan, timezone: string) =>
+  mapPlanFields(({ type, label, shortLabel = label }, key) => {
+    const value = plan[key];
+    return {
+      label: shortLabel,
+      value: value && type === 'time' ? dayAndClockText(value, timezone) : value,
+    };
+  });

@@ -1,4 +1,4 @@
-import { dayAndClockText, type ImportRow } from '@outgate/domain';
+import { planFacts, type ImportRow } from '@outgate/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -68,23 +68,26 @@ const ReadRow = ({ row, answering }: { row: ImportRow; answering: Answering | un
 const TripLines = ({ trip }: Pick<TripRow, 'trip'>) => {
   const styles = useStyles();
   const { timezone } = useYard().center;
-  const unit = [trip.unit_plate, trip.trailer_no && `Trailer ${trip.trailer_no}`, trip.driver_name];
+  const { planned_load_at, destination, carrier, unit_plate, driver_name, notes, ...others } =
+    planFacts(trip, timezone);
+  const labelled = Object.values(others).map(({ label, value }) => value && `${label} ${value}`);
+  const unit = [unit_plate.value, ...labelled, driver_name.value];
   return (
     <>
       <View style={styles.phrases}>
         <Txt variant="smallBold" tabular>
-          {dayAndClockText(trip.planned_load_at, timezone)}
+          {planned_load_at.value}
         </Txt>
         <Txt variant="small">
-          {trip.destination} · {trip.carrier}
+          {destination.value} · {carrier.value}
         </Txt>
         <Txt variant="small" tone="second">
           {unit.filter(Boolean).join(' · ')}
         </Txt>
       </View>
-      {trip.notes ? (
+      {notes.value ? (
         <Txt variant="small" tone="faint" numberOfLines={2}>
-          {trip.notes}
+          {notes.value}
         </Txt>
       ) : null}
     </>

@@ -1,4 +1,4 @@
-import { countText, dayAndClockText, sealHiddenFrom, type Trip } from '@outgate/domain';
+import { countText, planFacts, sealHiddenFrom, type Trip } from '@outgate/domain';
 import { Card } from '../../../components/Card';
 import { Facts } from '../../../components/Facts';
 import { Section } from '../../../components/Section';
@@ -11,20 +11,20 @@ interface TripFactsProps {
 /** What Traffic planned, and what the yard has added to it. */
 export const TripFacts = ({ trip }: TripFactsProps) => {
   const { user, center } = useYard();
+  const { destination, planned_load_at, carrier, driver_name, notes, ...others } = planFacts(
+    trip,
+    center.timezone,
+  );
   return (
     <Card>
       <Section title="Details">
         <Facts
           facts={[
-            { label: 'Destination', value: trip.destination },
-            {
-              label: 'Planned loading',
-              value: dayAndClockText(trip.planned_load_at, center.timezone),
-            },
-            { label: 'Carrier', value: trip.carrier },
-            { label: 'Driver', value: trip.driver_name },
-            { label: 'Plate', value: trip.unit_plate },
-            { label: 'Trailer', value: trip.trailer_no },
+            destination,
+            planned_load_at,
+            carrier,
+            driver_name,
+            ...Object.values(others),
             { label: 'Dock', value: trip.dock_label },
             { label: 'Pallets', value: trip.pallet_count && countText(trip.pallet_count) },
             {
@@ -33,7 +33,7 @@ export const TripFacts = ({ trip }: TripFactsProps) => {
               tone: trip.seal_mismatch ? 'bad' : 'main',
             },
             { label: 'Expected seal', value: trip.seal_mismatch ? trip.expected_seal : null },
-            { label: 'Notes', value: trip.notes, wide: true },
+            { ...notes, wide: true },
           ]}
         />
       </Section>

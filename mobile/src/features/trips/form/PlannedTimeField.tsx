@@ -1,4 +1,13 @@
-import { DAY, HOUR, clockText, countOf, instantAt, msBetween, type Instant } from '@outgate/domain';
+import {
+  DAY,
+  FIELD_NAMES,
+  HOUR,
+  clockText,
+  countOf,
+  instantAt,
+  msBetween,
+  type Instant,
+} from '@outgate/domain';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -49,7 +58,7 @@ export const PlannedTimeField = ({
       <DateTimeField
         control={control}
         name="planned_load_at"
-        label="Planned loading time"
+        label={FIELD_NAMES.planned_load_at}
         required
         timezone={timezone}
       />

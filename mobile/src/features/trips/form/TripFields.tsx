@@ -1,12 +1,15 @@
 import {
-  FIELD_NAMES,
+  PLAN_KEYS,
   STATUS_NAMES,
   isOpen,
+  mapPlanFields,
   matchKey,
   tidyCode,
   tidyPlate,
-  type TripPlan,
+  type PlanField,
+  type PlanKey,
 } from '@outgate/domain';
+import type { ComponentProps } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { DateTimeField } from '../../../components/form/DateTimeField';
@@ -18,6 +21,15 @@ import { themedStyles } from '../../../theme/themedStyles';
 import { PlannedTimeField } from './PlannedTimeField';
 import type { TripFormState } from './useTripForm';
 import { useTripSuggestions } from './useTripSuggestions';
+
+type InputProps = Partial<Omit<ComponentProps<typeof TextField>, 'control' | 'name'>>;
+
+const INPUT_BY_TYPE = {
+  name: { autoCapitalize: 'words' },
+  plate: { autoCapitalize: 'characters', tidy: tidyPlate },
+  reference: { autoCapitalize: 'characters' },
+  note: { multiline: true },
+} as const;
 
 interface TripFieldsProps {
   form: TripFormState;
@@ -38,70 +50,66 @@ export const TripFields = ({ form, isNew = false, onSave }: TripFieldsProps) => 
     (trip) => isOpen(trip.status) && matchKey(trip.unit_plate) === typedPlate,
   );
 
-  const bound = (name: keyof TripPlan) => ({ control, name, label: FIELD_NAMES[name] });
+  const fieldAfter = (name: PlanKey) => PLAN_KEYS[PLAN_KEYS.indexOf(name) + 1] ?? 'code';
   // On a phone that would raise the keyboard over the next field's suggestions.
-  const moveOnTo = (next: keyof TripPlan) => atDesk && form.setFocus(next);
-  const before = (next: keyof TripPlan) =>
-    ({
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => form.setFocus(next),
-      onSuggestion: () => moveOnTo(next),
-    }) as const;
+  const moveOnFrom = (name: PlanKey) => atDesk && form.setFocus(fieldAfter(name));
+
+  const ownProps: Partial<Record<PlanKey, InputProps>> = {
+    destination: { suggestions: recent.destinations, autoFocus: atDesk && isNew },
+    carrier: { suggestions: recent.carriers },
+    unit_plate: {
+      label: 'Unit plate',
+      style: atDesk && styles.plate,
+      suggestions: recent.plates,
+      onSuggestion: (plate) => {
+        recent.fillFromUnit(plate);
+        moveOnFrom('unit_plate');
+      },
+      hint:
+        isNew && sameUnit
+          ? `This unit is also on ${sameUnit.code}, which is ${STATUS_NAMES[sameUnit.status]}.`
+          : undefined,
+    },
+    trailer_no: { style: atDesk && styles.trailer },
+    driver_name: { suggestions: recent.drivers },
+  };
+
+  const renderField = ({ type, label, required }: PlanField, name: PlanKey) => {
+    const moveOn = () => moveOnFrom(name);
+    if (type === 'time') return <PlannedTimeField key={name} form={form} onSuggestion={moveOn} />;
+    const next = fieldAfter(name);
+    // On a phone the time is picked, not typed.
+    const enterMovesOn = type !== 'note' && (atDesk || next !== 'planned_load_at');
+    return (
+      <TextField
+        key={name}
+        control={control}
+        name={name}
+        label={label}
+        required={required}
+        onSuggestion={moveOn}
+        {...(enterMovesOn && {
+          enterKeyHint: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: () => form.setFocus(next),
+        })}
+        {...INPUT_BY_TYPE[type]}
+        {...ownProps[name]}
+      />
+    );
+  };
+
+  const { destination, carrier, unit_plate, trailer_no, ...others } = mapPlanFields(renderField);
 
   return (
     <>
-      <TextField
-        {...bound('destination')}
-        {...before('carrier')}
-        required
-        autoFocus={atDesk && isNew}
-        autoCapitalize="words"
-        suggestions={recent.destinations}
-      />
-      <TextField
-        {...bound('carrier')}
-        {...before('unit_plate')}
-        required
-        autoCapitalize="words"
-        suggestions={recent.carriers}
-      />
+      {destination}
+      {carrier}
       <View style={[styles.unit, atDesk && styles.abreast]}>
-        <TextField
-          {...bound('unit_plate')}
-          style={atDesk && styles.plate}
-          {...before('trailer_no')}
-          label="Unit plate"
-          required
-          autoCapitalize="characters"
-          tidy={tidyPlate}
-          suggestions={recent.plates}
-          onSuggestion={(plate) => {
-            recent.fillFromUnit(plate);
-            moveOnTo('trailer_no');
-          }}
-          hint={
-            isNew && sameUnit
-              ? `This unit is also on ${sameUnit.code}, which is ${STATUS_NAMES[sameUnit.status]}.`
-              : undefined
-          }
-        />
-        <TextField
-          {...bound('trailer_no')}
-          {...before('driver_name')}
-          autoCapitalize="characters"
-          style={atDesk && styles.trailer}
-        />
+        {unit_plate}
+        {trailer_no}
       </View>
-      <TextField
-        {...bound('driver_name')}
-        {...(atDesk && before('planned_load_at'))}
-        required
-        autoCapitalize="words"
-        suggestions={recent.drivers}
-      />
-      <PlannedTimeField form={form} onSuggestion={() => moveOnTo('notes')} />
-      <TextField {...bound('notes')} multiline />
+      {Object.values(others)}
       {isNew && (
         <>
           <TextField

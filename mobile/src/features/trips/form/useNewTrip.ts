@@ -1,10 +1,10 @@
-import { differences, type Trip } from '@outgate/domain';
+import { differences, planOf, type Trip } from '@outgate/domain';
 import { randomUUID } from 'expo-crypto';
 import { useOnlineAction } from '../../../data/cache/useOnlineAction';
 import { useYard } from '../../../data/cache/useYard';
 import { useDraftState } from '../../../hooks/useDraft';
 import { now } from '../../../services/clock';
-import { planOf, useTripForm, type TripEntry } from './useTripForm';
+import { useTripForm, type TripEntry } from './useTripForm';
 
 const FIRST_TRY_STANDS = 'Your first try had gone through, so its code and assigned time stand.';
 

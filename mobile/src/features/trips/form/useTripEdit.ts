@@ -3,6 +3,7 @@ import {
   STATUS_NAMES,
   differences,
   newValues,
+  planOf,
   type FieldChange,
   type Trip,
 } from '@outgate/domain';
@@ -11,7 +12,7 @@ import { useOnlineAction } from '../../../data/cache/useOnlineAction';
 import { useYard } from '../../../data/cache/useYard';
 import { useDraftState } from '../../../hooks/useDraft';
 import type { EditConflict } from '../../common/ConflictDialog';
-import { planOf, useTripForm, type TripEntry } from './useTripForm';
+import { useTripForm, type TripEntry } from './useTripForm';
 
 /**
  * Edits a trip. If someone else changed it meanwhile, nothing is saved: the form takes their values

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { lettersAndDigits, pickedTimeProblem, type TripPlan } from '@outgate/domain';
+import { lettersAndDigits, mapPlanFields, pickedTimeProblem, type TripPlan } from '@outgate/domain';
 import { newTripSchema, rule } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
 import type * as z from 'zod';
@@ -23,23 +23,7 @@ const tripFormSchema = (timezone: string) =>
 
 export type TripEntry = z.output<ReturnType<typeof tripFormSchema>>;
 
-const BLANK = {
-  destination: '',
-  carrier: '',
-  unit_plate: '',
-  trailer_no: '',
-  driver_name: '',
-  planned_load_at: '',
-  notes: '',
-  code: '',
-  assigned_at: null,
-};
-
-export const planOf = (trip: TripPlan): TripPlan => {
-  const { destination, carrier, unit_plate, trailer_no, driver_name, planned_load_at, notes } =
-    trip;
-  return { destination, carrier, unit_plate, trailer_no, driver_name, planned_load_at, notes };
-};
+const BLANK = { ...mapPlanFields(() => ''), code: '', assigned_at: null };
 
 /** The state of the one form for new and edited trips, under the server's own rules. */
 export const useTripForm = (start?: TripPlan) =>
