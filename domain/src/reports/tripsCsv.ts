@@ -1,6 +1,7 @@
 import { STEPS } from '../eventKinds.ts';
 import type { BillingFields, Trip } from '../model.ts';
 import { amountText } from '../money.ts';
+import { mapPlanFields } from '../planFields.ts';
 import { STAGE_NAMES, detentionMinutes, isLate, stageMinutes } from '../stages.ts';
 import { STATUS_NAMES, TRIP_STATUSES } from '../statuses.ts';
 import { spreadsheetsMisread, textCell, timeCellsIn } from './csvCells.ts';
@@ -38,19 +39,39 @@ const CANCELLED_AMOUNT = ours('Cancelled amount', (trip) =>
   trip.status === 'cancelled' ? amountCell(trip) : null,
 );
 
+/**
+ * Excel drops the zeros from a seal like `00417`, quoted or not, and every way to stop it changes
+ * the value for other programs. So the cell stays exact, and is repeated among words, which Excel
+ * leaves alone.
+ */
+const numbersAsTyped = (columns: Column[]) =>
+  ours('Numbers as typed', (trip) =>
+    textCell(
+      columns
+        .filter(({ text }) => text && spreadsheetsMisread(text(trip) ?? ''))
+        .map(({ title, text }) => `${title}: ${text?.(trip)}`)
+        .join(' | '),
+    ),
+  );
+
 const columnsFor = ({ center, thresholds, now }: ReportScope) => {
   const timeCell = timeCellsIn(center.timezone);
-  return [
+  const plan = mapPlanFields(({ type, label, csvTitle = label }, key) =>
+    type === 'time'
+      ? ours(csvTitle, (trip) => timeCell(trip[key]))
+      : typed(csvTitle, (trip) => trip[key]),
+  );
+  const first = [
     typed('Trip code', (trip) => trip.code),
     ours('Status', (trip) => STATUS_NAMES[trip.status]),
     ours('Report day', (trip) => timeCell(countedAt(trip, now)).slice(0, 10)),
-    typed('Destination', (trip) => trip.destination),
-    typed('Carrier', (trip) => trip.carrier),
-    typed('Unit plate', (trip) => trip.unit_plate),
-    typed('Trailer number', (trip) => trip.trailer_no),
-    typed('Driver', (trip) => trip.driver_name),
+    plan.destination,
+    plan.carrier,
+    plan.unit_plate,
+    plan.trailer_no,
+    plan.driver_name,
     typed('Dock', (trip) => trip.dock_label),
-    ours('Planned loading at', (trip) => timeCell(trip.planned_load_at)),
+    plan.planned_load_at,
     ...TRIP_STATUSES.map((status) =>
       ours(`${STATUS_NAMES[status]} at`, (trip) => timeCell(trip[`${status}_at`])),
     ),
@@ -74,26 +95,14 @@ const columnsFor = ({ center, thresholds, now }: ReportScope) => {
     ours('Amount', (trip) => (trip.status === 'cancelled' ? null : amountCell(trip))),
     ours('Currency', ({ billing }) => billing?.currency),
     typed('Cancel reason', (trip) => trip.cancel_reason),
-    typed('Notes', (trip) => trip.notes),
+    plan.notes,
     ours('Center', () => textCell(center.code)),
     ours('Time zone', () => center.timezone),
   ];
+  // Programs find columns by position, so a new plan field goes last.
+  const added = Object.values(plan).filter((column) => !first.includes(column));
+  return [...first, numbersAsTyped([...first, ...added]), CANCELLED_AMOUNT, ...added];
 };
-
-/**
- * Excel drops the zeros from a seal like `00417`, quoted or not, and every way to stop it changes
- * the value for other programs. So the cell stays exact, and is repeated among words, which Excel
- * leaves alone.
- */
-const numbersAsTyped = (columns: Column[]) =>
-  ours('Numbers as typed', (trip) =>
-    textCell(
-      columns
-        .filter(({ text }) => text && spreadsheetsMisread(text(trip) ?? ''))
-        .map(({ title, text }) => `${title}: ${text?.(trip)}`)
-        .join(' | '),
-    ),
-  );
 
 /** Without it Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -102,8 +111,7 @@ const line = (cells: ReturnType<Column['cell']>[]) => `${cells.join(',')}\r\n`;
 
 /** The parts of a report's file, so that it can be written a trip at a time. */
 export const tripsCsvFor = (scope: ReportScope) => {
-  const facts = columnsFor(scope);
-  const columns = [...facts, numbersAsTyped(facts), CANCELLED_AMOUNT];
+  const columns = columnsFor(scope);
   return {
     name: `trips-${scope.center.code}-${scope.from}-to-${scope.to}.csv`,
     mime: 'text/csv; charset=utf-8',

@@ -1,8 +1,8 @@
+import { tripShape } from '@outgate/domain/records';
 import { centerQuery } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { readBoard } from '../../services/trips/readBoard.ts';
 import { dataOf, type Routes } from '../routes.ts';
-import { tripShape } from './tripShapes.ts';
 
 // Untyped, because the reply is sent as the text that PostgreSQL wrote.
 const response: object = {

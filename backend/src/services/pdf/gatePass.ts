@@ -1,9 +1,10 @@
 import {
-  dayAndClockText,
   isOpen,
+  planFacts,
   STATUS_NAMES,
   tripLink,
   type Center,
+  type PlanKey,
   type Trip,
 } from '@outgate/domain';
 import QRCode from 'qrcode';
@@ -51,21 +52,20 @@ interface PassFact extends Position {
   size?: number;
 }
 
-const factsOf = (center: Center, trip: Trip): PassFact[] => [
-  { label: 'Trip', value: trip.code, ...FIRST_HALF, y: 106, size: 22 },
-  { label: 'Plate', value: trip.unit_plate, ...SECOND_HALF, y: 106, size: 22 },
-  {
-    label: 'Planned loading',
-    value: dayAndClockText(trip.planned_load_at, center.timezone),
-    ...FIRST_HALF,
-    y: 155,
-  },
-  { label: 'Trailer', value: trip.trailer_no, ...SECOND_HALF, y: 155 },
-  { label: 'Destination', value: trip.destination, ...BESIDE_QR, y: 195 },
-  { label: 'Carrier', value: trip.carrier, ...BESIDE_QR, y: 235 },
-  { label: 'Driver', value: trip.driver_name, ...BESIDE_QR, y: 275 },
-  { label: 'Notes', value: trip.notes, ...ACROSS, y: 319, size: 10 },
-];
+/** Half a sheet has no spare room, so each plan field must be given its place here. */
+const factsOf = (center: Center, trip: Trip) => {
+  const plan = planFacts(trip, center.timezone);
+  return Object.values<PassFact>({
+    code: { label: 'Trip', value: trip.code, ...FIRST_HALF, y: 106, size: 22 },
+    unit_plate: { ...plan.unit_plate, ...SECOND_HALF, y: 106, size: 22 },
+    planned_load_at: { ...plan.planned_load_at, ...FIRST_HALF, y: 155 },
+    trailer_no: { ...plan.trailer_no, ...SECOND_HALF, y: 155 },
+    destination: { ...plan.destination, ...BESIDE_QR, y: 195 },
+    carrier: { ...plan.carrier, ...BESIDE_QR, y: 235 },
+    driver_name: { ...plan.driver_name, ...BESIDE_QR, y: 275 },
+    notes: { ...plan.notes, ...ACROSS, y: 319, size: 10 },
+  } satisfies Record<'code' | PlanKey, PassFact>);
+};
 
 /** Draws a pass at the top of the page. It shows no seal: the gate must read that off the unit. */
 export const drawGatePass = (doc: PdfDocument, center: Center, trip: Trip) => {

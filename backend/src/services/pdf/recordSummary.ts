@@ -6,6 +6,7 @@ import {
   minutesOnSite,
   minutesText,
   moneyText,
+  planFacts,
   stageMinutes,
   STATUS_NAMES,
   STEPS,
@@ -45,18 +46,16 @@ const drawTitlePanel = (doc: PdfDocument, trip: Trip) => {
   doc.y = y + 84;
 };
 
-const drawPlan = (doc: PdfDocument, trip: Trip) => {
-  drawFacts(doc, [
-    { label: 'Destination', value: trip.destination },
-    { label: 'Carrier', value: trip.carrier },
-    { label: 'Driver', value: trip.driver_name },
-  ]);
-  drawFacts(doc, [
-    { label: 'Plate', value: trip.unit_plate },
-    { label: 'Trailer', value: trip.trailer_no },
-    { label: 'Dock', value: trip.dock_label },
-  ]);
-  if (trip.notes) drawFacts(doc, [{ label: 'Notes', value: trip.notes }]);
+/** The planned time is left for `drawTimes`. */
+const drawPlan = (doc: PdfDocument, trip: Trip, { timezone }: Center) => {
+  const { destination, carrier, driver_name, planned_load_at, notes, ...others } = planFacts(
+    trip,
+    timezone,
+  );
+  const dock = { label: 'Dock', value: trip.dock_label };
+  const facts = [destination, carrier, driver_name, ...Object.values(others), dock];
+  while (facts.length > 0) drawFacts(doc, facts.splice(0, 3));
+  if (notes.value) drawFacts(doc, [notes]);
 };
 
 const punctuality = (delay: number | null) => {
@@ -68,7 +67,7 @@ const drawTimes = (doc: PdfDocument, trip: Trip, { timezone, free_minutes }: Cen
   const at = (instant: Instant | null) => instant && dayAndClockText(instant, timezone);
   startSection(doc, 'Waiting and detention');
   drawFacts(doc, [
-    { label: 'Planned loading', value: at(trip.planned_load_at) },
+    planFacts(trip, timezone).planned_load_at,
     { label: 'Arrival', value: at(trip.arrived_at), detail: punctuality(arrivalDelay(trip)) },
     { label: 'Departure', value: at(trip.departed_at) },
   ]);
@@ -119,7 +118,7 @@ const drawLoad = (doc: PdfDocument, { trip, billing }: TripRecord) => {
 /** The facts that matter most in a claim, printed above the timeline. */
 export const drawRecordSummary = (doc: PdfDocument, record: TripRecord, center: Center) => {
   drawTitlePanel(doc, record.trip);
-  drawPlan(doc, record.trip);
+  drawPlan(doc, record.trip, center);
   drawTimes(doc, record.trip, center);
   drawLoad(doc, record);
 };

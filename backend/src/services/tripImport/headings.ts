@@ -1,4 +1,10 @@
-import type { ImportField } from '@outgate/domain';
+import {
+  PLAN_FIELDS,
+  PLAN_KEYS,
+  STORE_HEADINGS,
+  type ImportField,
+  type PlanField,
+} from '@outgate/domain';
 import { foldText } from './cells.ts';
 
 export interface HeadingSense {
@@ -23,10 +29,15 @@ const list = (text: string) => text.split(', ');
 const LINKS = list('de, del, do, da, el, la, of, the, y, e, and, at, em, s, local');
 const NUMBER = list('#, n, no, nr, nro, num, numero, number, id');
 const NAME = list('name, full, nombre, nome, completo');
-const STORE = 'store, tienda, sucursal, loja';
+
+const EXTRAS_BY_TYPE: Partial<Record<PlanField['type'], string[]>> = {
+  name: NAME,
+  plate: ['#'],
+  reference: ['#', '1', '2'],
+};
 
 /** Each field's headings, surest first, and the words that may be added to any of them. */
-const HEADINGS: { field: ImportField; extras: string[]; tiers: string[] }[] = [
+const HEADINGS: { field: ImportField; extras: string[]; tiers: readonly string[] }[] = [
   {
     field: 'code',
     extras: [...NAME, ...list('#, code, codigo, cod, folio')],
@@ -36,58 +47,11 @@ const HEADINGS: { field: ImportField; extras: string[]; tiers: string[] }[] = [
       'reference, referencia, ref',
     ],
   },
-  {
-    field: 'destination',
-    extras: NAME,
-    tiers: [
-      'destination, destino, dest',
-      'ship to, deliver to, destination city, ciudad destino, cidade destino, lugar entrega',
-      'consignee, destinatario, customer, cliente',
-      STORE,
-      'city, ciudad, cidade',
-    ],
-  },
-  {
-    field: 'carrier',
-    extras: NAME,
-    tiers: [
-      'carrier, transportista, transportadora, transportador, linea transportista, linea transporte',
-      'haulier, trucking company, empresa transporte, empresa transportista, fletera, linea',
-      'transporte',
-      'scac, carrier scac',
-    ],
-  },
-  {
-    field: 'unit_plate',
-    extras: ['#'],
-    tiers: [
-      'tractor plate, truck plate, placa tractor, placa tracto, placa camion, placa cavalo, patente tracto, patente camion',
-      'unit plate, vehicle plate, placa unidad, placa vehiculo, placa veiculo',
-      'plate, license plate, licence plate, registration, placa, patente, matricula',
-    ],
-  },
-  {
-    field: 'trailer_no',
-    extras: ['#', '1', '2'],
-    tiers: [
-      'trailer, remolque, caja, rampla, semirremolque, carreta, reboque',
-      'trailer plate, placa caja, placa remolque, patente rampla, placa carreta, placa reboque',
-    ],
-  },
-  {
-    field: 'driver_name',
-    extras: NAME,
-    tiers: ['driver, chofer, conductor, piloto, motorista, condutor', 'operador'],
-  },
   { field: 'timezone', extras: [], tiers: ['time zone, zona horaria, fuso horario'] },
-  {
-    field: 'notes',
-    extras: [],
-    tiers: [
-      'notes, note, notas, nota, observaciones, observacion, observacoes, observacao, obs',
-      'comments, comment, comentarios, remarks, instructions, special instructions, instrucciones',
-    ],
-  },
+  ...PLAN_KEYS.map((field) => {
+    const { type, headings } = PLAN_FIELDS[field];
+    return { field, extras: EXTRAS_BY_TYPE[type] ?? [], tiers: headings };
+  }),
 ];
 
 // Headings for the planned time are too many to list, but all are made of these words.
@@ -138,7 +102,7 @@ export const namesOtherMoment = (heading: string) =>
   wordsOf(heading).some((word) => OTHER_MOMENT.test(word));
 
 export const namesStore = (heading: string) =>
-  wordsOf(heading).some((word) => list(STORE).includes(word));
+  wordsOf(heading).some((word) => list(STORE_HEADINGS).includes(word));
 
 const LONGEST_HEADING = 80;
 

@@ -2,6 +2,10 @@ import {
   countText,
   IMPORT_FIELD_NAMES,
   LIMITS,
+  mapPlanFields,
+  PLAN_FIELDS,
+  PLAN_KEYS,
+  planOf,
   type ImportColumn,
   type ImportField,
   type ListedTrip,
@@ -14,7 +18,7 @@ import type { SheetRow } from './sheet.ts';
 
 const listedSchema = newTripSchema.omit({ id: true, center_id: true, assigned_at: true });
 
-const NAMES: ImportField[] = ['destination', 'carrier', 'driver_name'];
+const NAMES: ImportField[] = PLAN_KEYS.filter((key) => PLAN_FIELDS[key].type === 'name');
 
 const standsIn = ({ field, heading }: ImportColumn, cell: string) => {
   if (field === 'unit_plate') return isPlaceholder(cell) || /^[0 -]+$/.test(cell);
@@ -52,17 +56,17 @@ export const listedTrip = (
     const numbers = new Set(cellsOf(field).filter((cell) => !isPlaceholder(cell)));
     return withHyphens(oneLine([...numbers].join(' / ')));
   };
+  const readers = {
+    name: nameIn,
+    plate: numberIn,
+    reference: numberIn,
+    time: () => planned.instant,
+    note: (field: ImportField) => cellsOf(field).join('\n'),
+  };
   const { data, error } = listedSchema.safeParse({
     code: numberIn('code'),
-    destination: nameIn('destination'),
-    carrier: nameIn('carrier'),
-    unit_plate: numberIn('unit_plate'),
-    trailer_no: numberIn('trailer_no'),
-    driver_name: nameIn('driver_name'),
-    planned_load_at: planned.instant,
-    notes: cellsOf('notes').join('\n'),
+    ...mapPlanFields(({ type }, key) => readers[type](key)),
   });
   if (error) return { problem: error.issues[0]?.message ?? error.message };
-  const { code = null, trailer_no = null, notes = null } = data;
-  return { trip: { ...data, id: null, code, trailer_no, notes } };
+  return { trip: { ...planOf(data), id: null, code: data.code ?? null } };
 };

@@ -1,1 +1,0 @@
-export { tripShape } from '@outgate/domain/records';
