@@ -83,7 +83,10 @@ export const filledFields = (event: EnteredFields) =>
   });
 
 /** Every field, and nothing else. One that is not given, or not `wanted`, is empty. */
-export const eventFieldsOf = (given: EnteredFields, wanted = (_name: EventFieldName) => true) =>
+export const eventFieldsOf = (
+  given: EnteredFields,
+  wanted: (name: EventFieldName) => boolean = () => true,
+) =>
   Object.fromEntries(
     allFields().map(([name, { empty }]) => [
       name,

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import { LIMITS } from '../limits.ts';
 import { eventFieldsShape } from '../records/events.ts';
 import { body, idField, instantField, requiredText, wholeNumber } from './fields.ts';
