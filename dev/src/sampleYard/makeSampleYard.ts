@@ -24,8 +24,9 @@ const hireEveryone = async (host: YardHost, centers: Center[]) => {
 const workThrough = async (crew: Crew, scenarios: Scenario[], now: number) => {
   const waiting = scenarios.values();
   const lane = async () => {
-    for (const scenario of waiting)
+    for (const scenario of waiting) {
       await playScenario(crew, scenario, await assign(crew, scenario), now);
+    }
   };
   const lanes = Array.from({ length: TRIPS_AT_ONCE }, lane);
   // A failure is reported only once nothing is still writing.

@@ -21,7 +21,7 @@ import {
 } from './document.ts';
 
 /** Drawn as shapes, so it is sharp on any printer. It still reads with a quarter of it smudged. */
-export const drawQrCode = (doc: PdfDocument, text: string, { x, y, width }: Position) => {
+const drawQrCode = (doc: PdfDocument, text: string, { x, y, width }: Position) => {
   const { size, data } = QRCode.create(text, { errorCorrectionLevel: 'Q' }).modules;
   doc
     .save()
