@@ -1,6 +1,6 @@
-import Svg, { Path, Rect } from 'react-native-svg';
 import mark from '../../assets/mark.json';
 import { useTheme } from '../theme/useTheme';
+import { Path, Rect, Svg } from './svg';
 
 /** The mark alone, for use inside an Svg. */
 export const MarkShapes = ({ color }: { color: string }) => (

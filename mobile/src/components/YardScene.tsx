@@ -1,6 +1,6 @@
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme';
 import { MarkShapes } from './Logo';
+import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from './svg';
 
 interface YardSceneProps {
   height?: number;

@@ -6,11 +6,13 @@ import { YardProvider } from '../data/cache/YardProvider';
 import { SessionEndingBanner } from '../features/auth/SessionEndingBanner';
 import { useSignIn } from '../features/auth/useSignIn';
 import { OfflineBanner } from '../features/sync/OfflineBanner';
+import { SignInScreen } from '../screens/auth/SignInScreen';
 import { restoreDrafts, useDrafts } from '../store/drafts';
 import { centerOf, useSignedIn, type SignedInSession } from '../store/signedIn';
 import { useCountAsUnsaved } from '../store/unsavedForms';
 import { DraftBanner } from './DraftBanner';
 import { EntranceNavigator } from './EntranceNavigator';
+import { NavigationFrame } from './NavigationFrame';
 import { YardNavigator } from './YardNavigator';
 
 /** The session alone picks what shows: Sign-in, the center picker, or the yard. */
@@ -34,6 +36,14 @@ export const RootSwitch = () => {
   }, [outsideYard]);
 
   if (session === undefined) return null;
+  if (session === null) {
+    // One screen needs no navigator, which is slow to start. The frame resets the page's title.
+    return (
+      <NavigationFrame>
+        <SignInScreen />
+      </NavigationFrame>
+    );
+  }
   if (center) {
     return (
       <Yard

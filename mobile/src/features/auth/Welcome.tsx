@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../../components/Logo';
@@ -15,6 +16,7 @@ export const Welcome = ({ children }: WelcomeProps) => {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <ScrollView
       role="main"
