@@ -11,7 +11,6 @@ import { View } from 'react-native';
 import { Unreachable } from '../../api/Unreachable';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { Deferred } from '../../components/Deferred';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { Txt } from '../../components/Txt';
@@ -23,9 +22,6 @@ import { EventRow } from './EventRow';
 import { QueuedRow } from './QueuedRow';
 import { timelineEntries } from './timelineEntries';
 import { VoidDialog } from './VoidDialog';
-
-/** As many as fill a desk's screen. */
-const FIRST_ROWS = 10;
 
 interface TimelineProps {
   trip: Trip;
@@ -66,8 +62,7 @@ export const Timeline = ({ trip, read }: TimelineProps) => {
         {!record && <TimelineFallback read={read} />}
         {rows.length > 0 && (
           <View role="list" aria-label="Timeline">
-            {rows.slice(0, FIRST_ROWS)}
-            <Deferred>{rows.slice(FIRST_ROWS)}</Deferred>
+            {rows}
           </View>
         )}
       </Section>

@@ -2,7 +2,6 @@ import type { Trip, TripRecord } from '@outgate/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
 import { useRefresh } from '../../components/useRefresh';
 import { useTripRecord } from '../../data/cache/useTripRecord';
@@ -54,10 +53,8 @@ const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRec
         </View>
         <View style={[styles.stack, wide && styles.half]}>
           <Timeline trip={trip} read={record} />
-          <Deferred>
-            <StageTimes trip={trip} />
-            <GateCode trip={trip} />
-          </Deferred>
+          <StageTimes trip={trip} />
+          <GateCode trip={trip} />
         </View>
       </View>
     </Screen>
