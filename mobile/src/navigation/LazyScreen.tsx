@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { createElement, useDeferredValue, type ComponentType } from 'react';
+import { createElement, type ComponentType } from 'react';
 import { Unreachable } from '../api/Unreachable';
 import { Failure } from '../components/Failure';
 import { Screen } from '../components/Screen';
@@ -26,7 +26,7 @@ const useLazyScreens = ({ enabled = true } = {}) =>
 /** Starts that load once Board has its data, so that on a weak signal the trips come first. */
 export const PreloadLazyScreens = () => {
   const { yard, error } = useBoardWithSetup();
-  useLazyScreens({ enabled: useDeferredValue(Boolean(yard ?? error), false) });
+  useLazyScreens({ enabled: Boolean(yard ?? error) });
   return null;
 };
 

@@ -1,7 +1,6 @@
 import { isOpen, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Deferred } from '../../components/Deferred';
 import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { useProjectedTrip, useStuckEvent } from '../../data/queue/useQueue';
@@ -64,24 +63,22 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
       {trip.notes ? (
         <Banner icon="chatbox-ellipses" title="From Traffic" message={trip.notes} />
       ) : null}
-      <Deferred>
-        <LaterSteps
-          status={status}
-          onChoose={(typeKey) => navigation.navigate('EventForm', { tripId, typeKey })}
+      <LaterSteps
+        status={status}
+        onChoose={(typeKey) => navigation.navigate('EventForm', { tripId, typeKey })}
+      />
+      <ListGroup>
+        <ListRow
+          icon="add-circle-outline"
+          title="Other event"
+          onPress={() => navigation.navigate('EventForm', { tripId })}
         />
-        <ListGroup>
-          <ListRow
-            icon="add-circle-outline"
-            title="Other event"
-            onPress={() => navigation.navigate('EventForm', { tripId })}
-          />
-          <ListRow
-            icon="document-text-outline"
-            title="Trip detail"
-            onPress={() => navigation.navigate('TripDetail', { tripId })}
-          />
-        </ListGroup>
-      </Deferred>
+        <ListRow
+          icon="document-text-outline"
+          title="Trip detail"
+          onPress={() => navigation.navigate('TripDetail', { tripId })}
+        />
+      </ListGroup>
     </>
   );
 };
