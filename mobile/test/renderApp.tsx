@@ -1,6 +1,6 @@
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { App } from '../App';
@@ -8,17 +8,6 @@ import '../src/navigation/lazyScreens';
 import { useConnectivity } from '../src/store/connectivity';
 import { beginSession, useSignedIn } from '../src/store/signedIn';
 import { useTimeZones } from '../src/store/timeZones';
-
-// Lists, the tabs and React Query redraw from timers of their own, which no test could wrap.
-const startTimer = setTimeout;
-const timers = [];
-globalThis.setTimeout = (run, ms, ...args) => {
-  timers.push(startTimer(() => act(() => void run(...args)), ms));
-  return timers.at(-1);
-};
-
-// A read that ends after its screen has gone sets a timer of a day, to forget its answer.
-afterAll(() => timers.forEach(clearTimeout));
 
 beforeEach(() => AsyncStorage.clear());
 

@@ -1,9 +1,38 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
+import { format } from 'node:util';
 import { Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // A lazily loaded screen is compiled when it is first opened, which takes a slow machine a while.
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own cleanup waits a turn first, in which the app would redraw outside `act`.
+afterEach(cleanupAsync);
+
+const warnings = [];
+for (const level of ['warn', 'error']) {
+  const print = console[level];
+  console[level] = (...message) => {
+    warnings.push(format(...message));
+    print(...message);
+  };
+}
+
+afterEach(() => {
+  const [first] = warnings.splice(0);
+  if (first) throw new Error(`The test printed a warning: ${first}`);
+});
+
+// Timers end with the app, as on a phone. One that expires a cached read would hold Jest for a day.
+const startTimer = setTimeout;
+const stopTimer = clearTimeout;
+const timers = [];
+globalThis.setTimeout = (...args) => {
+  timers.push(startTimer(...args));
+  return timers.at(-1);
+};
+
+afterAll(() => timers.forEach(stopTimer));
 
 // Animations end at once, and not after a test has stopped looking.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });

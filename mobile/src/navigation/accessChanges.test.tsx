@@ -135,7 +135,8 @@ describe('an unsaved form', () => {
     await open('/board');
     await screen.findByText(/Tijuana/);
     await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Trips' })));
-    await act(async () => fireEvent.press((await screen.findAllByText('New trip'))[0]));
+    const [newTrip] = await screen.findAllByText('New trip');
+    await act(async () => fireEvent.press(newTrip));
     await type('Destination', 'León');
 
     await edit({ center_ids: [center.id, other.id] });

@@ -116,7 +116,7 @@ test('a departed trip tells its stages, detention and wrong seal, and its photo 
     planned_load_at: instantAt(Date.now() - DAY),
     outgoingSeal: 'S-9',
   });
-  expect(screen.getAllByText('40 min')).toHaveLength(5);
+  expect(await screen.findAllByText('40 min')).toHaveLength(5);
   expect(screen.getByText('Over limit · 40 min')).toBeOnTheScreen();
   expect(screen.getByText('160 min')).toBeOnTheScreen();
   expect(screen.getByText(/left with seal S-9, but was sealed with S-1001/)).toBeOnTheScreen();
