@@ -84,4 +84,4 @@ test('for any list, any edits in the app and any number of repeats, each trip ex
     ),
     { seed: 2027, numRuns: 40 },
   );
-}, 120_000);
+});
