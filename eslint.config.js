@@ -107,6 +107,15 @@ export default defineConfig(
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
     },
   },
+  {
+    files: ['test/browser/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'click', message: 'Use tap or tapOn: the app ignores a quick second click.' },
+      ],
+    },
+  },
   layer('mobile/src', [...tooling, 'backend'], [wholeLibraries]),
   {
     files: ['mobile/src/**'],
