@@ -87,7 +87,7 @@ interface LikelyMoveProps {
   trip: Trip;
 }
 
-/** The trip's next step. It belongs in the footer, under the same thumb for every truck. */
+/** The trip's next step. It goes in the footer, so that it is in the same place for every truck. */
 export const LikelyMove = ({ trip }: LikelyMoveProps) => {
   const [likely] = useNextMoves(trip);
   return likely && <Button {...likely} />;

@@ -12,9 +12,9 @@ import { PlanOverview } from './PlanOverview';
 import { ReadingChoices } from './ReadingChoices';
 import { ReadRows } from './ReadRows';
 import { StoredTripChoices } from './StoredTripChoices';
-import type { Answering } from './useTripImport';
+import type { AnswerControls } from './useTripImport';
 
-interface ListPreviewProps extends Answering {
+interface ListPreviewProps extends AnswerControls {
   reading: ImportReading;
   busy: boolean;
 }

@@ -9,12 +9,12 @@ import { useYard } from '../../data/cache/useYard';
 import { themedStyles } from '../../theme/themedStyles';
 import { kindOf, ROW_KINDS, type TripRow } from './outcomes';
 import { RowChoices } from './RowChoices';
-import type { Answering } from './useTripImport';
+import type { AnswerControls } from './useTripImport';
 
 interface ReadRowsProps {
   rows: ImportRow[];
   /** Left out once the list is imported, when nothing is left to decide. */
-  answering?: Answering;
+  answering?: AnswerControls;
   /** What scrolls with the rows, above them. */
   children: ReactElement;
 }
@@ -29,7 +29,7 @@ export const ReadRows = ({ rows, answering, children }: ReadRowsProps) => (
   />
 );
 
-const ReadRow = ({ row, answering }: { row: ImportRow; answering: Answering | undefined }) => {
+const ReadRow = ({ row, answering }: { row: ImportRow; answering: AnswerControls | undefined }) => {
   const styles = useStyles();
   return (
     <Card style={styles.card}>

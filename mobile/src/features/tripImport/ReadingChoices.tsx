@@ -7,9 +7,9 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import { ColumnCards } from './ColumnCards';
 import { dateOrderChoices } from './DateOrderQuestion';
-import type { Answering } from './useTripImport';
+import type { AnswerControls } from './useTripImport';
 
-interface ReadingChoicesProps extends Answering {
+interface ReadingChoicesProps extends AnswerControls {
   reading: ImportReading;
   busy: boolean;
 }

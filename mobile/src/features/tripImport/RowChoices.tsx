@@ -6,9 +6,9 @@ import { Txt } from '../../components/Txt';
 import { useYard } from '../../data/cache/useYard';
 import { themedStyles } from '../../theme/themedStyles';
 import { kindOf, type TripRow } from './outcomes';
-import type { Answering } from './useTripImport';
+import type { AnswerControls } from './useTripImport';
 
-interface RowChoicesProps extends Answering {
+interface RowChoicesProps extends AnswerControls {
   row: TripRow;
 }
 

@@ -6,9 +6,9 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 import { rowsOfKind } from './outcomes';
-import type { Answering } from './useTripImport';
+import type { AnswerControls } from './useTripImport';
 
-interface StoredTripChoicesProps extends Answering {
+interface StoredTripChoicesProps extends AnswerControls {
   rows: ImportRow[];
 }
 

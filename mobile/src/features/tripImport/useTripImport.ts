@@ -23,7 +23,7 @@ interface Draft extends TripList {
 }
 
 /** The answers so far, and the way to give another. */
-export interface Answering {
+export interface AnswerControls {
   answers: ImportAnswers;
   onAnswer: (answer: ImportAnswers) => void;
 }

@@ -21,7 +21,7 @@ const SLOT = HOUR / 2;
 
 const USUAL_DAYS_AHEAD = 21;
 
-/** A time this far from now is more likely a slip of the day, month or year than a plan. */
+/** A time this far from now is more likely a mistyped day, month or year than a plan. */
 const warningAbout = (planned: Instant, now: Instant) => {
   const days = Math.round(msBetween(now, planned) / DAY);
   if (days < 0) return `This time is about ${countOf(-days, 'day')} in the past.`;

@@ -23,7 +23,7 @@ export const useNewTrip = (original?: Trip) => {
   const saving = useOnlineAction('Creating a trip', async (entry: TripEntry) => {
     const { code, assigned_at, ...plan } = entry;
     let receipt = await api.createTrip({ ...entry, id, center_id: center.id });
-    // An earlier try got through without its reply, and the form has been changed since.
+    // An earlier try was stored but its reply was lost, and the form has been changed since.
     if (differences(receipt.trip, plan).length > 0) {
       receipt = await api.editTrip(id, { ...plan, version: receipt.trip.version });
     }
