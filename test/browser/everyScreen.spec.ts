@@ -8,7 +8,7 @@ const { tabsFor } = createRequire(import.meta.url)('@outgate/mobile/src/navigati
 /** Each screen's address, by its name. One that several tabs hold is visited once. */
 const SCREENS = new Map<string, string>(
   tabsFor('supervisor').flatMap((tab) =>
-    tab.stops.map(({ name, path }) => [name, `/${tab.path}${path && `/${path}`}`]),
+    tab.screens.map(({ name, path }) => [name, `/${tab.path}${path && `/${path}`}`]),
   ),
 );
 
