@@ -6,6 +6,7 @@ import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollingBody } from './ScrollingBody';
+import { useToastClearance } from './toasts';
 
 /** What every screen shows under its header, such as the offline banner. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -64,13 +65,18 @@ export const Screen = ({
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}
-        {footer ? (
-          <View style={styles.footerBar}>
-            <View style={[styles.footer, styles.column]}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
+  );
+};
+
+const Footer = ({ children }: { children: ReactNode }) => {
+  const styles = useStyles();
+  return (
+    <View onLayout={useToastClearance()} style={styles.footerBar}>
+      <View style={[styles.footer, styles.column]}>{children}</View>
+    </View>
   );
 };
 

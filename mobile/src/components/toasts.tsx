@@ -1,6 +1,8 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
@@ -9,8 +11,20 @@ import { Icon } from './Icon';
 import { RowWords } from './RowWords';
 
 /** Toasts float above both of these, so they hide no title, tab or main action. */
-const FOOTER_ROOM = 92;
+const USUAL_FOOTER = 84;
 const TAB_BAR_ROOM = 60;
+const GAP = 8;
+
+/** The height of each mounted footer. A second button or large text makes one taller than usual. */
+const useFooterHeights = create<Record<string, number>>(() => ({}));
+
+/** Gives the `onLayout` of a footer that toasts must stay above. */
+export const useToastClearance = () => {
+  const id = useId();
+  useEffect(() => () => useFooterHeights.setState(({ [id]: _, ...others }) => others, true), [id]);
+  return ({ nativeEvent }: LayoutChangeEvent) =>
+    useFooterHeights.setState({ [id]: nativeEvent.layout.height });
+};
 
 interface Notice {
   tone: 'good' | 'bad' | 'note';
@@ -43,19 +57,24 @@ const config: ToastConfig = {
 };
 
 /** Where toasts appear. Render it once, after the navigator. */
-export const Toaster = () => (
-  <Toast
-    config={config}
-    // Until the first toast, the library would keep one of its own off screen, in reach of Tab.
-    type="notice"
-    swipeable={false}
-    // Its slide would run in JavaScript on Android, and stall behind the change of screen.
-    animationConfig={{ type: 'timing', duration: 0 }}
-    position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + (useWideScreen() ? 0 : TAB_BAR_ROOM) + FOOTER_ROOM}
-    keyboardOffset={FOOTER_ROOM}
-  />
-);
+export const Toaster = () => {
+  const footerRoom = useFooterHeights(
+    (heights) => Math.max(USUAL_FOOTER, ...Object.values(heights)) + GAP,
+  );
+  return (
+    <Toast
+      config={config}
+      // Until the first toast, the library would keep one of its own off screen, in reach of Tab.
+      type="notice"
+      swipeable={false}
+      // Its slide would run in JavaScript on Android, and stall behind the change of screen.
+      animationConfig={{ type: 'timing', duration: 0 }}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + (useWideScreen() ? 0 : TAB_BAR_ROOM) + footerRoom}
+      keyboardOffset={footerRoom}
+    />
+  );
+};
 
 const useStyles = themedStyles(({ radius, shadow, space }) => ({
   card: {
