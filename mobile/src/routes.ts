@@ -38,6 +38,8 @@ export type ScreenParams = {
   EventForm: { tripId: string; typeKey?: string; seal?: string; time?: string };
   Billing: { tripId: string };
   CorrectBilling: { tripId: string };
+  /** An event with no trip, such as a visitor's entry. It may still be queued. */
+  YardEvent: { eventId: string };
 };
 
 export type ScreenName = keyof ScreenParams;

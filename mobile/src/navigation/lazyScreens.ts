@@ -8,6 +8,7 @@ import { AdminThresholdsScreen } from '../screens/admin/AdminThresholdsScreen';
 import { DocksScreen } from '../screens/board/DocksScreen';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { EventFormScreen } from '../screens/capture/EventFormScreen';
+import { YardEventScreen } from '../screens/capture/YardEventScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { ProfileScreen } from '../screens/more/ProfileScreen';
 import { SyncQueueScreen } from '../screens/more/SyncQueueScreen';
@@ -32,6 +33,7 @@ export const lazyScreens = {
   CorrectBilling: CorrectBillingScreen,
   Capture: CaptureScreen,
   EventForm: EventFormScreen,
+  YardEvent: YardEventScreen,
   Reports: ReportsScreen,
   More: MoreScreen,
   Profile: ProfileScreen,

@@ -18,15 +18,17 @@ export interface Tab {
   screens: [TabScreen, ...TabScreen[]];
 }
 
-const TRIP = ':tripId([0-9a-f-]{36})';
+const UUID = '([0-9a-f-]{36})';
+const TRIP = `:tripId${UUID}`;
 
-const TRIP_SCREENS: TabScreen[] = [
+const IN_EVERY_TAB: TabScreen[] = [
   { name: 'NewTrip', path: 'new', permission: 'planTrips' },
   { name: 'TripDetail', path: TRIP },
   { name: 'EditTrip', path: `${TRIP}/edit`, permission: 'planTrips' },
   { name: 'EventForm', path: `${TRIP}/record/:typeKey?` },
   { name: 'Billing', path: `${TRIP}/billing`, permission: 'bill' },
   { name: 'CorrectBilling', path: `${TRIP}/billing/correct`, permission: 'bill' },
+  { name: 'YardEvent', path: `event/:eventId${UUID}` },
 ];
 
 const TABS: Tab[] = [
@@ -92,6 +94,6 @@ export const tabsFor = (role: Role): Tab[] => {
     !permission || can(role, permission);
   return TABS.filter(allowed).map(({ screens: [first, ...rest], ...tab }) => ({
     ...tab,
-    screens: [first, ...[...rest, ...TRIP_SCREENS].filter(allowed)],
+    screens: [first, ...[...rest, ...IN_EVERY_TAB].filter(allowed)],
   }));
 };
