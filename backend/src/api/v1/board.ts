@@ -25,7 +25,8 @@ export const boardRoutes: Routes = async (app) => {
       const { etag, trips } = await readBoard(app.deps, caller, query.center, seenEtags);
       reply.header('etag', etag).header('cache-control', 'private, no-cache');
       if (!trips) return reply.code(304).send();
-      return reply.type('application/json; charset=utf-8').send(`{"data":{"trips":${trips}}}`);
+      const body = Buffer.from(`{"data":{"trips":${trips}}}`);
+      return reply.type('application/json; charset=utf-8').send(body);
     },
   );
 };
