@@ -4,7 +4,7 @@ import { naturalOrder } from './text.ts';
 import { lastEventSetting } from './timeline.ts';
 
 /** The ways that a dock can be busy. With several units at one dock, the earliest in this list wins. */
-const BUSY_USES = ['loading', 'loaded', 'reserved'] as const;
+const BUSY_USES = ['loading', 'loaded', 'occupied', 'reserved'] as const;
 
 export type DockUse = (typeof BUSY_USES)[number] | 'free';
 
@@ -13,14 +13,16 @@ export const DOCK_USE_NAMES: Record<DockUse, string> = {
   reserved: 'Reserved',
   loading: 'Loading',
   loaded: 'Loaded',
+  occupied: 'Occupied',
 };
 
-/** A unit holds its dock from being sent there until it leaves the yard. */
+/** What a unit that holds a dock makes of it. */
 const USE_BY_STATUS: Partial<Record<TripStatus, DockUse>> = {
   arrived: 'reserved',
   loading: 'loading',
   loaded: 'loaded',
   billed: 'loaded',
+  cancelled: 'occupied',
 };
 
 export interface DockState {
@@ -35,7 +37,7 @@ export const dockStates = (docks: readonly Dock[], trips: readonly Trip[]): Dock
   [...docks]
     .sort((a, b) => naturalOrder(a.label, b.label))
     .map((dock): DockState => {
-      const named = trips.filter((trip) => trip.dock_id === dock.id);
+      const named = trips.filter((trip) => trip.at_dock && trip.dock_id === dock.id);
       const holding = (use: DockUse) => named.filter((trip) => USE_BY_STATUS[trip.status] === use);
       const use = BUSY_USES.find((busy) => holding(busy).length > 0) ?? 'free';
       return { dock, use, trips: BUSY_USES.flatMap(holding) };
@@ -43,17 +45,20 @@ export const dockStates = (docks: readonly Dock[], trips: readonly Trip[]): Dock
     .filter(({ dock, use }) => dock.active || use !== 'free');
 
 /**
- * A trip's dock, from its events in timeline order. Until loading starts, it is the last dock
- * assigned. After that, an assignment counts only if its author had seen the loading start.
+ * Of a trip's events in timeline order, the one that gave it its dock. Until loading starts, that is
+ * the last assignment. After that, an assignment counts only if its author had seen the start.
  */
-export const dockOf = (events: readonly TripEvent[], status: TripStatus) => {
+export const dockEventOf = (
+  events: readonly TripEvent[],
+  trip: Pick<Trip, 'status' | 'cancelled_from'>,
+) => {
+  const status = trip.cancelled_from ?? trip.status;
   const lastStart = lastEventSetting(events, 'loading');
   // A loading start that was voided without rolling the trip back still says where the unit is.
   const start = lastStart?.voided && !hasReached(status, 'loading') ? undefined : lastStart;
   const isMove = ({ type_key, voided, trip_version }: TripEvent) =>
     type_key === 'dock_assigned' && !voided && trip_version >= (start?.trip_version ?? 0);
-  const last = events.findLast(isMove) ?? start;
-  return { dock_id: last?.dock_id ?? null, dock_label: last?.dock_label ?? null };
+  return events.findLast(isMove) ?? start;
 };
 
 interface DockAssignment extends Pick<TripEvent, 'recorded_by' | 'captured_at'> {

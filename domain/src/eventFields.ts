@@ -3,6 +3,7 @@ import { LIMITS } from './limits.ts';
 import type { EventFields, EventType, TripEvent } from './model.ts';
 import { moneyText } from './money.ts';
 import type { FieldProblems } from './refusal.ts';
+import { seenProblems, seenText } from './seenUnit.ts';
 import { countOf, countText, textProblem } from './text.ts';
 import { dayText } from './timeText.ts';
 
@@ -55,6 +56,13 @@ export const EVENT_FIELDS: { [Name in EventFieldName]: EventField<EventFields[Na
     problem: (seal) => textProblem('Seal number', seal, LIMITS.nameLength),
     text: (seal) => `Seal ${seal}`,
   },
+  seen: {
+    label: 'What was seen',
+    empty: null,
+    problem: (seen) => Object.values(seenProblems(seen))[0],
+    text: seenText,
+  },
+  turned_away: { label: 'Turned away', empty: false, text: () => 'Turned away' },
   photo_paths: {
     label: 'Photos',
     empty: [],
@@ -72,8 +80,12 @@ export const EVENT_FIELDS: { [Name in EventFieldName]: EventField<EventFields[Na
 
 const allFields = () => Object.entries(EVENT_FIELDS) as [EventFieldName, EventField<unknown>][];
 
-const isFilled = (value: unknown): value is NonNullable<unknown> =>
-  Array.isArray(value) ? value.length > 0 : (value ?? '') !== '';
+const isFilled = (value: unknown): value is NonNullable<unknown> => {
+  if (Array.isArray(value)) return value.length > 0;
+  return value && typeof value === 'object'
+    ? Object.values(value).some(isFilled)
+    : (value ?? '') !== '';
+};
 
 /** The fields in which something was entered. */
 export const filledFields = (event: EnteredFields) =>

@@ -15,6 +15,8 @@ export interface EventKind {
   sets?: YardStatus;
   /** It comes with another call, and nobody records it directly. */
   serverWritten?: boolean;
+  /** It says where the unit went. It is offered where that fits, and needs nothing entered. */
+  movesUnit?: boolean;
   /** What its form asks for, in order, besides the note and photos that every kind may have. */
   fields?: { [Name in keyof EventFields]?: 'required' | 'optional' };
   /** What its form calls a field, if not by the usual label. */
@@ -36,7 +38,7 @@ export const EVENT_KINDS = {
     permission: 'workGate',
     statuses: ['assigned'],
     sets: 'arrived',
-    fields: { seal_no: 'optional' },
+    fields: { seal_no: 'optional', seen: 'optional' },
   },
   dock_assigned: {
     name: 'Sent to dock',
@@ -85,6 +87,19 @@ export const EVENT_KINDS = {
     fields: { seal_no: 'required', note: 'required' },
     labels: { seal_no: 'New seal number' },
   },
+  'gate:exit': {
+    name: 'Left the yard',
+    action: 'Left the yard',
+    movesUnit: true,
+    fields: { turned_away: 'optional' },
+  },
+  'gate:entry': {
+    name: 'Came back',
+    action: 'Came back',
+    movesUnit: true,
+    fields: { seen: 'optional' },
+  },
+  'dock:left': { name: 'Left the dock', action: 'Left the dock', movesUnit: true },
 } satisfies Record<string, EventKind>;
 
 export type SystemEventKey = keyof typeof EVENT_KINDS;
@@ -97,6 +112,8 @@ const BY_KEY = new Map<string, EventKind>(Object.entries(EVENT_KINDS));
 export const eventKind = (typeKey: string): EventKind => BY_KEY.get(typeKey) ?? { name: typeKey };
 
 export const isOtherEvent = (typeKey: string) => !eventKind(typeKey).statuses;
+
+export const isUnitMove = (typeKey: string) => !!eventKind(typeKey).movesUnit;
 
 export const isServerWritten = (typeKey: string) => !!eventKind(typeKey).serverWritten;
 

@@ -1,4 +1,4 @@
-import { STARTER_EVENT_TYPES, isServerWritten } from './eventKinds.ts';
+import { STARTER_EVENT_TYPES, isServerWritten, isUnitMove } from './eventKinds.ts';
 import type { Dock, EventType, Instant, Threshold, YardSetup } from './model.ts';
 import { invalidInput, Refusal } from './refusal.ts';
 import { DEFAULT_THRESHOLDS } from './stages.ts';
@@ -62,9 +62,16 @@ export const relabelled = <Item extends Labelled>(
   return { ...item, label, ...standing(active, item.deactivated_at ?? now) };
 };
 
-/** A departure always needs a photo. A note never does, so that any failed event can become one. */
+/**
+ * A departure always needs a photo. A note never does, so that any failed event can become one, and
+ * nor does a unit's coming or going, which must never fail to sync.
+ */
 export const hasFixedPhotoRule = (typeKey: string) =>
-  typeKey === 'departure' || typeKey === 'note' || isServerWritten(typeKey);
+  typeKey === 'departure' || typeKey === 'note' || isServerWritten(typeKey) || isUnitMove(typeKey);
+
+/** The types whose labels a type may not take. A center's own may be named like a unit's move. */
+const labelRivals = (types: EventType[], key = '') =>
+  types.filter((type) => isUnitMove(type.key) === isUnitMove(key));
 
 export const editedEventType = (
   type: EventType,
@@ -75,7 +82,7 @@ export const editedEventType = (
   if (type.is_system && edit.active === false) {
     throw invalidInput({ active: `${type.label} is a system type and cannot be deactivated` });
   }
-  const edited = relabelled(type, edit, siblings, now);
+  const edited = relabelled(type, edit, labelRivals(siblings, type.key), now);
   const { requires_photo = type.requires_photo } = edit;
   if (requires_photo === type.requires_photo) return edited;
   if (hasFixedPhotoRule(type.key)) {
@@ -105,7 +112,7 @@ export const customEventType = (
   now: Instant,
   newId: () => string,
 ): EventType => {
-  requireFreeLabel(fields.label, siblings);
+  requireFreeLabel(fields.label, labelRivals(siblings));
   const taken = new Set(siblings.map((type) => type.key));
   const key = fields.key ?? keyFor(fields.label, taken);
   if (taken.has(key)) {

@@ -51,13 +51,20 @@ export const isOnBoard = (trip: TripClock, now: Instant) =>
   isOpen(trip.status) ||
   (trip.status === 'departed' && msBetween(trip.status_since, now) <= DEPARTED_STAYS_ON_BOARD);
 
-/** From the later of arrival and planned loading until departure, less the free time. */
-export const detentionMinutes = (
-  trip: Pick<Trip, 'arrived_at' | 'planned_load_at' | 'departed_at'>,
-  freeMinutes: number,
-) => {
-  const { arrived_at, planned_load_at, departed_at } = trip;
-  if (!arrived_at || !departed_at) return null;
-  const start = arrived_at > planned_load_at ? arrived_at : planned_load_at;
+export type Visit = Pick<
+  Trip,
+  'planned_load_at' | 'arrived_at' | 'departed_at' | 'turned_away' | 'returned_at'
+>;
+
+/** What on time, on site and detention count from. A unit that is turned away starts again. */
+export const visitStart = (trip: Visit) =>
+  trip.turned_away ? null : (trip.returned_at ?? trip.arrived_at);
+
+/** From the later of the visit's start and planned loading until departure, less the free time. */
+export const detentionMinutes = (trip: Visit, freeMinutes: number) => {
+  const { planned_load_at, departed_at } = trip;
+  const came = visitStart(trip);
+  if (!came || !departed_at) return null;
+  const start = came > planned_load_at ? came : planned_load_at;
   return Math.max(0, minutesBetween(start, departed_at) - freeMinutes);
 };

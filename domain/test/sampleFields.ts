@@ -3,6 +3,8 @@ export const SAMPLE_FIELDS = {
   dock_id: 'D1',
   pallet_count: 1200,
   seal_no: 'S-100',
+  seen: { unit_plate: 'XYZ-987', trailer_no: 'R-9', driver_name: 'Ana Ruiz' },
+  turned_away: true,
   photo_paths: ['gate.jpg'],
   note: 'Checked',
 };

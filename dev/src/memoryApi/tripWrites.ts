@@ -87,7 +87,10 @@ export const tripWrites = {
   },
 
   cancelTrip(context, tripId, reason) {
-    const input = inputFor(context, 'planTrips', cancellationSchema, { reason });
+    const input = {
+      event_id: context.records.newId(),
+      ...inputFor(context, 'planTrips', cancellationSchema, { reason }),
+    };
     const outcome = decide(context, visibleRecord(context, tripId), 'cancelTrip', input);
     return { trip: store(context, outcome) };
   },

@@ -31,7 +31,7 @@ const serviceCalls = (deps: Stores & TripDependencies, caller: Caller): TripCall
   return {
     createTrip: (trip) => createTrip(deps, caller, trip),
     editTrip: (id, edit) => change(id, 'editTrip', edit),
-    cancelTrip: (id, reason) => change(id, 'cancelTrip', { reason }),
+    cancelTrip: (id, reason) => change(id, 'cancelTrip', { reason, event_id: randomUUID() }),
     recordBilling: (id, billing) => change(id, 'recordBilling', { ...billing, id: randomUUID() }),
     correctBilling: (id, correction) => change(id, 'correctBilling', correction),
     recordEvent: (event) => change(event.trip_id, 'recordEvent', event),

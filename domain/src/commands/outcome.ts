@@ -67,7 +67,7 @@ export const write = (
     made_by: actor.id,
     made_by_name: actor.name,
   };
-  const summary = summarize(events, fields?.status ?? record.trip.status);
+  const summary = summarize(events, { ...record.trip, ...fields });
   // An event keeps the label that its dock had then. A trip still at that dock follows a renaming.
   if (summary.dock_id === record.trip.dock_id) summary.dock_label = record.trip.dock_label;
   return {

@@ -2,7 +2,7 @@ import { clampTime } from '../eventTime.ts';
 import type { Instant, Trip, TripRecord } from '../model.ts';
 import { planOf, type PlanEntry, type TripPlan } from '../planFields.ts';
 import { requirePermission } from '../roles.ts';
-import { OPEN_STATUSES, isEditable } from '../statuses.ts';
+import { OPEN_STATUSES, isEditable, type OpenStatus } from '../statuses.ts';
 import { summarize } from '../summary.ts';
 import { requireStatus, requireVersion } from './guards.ts';
 import { newEvent } from './newEvent.ts';
@@ -51,9 +51,10 @@ export const openTrip = (
     code,
     status: 'assigned',
     status_since: occurred_at,
-    ...summarize([event], 'assigned'),
+    ...summarize([event], { status: 'assigned', cancelled_from: null }),
     cancelled_at: null,
     cancel_reason: null,
+    cancelled_from: null,
     created_by: actor.id,
     created_at: now,
     updated_at: now,
@@ -77,9 +78,32 @@ export const editTrip = (
   return write(record, { trip, change: { kind: 'edit', reason: null, fields } }, context);
 };
 
+interface Cancellation {
+  reason: string;
+  /** Left out, the unit stays wherever the gate last recorded it. */
+  still_here?: boolean | null;
+  /** The id for its exit, if it turns out to have left. */
+  event_id: string;
+}
+
+/** An exit that the gate missed. As an event, it shows on the timeline and can be voided. */
+const missedExit = ({ trip }: TripRecord, id: string, context: CommandContext) =>
+  newEvent(
+    {
+      id,
+      trip_id: trip.id,
+      type_key: 'gate:exit',
+      occurred_at: context.now,
+      note: 'Had left when the trip was cancelled',
+      trip_version: trip.version + 1,
+      revision: trip.revision + 1,
+    },
+    context,
+  );
+
 export const cancelTrip = (
   record: TripRecord,
-  { reason }: { reason: string },
+  { reason, still_here, event_id }: Cancellation,
   context: CommandContext,
 ): Outcome => {
   requirePermission(context.actor.role, 'planTrips');
@@ -89,7 +113,14 @@ export const cancelTrip = (
     status_since: context.now,
     cancelled_at: context.now,
     cancel_reason: reason,
+    cancelled_from: record.trip.status as OpenStatus,
     version: record.trip.version + 1,
   };
-  return write(record, { trip, change: { kind: 'cancellation', reason, fields: [] } }, context);
+  const hasLeft = record.trip.inside && still_here === false;
+  const event = hasLeft ? missedExit(record, event_id, context) : undefined;
+  return write(
+    record,
+    { trip, event, change: { kind: 'cancellation', reason, fields: [] } },
+    context,
+  );
 };

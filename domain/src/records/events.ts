@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { CURRENCIES } from '../money.ts';
-import { idField, requiredText, trimmedText } from '../schemas/fields.ts';
+import { flagField, idField, requiredText, trimmedText } from '../schemas/fields.ts';
+import { tidyPlate } from '../text.ts';
 import { day, id, instant, text } from './values.ts';
 
 export const billingFieldsShape = z.object({
@@ -15,6 +16,16 @@ export const billingShape = billingFieldsShape
   .extend({ id, trip_id: id, recorded_by: id })
   .meta({ id: 'Billing' });
 
+/** What the gate saw of a unit. Any part may be left out. */
+export const seenShape = z.object(
+  {
+    unit_plate: trimmedText('Plate').overwrite(tidyPlate).nullish(),
+    trailer_no: trimmedText('Trailer number').nullish(),
+    driver_name: trimmedText('Driver name').nullish(),
+  },
+  'Seen must be an object',
+);
+
 /**
  * What a person enters with an event, as it is sent and as it is answered. Only the shape:
  * `EVENT_FIELDS` judges the values, after the trip's state has had its say.
@@ -25,6 +36,8 @@ export const eventFieldsShape = z.object({
   pallet_count: z.number('Pallet count must be a number').meta({ type: 'integer' }).nullable(),
   dock_id: idField('Dock').nullable(),
   photo_paths: z.array(requiredText('Photo path'), 'Photos must be a list'),
+  seen: seenShape.nullable(),
+  turned_away: flagField('Turned away'),
 });
 
 export const eventShape = z
@@ -58,5 +71,6 @@ export const eventShape = z
 
 export type BillingFields = z.infer<typeof billingFieldsShape>;
 export type Billing = z.infer<typeof billingShape>;
+export type SeenUnit = z.infer<typeof seenShape>;
 export type EventFields = z.infer<typeof eventFieldsShape>;
 export type TripEvent = z.infer<typeof eventShape>;

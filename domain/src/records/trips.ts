@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { mapPlanFields, PLAN_KEYS, type PlanKey, type TripPlan } from '../planFields.ts';
 import { OPEN_STATUSES, TRIP_STATUSES } from '../statuses.ts';
-import { billingFieldsShape, billingShape, eventShape } from './events.ts';
+import { billingFieldsShape, billingShape, eventShape, seenShape } from './events.ts';
 import { id, instant, text } from './values.ts';
 
 export const planShape = z.object(
@@ -42,12 +42,19 @@ export const tripShape = planShape
     ...stageTimesShape.shape,
     dock_id: id.nullable(),
     dock_label: text.nullable(),
+    inside: z.boolean().describe('Whether its unit is in the yard'),
+    at_dock: z.boolean().describe('Whether it still holds its dock'),
+    seen: seenShape.nullable().describe('What the gate saw in place of the plan'),
+    turned_away: z.boolean().describe('Whether its unit was turned away and has not come back'),
+    times_turned_away: z.int(),
+    returned_at: instant.nullable().describe('Its last return after being turned away'),
     seal_no: text.nullable().describe('The seal last recorded on the unit'),
     expected_seal: text.nullable().describe('The seal that it should leave with'),
     seal_mismatch: z.boolean(),
     pallet_count: z.int().nullable(),
     over_limit: z.array(z.enum(OPEN_STATUSES)).describe('Finished stages that ran late'),
     cancel_reason: text.nullable(),
+    cancelled_from: z.enum(OPEN_STATUSES).nullable(),
     created_by: id,
     created_at: instant,
     updated_at: instant,

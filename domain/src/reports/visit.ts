@@ -1,4 +1,5 @@
 import type { Instant, Trip } from '../model.ts';
+import { visitStart, type Visit } from '../stages.ts';
 import { isOpen } from '../statuses.ts';
 import { minutesBetween } from '../time.ts';
 
@@ -10,8 +11,12 @@ export const countedAt = (trip: Pick<Trip, 'status' | 'status_since'>, now: Inst
   isOpen(trip.status) ? now : trip.status_since;
 
 /** Minutes from planned loading to arrival: on time at zero, and negative when early. */
-export const arrivalDelay = (trip: Pick<Trip, 'planned_load_at' | 'arrived_at'>) =>
-  trip.arrived_at ? minutesBetween(trip.planned_load_at, trip.arrived_at) : null;
+export const arrivalDelay = (trip: Visit) => {
+  const start = visitStart(trip);
+  return start ? minutesBetween(trip.planned_load_at, start) : null;
+};
 
-export const minutesOnSite = (trip: Pick<Trip, 'arrived_at' | 'departed_at'>) =>
-  trip.arrived_at && trip.departed_at ? minutesBetween(trip.arrived_at, trip.departed_at) : null;
+export const minutesOnSite = (trip: Visit) => {
+  const start = visitStart(trip);
+  return start && trip.departed_at ? minutesBetween(start, trip.departed_at) : null;
+};

@@ -6,6 +6,7 @@ import {
   type PlanKey,
   type RequiredPlanKey,
 } from '../planFields.ts';
+import { BAD_PLATE, PLATE_PATTERN } from '../seenUnit.ts';
 import { TRIP_STATUSES } from '../statuses.ts';
 import { tidyCode, tidyPlate } from '../text.ts';
 import {
@@ -13,6 +14,7 @@ import {
   boundedText,
   choiceField,
   dayField,
+  flagField,
   idField,
   instantField,
   optional,
@@ -28,7 +30,7 @@ const planFieldSchema = ({ type, label, required }: PlanField) => {
     return trimmedText(label)
       .overwrite(tidyPlate)
       .min(1, `${label} is required`)
-      .regex(/^[A-Z0-9-]{5,10}$/, `${label} must be 5 to 10 letters, digits or hyphens`);
+      .regex(PLATE_PATTERN, BAD_PLATE);
   }
   const maxLength = type === 'note' ? LIMITS.noteLength : LIMITS.nameLength;
   return required ? requiredText(label, maxLength) : optional(boundedText(label, maxLength));
@@ -56,6 +58,9 @@ export const tripEditSchema = tripPlanSchema.partial().extend({ version: wholeNu
 
 export const cancellationSchema = body({
   reason: boundedText('Reason', LIMITS.noteLength).min(5, 'Reason must be at least 5 characters'),
+  still_here: flagField('Still here')
+    .nullish()
+    .describe('False records that a unit that was inside has left'),
 });
 
 export const tripSearchSchema = pageQuery.extend({

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { recordShape, suggestionShape, tripShape } from '@outgate/domain/records';
 import {
   cancellationSchema,
@@ -100,7 +101,8 @@ export const tripRoutes: Routes = async (app) => {
         response: { 200: oneTrip },
       },
     },
-    async ({ caller, params, body: input }) => {
+    async ({ caller, params, body }) => {
+      const input = { ...body, event_id: randomUUID() };
       const { record } = await changeTrip(deps, caller, params.id, { kind: 'cancelTrip', input });
       return { data: { trip: record.trip } };
     },

@@ -5,6 +5,7 @@ import {
   statusesAccepting,
   stepOf,
   stepsSkipped,
+  tripMovedBy,
   type Trip,
   type TripStatus,
 } from '@outgate/domain';
@@ -42,10 +43,10 @@ const tripAfter = (trip: Trip, { payload, dock_label, queued_start_id }: Pending
   const { type_key, occurred_at, dock_id, pallet_count, trip_version } = payload;
   const step = stepOf(type_key);
   const takesDock = dock_id && (queued_start_id || !missedStart(trip, payload));
-  return {
+  const after = {
     ...trip,
     ...(trip.status !== 'departed' && sealsAfter(trip, payload)),
-    ...(takesDock && { dock_id, dock_label }),
+    ...(takesDock && { dock_id, dock_label, at_dock: true }),
     ...(pallet_count && { pallet_count }),
     ...(step && {
       status: step.to,
@@ -54,6 +55,7 @@ const tripAfter = (trip: Trip, { payload, dock_label, queued_start_id }: Pending
       version: Math.max(trip_version ?? 0, trip.version) + 1,
     }),
   };
+  return tripMovedBy(after, payload);
 };
 
 /** A trip as if its queued events had gone through. Those that it already shows are passed over. */

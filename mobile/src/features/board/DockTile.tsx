@@ -23,6 +23,7 @@ const TONES: Record<DockUse, Tone> = {
   reserved: 'arrived',
   loading: 'loading',
   loaded: 'loaded',
+  occupied: 'cancelled',
 };
 
 interface DockTileProps {

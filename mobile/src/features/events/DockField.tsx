@@ -21,6 +21,7 @@ const WHY_BUSY = {
   reserved: 'has been sent there',
   loading: 'is loading there',
   loaded: 'is loaded and has not left',
+  occupied: 'is still there, though its trip is cancelled',
 };
 
 /** The docks with the other trips that occupy them, free ones first, and the one that is chosen. */

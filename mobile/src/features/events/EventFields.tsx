@@ -2,7 +2,6 @@ import {
   EVENT_FIELDS,
   eventKind,
   isCommonField,
-  isOtherEvent,
   requiresField,
   type EventFieldName,
   type YardSetup,
@@ -11,10 +10,12 @@ import { Fragment, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateTimeField } from '../../components/form/DateTimeField';
+import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useYard } from '../../data/cache/useYard';
 import { DockField } from './DockField';
-import { demandsOf, otherEventTypes, type EventValues } from './eventValues';
+import { demandsOf, isOnOtherForm, otherEventTypes, type EventValues } from './eventValues';
+import { SeenFields } from './SeenFields';
 
 interface EventFieldsProps {
   control: Control<EventValues>;
@@ -28,7 +29,7 @@ interface EventFieldsProps {
 export const EventFields = ({ control, tripId, typeKey, setup, photoField }: EventFieldsProps) => {
   const { timezone } = useYard().center;
   const type = demandsOf(typeKey, setup.event_types);
-  const isOther = isOtherEvent(typeKey);
+  const isOther = isOnOtherForm(typeKey);
   const { fields = {}, labels } = eventKind(typeKey);
   const own = (Object.keys(fields) as EventFieldName[]).filter((name) => !isCommonField(name));
   const typed = <Name extends EventFieldName>(name: Name) => ({
@@ -44,6 +45,15 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
     // Enter does nothing, nor moves the focus: a handheld scanner sends one after a barcode.
     seal_no: (
       <TextField {...typed('seal_no')} autoCapitalize="characters" submitBehavior="submit" />
+    ),
+    seen: <SeenFields control={control} />,
+    turned_away: (
+      <SwitchField
+        control={control}
+        name="turned_away"
+        label={EVENT_FIELDS.turned_away.label}
+        hint="The unit or its driver is unfit. Its times then count from its return."
+      />
     ),
     photo_paths: photoField,
     note: <TextField {...typed('note')} multiline />,

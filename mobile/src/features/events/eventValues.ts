@@ -2,13 +2,18 @@ import {
   eventFieldProblems,
   filledFields,
   isOtherEvent,
+  isUnitMove,
   lettersAndDigits,
+  mergeSeen,
   pickedTimeProblem,
   requiresField,
+  seenProblems,
+  tidyPlate,
   type EventDemands,
   type EventFields,
   type EventType,
   type Instant,
+  type SeenKey,
   type TimeBounds,
 } from '@outgate/domain';
 import type { FieldErrors } from 'react-hook-form';
@@ -16,11 +21,12 @@ import { queuedFields } from '../../data/queue/pendingOp';
 import type { DraftPhoto } from '../../data/queue/queue';
 
 /** An event form, as typed. */
-export interface EventValues extends Omit<EventFields, 'pallet_count' | 'photo_paths'> {
+export interface EventValues extends Omit<EventFields, 'pallet_count' | 'photo_paths' | 'seen'> {
   type_key: string;
   pallet_count: string;
   seal_no: string;
   note: string;
+  seen: Record<SeenKey, string>;
   photos: DraftPhoto[];
   /** Null for the moment of Save. */
   occurred_at: Instant | null;
@@ -30,10 +36,19 @@ export interface EventValues extends Omit<EventFields, 'pallet_count' | 'photo_p
 export type EventStart = Pick<EventValues, 'type_key' | 'seal_no' | 'occurred_at'>;
 
 /** A text starts as '', so that one that is typed and deleted again is no unsaved change. */
-export const BLANK_VALUES = { ...queuedFields('', {}), pallet_count: '', note: '', photos: [] };
+export const BLANK_VALUES = {
+  ...queuedFields('', {}),
+  pallet_count: '',
+  note: '',
+  seen: { unit_plate: '', trailer_no: '', driver_name: '' },
+  photos: [],
+};
+
+/** A unit's comings and goings are "other" events too, but have buttons and forms of their own. */
+export const isOnOtherForm = (typeKey: string) => isOtherEvent(typeKey) && !isUnitMove(typeKey);
 
 export const otherEventTypes = (types: readonly EventType[]) =>
-  types.filter(({ key, active }) => active && isOtherEvent(key));
+  types.filter(({ key, active }) => active && isOnOtherForm(key));
 
 export const demandsOf = (key: string, types: readonly EventType[]): EventDemands =>
   types.find((type) => type.key === key) ?? { key, requires_photo: false };
@@ -48,6 +63,11 @@ export const fieldsOf = (values: EventValues, typeKey: string) =>
     pallet_count: countIn(values.pallet_count.trim()),
     seal_no: values.seal_no.trim(),
     note: values.note.trim(),
+    seen: mergeSeen({
+      unit_plate: tidyPlate(values.seen.unit_plate),
+      trailer_no: values.seen.trailer_no.trim(),
+      driver_name: values.seen.driver_name.trim(),
+    }),
   });
 
 /** What only the form refuses. The API takes these, so that no queued event fails over them. */
@@ -58,9 +78,16 @@ const formProblems = (values: EventValues, type: EventDemands) => {
   const isEmpty = filledFields(fields).length === 0 && !willHavePhoto;
   return {
     seal_no: seal_no && !lettersAndDigits(seal_no) && 'Seal number must have a letter or a digit',
-    note: isOtherEvent(type.key) && isEmpty && 'Note is required, unless you add a photo',
+    note: isOnOtherForm(type.key) && isEmpty && 'Note is required, unless you add a photo',
   };
 };
+
+const asErrors = (problems: Record<string, string | false | null | undefined>) =>
+  Object.fromEntries(
+    Object.entries(problems).flatMap(([name, message]) =>
+      message ? [[name, { type: 'validate', message }]] : [],
+    ),
+  );
 
 /** What the yard's rules find wrong with a form, as react-hook-form takes it. */
 export const errorsIn = (
@@ -68,8 +95,9 @@ export const errorsIn = (
   type: EventDemands,
   bounds: TimeBounds,
 ): FieldErrors<EventValues> => {
+  const fields = fieldsOf(values, type.key);
   const { photo_paths: photos, ...others } = eventFieldProblems(type, {
-    ...fieldsOf(values, type.key),
+    ...fields,
     photo_paths: values.photos.map(({ id }) => id),
   });
   const problems = {
@@ -79,9 +107,9 @@ export const errorsIn = (
     type_key: !values.type_key && 'Event type is required',
     occurred_at: values.occurred_at !== null && pickedTimeProblem(values.occurred_at, bounds),
   };
-  return Object.fromEntries(
-    Object.entries(problems).flatMap(([name, message]) =>
-      message ? [[name, { type: 'validate', message }]] : [],
-    ),
-  );
+  // Each part of what was seen has an input of its own.
+  return {
+    ...asErrors(problems),
+    ...(others.seen && { seen: asErrors(seenProblems(fields.seen)) }),
+  };
 };
