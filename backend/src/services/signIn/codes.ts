@@ -1,5 +1,5 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
-import { instantAt, invalidInput, MINUTE, Refusal } from '@outgate/domain';
+import { instantAt, invalidInput, MINUTE, Refusal, type User } from '@outgate/domain';
 import type { Dependencies } from '../../core/dependencies.ts';
 import { digestOf } from '../../core/secrets.ts';
 import { renderMail } from '../../core/views.ts';
@@ -54,12 +54,16 @@ const usageFrom = async (
   isKnownNetwork: await isKnownNetwork(db, network, now),
 });
 
-const mailCode = ({ mailer, log }: Dependencies, to: string, code: string) =>
+const mailCode = (
+  { mailer, log }: Dependencies,
+  { external_subject: to, name }: User,
+  code: string,
+) =>
   mailer
     .send({
       to,
-      subject: `${code} is your Outgate sign-in code`,
-      ...renderMail('code', { code, minutes: CODE_LIFE / MINUTE }),
+      subject: `${code} is your Outgate sign-in code, ${name}`,
+      ...renderMail('code', { code, name, minutes: CODE_LIFE / MINUTE }),
     })
     .catch((err: unknown) => log.error({ err }, 'sign-in code not mailed'));
 
@@ -91,7 +95,7 @@ export const sendCode = async (deps: Dependencies, attempt: Attempt, network: st
     });
     return { person, earlier: codesIn(attempt, codes) };
   });
-  if (person?.active) setImmediate(() => void mailCode(deps, attempt.email, code));
+  if (person?.active) setImmediate(() => void mailCode(deps, person, code));
   return earlier.length + 1;
 };
 
