@@ -1,5 +1,6 @@
 import { ROLES, type Role, type YardStatus } from '@outgate/domain';
 import type { FastifyInstance, RouteOptions } from 'fastify';
+import { testKey } from './testKey.ts';
 import { START, type TestServer } from './testServer.ts';
 import { accepted, eventFor, BILLING_FIELDS, photoForm, PLAN, type testYard } from './testTrips.ts';
 
@@ -77,6 +78,7 @@ export const CALLS: Record<string, Call> = {
 
   'GET /board': readsCenter(ROLES),
   'GET /stream': readsCenter(ROLES),
+  'GET /changes': readsCenter(ROLES),
   'GET /trips': readsCenter(ROLES),
   'GET /trips/suggestions': readsCenter(ROLES),
   'GET /trips/:id': onTrip(ROLES, 'departed'),
@@ -164,6 +166,12 @@ export const CALLS: Record<string, Call> = {
   'PATCH /users/:id': onPerson({ role: 'operations' }),
   'DELETE /users/:id/sessions': onPerson(),
   'DELETE /users/:id/sign-in-limits': onPerson(),
+  'GET /keys': readsCenter(SUPERVISOR),
+  'POST /keys': writesCenter(SUPERVISOR, () => ({ name: 'Night import', access: 'traffic' })),
+  'DELETE /keys/:id': onRecord(
+    SUPERVISOR,
+    async (yard, server) => (await testKey(server, yard, 'read')).key,
+  ),
   'GET /admin-log': readsCenter(SUPERVISOR),
 };
 

@@ -23,7 +23,7 @@ const prepareDatabase = async (url: string) => {
     console.log('Making the sample yard…'),
   );
   const { rows } = await pool.query<{ external_subject: string }>(
-    'SELECT external_subject FROM users WHERE active',
+    'SELECT external_subject FROM users WHERE active AND external_subject IS NOT NULL',
   );
   await pool.end();
   return rows.map((row) => row.external_subject);

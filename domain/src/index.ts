@@ -1,4 +1,5 @@
 export * from './access.ts';
+export * from './boardAccess.ts';
 export * from './changeText.ts';
 export * from './commands/applyCommand.ts';
 export { canCorrectBilling, eventsAsEntered, lacksBilling } from './commands/billing.ts';
@@ -15,6 +16,7 @@ export * from './docks.ts';
 export * from './eventFields.ts';
 export * from './eventKinds.ts';
 export * from './eventTime.ts';
+export * from './keys.ts';
 export * from './limits.ts';
 export type * from './model.ts';
 export * from './money.ts';

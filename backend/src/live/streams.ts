@@ -1,4 +1,4 @@
-import { Refusal } from '@outgate/domain';
+import { forBoardKey, Refusal } from '@outgate/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import { encodeEvents, openEventStream, type EventStream } from './eventStream.ts';
@@ -7,6 +7,7 @@ import { listen, type Listener } from './listen.ts';
 interface Subscription {
   userId: string;
   centerId: string;
+  isBoardKey: boolean;
   /** Rejects once the session may no longer see the center. */
   checkAccess: () => Promise<unknown>;
 }
@@ -19,14 +20,20 @@ export const createStreams = (pool: Pool, log: Pick<FastifyBaseLogger, 'warn'>) 
 
   const subscribersTo = (centerId: string) =>
     [...subscribers].filter((subscriber) => subscriber.centerId === centerId);
-  const broadcast = (centerId: string, events: Buffer) =>
-    subscribersTo(centerId).forEach(({ stream }) => stream.send(events));
+  const broadcast = (centerId: string, kind: 'trip' | 'setup', jsonTexts = ['{}']) => {
+    const narrow = (json: string) => JSON.stringify(forBoardKey(kind, JSON.parse(json)));
+    const whole = encodeEvents(kind, jsonTexts);
+    let narrowed: Buffer | undefined;
+    for (const { stream, isBoardKey } of subscribersTo(centerId)) {
+      stream.send(isBoardKey ? (narrowed ??= encodeEvents(kind, jsonTexts.map(narrow))) : whole);
+    }
+  };
   const endAll = () => subscribers.forEach(({ stream }) => stream.end());
 
   const listener: Listener = {
     isWatching: (centerId) => subscribersTo(centerId).length > 0,
-    onTrips: (centerId, trips) => broadcast(centerId, encodeEvents('trip', trips)),
-    onSetupChange: (centerId) => broadcast(centerId, encodeEvents('setup')),
+    onTrips: (centerId, trips) => broadcast(centerId, 'trip', trips),
+    onSetupChange: (centerId) => broadcast(centerId, 'setup'),
     onAccessChange(changedId) {
       for (const { userId, stream } of subscribers) if (userId === changedId) stream.end();
     },

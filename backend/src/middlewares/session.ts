@@ -1,4 +1,10 @@
-import { requirePermission, type Caller, type Permission } from '@outgate/domain';
+import {
+  requireKeyAccess,
+  requirePermission,
+  type Caller,
+  type CallKind,
+  type Permission,
+} from '@outgate/domain';
 import type { FastifyRequest } from 'fastify';
 import { identify } from '../services/sessions.ts';
 
@@ -16,9 +22,28 @@ declare module 'fastify' {
 export const bearerToken = ({ headers }: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 
+/** All that a `board` key may read. */
+const BOARD_READS = [
+  '/me',
+  '/time-zones',
+  '/board',
+  '/stream',
+  '/docks',
+  '/event-types',
+  '/thresholds',
+];
+
+const kindOf = ({ method, routeOptions, server }: FastifyRequest): CallKind => {
+  const path = routeOptions.url?.slice(server.prefix.length) ?? '';
+  if (path === '/auth/session') return 'signOut';
+  if (method !== 'GET' && method !== 'HEAD') return 'write';
+  return BOARD_READS.includes(path) ? 'board' : 'read';
+};
+
 /** Runs before the body is read, so that an unauthorized caller's upload is never taken in. */
 export const requireSession = async (request: FastifyRequest) => {
   request.caller = await identify(request.server.deps, bearerToken(request));
+  requireKeyAccess(request.caller, kindOf(request));
   const { permission } = request.routeOptions.config;
   if (permission) requirePermission(request.caller.user.role, permission);
 };

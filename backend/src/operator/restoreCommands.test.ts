@@ -1,5 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { signInVisit } from '../../test/signInVisit.ts';
+import { testKey } from '../../test/testKey.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { PLAN, testYard } from '../../test/testTrips.ts';
 import { restoreCommands } from './restoreCommands.ts';
@@ -20,6 +21,43 @@ it('ends every session, grant and code, and people can sign in again', async () 
   const replies = [await agent.get('/me'), await visit.exchange(grant), await visit.enter(code)];
   expect(replies.map(({ status }) => status)).toEqual([401, 401, 422]);
   expect((await visit.exchange(await visit.getGrant())).status).toBe(200);
+});
+
+it('revokes every key, in the change log', async () => {
+  const { server, afterRestore } = await startServer();
+  const yard = await testYard(server);
+  const keys = [
+    await testKey(server, yard, 'read'),
+    await testKey(server, await testYard(server), 'board'),
+  ];
+
+  expect(await afterRestore()).toContain('Keys revoked: 2');
+  for (const key of keys) expect((await key.get('/me')).status).toBe(401);
+  const supervisor = await server.signIn('supervisor', yard.center);
+  const { data } = await supervisor.get('/admin-log', { center: yard.center.id });
+  expect(data.items[0]).toMatchObject({
+    subject_name: 'key Night import',
+    made_by_name: null,
+    after: { active: false },
+  });
+});
+
+it('tells a reader of changes to start again', async () => {
+  const { server, afterRestore } = await startServer();
+  const { center, addTrip } = await testYard(server);
+  await addTrip();
+  const changes = async (cursor = '') =>
+    (await server.signIn('traffic', center)).get('/changes', { center: center.id, cursor });
+  const { cursor } = (await changes()).data;
+
+  await afterRestore();
+  expect((await changes(cursor)).error).toEqual({
+    code: 'conflict',
+    message: expect.stringContaining('Start again with no cursor'),
+  });
+  const { data } = await changes();
+  expect(data.items).toHaveLength(1);
+  expect((await changes(data.cursor)).data.items).toEqual([]);
 });
 
 it('moves trip codes on, also for a center that the backup had no trip of, or lacked', async () => {

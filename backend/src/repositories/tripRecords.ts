@@ -32,6 +32,16 @@ export const findTripRecord = async (db: Db, tripId: string) => {
   return (await db.query<RecordRow>(query)).rows.map(recordOf)[0];
 };
 
+const FIND_RECORDS = `
+  SELECT ${RECORD_COLUMNS}
+  FROM unnest($1::uuid[]) WITH ORDINALITY wanted (id, place) JOIN trips t USING (id) ORDER BY place`;
+
+/** In the order of the ids. */
+export const findTripRecords = async (db: Db, tripIds: string[]) => {
+  const query = { name: 'find-trip-records', text: FIND_RECORDS, values: [tripIds] };
+  return (await db.query<RecordRow>(query)).rows.map(recordOf);
+};
+
 interface Named {
   type_key?: string;
   dock_id?: string | null;

@@ -3,6 +3,7 @@ import {
   ROLE_NAMES,
   Refusal,
   instantAt,
+  keyIdentity,
   requirePermission,
   type Permission,
   type Identity,
@@ -13,6 +14,12 @@ import type { ZodType } from 'zod';
 import { withId, type Records } from './records.ts';
 
 export const identityOf = (records: Records, token: string): Identity | undefined => {
+  const key = records.keys.get(token);
+  if (key) {
+    const center = withId(records.centers, key.center_id);
+    if (!center || key.revoked_at || key.expires_at <= records.now()) return undefined;
+    return keyIdentity(key, center);
+  }
   const session = records.sessions.get(token);
   if (!session || session.expires_at <= records.now()) return undefined;
   const user = withId(records.users, session.user_id);
@@ -25,7 +32,11 @@ export const identityOf = (records: Records, token: string): Identity | undefine
 
 export const identify = (records: Records, token: string) => {
   const identity = identityOf(records, token);
+  const key = records.keys.get(token);
+  if (!identity && key)
+    throw new Refusal('unauthorized', 'This key is unknown, expired or revoked');
   if (!identity) throw new Refusal('unauthorized', 'Your session has ended. Sign in again');
+  if (key) key.last_used_at = records.now();
   return identity;
 };
 

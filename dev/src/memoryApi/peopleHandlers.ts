@@ -15,6 +15,7 @@ import { newUserSchema, userEditSchema } from '@outgate/domain/schemas';
 import { inputFor } from './access.ts';
 import { amend, logChange } from './adminChange.ts';
 import type { Handlers, CallContext } from './handlers.ts';
+import { revoke } from './keyHandlers.ts';
 import { staffOf, withId, type Records } from './records.ts';
 
 const colleague = ({ records, caller }: CallContext, userId: string) => {
@@ -52,7 +53,11 @@ export const peopleHandlers = {
 
   timeZones: ({ records, caller }) => timeZoneTablesOf(caller.centers, records.now()),
 
-  closeSession: ({ records, token }) => void records.sessions.delete(token),
+  closeSession(context) {
+    const { records, caller, token } = context;
+    if (caller.key) revoke(context, caller.user.id);
+    else records.sessions.delete(token);
+  },
 
   users({ records, caller }, centerId) {
     requirePermission(caller.user.role, 'administer');

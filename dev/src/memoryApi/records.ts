@@ -1,6 +1,7 @@
 import {
   instantAt,
   type AdminLogEntry,
+  type ApiKey,
   type Center,
   type Dock,
   type EventType,
@@ -38,6 +39,8 @@ export const emptyRecords = ({ now = () => Date.now(), newId = countingIds() }: 
   photos: new Map<string, { trip_id: string; uri: string }>(),
   /** By token. */
   sessions: new Map<string, { user_id: string; expires_at: Instant }>(),
+  /** By token. */
+  keys: new Map<string, ApiKey>(),
 });
 
 export type Records = ReturnType<typeof emptyRecords>;

@@ -1,8 +1,9 @@
-import { Refusal } from '@outgate/domain';
-import type { YardApi } from '@outgate/mobile/src/api/Api.ts';
+import { forBoardKey, Refusal, requireKeyAccess, type CallKind } from '@outgate/domain';
+import type { Watcher, YardApi } from '@outgate/mobile/src/api/Api.ts';
 import { identify } from './access.ts';
 import type { Call } from './faults.ts';
 import type { Handlers, CallContext, Requests } from './handlers.ts';
+import { keyHandlers } from './keyHandlers.ts';
 import { peopleHandlers } from './peopleHandlers.ts';
 import { copyOf } from './records.ts';
 import { reportHandlers } from './reportHandlers.ts';
@@ -18,6 +19,7 @@ const needsServer = (what: string) => () => {
 };
 
 const handlers: Handlers = {
+  ...keyHandlers,
   ...peopleHandlers,
   ...reportHandlers,
   ...setupHandlers,
@@ -29,6 +31,19 @@ const handlers: Handlers = {
   tripRecordPdf: needsServer('A trip record'),
 };
 
+const BOARD_READS = ['me', 'timeZones', 'board', 'docks', 'eventTypes', 'thresholds'];
+
+const kindOf = (name: keyof Requests): CallKind => {
+  if (name === 'closeSession') return 'signOut';
+  if (BOARD_READS.includes(name)) return 'board';
+  return name in tripReads || name in reportHandlers ? 'read' : 'write';
+};
+
+const boardKeyWatcher = (watcher: Watcher): Watcher => ({
+  ...watcher,
+  onTrip: (trip) => watcher.onTrip(forBoardKey('trip', trip)),
+});
+
 /** The calls of one session, each made through `transport`. */
 export const yardApi = (
   session: Omit<CallContext, 'caller'>,
@@ -36,21 +51,26 @@ export const yardApi = (
   identifyCaller = () => identify(session.records, session.token),
 ): YardApi => {
   const { records, streams, token } = session;
+  const isBoardKey = records.keys.get(token)?.access === 'board';
 
   const request =
     (name: keyof Requests) =>
     (...given: unknown[]) => {
       const args = given.map(copyOf);
       const handler = handlers[name] as (context: CallContext, ...args: unknown[]) => unknown;
-      return transport({ name, args, token }, () =>
-        handler({ ...session, caller: identifyCaller() }, ...args),
-      );
+      return transport({ name, args, token }, () => {
+        const caller = identifyCaller();
+        requireKeyAccess(caller, kindOf(name));
+        const reply = handler({ ...session, caller }, ...args);
+        return isBoardKey && name === 'board' ? forBoardKey('trip', reply) : reply;
+      });
     };
   const names = Object.keys(handlers) as (keyof Requests)[];
 
   return {
     ...(Object.fromEntries(names.map((name) => [name, request(name)])) as Requests),
-    watch: (centerId, watcher) => streams.open({ token, centerId, watcher }),
+    watch: (centerId, watcher) =>
+      streams.open({ token, centerId, watcher: isBoardKey ? boardKeyWatcher(watcher) : watcher }),
     photoSource: (path) => ({ uri: records.photos.get(path)?.uri ?? path }),
   };
 };

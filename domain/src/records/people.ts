@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { ROLES } from '../roles.ts';
+import { keyShape } from './keys.ts';
 import { centerShape } from './setup.ts';
 import { id, instant, text } from './values.ts';
 
 export const userShape = z
   .object({
     id,
-    /** The work email, trimmed and in lower case. */
-    external_subject: z.email(),
+    external_subject: text.describe('The work email, in lower case. A key’s is empty.'),
     name: text,
     role: z.enum(ROLES),
     center_ids: z.array(id),
@@ -23,8 +23,12 @@ export const addedPersonShape = userShape.extend({
   invited: z.boolean(),
 });
 
-/** A person and the active centers they work in. */
-export const identityShape = z.object({ user: userShape, centers: z.array(centerShape) });
+/** A person or a key, and the active centers they work in. */
+export const identityShape = z.object({
+  user: userShape,
+  centers: z.array(centerShape),
+  key: keyShape.pick({ access: true, expires_at: true }).optional(),
+});
 
 export const sessionShape = identityShape.extend({ token: text, expires_at: instant });
 

@@ -1,6 +1,7 @@
 export * from './billing.ts';
 export * from './events.ts';
 export * from './fields.ts';
+export * from './keys.ts';
 export * from './people.ts';
 export * from './reports.ts';
 export * from './setup.ts';

@@ -1,6 +1,7 @@
 import type {
   AddedPerson,
   AdminLogEntry,
+  ApiKey,
   Billing,
   Center,
   Day,
@@ -9,6 +10,7 @@ import type {
   Identity,
   ImportAnswers,
   ImportReading,
+  IssuedKey,
   Page,
   Report,
   Session,
@@ -29,6 +31,7 @@ import type {
   NewBilling,
   NewEvent,
   NewEventType,
+  NewKey,
   NewTrip,
   NewUser,
   PageQuery,
@@ -105,6 +108,10 @@ export interface YardApi {
   editUser: (userId: string, edit: UserEdit) => Promise<User>;
   endSessions: (userId: string) => Promise<void>;
   clearSignInLimits: (userId: string) => Promise<void>;
+  /** Revoked and expired ones too, newest first. */
+  keys: (centerId: string) => Promise<ApiKey[]>;
+  addKey: (key: NewKey) => Promise<IssuedKey>;
+  revokeKey: (keyId: string) => Promise<void>;
   adminLog: (query: PageQuery) => Promise<Page<AdminLogEntry>>;
 }
 

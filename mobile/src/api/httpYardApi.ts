@@ -90,6 +90,9 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
     editUser: (id, edit) => patch(`/users/${id}`, edit),
     endSessions: (id) => remove(`/users/${id}/sessions`),
     clearSignInLimits: (id) => remove(`/users/${id}/sign-in-limits`),
+    keys: (center) => itemsOf(get('/keys', { center })),
+    addKey: (key) => post('/keys', key),
+    revokeKey: (id) => remove(`/keys/${id}`),
     adminLog: (query) => get('/admin-log', query),
   };
 };

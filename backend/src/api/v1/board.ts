@@ -1,3 +1,4 @@
+import { forBoardKey, hasBoardKey } from '@outgate/domain';
 import { tripShape } from '@outgate/domain/records';
 import { centerQuery } from '@outgate/domain/schemas';
 import * as z from 'zod';
@@ -25,7 +26,9 @@ export const boardRoutes: Routes = async (app) => {
       const { etag, trips } = await readBoard(app.deps, caller, query.center, seenEtags);
       reply.header('etag', etag).header('cache-control', 'private, no-cache');
       if (!trips) return reply.code(304).send();
-      const body = Buffer.from(`{"data":{"trips":${trips}}}`);
+      const board = `{"trips":${trips}}`;
+      if (hasBoardKey(caller)) return { data: forBoardKey<unknown>('board', JSON.parse(board)) };
+      const body = Buffer.from(`{"data":${board}}`);
       return reply.type('application/json; charset=utf-8').send(body);
     },
   );

@@ -8,9 +8,11 @@ import { adminLogRoutes } from './adminLog.ts';
 import { billingRoutes } from './billing.ts';
 import { boardRoutes } from './board.ts';
 import { centerRoutes } from './centers.ts';
+import { changeRoutes } from './changes.ts';
 import { dockRoutes } from './docks.ts';
 import { eventRoutes } from './events.ts';
 import { eventTypeRoutes } from './eventTypes.ts';
+import { keyRoutes } from './keys.ts';
 import { openApi } from './openApi.ts';
 import { pdfRoutes } from './pdfs.ts';
 import { photoRoutes } from './photos.ts';
@@ -26,6 +28,7 @@ const RESOURCES = [
   sessionRoutes,
   boardRoutes,
   streamRoutes,
+  changeRoutes,
   tripRoutes,
   billingRoutes,
   eventRoutes,
@@ -38,6 +41,7 @@ const RESOURCES = [
   eventTypeRoutes,
   thresholdRoutes,
   userRoutes,
+  keyRoutes,
   adminLogRoutes,
 ];
 

@@ -1,4 +1,4 @@
-import { LIMITS, requireCenter } from '@outgate/domain';
+import { hasBoardKey, LIMITS, requireCenter } from '@outgate/domain';
 import { centerQuery } from '@outgate/domain/schemas';
 import { createLimiter } from '../../core/limiter.ts';
 import { createStreams } from '../../live/streams.ts';
@@ -38,6 +38,7 @@ export const streamRoutes: Routes = async (app) => {
       const events = await streams.open({
         userId: request.caller.user.id,
         centerId,
+        isBoardKey: hasBoardKey(request.caller),
         checkAccess: async () => requireCenter(await identify(app.deps, token), centerId),
       });
       // Without these headers, proxies buffer or compress the events, which delays them.

@@ -17,6 +17,7 @@ import {
   saveCenter,
 } from '../../repositories/centers.ts';
 import { saveEventTypes } from '../../repositories/eventTypes.ts';
+import { listKeys } from '../../repositories/keys.ts';
 import { saveThresholds } from '../../repositories/thresholds.ts';
 import { listUsers } from '../../repositories/users.ts';
 import {
@@ -94,7 +95,7 @@ export const editCenter = (
       if (center.active) requireSupervisor(center, staff);
       await publishAccessChange(
         db,
-        staff.map((person) => person.id),
+        [...staff, ...(await listKeys(db, id))].map((caller) => caller.id),
       );
     }
     return center;

@@ -1,4 +1,4 @@
-import { DAY, type Center } from '@outgate/domain';
+import { DAY, hasBoardKey, type Center } from '@outgate/domain';
 import { QueryClient, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -41,9 +41,10 @@ export const YardProvider = ({ session, center, children }: YardProviderProps) =
   const api = useMemo(() => server.actAs(token), [server, token]);
   const tripCache = useMemo(() => createTripCache(queries, api), [queries, api]);
   const timeZones = useTimeZones();
+  const isWall = hasBoardKey(session);
   const yard = useMemo(
-    () => ({ api, user, center, centers, timeZones, tripCache }),
-    [api, user, center, centers, timeZones, tripCache],
+    () => ({ api, user, isWall, center, centers, timeZones, tripCache }),
+    [api, user, isWall, center, centers, timeZones, tripCache],
   );
 
   useEffect(

@@ -6,6 +6,8 @@ import type { TripCache } from './tripCache';
 export interface Yard {
   api: YardApi;
   user: User;
+  /** A wall screen, which runs on a `board` key: it shows Board and Docks, and changes nothing. */
+  isWall: boolean;
   center: Center;
   /** Every center that the person works in. */
   centers: Center[];
