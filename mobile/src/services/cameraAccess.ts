@@ -2,6 +2,9 @@ import { PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { watchForeground } from './connectivity';
 
+/** Lets the scanner start for the next truck without waiting for the system to answer again. */
+let grantedLastTime = false;
+
 /** Whether the camera may be used. It checks again when the app returns, as from Settings. */
 export const useCameraAccess = ({ askAtOnce }: { askAtOnce: boolean }) => {
   const [permission, request, refresh] = useCameraPermissions();
@@ -9,9 +12,12 @@ export const useCameraAccess = ({ askAtOnce }: { askAtOnce: boolean }) => {
   const mustAsk = askAtOnce && permission?.granted === false;
   useEffect(() => void (mustAsk && request()), [mustAsk, request]);
   useEffect(() => watchForeground((inFront) => inFront && void refresh()), [refresh]);
+  useEffect(() => {
+    if (permission) grantedLastTime = permission.granted;
+  }, [permission]);
 
   return {
-    granted: !!permission?.granted,
+    granted: permission?.granted ?? grantedLastTime,
     denied: permission?.status === PermissionStatus.DENIED,
     /** The permission prompt was dismissed, or has not been shown. */
     unanswered: permission?.status === PermissionStatus.UNDETERMINED,

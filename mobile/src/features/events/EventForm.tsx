@@ -65,7 +65,7 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
           <Button
             label="Save"
             icon="checkmark"
-            busy={stage === 'saving' || stage === 'saved' || addingPhoto}
+            busy={stage === 'saving' || addingPhoto}
             onPress={form.save}
           />
         </>

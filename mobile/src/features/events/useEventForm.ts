@@ -5,8 +5,9 @@ import {
   type Trip,
   type YardSetup,
 } from '@outgate/domain';
+import { useRoute } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useFormGuard } from '../../components/form/useFormGuard';
@@ -29,7 +30,7 @@ import {
   type EventValues,
 } from './eventValues';
 
-type Stage = 'editing' | 'checkingSeal' | 'saving' | 'saved' | 'notSaved';
+type Stage = 'editing' | 'checkingSeal' | 'saving' | 'notSaved';
 
 const announceSaved = (saved: Pick<PendingOp, 'type_label' | 'trip'>, blocker?: PendingOp) => {
   const what = `${saved.type_label} for ${saved.trip.code}`;
@@ -49,6 +50,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
   const { timezone } = center;
   const queue = useQueue();
   const navigation = useYardNavigation();
+  const route = useRoute();
   // One id however many tries it takes, in case a write that reported failure did go through.
   const [eventId] = useDraftState('id', () => randomUUID());
   const [stage, setStage] = useState<Stage>('editing');
@@ -117,12 +119,9 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
     // The queue has its own copies.
     for (const { uri } of values.photos) deletePhoto(uri);
     guard.release();
-    setStage('saved');
+    // The person may have left during a slow save.
+    if (navigation.getState().routes.some(({ key }) => key === route.key)) navigation.goBack();
   };
-
-  useEffect(() => {
-    if (stage === 'saved') navigation.goBack();
-  }, [stage, navigation]);
 
   const checkSealThenStore = (values: EventValues) =>
     values.type_key === 'departure' && sealDiffers(projected().expected_seal, values.seal_no)

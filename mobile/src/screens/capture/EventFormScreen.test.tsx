@@ -325,3 +325,24 @@ test('a step that failed for the last person on this phone can be taken afresh',
     recorded_by: next.user.id,
   });
 });
+
+test('a save that ends after its form was left closes no other screen', async () => {
+  const { api, recorded } = await openForm('arrival');
+  await takePhoto();
+  let finishCopy;
+  const copying = new Promise((resolve) => (finishCopy = resolve));
+  const { copy } = File.prototype;
+  jest.spyOn(File.prototype, 'copy').mockImplementationOnce(function (...args) {
+    return Promise.all([copy.apply(this, args), copying]);
+  });
+  await press('Save');
+  await press('Back');
+  await press('Discard');
+  const [{ trip }] = api.records.trips.values();
+  await press(new RegExp(trip.code));
+  await screen.findByText('Timeline');
+
+  await act(async () => finishCopy());
+  await recorded();
+  expect(screen.getByText('Timeline')).toBeOnTheScreen();
+});
