@@ -107,3 +107,9 @@ it('asks the server only for what could be one of the center’s trips', () => {
   expect(searchTextFor('outgate://trip/GDL/T-7777', 'MTY')).toBeUndefined();
   expect(searchTextFor('http://a.example/1', 'MTY')).toBeUndefined();
 });
+
+it('finds a unit by the plate that was seen as well as the planned one', () => {
+  const swapped = [{ ...trip('T-1', 'ABC-123'), seen: { unit_plate: 'XYZ-987' } }];
+  expect([codesFor('abc123', swapped), codesFor('xyz 987', swapped)]).toEqual([['T-1'], ['T-1']]);
+  expect(tripsResembling('z-98', swapped)).toEqual(swapped);
+});

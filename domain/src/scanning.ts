@@ -1,4 +1,5 @@
 import type { Trip } from './model.ts';
+import { platesOf } from './seenUnit.ts';
 import { isOpen } from './statuses.ts';
 import { naturalOrder, tidyCode, withoutInvisibles } from './text.ts';
 import { msBetween } from './time.ts';
@@ -6,7 +7,10 @@ import { APP_SCHEME } from './tripLink.ts';
 
 export const NO_TRIP_FOR_CODE = 'No trip found for this code in your center';
 
-type Findable = Pick<Trip, 'code' | 'unit_plate' | 'status' | 'status_since' | 'planned_load_at'>;
+type Findable = Pick<
+  Trip,
+  'code' | 'unit_plate' | 'seen' | 'inside' | 'status' | 'status_since' | 'planned_load_at'
+>;
 
 /**
  * A handheld scanner presses the keys of a US keyboard. Under another layout its punctuation comes
@@ -70,7 +74,12 @@ const latestFirst = (a: Findable, b: Findable) =>
 
 const openThenLatest = (a: Findable, b: Findable) =>
   Number(isOpen(b.status)) - Number(isOpen(a.status)) ||
-  (isOpen(a.status) ? naturalOrder(a.code, b.code) : latestFirst(a, b));
+  (isOpen(a.status)
+    ? naturalOrder(a.code, b.code)
+    : Number(b.inside) - Number(a.inside) || latestFirst(a, b));
+
+const spellsPlate = (text: string, trip: Findable) =>
+  platesOf(trip).some((plate) => spells(alphanumeric(text), plate));
 
 /** Every trip that a QR code, a trip code, the number of a code that we made, or a plate names. */
 export const tripsNamedBy = <Found extends Findable>(
@@ -85,24 +94,24 @@ export const tripsNamedBy = <Found extends Findable>(
   const [first = ''] = wanted;
   const numbered = kind === 'typed' && /^\d+$/.test(first) && `${centerCode}-${first}`;
   // A scanner only changes punctuation. A person may also add it or leave it out.
-  const names = (text: string, { code, unit_plate }: Found) =>
+  const names = (text: string, trip: Found) =>
     kind === 'garbledLink'
-      ? spells(text, code) && spells(code, text)
-      : spells(text, code) || spells(code, text) || spells(alphanumeric(text), unit_plate);
+      ? spells(text, trip.code) && spells(trip.code, text)
+      : spells(text, trip.code) || spells(trip.code, text) || spellsPlate(text, trip);
   const isNamed = (trip: Found) =>
     exact.includes(trip) || trip.code === numbered || wanted.some((text) => names(text, trip));
   return trips.filter(isNamed).sort(openThenLatest);
 };
 
 /** Whether a text is this trip's plate, which the unit's other trips have too. */
-export const isPlateOf = (scan: string, centerCode: string, { unit_plate }: Findable) =>
-  readScan(scan, centerCode).wanted.some((text) => alphanumeric(text) === alphanumeric(unit_plate));
+export const isPlateOf = (scan: string, centerCode: string, trip: Findable) =>
+  readScan(scan, centerCode).wanted.some((text) => spellsPlate(text, trip));
 
 /** Trips whose code or plate holds a text, to offer while it is being typed. */
 export const tripsResembling = <Found extends Findable>(typed: string, trips: readonly Found[]) => {
   const key = alphanumeric(typed);
-  const resembles = ({ code, unit_plate }: Found) =>
-    alphanumeric(code).includes(key) || alphanumeric(unit_plate).includes(key);
+  const resembles = (trip: Found) =>
+    [trip.code, ...platesOf(trip)].some((text) => alphanumeric(text).includes(key));
   return key.length < 2 ? [] : trips.filter(resembles).sort(openThenLatest);
 };
 

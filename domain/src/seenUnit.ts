@@ -1,6 +1,6 @@
 import { LIMITS } from './limits.ts';
 import type { SeenUnit, Trip } from './model.ts';
-import { PLAN_FIELDS } from './planFields.ts';
+import { PLAN_FIELDS, planFacts, type PlanKey } from './planFields.ts';
 import type { FieldProblems } from './refusal.ts';
 import { nameKey, textProblem } from './text.ts';
 
@@ -37,11 +37,26 @@ export const unitOf = (trip: Unit & Pick<Trip, 'seen'>): Unit => ({
 export const plateOf = (trip: Pick<Trip, 'unit_plate' | 'seen'>) =>
   trip.seen?.unit_plate ?? trip.unit_plate;
 
+/** The plates that a trip is found by. */
+export const platesOf = (trip: Pick<Trip, 'unit_plate' | 'seen'>) => [
+  ...new Set([trip.unit_plate, plateOf(trip)]),
+];
+
 /** What was seen that differs from the plan in more than its spelling. */
 export const notAsPlanned = (plan: Unit, seen: SeenUnit | null | undefined) =>
   partsOf(seen)
     .map((part) => ({ ...part, planned: plan[part.key] }))
     .filter(({ value, planned }) => nameKey(value) !== nameKey(planned ?? ''));
+
+/** A trip's plan as people read it, in which what was seen leads and has the plan beside it. */
+export const seenFacts = (trip: Trip, timezone: string) => {
+  const facts: Record<PlanKey, { label: string; value: string | null; detail?: string }> =
+    planFacts(trip, timezone);
+  for (const { key, label, value, planned } of notAsPlanned(trip, trip.seen)) {
+    facts[key] = { label, value, detail: `Planned: ${planned ?? 'none'}` };
+  }
+  return facts;
+};
 
 /** `Plate XYZ-987, Driver Ana Ruiz` */
 export const seenText = (seen: SeenUnit) =>

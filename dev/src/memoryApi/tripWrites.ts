@@ -86,10 +86,10 @@ export const tripWrites = {
     return { trip: store(context, outcome) };
   },
 
-  cancelTrip(context, tripId, reason) {
+  cancelTrip(context, tripId, reason, still_here) {
     const input = {
       event_id: context.records.newId(),
-      ...inputFor(context, 'planTrips', cancellationSchema, { reason }),
+      ...inputFor(context, 'planTrips', cancellationSchema, { reason, still_here }),
     };
     const outcome = decide(context, visibleRecord(context, tripId), 'cancelTrip', input);
     return { trip: store(context, outcome) };

@@ -70,7 +70,8 @@ export interface YardApi {
   tripSuggestions: (centerId: string) => Promise<TripSuggestion[]>;
   createTrip: (trip: NewTrip) => Promise<{ trip: Trip }>;
   editTrip: (tripId: string, edit: TripEdit) => Promise<{ trip: Trip }>;
-  cancelTrip: (tripId: string, reason: string) => Promise<{ trip: Trip }>;
+  /** A unit that is inside stays so, unless `stillHere` is false. */
+  cancelTrip: (tripId: string, reason: string, stillHere?: boolean) => Promise<{ trip: Trip }>;
   recordBilling: (
     tripId: string,
     billing: NewBilling,

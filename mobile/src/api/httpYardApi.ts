@@ -54,7 +54,7 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
     tripSuggestions: (center) => itemsOf(get('/trips/suggestions', { center })),
     createTrip: (trip) => post('/trips', trip),
     editTrip: (id, edit) => patch(`/trips/${id}`, edit),
-    cancelTrip: (id, reason) => post(`/trips/${id}/cancel`, { reason }),
+    cancelTrip: (id, reason, still_here) => post(`/trips/${id}/cancel`, { reason, still_here }),
     recordBilling: (id, billing) => post(`/trips/${id}/billing`, billing),
     correctBilling: (id, correction) => patch(`/trips/${id}/billing`, correction),
 

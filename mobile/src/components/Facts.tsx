@@ -7,6 +7,8 @@ export interface Fact {
   label: string;
   /** A fact with no value is left out. */
   value: string | number | null | undefined;
+  /** A secondary line beneath the value. */
+  detail?: string;
   /** Takes both columns, as any long value does. */
   wide?: boolean;
   tone?: Ink;
@@ -23,7 +25,7 @@ export const Facts = ({ facts }: FactsProps) => {
     <View style={styles.grid}>
       {facts
         .filter(({ value }) => (value ?? '') !== '')
-        .map(({ label, value, wide, tone }) => (
+        .map(({ label, value, detail, wide, tone }) => (
           <View key={label} accessible style={[styles.fact, wide && styles.wide]}>
             <Txt variant="label" tone="faint">
               {label}
@@ -31,6 +33,11 @@ export const Facts = ({ facts }: FactsProps) => {
             <Txt variant="bodyBold" tone={tone} selectable>
               {value}
             </Txt>
+            {detail ? (
+              <Txt variant="small" tone="second">
+                {detail}
+              </Txt>
+            ) : null}
           </View>
         ))}
     </View>

@@ -7,6 +7,7 @@ import {
   minutesText,
   moneyText,
   planFacts,
+  seenFacts,
   stageMinutes,
   STATUS_NAMES,
   STEPS,
@@ -48,7 +49,7 @@ const drawTitlePanel = (doc: PdfDocument, trip: Trip) => {
 
 /** The planned time is left for `drawTimes`. */
 const drawPlan = (doc: PdfDocument, trip: Trip, { timezone }: Center) => {
-  const { destination, carrier, driver_name, planned_load_at, notes, ...others } = planFacts(
+  const { destination, carrier, driver_name, planned_load_at, notes, ...others } = seenFacts(
     trip,
     timezone,
   );
@@ -65,10 +66,19 @@ const punctuality = (delay: number | null) => {
 
 const drawTimes = (doc: PdfDocument, trip: Trip, { timezone, free_minutes }: Center) => {
   const at = (instant: Instant | null) => instant && dayAndClockText(instant, timezone);
+  const detail = punctuality(arrivalDelay(trip));
+  const arrival = { label: 'Arrival', value: at(trip.arrived_at) };
+  const comings =
+    trip.times_turned_away > 0
+      ? [
+          { ...arrival, color: COLORS.bad, detail: 'Turned away' },
+          { label: 'Came back', value: trip.turned_away ? null : at(trip.returned_at), detail },
+        ]
+      : [{ ...arrival, detail }];
   startSection(doc, 'Waiting and detention');
   drawFacts(doc, [
     planFacts(trip, timezone).planned_load_at,
-    { label: 'Arrival', value: at(trip.arrived_at), detail: punctuality(arrivalDelay(trip)) },
+    ...comings,
     { label: 'Departure', value: at(trip.departed_at) },
   ]);
   drawFacts(doc, [
@@ -76,7 +86,7 @@ const drawTimes = (doc: PdfDocument, trip: Trip, { timezone, free_minutes }: Cen
     {
       label: 'Free time',
       value: minutesText(free_minutes),
-      detail: 'From the later of plan and arrival',
+      detail: `From the later of plan and ${trip.returned_at ? 'return' : 'arrival'}`,
     },
     {
       label: 'Detention',

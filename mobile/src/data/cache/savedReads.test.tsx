@@ -1,5 +1,5 @@
 import '../../../test/fakeCamera';
-import { MINUTE, instantAt } from '@outgate/domain';
+import { MINUTE, instantAt, isUnitMove } from '@outgate/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import {
@@ -56,6 +56,32 @@ test('of a Board too large to save, the units inside and the trips due soonest a
   const codes = await codesKeptOfHugeBoard();
   expect(SAMPLES.filter(among(codes))).toEqual(['DUE-60', 'DUE60', 'INSIDE']);
   expect(codes.length).toBeGreaterThan(2000);
+});
+
+test('reads that the first release saved know who is inside, and can let them out', async () => {
+  const { api, center, session } = yardFor('operations');
+  await beginSession(session);
+  const trips = [];
+  for (const status of ['assigned', 'arrived', 'loaded', 'departed']) {
+    trips.push(await api.makeTrip(center, { status }));
+  }
+  const types = await api.signIn('operations', center).yard.eventTypes(center.id);
+  const [before, after] = [1, 2].map(() => new QueryClient());
+  const unknown = { inside: undefined, at_dock: undefined, times_turned_away: undefined };
+  before.setQueryData(
+    yardKeys.board(center.id),
+    trips.map((trip) => ({ ...trip, ...unknown })),
+  );
+  before.setQueryData(yardKeys.setup(center.id), {
+    event_types: types.filter(({ key }) => !isUnitMove(key)),
+  });
+  const options = savedReadsOf(session.user.id);
+  await persistQueryClientSave({ ...options, queryClient: before });
+  await persistQueryClientRestore({ ...options, queryClient: after });
+
+  const keysOf = (list) => list.map(({ key }) => key).sort();
+  expect(after.getQueryData(yardKeys.board(center.id))).toEqual(trips);
+  expect(keysOf(after.getQueryData(yardKeys.setup(center.id)).event_types)).toEqual(keysOf(types));
 });
 
 test('what is saved stays under the 2 MB that Android can read back, in any script', async () => {

@@ -1,11 +1,4 @@
-import {
-  isOpen,
-  msBetween,
-  type Center,
-  type Instant,
-  type Trip,
-  type TripRecord,
-} from '@outgate/domain';
+import { msBetween, type Center, type Instant, type Trip, type TripRecord } from '@outgate/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { QueryClient } from '@tanstack/react-query';
@@ -16,8 +9,9 @@ import type {
 import { now } from '../../services/clock';
 import { READS_KEY } from '../../services/deviceStorage';
 import { centerOf, useSignedIn } from '../../store/signedIn';
+import { upgradeRead } from './upgradeReads';
 
-/** Raise it when a saved read changes shape: what was saved is then dropped and read again. */
+/** Raise it for a change that `upgradeRead` cannot make: what was saved is then dropped. */
 const READS_FORMAT = 1;
 /** Android reads at most 2 MB a key and stores 6 MB in all, and the queue has priority. */
 const MOST_BYTES = 1_800_000;
@@ -35,9 +29,9 @@ const priorityOf = ({ queryKey }: SavedRead) => SAVED.indexOf(queryKey[0]);
 const bytesOf = (value: unknown) => new TextEncoder().encode(JSON.stringify(value)).length;
 
 /** Units inside come first, then assigned trips by how near their time is, then departed ones. */
-const distanceFromGate = ({ status, planned_load_at }: Trip, time: Instant) => {
+const distanceFromGate = ({ status, inside, planned_load_at }: Trip, time: Instant) => {
   if (status === 'assigned') return Math.abs(msBetween(time, planned_load_at));
-  return isOpen(status) ? -1 : Number.MAX_SAFE_INTEGER;
+  return inside ? -1 : Number.MAX_SAFE_INTEGER;
 };
 
 /** A Board cut down to the trips that the gate is likeliest to need. */
@@ -122,6 +116,13 @@ export const savedReadsOf = (
     serialize: async (reads) => {
       await new Promise((resume) => setTimeout(resume, SAVE_DELAY_MS));
       return JSON.stringify(cutTo(MOST_BYTES, reads));
+    },
+    deserialize: (text) => {
+      const reads = JSON.parse(text) as PersistedClient;
+      for (const { queryKey, state } of reads.clientState.queries) {
+        state.data = upgradeRead(queryKey, state.data);
+      }
+      return reads;
     },
     // Storage that is nearly full may still have room for half as much.
     retry: ({ persistedClient, errorCount }) => {

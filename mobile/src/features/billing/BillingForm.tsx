@@ -5,6 +5,7 @@ import {
   hasReached,
   lacksBilling,
   moneyText,
+  plateOf,
   readAmount,
   type Currency,
   type Trip,
@@ -69,7 +70,7 @@ export const BillingForm = ({ trip, startCurrency, billing }: BillingFormProps) 
   const billed = billing?.figures;
 
   return (
-    <Screen title={words.title} subtitle={`${trip.code} · ${trip.unit_plate}`} footer={footer}>
+    <Screen title={words.title} subtitle={`${trip.code} · ${plateOf(trip)}`} footer={footer}>
       {overtaken && (
         <Banner
           message={`This trip is ${STATUS_NAMES[trip.status]}. Only a Loaded trip can be billed.`}

@@ -1,8 +1,9 @@
-import { isOpen, type Trip } from '@outgate/domain';
+import { isOpen, seenFacts, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
+import { useYard } from '../../data/cache/useYard';
 import { useProjectedTrip, useStuckEvent } from '../../data/queue/useQueue';
 import { useYardNavigation } from '../../routes';
 import { StuckEventBanner } from '../common/StuckEventBanner';
@@ -18,8 +19,10 @@ interface FoundTripProps {
 /** The trip at the gate and what can be recorded for it besides its next step. */
 export const FoundTrip = ({ trip }: FoundTripProps) => {
   const navigation = useYardNavigation();
-  const { status, dock_label } = useProjectedTrip(trip);
-  const [likely, ...others] = useNextMoves(trip);
+  const projected = useProjectedTrip(trip);
+  const { status, at_dock, dock_label } = projected;
+  const facts = seenFacts(projected, useYard().center.timezone);
+  const { likely, others, detours } = useNextMoves(trip);
   const stuck = useStuckEvent(trip.id);
   const tripId = trip.id;
   const openQueue = () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
@@ -30,10 +33,10 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
         <TripMarks trip={trip} />
         <Facts
           facts={[
-            { label: 'Driver', value: trip.driver_name },
-            { label: 'Destination', value: trip.destination },
-            { label: 'Trailer', value: trip.trailer_no },
-            { label: 'Dock', value: dock_label },
+            facts.driver_name,
+            facts.destination,
+            facts.trailer_no,
+            { label: 'Dock', value: at_dock ? dock_label : null },
           ]}
         />
       </UnitCard>
@@ -68,6 +71,9 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
         onChoose={(typeKey) => navigation.navigate('EventForm', { tripId, typeKey })}
       />
       <ListGroup>
+        {detours.map(({ label, ...move }) => (
+          <ListRow key={label} title={label} {...move} />
+        ))}
         <ListRow
           icon="add-circle-outline"
           title="Other event"
@@ -89,6 +95,6 @@ interface LikelyMoveProps {
 
 /** The trip's next step. It goes in the footer, so that it is in the same place for every truck. */
 export const LikelyMove = ({ trip }: LikelyMoveProps) => {
-  const [likely] = useNextMoves(trip);
+  const { likely } = useNextMoves(trip);
   return likely && <Button {...likely} />;
 };

@@ -34,9 +34,9 @@ export const useLookup = () => {
   });
 
   const onPhone = whole ? tripsNamedBy(text, center.code, board) : [];
-  // Board leaves out cancelled trips, so a plate that it shows only as departed may have a newer one.
+  // Board leaves out most cancelled trips, so a plate that it shows as gone may have a newer one.
   const settled = onPhone.some(
-    (trip) => isOpen(trip.status) || !isPlateOf(text, center.code, trip),
+    (trip) => isOpen(trip.status) || trip.inside || !isPlateOf(text, center.code, trip),
   );
   const q = whole && !settled ? searchTextFor(text, center.code) : undefined;
   const search = useQuery({

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Trip } from '@outgate/domain';
 import type { voidSchema } from '@outgate/domain/schemas';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
@@ -21,6 +22,8 @@ interface ReasonDialogProps {
   schema: typeof voidSchema;
   send: (reason: string) => Promise<{ trip: Trip }>;
   onClose: () => void;
+  /** Further questions, beneath the field. */
+  children?: ReactNode;
 }
 
 /** Asks why, before a change to a trip that cannot be undone. A failure keeps what was typed. */
@@ -30,6 +33,7 @@ export const ReasonDialog = ({
   schema,
   send,
   onClose,
+  children,
   ...words
 }: ReasonDialogProps) => {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
@@ -48,6 +52,7 @@ export const ReasonDialog = ({
         autoCorrect
         onSubmitEditing={dialog.onConfirm}
       />
+      {children}
     </Dialog>
   );
 };

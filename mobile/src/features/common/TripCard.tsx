@@ -1,4 +1,4 @@
-import { dayAndClockText, isOpen, type Trip } from '@outgate/domain';
+import { dayAndClockText, isOpen, plateOf, type Trip } from '@outgate/domain';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -41,7 +41,7 @@ export const TripCard = memo(({ trip, place }: TripCardProps) => {
           {!narrow && <StatusPill status={trip.status} />}
         </View>
         <Txt variant="small" tone="second" numberOfLines={1}>
-          <Txt variant="smallBold">{trip.unit_plate}</Txt> ·{' '}
+          <Txt variant="smallBold">{plateOf(trip)}</Txt> ·{' '}
           {narrow ? trip.destination : trip.carrier}
         </Txt>
         {!narrow && <IconLine icon="location-outline" text={trip.destination} />}

@@ -1,17 +1,41 @@
-import { dockText, minutesBetween, minutesText, momentText, type Trip } from '@outgate/domain';
+import {
+  dockText,
+  isOpen,
+  minutesBetween,
+  minutesText,
+  momentText,
+  type Trip,
+} from '@outgate/domain';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
+import { useProjectedTrip } from '../../data/queue/useQueue';
 import { IconLine } from './IconLine';
 
 interface WhereaboutsProps {
   trip: Trip;
 }
 
-/** Where a unit is: at which dock or, before it arrives, when it is due. */
-export const Whereabouts = ({ trip }: WhereaboutsProps) => {
-  if (trip.status === 'assigned') return <DueTime trip={trip} />;
-  if (!trip.dock_label) return <IconLine icon="business-outline" text="No dock yet" />;
-  return <IconLine icon="business-outline" variant="smallBold" text={dockText(trip.dock_label)} />;
+/** Where a unit is or, before it arrives, when it is due. */
+export const Whereabouts = ({ trip }: WhereaboutsProps) =>
+  trip.status === 'assigned' ? <DueTime trip={trip} /> : <Place trip={trip} />;
+
+/** What to say of an open trip's unit that has arrived and gone out again. */
+export const absenceText = ({ status, inside, turned_away }: Trip) => {
+  if (inside || !isOpen(status) || status === 'assigned') return null;
+  return turned_away ? 'Turned away' : 'Outside the yard';
+};
+
+const Place = ({ trip }: WhereaboutsProps) => {
+  const projected = useProjectedTrip(trip);
+  const { status, inside, at_dock, dock_label } = projected;
+  const absence = status === 'cancelled' && !inside ? 'Has left' : absenceText(projected);
+  if (absence) return <IconLine icon="arrow-undo-outline" variant="smallBold" text={absence} />;
+  if (dock_label && (at_dock || !inside)) {
+    const variant = at_dock ? 'smallBold' : 'small';
+    return <IconLine icon="business-outline" variant={variant} text={dockText(dock_label)} />;
+  }
+  const waits = isOpen(status) && !dock_label;
+  return <IconLine icon="business-outline" text={waits ? 'No dock yet' : 'In the yard'} />;
 };
 
 const DueTime = ({ trip: { planned_load_at } }: WhereaboutsProps) => {

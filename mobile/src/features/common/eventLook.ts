@@ -11,6 +11,9 @@ interface EventLook {
 const LOOKS = new Map<string, EventLook>([
   ['dock_assigned', { icon: 'business-outline', tone: 'accent' }],
   ['seal_replaced', { icon: 'lock-closed-outline', tone: 'accent' }],
+  ['gate:exit', { icon: 'arrow-undo-outline', tone: 'accent' }],
+  ['gate:entry', { icon: 'arrow-redo-outline', tone: 'accent' }],
+  ['dock:left', { icon: 'return-down-back-outline', tone: 'accent' }],
   ['inspection', { icon: 'search-outline', tone: 'accent' }],
   ['incident', { icon: 'warning-outline', tone: 'bad' }],
 ]);

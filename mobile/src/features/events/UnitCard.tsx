@@ -1,10 +1,14 @@
-import type { Trip } from '@outgate/domain';
+import { seenFacts, type Trip } from '@outgate/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Pill } from '../../components/Pill';
 import { StatusPill } from '../../components/StatusPill';
 import { Txt } from '../../components/Txt';
+import { useYard } from '../../data/cache/useYard';
+import { useProjectedTrip } from '../../data/queue/useQueue';
 import { themedStyles } from '../../theme/themedStyles';
+import { absenceText } from '../common/Whereabouts';
 
 interface UnitCardProps {
   trip: Trip;
@@ -12,20 +16,30 @@ interface UnitCardProps {
   children?: ReactNode;
 }
 
-/** A trip's card for the gate, led by the unit's plate. */
+/** A trip's card for the gate, led by the plate that was seen on the unit. */
 export const UnitCard = ({ trip, onPress, children }: UnitCardProps) => {
   const styles = useStyles();
+  const projected = useProjectedTrip(trip);
+  const plate = seenFacts(projected, useYard().center.timezone).unit_plate;
+  const isLeftOver = projected.status === 'cancelled' && projected.inside;
+  const place = isLeftOver ? 'Still inside' : absenceText(projected);
   return (
     <Card variant={onPress ? 'plain' : 'quiet'} onPress={onPress}>
       <View style={styles.words}>
         <View style={styles.head}>
-          <Txt variant="title">{trip.unit_plate}</Txt>
+          <Txt variant="title">{plate.value}</Txt>
           <StatusPill status={trip.status} />
         </View>
+        {plate.detail ? (
+          <Txt variant="small" tone="second">
+            {plate.detail}
+          </Txt>
+        ) : null}
         <Txt variant="small" tone="second" numberOfLines={2}>
           <Txt variant="smallStrong">{trip.code}</Txt> · {trip.carrier}
         </Txt>
       </View>
+      {place && <Pill label={place} tone="note" icon="location-outline" style={styles.place} />}
       {children}
     </Card>
   );
@@ -33,6 +47,7 @@ export const UnitCard = ({ trip, onPress, children }: UnitCardProps) => {
 
 const useStyles = themedStyles(({ space }) => ({
   words: { gap: 2 },
+  place: { alignSelf: 'flex-start' },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import type { Trip, TripRecord } from '@outgate/domain';
+import { plateOf, type Trip, type TripRecord } from '@outgate/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -30,13 +30,13 @@ const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRec
   const styles = useStyles();
   const wide = useWideScreen();
   const refresh = useRefresh(record.refetch);
-  const [nextMove] = useNextMoves(trip);
-  const nextStep = nextMove && <Button {...nextMove} />;
+  const { likely } = useNextMoves(trip);
+  const nextStep = likely && <Button {...likely} />;
 
   return (
     <Screen
       title="Trip"
-      subtitle={`${trip.code} · ${trip.unit_plate}`}
+      subtitle={`${trip.code} · ${plateOf(trip)}`}
       wide={wide}
       refreshControl={refresh.pull}
       footer={!wide && nextStep}

@@ -1,8 +1,9 @@
 import {
   STAGE_NAMES,
   STEPS,
+  dayAndClockText,
   detentionMinutes,
-  minutesBetween,
+  minutesOnSite,
   minutesText,
   stageMinutes,
   type Trip,
@@ -23,8 +24,9 @@ interface StageTimesProps {
 /** Where a trip's time went: each finished stage and, once it has left, its detention. */
 export const StageTimes = ({ trip }: StageTimesProps) => {
   const styles = useStyles();
-  const { free_minutes } = useYard().center;
+  const { free_minutes, timezone } = useYard().center;
   const detention = detentionMinutes(trip, free_minutes);
+  const onSite = minutesOnSite(trip);
   const stages = STEPS.flatMap((step) => {
     const minutes = stageMinutes(trip, step);
     const over = trip.over_limit.includes(step.from);
@@ -57,14 +59,14 @@ export const StageTimes = ({ trip }: StageTimesProps) => {
             </View>
           </View>
         ))}
-        {trip.arrived_at !== null && trip.departed_at !== null && (
+        {onSite !== null && (
           <>
             <Hairline />
             <Facts
               facts={[
                 {
                   label: 'Time on site',
-                  value: minutesText(minutesBetween(trip.arrived_at, trip.departed_at)),
+                  value: minutesText(onSite),
                 },
                 {
                   label: 'Detention',
@@ -74,8 +76,10 @@ export const StageTimes = ({ trip }: StageTimesProps) => {
               ]}
             />
             <Txt variant="caption" tone="faint">
-              Detention starts {minutesText(free_minutes)} after arrival or planned loading,
-              whichever is later.
+              {trip.returned_at &&
+                `It was turned away, and came back ${dayAndClockText(trip.returned_at, timezone)}. `}
+              Detention starts {minutesText(free_minutes)} after{' '}
+              {trip.returned_at ? 'that' : 'arrival'} or planned loading, whichever is later.
             </Txt>
           </>
         )}

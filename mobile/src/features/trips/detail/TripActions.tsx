@@ -1,15 +1,15 @@
 import { can, isEditable, isOpen, type Trip } from '@outgate/domain';
-import { cancellationSchema } from '@outgate/domain/schemas';
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
 import { useYard } from '../../../data/cache/useYard';
 import { useYardNavigation } from '../../../routes';
 import { themedStyles } from '../../../theme/themedStyles';
-import { ReasonDialog } from '../../common/ReasonDialog';
 import { useNextMoves } from '../../common/useNextMoves';
+import { CancelDialog } from './CancelDialog';
 
 interface TripActionsProps {
   trip: Trip;
@@ -21,12 +21,12 @@ export const TripActions = ({ trip }: TripActionsProps) => {
   const navigation = useYardNavigation();
   const plans = can(useYard().user.role, 'planTrips');
   const { id: tripId, status } = trip;
-  const [, ...sideMoves] = useNextMoves(trip);
+  const { others, detours } = useNextMoves(trip);
   const [cancelling, setCancelling] = useState(false);
 
   return (
     <View style={styles.actions}>
-      {sideMoves.map((move) => (
+      {others.map((move) => (
         <Action key={move.label} {...move} />
       ))}
       <Action
@@ -56,6 +56,13 @@ export const TripActions = ({ trip }: TripActionsProps) => {
           onPress={() => setCancelling(true)}
         />
       )}
+      {detours.length > 0 && (
+        <View style={[styles.actions, styles.detours]}>
+          {detours.map((move) => (
+            <Button key={move.label} variant="bare" size="small" {...move} />
+          ))}
+        </View>
+      )}
       {cancelling && <CancelDialog trip={trip} onClose={() => setCancelling(false)} />}
     </View>
   );
@@ -81,32 +88,9 @@ const Action = ({ label, icon, danger, onPress }: ActionProps) => {
   );
 };
 
-interface CancelDialogProps {
-  trip: Trip;
-  onClose: () => void;
-}
-
-/** Cancels a trip, for a reason. */
-const CancelDialog = ({ trip, onClose }: CancelDialogProps) => {
-  const { api } = useYard();
-  const inYard = trip.status === 'assigned' ? '' : `${trip.unit_plate} is already in the yard. `;
-
-  return (
-    <ReasonDialog
-      title={`Cancel ${trip.code}?`}
-      message={`${inYard}Cancelling cannot be undone, but the trip can be copied as a new one.`}
-      confirmLabel="Cancel trip"
-      cancelLabel="Keep trip"
-      schema={cancellationSchema}
-      what="Cancelling a trip"
-      send={(reason) => api.cancelTrip(trip.id, reason)}
-      onClose={onClose}
-    />
-  );
-};
-
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  detours: { justifyContent: 'center', width: '100%', gap: 0 },
   action: {
     flexGrow: 1,
     alignItems: 'center',

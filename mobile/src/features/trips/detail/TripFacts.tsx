@@ -1,8 +1,9 @@
-import { countText, planFacts, sealHiddenFrom, type Trip } from '@outgate/domain';
+import { countText, sealHiddenFrom, seenFacts, type Trip } from '@outgate/domain';
 import { Card } from '../../../components/Card';
 import { Facts } from '../../../components/Facts';
 import { Section } from '../../../components/Section';
 import { useYard } from '../../../data/cache/useYard';
+import { useProjectedTrip } from '../../../data/queue/useQueue';
 
 interface TripFactsProps {
   trip: Trip;
@@ -11,8 +12,8 @@ interface TripFactsProps {
 /** What Traffic planned, and what the yard has added to it. */
 export const TripFacts = ({ trip }: TripFactsProps) => {
   const { user, center } = useYard();
-  const { destination, planned_load_at, carrier, driver_name, notes, ...others } = planFacts(
-    trip,
+  const { destination, planned_load_at, carrier, driver_name, notes, ...others } = seenFacts(
+    useProjectedTrip(trip),
     center.timezone,
   );
   return (

@@ -44,6 +44,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
           <WaitClock wait={wait} />
         </View>
       )}
+      {trip.status === 'cancelled' && trip.arrived_at !== null && <Whereabouts trip={trip} />}
       {queued.length > 0 && !stuck && <Pill {...QUEUE_MARKS.pending} style={styles.mark} />}
       {wait.late && wait.limit !== null && (
         <Banner

@@ -1,4 +1,4 @@
-import { dayAndClockText, isOpen, type Trip } from '@outgate/domain';
+import { dayAndClockText, isOpen, plateOf, type Trip } from '@outgate/domain';
 import { memo } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StatusPill } from '../../../components/StatusPill';
@@ -61,7 +61,7 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
         <TripMarks trip={trip} />
       </Cell>
       <Cell under="Unit">
-        <Txt variant="smallBold">{trip.unit_plate}</Txt>
+        <Txt variant="smallBold">{plateOf(trip)}</Txt>
         <CellSubtitle text={trip.trailer_no} />
       </Cell>
       <Cell under="Carrier and driver">
