@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { minute } from '../test/tripUnderTest.ts';
 import { stepOf } from './eventKinds.ts';
-import { detentionMinutes, isLate, isOnBoard, stageMinutes } from './stages.ts';
+import { detentionMinutes, isLate, isOnBoard, isOverdue, stageMinutes } from './stages.ts';
 
 const arrived = { status: 'arrived', status_since: minute(0) };
 
@@ -37,4 +37,12 @@ test.each([
     departed_at: minute(departure),
   };
   expect(detentionMinutes(trip, 120)).toBe(minutes);
+});
+
+test('a unit is overdue from a whole minute past its planned loading until it arrives', () => {
+  const due = { status: 'assigned', planned_load_at: minute(30) };
+  expect(isOverdue(due, minute(0))).toBe(false);
+  expect(isOverdue(due, minute(30.99))).toBe(false);
+  expect(isOverdue(due, minute(31))).toBe(true);
+  expect(isOverdue({ ...due, status: 'arrived' }, minute(31))).toBe(false);
 });

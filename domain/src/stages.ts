@@ -47,6 +47,14 @@ export const exceeds = (minutes: number | null, limit: number | null) =>
 export const isLate = (trip: TripClock, thresholds: readonly Threshold[], now: Instant) =>
   exceeds(minutesInStatus(trip, now), limitFor(trip.status, thresholds));
 
+type TripDue = Pick<Trip, 'status' | 'planned_load_at'>;
+
+/** Whole minutes past its planned loading for a unit that has yet to arrive, and otherwise 0. */
+export const overdueMinutes = ({ status, planned_load_at }: TripDue, now: Instant) =>
+  status === 'assigned' && planned_load_at < now ? minutesBetween(planned_load_at, now) : 0;
+
+export const isOverdue = (trip: TripDue, now: Instant) => overdueMinutes(trip, now) > 0;
+
 export const isOnBoard = (trip: TripClock, now: Instant) =>
   isOpen(trip.status) ||
   (trip.status === 'departed' && msBetween(trip.status_since, now) <= DEPARTED_STAYS_ON_BOARD);

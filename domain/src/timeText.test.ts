@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { dayText, localDay, momentText } from './timeText.ts';
+import { dayText, localDay, momentText, waitText } from './timeText.ts';
 
 const zone = 'America/Mexico_City';
 
@@ -14,4 +14,13 @@ test.each([
   ['2026-09-30T18:00:00.000Z', '30 Sep 2026, 12:00'],
 ])('%s is shown as %s', (instant, text) => {
   expect(momentText(instant, zone, '2027-01-07T20:00:00.000Z')).toBe(text);
+});
+
+test.each([
+  [179, '179 min'],
+  [180, '3 h 0 min'],
+  [200, '3 h 20 min'],
+  [1501, '25 h 1 min'],
+])('a wait of %i minutes reads %s', (minutes, text) => {
+  expect(waitText(minutes)).toBe(text);
 });

@@ -34,3 +34,11 @@ export const momentText = (instant: Instant, timezone: string, now: Instant) => 
 
 /** `1,250 min` */
 export const minutesText = (minutes: number) => `${countText(minutes)} min`;
+
+const HOURS_FROM = 180;
+
+/** A wait that is still going on: `95 min`, and from three hours `3 h 20 min`. */
+export const waitText = (minutes: number) =>
+  minutes < HOURS_FROM
+    ? minutesText(minutes)
+    : `${countText(Math.floor(minutes / 60))} h ${minutesText(minutes % 60)}`;

@@ -11,7 +11,9 @@ import type {
  * as text that somebody typed.
  */
 export type ScreenParams = {
-  Board: { show?: 'late' | 'flagged'; status?: TripStatus } | undefined;
+  Board: { show?: 'overdue' | 'late' | 'flagged' | 'inside'; status?: TripStatus } | undefined;
+  /** `center` is a center's code. */
+  Wall: { center?: string } | undefined;
   Docks: { show?: string } | undefined;
   TripList: { q?: string; status?: TripStatus; from?: Day; to?: Day } | undefined;
   TripImport: undefined;

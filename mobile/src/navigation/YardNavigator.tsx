@@ -1,4 +1,5 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useYard } from '../data/cache/useYard';
@@ -14,6 +15,9 @@ import { TabStack } from './TabStack';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const AT_BOARD = { routes: [{ name: 'BoardTab' }] };
+
+const showsWall = ({ state: { routes, index } }: BottomTabBarProps) =>
+  routes[index] && getFocusedRouteNameFromRoute(routes[index]) === 'Wall';
 
 interface YardNavigatorProps {
   /** Whether to start at the address that the app was opened by, rather than at Board. */
@@ -33,7 +37,7 @@ export const YardNavigator = ({ followsAddress }: YardNavigatorProps) => {
         // A browser's Back must retrace every change of tab, or it would skip an open form.
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenOptions={{ headerShown: false, tabBarPosition }}
-        tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+        tabBar={(bar) => !showsWall(bar) && <TabBar {...bar} tabs={tabs} />}
       >
         {tabs.map((tab) => (
           <Tabs.Screen key={tab.name} name={tab.name}>

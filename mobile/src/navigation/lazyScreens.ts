@@ -6,6 +6,7 @@ import { AdminPersonScreen } from '../screens/admin/AdminPersonScreen';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { AdminThresholdsScreen } from '../screens/admin/AdminThresholdsScreen';
 import { DocksScreen } from '../screens/board/DocksScreen';
+import { WallScreen } from '../screens/board/WallScreen';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { EventFormScreen } from '../screens/capture/EventFormScreen';
 import { YardEventScreen } from '../screens/capture/YardEventScreen';
@@ -24,6 +25,7 @@ import { TripListScreen } from '../screens/trips/TripListScreen';
 /** Every signed-in screen but Board. A browser fetches these as one file, once Board is up. */
 export const lazyScreens = {
   Docks: DocksScreen,
+  Wall: WallScreen,
   TripList: TripListScreen,
   TripImport: TripImportScreen,
   TripDetail: TripDetailScreen,

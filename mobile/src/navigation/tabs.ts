@@ -40,6 +40,7 @@ const TABS: Tab[] = [
     screens: [
       { name: 'Board', path: '' },
       { name: 'Docks', path: 'docks' },
+      { name: 'Wall', path: 'wall/:center?' },
     ],
   },
   {

@@ -1,4 +1,4 @@
-import { minutesText } from '@outgate/domain';
+import { waitText } from '@outgate/domain';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
@@ -13,7 +13,7 @@ export const WaitClock = ({ wait: { minutes, late } }: WaitClockProps) => (
   <View style={styles.clock}>
     <Icon name={late ? 'time' : 'time-outline'} tone={late ? 'late' : 'second'} size={15} />
     <Txt variant="smallStrong" tone={late ? 'late' : 'main'} tabular style={styles.text}>
-      {late ? `Late · ${minutesText(minutes)}` : minutesText(minutes)}
+      {late ? `Late · ${waitText(minutes)}` : waitText(minutes)}
     </Txt>
   </View>
 );

@@ -36,6 +36,14 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
     wide,
     actions: (
       <>
+        {wide && (
+          <Button
+            label="Wall view"
+            variant="bare"
+            size="small"
+            onPress={() => navigation.navigate('Wall', { center: center.code })}
+          />
+        )}
         <Button
           label="Docks"
           variant="bare"

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Failure } from '../../../components/Failure';
+import { Skeleton } from '../../../components/Skeleton';
+import { useOutage } from '../../../data/cache/useOutage';
+import { useYard } from '../../../data/cache/useYard';
+import { themedStyles } from '../../../theme/themedStyles';
+import { StayAwake } from '../StayAwake';
+import { useBoardTime } from '../useBoardTime';
+import { useBoardWithSetup } from '../useBoardWithSetup';
+import { BAND_HEIGHT, OutageBand } from './OutageBand';
+import { WallColumns } from './WallColumns';
+import { HEADER_HEIGHT, WallHeader } from './WallHeader';
+import { wallLayout } from './wallLayout';
+import { wallSections } from './wallSections';
+import { WallText } from './WallText';
+
+/** The width at which the header's sizes are given. */
+const FULL_WIDTH = 1920;
+
+interface WallProps {
+  /** Buttons beside the center's name. */
+  actions: ReactNode;
+}
+
+/** The whole yard in one window, with nothing to scroll or tap. */
+export const Wall = ({ actions }: WallProps) => {
+  const styles = useStyles();
+  const { timezone } = useYard().center;
+  const { yard, error, reload } = useBoardWithSetup();
+  const now = useBoardTime(yard?.trips, yard?.thresholds);
+  const outage = useOutage();
+  const window = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+
+  const scale = Math.min(window.width, 2 * window.height) / FULL_WIDTH;
+  const margin = 16 * scale;
+  const above = (HEADER_HEIGHT + (outage ? BAND_HEIGHT : 0)) * scale;
+  const area = {
+    width: window.width - left - right - 2 * margin,
+    height: window.height - top - bottom - above - margin,
+  };
+  const wall = yard && wallSections(yard.trips, yard.thresholds, timezone, now);
+  const layout = wall && wallLayout(wall.sections, wall.dueNext, area);
+
+  return (
+    <View role="main" style={[styles.wall, { paddingTop: top }]}>
+      <StayAwake />
+      {outage && <OutageBand {...outage} scale={scale} />}
+      <View style={{ width: area.width, marginLeft: left + margin }}>
+        <WallHeader counts={[]} actions={actions} scale={scale} />
+        {error && <Failure error={error} onRetry={reload} />}
+        {!layout && !error && <Skeleton rows={8} columns={3} height={64} />}
+        {layout && <WallColumns {...layout} />}
+        {layout?.columns[0]?.length === 0 && (
+          <WallText size={64 * scale} tone="faint" center style={{ marginTop: area.height / 3 }}>
+            The yard is clear
+          </WallText>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  wall: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
+}));
