@@ -6,6 +6,7 @@ import {
   STEPS,
   applyCommand,
   instantAt,
+  isUnitMove,
   openTrip,
 } from '@outgate/domain';
 import type { CommandContext, TripCommand, TripRecord } from '@outgate/domain';
@@ -28,6 +29,7 @@ const move = fc.record({
   kind: fc.oneof(
     { weight: 14, arbitrary: fc.constant('step') },
     { weight: 5, arbitrary: fc.constantFrom('void', 'note', 'note', 'reseal', 'correct', 'edit') },
+    { weight: 2, arbitrary: fc.constantFrom('gate:exit', 'gate:entry') },
     { weight: 1, arbitrary: fc.constantFrom('cancel', 'void') },
   ),
   wait: span(3 * HOUR),
@@ -42,7 +44,7 @@ export const tripStory = fc.record({
   startHours: fc.nat(96),
   notice: span(3 * HOUR),
   carrier: fc.constantFrom('Fletes del Norte', 'FLETES DEL NORTE', 'Muñoz, "Norte"', 'Tres Ríos'),
-  moves: fc.array(move, { maxLength: 16, size: 'max' }),
+  moves: fc.array(move, { maxLength: 20, size: 'max' }),
 });
 
 type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
@@ -62,6 +64,10 @@ const commandFor = (
   }
   if (kind === 'void') {
     return { kind: 'voidEvent', input: { id: events.at(-(number % events.length))!.id, reason } };
+  }
+  if (isUnitMove(kind)) {
+    const fields = { turned_away: number % 3 > 0, seen: { trailer_no: seal } };
+    return { kind: 'recordEvent', input: { id, type_key: kind, ...fields } };
   }
   const step = STEPS.find(({ from }) => kind === 'step' && from === trip.status);
   if (step?.key === 'billing') {

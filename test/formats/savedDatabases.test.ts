@@ -10,30 +10,36 @@ import { expect, onTestFinished, test } from 'vitest';
 import { testClient } from '../../backend/test/testClient.ts';
 import { testClock } from '../../backend/test/testClock.ts';
 import { PUBLIC_URL } from '../../backend/test/testServer.ts';
-import { BILLING_FIELDS, PLAN, accepted } from '../../backend/test/testTrips.ts';
+import { BILLING_FIELDS, PLAN, accepted, eventFor } from '../../backend/test/testTrips.ts';
 import { repliesTo } from './replies.ts';
 
 const formats = (await readdir(import.meta.dirname)).filter((name) => /^\d+$/.test(name));
 
+/** A server on a saved database. `moreSql` adds to what the release had stored. */
+const openSaved = async (format, moreSql?) => {
+  const file = (name) => join(import.meta.dirname, format, name);
+  const saved = JSON.parse(await readFile(file('replies.json'), 'utf8'));
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
+
+  // On a pool of its own, since a dump changes its connection's settings.
+  const restoring = openPool(database.url);
+  await restoring.query(await readFile(file('database.sql'), 'utf8'));
+  if (moreSql) await restoring.query(moreSql);
+  await restoring.end();
+
+  const pool = openPool(database.url);
+  await migrate(pool);
+  const deps = { pool, photos: diskPhotoStore(file('photos')), clock: testClock(saved.savedAt) };
+  const app = buildServer(deps, { publicUrl: PUBLIC_URL });
+  onTestFinished(() => app.close().then(() => pool.end()));
+  return { saved, supervisor: testClient(app, saved.token) };
+};
+
 test.each(formats)(
   'a database of format %s opens whole, and work goes on in it',
   async (format) => {
-    const file = (name) => join(import.meta.dirname, format, name);
-    const saved = JSON.parse(await readFile(file('replies.json'), 'utf8'));
-    const database = await createScratchDatabase();
-    onTestFinished(database.drop);
-
-    // On a pool of its own, since a dump changes its connection's settings.
-    const restoring = openPool(database.url);
-    await restoring.query(await readFile(file('database.sql'), 'utf8'));
-    await restoring.end();
-
-    const pool = openPool(database.url);
-    await migrate(pool);
-    const deps = { pool, photos: diskPhotoStore(file('photos')), clock: testClock(saved.savedAt) };
-    const app = buildServer(deps, { publicUrl: PUBLIC_URL });
-    onTestFinished(() => app.close().then(() => pool.end()));
-    const supervisor = testClient(app, saved.token);
+    const { saved, supervisor } = await openSaved(format);
 
     // The first release's carrier table also counted trips that had not departed.
     for (const reply of Object.values(saved.replies)) {
@@ -57,3 +63,24 @@ test.each(formats)(
     expect([billed.trip.status, created.trip.code]).toEqual(['billed', 'MTY-1003']);
   },
 );
+
+test('its open trips’ units are inside, its cancelled ones have left, and its own types stay', async () => {
+  const { saved, supervisor } = await openSaved(
+    '2',
+    `INSERT INTO public.event_types (center_id, key, label)
+     SELECT id, 'gate_exit', 'Left the yard' FROM public.centers`,
+  );
+  const { items } = await accepted(supervisor.get('/trips', { center: saved.center_id }));
+  const byStatus = Object.fromEntries(items.map((trip) => [trip.status, trip]));
+  expect(byStatus).toMatchObject({
+    loaded: { inside: true, at_dock: true },
+    departed: { inside: false, at_dock: false },
+    cancelled: { inside: false, arrived_at: expect.any(String) },
+  });
+
+  const insideAfter = async (trip, key) =>
+    (await accepted(supervisor.post('/events', eventFor(trip, key)))).trip.inside;
+  expect(await insideAfter(byStatus.cancelled, 'note')).toBe(false);
+  expect(await insideAfter(byStatus.loaded, 'gate_exit')).toBe(true);
+  expect(await insideAfter(byStatus.loaded, 'gate:exit')).toBe(false);
+});

@@ -39,6 +39,9 @@ const expectFileToMatchCharts = (text: string, report: Report) => {
     expect(sum(numbers('Amount', where('Currency', currency)))).toBeCloseTo(amount_minor / 100);
   }
   expect(sum(report.carriers.items.map(({ trips }) => trips))).toBe(report.departed.trips);
+  expect(sum(report.carriers.items.map(({ turned_away }) => turned_away))).toBe(
+    sum(numbers('Times turned away')),
+  );
   expect(where('Late now', 'Yes')).toHaveLength(report.late_now.total);
   expect(where('Seal mismatch', 'Yes')).toHaveLength(report.flagged.total);
   expect(sum(numbers('Detention (min)'))).toBe(report.departed.detention_minutes);
@@ -94,6 +97,7 @@ test.each([
     expect(whole.flagged.total * whole.late_now.total * whole.departed.detention_minutes).not.toBe(
       0,
     );
+    expect(records.some(({ trip }) => trip.departed_at && trip.returned_at)).toBe(true);
     expect(records.some(({ trip }) => trip.status === 'departed' && !trip.departed_at)).toBe(true);
   },
 );

@@ -46,6 +46,12 @@ const TALLY_PERIOD = `
     SELECT carrier, status, currency, sum(amount_minor) AS amount_minor, ${visitTally('$6')}
     FROM counted GROUP BY carrier, status, currency
   ),
+  turned_away AS (
+    SELECT carrier, sum(times_turned_away) AS units FROM trips
+    WHERE center_id = $1 AND times_turned_away > 0
+      AND (status = ANY ($5) OR status IN ('departed', 'cancelled') AND ${onDays('status_since')})
+    GROUP BY carrier
+  ),
   billed AS (
     SELECT currency, sum(trips) AS trips, sum(amount_minor) AS amount_minor
     FROM visits WHERE currency IS NOT NULL GROUP BY currency
@@ -80,6 +86,7 @@ const TALLY_PERIOD = `
   )
   SELECT
     ${list('TABLE visits')} AS visits,
+    ${list('TABLE turned_away')} AS turned_away,
     ${list('TABLE billed')} AS billed,
     (SELECT json_build_object(${OPEN_STATUSES.map(histogramOf).join()}) FROM stages) AS stage_minutes,
     (SELECT json_object_agg(day, count) FROM departures) AS departures_by_day,

@@ -49,14 +49,18 @@ export const listTripBatches = async (db: Db, scope: CenterPeriod, batchSize: nu
 export const readTripBatch = async (db: Db, ids: IdList) => {
   const { rows } = await db.query<Omit<CsvTrip, keyof Trip> & { trip: Trip }>(
     `SELECT ${TRIP_JSON} AS trip,
-       (SELECT seal_no FROM trip_events
-        WHERE trip_id = t.id AND type_key = 'arrival' AND NOT voided
-        ORDER BY revision LIMIT 1) AS arrival_seal,
+       seals.*,
        (SELECT to_json(figures) FROM (
           SELECT document_no, amount_minor, currency, document_date FROM billings
           WHERE trip_id = t.id AND NOT voided
         ) figures) AS billing
      FROM unnest($1::uuid[]) WITH ORDINALITY AS batch (id, place) JOIN trips t USING (id)
+     -- A trip has at most one live event of each step.
+     CROSS JOIN LATERAL (
+       SELECT min(seal_no) FILTER (WHERE type_key = 'arrival') AS arrival_seal,
+         min(seal_no) FILTER (WHERE type_key = 'loading_end') AS loading_seal
+       FROM trip_events WHERE trip_id = t.id AND NOT voided
+     ) seals
      ORDER BY place`,
     [ids],
   );

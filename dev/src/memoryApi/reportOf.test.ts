@@ -63,6 +63,7 @@ test('a carrier’s short stay does not offset the detention of a long one, howe
   expect(reportOf(records, today).carriers.items).toEqual([
     {
       carrier: 'Norte',
+      turned_away: 0,
       trips: 4,
       pallets: 0,
       on_time_percent: 67,
@@ -92,10 +93,10 @@ test('the carrier table counts the same trips as the tiles', () => {
     today,
   );
   expect(report.departed).toMatchObject({ trips: 1, on_time_percent: 100 });
-  expect(report.carriers.items).toEqual([{ carrier: 'Norte', ...report.departed }]);
+  expect(report.carriers.items).toEqual([{ carrier: 'Norte', turned_away: 0, ...report.departed }]);
 });
 
-test('the file has a cancelled trip’s amount in a last column of its own', () => {
+test('the file has a cancelled trip’s amount in a column of its own', () => {
   const billing = { currency: 'MXN', amount_minor: 125_000 };
   const records = [
     departed(at('10:00'), {}, billing),
@@ -105,8 +106,9 @@ test('the file has a cancelled trip’s amount in a last column of its own', () 
     .text.trim()
     .split('\r\n')
     .map((line) => line.split(','));
-  expect(head.slice(-2)).toEqual(['Numbers as typed', 'Cancelled amount']);
-  expect(rows.map((row) => [row[head.indexOf('Amount')], row.at(-1)])).toEqual([
+  expect(
+    rows.map((row) => [row[head.indexOf('Amount')], row[head.indexOf('Cancelled amount')]]),
+  ).toEqual([
     ['1250.00', ''],
     ['', '1250.00'],
   ]);

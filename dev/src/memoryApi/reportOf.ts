@@ -121,6 +121,7 @@ export const reportOf = (records: readonly TripRecord[], scope: ReportScope) => 
       status: group[0].status,
       ...visitTally(group, scope),
     })),
+    turned_away: trips.map(({ carrier, times_turned_away: units }) => ({ carrier, units })),
     stage_minutes: Object.fromEntries(
       STEPS.map((step) => [
         step.from,
@@ -145,8 +146,14 @@ export const reportOf = (records: readonly TripRecord[], scope: ReportScope) => 
 export const tripsCsvOf = (records: readonly TripRecord[], scope: ReportScope) => {
   const { name, mime, head, lineOf } = tripsCsvFor(scope);
   const lines = countedIn(records, scope).map(({ trip, events, billing }) => {
-    const arrival = events.find((event) => event.type_key === 'arrival' && !event.voided);
-    return lineOf({ ...trip, billing, arrival_seal: arrival?.seal_no ?? null });
+    const sealAt = (key: string) =>
+      events.find((event) => event.type_key === key && !event.voided)?.seal_no ?? null;
+    return lineOf({
+      ...trip,
+      billing,
+      arrival_seal: sealAt('arrival'),
+      loading_seal: sealAt('loading_end'),
+    });
   });
   return { name, mime, text: head + lines.join('') };
 };

@@ -48,7 +48,10 @@ const visitFigures = z.object({
   detention_minutes: count,
 });
 
-const carrierFigures = visitFigures.extend({ carrier: text });
+const carrierFigures = visitFigures.extend({
+  carrier: text,
+  turned_away: count.describe('Units turned away on the report’s trips, whatever their status'),
+});
 
 const billedTotal = z.object({ currency: z.enum(CURRENCIES), trips: count, amount_minor: count });
 

@@ -29,6 +29,8 @@ type TripLists = Pick<Report, 'late_now' | 'over_limit' | 'flagged'>;
 export interface PeriodTallies extends TripLists {
   /** Each is of one carrier, as spelt, and one status. Several may be of the same. */
   visits: CarrierTally[];
+  /** Each is of one carrier, as spelt. */
+  turned_away: { carrier: string; units: number }[];
   /** Each is of one currency. Several may be of the same. */
   billed: Report['billed'];
   stage_minutes: Partial<Record<OpenStatus, Histogram>>;
@@ -56,10 +58,23 @@ const usualSpelling = (tallies: CarrierTally[]) =>
     .map((group) => ({ carrier: group[0].carrier, trips: sumOf(group, 'trips') }))
     .reduce((usual, other) => (busiestFirst(usual, other) <= 0 ? usual : other)).carrier;
 
+/** A carrier's departed trips. One with none is listed only if a unit of theirs was turned away. */
+const carrierFigures = (visits: CarrierTally[], turnedAway: PeriodTallies['turned_away']) => {
+  const spellings = new Set(visits.map(({ carrier }) => carrier));
+  const turned_away = sumOf(
+    turnedAway.filter(({ carrier }) => spellings.has(carrier)),
+    'units',
+  );
+  const departed = visits.filter(({ status }) => status === 'departed');
+  if (departed.length === 0 && turned_away === 0) return [];
+  const carrier = usualSpelling(departed.length > 0 ? departed : visits);
+  return [{ carrier, ...visitFigures(departed), turned_away }];
+};
+
 /** Carriers are typed by hand, so one may have several spellings. */
-const carriersOf = (visits: CarrierTally[]) => {
+const carriersOf = ({ visits, turned_away }: PeriodTallies) => {
   const carriers = groupsOf(visits, ({ carrier }) => nameKey(carrier))
-    .map((tallies) => ({ carrier: usualSpelling(tallies), ...visitFigures(tallies) }))
+    .flatMap((tallies) => carrierFigures(tallies, turned_away))
     .sort(busiestFirst);
   return { total: carriers.length, items: carriers.slice(0, MOST_LISTED.carriers) };
 };
@@ -92,7 +107,7 @@ export const reportFrom = (
     late_now: tallies.late_now,
     over_limit: tallies.over_limit,
     flagged: tallies.flagged,
-    carriers: carriersOf(visitsIn('departed')),
+    carriers: carriersOf(tallies),
     events: event_types
       .map(({ key, label }) => ({ key, label, events: tallies.events_by_type[key] ?? 0 }))
       .filter(({ events }) => events > 0),

@@ -11,6 +11,7 @@ import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';
 /** What one line of the file is written from. */
 export interface CsvTrip extends Trip {
   arrival_seal: string | null;
+  loading_seal: string | null;
   billing: BillingFields | null;
 }
 
@@ -99,9 +100,22 @@ const columnsFor = ({ center, thresholds, now }: ReportScope) => {
     ours('Center', () => textCell(center.code)),
     ours('Time zone', () => center.timezone),
   ];
+  const fromTheGate: Column[] = [
+    {
+      ...typed('Seal at loading', (trip) => trip.loading_seal),
+      // Unless it was replaced, it is the expected seal, which is repeated already.
+      text: (trip) => (trip.loading_seal === trip.expected_seal ? null : trip.loading_seal),
+    },
+    typed('Plate seen', ({ seen }) => seen?.unit_plate ?? null),
+    typed('Trailer seen', ({ seen }) => seen?.trailer_no ?? null),
+    typed('Driver seen', ({ seen }) => seen?.driver_name ?? null),
+    ours('Times turned away', (trip) => trip.times_turned_away),
+    ours('Came back at', (trip) => timeCell(trip.returned_at)),
+  ];
   // Programs find columns by position, so a new plan field goes last.
   const added = Object.values(plan).filter((column) => !first.includes(column));
-  return [...first, numbersAsTyped([...first, ...added]), CANCELLED_AMOUNT, ...added];
+  const last = [...fromTheGate, ...added];
+  return [...first, numbersAsTyped([...first, ...last]), CANCELLED_AMOUNT, ...last];
 };
 
 /** Without it Excel does not read the file as UTF-8. */

@@ -260,3 +260,19 @@ test('another center’s papers cannot be printed', async () => {
   const replies = await Promise.all(paths.map((path) => supervisor.get(path)));
   expect(replies.map(({ status }) => status)).toEqual([404, 404, 403]);
 });
+
+test('the record of a unit that was turned away and replaced counts from the replacement', async () => {
+  const yard = await printingYard();
+  let trip = await yard.addTrip('arrived');
+  await accepted(yard.agent.post('/events', eventFor(trip, 'gate:exit', { turned_away: true })));
+  server.clock.advance(300 * MINUTE);
+  const seen = { unit_plate: 'XYZ-987' };
+  await accepted(yard.agent.post('/events', eventFor(trip, 'gate:entry', { seen })));
+  server.clock.advance(100 * MINUTE);
+  while (trip.status !== 'departed') ({ trip } = await yard.advance(trip));
+
+  const { text } = await yard.print(`/trips/${trip.id}/record.pdf`);
+  expect(text).toContain('XYZ-987 Planned: ABC-123');
+  expect(text).toMatch(/12:00 Turned away .* 17:00 .* after the planned time/);
+  expect(text).toMatch(/ 100 min .* plan and return .* 0 min From the end of free time/);
+});

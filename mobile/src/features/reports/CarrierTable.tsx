@@ -1,4 +1,4 @@
-import { countText, type CarrierFigures, type Report, type VisitFigures } from '@outgate/domain';
+import { countText, type CarrierFigures, type Report } from '@outgate/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -8,12 +8,27 @@ import { Txt } from '../../components/Txt';
 import { useCrampedScreen, useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { ChartCard, NothingToChart } from './ChartCard';
-import { VISIT_MEASURES, measureText } from './visitMeasures';
+import { VISIT_MEASURES, measureText, type Measure } from './visitMeasures';
 
 const ROWS_AT_FIRST = 8;
 
-const spoken = (row: CarrierFigures) =>
-  `${row.carrier}: ${VISIT_MEASURES.map((measure) => `${measure.heading} ${measureText(measure, row)}`).join(', ')}`;
+type Column = Measure<Exclude<keyof CarrierFigures, 'carrier'>>;
+
+const TURNED_AWAY: Column = {
+  key: 'turned_away',
+  heading: 'Turned away',
+  width: '39.9%',
+  text: countText,
+};
+
+/** Turned away shows only where some unit was. On a phone it shares the name's line. */
+const columnsFor = (rows: CarrierFigures[], wide: boolean): Column[] => {
+  if (!rows.some((row) => row.turned_away > 0)) return VISIT_MEASURES;
+  return wide ? [...VISIT_MEASURES, TURNED_AWAY] : [TURNED_AWAY, ...VISIT_MEASURES];
+};
+
+const spoken = (row: CarrierFigures, columns: Column[]) =>
+  `${row.carrier}: ${columns.map((measure) => `${measure.heading} ${measureText(measure, row)}`).join(', ')}`;
 
 interface CarrierTableProps {
   carriers: Report['carriers'];
@@ -25,7 +40,10 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
   const wide = useWideScreen();
   // Under large text the four figures go two to a line.
   const half = useCrampedScreen() && styles.half;
-  const [sortedBy, sortBy] = useState<keyof VisitFigures>('trips');
+  const columns = columnsFor(items, wide);
+  const nameAbove = columns.includes(TURNED_AWAY) ? [styles.nameShared, half] : styles.nameAbove;
+  const name = wide ? styles.nameBeside : nameAbove;
+  const [sortedBy, sortBy] = useState<Column['key']>('trips');
   const [whole, setWhole] = useState(false);
   const rows = [...items].sort((a, b) => (b[sortedBy] ?? -1) - (a[sortedBy] ?? -1));
 
@@ -45,14 +63,14 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
     >
       <View role="table" aria-label="Figures by carrier" style={styles.table}>
         <View role="row" style={[styles.line, !wide && styles.twoLines]}>
-          <View role="columnheader" aria-label="Carrier" style={wide && styles.nameBeside}>
+          <View role="columnheader" aria-label="Carrier" style={name}>
             {wide && (
               <Txt variant="captionStrong" tone="second">
                 Carrier
               </Txt>
             )}
           </View>
-          {VISIT_MEASURES.map(({ key, heading, width }) => (
+          {columns.map(({ key, heading, width }) => (
             <View key={key} role="columnheader" style={[styles.cell, { width }, half]}>
               <Tappable
                 aria-label={`${heading}: ${key === sortedBy ? 'highest first' : 'sort by this'}`}
@@ -76,17 +94,13 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
             key={row.carrier}
             accessible
             role="row"
-            aria-label={spoken(row)}
+            aria-label={spoken(row, columns)}
             style={[styles.line, styles.row, !wide && styles.twoLines]}
           >
-            <Txt
-              role="rowheader"
-              variant="smallBold"
-              style={wide ? styles.nameBeside : styles.nameAbove}
-            >
+            <Txt role="rowheader" variant="smallBold" style={name}>
               {row.carrier}
             </Txt>
-            {VISIT_MEASURES.map((measure) => (
+            {columns.map((measure) => (
               <Txt
                 key={measure.key}
                 role="cell"
@@ -132,6 +146,7 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
   },
   nameBeside: { flexShrink: 1, width: '70%' },
   nameAbove: { width: '100%' },
+  nameShared: { width: '60%' },
   cell: { flexShrink: 1 },
   half: { width: '49.9%' },
   figure: { paddingLeft: space.xs, textAlign: 'right' },

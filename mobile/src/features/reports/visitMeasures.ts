@@ -2,16 +2,20 @@ import { countText, minutesText, type VisitFigures } from '@outgate/domain';
 import type { IconName } from '../../components/Icon';
 import { NO_FIGURE } from './wording';
 
-export interface VisitMeasure {
-  key: keyof VisitFigures;
-  /** Its name on a tile, and at the head of a column. */
-  caption: string;
+/** A figure, as a column of the carrier table. */
+export interface Measure<Key> {
+  key: Key;
   heading: string;
   /** Its column's share of the table. They stay under 100, so that rounding never wraps the last. */
   width: `${number}%`;
+  text: (value: number) => string;
+}
+
+export interface VisitMeasure extends Measure<keyof VisitFigures> {
+  /** Its name on a tile. */
+  caption: string;
   icon: IconName;
   better: 'higher' | 'lower';
-  text: (value: number) => string;
 }
 
 /** What the headline tiles and the carrier table both show. */
@@ -54,7 +58,10 @@ export const VISIT_MEASURES: VisitMeasure[] = [
   },
 ];
 
-export const measureText = ({ key, text }: VisitMeasure, figures: VisitFigures) => {
+export const measureText = <Key extends string>(
+  { key, text }: Measure<Key>,
+  figures: Record<NoInfer<Key>, number | null>,
+) => {
   const value = figures[key];
   return value === null ? NO_FIGURE : text(value);
 };
