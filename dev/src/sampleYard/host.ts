@@ -13,6 +13,7 @@ export type TripCalls = Pick<
   | 'uploadPhoto'
   | 'recordBilling'
   | 'correctBilling'
+  | 'setThreshold'
 >;
 
 /** One person's calls, made with the server's clock at the given time. */

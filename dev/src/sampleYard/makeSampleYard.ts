@@ -1,4 +1,4 @@
-import type { Center, Role } from '@outgate/domain';
+import { DAY, type Center, type Role } from '@outgate/domain';
 import type { YardHost } from './host.ts';
 import { playScenario, assign, type Crew } from './playScenario.ts';
 import { SAMPLE_CENTERS, SAMPLE_PEOPLE } from './roster.ts';
@@ -34,26 +34,34 @@ const workThrough = async (crew: Crew, scenarios: Scenario[], now: number) => {
   await Promise.all(lanes);
 };
 
-/** Two centers with their people and docks, a month of history, and trips in every status. */
-export const makeSampleYard = async (host: YardHost, now: number) => {
+/**
+ * A small center with a month of history and a large one in mid-shift, with their people and docks.
+ * Given `only`, the other center gets no trips.
+ */
+export const makeSampleYard = async (host: YardHost, now: number, only?: Center['code']) => {
   const sites = [];
   for (const sample of SAMPLE_CENTERS) {
     const { code, name, timezone } = sample;
     const center = await host.addCenter({ code, name, timezone });
     const labels = Array.from({ length: sample.docks }, (_, index) => `D${index + 1}`);
-    sites.push({
-      center,
-      docks: await host.addDocks(center, labels),
-      scenarios: scenariosOf(sample, now),
-    });
+    sites.push({ sample, center, docks: await host.addDocks(center, labels) });
   }
   const personFor = await hireEveryone(
     host,
     sites.map(({ center }) => center),
   );
 
-  for (const { center, docks, scenarios } of sites) {
+  for (const { sample, center, docks } of sites) {
+    if (only && only !== center.code) continue;
+    if (sample.plansAhead) {
+      const supervisor = personFor('supervisor', center)(now - 3 * DAY);
+      await supervisor.setThreshold({
+        center_id: center.id,
+        status: 'assigned',
+        max_minutes: null,
+      });
+    }
     const [traffic, operations] = [personFor('traffic', center), personFor('operations', center)];
-    await workThrough({ host, center, docks, traffic, operations }, scenarios, now);
+    await workThrough({ host, center, docks, traffic, operations }, scenariosOf(sample, now), now);
   }
 };

@@ -1,12 +1,4 @@
-import {
-  DAY,
-  MINUTE,
-  instantAt,
-  localDay,
-  type Center,
-  type Dock,
-  type Trip,
-} from '@outgate/domain';
+import { MINUTE, instantAt, localDay, type Center, type Dock, type Trip } from '@outgate/domain';
 import type { NewEvent } from '@outgate/domain/schemas';
 import type { CallsAt, YardHost } from './host.ts';
 import type { Scenario, Variation } from './scenarios.ts';
@@ -27,8 +19,7 @@ type TimedAction = [
   variation?: Variation,
 ];
 
-/** Photos take most of the time, so older trips share one small picture of their unit. */
-const OLD_PHOTO = { seal_no: null, width: 320 };
+const SHARED_PHOTO = { unit_plate: '', seal_no: null, width: 320 };
 
 export const assign = async ({ center, traffic }: Crew, scenario: Scenario) => {
   const { tardiness, ...unit } = scenario.unit;
@@ -72,7 +63,7 @@ export const playScenario = async (crew: Crew, scenario: Scenario, trip: Trip, n
       trip_id: trip.id,
       file: await host.photoOf({
         ...scenario.unit,
-        ...(time < now - DAY ? OLD_PHOTO : { seal_no }),
+        ...(scenario.hasOwnPhotos ? { seal_no } : SHARED_PHOTO),
       }),
     };
     const { path } = await operations(time).uploadPhoto(photo);
@@ -99,7 +90,7 @@ export const playScenario = async (crew: Crew, scenario: Scenario, trip: Trip, n
   const correctBill = (time: number) =>
     traffic(time).correctBilling(trip.id, { amount_minor, reason: 'Typed one zero too many' });
 
-  const arrive = departed > now - DAY ? photographed('arrival', null) : event('arrival', {});
+  const arrive = scenario.hasOwnPhotos ? photographed('arrival', null) : event('arrival', {});
   const actions: TimedAction[] = [
     [assigned + 15 * MINUTE, changeDriver, 'driverChanged'],
     [assigned + 40 * MINUTE, cancel, 'cancelled'],
@@ -109,6 +100,7 @@ export const playScenario = async (crew: Crew, scenario: Scenario, trip: Trip, n
       event('inspection', { note: 'Floor dry, tires and lights good' }),
       'inspected',
     ],
+    [arrived + 6 * MINUTE, event('dock_assigned', dock()), 'dispatched'],
     [loading - 3 * MINUTE, startAtWrongDock, 'wrongDock'],
     [loading, event('loading_start', dock())],
     [

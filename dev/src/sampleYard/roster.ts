@@ -1,8 +1,22 @@
 import type { Role } from '@outgate/domain';
 
 export const SAMPLE_CENTERS = [
-  { code: 'MTY', name: 'Monterrey', timezone: 'America/Monterrey', docks: 12, tripsADay: 9 },
-  { code: 'GDL', name: 'Guadalajara', timezone: 'America/Mexico_City', docks: 6, tripsADay: 3 },
+  {
+    code: 'MTY',
+    name: 'Monterrey',
+    timezone: 'America/Monterrey',
+    docks: 12,
+    tripsADay: 9,
+    plansAhead: false,
+  },
+  {
+    code: 'GDL',
+    name: 'Guadalajara',
+    timezone: 'America/Mexico_City',
+    docks: 40,
+    tripsADay: 250,
+    plansAhead: true,
+  },
 ];
 
 export type SampleCenter = (typeof SAMPLE_CENTERS)[number];
@@ -61,16 +75,51 @@ const CARRIERS = [
   },
 ];
 
+const words = (text: string) => text.split(', ');
+
+/** Counts round and round a list. */
+export const nth = <Item>(items: readonly Item[], index: number) =>
+  items[Math.floor(index) % items.length] as Item;
+
 /** Each driver keeps to one unit, so that the trip form has regulars to suggest. */
-export const UNITS = CARRIERS.flatMap(({ drivers, ...carrier }) =>
-  drivers.map((driver_name) => ({ ...carrier, driver_name })),
-).map((unit, index) => ({
-  ...unit,
+const unitFor = (
+  driver: { carrier: string; tardiness: number; driver_name: string },
+  index: number,
+) => ({
+  ...driver,
   unit_plate: `${12 + ((index * 37) % 87)}-A${'BFKMRTX'.charAt(index % 7)}-${1 + (index % 9)}${'CHJPW'.charAt(index % 5)}`,
   trailer_no: `R-${5304 + index * 17}`,
-}));
+  // No Mexican line has a zero after its area code, so a call reaches nobody.
+  driver_phone: `33 0155 ${1000 + index * 13}`,
+});
 
-export type Unit = (typeof UNITS)[number];
+export type Unit = ReturnType<typeof unitFor>;
+
+export const SMALL_FLEET = CARRIERS.flatMap(({ drivers, ...carrier }) =>
+  drivers.map((driver_name) => ({ ...carrier, driver_name })),
+).map(unitFor);
+
+const THIRTY_CARRIERS = [
+  ...CARRIERS.map(({ carrier }) => carrier),
+  ...words('Autolíneas, Fletes, Transportes, Express, Carga').flatMap((kind) =>
+    words('de Occidente, Los Altos, del Pacífico, Chapala, Agave Azul').map(
+      (name) => `${kind} ${name}`,
+    ),
+  ),
+].map((carrier, index) => ({ carrier, tardiness: nth(CARRIERS, index * 3).tardiness }));
+
+const GIVEN_NAMES = words(
+  'Adán, Berta, Ciro, Dalia, Efraín, Fabián, Gloria, Héctor, Isidro, Jimena, Lauro, Marisol, Noé, Octavio, Paloma, Rubén, Simón, Tania, Ulises, Vicente, Ximena, Yahir, Zenón',
+);
+const SURNAMES = words(
+  'Aceves, Barba, Casillas, Dávalos, Estrada, Franco, Gálvez, Huerta, Íñiguez, Jáuregui, Lomelí, Macías, Navarro, Orendáin, Padilla, Quezada, Rentería, Sahagún, Tapia, Uribe, Vázquez, Yáñez, Zepeda, Anaya, Becerra, Cuevas, Durán, Fregoso, Godínez',
+);
+
+/** Enough for two days' trips, so that no unit is on two open ones. */
+export const LARGE_FLEET = Array.from({ length: 661 }, (_, index) => ({
+  ...nth(THIRTY_CARRIERS, index / 5 + (index % 5) * 7),
+  driver_name: `${nth(GIVEN_NAMES, index)} ${nth(SURNAMES, index)}`,
+})).map((driver, index) => unitFor(driver, SMALL_FLEET.length + index));
 
 /** `rate` is the freight for one pallet, in whole units of the currency. */
 export const ROUTES = [

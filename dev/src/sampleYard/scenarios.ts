@@ -1,5 +1,13 @@
-import { DAY, HOUR, MINUTE, type YardStatus } from '@outgate/domain';
-import { ROUTES, UNITS, type Route, type SampleCenter, type Unit } from './roster.ts';
+import { DAY, HOUR, MINUTE, addDays, instantAt, localDay, type YardStatus } from '@outgate/domain';
+import {
+  LARGE_FLEET,
+  ROUTES,
+  SMALL_FLEET,
+  nth,
+  type Route,
+  type SampleCenter,
+  type Unit,
+} from './roster.ts';
 
 /** The probability of each variation from a routine trip. */
 const VARIATION_ODDS = {
@@ -11,6 +19,7 @@ const VARIATION_ODDS = {
   sealReplaced: 0.03,
   wrongSeal: 0.015,
   billingTypo: 0.02,
+  dispatched: 0.1,
 };
 
 export type Variation = keyof typeof VARIATION_ODDS;
@@ -20,14 +29,16 @@ export interface Scenario {
   unit: Unit;
   route: Route;
   pallets: number;
-  /** An index into the center's docks, which wraps around. */
+  /** An index into the center's docks. */
   dockNumber: number;
   plannedAt: number;
   reached: Record<YardStatus, number>;
   variation: Variation | undefined;
+  /** Photos take most of the time, so most trips share one small picture of their carrier's unit. */
+  hasOwnPhotos: boolean;
 }
 
-/** The trips on Board: each one's status, its minutes in that status, and its variation. */
+/** Trips that are always on Board: each one's status, its minutes in that status, and its variation. */
 const ON_BOARD: [YardStatus, number, Variation?][] = [
   ['loading', 28, 'wrongDock'],
   ['loading', 104, 'damage'],
@@ -38,9 +49,10 @@ const ON_BOARD: [YardStatus, number, Variation?][] = [
   ['arrived', 73, 'inspected'],
   ['billed', 41],
   ['assigned', 25],
-  ['arrived', 14],
+  ['arrived', 14, 'dispatched'],
   ['assigned', 62, 'driverChanged'],
   ['assigned', 138],
+  ['assigned', 190],
   ['departed', 35, 'wrongSeal'],
   ['assigned', 4],
   ['departed', 130, 'billingTypo'],
@@ -51,15 +63,15 @@ const ON_BOARD: [YardStatus, number, Variation?][] = [
 const HISTORY_DAYS = 30;
 /** 06:00 in both centers. */
 const SHIFT_START = 12 * HOUR;
+/** From 16:00 in both centers to midnight UTC. */
+const PLANNED_AHEAD = 2 * HOUR;
+const QUARTER = 15 * MINUTE;
 const SHARE_BY_WEEKDAY = [0.3, 1.1, 1, 0.9, 1.1, 1.3, 0.6];
 
 /** A seeded generator of numbers from 0 up to 1, so that every run is the same. */
 const seededRandom = (seed: number) => () => (seed = (seed * 48_271) % 0x7fffffff) / 0x7fffffff;
 
-const nth = <Item>(items: readonly Item[], index: number) =>
-  items[Math.floor(index) % items.length] as Item;
-
-const scenarioMaker = (random: () => number) => {
+const scenarioMaker = (random: () => number, fleet: Unit[]) => {
   let made = 0;
   /** Usually near `least` minutes, and now and then near `most`. */
   const lasting = (least: number, most: number) =>
@@ -71,7 +83,7 @@ const scenarioMaker = (random: () => number) => {
 
   return (assigned: number): Scenario => {
     // In rotation, so that no unit is in the yard twice.
-    const unit = nth(UNITS, ++made * 5);
+    const unit = nth(fleet, ++made * 5);
     const arrived = assigned + lasting(55, 150);
     const loading = arrived + lasting(12, 90);
     const loaded = loading + lasting(35, 125);
@@ -82,36 +94,40 @@ const scenarioMaker = (random: () => number) => {
       unit,
       route: nth(ROUTES, random() * ROUTES.length),
       pallets: 14 + Math.floor(random() * 15),
-      dockNumber: made,
-      plannedAt: Math.round(planned / (15 * MINUTE)) * 15 * MINUTE,
+      dockNumber: 0,
+      plannedAt: Math.round(planned / QUARTER) * QUARTER,
       reached: { assigned, arrived, loading, loaded, billed, departed },
       variation: anyVariation(),
+      hasOwnPhotos: false,
     };
   };
 };
 
-/** Shifts a scenario so that it reached `status` at the given time, and has gone no further. */
-const pausedIn = (scenario: Scenario, status: YardStatus, since: number): Scenario => {
-  const shift = since - scenario.reached[status];
-  const moved = Object.entries(scenario.reached).map(([each, time]) => [
-    each,
-    time + shift > since ? Infinity : time + shift,
-  ]);
-  const plannedAt = scenario.plannedAt + shift - (shift % (15 * MINUTE));
-  return { ...scenario, plannedAt, reached: Object.fromEntries(moved) as Scenario['reached'] };
+type NewScenario = ReturnType<typeof scenarioMaker>;
+
+const withTimes = (scenario: Scenario, change: (time: number) => number): Scenario => {
+  const times = Object.entries(scenario.reached).map(([status, time]) => [status, change(time)]);
+  return { ...scenario, reached: Object.fromEntries(times) as Scenario['reached'] };
 };
 
-/** A month of finished trips, then those on Board, in the order that they were assigned. */
-export const scenariosOf = ({ docks, tripsADay }: SampleCenter, now: number): Scenario[] => {
-  const random = seededRandom(docks * 1_000_003);
-  const newScenario = scenarioMaker(random);
+const shifted = (scenario: Scenario, shift: number) => ({
+  ...withTimes(scenario, (time) => time + shift),
+  plannedAt: scenario.plannedAt + shift - (shift % QUARTER),
+});
 
-  // A center with half the docks gets every second one.
-  const onBoard = ON_BOARD.filter((_, index) => docks > 6 || index % 2 === 0).map(
-    ([status, minutes, variation]) =>
-      pausedIn({ ...newScenario(now), variation }, status, now - minutes * MINUTE),
+/** Shifts a scenario so that it reached `status` at the given time, and has gone no further. */
+const pausedIn = (scenario: Scenario, status: YardStatus, since: number) =>
+  withTimes(shifted(scenario, since - scenario.reached[status]), (time) =>
+    time > since ? Infinity : time,
   );
 
+/** A month of day shifts, whose trips are assigned as they come up. */
+const pastMonth = (
+  { tripsADay }: SampleCenter,
+  now: number,
+  newScenario: NewScenario,
+  random: () => number,
+) => {
   const shifts = Array.from({ length: HISTORY_DAYS + 1 }, (_, day) => {
     const start = now - (now % DAY) - (HISTORY_DAYS - day) * DAY + SHIFT_START;
     const share = nth(SHARE_BY_WEEKDAY, new Date(start).getUTCDay());
@@ -120,8 +136,70 @@ export const scenariosOf = ({ docks, tripsADay }: SampleCenter, now: number): Sc
       newScenario(start + Math.round(((turn + random()) / length) * 11 * HOUR)),
     );
   });
-  // History ends before Board's units arrive, so that no dock or unit is in use twice at once.
-  const history = shifts.flat().filter(({ reached }) => reached.departed < now - 5 * HOUR);
+  // It ends before Board's units arrive, so that no unit is in the yard twice at once.
+  return shifts.flat().filter(({ reached }) => reached.departed < now - 5 * HOUR);
+};
 
-  return [...history, ...onBoard].sort((a, b) => a.reached.assigned - b.reached.assigned);
+/**
+ * Yesterday, today and tomorrow, worked round the clock and each planned the afternoon before. The
+ * busiest hour is the one just past, and tomorrow's list is in, whenever the sample is made.
+ */
+const plannedDays = (
+  { tripsADay, timezone }: SampleCenter,
+  now: number,
+  newScenario: NewScenario,
+) => {
+  const dayOf = (time: number) => localDay(instantAt(time), timezone);
+  const days = [-1, 0, 1].map((offset) => addDays(dayOf(now), offset));
+  const appointments = [-2, -1, 0, 1, 2].flatMap((offset) =>
+    Array.from({ length: tripsADay }, (_, turn) => {
+      const fromPeak = (2 * turn) / tripsADay - 1;
+      const time = now - HOUR + offset * DAY + (0.66 * fromPeak + 0.34 * fromPeak ** 3) * 12 * HOUR;
+      return Math.round(time / QUARTER) * QUARTER;
+    }),
+  );
+  return appointments
+    .map((time) => {
+      const drawn = newScenario(now);
+      const scenario = shifted(drawn, time - drawn.plannedAt);
+      const assigned = Math.min(Date.parse(dayOf(time)) - PLANNED_AHEAD, now - 3 * HOUR);
+      return { ...scenario, reached: { ...scenario.reached, assigned } };
+    })
+    .filter(({ plannedAt }) => days.includes(dayOf(plannedAt)));
+};
+
+const dockTakenAt = ({ reached, variation }: Scenario) =>
+  variation === 'dispatched' ? reached.arrived : reached.loading;
+
+/** Gives each unit, in turn, the dock that has been free the longest. */
+const withDocks = (scenarios: Scenario[], docks: number, now: number) => {
+  const freeSince = Array.from({ length: docks }, () => 0);
+  const takenAt = (scenario: Scenario) => Math.min(dockTakenAt(scenario), now + 1);
+  return [...scenarios]
+    .sort((a, b) => takenAt(a) - takenAt(b))
+    .map((scenario) => {
+      if (takenAt(scenario) > now) return scenario;
+      const dockNumber = freeSince.indexOf(Math.min(...freeSince));
+      freeSince[dockNumber] = scenario.reached.departed;
+      return { ...scenario, dockNumber };
+    });
+};
+
+/** All of a center's trips, in the order that they were assigned. */
+export const scenariosOf = (center: SampleCenter, now: number): Scenario[] => {
+  const { docks, plansAhead } = center;
+  const random = seededRandom(docks * 1_000_003);
+  const newScenario = scenarioMaker(random, SMALL_FLEET);
+
+  const onBoard = ON_BOARD.map(([status, minutes, variation]) => {
+    const scenario = { ...newScenario(now), variation, hasOwnPhotos: true };
+    return pausedIn(scenario, status, now - minutes * MINUTE);
+  });
+  const routine = plansAhead
+    ? plannedDays(center, now, scenarioMaker(random, LARGE_FLEET))
+    : pastMonth(center, now, newScenario, random);
+
+  return withDocks([...routine, ...onBoard], docks, now).sort(
+    (a, b) => a.reached.assigned - b.reached.assigned || a.plannedAt - b.plannedAt,
+  );
 };

@@ -4,6 +4,7 @@ import { OPERATOR } from '@outgate/backend/services/admin/adminChange.ts';
 import { addCenter } from '@outgate/backend/services/admin/centers.ts';
 import { addDocks } from '@outgate/backend/services/admin/docks.ts';
 import { addUser } from '@outgate/backend/services/admin/people.ts';
+import { setThreshold } from '@outgate/backend/services/admin/thresholds.ts';
 import { storePhoto } from '@outgate/backend/services/photos.ts';
 import {
   changeTrip,
@@ -36,6 +37,7 @@ const serviceCalls = (deps: Stores & TripDependencies, caller: Caller): TripCall
     correctBilling: (id, correction) => change(id, 'correctBilling', correction),
     recordEvent: (event) => change(event.trip_id, 'recordEvent', event),
     voidEvent: (id, reason) => voidEvent(deps, caller, { id, reason }).then(asReply),
+    setThreshold: (edit) => setThreshold(deps, caller, edit),
     uploadPhoto: async ({ file, ...photo }) =>
       storePhoto(deps, caller, {
         ...photo,

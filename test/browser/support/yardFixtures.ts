@@ -111,7 +111,8 @@ export const yardTest = test.extend<YardFixtures, { workerServer: ProductionServ
     const { pool, photoFolder } = server;
     const find = (role: Role) => findUserByAddress(pool, `${role}@example.com`);
     if (!(await find('supervisor'))) {
-      await makeSampleYard(serverHost({ pool, photos: diskPhotoStore(photoFolder) }), Date.now());
+      const host = serverHost({ pool, photos: diskPhotoStore(photoFolder) });
+      await makeSampleYard(host, Date.now(), 'MTY');
     }
     await provide(await oneOfEachRole(async (role) => sessionFor(server, (await find(role))!.id)));
   },
