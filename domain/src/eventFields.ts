@@ -1,6 +1,6 @@
-import { eventKind } from './eventKinds.ts';
+import { eventKind, isOtherEvent } from './eventKinds.ts';
 import { LIMITS } from './limits.ts';
-import type { EventFields, EventType, TripEvent } from './model.ts';
+import type { Check, EventFields, EventType, TripEvent } from './model.ts';
 import { moneyText } from './money.ts';
 import type { FieldProblems } from './refusal.ts';
 import { seenProblems, seenText } from './seenUnit.ts';
@@ -26,9 +26,14 @@ interface EventField<Value> {
 }
 
 export const TOO_MANY_PHOTOS = `An event can have at most ${LIMITS.photosPerEvent} photos`;
+export const TOO_MANY_POINTS = `A checklist can have at most ${LIMITS.checklistPoints} points`;
 const TOO_FEW_PALLETS = 'Pallet count must be at least 1';
 
 export const dockText = (label: string) => (/^dock\b/i.test(label) ? label : `Dock ${label}`);
+
+/** The points that passed, or those that failed: `Floor, Roof`. */
+export const pointsText = (checks: readonly Check[], passed: boolean) =>
+  checks.flatMap((check) => (check.passed === passed ? check.item : [])).join(', ');
 
 /** An event's own fields, in the order that they are checked and shown. */
 export const EVENT_FIELDS: { [Name in EventFieldName]: EventField<EventFields[Name]> } = {
@@ -63,6 +68,16 @@ export const EVENT_FIELDS: { [Name in EventFieldName]: EventField<EventFields[Na
     text: seenText,
   },
   turned_away: { label: 'Turned away', empty: false, text: () => 'Turned away' },
+  checks: {
+    label: 'Checklist',
+    empty: [],
+    problem: (checks) => (checks.length > LIMITS.checklistPoints ? TOO_MANY_POINTS : undefined),
+    text: (checks) => {
+      const [failed, passed] = [pointsText(checks, false), pointsText(checks, true)];
+      return [failed && `Failed: ${failed}`, passed && `OK: ${passed}`].filter(Boolean).join(' · ');
+    },
+  },
+  raises_flag: { label: 'Flag this trip', empty: false, text: () => 'Flag raised' },
   photo_paths: {
     label: 'Photos',
     empty: [],
@@ -110,7 +125,9 @@ export const isCommonField = (name: EventFieldName) => name === 'note' || name =
 
 /** Whether a kind's form asks for a field. The API takes any field with any kind. */
 export const takesField = (typeKey: string, name: EventFieldName) =>
-  isCommonField(name) || !!eventKind(typeKey).fields?.[name];
+  name === 'checks' || name === 'raises_flag'
+    ? isOtherEvent(typeKey)
+    : isCommonField(name) || !!eventKind(typeKey).fields?.[name];
 
 /** What the checks need to know of an event's type. */
 export type EventDemands = Pick<EventType, 'key' | 'requires_photo'>;

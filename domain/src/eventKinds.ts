@@ -151,6 +151,23 @@ export const nextMoves = (role: Role, status: TripStatus) =>
     (key) => !isOtherEvent(key) && statusesAccepting(key).includes(status) && mayRecord(role, key),
   ).sort((a, b) => Number(!stepOf(a)) - Number(!stepOf(b)));
 
+/** The seven points that customs programs ask of a trailer. */
+const TRAILER_POINTS = [
+  'Front wall',
+  'Left side',
+  'Right side',
+  'Floor',
+  'Roof',
+  'Doors',
+  'Undercarriage',
+];
+
+/** A type's flag and checklist, until a supervisor changes them. */
+export const startingRulesOf = (typeKey: string) => ({
+  raises_flag: typeKey === 'incident',
+  checklist: typeKey === 'inspection' ? TRAILER_POINTS : [],
+});
+
 /** The event types that every new center gets. */
 export const STARTER_EVENT_TYPES = Object.entries<EventKind>({
   ...EVENT_KINDS,
@@ -161,6 +178,7 @@ export const STARTER_EVENT_TYPES = Object.entries<EventKind>({
   label: name,
   is_system: BY_KEY.has(key),
   requires_photo: fields?.photo_paths === 'required',
+  ...startingRulesOf(key),
 }));
 
 /** What a center calls an event type. */

@@ -5,6 +5,7 @@ export const LIMITS = {
   nameLength: 200,
   noteLength: 2000,
   pallets: 9999,
+  checklistPoints: 30,
   photosPerEvent: 3,
   photoLongEdge: 1600,
   photoBytes: 10 * MB,

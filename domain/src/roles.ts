@@ -14,6 +14,7 @@ export const ROLE_NAMES: Record<Role, string> = {
 const PERMISSIONS = {
   planTrips: { role: 'traffic', refusal: 'Only Traffic can create, edit or cancel trips' },
   bill: { role: 'traffic', refusal: 'Only Traffic can record billing' },
+  clearFlags: { role: 'traffic', refusal: 'Only Traffic and supervisors can clear a flag' },
   workGate: { role: 'operations', refusal: 'Only Operations can record this event' },
   readReports: { role: 'traffic', refusal: 'Only Traffic and supervisors can read reports' },
   administer: { role: 'supervisor', refusal: 'Only a supervisor can do this' },

@@ -11,7 +11,8 @@ const sealKey = (seal: string) =>
   lettersAndDigits(seal.normalize('NFKC').replaceAll('ß', '')).toUpperCase();
 
 /** A unit may carry several seals, which are read in any order. */
-const partsKey = (seals: string) => seals.split(/[,;/]/).map(sealKey).filter(Boolean).sort().join();
+const partsOf = (seals: string) => seals.split(/[,;/]/).map(sealKey).filter(Boolean);
+const partsKey = (seals: string) => partsOf(seals).sort().join();
 
 /** Whether a unit is leaving with another seal than it should. With none on record, it is not. */
 export const sealDiffers = (expected: string | null, outgoing: string | null) =>
@@ -27,6 +28,19 @@ export const sealHiddenFrom = ({ role }: Pick<User, 'role'>, trip: Trip) =>
 /** An event's seal, for someone from whom `hidden` is kept. */
 export const sealAsShown = (seal: string | null, hidden: string | null) =>
   seal && hidden && !sealDiffers(hidden, seal) ? 'hidden until departure' : seal;
+
+/** A text with these seals blanked out, however they are spaced, and their bare numbers too. */
+export const withoutSeals = (text: string, seals: readonly (string | null | undefined)[]) => {
+  const spellings = seals
+    .flatMap((seal) => partsOf(seal ?? ''))
+    .flatMap((part) => [part, ...(part.match(/\d{4,}/g) ?? [])])
+    // "N/A", "none" and "0" are typed where a unit has no seal.
+    .filter((part) => part.length > 1 && /\d/.test(part))
+    .map((part) => Array.from(part).join('[^\\p{L}\\p{N}]*'));
+  if (spellings.length === 0) return text;
+  const anySeal = `(^|[^\\p{L}\\p{N}])(?:${spellings.join('|')})(?![\\p{L}\\p{N}])`;
+  return text.replace(new RegExp(anySeal, 'giu'), '$1•••');
+};
 
 /** The seals of a unit in the yard, after one more event. From loading end on, one is expected. */
 export const sealsAfter = (

@@ -1,4 +1,10 @@
-import { STARTER_EVENT_TYPES, isServerWritten, isUnitMove } from './eventKinds.ts';
+import {
+  STARTER_EVENT_TYPES,
+  isOtherEvent,
+  isServerWritten,
+  isUnitMove,
+  startingRulesOf,
+} from './eventKinds.ts';
 import type { Dock, EventType, Instant, Threshold, YardSetup } from './model.ts';
 import { invalidInput, Refusal } from './refusal.ts';
 import { DEFAULT_THRESHOLDS } from './stages.ts';
@@ -73,16 +79,33 @@ export const hasFixedPhotoRule = (typeKey: string) =>
 const labelRivals = (types: EventType[], key = '') =>
   types.filter((type) => isUnitMove(type.key) === isUnitMove(key));
 
+type FlagRules = Pick<EventType, 'raises_flag' | 'checklist'>;
+
+/** Only an "other" type has either, so that a trip that goes to plan gains nothing to fill in. */
+const withFlagRules = (
+  type: EventType,
+  { raises_flag = type.raises_flag, checklist = type.checklist }: Partial<FlagRules>,
+): EventType => {
+  if (!isOtherEvent(type.key)) {
+    if (raises_flag) throw invalidInput({ raises_flag: `${type.label} cannot raise a flag` });
+    if (checklist[0]) throw invalidInput({ checklist: `${type.label} cannot have a checklist` });
+  }
+  const keys = checklist.map(labelKey);
+  const repeat = checklist.find((point, index) => keys.indexOf(labelKey(point)) < index);
+  if (repeat) throw invalidInput({ checklist: `“${repeat}” is on the checklist twice` });
+  return { ...type, raises_flag, checklist };
+};
+
 export const editedEventType = (
   type: EventType,
-  edit: Partial<Pick<EventType, 'label' | 'active' | 'requires_photo'>>,
+  edit: Partial<Pick<EventType, 'label' | 'active' | 'requires_photo'> & FlagRules>,
   siblings: EventType[],
   now: Instant,
 ): EventType => {
   if (type.is_system && edit.active === false) {
     throw invalidInput({ active: `${type.label} is a system type and cannot be deactivated` });
   }
-  const edited = relabelled(type, edit, labelRivals(siblings, type.key), now);
+  const edited = relabelled(withFlagRules(type, edit), edit, labelRivals(siblings, type.key), now);
   const { requires_photo = type.requires_photo } = edit;
   if (requires_photo === type.requires_photo) return edited;
   if (hasFixedPhotoRule(type.key)) {
@@ -103,7 +126,7 @@ const keyFor = (label: string, taken: Set<string>) => {
 };
 
 type CustomFields = Pick<EventType, 'center_id' | 'label' | 'requires_photo'> &
-  Partial<Pick<EventType, 'key' | 'active'>>;
+  Partial<Pick<EventType, 'key' | 'active'> & FlagRules>;
 
 /** An event type of the center's own. */
 export const customEventType = (
@@ -119,14 +142,16 @@ export const customEventType = (
     const message = `The key ${key} is already in use`;
     throw new Refusal('duplicate', message, { key: message });
   }
-  return {
+  const type = {
     ...fields,
     id: newId(),
     key,
     is_system: false,
     photo_required_at: null,
+    ...startingRulesOf(key),
     ...standing(active, now),
   };
+  return withFlagRules(type, fields);
 };
 
 /** A threshold that is turned off keeps the minutes that it had. */

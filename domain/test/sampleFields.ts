@@ -5,6 +5,8 @@ export const SAMPLE_FIELDS = {
   seal_no: 'S-100',
   seen: { unit_plate: 'XYZ-987', trailer_no: 'R-9', driver_name: 'Ana Ruiz' },
   turned_away: true,
+  checks: [{ item: 'Floor', passed: true }],
+  raises_flag: true,
   photo_paths: ['gate.jpg'],
   note: 'Checked',
 };

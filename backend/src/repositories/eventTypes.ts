@@ -19,6 +19,7 @@ export const saveEventTypes = (db: Db, types: EventType[]) =>
     `INSERT INTO event_types SELECT * FROM json_populate_recordset(null::event_types, $1)
      ON CONFLICT (id) DO UPDATE SET label = excluded.label,
        requires_photo = excluded.requires_photo, photo_required_at = excluded.photo_required_at,
+       raises_flag = excluded.raises_flag, checklist = excluded.checklist,
        active = excluded.active, deactivated_at = excluded.deactivated_at`,
     [JSON.stringify(types)],
   );

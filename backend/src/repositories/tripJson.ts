@@ -2,6 +2,7 @@ import { EVENT_FIELDS, filledFields, type TripEvent } from '@outgate/domain';
 import {
   billingFieldsShape,
   changeShape,
+  clearingShape,
   dockShape,
   eventShape,
   eventTypeShape,
@@ -67,6 +68,9 @@ export const EVENT_JSON = jsonOf('e', eventShape, {
 
 /** The row `c` of trip_changes, as a TripChange. */
 export const CHANGE_JSON = jsonOf('c', changeShape);
+
+/** The row `f` of flag_clearings, as a FlagClearing. */
+export const CLEARING_JSON = jsonOf('f', clearingShape);
 
 /** The row `d` of docks, as a Dock. */
 export const DOCK_JSON = jsonOf('d', dockShape);

@@ -3,6 +3,7 @@ import type { Db } from '../database/pool.ts';
 import {
   CHANGE_JSON,
   CHANGING_TRIP_COLUMNS,
+  CLEARING_JSON,
   DOCK_JSON,
   EVENT_JSON,
   EVENT_TYPE_JSON,
@@ -21,7 +22,10 @@ const RECORD_COLUMNS = `
   )) AS events,
   to_json(ARRAY(
     SELECT ${CHANGE_JSON} FROM trip_changes c WHERE c.trip_id = t.id ORDER BY c.revision
-  )) AS changes`;
+  )) AS changes,
+  to_json(ARRAY(
+    SELECT ${CLEARING_JSON} FROM flag_clearings f WHERE f.trip_id = t.id ORDER BY f.revision
+  )) AS clearings`;
 
 const recordOf = (row: RecordRow): TripRecord => ({ ...row, billing: liveBilling(row.events) });
 
@@ -93,6 +97,9 @@ const STORE_OUTCOME = `
   ), change AS (
     INSERT INTO trip_changes
     SELECT c.* FROM trip, json_populate_record(null::trip_changes, $4) c WHERE $4 IS NOT NULL
+  ), clearing AS (
+    INSERT INTO flag_clearings
+    SELECT f.* FROM trip, json_populate_record(null::flag_clearings, $6) f WHERE $6 IS NOT NULL
   ), search AS (
     UPDATE trip_search s SET terms = $5, planned_load_at = trip.planned_load_at
     FROM trip WHERE s.id = trip.id AND $5::text IS NOT NULL
@@ -100,7 +107,10 @@ const STORE_OUTCOME = `
   SELECT FROM trip`;
 
 /** Stores all that a command decided, or nothing if the trip was written since it was read. */
-export const storeOutcome = async (db: Db, { record: { trip }, event, change }: Outcome) => {
+export const storeOutcome = async (
+  db: Db,
+  { record: { trip }, event, change, clearing }: Outcome,
+) => {
   const { rowCount } = await db.query({
     name: 'store-outcome',
     text: STORE_OUTCOME,
@@ -110,6 +120,7 @@ export const storeOutcome = async (db: Db, { record: { trip }, event, change }: 
       event?.billing && { ...event, ...event.billing },
       change && { ...change, trip_id: trip.id },
       change?.kind === 'edit' ? searchTermsOf(trip) : null,
+      clearing && { ...clearing, trip_id: trip.id, revision: trip.revision },
     ],
   });
   return rowCount === 1;

@@ -1,11 +1,20 @@
 import type { TripRecord } from '../model.ts';
 import { correctBilling, recordBilling } from './billing.ts';
+import { clearFlag } from './clearing.ts';
 import type { CommandContext } from './outcome.ts';
 import { cancelTrip, editTrip } from './planning.ts';
 import { recordEvent } from './recording.ts';
 import { voidEvent } from './voiding.ts';
 
-const deciders = { recordEvent, voidEvent, editTrip, cancelTrip, recordBilling, correctBilling };
+const deciders = {
+  recordEvent,
+  voidEvent,
+  editTrip,
+  cancelTrip,
+  recordBilling,
+  correctBilling,
+  clearFlag,
+};
 
 export type CommandKind = keyof typeof deciders;
 export type CommandInput<Kind extends CommandKind> = Parameters<(typeof deciders)[Kind]>[1];

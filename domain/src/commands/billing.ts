@@ -1,3 +1,4 @@
+import { lacksBilling } from '../flags.ts';
 import type {
   BillingFields,
   FieldChange,
@@ -25,10 +26,6 @@ import {
 import { addEvent } from './recording.ts';
 
 const CORRECTABLE: TripStatus[] = ['billed', 'departed'];
-
-/** Whether a trip's billing was voided while later events kept it Billed or Departed. */
-export const lacksBilling = ({ status, billed_at }: Pick<Trip, 'status' | 'billed_at'>) =>
-  CORRECTABLE.includes(status) && billed_at === null;
 
 /** Not a step: it takes the voided billing's time, and leaves the status and version alone. */
 const replaceBilling = (

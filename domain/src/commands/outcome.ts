@@ -1,7 +1,9 @@
+import { flagsAfter } from '../flags.ts';
 import type {
   Actor,
   Billing,
   FieldChange,
+  FlagClearing,
   Instant,
   Trip,
   TripChange,
@@ -27,6 +29,7 @@ export interface Outcome {
   event?: TripEvent;
   /** The edit, cancellation or correction that was added. */
   change?: TripChange;
+  clearing?: FlagClearing;
 }
 
 export interface EventOutcome extends Outcome {
@@ -37,6 +40,7 @@ interface Write {
   trip?: Partial<Trip>;
   event?: TripEvent;
   change?: Pick<TripChange, 'kind' | 'reason' | 'fields'>;
+  clearing?: FlagClearing;
 }
 
 export const billingOf = ({ id, trip_id, recorded_by, billing }: TripEvent): Billing | null =>
@@ -49,12 +53,12 @@ export const liveBilling = (events: readonly TripEvent[]) => {
 
 /**
  * The last step of every accepted command: adds the write to the record, and recomputes the
- * summary.
+ * summary and the flags.
  */
 export const write = (
   record: TripRecord,
-  { trip: fields, event, change: made }: Write,
-  { actor, now }: CommandContext,
+  { trip: fields, event, change: made, clearing }: Write,
+  { actor, now, event_types }: CommandContext,
 ): Outcome => {
   const revision = record.trip.revision + 1;
   const events = event
@@ -70,17 +74,15 @@ export const write = (
   const summary = summarize(events, { ...record.trip, ...fields });
   // An event keeps the label that its dock had then. A trip still at that dock follows a renaming.
   if (summary.dock_id === record.trip.dock_id) summary.dock_label = record.trip.dock_label;
-  return {
-    changed: true,
-    event,
-    change,
-    record: {
-      trip: { ...record.trip, ...fields, ...summary, revision, updated_at: now },
-      events,
-      changes: change ? [...record.changes, change] : record.changes,
-      billing: liveBilling(events),
-    },
+  const written = {
+    trip: { ...record.trip, ...fields, ...summary, revision, updated_at: now },
+    events,
+    changes: change ? [...record.changes, change] : record.changes,
+    clearings: clearing ? [...record.clearings, clearing] : record.clearings,
+    billing: liveBilling(events),
   };
+  written.trip.flags = flagsAfter(record, written, event_types);
+  return { changed: true, event, change, clearing, record: written };
 };
 
 type Values = Partial<Record<FieldChange['field'], FieldChange['to']>>;

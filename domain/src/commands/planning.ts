@@ -52,6 +52,7 @@ export const openTrip = (
     status: 'assigned',
     status_since: occurred_at,
     ...summarize([event], { status: 'assigned', cancelled_from: null }),
+    flags: [],
     cancelled_at: null,
     cancel_reason: null,
     cancelled_from: null,
@@ -61,7 +62,11 @@ export const openTrip = (
     version: 1,
     revision: 1,
   };
-  return { changed: true, event, record: { trip, events: [event], changes: [], billing: null } };
+  return {
+    changed: true,
+    event,
+    record: { trip, events: [event], changes: [], clearings: [], billing: null },
+  };
 };
 
 export const editTrip = (

@@ -1,6 +1,13 @@
 import { versionSeenBy } from '../docks.ts';
 import { eventFieldProblems, eventFieldsOf } from '../eventFields.ts';
-import { eventKind, eventName, isServerWritten, statusesAccepting, stepOf } from '../eventKinds.ts';
+import {
+  eventKind,
+  eventName,
+  isOtherEvent,
+  isServerWritten,
+  statusesAccepting,
+  stepOf,
+} from '../eventKinds.ts';
 import { earliestTimeFor, notAfter, clampTime } from '../eventTime.ts';
 import type { EventFields, Instant, TripEvent, TripRecord } from '../model.ts';
 import { invalidInput } from '../refusal.ts';
@@ -81,7 +88,8 @@ const checkedFields = (entry: EventEntry, capturedAt: Instant, context: CommandC
     throw invalidInput({ type_key: `Event type ${type.label} is deactivated` });
   }
 
-  const fields = eventFieldsOf(entry);
+  const raises_flag = isOtherEvent(type.key) && (entry.raises_flag ?? type.raises_flag);
+  const fields = eventFieldsOf({ ...entry, raises_flag });
   const requires_photo = type.requires_photo && (type.photo_required_at ?? '') <= capturedAt;
   const problems = eventFieldProblems({ key: type.key, requires_photo }, fields);
   if (Object.keys(problems).length > 0) throw invalidInput(problems);

@@ -26,6 +26,12 @@ export const seenShape = z.object(
   'Seen must be an object',
 );
 
+/** One point of a checklist, in the words that it had when it was checked. */
+const checkShape = z.object(
+  { item: requiredText('A check’s item'), passed: flagField('Passed') },
+  'A check must be an object',
+);
+
 /**
  * What a person enters with an event, as it is sent and as it is answered. Only the shape:
  * `EVENT_FIELDS` judges the values, after the trip's state has had its say.
@@ -38,6 +44,8 @@ export const eventFieldsShape = z.object({
   photo_paths: z.array(requiredText('Photo path'), 'Photos must be a list'),
   seen: seenShape.nullable(),
   turned_away: flagField('Turned away'),
+  checks: z.array(checkShape, 'Checks must be a list'),
+  raises_flag: flagField('Raises flag').describe('For an other event. Left out, as its type says.'),
 });
 
 export const eventShape = z
@@ -72,5 +80,6 @@ export const eventShape = z
 export type BillingFields = z.infer<typeof billingFieldsShape>;
 export type Billing = z.infer<typeof billingShape>;
 export type SeenUnit = z.infer<typeof seenShape>;
+export type Check = z.infer<typeof checkShape>;
 export type EventFields = z.infer<typeof eventFieldsShape>;
 export type TripEvent = z.infer<typeof eventShape>;

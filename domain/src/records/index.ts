@@ -1,4 +1,5 @@
 export * from './events.ts';
+export * from './flags.ts';
 export * from './keys.ts';
 export * from './people.ts';
 export * from './reports.ts';

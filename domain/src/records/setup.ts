@@ -35,6 +35,9 @@ export const eventTypeShape = z
     requires_photo: z.boolean(),
     /** When a supervisor turned `requires_photo` on; events captured earlier are excused. */
     photo_required_at: instant.nullable(),
+    /** Whether its events raise a flag, unless they say otherwise. */
+    raises_flag: z.boolean(),
+    checklist: z.array(text),
     active: z.boolean(),
     deactivated_at: instant.nullable(),
   })

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { mapPlanFields, PLAN_KEYS, type PlanKey, type TripPlan } from '../planFields.ts';
 import { OPEN_STATUSES, TRIP_STATUSES } from '../statuses.ts';
 import { billingFieldsShape, billingShape, eventShape, seenShape } from './events.ts';
+import { clearingShape, flagShape } from './flags.ts';
 import { id, instant, text } from './values.ts';
 
 export const planShape = z.object(
@@ -51,6 +52,7 @@ export const tripShape = planShape
     seal_no: text.nullable().describe('The seal last recorded on the unit'),
     expected_seal: text.nullable().describe('The seal that it should leave with'),
     seal_mismatch: z.boolean(),
+    flags: z.array(flagShape).describe('Those that nobody has cleared, oldest first'),
     pallet_count: z.int().nullable(),
     over_limit: z.array(z.enum(OPEN_STATUSES)).describe('Finished stages that ran late'),
     cancel_reason: text.nullable(),
@@ -90,6 +92,7 @@ export const recordShape = z.object({
   trip: tripShape,
   events: z.array(eventShape),
   changes: z.array(changeShape),
+  clearings: z.array(clearingShape),
   billing: billingShape.nullable(),
 });
 

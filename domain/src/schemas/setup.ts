@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { TOO_MANY_POINTS } from '../eventFields.ts';
 import { LIMITS } from '../limits.ts';
 import { OPEN_STATUSES } from '../statuses.ts';
 import { countText, tidyCode } from '../text.ts';
@@ -8,6 +9,10 @@ const center_id = idField('Center');
 const label = requiredText('Label');
 const active = flagField('Active');
 const requires_photo = flagField('Requires photo');
+const raises_flag = flagField('Raises flag');
+const checklist = z
+  .array(requiredText('A point'), 'Checklist must be a list')
+  .max(LIMITS.checklistPoints, TOO_MANY_POINTS);
 
 const minutes = (name: string, least: number) =>
   wholeNumber(name)
@@ -33,10 +38,18 @@ export const newEventTypeSchema = body({
     .optional(),
   label,
   requires_photo: requires_photo.default(false),
+  raises_flag: raises_flag.optional(),
+  checklist: checklist.optional(),
   active: active.optional(),
 });
 
-export const eventTypeEditSchema = body({ label, requires_photo, active }).partial();
+export const eventTypeEditSchema = body({
+  label,
+  requires_photo,
+  raises_flag,
+  checklist,
+  active,
+}).partial();
 
 export const thresholdSchema = body({
   center_id,

@@ -1,9 +1,10 @@
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
-import { SYSTEM_EVENT_KEYS, isOtherEvent, nextMoves, takesField } from '@outgate/domain';
+import { SYSTEM_EVENT_KEYS, eventName, isOtherEvent, nextMoves, takesField } from '@outgate/domain';
 import { randomUUID } from 'expo-crypto';
 import fc from 'fast-check';
 import { SAMPLE_FIELDS } from '../../../../domain/test/sampleFields.ts';
-import { queuedFields } from './pendingOp';
+import savedQueue from '../../../test/fixtures/queue-format-1.json';
+import { queuedFields, readOp } from './pendingOp';
 import { expectedVersion, projectTrip } from './projection';
 
 const NOW = '2027-01-07T16:00:00.000Z';
@@ -13,7 +14,7 @@ test('a projected trip is the trip that the server makes of the same events', as
     const api = memoryApi({ now: () => Date.parse(NOW) });
     const center = api.addCenter();
     const docks = [api.addDock(center), api.addDock(center)];
-    const { yard } = api.signIn('operations', center);
+    const { yard, user } = api.signIn('operations', center);
     const seen = await api.makeTrip(center, { status });
     const { path } = await yard.uploadPhoto({
       id: randomUUID(),
@@ -37,11 +38,13 @@ test('a projected trip is the trip that the server makes of the same events', as
         occurred_at: NOW,
         ...queuedFields(type_key, { ...SAMPLE_FIELDS, seal_no: `S-${pick}`, dock_id: dock?.id }),
       };
-      ops.push({ state: 'pending', payload, dock_label: dock?.label });
+      const id = randomUUID();
+      const type_label = eventName(type_key);
+      ops.push({ id, owner: user, type_label, state: 'pending', payload, dock_label: dock?.label });
 
       const { trip } = await yard.recordEvent({
         ...payload,
-        id: randomUUID(),
+        id,
         photo_paths: [path],
       });
       expect(projectTrip(seen, ops)).toEqual({ ...trip, revision: seen.revision });
@@ -60,7 +63,19 @@ test.each([
   const api = memoryApi();
   const trip = await api.makeTrip(api.addCenter(), { status: 'billed' });
   const payload = { type_key: 'dock_assigned', dock_id: 'other', trip_version };
-  expect(projectTrip(trip, [{ state: 'pending', payload, dock_label: 'D2' }]).dock_label).toBe(
-    label,
-  );
+  const op = { state: 'pending', owner: {}, payload, dock_label: 'D2' };
+  expect(projectTrip(trip, [op]).dock_label).toBe(label);
+});
+
+test('an incident that the first release queued is flagged, before and after it is sent', async () => {
+  const api = memoryApi({ now: () => Date.parse(NOW) });
+  const center = api.addCenter();
+  const { yard, user } = api.signIn('operations', center);
+  const seen = await api.makeTrip(center, { minutesAgo: 120 });
+  const saved = readOp(Object.values(savedQueue.storage)[0]);
+  const payload = { ...saved.payload, trip_id: seen.id, type_key: 'incident' };
+
+  const { flags } = projectTrip(seen, [{ ...saved, owner: user, type_label: 'Incident', payload }]);
+  expect(flags).toMatchObject([{ title: 'Incident', note: 'Left door dented' }]);
+  expect((await yard.recordEvent({ ...payload, id: saved.id })).trip.flags).toEqual(flags);
 });

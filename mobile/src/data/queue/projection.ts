@@ -1,7 +1,9 @@
 import {
+  flagsWithQueued,
   hasReached,
   isOtherEvent,
   sealsAfter,
+  startingRulesOf,
   statusesAccepting,
   stepOf,
   stepsSkipped,
@@ -39,7 +41,15 @@ const missedStart = ({ status, version }: Trip, { trip_version }: QueuedEvent) =
   hasReached(status, 'loading') &&
   (trip_version ?? version) < version + stepsSkipped(status, 'loading_end');
 
-const tripAfter = (trip: Trip, { payload, dock_label, queued_start_id }: PendingOp): Trip => {
+/** One that an earlier release queued leaves its flag to its type. */
+const flagsAfterOp = (trip: Trip, { id, owner, payload, type_label }: PendingOp) => {
+  const { raises_flag } = startingRulesOf(payload.type_key);
+  const event = { id, recorded_by_name: owner.name, raises_flag, ...payload };
+  return flagsWithQueued(trip, event, [{ key: payload.type_key, label: type_label }]);
+};
+
+const tripAfter = (trip: Trip, op: PendingOp): Trip => {
+  const { payload, dock_label, queued_start_id } = op;
   const { type_key, occurred_at, dock_id, pallet_count, trip_version } = payload;
   const step = stepOf(type_key);
   const takesDock = dock_id && (queued_start_id || !missedStart(trip, payload));
@@ -55,7 +65,7 @@ const tripAfter = (trip: Trip, { payload, dock_label, queued_start_id }: Pending
       version: Math.max(trip_version ?? 0, trip.version) + 1,
     }),
   };
-  return tripMovedBy(after, payload);
+  return tripMovedBy({ ...after, flags: flagsAfterOp(after, op) }, payload);
 };
 
 /** A trip as if its queued events had gone through. Those that it already shows are passed over. */

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { hasFixedPhotoRule, type EventType } from '@outgate/domain';
+import { LIMITS, hasFixedPhotoRule, isOtherEvent, type EventType } from '@outgate/domain';
 import { eventTypeEditSchema } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
+import * as z from 'zod';
 import { Dialog } from '../../components/Dialog';
 import { dialogFor } from '../../components/form/submitTo';
 import { SwitchField } from '../../components/form/SwitchField';
@@ -10,8 +11,23 @@ import { useYard } from '../../data/cache/useYard';
 import { useAdminAction } from './adminQueries';
 import { changesTo } from './changesTo';
 
-const schema = eventTypeEditSchema.required();
-const NEW_TYPE = { label: '', requires_photo: false, active: true };
+const rules = eventTypeEditSchema.required();
+const schema = rules.extend({
+  checklist: z.string().transform((lines, context) => {
+    const points = lines.split('\n').filter((line) => line.trim());
+    const { data = [], error } = rules.shape.checklist.safeParse(points);
+    // The form has one field for them all, so a problem with any point is that field's.
+    error?.issues.forEach(({ message }) => context.addIssue(message));
+    return data;
+  }),
+});
+const NEW_TYPE = {
+  label: '',
+  requires_photo: false,
+  raises_flag: false,
+  checklist: '',
+  active: true,
+};
 
 interface EventTypeDialogProps {
   /** With none, adds a type. */
@@ -22,9 +38,10 @@ interface EventTypeDialogProps {
 /** Adds or edits an event type, offering only what may change for it. */
 export const EventTypeDialog = ({ type, onClose }: EventTypeDialogProps) => {
   const { api, center } = useYard();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: type ?? NEW_TYPE });
+  const defaultValues = type ? { ...type, checklist: type.checklist.join('\n') } : NEW_TYPE;
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const save = useAdminAction(
-    ({ active, ...fields }: typeof NEW_TYPE) =>
+    ({ active, ...fields }: z.output<typeof schema>) =>
       type
         ? api.editEventType(type.id, changesTo(type, { ...fields, active }))
         : api.addEventType({ center_id: center.id, ...fields }),
@@ -54,6 +71,23 @@ export const EventTypeDialog = ({ type, onClose }: EventTypeDialogProps) => {
         disabled={photoFixed}
         hint={photoFixed ? 'This is fixed for this type.' : 'It cannot be recorded without one.'}
       />
+      {(!type || isOtherEvent(type.key)) && (
+        <>
+          <SwitchField
+            control={form.control}
+            name="raises_flag"
+            label="Raises a flag"
+            hint="“Flag this trip” starts on, and can be turned off."
+          />
+          <TextField
+            control={form.control}
+            name="checklist"
+            label="Checklist"
+            multiline
+            hint={`One point a line, up to ${LIMITS.checklistPoints}. A failed point raises a flag.`}
+          />
+        </>
+      )}
       {type && !type.is_system && (
         <SwitchField
           control={form.control}

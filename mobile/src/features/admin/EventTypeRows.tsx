@@ -1,7 +1,16 @@
-import type { EventType } from '@outgate/domain';
+import { countOf, type EventType } from '@outgate/domain';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { eventLook } from '../common/eventLook';
+
+const rulesText = ({ requires_photo, raises_flag, checklist }: EventType) =>
+  [
+    requires_photo && 'Requires a photo',
+    raises_flag && 'Raises a flag',
+    checklist.length > 0 && `Checklist of ${countOf(checklist.length, 'point')}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 interface EventTypeRowsProps {
   title: string;
@@ -19,7 +28,7 @@ export const EventTypeRows = ({ title, types, onChoose }: EventTypeRowsProps) =>
             key={type.id}
             {...eventLook(type.key)}
             title={type.label}
-            detail={type.requires_photo ? 'Requires a photo' : undefined}
+            detail={rulesText(type) || undefined}
             onPress={() => onChoose(type)}
           />
         ))}

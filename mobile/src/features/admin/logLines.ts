@@ -27,10 +27,10 @@ const namedIn = (names: Record<string, string>) => (value: unknown) =>
 
 const minutes: Wording = (value) => (typeof value === 'number' ? minutesText(value) : 'Never');
 
-const idsIn = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+const itemsIn = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
 
 const centerNames: Wording = (value, centers) =>
-  idsIn(value)
+  itemsIn(value)
     .map((id) => centers.find((center) => center.id === id)?.name ?? 'another center')
     .sort()
     .join(', ') || 'None';
@@ -43,6 +43,8 @@ const FIELDS: [name: string, label: string, word: Wording][] = [
   ['role', 'Role', namedIn(ROLE_NAMES)],
   ['center_ids', 'Centers', centerNames],
   ['requires_photo', 'Photo', (value) => (value ? 'Required' : 'Optional')],
+  ['raises_flag', 'Raises a flag', (value) => (value ? 'Yes' : 'No')],
+  ['checklist', 'Checklist', (value) => itemsIn(value).join(', ') || 'None'],
   ['max_minutes', 'Late after', minutes],
   ['timezone', 'Time zone', String],
   ['free_minutes', 'Free time', minutes],
@@ -72,7 +74,7 @@ const verbOf = ({ action, before, after, center_id }: AdminLogEntry): string => 
   if (action === 'added') return 'Added';
   if (action === 'sessions_ended') return 'Ended all sessions of';
   if (action === 'sign_in_limits_cleared') return 'Cleared the sign-in limits of';
-  if (after?.center_ids && !idsIn(after.center_ids).includes(center_id)) return 'Removed';
+  if (after?.center_ids && !itemsIn(after.center_ids).includes(center_id)) return 'Removed';
   if (before?.active !== after?.active) return after?.active ? 'Restored' : 'Deactivated';
   return 'Changed';
 };

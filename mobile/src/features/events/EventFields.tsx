@@ -3,6 +3,7 @@ import {
   eventKind,
   isCommonField,
   requiresField,
+  takesField,
   type EventFieldName,
   type YardSetup,
 } from '@outgate/domain';
@@ -13,8 +14,10 @@ import { DateTimeField } from '../../components/form/DateTimeField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useYard } from '../../data/cache/useYard';
+import { ChecklistField } from './ChecklistField';
 import { DockField } from './DockField';
 import { demandsOf, isOnOtherForm, otherEventTypes, type EventValues } from './eventValues';
+import { FlagField } from './FlagField';
 import { SeenFields } from './SeenFields';
 
 interface EventFieldsProps {
@@ -55,6 +58,10 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
         hint="The unit or its driver is unfit. Its times then count from its return."
       />
     ),
+    checks: type.checklist.length > 0 && (
+      <ChecklistField control={control} checklist={type.checklist} />
+    ),
+    raises_flag: <FlagField control={control} label={EVENT_FIELDS.raises_flag.label} type={type} />,
     photo_paths: photoField,
     note: <TextField {...typed('note')} multiline />,
   };
@@ -76,7 +83,9 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
       {own.map((name) => (
         <Fragment key={name}>{inputs[name]}</Fragment>
       ))}
+      {inputs.checks}
       {isOther && inputs.note}
+      {takesField(typeKey, 'raises_flag') && inputs.raises_flag}
       {inputs.photo_paths}
       <DateTimeField control={control} name="occurred_at" label="Time" timezone={timezone} />
       {!isOther && inputs.note}

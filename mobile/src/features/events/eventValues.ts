@@ -8,7 +8,9 @@ import {
   pickedTimeProblem,
   requiresField,
   seenProblems,
+  startingRulesOf,
   tidyPlate,
+  type Check,
   type EventDemands,
   type EventFields,
   type EventType,
@@ -21,12 +23,17 @@ import { queuedFields } from '../../data/queue/pendingOp';
 import type { DraftPhoto } from '../../data/queue/queue';
 
 /** An event form, as typed. */
-export interface EventValues extends Omit<EventFields, 'pallet_count' | 'photo_paths' | 'seen'> {
+export interface EventValues extends Omit<
+  EventFields,
+  'pallet_count' | 'photo_paths' | 'seen' | 'raises_flag'
+> {
   type_key: string;
   pallet_count: string;
   seal_no: string;
   note: string;
   seen: Record<SeenKey, string>;
+  /** Null until it is touched, so that it follows the type that is chosen. */
+  raises_flag: boolean | null;
   photos: DraftPhoto[];
   /** Null for the moment of Save. */
   occurred_at: Instant | null;
@@ -41,6 +48,7 @@ export const BLANK_VALUES = {
   pallet_count: '',
   note: '',
   seen: { unit_plate: '', trailer_no: '', driver_name: '' },
+  raises_flag: null,
   photos: [],
 };
 
@@ -50,19 +58,28 @@ export const isOnOtherForm = (typeKey: string) => isOtherEvent(typeKey) && !isUn
 export const otherEventTypes = (types: readonly EventType[]) =>
   types.filter(({ key, active }) => active && isOnOtherForm(key));
 
-export const demandsOf = (key: string, types: readonly EventType[]): EventDemands =>
-  types.find((type) => type.key === key) ?? { key, requires_photo: false };
+/** What a form needs to know of its event's type. */
+export type FormType = EventDemands & Pick<EventType, 'raises_flag' | 'checklist'>;
+
+export const demandsOf = (key: string, types: readonly EventType[]): FormType =>
+  types.find((type) => type.key === key) ?? { key, requires_photo: false, ...startingRulesOf(key) };
 
 /** Digits only: `Number` would read `1.000` as one pallet. */
 const countIn = (text: string) => (text ? Number(/^-?\d+$/.exec(text)?.[0]) : null);
 
+/** The answers to a type's points, in its order. Any that were given for another type are dropped. */
+export const checksOf = (answers: readonly Check[], { checklist }: FormType) =>
+  checklist.flatMap((point) => answers.find(({ item }) => item === point) ?? []);
+
 /** What was typed, as an event holds it, less any field that its type does not show. */
-export const fieldsOf = (values: EventValues, typeKey: string) =>
-  queuedFields(typeKey, {
+export const fieldsOf = (values: EventValues, type: FormType) =>
+  queuedFields(type.key, {
     ...values,
     pallet_count: countIn(values.pallet_count.trim()),
     seal_no: values.seal_no.trim(),
     note: values.note.trim(),
+    checks: checksOf(values.checks, type),
+    raises_flag: values.raises_flag ?? type.raises_flag,
     seen: mergeSeen({
       unit_plate: tidyPlate(values.seen.unit_plate),
       trailer_no: values.seen.trailer_no.trim(),
@@ -71,13 +88,15 @@ export const fieldsOf = (values: EventValues, typeKey: string) =>
   });
 
 /** What only the form refuses. The API takes these, so that no queued event fails over them. */
-const formProblems = (values: EventValues, type: EventDemands) => {
-  const fields = fieldsOf(values, type.key);
-  const { seal_no } = fields;
+const formProblems = (values: EventValues, type: FormType) => {
+  const { raises_flag: _, ...fields } = fieldsOf(values, type);
+  const { seal_no, checks } = fields;
+  const isHalfChecked = checks.length > 0 && checks.length < type.checklist.length;
   const willHavePhoto = values.photos.length > 0 || requiresField(type, 'photo_paths');
   const isEmpty = filledFields(fields).length === 0 && !willHavePhoto;
   return {
     seal_no: seal_no && !lettersAndDigits(seal_no) && 'Seal number must have a letter or a digit',
+    checks: isHalfChecked && 'Mark every point, or none',
     note: isOnOtherForm(type.key) && isEmpty && 'Note is required, unless you add a photo',
   };
 };
@@ -92,10 +111,10 @@ const asErrors = (problems: Record<string, string | false | null | undefined>) =
 /** What the yard's rules find wrong with a form, as react-hook-form takes it. */
 export const errorsIn = (
   values: EventValues,
-  type: EventDemands,
+  type: FormType,
   bounds: TimeBounds,
 ): FieldErrors<EventValues> => {
-  const fields = fieldsOf(values, type.key);
+  const fields = fieldsOf(values, type);
   const { photo_paths: photos, ...others } = eventFieldProblems(type, {
     ...fields,
     photo_paths: values.photos.map(({ id }) => id),

@@ -32,7 +32,10 @@ import {
 
 type Stage = 'editing' | 'checkingSeal' | 'saving' | 'notSaved';
 
-const announceSaved = (saved: Pick<PendingOp, 'type_label' | 'trip'>, blocker?: PendingOp) => {
+const announceSaved = (
+  saved: { type_label: string; trip: { code: string } },
+  blocker?: PendingOp,
+) => {
   const what = `${saved.type_label} for ${saved.trip.code}`;
   if (blocker) {
     toast.note(
@@ -83,7 +86,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
 
   const captureOf = (values: EventValues) => {
     const { type_key } = values;
-    const fields = fieldsOf(values, type_key);
+    const fields = fieldsOf(values, demandsOf(type_key, event_types));
     const captured_at = now();
     return {
       id: eventId,

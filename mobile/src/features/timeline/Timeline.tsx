@@ -18,6 +18,7 @@ import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
 import { useQueuedEvents } from '../../data/queue/useQueue';
 import { ChangeRow } from './ChangeRow';
+import { ClearingRow } from './ClearingRow';
 import { EventRow } from './EventRow';
 import { QueuedRow } from './QueuedRow';
 import { timelineEntries } from './timelineEntries';
@@ -41,6 +42,10 @@ export const Timeline = ({ trip, read }: TimelineProps) => {
     if ('op' in entry) return <QueuedRow key={entry.op.id} op={entry.op} last={last} />;
     if ('change' in entry) {
       return <ChangeRow key={entry.revision} change={entry.change} last={last} />;
+    }
+    if ('clearing' in entry) {
+      const { clearing } = entry;
+      return <ClearingRow key={`cleared ${clearing.event_id}`} clearing={clearing} last={last} />;
     }
     const { event } = entry;
     const name = eventName(event.type_key, types);
