@@ -5,10 +5,12 @@ import {
   eventName,
   FIELD_NAMES,
   fieldValueText,
+  flagWording,
   isBackdated,
   msBetween,
   syncedLate,
   type EventType,
+  type FlagClearing,
   type Instant,
   type TripChange,
   type TripEvent,
@@ -65,12 +67,23 @@ const changeEntry = (change: TripChange, timezone: string): RecordEntry => ({
   photoPaths: [],
 });
 
+const clearingEntry = (clearing: FlagClearing, revision: number): RecordEntry => ({
+  at: clearing.cleared_at,
+  revision,
+  title: 'Flag cleared',
+  person: clearing.cleared_by_name,
+  details: [flagWording(clearing), `Reason: ${clearing.reason}`],
+  voiding: null,
+  photoPaths: [],
+});
+
 export const recordEntries = (
-  { events, changes }: TripRecord,
+  { trip, events, changes, clearings }: TripRecord,
   types: EventType[],
   timezone: string,
 ) =>
   [
     ...events.map((event) => eventEntry(event, types, timezone)),
     ...changes.map((change) => changeEntry(change, timezone)),
+    ...clearings.map((clearing) => clearingEntry(clearing, trip.revision)),
   ].sort((a, b) => msBetween(b.at, a.at) || a.revision - b.revision);

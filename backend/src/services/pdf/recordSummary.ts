@@ -3,6 +3,7 @@ import {
   dayAndClockText,
   dayText,
   detentionMinutes,
+  flagWording,
   minutesOnSite,
   minutesText,
   moneyText,
@@ -57,6 +58,15 @@ const drawPlan = (doc: PdfDocument, trip: Trip, { timezone }: Center) => {
   const facts = [destination, carrier, driver_name, ...Object.values(others), dock];
   while (facts.length > 0) drawFacts(doc, facts.splice(0, 3));
   if (notes.value) drawFacts(doc, [notes]);
+};
+
+/** Their notes are left for the timeline, as are the flags that were cleared. */
+const drawFlags = (doc: PdfDocument, { flags }: Trip, { timezone }: Center) => {
+  if (flags.length > 0) startSection(doc, 'Flags');
+  for (const flag of flags) {
+    const label = dayAndClockText(flag.raised_at, timezone);
+    drawFacts(doc, [{ label, value: flagWording(flag), color: COLORS.bad }]);
+  }
 };
 
 const punctuality = (delay: number | null) => {
@@ -129,6 +139,7 @@ const drawLoad = (doc: PdfDocument, { trip, billing }: TripRecord) => {
 export const drawRecordSummary = (doc: PdfDocument, record: TripRecord, center: Center) => {
   drawTitlePanel(doc, record.trip);
   drawPlan(doc, record.trip, center);
+  drawFlags(doc, record.trip, center);
   drawTimes(doc, record.trip, center);
   drawLoad(doc, record);
 };

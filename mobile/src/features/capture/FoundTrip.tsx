@@ -6,6 +6,7 @@ import { ListGroup, ListRow } from '../../components/ListRow';
 import { useYard } from '../../data/cache/useYard';
 import { useProjectedTrip, useStuckEvent } from '../../data/queue/useQueue';
 import { useYardNavigation } from '../../routes';
+import { FlagNotice } from '../common/FlagNotice';
 import { StuckEventBanner } from '../common/StuckEventBanner';
 import { TripMarks } from '../common/TripMarks';
 import { useNextMoves } from '../common/useNextMoves';
@@ -30,7 +31,10 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
   return (
     <>
       <UnitCard trip={trip}>
-        <TripMarks trip={trip} />
+        {projected.flags.map((flag) => (
+          <FlagNotice key={flag.event_id} flag={flag} large />
+        ))}
+        <TripMarks trip={trip} withoutFlags />
         <Facts
           facts={[
             facts.driver_name,
