@@ -8,9 +8,9 @@ import { useYard } from './useYard';
  * A trip and its timeline. `trip` is there at once for anything on Board, even with no signal;
  * `record` has its data only once that has been read on this phone.
  */
-export const useTripRecord = (tripId: string) => {
+export const useTripRecord = (tripId: string | null) => {
   const { tripCache } = useYard();
-  const record = useQuery(tripCache.recordQuery(tripId));
+  const record = useQuery({ ...tripCache.recordQuery(tripId ?? ''), enabled: tripId !== null });
   const { data: listed } = useBoard(
     useCallback((trips: Trip[]) => trips.find(({ id }) => id === tripId), [tripId]),
   );

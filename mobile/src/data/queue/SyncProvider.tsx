@@ -10,7 +10,7 @@ import { queuedPhotos } from '../../services/queuedPhotos';
 import { secureStorage } from '../../services/secureStorage';
 import { useConnectivity } from '../../store/connectivity';
 import { useSignedIn } from '../../store/signedIn';
-import { QUEUE_KEYS, type PendingOp } from './pendingOp';
+import { QUEUE_KEYS, forSubject, type PendingOp } from './pendingOp';
 import { createQueue } from './queue';
 import { QueueContext, receiptListeners } from './useQueue';
 
@@ -18,9 +18,12 @@ const BLIP_MS = 2000;
 const WHERE_TO_LOOK = 'See More, Sync queue.';
 
 /** Someone else may be signed in by now, so the trip is named only to people of its center. */
-const announceFailure = ({ type_label, trip, last_error, center_id }: PendingOp) => {
-  if (useSignedIn.getState().session?.user.center_ids.includes(center_id)) {
-    toast.bad(`${type_label} for ${trip.code} failed to sync`, `${last_error}. ${WHERE_TO_LOOK}`);
+const announceFailure = (op: PendingOp) => {
+  if (useSignedIn.getState().session?.user.center_ids.includes(op.center_id)) {
+    toast.bad(
+      `${op.type_label}${forSubject(op)} failed to sync`,
+      `${op.last_error}. ${WHERE_TO_LOOK}`,
+    );
   } else {
     toast.bad('An event failed to sync', WHERE_TO_LOOK);
   }

@@ -25,13 +25,13 @@ export interface KeyValueStore {
 export interface QueueView {
   /** Oldest first. */
   ops: PendingOp[];
-  /** A trip's list is replaced only when that trip's queue changes. */
-  byTrip: Map<string, PendingOp[]>;
+  /** A trip's list is replaced only when that trip's queue changes. Events with no trip are under null. */
+  byTrip: Map<string | null, PendingOp[]>;
 }
 
 const viewOf = (unordered: PendingOp[], before: QueueView): QueueView => {
   const ops = unordered.sort((a, b) => (a.created_at < b.created_at ? -1 : 1));
-  const byTrip = new Map<string, PendingOp[]>();
+  const byTrip = new Map<string | null, PendingOp[]>();
   for (const op of ops) {
     byTrip.set(op.payload.trip_id, [...(byTrip.get(op.payload.trip_id) ?? []), op]);
   }
@@ -61,7 +61,7 @@ export const createOpStore = (storage: KeyValueStore) => {
 
   return {
     view,
-    opsOf: (tripId: string) => view.getState().byTrip.get(tripId) ?? [],
+    opsOf: (tripId: string | null) => view.getState().byTrip.get(tripId) ?? [],
 
     load: () =>
       withLock(async () => {
@@ -83,7 +83,7 @@ export const createOpStore = (storage: KeyValueStore) => {
     amend: (id: string, change: (op: PendingOp) => Partial<PendingOp>) =>
       withLock(async () => {
         const op = readOp(await storage.getItem(keyOf(id)));
-        if (op) return write({ ...op, ...change(op) });
+        if (op) return write({ ...op, ...change(op), format: OP_FORMAT });
         show(allBut(id));
         return undefined;
       }),

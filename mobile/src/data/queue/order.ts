@@ -1,16 +1,17 @@
 import { statusesAccepting, stepsSkipped } from '@outgate/domain';
-import type { PendingOp } from './pendingOp';
+import type { PendingOp, SeenTrip } from './pendingOp';
 
 export type HasSession = (ownerId: string) => boolean;
 
 /** An event that is queued, or about to be. */
 interface DependentEvent extends Pick<PendingOp, 'queued_start_id'> {
-  trip: Pick<PendingOp['trip'], 'status'>;
+  trip: Pick<SeenTrip, 'status'> | null;
   payload: { type_key: string };
 }
 
 /** Whether `earlier` is a step that lies between a trip's status and the one that `later` needs. */
 export const needs = (later: DependentEvent, { payload: { type_key } }: PendingOp) => {
+  if (!later.trip) return false;
   const [first = 'assigned'] = statusesAccepting(later.payload.type_key);
   const needed = later.queued_start_id ? 'loading' : first;
   return stepsSkipped(later.trip.status, type_key) >= 0 && stepsSkipped(needed, type_key) < 0;

@@ -11,14 +11,15 @@ import {
 export const QUEUE_KEYS = 'outgate.queue.';
 
 /** Raise this when the stored shape changes, and teach `readOp` to open the older one. */
-export const OP_FORMAT = 1;
+export const OP_FORMAT = 2;
 
 /**
  * An event as `POST /events` takes it, but for its photos, which get their paths on the way. One
  * that an earlier release queued lacks the fields that were added since.
  */
 export interface QueuedEvent extends Partial<Omit<EventFields, 'photo_paths'>> {
-  trip_id: string;
+  /** Null for an event with no trip, which goes to `POST /yard-events`. */
+  trip_id: string | null;
   type_key: string;
   /** The version that a step expects to find, or that a send to a dock saw. Others carry none. */
   trip_version: number | null;
@@ -32,9 +33,11 @@ export const queuedFields = (typeKey: string, entered: Partial<EventFields>) => 
   return fields;
 };
 
+export type SeenTrip = Pick<Trip, 'code' | 'unit_plate' | 'status' | 'revision' | 'updated_at'>;
+
 /** A queued event, as it is stored. */
 export interface PendingOp {
-  format: typeof OP_FORMAT;
+  format: 1 | typeof OP_FORMAT;
   /** The event's own id, by which the server knows a repeat. */
   id: string;
   kind: 'event';
@@ -49,7 +52,7 @@ export interface PendingOp {
    * The trip as its owner last saw it confirmed: enough to name it with no cache, and to tell what
    * changed. Only `status` follows what the server has said since.
    */
-  trip: Pick<Trip, 'code' | 'unit_plate' | 'status' | 'revision' | 'updated_at'>;
+  trip: SeenTrip | null;
   /** For a move to another dock: the step that had started loading, if that was still queued. */
   queued_start_id?: string;
   /** Copied at capture, so that the queue can be shown while another center is open. */
@@ -65,6 +68,10 @@ export interface PendingOp {
   created_at: Instant;
 }
 
+export type TripOp = PendingOp & { trip: SeenTrip; payload: { trip_id: string } };
+
+export const hasTrip = (op: PendingOp): op is TripOp => op.trip !== null;
+
 /** What a form hands to the queue. */
 export type Capture = Omit<
   PendingOp,
@@ -75,13 +82,11 @@ export const NO_FAILURE = { state: 'pending', last_error: null, remedy: null } a
 
 export const authorOf = ({ author, owner }: PendingOp) => author ?? owner;
 
-export const asSeen = ({
-  code,
-  unit_plate,
-  status,
-  revision,
-  updated_at,
-}: Trip): PendingOp['trip'] => ({
+/** What follows an event's name in a message: ` for MTY-1042`. */
+export const forSubject = ({ trip }: Pick<PendingOp, 'trip' | 'payload'>) =>
+  trip ? ` for ${trip.code}` : '';
+
+export const asSeen = ({ code, unit_plate, status, revision, updated_at }: Trip): SeenTrip => ({
   code,
   unit_plate,
   status,
@@ -93,7 +98,8 @@ export const asSeen = ({
 export const readOp = (text: string | null) => {
   try {
     const op = JSON.parse(text ?? 'null') as PendingOp | null;
-    return op?.format === OP_FORMAT ? op : undefined;
+    // Format 1 differs only in that every event has a trip.
+    return op && [1, OP_FORMAT].includes(op.format) ? op : undefined;
   } catch {
     return undefined;
   }

@@ -25,8 +25,8 @@ export interface Correction {
 /**
  * Every event is stored first and sent from storage: in order within a trip, independently across
  * trips, and again until the server answers. An event is held back only while it needs a step that
- * is stuck here. The server recognises a repeat by its id, so sending twice is safe and nothing
- * here needs a lock.
+ * is stuck here. Events with no trip go in order among themselves. The server recognises a repeat
+ * by its id, so sending twice is safe and nothing here needs a lock.
  */
 export const createQueue = (deps: QueueDependencies) => {
   const { photos, now } = deps;
@@ -36,7 +36,8 @@ export const createQueue = (deps: QueueDependencies) => {
   const hasSession = (ownerId: string) => !!tokens.tokenOf(ownerId);
 
   /** Sends a trip's next event or, if all are held, asks whether the trip has moved on anyway. */
-  const tripTask = ([group, tripOps]: [string, PendingOp[]]): Task[] => {
+  const tripTask = ([tripId, tripOps]: [string | null, PendingOp[]]): Task[] => {
+    const group = tripId ?? 'no trip';
     let check: Task[] = [];
     for (const op of tripOps) {
       const token = tokens.tokenOf(op.owner.id);
@@ -100,7 +101,8 @@ export const createQueue = (deps: QueueDependencies) => {
     save: async (capture: Omit<Capture, 'photo_ids'>, drafts: readonly DraftPhoto[]) => {
       const photo_ids = drafts.map(({ id }) => id);
       const tripOps = () => store.opsOf(capture.payload.trip_id);
-      const queued_start_id = queuedStartId(capture, tripOps());
+      const { trip } = capture;
+      const queued_start_id = trip ? queuedStartId({ ...capture, trip }, tripOps()) : undefined;
       let op;
       try {
         for (const { id, uri } of drafts) await photos.keep(id, uri);

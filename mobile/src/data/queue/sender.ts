@@ -11,7 +11,7 @@ import type { YardApi } from '../../api/Api';
 import { Unreachable } from '../../api/Unreachable';
 import type { QueueDependencies } from './dependencies';
 import type { OpStore } from './opStore';
-import type { PendingOp } from './pendingOp';
+import { hasTrip, type PendingOp, type TripOp } from './pendingOp';
 import type { TokenStore } from './tokenStore';
 
 /** A photo that can never be sent: the server refuses it, or its file is gone. */
@@ -64,7 +64,7 @@ const raisedVersion = (accepted: TripEvent, { payload }: PendingOp) => {
  * version. It counts as having seen the stored start, unless that is another event, later than the
  * move.
  */
-const versionSeen = async ({ payload, queued_start_id }: PendingOp, yard: YardApi) => {
+const versionSeen = async ({ payload, queued_start_id }: TripOp, yard: YardApi) => {
   if (!queued_start_id) return payload.trip_version;
   const { trip, events } = await yard.tripRecord(payload.trip_id);
   const start = events.findLast(({ type_key, voided }) => type_key === 'loading_start' && !voided);
@@ -101,7 +101,7 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
     await Promise.allSettled(photo_ids.map(photos.remove));
   };
 
-  const record = async (op: PendingOp, yard: YardApi) => {
+  const record = async (op: TripOp, yard: YardApi) => {
     const { id, payload } = op;
     const photo_paths = [];
     for (const photoId of op.photo_ids) {
@@ -120,15 +120,16 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
   const catchUp = async ({ id, status }: Trip, accepted?: TripEvent) => {
     for (const op of store.opsOf(id)) {
       const trip_version = accepted && raisedVersion(accepted, op);
-      if (op.id === accepted?.id || (op.trip.status === status && !trip_version)) continue;
+      if (op.id === accepted?.id || (op.trip?.status === status && !trip_version)) continue;
       await store.amend(op.id, ({ trip, payload }) => ({
-        trip: { ...trip, status },
+        trip: trip && { ...trip, status },
         payload: { ...payload, ...(trip_version && { trip_version }) },
       }));
     }
   };
 
   const deliver = async (op: PendingOp, yard: YardApi) => {
+    if (!hasTrip(op)) throw new Unreachable();
     const receipt = await record(op, yard).catch(async (error: unknown) => {
       if (!(error instanceof UnusablePhoto)) throw error;
       // Another tab may have sent the event and cleared its photos.

@@ -23,8 +23,8 @@ export const useQueue = () => {
 
 const NONE: PendingOp[] = [];
 
-/** A trip's pending and failed events, oldest first. Other trips' queues cause no redraw. */
-export const useQueuedEvents = (tripId: string) =>
+/** A trip's unsent events, or those with no trip, oldest first. No others cause a redraw. */
+export const useQueuedEvents = (tripId: string | null) =>
   useStore(useQueue().view, ({ byTrip }) => byTrip.get(tripId) ?? NONE);
 
 const userId = () => useSignedIn.getState().session?.user.id;

@@ -13,7 +13,7 @@ import { Keyboard } from 'react-native';
 import { useFormGuard } from '../../components/form/useFormGuard';
 import { toast } from '../../components/toasts';
 import { useYard } from '../../data/cache/useYard';
-import { asSeen, type PendingOp } from '../../data/queue/pendingOp';
+import { asSeen, forSubject, type PendingOp } from '../../data/queue/pendingOp';
 import { expectedVersion } from '../../data/queue/projection';
 import { projectedIn, useQueue } from '../../data/queue/useQueue';
 import { useDraftState } from '../../hooks/useDraft';
@@ -33,10 +33,10 @@ import {
 type Stage = 'editing' | 'checkingSeal' | 'saving' | 'notSaved';
 
 const announceSaved = (
-  saved: { type_label: string; trip: { code: string } },
+  saved: Pick<PendingOp, 'type_label' | 'trip' | 'payload'>,
   blocker?: PendingOp,
 ) => {
-  const what = `${saved.type_label} for ${saved.trip.code}`;
+  const what = saved.type_label + forSubject(saved);
   if (blocker) {
     toast.note(
       'Saved, but not sent',

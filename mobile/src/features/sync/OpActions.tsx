@@ -7,7 +7,7 @@ import { Dialog } from '../../components/Dialog';
 import { toast } from '../../components/toasts';
 import { choicesFor } from '../../data/queue/choices';
 import { needs } from '../../data/queue/order';
-import type { PendingOp } from '../../data/queue/pendingOp';
+import { forSubject, type PendingOp } from '../../data/queue/pendingOp';
 import { useHasSession, useQueue, useQueuedEvents } from '../../data/queue/useQueue';
 import { useSession } from '../../store/signedIn';
 import { themedStyles } from '../../theme/themedStyles';
@@ -39,7 +39,7 @@ const Discard = ({ op, onClose }: DecisionProps) => {
   return (
     <Dialog
       title="Discard this event?"
-      message={`“${op.type_label}” for ${op.trip.code} will be deleted from this device${op.photo_ids.length ? ', with its photos' : ''}. This cannot be undone.`}
+      message={`“${op.type_label}”${forSubject(op)} will be deleted from this device${op.photo_ids.length ? ', with its photos' : ''}. This cannot be undone.`}
       confirmLabel="Discard event"
       danger
       {...useDecision(() => queue.discard(op), onClose)}
@@ -55,7 +55,7 @@ const KeepAsNote = ({ op, onClose }: DecisionProps) => {
   return (
     <Dialog
       title="Keep it as a note?"
-      message={`A note on ${op.trip.code} will say what was captured, when and by whom, with its seal and photos. The trip’s status stays as it is.`}
+      message={`A note${forSubject(op)} will say what was captured, when and by whom, with its seal and photos. The trip’s status stays as it is.`}
       confirmLabel="Add the note"
       {...useDecision(() => queue.keepAsNote(op.id, user), onClose)}
     >
@@ -65,8 +65,8 @@ const KeepAsNote = ({ op, onClose }: DecisionProps) => {
 };
 
 const TakeOver = (props: DecisionProps) => {
-  const { type_label, trip } = props.op;
-  const retry = useRetry(props, `“${type_label}” for ${trip.code} keeps its time and photos.`);
+  const { op } = props;
+  const retry = useRetry(props, `“${op.type_label}”${forSubject(op)} keeps its time and photos.`);
   return <Dialog title="Take this event over?" confirmLabel="Send it" {...retry} />;
 };
 
@@ -103,7 +103,7 @@ export const OpActions = ({ op }: OpActionsProps) => {
 
   const named = (label: string) => ({
     label,
-    'aria-label': `${label}: ${op.type_label} for ${op.trip.code}`,
+    'aria-label': `${label}: ${op.type_label}${forSubject(op)}`,
     size: 'small' as const,
     style: styles.action,
   });

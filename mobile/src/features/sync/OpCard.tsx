@@ -29,11 +29,16 @@ export const OpCard = memo(function OpCard({ op }: OpCardProps) {
   const when = useNow((time) => momentText(op.payload.occurred_at, op.timezone, time));
   const isOwn = op.owner.id === user.id;
   const inCenter = centers.some(({ id }) => id === op.center_id);
-  const openTrip = () => navigation.navigate('TripDetail', { tripId: op.payload.trip_id });
+  const { trip_id: tripId } = op.payload;
+  const subject = op.trip ? `${op.trip.code} · ${op.trip.unit_plate}` : 'No trip';
+  const open = () =>
+    tripId
+      ? navigation.navigate('TripDetail', { tripId })
+      : navigation.navigate('YardEvent', { eventId: op.id });
 
   return (
     <Card>
-      <Tappable disabled={!inCenter} onPress={openTrip} style={styles.head}>
+      <Tappable disabled={!inCenter} onPress={open} style={styles.head}>
         <IconTile {...eventLook(op.payload.type_key)} />
         <View style={styles.words}>
           <View style={styles.title}>
@@ -41,7 +46,7 @@ export const OpCard = memo(function OpCard({ op }: OpCardProps) {
             <Pill {...QUEUE_MARKS[op.state]} label={op.state === 'failed' ? 'Failed' : 'Pending'} />
           </View>
           <Txt variant="small" tone="second">
-            {isOwn || inCenter ? `${op.trip.code} · ${op.trip.unit_plate}` : 'In another center'}
+            {isOwn || inCenter ? subject : 'In another center'}
           </Txt>
           <Txt variant="caption" tone="faint" numberOfLines={2}>
             {when} · {op.owner.name}

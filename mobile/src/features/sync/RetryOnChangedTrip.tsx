@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { Dialog } from '../../components/Dialog';
 import { Skeleton } from '../../components/Skeleton';
 import { useYard } from '../../data/cache/useYard';
-import type { PendingOp } from '../../data/queue/pendingOp';
+import { hasTrip, type TripOp } from '../../data/queue/pendingOp';
 import { useRetry, type DecisionProps } from './useDecision';
 import { WhatChanged } from './WhatChanged';
 
-const outlookOf = ({ payload, type_label, trip }: PendingOp, status: TripStatus) => {
+const outlookOf = ({ payload, type_label, trip }: TripOp, status: TripStatus) => {
   if (statusesAccepting(payload.type_key).includes(status)) {
     return `If “${type_label}” still stands for ${trip.code}, send it again. It keeps its original time.`;
   }
@@ -19,7 +19,10 @@ const outlookOf = ({ payload, type_label, trip }: PendingOp, status: TripStatus)
 };
 
 /** Shows what changed, then sends the same event at the version that was shown. */
-export const RetryOnChangedTrip = ({ op, onClose }: DecisionProps) => {
+export const RetryOnChangedTrip = ({ op, onClose }: DecisionProps) =>
+  hasTrip(op) && <ChangesDialog op={op} onClose={onClose} />;
+
+const ChangesDialog = ({ op, onClose }: DecisionProps & { op: TripOp }) => {
   const read = useQuery({
     ...useYard().tripCache.recordQuery(op.payload.trip_id),
     refetchOnMount: 'always',

@@ -1,7 +1,7 @@
 import { eventName, isOtherEvent, type TripRecord } from '@outgate/domain';
 import { View } from 'react-native';
 import { Txt } from '../../components/Txt';
-import type { PendingOp } from '../../data/queue/pendingOp';
+import type { SeenTrip } from '../../data/queue/pendingOp';
 import { eventLook } from '../common/eventLook';
 import { ChangeRow } from '../timeline/ChangeRow';
 import { timelineEntries } from '../timeline/timelineEntries';
@@ -9,7 +9,7 @@ import { TimelineRow } from '../timeline/TimelineRow';
 
 interface WhatChangedProps {
   record: TripRecord;
-  since: PendingOp['trip'];
+  since: SeenTrip;
 }
 
 /** The steps, voids and edits that a trip has had since it was last seen. */
