@@ -9,10 +9,13 @@ import { useServerContact } from './src/features/auth/useServerContact';
 import { GestureRoot } from './src/navigation/GestureRoot';
 import { RootErrorBoundary } from './src/navigation/RootErrorBoundary';
 import { RootSwitch } from './src/navigation/RootSwitch';
+import { drawListsPromptly } from './src/services/longLists';
 import { useFontsReady } from './src/theme/fonts';
 
 // The splash stays until the first screen is ready, so that nothing flashes while storage is read.
 void SplashScreen.preventAutoHideAsync();
+
+drawListsPromptly();
 
 interface AppProps {
   api: Api;
