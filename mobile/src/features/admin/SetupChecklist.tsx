@@ -1,4 +1,5 @@
-import { can } from '@outgate/domain';
+import { can, limitFor } from '@outgate/domain';
+import { useState } from 'react';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
@@ -6,6 +7,7 @@ import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
 import { useYardNavigation } from '../../routes';
 import { usePeople } from './adminQueries';
+import { PlanAheadDialog } from './PlanAhead';
 import { SUBJECT_ICONS } from './subjectIcons';
 
 /** What a new center still needs before it can work. Only its supervisors see it, until it is done. */
@@ -15,6 +17,7 @@ const Tasks = () => {
   const navigation = useYardNavigation();
   const { data: setup } = useYardSetup();
   const { data: people } = usePeople();
+  const [asking, setAsking] = useState(false);
   if (!setup || !people) return null;
 
   const tasks = [
@@ -62,6 +65,15 @@ const Tasks = () => {
             onPress={() => open(screen)}
           />
         ))}
+        {limitFor('assigned', setup.thresholds) !== null && (
+          <ListRow
+            icon="calendar-outline"
+            tone="neutral"
+            title="Do you plan trips ahead?"
+            detail="Keep them from turning late before they are due"
+            onPress={() => setAsking(true)}
+          />
+        )}
         <ListRow
           icon={SUBJECT_ICONS.threshold}
           tone="neutral"
@@ -70,6 +82,7 @@ const Tasks = () => {
           onPress={() => open('AdminThresholds')}
         />
       </ListGroup>
+      {asking && <PlanAheadDialog onClose={() => setAsking(false)} />}
     </Section>
   );
 };

@@ -163,6 +163,16 @@ describe('thresholds', () => {
 });
 
 describe('the checklist', () => {
+  it('asks whether the center plans ahead, and if so turns the Assigned threshold off', async () => {
+    const { center, session, open } = yardFor('supervisor');
+    await open('/more/admin');
+    await press('Do you plan trips ahead?');
+    await press('Go by Overdue');
+
+    await waitFor(() => expect(screen.queryAllByText('Do you plan trips ahead?')).toHaveLength(0));
+    expect(limitFor('assigned', await session.yard.thresholds(center.id))).toBeNull();
+  });
+
   it('leads a new center’s supervisor to what is left, and then goes', async () => {
     const { api, center, open } = yardFor('supervisor');
     api.addPerson('operations', [center]);

@@ -17,6 +17,7 @@ jest.mock('../../features/common/useWait', () => ({
 const cardsDrawn = () => new Set(jest.mocked(useWait).mock.calls.map(([trip]) => trip.code));
 const card = ({ code }) => screen.getByRole('button', { name: new RegExp(code) });
 const codes = (area = screen) => area.queryAllByText(/^MTY-/).map((code) => code.props.children);
+const inMinutes = (minutes) => instantAt(Date.now() + minutes * MINUTE);
 const AMBER = { backgroundColor: lightTheme.tones.late.wash };
 
 const phone = Dimensions.get('window');
@@ -81,6 +82,23 @@ test('an Assigned card says when it is due, in the center’s time, or how overd
   expect(card(due)).toHaveTextContent(/Due 7 Jan 2099, 13:00/);
   expect(card(overdue)).toHaveTextContent(/Overdue 35 min/);
   expect(card(overdue)).not.toHaveStyle(AMBER);
+});
+
+test('from ten trips that are late but not yet due, a supervisor can go by Overdue in one tap', async () => {
+  const { api, center, open } = yardFor('supervisor');
+  const planAhead = () =>
+    api.makeTrip(center, { minutesAgo: 200, planned_load_at: inMinutes(600) });
+  for (let made = 0; made < 9; made++) await planAhead();
+  await api.makeTrip(center, { minutesAgo: 200, planned_load_at: inMinutes(-5) });
+  await open();
+  await screen.findByRole('radio', { name: /Late 10/ });
+  expect(screen.getAllByText('Late · 3 h 20 min')).not.toHaveLength(0);
+  expect(screen.queryByText('Go by Overdue')).toBeNull();
+
+  await act(planAhead);
+  await press('Go by Overdue');
+  await screen.findByRole('radio', { name: /Late 0/ });
+  expect(screen.queryByText('Go by Overdue')).toBeNull();
 });
 
 test('filters to Late, to Flagged and to one status', async () => {

@@ -8,6 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { Txt } from '../../components/Txt';
 import { useRefresh } from '../../components/useRefresh';
 import { useYard } from '../../data/cache/useYard';
+import { PlanAheadOffer } from '../../features/admin/PlanAhead';
 import { SetupChecklist } from '../../features/admin/SetupChecklist';
 import { BoardColumns } from '../../features/board/BoardColumns';
 import { boardGroups, type BoardFilter } from '../../features/board/boardGroups';
@@ -76,6 +77,7 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
   const header = (
     <View style={styles.header}>
       <SetupChecklist />
+      <PlanAheadOffer trips={yard.trips} thresholds={yard.thresholds} now={now} />
       {!wide && counts.all > 0 && (
         <StatusCounts
           groups={groups}
