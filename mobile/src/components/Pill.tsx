@@ -10,17 +10,28 @@ interface PillProps {
   tone?: Tone;
   icon?: IconName;
   large?: boolean;
+  /** Solid red, whatever the tone: the strongest mark that there is. */
+  alarm?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A short tinted label. It is as wide as its words in a row, and stretches in a column. */
-export const Pill = ({ label, tone = 'neutral', icon, large = false, style }: PillProps) => {
+export const Pill = ({
+  label,
+  tone = 'neutral',
+  icon,
+  large = false,
+  alarm = false,
+  style,
+}: PillProps) => {
   const styles = useStyles();
-  const backgroundColor = useTheme().tones[tone].wash;
+  const { tones } = useTheme();
+  const backgroundColor = alarm ? tones.bad.ink : tones[tone].wash;
+  const ink = alarm ? 'onBad' : tone;
   return (
     <View style={[styles.pill, large && styles.large, { backgroundColor }, style]}>
-      {icon && <Icon name={icon} tone={tone} size={large ? 18 : 14} />}
-      <Txt variant={large ? 'strong' : 'captionStrong'} tone={tone} style={styles.label}>
+      {icon && <Icon name={icon} tone={ink} size={large ? 18 : 14} />}
+      <Txt variant={large ? 'strong' : 'captionStrong'} tone={ink} style={styles.label}>
         {label}
       </Txt>
     </View>

@@ -1,14 +1,14 @@
-import { dayAndClockText, isOpen, plateOf, type Trip } from '@outgate/domain';
+import { dayAndClockText, isOpen, plateOf, waitText, type Trip } from '@outgate/domain';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { StatusPill } from '../../components/StatusPill';
 import { Txt } from '../../components/Txt';
 import { useYard } from '../../data/cache/useYard';
-import { useYardNavigation } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
 import { IconLine } from './IconLine';
 import { TripMarks } from './TripMarks';
+import { useOpenTrip } from './useOpenTrip';
 import { useWait } from './useWait';
 import { WaitClock } from './WaitClock';
 import { Whereabouts } from './Whereabouts';
@@ -22,32 +22,56 @@ interface TripCardProps {
 /** A trip at a glance, which opens its detail. It redraws for its own trip and minutes alone. */
 export const TripCard = memo(({ trip, place }: TripCardProps) => {
   const styles = useStyles();
-  const navigation = useYardNavigation();
+  const open = useOpenTrip({ tripId: trip.id });
   const { timezone } = useYard().center;
   const wait = useWait(trip);
   const narrow = place === 'column';
+  // On Board, a unit that has gone must not draw the eye from those that are there.
+  const quiet = place !== 'list' && !isOpen(trip.status) && !trip.inside;
+  const brief = narrow || quiet;
 
   return (
     <Card
       variant={wait.late ? 'late' : 'plain'}
-      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-      style={[styles.card, narrow && styles.narrow]}
+      onPress={open}
+      style={[
+        styles.card,
+        narrow && styles.narrow,
+        quiet && styles.quiet,
+        wait.overdue && [styles.overdueEdge, !wait.late && styles.overdueWash],
+      ]}
     >
       <View style={styles.facts}>
         <View style={styles.ends}>
-          <Txt variant="strong" style={styles.code}>
+          <Txt
+            variant={quiet ? 'bodyBold' : 'strong'}
+            tone={quiet ? 'second' : 'main'}
+            style={styles.code}
+          >
             {trip.code}
           </Txt>
-          {!narrow && <StatusPill status={trip.status} />}
+          {!brief && <StatusPill status={trip.status} />}
         </View>
         <Txt variant="small" tone="second" numberOfLines={1}>
-          <Txt variant="smallBold">{plateOf(trip)}</Txt> ·{' '}
+          {quiet ? plateOf(trip) : <Txt variant="smallBold">{plateOf(trip)}</Txt>} ·{' '}
           {narrow ? trip.destination : trip.carrier}
         </Txt>
-        {!narrow && <IconLine icon="location-outline" text={trip.destination} />}
+        {narrow && (
+          <Txt variant="small" tone="second" numberOfLines={1}>
+            {trip.carrier}
+          </Txt>
+        )}
+        {!brief && <IconLine icon="location-outline" text={trip.destination} />}
       </View>
       <TripMarks trip={trip} />
-      <View style={[styles.ends, styles.footer, wait.late && styles.lateFooter]}>
+      <View
+        style={[
+          styles.ends,
+          !quiet && styles.footer,
+          wait.late && styles.lateFooter,
+          wait.overdue && styles.overdueFooter,
+        ]}
+      >
         {place === 'list' ? (
           <IconLine
             icon="calendar-outline"
@@ -58,7 +82,8 @@ export const TripCard = memo(({ trip, place }: TripCardProps) => {
             <Whereabouts trip={trip} />
           </View>
         )}
-        {(place !== 'list' || isOpen(trip.status)) && <WaitClock wait={wait} />}
+        {isOpen(trip.status) && <WaitClock wait={wait} />}
+        {quiet && <IconLine icon="exit-outline" text={`${waitText(wait.minutes)} ago`} />}
       </View>
     </Card>
   );
@@ -66,9 +91,12 @@ export const TripCard = memo(({ trip, place }: TripCardProps) => {
 
 TripCard.displayName = 'TripCard';
 
-const useStyles = themedStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ colors, space, tones }) => ({
   card: { gap: space.sm, paddingVertical: space.md },
   narrow: { paddingHorizontal: 10 },
+  quiet: { gap: 2, backgroundColor: colors.canvas, boxShadow: 'none' },
+  overdueEdge: { borderColor: tones.bad.ink },
+  overdueWash: { backgroundColor: tones.bad.wash },
   facts: { gap: 2 },
   code: { maxWidth: '100%' },
   // Wide enough that a column's footers all take two lines, or all take one.
@@ -84,4 +112,5 @@ const useStyles = themedStyles(({ colors, space }) => ({
   footer: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.hairline },
   // The card's edge colour, at a third of its strength.
   lateFooter: { borderColor: `${colors.lateEdge}55` },
+  overdueFooter: { borderColor: `${tones.bad.ink}55` },
 }));

@@ -1,11 +1,6 @@
-import {
-  dockText,
-  isOpen,
-  minutesBetween,
-  minutesText,
-  momentText,
-  type Trip,
-} from '@outgate/domain';
+import { dockText, isOpen, momentText, overdueMinutes, waitText, type Trip } from '@outgate/domain';
+import { StyleSheet } from 'react-native';
+import { Pill } from '../../components/Pill';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
 import { useProjectedTrip } from '../../data/queue/useQueue';
@@ -38,19 +33,15 @@ const Place = ({ trip }: WhereaboutsProps) => {
   return <IconLine icon="business-outline" text={waits ? 'No dock yet' : 'In the yard'} />;
 };
 
-const DueTime = ({ trip: { planned_load_at } }: WhereaboutsProps) => {
+const DueTime = ({ trip }: WhereaboutsProps) => {
   const { timezone } = useYard().center;
-  const overdueBy = useNow((now) => Math.max(0, minutesBetween(planned_load_at, now)));
-  const due = useNow((now) => !overdueBy && momentText(planned_load_at, timezone, now));
+  const overdueBy = useNow((now) => overdueMinutes(trip, now));
+  const due = useNow((now) => !overdueBy && momentText(trip.planned_load_at, timezone, now));
   return due ? (
     <IconLine icon="calendar-outline" text={`Due ${due}`} />
   ) : (
-    <IconLine
-      icon="alert-circle"
-      variant="smallStrong"
-      tone="main"
-      lines={2}
-      text={`Overdue ${minutesText(overdueBy)}`}
-    />
+    <Pill alarm icon="alert-circle" label={`Overdue ${waitText(overdueBy)}`} style={styles.mark} />
   );
 };
+
+const styles = StyleSheet.create({ mark: { alignSelf: 'flex-start' } });

@@ -1,4 +1,4 @@
-import { exceeds, limitFor, minutesInStatus, type Trip } from '@outgate/domain';
+import { exceeds, isOverdue, limitFor, minutesInStatus, type Trip } from '@outgate/domain';
 import { useNow } from '../../data/cache/useNow';
 import { useYardSetup } from '../../data/cache/useYardSetup';
 
@@ -6,7 +6,8 @@ import { useYardSetup } from '../../data/cache/useYardSetup';
 export const useWait = (trip: Trip) => {
   const limit = limitFor(trip.status, useYardSetup().data?.thresholds ?? []);
   const minutes = useNow((now) => minutesInStatus(trip, now));
-  return { minutes, limit, late: exceeds(minutes, limit) };
+  const overdue = useNow((now) => isOverdue(trip, now));
+  return { minutes, limit, late: exceeds(minutes, limit), overdue };
 };
 
 export type Wait = ReturnType<typeof useWait>;

@@ -1,4 +1,4 @@
-import { STATUS_NAMES, isOpen, minutesText, type Trip } from '@outgate/domain';
+import { STATUS_NAMES, isOpen, minutesText, waitText, type Trip } from '@outgate/domain';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Pill } from '../../../components/Pill';
@@ -49,7 +49,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
       {wait.late && wait.limit !== null && (
         <Banner
           tone="late"
-          message={`${minutesText(wait.minutes - wait.limit)} over the ${minutesText(wait.limit)} limit for ${STATUS_NAMES[trip.status]}.`}
+          message={`${waitText(wait.minutes - wait.limit)} over the ${minutesText(wait.limit)} limit for ${STATUS_NAMES[trip.status]}.`}
         />
       )}
       {trip.seal_mismatch && (
