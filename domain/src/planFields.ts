@@ -2,7 +2,7 @@ import { dayAndClockText } from './timeText.ts';
 
 export interface PlanField {
   /** Decides how it is checked, typed in and read from a list. A `reference` is like `R-204`. */
-  type: 'name' | 'plate' | 'reference' | 'time' | 'note';
+  type: 'name' | 'plate' | 'reference' | 'phone' | 'time' | 'note';
   /** A plate or a time always is. */
   required: boolean;
   /** In the form, errors, edit lines and the import. */
@@ -72,6 +72,16 @@ const FIELDS = {
     shortLabel: 'Driver',
     csvTitle: 'Driver',
     headings: ['driver, chofer, conductor, piloto, motorista, condutor', 'operador'],
+  },
+  driver_phone: {
+    type: 'phone',
+    required: false,
+    label: 'Driver phone',
+    headings: [
+      'driver phone, driver mobile, driver cell, driver cell phone, telefone motorista, celular motorista',
+      'telefono chofer, telefono operador, telefono conductor, tel chofer, tel operador',
+      'celular chofer, celular operador, celular conductor, cel chofer, cel operador',
+    ],
   },
   planned_load_at: {
     type: 'time',

@@ -62,7 +62,8 @@ const factsOf = (center: Center, trip: Trip) => {
     trailer_no: { ...plan.trailer_no, ...SECOND_HALF, y: 155 },
     destination: { ...plan.destination, ...BESIDE_QR, y: 195 },
     carrier: { ...plan.carrier, ...BESIDE_QR, y: 235 },
-    driver_name: { ...plan.driver_name, ...BESIDE_QR, y: 275 },
+    driver_name: { ...plan.driver_name, ...(trip.driver_phone ? FIRST_HALF : BESIDE_QR), y: 275 },
+    driver_phone: { ...plan.driver_phone, ...SECOND_HALF, y: 275 },
     notes: { ...plan.notes, ...ACROSS, y: 319, size: 10 },
   } satisfies Record<'code' | PlanKey, PassFact>);
 };

@@ -11,6 +11,7 @@ const HEADINGS = {
   trailer_no:
     'trailer_no|Trailer #|Remolque|Placas Caja|Placas (caja)|Placas Remolque|Rampla|Placa da Carreta',
   driver_name: 'Driver’s name|Chofer*|Conductor|Piloto|Motorista|Nombre Operador',
+  driver_phone: 'driver_phone|Driver’s phone number|Teléfono del chofer|Cel. Operador',
   planned_load_at:
     'planned_load_at|Planned loading time|Fecha y Hora|Appointment|Appt.|Cita de Carga|Fecha (dd/mm/aaaa)|Data/Hora do Carregamento',
   timezone: 'Time zone|Zona horaria|Fuso horário',
@@ -31,7 +32,8 @@ test.each([
   'Cajas',
   'Carga',
   'Driver ID',
-  'Driver phone',
+  'Teléfono',
+  'Customer phone',
   'No. Cliente',
   'Zip code',
   'Appt #',

@@ -33,6 +33,7 @@ const NAME = list('name, full, nombre, nome, completo');
 const EXTRAS_BY_TYPE: Partial<Record<PlanField['type'], string[]>> = {
   name: NAME,
   plate: ['#'],
+  phone: ['#'],
   reference: ['#', '1', '2'],
 };
 

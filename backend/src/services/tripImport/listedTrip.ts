@@ -27,8 +27,11 @@ const standsIn = ({ field, heading }: ImportColumn, cell: string) => {
   return /\p{L}/u.test(cell) ? isPlaceholder(cell) : !(/[1-9]/.test(cell) && namesStore(heading));
 };
 
-const faultIn = (column: ImportColumn, cell: string) =>
-  damageTo(cell) ?? (standsIn(column, cell) ? 'is a placeholder' : undefined);
+const faultIn = (column: ImportColumn, cell: string) => {
+  // Spreadsheets often destroy phone numbers, and a trip is not held back for want of one.
+  if (column.field === 'driver_phone') return undefined;
+  return damageTo(cell) ?? (standsIn(column, cell) ? 'is a placeholder' : undefined);
+};
 
 const tooLong = (field: ImportField) =>
   field === 'notes'
@@ -60,6 +63,7 @@ export const listedTrip = (
     name: nameIn,
     plate: numberIn,
     reference: numberIn,
+    phone: (field: ImportField) => (damageTo(numberIn(field)) ? '' : numberIn(field)),
     time: () => planned.instant,
     note: (field: ImportField) => cellsOf(field).join('\n'),
   };

@@ -322,3 +322,9 @@ test('a cell past the longest field is refused unread, and only where its column
     '2027-01-20T06:00',
   ]);
 });
+
+test('a driver’s phone that is missing or destroyed leaves the trip without one', async () => {
+  const cells = ['+52 33 0155 1000', 'N/A', '5.23302E+11', '#NAME?'];
+  const list = listWith('Cita,Tel. chofer', ...cells.map((cell) => `2027-01-20 06:00,${cell}`));
+  expect(await read('driver_phone', list)).toEqual(['+52 33 0155 1000', null, null, null]);
+});

@@ -28,6 +28,7 @@ const INPUT_BY_TYPE = {
   name: { autoCapitalize: 'words' },
   plate: { autoCapitalize: 'characters', tidy: tidyPlate },
   reference: { autoCapitalize: 'characters' },
+  phone: { inputMode: 'tel' },
   note: { multiline: true },
 } as const;
 
@@ -50,7 +51,9 @@ export const TripFields = ({ form, isNew = false, onSave }: TripFieldsProps) => 
     (trip) => isOpen(trip.status) && matchKey(trip.unit_plate) === typedPlate,
   );
 
-  const fieldAfter = (name: PlanKey) => PLAN_KEYS[PLAN_KEYS.indexOf(name) + 1] ?? 'code';
+  // Enter skips the phone, so that a trip without one takes no extra key.
+  const fieldAfter = (name: PlanKey) =>
+    PLAN_KEYS.slice(PLAN_KEYS.indexOf(name) + 1).find((key) => key !== 'driver_phone') ?? 'code';
   // On a phone that would raise the keyboard over the next field's suggestions.
   const moveOnFrom = (name: PlanKey) => atDesk && form.setFocus(fieldAfter(name));
 
