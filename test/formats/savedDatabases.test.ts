@@ -50,6 +50,10 @@ test.each(formats)(
     for (const reply of Object.values(replies)) {
       reply.items &&= reply.items.filter(({ key }) => !isUnitMove(key));
     }
+    // Board's trips come in no order, and a migration may have moved their rows.
+    for (const { [`/board?center=${saved.center_id}`]: board } of [replies, saved.replies]) {
+      board.trips.sort((a, b) => a.code.localeCompare(b.code));
+    }
     expect(replies).toMatchObject(saved.replies);
     const { items } = await accepted(supervisor.get('/thresholds', { center: saved.center_id }));
     expect(items.at(-1)).toMatchObject({ max_minutes: null, last_minutes: 30 });
@@ -83,4 +87,32 @@ test('its open trips’ units are inside, its cancelled ones have left, and its 
   expect(await insideAfter(byStatus.cancelled, 'note')).toBe(false);
   expect(await insideAfter(byStatus.loaded, 'gate_exit')).toBe(true);
   expect(await insideAfter(byStatus.loaded, 'gate:exit')).toBe(false);
+});
+
+test.each(
+  formats.flatMap((format) => [
+    [format, 23, ['Seal mismatch']],
+    [format, 25, []],
+  ]),
+)('format %s, with a mismatch %i hours old, has the flags %j', async (format, hours, titles) => {
+  // It holds an incident and a voided billing too. The loaded trip gains a replaced seal.
+  const { saved, supervisor } = await openSaved(
+    format,
+    `SET search_path = public;
+     UPDATE trips SET status_since = now() - interval '${hours} hours' WHERE seal_mismatch;
+     UPDATE trips SET status = 'billed', revision = revision + 1 WHERE status = 'loaded';
+     INSERT INTO trip_events
+     SELECT replacement.* FROM trip_events e JOIN trips t ON t.id = e.trip_id,
+       json_populate_record(e, json_build_object(
+         'id', gen_random_uuid(), 'type_key', 'seal_replaced', 'revision', t.revision
+       )) replacement
+     WHERE t.status = 'billed' AND e.type_key = 'loading_end'`,
+  );
+  const { items } = await accepted(supervisor.get('/trips', { center: saved.center_id }));
+  expect(items.flatMap(({ flags }) => flags.map(({ title }) => title))).toEqual(titles);
+
+  for (const trip of items) {
+    const written = await accepted(supervisor.post('/events', eventFor(trip, 'note')));
+    expect(written.trip.flags).toEqual(trip.flags);
+  }
 });
