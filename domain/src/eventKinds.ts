@@ -17,6 +17,8 @@ export interface EventKind {
   serverWritten?: boolean;
   /** It says where the unit went. It is offered where that fits, and needs nothing entered. */
   movesUnit?: boolean;
+  /** On a flagged trip, its form names the flags and asks whether to go on. */
+  warnsOfFlags?: boolean;
   /** What its form asks for, in order, besides the note and photos that every kind may have. */
   fields?: { [Name in keyof EventFields]?: 'required' | 'optional' };
   /** What its form calls a field, if not by the usual label. */
@@ -53,6 +55,7 @@ export const EVENT_KINDS = {
     permission: 'workGate',
     statuses: ['arrived'],
     sets: 'loading',
+    warnsOfFlags: true,
     fields: { dock_id: 'required' },
   },
   loading_end: {
@@ -77,6 +80,7 @@ export const EVENT_KINDS = {
     permission: 'workGate',
     statuses: ['billed'],
     sets: 'departed',
+    warnsOfFlags: true,
     fields: { seal_no: 'required', photo_paths: 'required' },
     labels: { seal_no: 'Outgoing seal number' },
   },

@@ -9,6 +9,7 @@ import { BusyDockWarning } from './DockField';
 import { EventCaveat } from './EventCaveat';
 import { EventFields } from './EventFields';
 import { demandsOf, type EventStart } from './eventValues';
+import { FlagCheckDialog } from './FlagCheckDialog';
 import { PhotoField } from './PhotoField';
 import { SealCheckDialog } from './SealCheckDialog';
 import { UncheckedSealBanner } from './UncheckedSealBanner';
@@ -82,6 +83,14 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
           control={control}
           tripId={trip.id}
           onSaveAnyway={form.saveAnyway}
+          onClose={form.keepEditing}
+        />
+      )}
+      {stage === 'checkingFlags' && (
+        <FlagCheckDialog
+          trip={trip}
+          typeKey={typeKey}
+          onGoOn={form.acceptFlags}
           onClose={form.keepEditing}
         />
       )}

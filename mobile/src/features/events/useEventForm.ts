@@ -1,5 +1,6 @@
 import {
   earliestTimeFor,
+  eventKind,
   eventName,
   sealDiffers,
   type Trip,
@@ -30,7 +31,7 @@ import {
   type EventValues,
 } from './eventValues';
 
-type Stage = 'editing' | 'checkingSeal' | 'saving' | 'notSaved';
+type Stage = 'editing' | 'checkingFlags' | 'checkingSeal' | 'saving' | 'notSaved';
 
 const announceSaved = (
   saved: Pick<PendingOp, 'type_label' | 'trip' | 'payload'>,
@@ -131,6 +132,13 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
       ? setStage('checkingSeal')
       : store(values);
 
+  // Asked once, however often the seal is then corrected.
+  const flagsAccepted = useRef(false);
+  const checkFlagsFirst = (values: EventValues) =>
+    eventKind(values.type_key).warnsOfFlags && !flagsAccepted.current && projected().flags[0]
+      ? setStage('checkingFlags')
+      : checkSealThenStore(values);
+
   return {
     control: form.control,
     eventId,
@@ -139,7 +147,12 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
     save: () => {
       // The keyboard could hide a message. A text field that is wrong brings it back.
       Keyboard.dismiss();
-      return form.handleSubmit(checkSealThenStore)();
+      return form.handleSubmit(checkFlagsFirst)();
+    },
+    acceptFlags: () => {
+      flagsAccepted.current = true;
+      setStage('editing');
+      return checkSealThenStore(form.getValues());
     },
     saveAnyway: () => {
       setStage('editing');

@@ -53,7 +53,8 @@ test.each(SYSTEM_EVENT_KEYS.filter((key) => !isServerWritten(key)))(
     await openForm(key, { status: statusesAccepting(key)[0] });
     await screen.findByLabelText('Note');
     for (const [name, { label }] of Object.entries(EVENT_FIELDS)) {
-      if (isCommonField(name)) continue;
+      // Checks show only where the type has a checklist.
+      if (isCommonField(name) || name === 'checks') continue;
       const shown = screen.queryAllByLabelText(eventKind(key).labels?.[name] ?? label).length > 0;
       expect([name, shown]).toEqual([name, takesField(key, name)]);
     }
@@ -212,7 +213,7 @@ describe('the seal check', () => {
     await type('Note', 'Opened by customs');
     await press('Save');
     await screen.findByLabelText('Outgoing seal number');
-    await press('Save');
+    for (const tap of ['Save', 'Go on']) await press(tap);
 
     await waitFor(() => expect(added()).toHaveLength(2));
     expect(added()).toMatchObject([{ type_key: 'seal_replaced', occurred_at }, { occurred_at }]);
@@ -232,7 +233,7 @@ describe('the seal check', () => {
     await type('Note', 'Opened by customs');
     await press('Save');
     await screen.findByLabelText('Outgoing seal number');
-    await press('Save');
+    for (const tap of ['Save', 'Go on']) await press(tap);
 
     await act(async () => release());
     await waitFor(() => expect(added()).toHaveLength(2));
