@@ -31,6 +31,9 @@ export const keyState = ({ revoked_at, expires_at }: ApiKey, now: Instant) => {
   return msBetween(now, expires_at) <= EXPIRY_WARNING ? 'expiring' : 'active';
 };
 
+export const keyWorks = (key: ApiKey, now: Instant) =>
+  ['active', 'expiring'].includes(keyState(key, now));
+
 /** A key acts as a user of its own id and name, who has no address. */
 export const keyIdentity = ({ id, name, access, expires_at }: ApiKey, center: Center): Identity => {
   const centers = center.active ? [center] : [];

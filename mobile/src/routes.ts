@@ -30,6 +30,7 @@ export type ScreenParams = {
   AdminPeople: undefined;
   /** With no `userId`, adds a person. */
   AdminPerson: { userId?: string } | undefined;
+  AdminKeys: undefined;
   AdminLog: undefined;
 
   // In every tab's stack, so that Back returns to where the trip was opened from.

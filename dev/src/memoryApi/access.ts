@@ -4,6 +4,7 @@ import {
   Refusal,
   instantAt,
   keyIdentity,
+  keyWorks,
   requirePermission,
   type Permission,
   type Identity,
@@ -17,7 +18,7 @@ export const identityOf = (records: Records, token: string): Identity | undefine
   const key = records.keys.get(token);
   if (key) {
     const center = withId(records.centers, key.center_id);
-    if (!center || key.revoked_at || key.expires_at <= records.now()) return undefined;
+    if (!center || !keyWorks(key, records.now())) return undefined;
     return keyIdentity(key, center);
   }
   const session = records.sessions.get(token);

@@ -9,7 +9,7 @@ import { PreloadLazyScreens } from './LazyScreen';
 import { linksFor } from './links';
 import { NavigationFrame } from './NavigationFrame';
 import { TabBar } from './TabBar';
-import { tabsFor } from './tabs';
+import { tabsFor, WALL_SCREEN_TABS } from './tabs';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -26,8 +26,8 @@ interface YardNavigatorProps {
 
 /** The tabs of a person's role, in one center. */
 export const YardNavigator = ({ followsAddress }: YardNavigatorProps) => {
-  const { user, center } = useYard();
-  const tabs = useMemo(() => tabsFor(user.role), [user.role]);
+  const { user, center, isWall } = useYard();
+  const tabs = useMemo(() => (isWall ? WALL_SCREEN_TABS : tabsFor(user.role)), [isWall, user.role]);
   const linking = useMemo(() => linksFor(tabs, center.code), [tabs, center.code]);
   const tabBarPosition = useWideScreen() ? 'left' : 'bottom';
 
@@ -37,7 +37,7 @@ export const YardNavigator = ({ followsAddress }: YardNavigatorProps) => {
         // A browser's Back must retrace every change of tab, or it would skip an open form.
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenOptions={{ headerShown: false, tabBarPosition }}
-        tabBar={(bar) => !showsWall(bar) && <TabBar {...bar} tabs={tabs} />}
+        tabBar={(bar) => !isWall && !showsWall(bar) && <TabBar {...bar} tabs={tabs} />}
       >
         {tabs.map((tab) => (
           <Tabs.Screen key={tab.name} name={tab.name}>

@@ -1,5 +1,6 @@
 import { AdminDocksScreen } from '../screens/admin/AdminDocksScreen';
 import { AdminEventTypesScreen } from '../screens/admin/AdminEventTypesScreen';
+import { AdminKeysScreen } from '../screens/admin/AdminKeysScreen';
 import { AdminLogScreen } from '../screens/admin/AdminLogScreen';
 import { AdminPeopleScreen } from '../screens/admin/AdminPeopleScreen';
 import { AdminPersonScreen } from '../screens/admin/AdminPersonScreen';
@@ -46,5 +47,6 @@ export const lazyScreens = {
   AdminThresholds: AdminThresholdsScreen,
   AdminPeople: AdminPeopleScreen,
   AdminPerson: AdminPersonScreen,
+  AdminKeys: AdminKeysScreen,
   AdminLog: AdminLogScreen,
 };

@@ -31,18 +31,23 @@ const IN_EVERY_TAB: TabScreen[] = [
   { name: 'YardEvent', path: `event/:eventId${UUID}` },
 ];
 
+const BOARD: TabScreen = { name: 'Board', path: '' };
+const DOCKS: TabScreen = { name: 'Docks', path: 'docks' };
+const WALL: TabScreen = { name: 'Wall', path: 'wall/:center?' };
+
+const BOARD_TAB: Tab = {
+  name: 'BoardTab',
+  label: 'Board',
+  icon: 'grid',
+  path: 'board',
+  screens: [BOARD, DOCKS, WALL],
+};
+
+/** All that a wall screen can open. It starts at the wall view. */
+export const WALL_SCREEN_TABS: Tab[] = [{ ...BOARD_TAB, screens: [WALL, BOARD, DOCKS] }];
+
 const TABS: Tab[] = [
-  {
-    name: 'BoardTab',
-    label: 'Board',
-    icon: 'grid',
-    path: 'board',
-    screens: [
-      { name: 'Board', path: '' },
-      { name: 'Docks', path: 'docks' },
-      { name: 'Wall', path: 'wall/:center?' },
-    ],
-  },
+  BOARD_TAB,
   {
     name: 'TripsTab',
     label: 'Trips',
@@ -84,6 +89,7 @@ const TABS: Tab[] = [
       { name: 'AdminThresholds', path: 'admin/thresholds', permission: 'administer' },
       { name: 'AdminPeople', path: 'admin/people', permission: 'administer' },
       { name: 'AdminPerson', path: 'admin/person/:userId?', permission: 'administer' },
+      { name: 'AdminKeys', path: 'admin/keys', permission: 'administer' },
       { name: 'AdminLog', path: 'admin/log', permission: 'administer' },
     ],
   },

@@ -13,6 +13,15 @@ export const usePeople = () => {
   });
 };
 
+/** The center's keys, newest first, revoked and expired ones too. */
+export const useKeys = () => {
+  const { api, center } = useYard();
+  return useQuery({
+    queryKey: [...yardKeys.admin(center.id), 'keys'],
+    queryFn: () => api.keys(center.id),
+  });
+};
+
 /** The center's admin changes, newest first. */
 export const useChangeLog = () => {
   const { api, center } = useYard();

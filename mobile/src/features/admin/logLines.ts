@@ -8,11 +8,14 @@ import {
   type Instant,
 } from '@outgate/domain';
 import { abridged } from './dockRun';
+import { ACCESS_NAMES } from './keyAccess';
+
+export type LogSubject = AdminLogEntry['subject'] | 'key';
 
 /** One admin change, in words. */
 export interface LogLine {
   id: string;
-  subject: AdminLogEntry['subject'];
+  subject: LogSubject;
   title: string;
   author: string;
   made_at: Instant;
@@ -41,6 +44,7 @@ const FIELDS: [name: string, label: string, word: Wording][] = [
   ['label', 'Label', String],
   ['external_subject', 'Email', String],
   ['role', 'Role', namedIn(ROLE_NAMES)],
+  ['access', 'Access', namedIn(ACCESS_NAMES)],
   ['center_ids', 'Centers', centerNames],
   ['requires_photo', 'Photo', (value) => (value ? 'Required' : 'Optional')],
   ['raises_flag', 'Raises a flag', (value) => (value ? 'Yes' : 'No')],
@@ -53,6 +57,9 @@ const FIELDS: [name: string, label: string, word: Wording][] = [
 
 /** For a newly added record, the title already shows these. */
 const FIELDS_IN_TITLE = ['name', 'label', 'active'];
+
+/** A key is logged as a user who has an `access`. */
+const isAboutKey = ({ after }: AdminLogEntry) => after?.access !== undefined;
 
 const detailsOf = ({ before, after }: AdminLogEntry, centers: Center[]): LogLine['details'] =>
   FIELDS.flatMap(([name, label, word]) => {
@@ -79,14 +86,17 @@ const verbOf = ({ action, before, after, center_id }: AdminLogEntry): string => 
   return 'Changed';
 };
 
-const lineOf = (entry: AdminLogEntry, centers: Center[]): LogLine => ({
-  id: entry.id,
-  subject: entry.subject,
-  title: `${verbOf(entry)} ${SUBJECTS[entry.subject](entry.subject_name)}`,
-  author: entry.made_by_name ?? 'The operator',
-  made_at: entry.made_at,
-  details: detailsOf(entry, centers),
-});
+const lineOf = (entry: AdminLogEntry, centers: Center[]): LogLine => {
+  const revoked = isAboutKey(entry) && entry.action === 'changed';
+  return {
+    id: entry.id,
+    subject: isAboutKey(entry) ? 'key' : entry.subject,
+    title: `${revoked ? 'Revoked' : verbOf(entry)} ${SUBJECTS[entry.subject](entry.subject_name)}`,
+    author: entry.made_by_name ?? 'The operator',
+    made_at: entry.made_at,
+    details: revoked ? [] : detailsOf(entry, centers),
+  };
+};
 
 /** The log in words. Docks that were added as one run make one line. */
 export const logLines = (entries: AdminLogEntry[], centers: Center[]): LogLine[] => {

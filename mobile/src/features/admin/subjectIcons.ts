@@ -1,10 +1,11 @@
-import type { AdminLogEntry } from '@outgate/domain';
 import type { IconName } from '../../components/Icon';
+import type { LogSubject } from './logLines';
 
-export const SUBJECT_ICONS: Record<AdminLogEntry['subject'], IconName> = {
+export const SUBJECT_ICONS: Record<LogSubject, IconName> = {
   center: 'location-outline',
   dock: 'business-outline',
   event_type: 'pricetags-outline',
+  key: 'key-outline',
   threshold: 'timer-outline',
   user: 'people-outline',
 };

@@ -2,8 +2,9 @@ import { countOf } from '@outgate/domain';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
-import { useAllQueued, useQueue } from '../../data/queue/useQueue';
-import { endSession, useSignedIn } from '../../store/signedIn';
+import { useAllQueued } from '../../data/queue/useQueue';
+import { useSignOut } from '../../data/queue/useSignOut';
+import { useSignedIn } from '../../store/signedIn';
 import { FORM_WOULD_BE_LOST, useUnsavedForms } from '../../store/unsavedForms';
 
 const STILL_SENT =
@@ -13,7 +14,7 @@ const STILL_FAILED =
 
 /** Sign out, after a warning if the person has events unsent or a form unsaved. */
 export const SignOutRow = () => {
-  const queue = useQueue();
+  const signOut = useSignOut();
   const userId = useSignedIn(({ session }) => session?.user.id);
   const unsent = useAllQueued().filter(({ owner }) => owner.id === userId);
   const hasUnsavedForm = useUnsavedForms(Boolean);
@@ -25,12 +26,6 @@ export const SignOutRow = () => {
     states.has('failed') && STILL_FAILED,
   ];
   const withNothingUnsent = hasUnsavedForm ? 'Leave without saving?' : 'Everything is sent now';
-
-  const signOut = async () => {
-    // The queue closes the session once it has nothing left to send, which is usually at once.
-    await Promise.allSettled([queue.keepSession()]);
-    await endSession('signOut');
-  };
 
   return (
     <>

@@ -46,7 +46,7 @@ export const AdminLogScreen = () => {
           <Blank
             icon="reader-outline"
             title="No changes yet"
-            message="Changes to docks, event types, thresholds and people are listed here."
+            message="Changes to docks, event types, thresholds, people and keys are listed here."
           />
         }
         ListFooterComponent={log.isFetchingNextPage ? <Skeleton rows={1} height={80} /> : null}

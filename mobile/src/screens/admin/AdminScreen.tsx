@@ -1,9 +1,12 @@
+import { keyWorks } from '@outgate/domain';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
-import { usePeople } from '../../features/admin/adminQueries';
+import { useKeys, usePeople } from '../../features/admin/adminQueries';
+import { ExpiringKeysBanner } from '../../features/admin/ExpiringKeysBanner';
 import { SetupChecklist } from '../../features/admin/SetupChecklist';
 import { SUBJECT_ICONS } from '../../features/admin/subjectIcons';
 import type { ScreenProps } from '../../routes';
@@ -16,8 +19,12 @@ export const AdminScreen = ({ navigation }: ScreenProps<'Admin'>) => {
   const { center } = useYard();
   const { data: setup } = useYardSetup();
   const { data: people } = usePeople();
+  const { data: keys } = useKeys();
+  const workingKeys = useNow((time) => keys?.filter((key) => keyWorks(key, time)).length);
+  const openKeys = () => navigation.navigate('AdminKeys');
   return (
     <Screen title="Admin" subtitle={center.name}>
+      <ExpiringKeysBanner onOpenKeys={openKeys} />
       <SetupChecklist />
       <Section title="The yard">
         <ListGroup>
@@ -54,6 +61,14 @@ export const AdminScreen = ({ navigation }: ScreenProps<'Admin'>) => {
             badge={activeIn(people)}
             badgeTone="neutral"
             onPress={() => navigation.navigate('AdminPeople')}
+          />
+          <ListRow
+            icon={SUBJECT_ICONS.key}
+            title="Keys"
+            detail="Programs and wall screens"
+            badge={workingKeys}
+            badgeTone="neutral"
+            onPress={openKeys}
           />
           <ListRow
             icon="reader-outline"

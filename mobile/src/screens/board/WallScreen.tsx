@@ -5,12 +5,13 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { InLiveCenter } from '../../data/cache/InLiveCenter';
 import { useYard } from '../../data/cache/useYard';
+import { WallScreenButton } from '../../features/admin/WallScreenControls';
 import { Wall } from '../../features/board/wall/Wall';
 import type { ScreenProps } from '../../routes';
 
 /** The wall view of the center that its address names. */
 export const WallScreen = ({ navigation, route: { params } }: ScreenProps<'Wall'>) => {
-  const { center: own, centers } = useYard();
+  const { center: own, centers, isWall } = useYard();
   const code = params?.center;
   const center = code ? centers.find((each) => each.code === tidyCode(code)) : own;
   const toBoard = () => navigation.popTo('Board');
@@ -32,7 +33,20 @@ export const WallScreen = ({ navigation, route: { params } }: ScreenProps<'Wall'
     );
   }
 
-  const actions = <Button label="Board" variant="bare" size="small" onPress={toBoard} />;
+  const actions = (
+    <>
+      <Button label="Board" variant="bare" size="small" onPress={toBoard} />
+      {isWall && (
+        <Button
+          label="Docks"
+          variant="bare"
+          size="small"
+          onPress={() => navigation.navigate('Docks')}
+        />
+      )}
+      <WallScreenButton />
+    </>
+  );
   return (
     <InLiveCenter center={center}>
       <Wall actions={actions} />

@@ -2,6 +2,7 @@ import { can } from '@outgate/domain';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useYard } from '../../data/cache/useYard';
+import { WallScreenRow } from '../../features/admin/WallScreenControls';
 import { IdentityCard } from '../../features/auth/IdentityCard';
 import { SignOutRow } from '../../features/sync/SignOutRow';
 import { SyncQueueRow } from '../../features/sync/SyncQueueRow';
@@ -25,10 +26,11 @@ export const MoreScreen = ({ navigation }: ScreenProps<'More'>) => {
           <ListRow
             icon="options-outline"
             title="Admin"
-            detail="Docks, event types, thresholds and people"
+            detail="Docks, event types, thresholds, people and keys"
             onPress={() => navigation.navigate('Admin')}
           />
         )}
+        {can(user.role, 'administer') && <WallScreenRow />}
       </ListGroup>
       <ListGroup>
         <SignOutRow />
