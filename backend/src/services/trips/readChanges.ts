@@ -23,7 +23,7 @@ const cursorShape = z.object({
 
 type FeedCursor = z.infer<typeof cursorShape>;
 
-const cursorText = (cursor: FeedCursor) =>
+export const cursorText = (cursor: FeedCursor) =>
   Buffer.from(JSON.stringify(cursor)).toString('base64url');
 
 const parseCursor = (text: string) => {
