@@ -81,7 +81,7 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
       {stage === 'checkingSeal' && (
         <SealCheckDialog
           control={control}
-          tripId={trip.id}
+          trip={trip}
           onSaveAnyway={form.saveAnyway}
           onClose={form.keepEditing}
         />
@@ -90,7 +90,7 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
         <FlagCheckDialog
           trip={trip}
           typeKey={typeKey}
-          onGoOn={form.acceptFlags}
+          onGoOn={form.saveAnyway}
           onClose={form.keepEditing}
         />
       )}

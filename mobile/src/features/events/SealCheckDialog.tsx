@@ -1,31 +1,35 @@
+import type { Trip } from '@outgate/domain';
 import { useWatch, type Control } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { useProjectedTrip } from '../../data/queue/useQueue';
 import { useYardNavigation } from '../../routes';
+import { FlagNotice } from '../common/FlagNotice';
 import type { EventValues } from './eventValues';
 
 interface SealCheckDialogProps {
   control: Control<EventValues>;
-  tripId: string;
+  trip: Trip;
   onSaveAnyway: () => unknown;
   onClose: () => void;
 }
 
 /** Says that the outgoing seal is wrong. It hides the expected one, which could just be copied. */
-export const SealCheckDialog = ({
-  control,
-  tripId,
-  onSaveAnyway,
-  onClose,
-}: SealCheckDialogProps) => {
+export const SealCheckDialog = ({ control, trip, onSaveAnyway, onClose }: SealCheckDialogProps) => {
   const navigation = useYardNavigation();
+  const { flags } = useProjectedTrip(trip);
   const seal = useWatch({ control, name: 'seal_no' }).trim();
   // The seal was replaced before the unit left, so a backdated departure backdates that too.
   const time = useWatch({ control, name: 'occurred_at' });
 
   const recordReplacement = () => {
     onClose();
-    navigation.push('EventForm', { tripId, typeKey: 'seal_replaced', seal, ...(time && { time }) });
+    navigation.push('EventForm', {
+      tripId: trip.id,
+      typeKey: 'seal_replaced',
+      seal,
+      ...(time && { time }),
+    });
   };
 
   return (
@@ -45,6 +49,9 @@ export const SealCheckDialog = ({
         size="small"
         onPress={recordReplacement}
       />
+      {flags.map((flag) => (
+        <FlagNotice key={flag.event_id} flag={flag} />
+      ))}
     </Dialog>
   );
 };

@@ -127,17 +127,15 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
     if (navigation.getState().routes.some(({ key }) => key === route.key)) navigation.goBack();
   };
 
-  const checkSealThenStore = (values: EventValues) =>
-    values.type_key === 'departure' && sealDiffers(projected().expected_seal, values.seal_no)
-      ? setStage('checkingSeal')
-      : store(values);
-
-  // Asked once, however often the seal is then corrected.
-  const flagsAccepted = useRef(false);
-  const checkFlagsFirst = (values: EventValues) =>
-    eventKind(values.type_key).warnsOfFlags && !flagsAccepted.current && projected().flags[0]
-      ? setStage('checkingFlags')
-      : checkSealThenStore(values);
+  // One question at most: the seal's dialog names the flags too.
+  const askOrStore = (values: EventValues) => {
+    const { expected_seal, flags } = projected();
+    if (values.type_key === 'departure' && sealDiffers(expected_seal, values.seal_no)) {
+      return setStage('checkingSeal');
+    }
+    const warns = eventKind(values.type_key).warnsOfFlags && flags.length > 0;
+    return warns ? setStage('checkingFlags') : store(values);
+  };
 
   return {
     control: form.control,
@@ -147,12 +145,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
     save: () => {
       // The keyboard could hide a message. A text field that is wrong brings it back.
       Keyboard.dismiss();
-      return form.handleSubmit(checkFlagsFirst)();
-    },
-    acceptFlags: () => {
-      flagsAccepted.current = true;
-      setStage('editing');
-      return checkSealThenStore(form.getValues());
+      return form.handleSubmit(askOrStore)();
     },
     saveAnyway: () => {
       setStage('editing');
