@@ -62,6 +62,12 @@ const onPerson = (body?: object) =>
     body,
   );
 
+const visitorEntry = () => ({
+  id: crypto.randomUUID(),
+  type_key: 'gate:entry',
+  seen: { unit_plate: 'VIS-001' },
+});
+
 const tripList = () => {
   const form = new FormData();
   const rows = `Destination,Carrier,Plate,Driver,Planned loading\nSaltillo,Norte,ABC-123,Raúl,${START}`;
@@ -99,6 +105,18 @@ export const CALLS: Record<string, Call> = {
     async ({ addTrip, advance }) => (await advance(await addTrip())).event,
     { reason: 'Wrong truck' },
   ),
+  'POST /events/:id/clear-flag': onRecord(
+    TRAFFIC,
+    async ({ addTrip, agent }) =>
+      (await agent.post('/events', eventFor(await addTrip(), 'incident'))).data.event,
+    { reason: 'Dealt with' },
+  ),
+  'POST /yard-events': writesCenter(ROLES, visitorEntry),
+  'GET /yard-events/:id': onRecord(ROLES, async ({ agent, center }) => {
+    const entry = { ...visitorEntry(), center_id: center.id };
+    await accepted(agent.post('/yard-events', entry));
+    return entry;
+  }),
   'POST /photos': {
     roles: ROLES,
     outsider: 404,

@@ -1,5 +1,6 @@
 export * from './access.ts';
 export * from './boardAccess.ts';
+export * from './board.ts';
 export * from './changeText.ts';
 export * from './commands/applyCommand.ts';
 export { canCorrectBilling, eventsAsEntered } from './commands/billing.ts';
@@ -13,6 +14,7 @@ export {
   voidLeavesUnbilled,
   voidProblem,
 } from './commands/voiding.ts';
+export * from './commands/yardEvents.ts';
 export * from './docks.ts';
 export * from './eventFields.ts';
 export * from './eventKinds.ts';
@@ -23,6 +25,7 @@ export * from './limits.ts';
 export type * from './model.ts';
 export * from './money.ts';
 export * from './people.ts';
+export * from './photos.ts';
 export * from './planFields.ts';
 export { plainPresence, tripMovedBy, unitMoves } from './presence.ts';
 export * from './refusal.ts';
@@ -39,6 +42,7 @@ export * from './seenUnit.ts';
 export * from './setup.ts';
 export * from './stages.ts';
 export * from './statuses.ts';
+export * from './stays.ts';
 export * from './text.ts';
 export * from './time.ts';
 export { inTimelineOrder } from './timeline.ts';
@@ -46,3 +50,4 @@ export * from './timeText.ts';
 export * from './timeZones.ts';
 export * from './tripImport.ts';
 export * from './tripLink.ts';
+export * from './unitsInside.ts';

@@ -32,7 +32,7 @@ test('a changed list updates the plan, though its reply is lost, and makes nothi
     await tapOn(button('Preview'));
   };
   const { yard } = staff.supervisor;
-  const plan = () => yard.board(center.id);
+  const plan = async () => (await yard.board(center.id)).trips;
 
   await preview(
     'RUTA-1,Tala,JAL-100,Inés,05:00',

@@ -87,7 +87,7 @@ test('a day runs from the imported list, through a printed pass and a wrong seal
   });
 
   await test.step('it is loaded and billed, and leaves with another seal', async () => {
-    const trips = await staff.supervisor.yard.board(center.id);
+    const { trips } = await staff.supervisor.yard.board(center.id);
     await advanceTrip(
       trips.find(({ code }) => code === 'GDL-0710')!,
       'billed',

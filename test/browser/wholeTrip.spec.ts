@@ -78,7 +78,7 @@ test('Traffic and Operations take a trip through all six statuses, while a super
     /Departure.*Omar Salinas/,
   ]);
   await expect(wall.getByRole('button', { name: /^Open \w+ photo/ })).toHaveCount(2);
-  expect(await staff.supervisor.yard.board(center.id)).toMatchObject([
+  expect((await staff.supervisor.yard.board(center.id)).trips).toMatchObject([
     { status: 'departed', unit_plate: 'ABC-123', seal_mismatch: false, version: 6 },
   ]);
 });

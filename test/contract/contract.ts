@@ -61,3 +61,13 @@ export const eventOn = (trip, type_key: string, fields = {}) => ({
 });
 
 export const each = (items, field: string) => items.map((item) => item[field]);
+
+export const eventIn = (center, type_key: string, fields = {}) => ({
+  id: randomUUID(),
+  center_id: center.id,
+  type_key,
+  ...fields,
+});
+
+export const visitorAt = (center, unit_plate: string, fields = {}) =>
+  eventIn(center, 'gate:entry', { seen: { unit_plate, driver_name: 'Ana Ruiz' }, ...fields });

@@ -1,11 +1,17 @@
 import { DAY } from '@outgate/domain';
 import { expect, onTestFinished, vi } from 'vitest';
-import { contract, eventOn, refusalOf } from './contract.ts';
+import { contract, eventOn, refusalOf, visitorAt } from './contract.ts';
 
 const soon = (read) => expect.poll(read, { timeout: 30_000 });
 
 const watching = async (person, center) => {
-  const watcher = { onOpen: vi.fn(), onDrop: vi.fn(), onTrip: vi.fn(), onSetup: vi.fn() };
+  const watcher = {
+    onOpen: vi.fn(),
+    onDrop: vi.fn(),
+    onTrip: vi.fn(),
+    onYardEvent: vi.fn(),
+    onSetup: vi.fn(),
+  };
   onTestFinished(person.watch(center.id, watcher));
   await soon(() => watcher.onOpen).toHaveBeenCalledOnce();
   return watcher;
@@ -78,6 +84,17 @@ contract('sessions and streams', {
     onSetup.mockClear();
     await supervisor.addDocks({ center_id: center.id, labels: ['D1'] });
     await soon(() => onSetup).toHaveBeenCalled();
+  },
+
+  async 'a watcher hears of a visitor, and of the arrival that ends its stay'(yard) {
+    const { agent, center, clock, makeTrip } = yard;
+    const trip = await makeTrip();
+    const { onYardEvent } = await watching(agent, center);
+    const { event } = await agent.recordYardEvent(visitorAt(center, trip.unit_plate));
+    await soon(() => onYardEvent.mock.calls).toEqual([[event]]);
+    clock.advance(1);
+    await agent.recordEvent(eventOn(trip, 'arrival'));
+    await soon(() => onYardEvent.mock.lastCall).toMatchObject([{ id: event.id, inside: false }]);
   },
 
   async 'ending a person’s sessions drops their stream'({ agent, supervisor, center }) {

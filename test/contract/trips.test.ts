@@ -132,9 +132,12 @@ contract('trips', {
     const open = await makeTrip({ status: 'loading' });
     await makeTrip({ status: 'departed' });
     await makeTrip({ status: 'cancelled' });
-    expect(each(await agent.board(center.id), 'status').sort()).toEqual(['departed', 'loading']);
+    expect(each((await agent.board(center.id)).trips, 'status').sort()).toEqual([
+      'departed',
+      'loading',
+    ]);
     clock.advance(DAY + MINUTE);
-    expect(await agent.board(center.id)).toEqual([open]);
+    expect((await agent.board(center.id)).trips).toEqual([open]);
   },
 
   async 'search filters and pages, latest planned first'({ agent, center, makeTrip }) {

@@ -15,7 +15,7 @@ export interface ServerDependencies {
 
 export type ChangedTrip = Pick<Trip, 'id' | 'center_id'>;
 
-/** Tells every server which trips changed. */
+/** Tells every server which trips changed, and which events with no trip. */
 export interface TripPublisher {
   add(trips: readonly ChangedTrip[]): void;
   /** Resolves once everything added so far has been published. */

@@ -4,8 +4,10 @@ import { Readable } from 'node:stream';
 /** A reader this far behind is cut off: starting afresh is quicker for it, and frees our memory. */
 const MAX_BACKLOG_BYTES = 1024 * 1024;
 
+export type RecordKind = 'trip' | 'yard_event';
+
 /** Server-sent events of one kind, encoded once for however many readers they have. */
-export const encodeEvents = (kind: 'ping' | 'trip' | 'setup' | 'end', jsonTexts = ['{}']) =>
+export const encodeEvents = (kind: RecordKind | 'ping' | 'setup' | 'end', jsonTexts = ['{}']) =>
   Buffer.from(jsonTexts.map((json) => `event: ${kind}\ndata: ${json}\n\n`).join(''));
 
 const PING = encodeEvents('ping');

@@ -1,14 +1,15 @@
 import type pg from 'pg';
 import type { Db } from '../database/pool.ts';
-import { TRIP_JSON } from '../repositories/tripJson.ts';
+import { TRIP_JSON, YARD_EVENT_JSON, YARD_EVENTS } from '../repositories/tripJson.ts';
 import { inBatches } from './batches.ts';
+import type { RecordKind } from './eventStream.ts';
 import { ACCESS_CHANNEL, SETUP_CHANNEL, TRIP_CHANNEL } from './publish.ts';
 
 export interface Listener {
-  /** Trips are read only for the centers that someone is watching. */
+  /** Records are read only for the centers that someone is watching. */
   isWatching(centerId: string): boolean;
-  /** Each is a Trip as JSON text, and never older than one given before. */
-  onTrips(centerId: string, trips: string[]): void;
+  /** Each is JSON text, and never older than one given before. */
+  onRecords(centerId: string, kind: RecordKind, records: string[]): void;
   onSetupChange(centerId: string): void;
   onAccessChange(userId: string): void;
   /** The connection is gone, and notifications may have been missed. */
@@ -20,12 +21,15 @@ const SUBSCRIBE = `LISTEN ${TRIP_CHANNEL}; LISTEN ${SETUP_CHANNEL}; LISTEN ${ACC
 /** An idle connection can die without an error, so a statement tests it this often. */
 const HEARTBEAT_MS = 5_000;
 
-const findChangedTrips = async (db: Db, ids: string[]) => {
-  const { rows } = await db.query<{ center_id: string; trips: string[] }>({
-    name: 'find-changed-trips',
+const findChangedRecords = async (db: Db, ids: string[]) => {
+  const { rows } = await db.query<{ center_id: string; kind: RecordKind; records: string[] }>({
+    name: 'find-changed-records',
     text: `
-      SELECT center_id, json_agg(${TRIP_JSON}::text ORDER BY updated_at) AS trips
-      FROM trips t WHERE id = ANY ($1) GROUP BY center_id`,
+      SELECT center_id, 'trip' AS kind, json_agg(${TRIP_JSON}::text ORDER BY updated_at) AS records
+      FROM trips t WHERE id = ANY ($1) GROUP BY center_id
+      UNION ALL
+      SELECT center_id, 'yard_event', json_agg(${YARD_EVENT_JSON}::text)
+      FROM ${YARD_EVENTS} WHERE id = ANY ($1) GROUP BY center_id`,
     values: [ids],
   });
   return rows;
@@ -46,11 +50,11 @@ export const listen = async (pool: pg.Pool, listener: Listener) => {
     stop();
   };
 
-  // Trips are read on this connection, so that they don't wait for the pool and cannot arrive
+  // Records are read on this connection, so that they don't wait for the pool and cannot arrive
   // before an earlier notification that ends someone's access.
-  const changedTrips = inBatches<string>(async (ids) => {
-    for (const { center_id, trips } of await findChangedTrips(client, ids)) {
-      listener.onTrips(center_id, trips);
+  const changed = inBatches<string>(async (ids) => {
+    for (const { center_id, kind, records } of await findChangedRecords(client, ids)) {
+      listener.onRecords(center_id, kind, records);
     }
   }, lose);
 
@@ -58,8 +62,8 @@ export const listen = async (pool: pg.Pool, listener: Listener) => {
     if (channel === SETUP_CHANNEL) listener.onSetupChange(payload);
     if (channel === ACCESS_CHANNEL) listener.onAccessChange(payload);
     if (channel === TRIP_CHANNEL) {
-      const [centerId = '', tripId = ''] = payload.split(' ');
-      if (listener.isWatching(centerId)) changedTrips.add([tripId]);
+      const [centerId = '', id = ''] = payload.split(' ');
+      if (listener.isWatching(centerId)) changed.add([id]);
     }
   });
 

@@ -4,7 +4,10 @@ import type { ChangedTrip, TripPublisher } from '../core/dependencies.ts';
 import type { Db } from '../database/pool.ts';
 import { inBatches } from './batches.ts';
 
-/** Carries a center's id, a space and a trip's id. A whole trip might not fit NOTIFY's 8,000 bytes. */
+/**
+ * Carries a center's id, a space and the id of a trip, or of an event with no trip. The whole record
+ * might not fit NOTIFY's 8,000 bytes.
+ */
 export const TRIP_CHANNEL = 'trip_changed';
 
 /** Carries the id of a center whose docks, event types, thresholds or own settings changed. */

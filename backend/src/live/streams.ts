@@ -1,7 +1,7 @@
 import { forBoardKey, Refusal } from '@outgate/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
-import { encodeEvents, openEventStream, type EventStream } from './eventStream.ts';
+import { encodeEvents, openEventStream, type EventStream, type RecordKind } from './eventStream.ts';
 import { listen, type Listener } from './listen.ts';
 
 interface Subscription {
@@ -20,7 +20,7 @@ export const createStreams = (pool: Pool, log: Pick<FastifyBaseLogger, 'warn'>) 
 
   const subscribersTo = (centerId: string) =>
     [...subscribers].filter((subscriber) => subscriber.centerId === centerId);
-  const broadcast = (centerId: string, kind: 'trip' | 'setup', jsonTexts = ['{}']) => {
+  const broadcast = (centerId: string, kind: RecordKind | 'setup', jsonTexts = ['{}']) => {
     const narrow = (json: string) => JSON.stringify(forBoardKey(kind, JSON.parse(json)));
     const whole = encodeEvents(kind, jsonTexts);
     let narrowed: Buffer | undefined;
@@ -32,7 +32,7 @@ export const createStreams = (pool: Pool, log: Pick<FastifyBaseLogger, 'warn'>) 
 
   const listener: Listener = {
     isWatching: (centerId) => subscribersTo(centerId).length > 0,
-    onTrips: (centerId, trips) => broadcast(centerId, 'trip', trips),
+    onRecords: broadcast,
     onSetupChange: (centerId) => broadcast(centerId, 'setup'),
     onAccessChange(changedId) {
       for (const { userId, stream } of subscribers) if (userId === changedId) stream.end();

@@ -1,23 +1,49 @@
-import { OPEN_STATUSES, type Instant } from '@outgate/domain';
+import { hash } from 'node:crypto';
+import { OPEN_STATUSES, type Board, type Instant } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { RESTORE_MARKER } from './restores.ts';
-import { TRIP_JSON } from './tripJson.ts';
+import { TRIP_JSON, YARD_EVENT_JSON, YARD_EVENTS } from './tripJson.ts';
 
-const ON_BOARD = `trips t WHERE center_id = $1
-  AND (status = ANY ('{${OPEN_STATUSES.join()}}') OR status = 'departed' AND status_since >= $2)`;
+const ON_BOARD = `(
+  status = ANY ('{${OPEN_STATUSES.join()}}') OR status = 'departed' AND status_since >= $2)`;
+const STAYING = 'inside AND stay IS NOT NULL';
+const ONLY_FLAGGED = `flags <> '[]' AND NOT inside`;
 
-// Every write raises a revision, so the tag changes when a trip changes, is added or leaves. A
-// restore rolls revisions back and they are used again, so the tag includes the restore too.
+const listOf = (table: string, json: string, revision: string) => (condition: string) => ({
+  json,
+  revision,
+  rows: `${table} WHERE center_id = $1 AND ${condition}`,
+});
+const trips = listOf('trips t', TRIP_JSON, 't.revision');
+const events = listOf(YARD_EVENTS, YARD_EVENT_JSON, 'v.revision');
+
+const LISTS = Object.entries({
+  trips: trips(ON_BOARD),
+  cancelled_inside: trips(STAYING),
+  visitors: events(STAYING),
+  flagged_trips: trips(`${ONLY_FLAGGED} AND NOT ${ON_BOARD}`),
+  flagged_events: events(ONLY_FLAGGED),
+} satisfies Record<keyof Board, unknown>);
+
+const BOARD_JSON = `SELECT row_to_json(lists)::text FROM (SELECT ${LISTS.map(
+  ([name, { json, rows }]) => `(SELECT coalesce(json_agg(${json}), '[]') FROM ${rows}) AS ${name}`,
+).join()}) lists`;
+
+const REVISIONS = LISTS.map(([, { revision, rows }]) => `SELECT id, ${revision} FROM ${rows}`).join(
+  ' UNION ALL ',
+);
+
+// Every write raises a revision, so the tag changes when a record changes, is added or leaves. It
+// also covers a restore, after which revisions are used again, and a release that adds a field.
 const ETAG = `format('W/"%s"', to_hex(hashtextextended(
-  ${RESTORE_MARKER}, coalesce(bit_xor(hashtextextended(id::text, revision)), 0))))`;
+  ${RESTORE_MARKER} || '${hash('sha1', BOARD_JSON)}',
+  coalesce(bit_xor(hashtextextended(id::text, revision)), 0))))`;
 
 const FIND_BOARD = `
-  SELECT etag, CASE WHEN strpos($3, etag) = 0 THEN
-    (SELECT coalesce(json_agg(${TRIP_JSON}), '[]')::text FROM ${ON_BOARD})
-  END AS trips
-  FROM (SELECT ${ETAG} AS etag FROM ${ON_BOARD}) board`;
+  SELECT etag, CASE WHEN strpos($3, etag) = 0 THEN (${BOARD_JSON}) END AS board
+  FROM (SELECT ${ETAG} AS etag FROM (${REVISIONS}) listed) tagged`;
 
-/** `trips` is a JSON list of Trips, as text, or null if the caller has already seen this ETag. */
+/** `board` is a Board as JSON text, or null if the caller has already seen this ETag. */
 export const findBoard = async (
   db: Db,
   centerId: string,
@@ -26,5 +52,5 @@ export const findBoard = async (
 ) => {
   const values = [centerId, departedSince, seenEtags];
   const { rows } = await db.query({ name: 'find-board', text: FIND_BOARD, values });
-  return rows[0] as { etag: string; trips: string | null };
+  return rows[0] as { etag: string; board: string | null };
 };

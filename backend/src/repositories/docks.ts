@@ -19,11 +19,12 @@ export const saveDocks = (db: Db, docks: Dock[]) =>
     [JSON.stringify(docks)],
   );
 
-/** Copies a dock's label to the open trips at it, and gives the trips that changed. */
+/** Copies a dock's label to its trips that are open or inside, and gives the trips that changed. */
 export const relabelTripsAt = async (db: Db, { id, center_id, label }: Dock) => {
   const { rows } = await db.query<ChangedTrip>(
     `UPDATE trips SET dock_label = $4::text, revision = revision + 1
-     WHERE center_id = $1 AND status = ANY ($2) AND dock_id = $3 AND dock_label <> $4
+     WHERE center_id = $1 AND (status = ANY ($2) OR inside AND stay IS NOT NULL)
+       AND dock_id = $3 AND dock_label <> $4
      RETURNING id, center_id`,
     [center_id, OPEN_STATUSES, id, label],
   );

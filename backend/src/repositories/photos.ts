@@ -3,7 +3,9 @@ import type { Db } from '../database/pool.ts';
 
 interface PhotoRow {
   id: string;
-  trip_id: string;
+  /** It has a trip, or else a center. */
+  trip_id?: string | null;
+  center_id?: string;
   uploaded_by: string;
   uploaded_at: Instant;
   /** Its name in the photo store. */
@@ -16,7 +18,8 @@ export const findPhotos = async (db: Db, ids: string[]) => {
   >({
     name: 'find-photos',
     text: `
-      SELECT id, trip_id, file, (SELECT center_id FROM trips t WHERE t.id = trip_id)
+      SELECT id, trip_id, file,
+        coalesce(center_id, (SELECT t.center_id FROM trips t WHERE t.id = trip_id)) AS center_id
       FROM photos WHERE id = ANY ($1)`,
     values: [ids],
   });

@@ -1,4 +1,4 @@
-import { EVENT_FIELDS, filledFields, type TripEvent } from '@outgate/domain';
+import { EVENT_FIELDS, filledFields, type TripEvent, type YardEvent } from '@outgate/domain';
 import {
   billingFieldsShape,
   changeShape,
@@ -7,6 +7,7 @@ import {
   eventShape,
   eventTypeShape,
   tripShape,
+  yardEventShape,
 } from '@outgate/domain/records';
 import * as z from 'zod';
 
@@ -53,7 +54,7 @@ const EXTRA_FIELDS = Object.entries(EVENT_FIELDS)
   );
 
 /** An event as a row of trip_events. An empty field takes no space. */
-export const eventRow = (event: TripEvent, center_id: string) => {
+export const eventRow = (event: TripEvent | YardEvent, center_id: string) => {
   const extra = filledFields(event)
     .filter(({ name }) => !FIELD_COLUMNS.includes(name))
     .map(({ name, value }) => [name, value] as const);
@@ -71,6 +72,18 @@ export const CHANGE_JSON = jsonOf('c', changeShape);
 
 /** The row `f` of flag_clearings, as a FlagClearing. */
 export const CLEARING_JSON = jsonOf('f', clearingShape);
+
+export const YARD_EVENTS = 'yard_events v JOIN trip_events e USING (id, center_id)';
+
+/** A row of `YARD_EVENTS`, as a YardEvent. */
+export const YARD_EVENT_JSON = jsonOf('e', yardEventShape, {
+  ...Object.fromEntries(EXTRA_FIELDS),
+  inside: 'v.inside',
+  stay: 'v.stay',
+  flags: 'v.flags',
+  clearings: `to_json(ARRAY(SELECT ${CLEARING_JSON} FROM flag_clearings f WHERE f.event_id = e.id))`,
+  revision: 'v.revision',
+});
 
 /** The row `d` of docks, as a Dock. */
 export const DOCK_JSON = jsonOf('d', dockShape);

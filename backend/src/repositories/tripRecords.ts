@@ -132,5 +132,5 @@ export const lockTrip = (db: Db, tripId: string) =>
 
 export const findEventPlace = async (db: Db, eventId: string) => {
   const sql = 'SELECT trip_id, center_id FROM trip_events WHERE id = $1';
-  return (await db.query<{ trip_id: string; center_id: string }>(sql, [eventId])).rows[0];
+  return (await db.query<{ trip_id: string | null; center_id: string }>(sql, [eventId])).rows[0];
 };

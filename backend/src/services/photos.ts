@@ -1,10 +1,14 @@
 import { buffer } from 'node:stream/consumers';
 import {
-  invalidInput,
   Refusal,
+  requireCenter,
   requireVisible,
   type Caller,
+  isPhotoOf,
+  requirePhotosOf,
+  type PhotoOwner,
   type TripEvent,
+  type YardEvent,
 } from '@outgate/domain';
 import pg from 'pg';
 import type { Dependencies } from '../core/dependencies.ts';
@@ -29,10 +33,11 @@ const photosAt = (db: Db, paths: string[]) =>
 export const storePhoto = async (
   { pool, photos, clock }: Pick<Dependencies, 'pool' | 'photos' | 'clock'>,
   caller: Caller,
-  { id, trip_id, bytes }: { id: string; trip_id: string; bytes: Buffer },
+  { id, bytes, ...owner }: PhotoOwner & { id: string; bytes: Buffer },
   signal?: AbortSignal,
 ) => {
-  requireVisible(caller, await findTrip(pool, trip_id), 'Trip');
+  if ('center_id' in owner) requireCenter(caller, owner.center_id);
+  else requireVisible(caller, await findTrip(pool, owner.trip_id), 'Trip');
   const path = pathOf(id);
 
   let [first] = await findPhotos(pool, [id]);
@@ -40,7 +45,7 @@ export const storePhoto = async (
     const now = clock.now();
     const images = await photoImagesOf(bytes, { owner: caller.user.id, signal });
     const file = await photos.save(images, now);
-    const row = { id, trip_id, file, uploaded_at: now.toISOString(), uploaded_by: caller.user.id };
+    const row = { ...owner, id, file, uploaded_at: now.toISOString(), uploaded_by: caller.user.id };
     try {
       if (await insertPhoto(pool, row)) return { path, created: true };
     } catch (error) {
@@ -51,7 +56,7 @@ export const storePhoto = async (
     await photos.remove(file);
     [first] = await findPhotos(pool, [id]);
   }
-  if (first?.trip_id !== trip_id) throw new Refusal('duplicate', 'Another photo has this id');
+  if (!isPhotoOf(owner, first)) throw new Refusal('duplicate', 'Another photo has this id');
   return { path, created: false };
 };
 
@@ -87,11 +92,8 @@ export const checkedPhotoReader = async (
   };
 };
 
-export const requireUploadedPhotos = async (db: Db, { trip_id, photo_paths }: TripEvent) => {
-  if (photo_paths.length === 0) return;
-  const found = await photosAt(db, photo_paths);
-  const uploaded = found.filter((photo) => photo.trip_id === trip_id).map(({ id }) => pathOf(id));
-  if (!photo_paths.every((path) => uploaded.includes(path))) {
-    throw invalidInput({ photo_paths: 'A photo was not uploaded for this trip' });
-  }
+export const requireUploadedPhotos = async (db: Db, event: TripEvent | YardEvent) => {
+  if (event.photo_paths.length === 0) return;
+  const found = await photosAt(db, event.photo_paths);
+  requirePhotosOf(event, (path) => found.find(({ id }) => pathOf(id) === path));
 };

@@ -62,7 +62,7 @@ test('refuses only the calls named', async () => {
   const { api, yard, center, arrival } = await fixtures();
   const remove = api.fail(new Refusal('unavailable', 'Back soon'), { only: 'recordEvent' });
   await expect(yard.recordEvent(arrival)).rejects.toMatchObject({ status: 503 });
-  expect(await yard.board(center.id)).toMatchObject([{ status: 'assigned' }]);
+  expect((await yard.board(center.id)).trips).toMatchObject([{ status: 'assigned' }]);
   remove();
   expect((await yard.recordEvent(arrival)).event.id).toBe(arrival.id);
 });
@@ -112,6 +112,6 @@ test('a session ends when told to, or after seven days', async () => {
 
 test('replies are copies', async () => {
   const { yard, center } = await fixtures();
-  (await yard.board(center.id))[0].status = 'departed';
-  expect(await yard.board(center.id)).toMatchObject([{ status: 'assigned' }]);
+  (await yard.board(center.id)).trips[0].status = 'departed';
+  expect((await yard.board(center.id)).trips).toMatchObject([{ status: 'assigned' }]);
 });

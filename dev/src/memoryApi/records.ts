@@ -9,6 +9,8 @@ import {
   type Threshold,
   type TripRecord,
   type User,
+  type YardEvent,
+  type YardRecord,
 } from '@outgate/domain';
 
 export interface RecordOptions {
@@ -35,8 +37,12 @@ export const emptyRecords = ({ now = () => Date.now(), newId = countingIds() }: 
   adminLog: [] as AdminLogEntry[],
   /** By trip id. */
   trips: new Map<string, TripRecord>(),
+  /** By event id. */
+  yardEvents: new Map<string, YardEvent>(),
+  /** The trips and events that have a stay, by id. */
+  stays: new Map<string, YardRecord>(),
   /** By path. */
-  photos: new Map<string, { trip_id: string; uri: string }>(),
+  photos: new Map<string, { trip_id?: string; center_id: string; uri: string }>(),
   /** By token. */
   sessions: new Map<string, { user_id: string; expires_at: Instant }>(),
   /** By token. */
@@ -56,6 +62,9 @@ export const recordsIn = ({ trips }: Records, centerId: string) =>
 
 export const tripsIn = (records: Records, centerId: string) =>
   recordsIn(records, centerId).map(({ trip }) => trip);
+
+export const yardEventsIn = ({ yardEvents }: Records, centerId: string) =>
+  inCenter([...yardEvents.values()], centerId);
 
 export const staffOf = ({ users }: Records, centerId: string) =>
   users.filter((user) => user.center_ids.includes(centerId));

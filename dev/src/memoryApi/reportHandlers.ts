@@ -2,7 +2,7 @@ import { requireCenter } from '@outgate/domain';
 import { reportRangeSchema, type ReportRange } from '@outgate/domain/schemas';
 import { inputFor } from './access.ts';
 import type { Handlers, CallContext } from './handlers.ts';
-import { inCenter, recordsIn } from './records.ts';
+import { inCenter, recordsIn, yardEventsIn } from './records.ts';
 import { reportOf, tripsCsvOf } from './reportOf.ts';
 
 const scopeOf = ({ records, caller }: CallContext, range: ReportRange) => {
@@ -18,7 +18,11 @@ const scopeOf = ({ records, caller }: CallContext, range: ReportRange) => {
 
 export const reportHandlers = {
   report: (context, range) =>
-    reportOf(recordsIn(context.records, range.center), scopeOf(context, range)),
+    reportOf(
+      recordsIn(context.records, range.center),
+      scopeOf(context, range),
+      yardEventsIn(context.records, range.center),
+    ),
 
   reportCsv(context, range) {
     const { text, ...file } = tripsCsvOf(

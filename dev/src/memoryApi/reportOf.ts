@@ -23,6 +23,7 @@ import {
   type Trip,
   type TripRecord,
   type VisitTally,
+  type YardEvent,
 } from '@outgate/domain';
 
 const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
@@ -105,13 +106,17 @@ const billedIn = (records: TripRecord[]) =>
     billing && trip.status !== 'cancelled' ? { ...billing, trips: 1 } : [],
   );
 
-const eventsIn = (records: readonly TripRecord[], scope: ReportScope) =>
-  ofCenter(records, scope)
-    .flatMap(({ events }) => events.filter((event) => !event.voided))
+const eventsIn = (records: readonly TripRecord[], yardEvents: YardEvent[], scope: ReportScope) =>
+  [...ofCenter(records, scope).flatMap(({ events }) => events), ...yardEvents]
+    .filter((event) => !event.voided)
     .filter((event) => holdsDay(scope, localDay(event.occurred_at, scope.center.timezone)));
 
 /** A report computed from trip records, of any centers. Tests check the server's SQL against it. */
-export const reportOf = (records: readonly TripRecord[], scope: ReportScope) => {
+export const reportOf = (
+  records: readonly TripRecord[],
+  scope: ReportScope,
+  yardEvents: YardEvent[] = [],
+) => {
   const counted = countedIn(records, scope);
   const trips = counted.map(({ trip }) => trip);
   const late = trips.flatMap((trip) => lateNow(trip, scope));
@@ -136,7 +141,7 @@ export const reportOf = (records: readonly TripRecord[], scope: ReportScope) => 
     departures_by_day: countsOf(
       trips.filter((trip) => trip.status === 'departed').map((trip) => dayOf(trip, scope)),
     ),
-    events_by_type: countsOf(eventsIn(records, scope).map((event) => event.type_key)),
+    events_by_type: countsOf(eventsIn(records, yardEvents, scope).map((event) => event.type_key)),
     billed: billedIn(counted),
   };
   return reportFrom(tallies, visitTally(departedBefore(records, scope), scope), scope);

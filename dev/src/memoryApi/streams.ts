@@ -1,4 +1,4 @@
-import type { Trip } from '@outgate/domain';
+import type { Trip, YardEvent } from '@outgate/domain';
 import type { Watcher } from '@outgate/mobile/src/api/Api.ts';
 import { copyOf } from './records.ts';
 
@@ -42,6 +42,8 @@ export const createStreams = (mayBeOpen: (token: string, centerId: string) => bo
     },
     publishTrip: (trip: Trip) =>
       broadcast(trip.center_id, (watcher) => watcher.onTrip(copyOf(trip))),
+    publishYardEvent: (event: YardEvent) =>
+      broadcast(event.center_id, (watcher) => watcher.onYardEvent(copyOf(event))),
     publishSetup: (centerId: string) => broadcast(centerId, (watcher) => watcher.onSetup()),
   };
 };

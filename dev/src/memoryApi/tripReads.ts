@@ -2,7 +2,7 @@ import { isOnBoard, localDay, matchKey, Refusal, requireCenter, type Trip } from
 import { tripSearchSchema } from '@outgate/domain/schemas';
 import { parse } from './access.ts';
 import type { Handlers, CallContext } from './handlers.ts';
-import { pageOf, tripsIn, withId } from './records.ts';
+import { pageOf, tripsIn, withId, yardEventsIn } from './records.ts';
 
 export const visibleRecord = ({ records, caller }: CallContext, tripId?: string, what = 'Trip') => {
   const record = tripId && records.trips.get(tripId);
@@ -16,9 +16,23 @@ const centerTrips = ({ records, caller }: CallContext, centerId: string) =>
 const latestPlannedFirst = (a: Trip, b: Trip) =>
   b.planned_load_at.localeCompare(a.planned_load_at) || b.id.localeCompare(a.id);
 
+const isOnlyFlagged = ({ flags, inside }: Pick<Trip, 'flags' | 'inside'>) =>
+  flags.length > 0 && !inside;
+
 export const tripReads = {
-  board: (context, centerId) =>
-    centerTrips(context, centerId).filter((trip) => isOnBoard(trip, context.records.now())),
+  board(context, centerId) {
+    const now = context.records.now();
+    const trips = centerTrips(context, centerId);
+    const others = trips.filter((trip) => !isOnBoard(trip, now));
+    const events = yardEventsIn(context.records, centerId);
+    return {
+      trips: trips.filter((trip) => isOnBoard(trip, now)),
+      cancelled_inside: others.filter(({ inside }) => inside),
+      visitors: events.filter(({ inside }) => inside),
+      flagged_trips: others.filter(isOnlyFlagged),
+      flagged_events: events.filter(isOnlyFlagged),
+    };
+  },
 
   searchTrips(context, search) {
     const { center, status, q = '', from, to, ...page } = parse(tripSearchSchema, search);

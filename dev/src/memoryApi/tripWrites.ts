@@ -1,9 +1,10 @@
 import {
   applyCommand,
-  invalidInput,
+  isPhotoOf,
   openTrip,
   Refusal,
   requireCenter,
+  requirePhotosOf,
   type Center,
   type CommandInput,
   type CommandKind,
@@ -22,33 +23,31 @@ import {
 import { inputFor, parse } from './access.ts';
 import type { Handlers, CallContext } from './handlers.ts';
 import { inCenter, tripsIn, withId, type Records } from './records.ts';
+import { storeRecord } from './stays.ts';
 import { visibleRecord } from './tripReads.ts';
 
 const FIRST_TRIP_NUMBER = 1001;
 
+export const commandContext = ({ records, caller }: CallContext, centerId: string) => ({
+  docks: inCenter(records.docks, centerId),
+  event_types: inCenter(records.event_types, centerId),
+  thresholds: inCenter(records.thresholds, centerId),
+  actor: caller.user,
+  now: records.now(),
+  timezone: requireCenter(caller, centerId).timezone,
+});
+
 const decide = <Kind extends CommandKind>(
-  { records, caller }: CallContext,
+  context: CallContext,
   record: TripRecord,
   kind: Kind,
   input: CommandInput<Kind>,
-) => {
-  const { id, timezone } = requireCenter(caller, record.trip.center_id);
-  const setup = {
-    docks: inCenter(records.docks, id),
-    event_types: inCenter(records.event_types, id),
-    thresholds: inCenter(records.thresholds, id),
-  };
-  const context = { ...setup, actor: caller.user, now: records.now(), timezone };
-  return applyCommand(record, { kind, input }, context);
-};
+) => applyCommand(record, { kind, input }, commandContext(context, record.trip.center_id));
 
-const store = ({ records, streams }: CallContext, { record, changed }: Outcome) => {
-  records.trips.set(record.trip.id, record);
-  if (changed) streams.publishTrip(record.trip);
-  return record.trip;
-};
+const store = (context: CallContext, { record, changed }: Outcome) =>
+  (changed ? storeRecord(context, record) : record).trip;
 
-const tripHolding = ({ trips }: Records, eventId: string) =>
+export const tripHolding = ({ trips }: Records, eventId: string) =>
   [...trips.values()].find(({ events }) => withId(events, eventId))?.trip.id;
 
 const freeCode = (center: Center, taken: Set<string>) => {
@@ -113,11 +112,9 @@ export const tripWrites = {
   recordEvent(context, event) {
     const { trip_id, ...entry } = parse(newEventSchema, event);
     const outcome = decide(context, visibleRecord(context, trip_id), 'recordEvent', entry);
-    const isUploaded = (path: string) => context.records.photos.get(path)?.trip_id === trip_id;
-    if (!outcome.event.photo_paths.every(isUploaded)) {
-      throw invalidInput({ photo_paths: 'A photo was not uploaded for this trip' });
-    }
-    if (outcome.changed && tripHolding(context.records, entry.id)) {
+    const { records } = context;
+    requirePhotosOf(outcome.event, (path) => records.photos.get(path));
+    if (outcome.changed && (records.yardEvents.has(entry.id) || tripHolding(records, entry.id))) {
       throw new Refusal('duplicate', 'Another event has this id');
     }
     return { trip: store(context, outcome), event: outcome.event };
@@ -130,14 +127,24 @@ export const tripWrites = {
     return { trip: store(context, outcome), event: outcome.event };
   },
 
-  uploadPhoto(context, { id, trip_id, file }) {
+  clearFlag(context, id, reason) {
+    const input = { id, ...inputFor(context, 'clearFlags', voidSchema, { reason }) };
+    const record = visibleRecord(context, tripHolding(context.records, id), 'Event');
+    return { trip: store(context, decide(context, record, 'clearFlag', input)) };
+  },
+
+  uploadPhoto(context, { id, file, ...owner }) {
     const { photos } = context.records;
-    visibleRecord(context, trip_id);
+    const center_id =
+      'center_id' in owner
+        ? requireCenter(context.caller, owner.center_id).id
+        : visibleRecord(context, owner.trip_id).trip.center_id;
     const path = `${id}.jpg`;
     const first = photos.get(path);
     if (!first) {
-      photos.set(path, { trip_id, uri: 'uri' in file ? file.uri : URL.createObjectURL(file) });
-    } else if (first.trip_id !== trip_id) {
+      const uri = 'uri' in file ? file.uri : URL.createObjectURL(file);
+      photos.set(path, { ...owner, center_id, uri });
+    } else if (!isPhotoOf(owner, first)) {
       throw new Refusal('duplicate', 'Another photo has this id');
     }
     return { path };

@@ -10,6 +10,7 @@ import { reportHandlers } from './reportHandlers.ts';
 import { setupHandlers } from './setupHandlers.ts';
 import { tripReads } from './tripReads.ts';
 import { tripWrites } from './tripWrites.ts';
+import { yardEventHandlers } from './yardEventHandlers.ts';
 
 /** Runs a call's handler and gives its reply, as the network would. */
 export type Transport = <Reply>(call: Call, work: () => Reply) => Promise<Reply>;
@@ -25,6 +26,7 @@ const handlers: Handlers = {
   ...setupHandlers,
   ...tripReads,
   ...tripWrites,
+  ...yardEventHandlers,
   importTrips: needsServer('Importing'),
   gatePass: needsServer('A gate pass'),
   gatePasses: needsServer('A gate pass'),
@@ -42,6 +44,7 @@ const kindOf = (name: keyof Requests): CallKind => {
 const boardKeyWatcher = (watcher: Watcher): Watcher => ({
   ...watcher,
   onTrip: (trip) => watcher.onTrip(forBoardKey('trip', trip)),
+  onYardEvent: (event) => watcher.onYardEvent(forBoardKey('yard_event', event)),
 });
 
 /** The calls of one session, each made through `transport`. */
@@ -62,7 +65,7 @@ export const yardApi = (
         const caller = identifyCaller();
         requireKeyAccess(caller, kindOf(name));
         const reply = handler({ ...session, caller }, ...args);
-        return isBoardKey && name === 'board' ? forBoardKey('trip', reply) : reply;
+        return isBoardKey && name === 'board' ? forBoardKey('board', reply) : reply;
       });
     };
   const names = Object.keys(handlers) as (keyof Requests)[];

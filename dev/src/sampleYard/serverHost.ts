@@ -12,6 +12,7 @@ import {
   type TripDependencies,
 } from '@outgate/backend/services/trips/changeTrip.ts';
 import { createTrip } from '@outgate/backend/services/trips/openTrips.ts';
+import { recordYardEvent } from '@outgate/backend/services/yardEvents.ts';
 import {
   DAY,
   type Caller,
@@ -19,6 +20,7 @@ import {
   type CommandKind,
   type Outcome,
 } from '@outgate/domain';
+import type { EventReceipt } from '@outgate/mobile/src/api/Api.ts';
 import type { TripCalls, YardHost } from './host.ts';
 import { unitPhoto } from './unitPhoto.ts';
 
@@ -36,7 +38,8 @@ const serviceCalls = (deps: Stores & TripDependencies, caller: Caller): TripCall
     recordBilling: (id, billing) => change(id, 'recordBilling', { ...billing, id: randomUUID() }),
     correctBilling: (id, correction) => change(id, 'correctBilling', correction),
     recordEvent: (event) => change(event.trip_id, 'recordEvent', event),
-    voidEvent: (id, reason) => voidEvent(deps, caller, { id, reason }).then(asReply),
+    voidEvent: (id, reason) => voidEvent(deps, caller, { id, reason }) as Promise<EventReceipt>,
+    recordYardEvent: (event) => recordYardEvent(deps, caller, event),
     setThreshold: (edit) => setThreshold(deps, caller, edit),
     uploadPhoto: async ({ file, ...photo }) =>
       storePhoto(deps, caller, {

@@ -11,6 +11,7 @@ import type {
   TripRecord,
   YardSetup,
 } from '../model.ts';
+import { lastPlacedAt, withTripStay } from '../stays.ts';
 import { summarize } from '../summary.ts';
 import { inTimelineOrder } from '../timeline.ts';
 
@@ -75,7 +76,10 @@ export const write = (
   // An event keeps the label that its dock had then. A trip still at that dock follows a renaming.
   if (summary.dock_id === record.trip.dock_id) summary.dock_label = record.trip.dock_label;
   const written = {
-    trip: { ...record.trip, ...fields, ...summary, revision, updated_at: now },
+    trip: withTripStay(
+      { ...record.trip, ...fields, ...summary, revision, updated_at: now },
+      lastPlacedAt(events),
+    ),
     events,
     changes: change ? [...record.changes, change] : record.changes,
     clearings: clearing ? [...record.clearings, clearing] : record.clearings,

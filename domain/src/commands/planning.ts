@@ -56,6 +56,7 @@ export const openTrip = (
     cancelled_at: null,
     cancel_reason: null,
     cancelled_from: null,
+    stay: null,
     created_by: actor.id,
     created_at: now,
     updated_at: now,

@@ -81,7 +81,7 @@ export const addEvent = (
 const wasActive = (item: { active: boolean; deactivated_at: Instant | null }, at: Instant) =>
   item.active || (item.deactivated_at !== null && at < item.deactivated_at);
 
-const checkedFields = (entry: EventEntry, capturedAt: Instant, context: CommandContext) => {
+export const checkedFields = (entry: EventEntry, capturedAt: Instant, context: CommandContext) => {
   const type = context.event_types.find(({ key }) => key === entry.type_key);
   if (!type) throw invalidInput({ type_key: 'This center has no such event type' });
   if (!wasActive(type, capturedAt)) {

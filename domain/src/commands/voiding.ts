@@ -8,8 +8,10 @@ import { write, type CommandContext, type EventOutcome } from './outcome.ts';
 
 const OWN_VOID_MINUTES = 30;
 
+type Voidable = Pick<TripEvent, 'recorded_by' | 'captured_at' | 'voided' | 'voided_by'>;
+
 /** Why this person may not void an event, if they may not. */
-export const voidProblem = (actor: Actor, event: TripEvent, now: Instant) => {
+export const voidProblem = (actor: Actor, event: Voidable, now: Instant) => {
   if (actor.role === 'supervisor') return undefined;
   if (event.recorded_by !== actor.id) return 'Only a supervisor can void someone else’s event';
   return msBetween(event.captured_at, now) > OWN_VOID_MINUTES * MINUTE
@@ -45,20 +47,17 @@ export const stepLostOnVoid = (record: TripRecord, event: TripEvent, now: Instan
   return isLost ? undone : undefined;
 };
 
-export const voidEvent = (
-  record: TripRecord,
-  { id, reason }: { id: string; reason: string },
-  context: CommandContext,
-): EventOutcome => {
-  const { actor, now } = context;
-  const target = record.events.find((event) => event.id === id);
-  if (!target) throw new Refusal('not_found', 'Event not found');
+/** An event once this person has voided it; undefined if it was voided already. */
+export const voidedCopy = <Event extends Voidable>(
+  target: Event,
+  reason: string,
+  { actor, now }: Pick<CommandContext, 'actor' | 'now'>,
+): Event | undefined => {
   // A repeat of one's own void succeeds even once the time allowed has run out.
   const problem = target.voided_by !== actor.id && voidProblem(actor, target, now);
   if (problem) throw new Refusal('forbidden', problem);
-  if (target.voided) return { changed: false, record, event: target };
-
-  const event: TripEvent = {
+  if (target.voided) return undefined;
+  return {
     ...target,
     voided: true,
     void_reason: reason,
@@ -66,6 +65,18 @@ export const voidEvent = (
     voided_by: actor.id,
     voided_by_name: actor.name,
   };
+};
+
+export const voidEvent = (
+  record: TripRecord,
+  { id, reason }: { id: string; reason: string },
+  context: CommandContext,
+): EventOutcome => {
+  const target = record.events.find((event) => event.id === id);
+  if (!target) throw new Refusal('not_found', 'Event not found');
+  const event = voidedCopy(target, reason, context);
+  if (!event) return { changed: false, record, event: target };
+
   const rollback = rollbackOnVoid(record, id);
   const trip = rollback ? { ...rollback, version: record.trip.version + 1 } : {};
   return { ...write(record, { trip, event }, context), event };

@@ -3,6 +3,7 @@ import { mapPlanFields, PLAN_KEYS, type PlanKey, type TripPlan } from '../planFi
 import { OPEN_STATUSES, TRIP_STATUSES } from '../statuses.ts';
 import { billingFieldsShape, billingShape, eventShape, seenShape } from './events.ts';
 import { clearingShape, flagShape } from './flags.ts';
+import { stayShape } from './stays.ts';
 import { id, instant, text } from './values.ts';
 
 export const planShape = z.object(
@@ -57,6 +58,7 @@ export const tripShape = planShape
     over_limit: z.array(z.enum(OPEN_STATUSES)).describe('Finished stages that ran late'),
     cancel_reason: text.nullable(),
     cancelled_from: z.enum(OPEN_STATUSES).nullable(),
+    stay: stayShape.nullable().describe('Set on a cancelled trip until its own exit'),
     created_by: id,
     created_at: instant,
     updated_at: instant,

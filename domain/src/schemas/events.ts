@@ -13,6 +13,12 @@ export const newEventSchema = body({
   ...eventFieldsShape.partial().shape,
 });
 
+export const newYardEventSchema = body({
+  ...newEventSchema.omit({ trip_id: true, trip_version: true }).shape,
+  center_id: idField('Center'),
+});
+
 export const voidSchema = body({ reason: requiredText('Reason', LIMITS.noteLength) });
 
 export type NewEvent = z.input<typeof newEventSchema>;
+export type NewYardEvent = z.input<typeof newYardEventSchema>;

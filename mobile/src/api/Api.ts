@@ -3,6 +3,7 @@ import type {
   AdminLogEntry,
   ApiKey,
   Billing,
+  Board,
   Center,
   Day,
   Dock,
@@ -12,6 +13,7 @@ import type {
   ImportReading,
   IssuedKey,
   Page,
+  PhotoOwner,
   Report,
   Session,
   Threshold,
@@ -21,6 +23,7 @@ import type {
   TripRecord,
   TripSuggestion,
   User,
+  YardEvent,
 } from '@outgate/domain';
 import type {
   BillingCorrection,
@@ -34,6 +37,7 @@ import type {
   NewKey,
   NewTrip,
   NewUser,
+  NewYardEvent,
   PageQuery,
   ReportRange,
   SessionRequest,
@@ -61,7 +65,7 @@ export interface YardApi {
   timeZones: () => Promise<TimeZoneTables>;
   closeSession: () => Promise<void>;
 
-  board: (centerId: string) => Promise<Trip[]>;
+  board: (centerId: string) => Promise<Board>;
   /** Follows a center's changes, reconnecting by itself, until the returned function is called. */
   watch: (centerId: string, watcher: Watcher) => () => void;
   searchTrips: (search: TripSearch) => Promise<Page<Trip>>;
@@ -83,7 +87,15 @@ export interface YardApi {
 
   recordEvent: (event: NewEvent) => Promise<EventReceipt>;
   voidEvent: (eventId: string, reason: string) => Promise<EventReceipt>;
-  uploadPhoto: (photo: { id: string; trip_id: string; file: Upload }) => Promise<{ path: string }>;
+  clearFlag: (eventId: string, reason: string) => Promise<{ trip: Trip }>;
+
+  /** These are for events with no trip. */
+  yardEvent: (eventId: string) => Promise<YardEventReceipt>;
+  recordYardEvent: (event: NewYardEvent) => Promise<YardEventReceipt>;
+  voidYardEvent: (eventId: string, reason: string) => Promise<YardEventReceipt>;
+  clearYardEventFlag: (eventId: string, reason: string) => Promise<YardEventReceipt>;
+
+  uploadPhoto: (photo: PhotoOwner & { id: string; file: Upload }) => Promise<{ path: string }>;
   /** What expo-image needs to show a stored photo. */
   photoSource: (path: string, size: 'thumbnail' | 'full') => PhotoSource;
 
@@ -137,6 +149,7 @@ export interface Watcher {
   onOpen: () => void;
   onDrop: () => void;
   onTrip: (trip: Trip) => void;
+  onYardEvent: (event: YardEvent) => void;
   /** A supervisor changed docks, event types, thresholds, people or the center. */
   onSetup: () => void;
 }
@@ -144,6 +157,11 @@ export interface Watcher {
 export interface EventReceipt {
   trip: Trip;
   event: TripEvent;
+}
+
+export interface YardEventReceipt {
+  trip?: undefined;
+  event: YardEvent;
 }
 
 /** A file as FormData takes it: a Blob in a browser, a reference to one on a phone. */

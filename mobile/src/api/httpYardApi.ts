@@ -1,4 +1,3 @@
-import type { Trip } from '@outgate/domain';
 import type { AxiosRequestConfig } from 'axios';
 import type { Upload, YardApi } from './Api';
 import { watchStream } from './liveStream';
@@ -39,7 +38,7 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
     timeZones: () => get('/time-zones'),
     closeSession: () => remove('/auth/session'),
 
-    board: async (center) => (await get<{ trips: Trip[] }>('/board', { center })).trips,
+    board: (center) => get('/board', { center }),
     watch: (center, watcher) =>
       inStreamSlot(() =>
         watchStream(
@@ -60,6 +59,11 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
 
     recordEvent: (event) => post('/events', event),
     voidEvent: (id, reason) => post(`/events/${id}/void`, { reason }),
+    clearFlag: (id, reason) => post(`/events/${id}/clear-flag`, { reason }),
+    yardEvent: (id) => get(`/yard-events/${encodeURIComponent(id)}`),
+    recordYardEvent: (event) => post('/yard-events', event),
+    voidYardEvent: (id, reason) => post(`/events/${id}/void`, { reason }),
+    clearYardEventFlag: (id, reason) => post(`/events/${id}/clear-flag`, { reason }),
     uploadPhoto: ({ file, ...fields }) =>
       upload('/photos', formWith(fields, file), { timeout: PHOTO_TIMEOUT_MS }),
     photoSource: (path, size) => ({ uri: transport.urlOf(`/photos/${path}`, { size }), headers }),

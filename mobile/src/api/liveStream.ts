@@ -1,4 +1,4 @@
-import type { Trip } from '@outgate/domain';
+import type { Trip, YardEvent } from '@outgate/domain';
 import EventSource from 'react-native-sse';
 import type { Watcher } from './Api';
 
@@ -20,7 +20,7 @@ export const watchStream = (
   watcher: Watcher,
   onSilence: () => void,
 ) => {
-  let source: EventSource<'ping' | 'trip' | 'setup' | 'end'> | undefined;
+  let source: EventSource<'ping' | 'trip' | 'yard_event' | 'setup' | 'end'> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
   let working = false;
@@ -77,6 +77,9 @@ export const watchStream = (
       resetSilenceTimer();
       if (++trips === TRIPS_PER_CONNECTION) connect();
       if (data) watcher.onTrip(JSON.parse(data) as Trip);
+    });
+    source.addEventListener('yard_event', ({ data }) => {
+      if (data) watcher.onYardEvent(JSON.parse(data) as YardEvent);
     });
     source.addEventListener('setup', () => watcher.onSetup());
     source.addEventListener('end', connect);

@@ -1,5 +1,5 @@
 import { forBoardKey, hasBoardKey } from '@outgate/domain';
-import { tripShape } from '@outgate/domain/records';
+import { boardShape } from '@outgate/domain/records';
 import { centerQuery } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { readBoard } from '../../services/trips/readBoard.ts';
@@ -7,7 +7,7 @@ import { dataOf, type Routes } from '../routes.ts';
 
 // Untyped, because the reply is sent as the text that PostgreSQL wrote.
 const response: object = {
-  200: dataOf(z.object({ trips: z.array(tripShape) })),
+  200: dataOf(boardShape),
   304: z.undefined().describe('Nothing has changed since the ETag in If-None-Match'),
 };
 
@@ -16,17 +16,17 @@ export const boardRoutes: Routes = async (app) => {
     '/board',
     {
       schema: {
-        summary: 'Open trips, and those that departed in the last 24 hours',
+        summary:
+          'Open trips, the last 24 hours’ departures, and whatever else is inside or flagged',
         querystring: centerQuery,
         response,
       },
     },
     async ({ caller, query, headers }, reply) => {
       const seenEtags = headers['if-none-match'];
-      const { etag, trips } = await readBoard(app.deps, caller, query.center, seenEtags);
+      const { etag, board } = await readBoard(app.deps, caller, query.center, seenEtags);
       reply.header('etag', etag).header('cache-control', 'private, no-cache');
-      if (!trips) return reply.code(304).send();
-      const board = `{"trips":${trips}}`;
+      if (!board) return reply.code(304).send();
       if (hasBoardKey(caller)) return { data: forBoardKey<unknown>('board', JSON.parse(board)) };
       const body = Buffer.from(`{"data":${board}}`);
       return reply.type('application/json; charset=utf-8').send(body);

@@ -1,10 +1,12 @@
 import { eventShape, tripShape } from '@outgate/domain/records';
 import { idParams, newEventSchema, voidSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
-import { changeTrip, voidEvent } from '../../services/trips/changeTrip.ts';
+import { changeTrip, clearFlag, voidEvent } from '../../services/trips/changeTrip.ts';
 import { dataOf, type Routes } from '../routes.ts';
+import { yardEventReceipt } from './yardEvents.ts';
 
-const receipt = dataOf(z.object({ trip: tripShape, event: eventShape }));
+const tripEventReceipt = z.object({ trip: tripShape, event: eventShape });
+const receipt = dataOf(tripEventReceipt);
 
 export const eventRoutes: Routes = async (app) => {
   app.post(
@@ -29,15 +31,30 @@ export const eventRoutes: Routes = async (app) => {
     '/events/:id/void',
     {
       schema: {
-        summary: 'Void an event',
+        summary: 'Void an event, with or without a trip',
         params: idParams,
         body: voidSchema,
-        response: { 200: receipt },
+        response: { 200: dataOf(tripEventReceipt.or(yardEventReceipt)) },
       },
     },
-    async ({ caller, params, body }) => {
-      const { record, event } = await voidEvent(app.deps, caller, { ...params, ...body });
-      return { data: { trip: record.trip, event } };
+    async ({ caller, params, body }) => ({
+      data: await voidEvent(app.deps, caller, { ...params, ...body }),
+    }),
+  );
+
+  app.post(
+    '/events/:id/clear-flag',
+    {
+      config: { permission: 'clearFlags' },
+      schema: {
+        summary: 'Clear the flag that an event raised; clearing it again changes nothing',
+        params: idParams,
+        body: voidSchema,
+        response: { 200: dataOf(z.object({ trip: tripShape }).or(yardEventReceipt)) },
+      },
     },
+    async ({ caller, params, body }) => ({
+      data: await clearFlag(app.deps, caller, { ...params, ...body }),
+    }),
   );
 };

@@ -1,4 +1,4 @@
-import { LIMITS } from '@outgate/domain';
+import { invalidInput, LIMITS } from '@outgate/domain';
 import { choiceField, idField } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { createLimiter } from '../../core/limiter.ts';
@@ -8,7 +8,23 @@ import { readUpload, uploadSize } from '../../middlewares/upload.ts';
 import { readPhoto, storePhoto } from '../../services/photos.ts';
 import { dataOf, fileOf, type Routes } from '../routes.ts';
 
-const uploadFields = z.object({ id: idField('Id'), trip_id: idField('Trip') });
+const uploadFields = z.object({
+  id: idField('Id'),
+  trip_id: idField('Trip').optional(),
+  center_id: idField('Center').optional().describe('For an event with no trip'),
+});
+
+const namedIn = ({ trip_id, center_id, ...others }: Record<string, unknown>) => {
+  // Beside a trip, a center is ignored like any other field that the call does not take.
+  const { id, ...owner } = uploadFields.parse({
+    ...others,
+    ...(trip_id ? { trip_id } : { center_id }),
+  });
+  if (owner.trip_id) return { id, trip_id: owner.trip_id };
+  if (owner.center_id) return { id, center_id: owner.center_id };
+  throw invalidInput({ trip_id: 'Trip is required' });
+};
+
 const receipt = dataOf(z.object({ path: z.string() }));
 
 export const photoRoutes: Routes = async (app) => {
@@ -24,7 +40,7 @@ export const photoRoutes: Routes = async (app) => {
     {
       config: { upload: uploadFields },
       schema: {
-        summary: 'Store a JPEG, PNG or WebP photo for a trip; the same id again stores nothing',
+        summary: 'Store a JPEG, PNG or WebP photo; the same id again stores nothing',
         response: { 200: receipt, 201: receipt },
       },
     },
@@ -32,7 +48,7 @@ export const photoRoutes: Routes = async (app) => {
       const cost = uploadSize(request, LIMITS.photoBytes);
       const closed = await holdSlot(uploads, reply, { cost });
       const { fields, bytes } = await readUpload(request, 'A photo', LIMITS.photoBytes);
-      const photo = { ...uploadFields.parse(fields), bytes };
+      const photo = { ...namedIn(fields), bytes };
       const { path, created } = await storePhoto(app.deps, request.caller, photo, closed);
       return reply.code(created ? 201 : 200).send({ data: { path } });
     },

@@ -23,6 +23,7 @@ import { thresholdRoutes } from './thresholds.ts';
 import { tripImportRoutes } from './tripImport.ts';
 import { tripRoutes } from './trips.ts';
 import { userRoutes } from './users.ts';
+import { yardEventRoutes } from './yardEvents.ts';
 
 const RESOURCES = [
   sessionRoutes,
@@ -32,6 +33,7 @@ const RESOURCES = [
   tripRoutes,
   billingRoutes,
   eventRoutes,
+  yardEventRoutes,
   photoRoutes,
   tripImportRoutes,
   pdfRoutes,

@@ -26,7 +26,10 @@ export const streamRoutes: Routes = async (app) => {
         summary: 'Follow a center’s changes',
         querystring: centerQuery,
         response: {
-          200: fileOf('text/event-stream', 'Events named `ping`, `trip`, `setup` and `end`'),
+          200: fileOf(
+            'text/event-stream',
+            'Events named `ping`, `trip`, `yard_event`, `setup` and `end`',
+          ),
         },
       },
     },

@@ -3,6 +3,7 @@ import {
   Refusal,
   requireCenter,
   requireVisible,
+  SIGHTING_KEYS,
   type Caller,
   type CommandInput,
   type CommandKind,
@@ -10,7 +11,6 @@ import {
   type Outcome,
   type TripCommand,
 } from '@outgate/domain';
-import type { Dependencies } from '../../core/dependencies.ts';
 import { violates } from '../../database/failures.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
@@ -21,8 +21,10 @@ import {
   storeOutcome,
 } from '../../repositories/tripRecords.ts';
 import { requireUploadedPhotos } from '../photos.ts';
+import { updateStays, type StayDependencies } from '../stays.ts';
+import { clearYardEventFlag, voidYardEvent } from '../yardEvents.ts';
 
-export type TripDependencies = Pick<Dependencies, 'pool' | 'clock' | 'publisher'>;
+export type TripDependencies = StayDependencies;
 
 const setupNamedBy = ({ input }: TripCommand) => ('type_key' in input ? input : {});
 
@@ -40,6 +42,11 @@ const store = async (db: Db, outcome: Outcome) => {
     throw error;
   }
 };
+
+const bearsOnStays = ({ record, event, change }: Outcome) =>
+  record.trip.stay !== null ||
+  change?.kind === 'edit' ||
+  SIGHTING_KEYS.some((key) => key === event?.type_key);
 
 /** Every write to an existing trip: load it, ask the domain, store the answer, publish it. */
 export const changeTrip = async <Kind extends CommandKind>(
@@ -67,14 +74,31 @@ export const changeTrip = async <Kind extends CommandKind>(
     outcome = await inTransaction(pool, (db) => lockTrip(db, tripId).then(() => attempt(db)));
   }
   if (outcome.changed) publisher.add([outcome.record.trip]);
-  return outcome;
+  if (!bearsOnStays(outcome)) return outcome;
+  return { ...outcome, record: await updateStays({ pool, clock, publisher }, outcome.record) };
 };
+
+const tripIdOf = async (db: Db, caller: Caller, eventId: string) =>
+  requireVisible(caller, await findEventPlace(db, eventId), 'Event').trip_id;
 
 export const voidEvent = async (
   deps: TripDependencies,
   caller: Caller,
   input: CommandInput<'voidEvent'>,
 ) => {
-  const { trip_id } = requireVisible(caller, await findEventPlace(deps.pool, input.id), 'Event');
-  return changeTrip(deps, caller, trip_id, { kind: 'voidEvent', input });
+  const tripId = await tripIdOf(deps.pool, caller, input.id);
+  if (!tripId) return voidYardEvent(deps, caller, input);
+  const { record, event } = await changeTrip(deps, caller, tripId, { kind: 'voidEvent', input });
+  return { trip: record.trip, event };
+};
+
+export const clearFlag = async (
+  deps: TripDependencies,
+  caller: Caller,
+  input: CommandInput<'clearFlag'>,
+) => {
+  const tripId = await tripIdOf(deps.pool, caller, input.id);
+  if (!tripId) return clearYardEventFlag(deps, caller, input);
+  const { record } = await changeTrip(deps, caller, tripId, { kind: 'clearFlag', input });
+  return { trip: record.trip };
 };

@@ -26,7 +26,7 @@ const newQueryClient = () => {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  for (const saved of ['board', 'setup', 'record']) {
+  for (const saved of ['board', 'yardEvents', 'setup', 'record']) {
     queries.setQueryDefaults([saved], { gcTime: DAY });
   }
   return queries;

@@ -20,7 +20,7 @@ const MOST_TIMELINES = 40;
 /** Saving waits this long, so that the screen renders a change first. */
 const SAVE_DELAY_MS = 300;
 /** The kinds of query that are saved, highest priority first. */
-const SAVED: unknown[] = ['setup', 'board', 'record'];
+const SAVED: unknown[] = ['setup', 'yardEvents', 'board', 'record'];
 
 type SavedRead = PersistedClient['clientState']['queries'][number];
 

@@ -8,7 +8,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 
 const wholeTrip = (saved: Trip): Trip => {
-  const added: Partial<Trip> = { ...plainPresence(saved), cancelled_from: null };
+  const added: Partial<Trip> = { ...plainPresence(saved), cancelled_from: null, stay: null };
   return { ...added, ...saved };
 };
 

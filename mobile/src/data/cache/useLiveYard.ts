@@ -75,6 +75,7 @@ export const useLiveYard = () => {
           readAgain();
         },
         onSetup: () => readAgain({ afterGap: true }),
+        onYardEvent: (event) => tripCache.absorbYardEvents(center.id, [event]),
         onTrip: (trip) => {
           pushed.push(trip);
           drawPushed.soon();

@@ -3,6 +3,7 @@ export const yardKeys = {
   identity: ['identity'],
   timeZones: (names: string[]) => ['timeZones', ...names],
   board: (centerId: string) => ['board', centerId],
+  yardEvents: (centerId: string) => ['yardEvents', centerId],
   setup: (centerId: string) => ['setup', centerId],
   record: (tripId: string) => ['record', tripId],
   admin: (centerId: string) => ['admin', centerId],

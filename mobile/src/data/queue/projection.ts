@@ -19,7 +19,7 @@ import type { PendingOp, QueuedEvent } from './pendingOp';
  * out, so that whoever is signed in can record the step again. So is a skip that the server
  * refused, or one over a step that is left out, so that the missing step is offered.
  */
-const countedOn = (status: TripStatus, tripOps: readonly PendingOp[], userId?: string) => {
+export const countedOn = (status: TripStatus, tripOps: readonly PendingOp[], userId?: string) => {
   const counted: PendingOp[] = [];
   const leftOut: PendingOp[] = [];
   for (const op of tripOps) {

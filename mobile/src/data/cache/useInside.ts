@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useQueue } from '../queue/useQueue';
+import { projectYard } from '../queue/yardProjection';
+import { useBoard } from './useBoard';
+import { useYard } from './useYard';
+import { useYardEvents } from './useYardEvents';
+
+/**
+ * Every unit in the yard with its driver and place, and Board's trips as Docks should count them.
+ * Both take this device's queue into account.
+ */
+export const useInside = () => {
+  const { center, user } = useYard();
+  const trips = useBoard().data;
+  const yardEvents = useYardEvents();
+  const byTrip = useStore(useQueue().view, (view) => view.byTrip);
+  return useMemo(
+    () => projectYard({ centerId: center.id, trips: trips ?? [], yardEvents }, byTrip, user.id),
+    [center.id, trips, yardEvents, byTrip, user.id],
+  );
+};
