@@ -62,7 +62,7 @@ export const EVENT_FIELDS: { [Name in EventFieldName]: EventField<EventFields[Na
     text: (seal) => `Seal ${seal}`,
   },
   seen: {
-    label: 'What was seen',
+    label: 'Not as planned',
     empty: null,
     problem: (seen) => Object.values(seenProblems(seen))[0],
     text: seenText,

@@ -22,7 +22,9 @@ const partsOf = (seen: SeenUnit | null | undefined) =>
   });
 
 /** Several sightings as one, in which the later overrule the earlier. Null if nothing was seen. */
-export const mergeSeen = (...sightings: (SeenUnit | null | undefined)[]): SeenUnit | null => {
+export const mergeSeen = (
+  ...sightings: (SeenUnit | null | undefined)[]
+): Partial<Record<SeenKey, string>> | null => {
   const parts = sightings.flatMap(partsOf);
   return parts.length > 0 ? Object.fromEntries(parts.map(({ key, value }) => [key, value])) : null;
 };

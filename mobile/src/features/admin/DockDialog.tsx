@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { dockStates, type Dock } from '@outgate/domain';
+import { dockStates, plateOf, type Dock } from '@outgate/domain';
 import { dockEditSchema, type DockEdit } from '@outgate/domain/schemas';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
@@ -32,7 +32,7 @@ export const DockDialog = ({ dock, onClose }: DockDialogProps) => {
   const dialog = dialogFor(form, save.mutateAsync, onClose);
   const active = useWatch({ control: form.control, name: 'active' });
   const plates = dockStates([dock], useProjectedTrips(useBoard().data))
-    .flatMap(({ trips }) => trips.map(({ unit_plate }) => unit_plate))
+    .flatMap(({ trips }) => trips.map(plateOf))
     .join(', ');
 
   return (

@@ -7,10 +7,11 @@ import {
   type Trip,
 } from '@outgate/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useBoard } from '../../data/cache/useBoard';
 import { useYard } from '../../data/cache/useYard';
 import { yardKeys } from '../../data/cache/yardKeys';
+import { useProjectedTrips } from '../../data/queue/useQueue';
 import { useConnectivity } from '../../store/connectivity';
 
 interface LookupInput {
@@ -22,11 +23,21 @@ interface LookupInput {
   pickedId?: string;
 }
 
+/** Board's trips, each with what was seen of its unit, though that may not have been sent yet. */
+const useTripsAsSeen = () => {
+  const { data: trips } = useBoard();
+  const projected = useProjectedTrips(trips);
+  return useMemo(
+    () => trips?.map((trip, at): Trip => ({ ...trip, seen: projected[at]?.seen ?? null })) ?? [],
+    [trips, projected],
+  );
+};
+
 /** Finds a trip in the cached Board, and asks the server too when that is not conclusive. */
 export const useLookup = () => {
   const { api, center } = useYard();
   const reachable = useConnectivity((signal) => signal.reachable);
-  const { data: board = [] } = useBoard();
+  const board = useTripsAsSeen();
   const [{ round, text, whole, pickedId }, setInput] = useState<LookupInput>({
     round: 0,
     text: '',

@@ -1,4 +1,4 @@
-import { DOCK_USE_NAMES, dockStates, type Dock, type DockState } from '@outgate/domain';
+import { DOCK_USE_NAMES, dockStates, plateOf, type Dock, type DockState } from '@outgate/domain';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -87,12 +87,13 @@ export const DockField = (props: DockFieldProps) => {
 /** Warns of a busy dock. It belongs by Save, where a long grid cannot push it out of sight. */
 export const BusyDockWarning = (props: DockFieldProps) => {
   const { chosen } = useDockChoice(props);
-  if (!chosen || chosen.use === 'free') return null;
+  const holder = chosen?.trips[0];
+  if (!holder || chosen.use === 'free') return null;
   return (
     <Banner
       icon="warning"
       title="This dock is busy"
-      message={`${chosen.trips[0]?.unit_plate} ${WHY_BUSY[chosen.use]}. You can still use it.`}
+      message={`${plateOf(holder)} ${WHY_BUSY[chosen.use]}. You can still use it.`}
     />
   );
 };

@@ -1,4 +1,4 @@
-import { PLAN_FIELDS, SEEN_KEYS, mergeSeen, tidyPlate } from '@outgate/domain';
+import { EVENT_FIELDS, PLAN_FIELDS, SEEN_KEYS, mergeSeen, tidyPlate } from '@outgate/domain';
 import { useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
@@ -15,6 +15,7 @@ interface SeenFieldsProps {
 /** A link that opens the fields for another plate, trailer or driver than the plan's. */
 export const SeenFields = ({ control }: SeenFieldsProps) => {
   const styles = useStyles();
+  const { label } = EVENT_FIELDS.seen;
   const [open, setOpen] = useState(false);
   const isFilled = mergeSeen(useWatch({ control, name: 'seen' })) !== null;
   // A restored draft opens them too.
@@ -23,7 +24,7 @@ export const SeenFields = ({ control }: SeenFieldsProps) => {
   if (!open) {
     return (
       <Button
-        label="Not as planned"
+        label={label}
         icon="swap-horizontal-outline"
         variant="bare"
         size="small"
@@ -33,9 +34,9 @@ export const SeenFields = ({ control }: SeenFieldsProps) => {
     );
   }
   return (
-    <View role="group" aria-label="Not as planned" style={styles.panel}>
+    <View role="group" aria-label={label} style={styles.panel}>
       <View>
-        <Txt variant="bodyBold">Not as planned</Txt>
+        <Txt variant="bodyBold">{label}</Txt>
         <Txt variant="small" tone="second">
           Fill in only what is different. The plan is kept beside it.
         </Txt>

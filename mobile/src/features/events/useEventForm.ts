@@ -2,6 +2,7 @@ import {
   earliestTimeFor,
   eventKind,
   eventName,
+  mergeSeen,
   sealDiffers,
   type Trip,
   type YardSetup,
@@ -68,8 +69,14 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
   const activeType = (wanted: string) =>
     event_types.find(({ key, active }) => active && key === wanted)?.key ?? '';
 
+  const defaultsFrom = ({ at_dock, dock_id, turned_away, seen }: Trip) => ({
+    dock_id: at_dock ? activeDock(dock_id) : null,
+    // A return after being turned away is seen afresh, so the last sighting is there to confirm.
+    seen: { ...BLANK_VALUES.seen, ...(turned_away && mergeSeen(seen)) },
+  });
+
   const form = useForm<EventValues>({
-    defaultValues: { ...BLANK_VALUES, ...start, dock_id: activeDock(projected().dock_id) },
+    defaultValues: { ...BLANK_VALUES, ...start, ...defaultsFrom(projected()) },
     resolver: (values) => {
       const latest = now();
       const earliest = earliestTimeFor(projected(), values.type_key, latest);

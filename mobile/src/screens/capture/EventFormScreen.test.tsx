@@ -55,11 +55,42 @@ test.each(SYSTEM_EVENT_KEYS.filter((key) => !isServerWritten(key)))(
     for (const [name, { label }] of Object.entries(EVENT_FIELDS)) {
       // Checks show only where the type has a checklist.
       if (isCommonField(name) || name === 'checks') continue;
-      const shown = screen.queryAllByLabelText(eventKind(key).labels?.[name] ?? label).length > 0;
+      const inputs = screen.queryAllByLabelText(eventKind(key).labels?.[name] ?? label);
+      const shown = inputs.length > 0 || !!screen.queryByRole('button', { name: label });
       expect([name, shown]).toEqual([name, takesField(key, name)]);
     }
   },
 );
+
+test('leaving the dock needs nothing entered, and no choice of type', async () => {
+  const { recorded } = await openForm('dock:left', { status: 'loaded' });
+  await screen.findByLabelText('Note');
+  expect(screen.queryByLabelText('Event type')).toBeNull();
+  await press('Save');
+  expect((await recorded()).trip).toMatchObject({ inside: true, at_dock: false });
+});
+
+test('a return after being turned away starts from what was seen before', async () => {
+  const api = memoryApi();
+  const center = api.addCenter();
+  const session = api.signIn('operations', center);
+  const trip = await api.makeTrip(center);
+  const record = (event) =>
+    session.yard.recordEvent({
+      id: api.records.newId(),
+      trip_id: trip.id,
+      trip_version: 1,
+      ...event,
+    });
+  await record({ type_key: 'arrival', seen: { unit_plate: 'XYZ-987', driver_name: 'Ana' } });
+  await record({ type_key: 'gate:exit', turned_away: true });
+  await renderApp(api, session, `/trips/${trip.id}/record/gate:entry`);
+  await type('Driver seen', '');
+  await press('Save');
+  await waitFor(() =>
+    expect(api.records.trips.get(trip.id).trip.seen).toEqual({ unit_plate: 'XYZ-987' }),
+  );
+});
 
 test('loading end says beside each field what is wrong with it', async () => {
   const { added, recorded } = await openForm('loading_end', { status: 'loading' });

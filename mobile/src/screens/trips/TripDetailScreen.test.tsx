@@ -5,6 +5,7 @@ import { renderApp, yardFor } from '../../../test/renderApp';
 import { press, type } from '../../../test/taps';
 
 const MOVES = SYSTEM_EVENT_KEYS.flatMap((key) => eventKind(key).action ?? []);
+const LEAVING = ['Left the yard', 'Left the dock'];
 const ACTIONS = [...MOVES, 'Edit trip', 'Cancel trip', 'Correct billing'];
 
 const shows = (status) => screen.findByLabelText(`Status: ${status}`);
@@ -22,14 +23,14 @@ const openTrip = async (role, wanted) => {
 
 test.each([
   ['operations', 'assigned', ['Register arrival']],
-  ['operations', 'arrived', ['Send to dock', 'Start loading']],
-  ['operations', 'loaded', ['Send to dock']],
-  ['traffic', 'arrived', ['Edit trip', 'Cancel trip']],
-  ['traffic', 'loaded', ['Record billing', 'Cancel trip']],
+  ['operations', 'arrived', ['Send to dock', 'Start loading', 'Left the yard']],
+  ['operations', 'loaded', ['Send to dock', ...LEAVING]],
+  ['traffic', 'arrived', ['Left the yard', 'Edit trip', 'Cancel trip']],
+  ['traffic', 'loaded', ['Record billing', ...LEAVING, 'Cancel trip']],
   [
     'supervisor',
     'billed',
-    ['Send to dock', 'Register departure', 'Cancel trip', 'Correct billing'],
+    ['Send to dock', 'Register departure', ...LEAVING, 'Cancel trip', 'Correct billing'],
   ],
   ['supervisor', 'departed', ['Correct billing']],
   ['supervisor', 'cancelled', []],
@@ -107,6 +108,17 @@ test('cancelling needs five characters of reason, and closes the timeline with w
   expect(await timeline()).toHaveTextContent(
     new RegExp(`${session.user.name}Reason: Order withdrawn$`),
   );
+});
+
+test('Cancel asks whether the unit is still here, and No lets it out', async () => {
+  await openTrip('traffic', { status: 'loading', unit_plate: 'ABC-123' });
+  await press('Cancel trip');
+  expect(screen.getByText('Is ABC-123 still here?')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('radio', { name: 'No, it left' }));
+  await type('Reason', 'Order withdrawn');
+  fireEvent(screen.getByLabelText('Reason'), 'submitEditing');
+  await screen.findByText('Has left');
+  await screen.findByText('Had left when the trip was cancelled');
 });
 
 test('a departed trip tells its stages, detention and wrong seal, and its photo opens', async () => {
