@@ -50,6 +50,7 @@ export const readTripBatch = async (db: Db, ids: IdList) => {
   const { rows } = await db.query<Omit<CsvTrip, keyof Trip> & { trip: Trip }>(
     `SELECT ${TRIP_JSON} AS trip,
        seals.*,
+       to_json(ARRAY(SELECT f FROM flag_clearings f WHERE trip_id = t.id ORDER BY revision)) AS clearings,
        (SELECT to_json(figures) FROM (
           SELECT document_no, amount_minor, currency, document_date FROM billings
           WHERE trip_id = t.id AND NOT voided

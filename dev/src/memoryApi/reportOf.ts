@@ -150,12 +150,13 @@ export const reportOf = (
 /** The whole file at once. */
 export const tripsCsvOf = (records: readonly TripRecord[], scope: ReportScope) => {
   const { name, mime, head, lineOf } = tripsCsvFor(scope);
-  const lines = countedIn(records, scope).map(({ trip, events, billing }) => {
+  const lines = countedIn(records, scope).map(({ trip, events, billing, clearings }) => {
     const sealAt = (key: string) =>
       events.find((event) => event.type_key === key && !event.voided)?.seal_no ?? null;
     return lineOf({
       ...trip,
       billing,
+      clearings,
       arrival_seal: sealAt('arrival'),
       loading_seal: sealAt('loading_end'),
     });

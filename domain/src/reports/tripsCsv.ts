@@ -1,5 +1,6 @@
 import { STEPS } from '../eventKinds.ts';
-import type { BillingFields, Trip } from '../model.ts';
+import { flagText, flagWording } from '../flags.ts';
+import type { BillingFields, FlagClearing, Trip } from '../model.ts';
 import { amountText } from '../money.ts';
 import { mapPlanFields } from '../planFields.ts';
 import { STAGE_NAMES, detentionMinutes, isLate, stageMinutes } from '../stages.ts';
@@ -13,6 +14,7 @@ export interface CsvTrip extends Trip {
   arrival_seal: string | null;
   loading_seal: string | null;
   billing: BillingFields | null;
+  clearings: Pick<FlagClearing, 'title' | 'detail' | 'reason'>[];
 }
 
 interface Column {
@@ -111,6 +113,10 @@ const columnsFor = ({ center, thresholds, now }: ReportScope) => {
     typed('Driver seen', ({ seen }) => seen?.driver_name ?? null),
     ours('Times turned away', (trip) => trip.times_turned_away),
     ours('Came back at', (trip) => timeCell(trip.returned_at)),
+    ours('Flags', ({ flags }) => textCell(flags.map(flagText).join(' | '))),
+    ours('Cleared flags', ({ clearings }) =>
+      textCell(clearings.map((flag) => `${flagWording(flag)} (${flag.reason})`).join(' | ')),
+    ),
   ];
   // Programs find columns by position, so a new plan field goes last.
   const added = Object.values(plan).filter((column) => !first.includes(column));

@@ -43,6 +43,6 @@ test('every plan field is imported under its label, and reaches the API, the CSV
 
 test('the CSV’s columns keep their places', async () => {
   expect(await readCsv()).toContain(
-    '\uFEFFTrip code,Status,Report day,Destination,Carrier,Unit plate,Trailer number,Driver,Dock,Planned loading at,Assigned at,Arrived at,Loading at,Loaded at,Billed at,Departed at,Cancelled at,Assigned to arrival (min),Arrival to loading start (min),Loading (min),Loaded to billed (min),Billed to departure (min),Arrival after planned (min),On site (min),Detention (min),Late now,Over the limit in,Arrival seal,Expected seal,Outgoing seal,Seal mismatch,Pallets,Document number,Document date,Amount,Currency,Cancel reason,Notes,Center,Time zone,Numbers as typed,Cancelled amount,Seal at loading,Plate seen,Trailer seen,Driver seen,Times turned away,Came back at,Driver phone',
+    '\uFEFFTrip code,Status,Report day,Destination,Carrier,Unit plate,Trailer number,Driver,Dock,Planned loading at,Assigned at,Arrived at,Loading at,Loaded at,Billed at,Departed at,Cancelled at,Assigned to arrival (min),Arrival to loading start (min),Loading (min),Loaded to billed (min),Billed to departure (min),Arrival after planned (min),On site (min),Detention (min),Late now,Over the limit in,Arrival seal,Expected seal,Outgoing seal,Seal mismatch,Pallets,Document number,Document date,Amount,Currency,Cancel reason,Notes,Center,Time zone,Numbers as typed,Cancelled amount,Seal at loading,Plate seen,Trailer seen,Driver seen,Times turned away,Came back at,Flags,Cleared flags,Driver phone',
   );
 });

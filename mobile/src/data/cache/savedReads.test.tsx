@@ -67,19 +67,26 @@ test('reads that the first release saved know who is inside, and can let them ou
   }
   const types = await api.signIn('operations', center).yard.eventTypes(center.id);
   const [before, after] = [1, 2].map(() => new QueryClient());
-  const unknown = { inside: undefined, at_dock: undefined, times_turned_away: undefined };
+  const unknown = {
+    inside: undefined,
+    at_dock: undefined,
+    times_turned_away: undefined,
+    flags: undefined,
+  };
   before.setQueryData(
     yardKeys.board(center.id),
     trips.map((trip) => ({ ...trip, ...unknown })),
   );
   before.setQueryData(yardKeys.setup(center.id), {
-    event_types: types.filter(({ key }) => !isUnitMove(key)),
+    event_types: types
+      .filter(({ key }) => !isUnitMove(key))
+      .map((type) => ({ ...type, raises_flag: undefined, checklist: undefined })),
   });
   const options = savedReadsOf(session.user.id);
   await persistQueryClientSave({ ...options, queryClient: before });
   await persistQueryClientRestore({ ...options, queryClient: after });
 
-  const keysOf = (list) => list.map(({ key }) => key).sort();
+  const keysOf = (list) => list.map((type) => [type.key, type.raises_flag, type.checklist]).sort();
   expect(after.getQueryData(yardKeys.board(center.id))).toEqual(trips);
   expect(keysOf(after.getQueryData(yardKeys.setup(center.id)).event_types)).toEqual(keysOf(types));
 });

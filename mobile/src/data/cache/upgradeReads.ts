@@ -1,6 +1,7 @@
 import {
   plainPresence,
   starterSetup,
+  startingRulesOf,
   type Trip,
   type TripRecord,
   type YardSetup,
@@ -8,7 +9,12 @@ import {
 import { randomUUID } from 'expo-crypto';
 
 const wholeTrip = (saved: Trip): Trip => {
-  const added: Partial<Trip> = { ...plainPresence(saved), cancelled_from: null, stay: null };
+  const added: Partial<Trip> = {
+    ...plainPresence(saved),
+    cancelled_from: null,
+    flags: [],
+    stay: null,
+  };
   return { ...added, ...saved };
 };
 
@@ -16,7 +22,8 @@ const wholeSetup = (saved: YardSetup, centerId: string): YardSetup => {
   const added = starterSetup(centerId, randomUUID).event_types.filter(
     ({ key, is_system }) => is_system && !saved.event_types.some((type) => type.key === key),
   );
-  return { ...saved, event_types: [...saved.event_types, ...added] };
+  const kept = saved.event_types.map((type) => ({ ...startingRulesOf(type.key), ...type }));
+  return { ...saved, event_types: [...kept, ...added] };
 };
 
 /**

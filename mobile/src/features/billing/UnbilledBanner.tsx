@@ -14,10 +14,12 @@ export const UnbilledBanner = ({ trip }: UnbilledBannerProps) => {
   if (!lacksBilling(trip)) return null;
 
   const bill = () => navigation.navigate('Billing', { tripId: trip.id });
+  // Until it is cleared, the flag above has this title.
+  const isFlagged = trip.flags.some(({ kind }) => kind === 'not_billed');
   return (
     <Banner
       tone="bad"
-      title="Not billed"
+      title={isFlagged ? undefined : 'Not billed'}
       message="Its billing was voided. Reports count no amount until Traffic records another."
       action={can(role, 'bill') ? { label: eventAction('billing'), onPress: bill } : undefined}
     />

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Trip } from '@outgate/domain';
 import type { voidSchema } from '@outgate/domain/schemas';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,10 +6,11 @@ import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
 import { dialogFor } from '../../components/form/submitTo';
 import { TextField } from '../../components/form/TextField';
+import type { TripCache } from '../../data/cache/tripCache';
 import { useOnlineAction } from '../../data/cache/useOnlineAction';
 import { useYard } from '../../data/cache/useYard';
 
-interface ReasonDialogProps {
+export interface ReasonDialogProps {
   title: string;
   message: string;
   /** Stands out above the field. */
@@ -20,13 +20,13 @@ interface ReasonDialogProps {
   /** Names the action where it is refused for lack of signal. */
   what: string;
   schema: typeof voidSchema;
-  send: (reason: string) => Promise<{ trip: Trip }>;
+  send: (reason: string) => Promise<Parameters<TripCache['absorb']>[0]>;
   onClose: () => void;
   /** Further questions, beneath the field. */
   children?: ReactNode;
 }
 
-/** Asks why, before a change to a trip that cannot be undone. A failure keeps what was typed. */
+/** Asks why, before a change that cannot be undone. A failure keeps what was typed. */
 export const ReasonDialog = ({
   warning,
   what,

@@ -11,6 +11,7 @@ import { QUEUE_MARKS } from '../../common/TripMarks';
 import { useWait } from '../../common/useWait';
 import { WaitClock } from '../../common/WaitClock';
 import { Whereabouts } from '../../common/Whereabouts';
+import { TripFlags } from './TripFlags';
 
 interface TripHeadingProps {
   trip: Trip;
@@ -52,14 +53,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
           message={`${waitText(wait.minutes - wait.limit)} over the ${minutesText(wait.limit)} limit for ${STATUS_NAMES[trip.status]}.`}
         />
       )}
-      {trip.seal_mismatch && (
-        <Banner
-          tone="bad"
-          icon="flag"
-          title="Seal mismatch"
-          message={`It left with seal ${trip.seal_no}, but was sealed with ${trip.expected_seal}.`}
-        />
-      )}
+      <TripFlags trip={trip} />
       {trip.cancel_reason !== null && (
         <Banner
           tone="bad"
