@@ -5,6 +5,8 @@ import { TRIP_STATUSES, type OpenStatus, type TripStatus, type YardStatus } from
 export interface EventKind {
   /** The label that a new center gets for it. */
   name: string;
+  /** What it is called when it has no trip, if not the same. */
+  nameWithNoTrip?: string;
   /** What its button and its form say. Without one, it is chosen on the "Other event" form. */
   action?: string;
   /** Who may record it. Without one, anyone. */
@@ -93,12 +95,14 @@ export const EVENT_KINDS = {
   },
   'gate:exit': {
     name: 'Left the yard',
+    nameWithNoTrip: 'Visitor exit',
     action: 'Left the yard',
     movesUnit: true,
     fields: { turned_away: 'optional' },
   },
   'gate:entry': {
     name: 'Came back',
+    nameWithNoTrip: 'Visitor entry',
     action: 'Came back',
     movesUnit: true,
     fields: { seen: 'optional' },
@@ -190,3 +194,7 @@ export const eventName = (
   typeKey: string,
   types: readonly Pick<EventType, 'key' | 'label'>[] = STARTER_EVENT_TYPES,
 ) => types.find((type) => type.key === typeKey)?.label ?? typeKey;
+
+/** The same for an event with no trip. */
+export const yardEventName: typeof eventName = (typeKey, types) =>
+  eventKind(typeKey).nameWithNoTrip ?? eventName(typeKey, types);

@@ -4,16 +4,19 @@ import { authorOf, type PendingOp } from './pendingOp';
 
 /**
  * What a person may do about a queued event. Anyone who could have recorded a stuck one can send
- * it or keep it as a note, which loses nothing. Only its author or a supervisor can discard it.
+ * it or keep it in another form, which loses nothing. Only its author or a supervisor can discard.
  */
 export const choicesFor = (op: PendingOp, { user, centers }: Identity, hasSession: HasSession) => {
   const inCenter = centers.some(({ id }) => id === op.center_id);
   const isOwn = op.owner.id === user.id;
   const stuck = isStuck(op, hasSession);
   const retry = inCenter && (isOwn || (stuck && mayRecord(user.role, op.payload.type_key)));
+  const lacksTrip = op.remedy === 'trip';
+  const isRefusedArrival = op.state === 'failed' && op.payload.type_key === 'arrival';
   return {
     retry,
-    keepAsNote: retry && stuck,
+    keepAsNote: retry && stuck && op.trip !== null && !lacksTrip,
+    keepWithNoTrip: retry && (lacksTrip || isRefusedArrival),
     discard: authorOf(op).id === user.id || (inCenter && can(user.role, 'administer')),
   };
 };

@@ -1,5 +1,5 @@
 import type { Instant } from '@outgate/domain';
-import type { Api, EventReceipt } from '../../api/Api';
+import type { Api, EventReceipt, YardEventReceipt } from '../../api/Api';
 import type { QueuedPhotoStore } from '../../services/QueuedPhotoStore';
 import type { KeyValueStore } from './opStore';
 import type { PendingOp } from './pendingOp';
@@ -16,6 +16,6 @@ export interface QueueDependencies {
   /** Runs an action later, unless the returned function is called first. */
   after: (ms: number, action: () => void) => () => void;
   /** Called before the event leaves the queue, so that it is always in the queue or the cache. */
-  onAccepted: (receipt: EventReceipt) => void;
+  onAccepted: (receipt: EventReceipt | YardEventReceipt) => void;
   onFailed: (op: PendingOp) => void;
 }

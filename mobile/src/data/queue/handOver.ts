@@ -1,5 +1,14 @@
-import { LIMITS, dayAndClockText, noteSentences, type Instant } from '@outgate/domain';
-import { authorOf, queuedFields, type PendingOp } from './pendingOp';
+import {
+  LIMITS,
+  SYSTEM_EVENT_KEYS,
+  dayAndClockText,
+  isUnitMove,
+  mergeSeen,
+  noteSentences,
+  yardEventName,
+  type Instant,
+} from '@outgate/domain';
+import { authorOf, queuedFields, type PendingOp, type TripOp } from './pendingOp';
 
 type Person = PendingOp['owner'];
 
@@ -41,6 +50,41 @@ export const keptAsNote = (op: PendingOp, keeper: Person, now: Instant): Partial
         `${op.type_label} on ${when}, captured by ${authorOf(op).name} but not recorded.`,
         ...noteSentences({ ...op.payload, dock_label: op.dock_label }),
         note,
+      ),
+    },
+  };
+};
+
+/** With no trip, a unit at the gate is a visitor. A center's own types need no trip. */
+const typeWithNoTrip = (typeKey: string) => {
+  if (typeKey === 'arrival' || typeKey === 'gate:entry') return 'gate:entry';
+  if (typeKey === 'departure' || typeKey === 'gate:exit') return 'gate:exit';
+  return SYSTEM_EVENT_KEYS.some((key) => key === typeKey) ? 'note' : typeKey;
+};
+
+/** An event that its trip cannot take, as one with no trip. It keeps its time and photos. */
+export const keptWithNoTrip = (op: TripOp, keeper: Person): Partial<PendingOp> => {
+  const { trip, payload } = op;
+  const type_key = typeWithNoTrip(payload.type_key);
+  const isCentersOwn = type_key !== 'note' && !isUnitMove(type_key);
+  return {
+    ...ownedBy(op, keeper),
+    trip: null,
+    type_label: isCentersOwn ? op.type_label : yardEventName(type_key),
+    dock_label: null,
+    queued_start_id: undefined,
+    payload: {
+      ...payload,
+      trip_id: null,
+      type_key,
+      trip_version: null,
+      // The dock may have been lost along with the trip.
+      dock_id: null,
+      seen: isUnitMove(type_key) ? mergeSeen(trip, payload.seen) : null,
+      note: noteOf(
+        `${op.type_label} for ${trip.code}, captured by ${authorOf(op).name} but not recorded on that trip.`,
+        ...noteSentences({ dock_id: payload.dock_id, dock_label: op.dock_label }),
+        payload.note,
       ),
     },
   };

@@ -1,6 +1,7 @@
 import {
   eventFieldsOf,
   takesField,
+  unitOf,
   type EventFields,
   type Instant,
   type Trip,
@@ -33,7 +34,8 @@ export const queuedFields = (typeKey: string, entered: Partial<EventFields>) => 
   return fields;
 };
 
-export type SeenTrip = Pick<Trip, 'code' | 'unit_plate' | 'status' | 'revision' | 'updated_at'>;
+export type SeenTrip = Pick<Trip, 'code' | 'unit_plate' | 'status' | 'revision' | 'updated_at'> &
+  Partial<Pick<Trip, 'driver_name'>>;
 
 /** A queued event, as it is stored. */
 export interface PendingOp {
@@ -62,8 +64,11 @@ export interface PendingOp {
   state: 'pending' | 'failed';
   attempts: number;
   last_error: string | null;
-  /** What a retry must change to succeed. For `photo`, the bad photo is last in `photo_ids`. */
-  remedy: 'version' | 'time' | 'photo' | 'owner' | null;
+  /**
+   * What a retry must change to succeed. For `photo`, the bad photo is last in `photo_ids`. For
+   * `trip`, the server does not have its trip.
+   */
+  remedy: 'version' | 'time' | 'photo' | 'owner' | 'trip' | null;
   /** Always later than the previous op's, even if the clock goes back. It orders the queue. */
   created_at: Instant;
 }
@@ -82,17 +87,17 @@ export const NO_FAILURE = { state: 'pending', last_error: null, remedy: null } a
 
 export const authorOf = ({ author, owner }: PendingOp) => author ?? owner;
 
-/** What follows an event's name in a message: ` for MTY-1042`. */
-export const forSubject = ({ trip }: Pick<PendingOp, 'trip' | 'payload'>) =>
-  trip ? ` for ${trip.code}` : '';
+/** What follows an event's name in a message: ` for MTY-1042`, or a visitor's plate. */
+export const forSubject = ({ trip, payload }: Pick<PendingOp, 'trip' | 'payload'>) => {
+  const subject = trip?.code ?? payload.seen?.unit_plate;
+  return subject ? ` for ${subject}` : '';
+};
 
-export const asSeen = ({ code, unit_plate, status, revision, updated_at }: Trip): SeenTrip => ({
-  code,
-  unit_plate,
-  status,
-  revision,
-  updated_at,
-});
+export const asSeen = (trip: Trip): SeenTrip => {
+  const { code, status, revision, updated_at } = trip;
+  const { unit_plate, driver_name } = unitOf(trip);
+  return { code, unit_plate, driver_name, status, revision, updated_at };
+};
 
 /** Undefined for a format that this release cannot read. That op stays stored for one that can. */
 export const readOp = (text: string | null) => {

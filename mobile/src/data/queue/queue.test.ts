@@ -76,7 +76,11 @@ const capture = async (trip, type_key, { photos = 0, by = ana, ...fields } = {})
     dock_id: type_key === 'loading_start' ? dock.id : null,
     ...fields,
   };
-  const labels = { type_label: type_key, dock_label: null, timezone: center.timezone };
+  const labels = {
+    type_label: type_key,
+    dock_label: payload.dock_id && dock.label,
+    timezone: center.timezone,
+  };
   const blocker = await queue.save(
     {
       ...labels,
@@ -463,5 +467,110 @@ describe('what the last shift left stuck on the phone', () => {
     await queue.discard(ops()[1]);
     await capture(await api.advanceTrip(trip, 'loading'), 'loading_end', asBeto);
     expect(recordOf(trip).trip.status).toBe('loaded');
+  });
+});
+
+describe('events with no trip', () => {
+  const seen = { unit_plate: 'VIS-001', driver_name: 'Rosa Luna' };
+  const board = () => api.signIn('supervisor', center).yard.board(center.id);
+  const stored = async (id) => (await ana.yard.yardEvent(id)).event;
+
+  const log = async (type_key, photos = 0) => {
+    const id = randomUUID();
+    const at = instantAt((time += MINUTE));
+    await queue.save(
+      {
+        id,
+        owner: ana.user,
+        center_id: center.id,
+        timezone: center.timezone,
+        trip: null,
+        type_label: type_key,
+        dock_label: null,
+        payload: {
+          trip_id: null,
+          trip_version: null,
+          type_key,
+          occurred_at: at,
+          captured_at: at,
+          seen,
+        },
+      },
+      Array.from({ length: photos }, () => ({ id: randomUUID(), uri: photoFile() })),
+    );
+    await settle();
+    return id;
+  };
+
+  test('a visitor outlasts a restart and a lost reply, and is inside until its exit', async () => {
+    api.fail('unreachable');
+    const id = await log('gate:entry', 2);
+    await restart();
+    api.recover();
+    api.fail('lostReply', { only: 'recordYardEvent', times: 1 });
+    await waitOutBackoff();
+    expect(ops()).toHaveLength(1);
+
+    await waitOutBackoff();
+    const photo_paths = [expect.any(String), expect.any(String)];
+    expect((await board()).visitors).toMatchObject([{ id, seen, photo_paths }]);
+    await log('gate:exit');
+    expect([(await board()).visitors, ops(), storedPhotos()]).toEqual([[], [], []]);
+  });
+
+  test('one whose owner lost the center can be taken over', async () => {
+    api.records.users.find(({ id }) => id === ana.user.id).center_ids = [];
+    const id = await log('gate:entry', 1);
+    expect(ops()).toMatchObject([{ state: 'failed', remedy: 'owner' }]);
+
+    const beto = api.signIn('operations', center);
+    await signIn(beto);
+    await queue.retry(id, { by: beto.user });
+    await settle();
+    expect((await board()).visitors).toMatchObject([
+      { recorded_by: beto.user.id, note: 'Taken over from Ana, who captured it.' },
+    ]);
+  });
+
+  test('a refused arrival is kept as a visitor’s entry, with its time, seal and photo', async () => {
+    const trip = await api.makeTrip(center, seen);
+    const occurred_at = instantAt(time);
+    await captureOffline(trip, ['arrival'], () =>
+      api.signIn('traffic', center).yard.cancelTrip(trip.id, 'No stock'),
+    );
+    time += 2 * DAY;
+    await queue.keepWithNoTrip(ops()[0].id, ana.user);
+    await settle();
+    expect((await board()).visitors).toMatchObject([
+      { seen, occurred_at, seal_no: 'S-1', photo_paths: [expect.any(String)] },
+    ]);
+    expect(ops()).toEqual([]);
+  });
+
+  test('every event of a trip that the server has lost is kept, and leaves nobody inside', async () => {
+    const trip = await api.makeTrip(center, { ...seen, code: 'T-1042' });
+    const steps = ['arrival', 'inspection', 'loading_start', 'loading_end', 'departure'];
+    await captureOffline(trip, steps, () => api.records.trips.delete(trip.id));
+    const ids = ops().map(({ id }) => id);
+    for (const id of ids) {
+      expect(ops()[0]).toMatchObject({
+        id,
+        remedy: 'trip',
+        last_error: 'The server does not have this trip',
+      });
+      await queue.keepWithNoTrip(id, ana.user);
+      await settle();
+    }
+
+    expect(await Promise.all(ids.map(stored))).toMatchObject([
+      { type_key: 'gate:entry', seen, inside: false },
+      { type_key: 'inspection' },
+      {
+        type_key: 'note',
+        note: 'loading_start for T-1042, captured by Ana but not recorded on that trip. Dock: D1.',
+      },
+      { type_key: 'note', pallet_count: 22, seal_no: 'S-1' },
+      { type_key: 'gate:exit', seen, photo_paths: [expect.any(String)] },
+    ]);
   });
 });

@@ -1,9 +1,10 @@
 import { stepOf, type Instant, type Trip } from '@outgate/domain';
+import { createStore } from 'zustand/vanilla';
 import type { QueueDependencies } from './dependencies';
-import { keptAsNote, takenOver } from './handOver';
+import { keptAsNote, keptWithNoTrip, takenOver } from './handOver';
 import { createOpStore } from './opStore';
 import { heldBy } from './order';
-import { NO_FAILURE, asSeen, type Capture, type PendingOp } from './pendingOp';
+import { NO_FAILURE, asSeen, hasTrip, type Capture, type PendingOp } from './pendingOp';
 import { queuedStartId } from './projection';
 import { createScheduler, type Task } from './scheduler';
 import { createSender } from './sender';
@@ -33,6 +34,7 @@ export const createQueue = (deps: QueueDependencies) => {
   const store = createOpStore(deps.storage);
   const tokens = createTokenStore(deps.secrets);
   const sender = createSender(store, tokens, deps);
+  const lastSaved = createStore<PendingOp | null>(() => null);
   const hasSession = (ownerId: string) => !!tokens.tokenOf(ownerId);
 
   /** Sends a trip's next event or, if all are held, asks whether the trip has moved on anyway. */
@@ -76,6 +78,8 @@ export const createQueue = (deps: QueueDependencies) => {
   return {
     view: store.view,
     sessions: tokens.sessions,
+    /** The last event saved since the app started, whether or not it has been sent. */
+    lastSaved,
     start,
     stop,
     wake,
@@ -111,6 +115,7 @@ export const createQueue = (deps: QueueDependencies) => {
         await Promise.allSettled(photo_ids.map(photos.remove));
         throw error;
       }
+      lastSaved.setState(op, true);
       runDue();
       return heldBy(op, tripOps(), hasSession);
     },
@@ -133,6 +138,9 @@ export const createQueue = (deps: QueueDependencies) => {
     /** The note reuses the event's id, so there is no duplicate if the event did reach the server. */
     keepAsNote: (id: string, keeper: PendingOp['owner']) =>
       revive(id, (op) => keptAsNote(op, keeper, now())),
+
+    keepWithNoTrip: (id: string, keeper: PendingOp['owner']) =>
+      revive(id, (op) => (hasTrip(op) ? keptWithNoTrip(op, keeper) : {})),
 
     discard: async (op: PendingOp) => {
       await sender.clear(op);

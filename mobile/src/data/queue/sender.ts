@@ -3,10 +3,10 @@ import {
   notAfter,
   stepOf,
   stepsSkipped,
+  type PhotoOwner,
   type Trip,
   type TripEvent,
 } from '@outgate/domain';
-import { shallow } from 'zustand/vanilla/shallow';
 import type { YardApi } from '../../api/Api';
 import { Unreachable } from '../../api/Unreachable';
 import type { QueueDependencies } from './dependencies';
@@ -23,6 +23,9 @@ class UnusablePhoto extends Error {
     this.photoId = photoId;
   }
 }
+
+/** Trips are never deleted, but a restore from a backup loses the newest. */
+class MissingTrip extends Error {}
 
 /** Whether the server refused the request itself, so that a retry would get the same answer. */
 const isFinal = (error: unknown): error is Refusal =>
@@ -43,11 +46,17 @@ const afterError = (op: PendingOp, error: unknown): Partial<PendingOp> => {
     const photo_ids = [...op.photo_ids.filter((id) => id !== error.photoId), error.photoId];
     return { ...tried, state: 'failed', remedy: 'photo', photo_ids };
   }
+  if (error instanceof MissingTrip) return { ...tried, state: 'failed', remedy: 'trip' };
   if (!isFinal(error)) return tried;
-  // Trips are never deleted, so one is missing only to someone who has lost its center.
   if (error.code === 'not_found') tried.last_error = `${op.owner.name} is no longer in this center`;
   return { ...tried, state: 'failed', remedy: remedyFor(error) };
 };
+
+/** The server also answers "not found" to someone who has lost the trip's center. */
+const lacksTrip = async (error: unknown, op: TripOp, yard: YardApi) =>
+  isFinal(error) &&
+  error.code === 'not_found' &&
+  (await yard.me()).centers.some(({ id }) => id === op.center_id);
 
 /**
  * The version that a later step should expect after an accepted one, if higher than it expects now.
@@ -64,8 +73,8 @@ const raisedVersion = (accepted: TripEvent, { payload }: PendingOp) => {
  * version. It counts as having seen the stored start, unless that is another event, later than the
  * move.
  */
-const versionSeen = async ({ payload, queued_start_id }: TripOp, yard: YardApi) => {
-  if (!queued_start_id) return payload.trip_version;
+const versionSeen = async ({ payload, queued_start_id }: PendingOp, yard: YardApi) => {
+  if (!queued_start_id || !payload.trip_id) return payload.trip_version;
   const { trip, events } = await yard.tripRecord(payload.trip_id);
   const start = events.findLast(({ type_key, voided }) => type_key === 'loading_start' && !voided);
   if (!start || start.id === queued_start_id) return trip.version;
@@ -80,11 +89,11 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
   // Photos already uploaded, so that a retry skips them. Sending one twice is harmless.
   const uploaded = new Map<string, string>();
 
-  const upload = async (yard: YardApi, id: string, trip_id: string) => {
+  const upload = async (yard: YardApi, id: string, owner: PhotoOwner) => {
     const file = await photos.open(id);
     if (!file) throw new UnusablePhoto(id, 'A photo is no longer on this device');
     try {
-      const { path } = await yard.uploadPhoto({ id, trip_id, file });
+      const { path } = await yard.uploadPhoto({ ...owner, id, file });
       if (!path) throw new Unreachable();
       uploaded.set(id, path);
       return path;
@@ -101,19 +110,24 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
     await Promise.allSettled(photo_ids.map(photos.remove));
   };
 
-  const record = async (op: TripOp, yard: YardApi) => {
-    const { id, payload } = op;
+  const record = async (op: PendingOp, yard: YardApi) => {
+    const { id, center_id } = op;
+    const { trip_id, trip_version: _, ...payload } = op.payload;
+    const photoOwner = trip_id ? { trip_id } : { center_id };
     const photo_paths = [];
     for (const photoId of op.photo_ids) {
-      photo_paths.push(uploaded.get(photoId) ?? (await upload(yard, photoId, payload.trip_id)));
+      photo_paths.push(uploaded.get(photoId) ?? (await upload(yard, photoId, photoOwner)));
     }
     const trip_version = await versionSeen(op, yard);
-    const discarded = !store.opsOf(payload.trip_id).some((queued) => queued.id === id);
+    const discarded = !store.opsOf(trip_id).some((queued) => queued.id === id);
     if (discarded) return undefined;
 
     // "Now" is sent as null, so that the server clamps a fast clock's time rather than refuse it.
     const occurred_at = payload.occurred_at === payload.captured_at ? null : payload.occurred_at;
-    return yard.recordEvent({ ...payload, id, trip_version, occurred_at, photo_paths });
+    const event = { ...payload, id, occurred_at, photo_paths };
+    return trip_id
+      ? yard.recordEvent({ ...event, trip_id, trip_version })
+      : yard.recordYardEvent({ ...event, center_id });
   };
 
   /** Updates a trip's ops with its status, and with the version that follows an accepted step. */
@@ -129,8 +143,10 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
   };
 
   const deliver = async (op: PendingOp, yard: YardApi) => {
-    if (!hasTrip(op)) throw new Unreachable();
     const receipt = await record(op, yard).catch(async (error: unknown) => {
+      if (!hasTrip(op)) throw error;
+      if (await lacksTrip(error, op, yard))
+        throw new MissingTrip('The server does not have this trip');
       if (!(error instanceof UnusablePhoto)) throw error;
       // Another tab may have sent the event and cleared its photos.
       const { trip, events } = await yard.tripRecord(op.payload.trip_id);
@@ -143,7 +159,7 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
 
     deps.onAccepted(receipt);
     // Before the op is removed: if the app is killed here, the resend returns the same version.
-    await catchUp(receipt.trip, receipt.event);
+    if (receipt.trip) await catchUp(receipt.trip, receipt.event);
     await clear(op);
   };
 
@@ -167,7 +183,8 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
       } catch (error) {
         // The error does not apply to an op that was changed while the request was in flight.
         const amended = await store.amend(op.id, (stored) =>
-          stored.state === 'pending' && shallow(stored.payload, op.payload)
+          stored.state === 'pending' &&
+          JSON.stringify(stored.payload) === JSON.stringify(op.payload)
             ? afterError(stored, error)
             : {},
         );

@@ -1,8 +1,8 @@
 import type { Trip } from '@outgate/domain';
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { EventReceipt } from '../../api/Api';
 import { useSignedIn } from '../../store/signedIn';
+import type { QueueDependencies } from './dependencies';
 import type { QueueView } from './opStore';
 import { isStuck } from './order';
 import type { PendingOp } from './pendingOp';
@@ -11,7 +11,7 @@ import type { Queue } from './queue';
 import { tokenOf } from './tokenStore';
 
 /** The queue outlives sessions, so each person's cache subscribes here while they are signed in. */
-export const receiptListeners = new Set<(receipt: EventReceipt) => void>();
+export const receiptListeners = new Set<QueueDependencies['onAccepted']>();
 
 export const QueueContext = createContext<Queue | null>(null);
 

@@ -64,6 +64,31 @@ const KeepAsNote = ({ op, onClose }: DecisionProps) => {
   );
 };
 
+const isArrival = (op: PendingOp) => op.payload.type_key === 'arrival';
+
+const KeepWithNoTrip = ({ op, onClose }: DecisionProps) => {
+  const queue = useQueue();
+  const { user } = useSession();
+  const words = isArrival(op)
+    ? {
+        title: 'Keep it as a visitor’s entry?',
+        message:
+          'The unit counts as inside from that time, until its exit is logged. The photos are kept, and the trip stays as it is.',
+        confirmLabel: 'Log the visitor',
+      }
+    : {
+        title: 'Keep it with no trip?',
+        message:
+          'It goes in the yard’s log with its time and photos, and a note of the trip that it was for.',
+        confirmLabel: 'Keep it',
+      };
+  return (
+    <Dialog {...words} {...useDecision(() => queue.keepWithNoTrip(op.id, user), onClose)}>
+      {op.remedy !== 'trip' && <NeededByBanner op={op} />}
+    </Dialog>
+  );
+};
+
 const TakeOver = (props: DecisionProps) => {
   const { op } = props;
   const retry = useRetry(props, `“${op.type_label}”${forSubject(op)} keeps its time and photos.`);
@@ -75,6 +100,7 @@ const DIALOGS = {
   time: RetryAtAnotherTime,
   takeOver: TakeOver,
   note: KeepAsNote,
+  noTrip: KeepWithNoTrip,
   discard: Discard,
 };
 
@@ -93,7 +119,7 @@ export const OpActions = ({ op }: OpActionsProps) => {
 
   const isOwn = op.owner.id === session.user.id;
   const lacksSender = !isOwn && (op.state === 'pending' || op.remedy === 'owner');
-  const isWorthSending = lacksSender || op.remedy !== null;
+  const isWorthSending = lacksSender || (op.remedy !== null && op.remedy !== 'trip');
   const Decision = open && DIALOGS[open];
 
   const retry = () => {
@@ -122,6 +148,13 @@ export const OpActions = ({ op }: OpActionsProps) => {
           {...named('Keep as note')}
           variant={isWorthSending ? 'outline' : 'solid'}
           onPress={() => setOpen('note')}
+        />
+      )}
+      {may.keepWithNoTrip && (
+        <Button
+          {...named(isArrival(op) ? 'Keep as visitor' : 'Keep with no trip')}
+          variant={op.remedy === 'trip' ? 'solid' : 'outline'}
+          onPress={() => setOpen('noTrip')}
         />
       )}
       {may.discard && (

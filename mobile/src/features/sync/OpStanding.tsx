@@ -7,6 +7,7 @@ import { useConnectivity } from '../../store/connectivity';
 
 const ADVICE: Partial<Record<string, string>> = {
   photo: 'Retry sends the event without that photo.',
+  trip: 'The server may have been restored from a backup. Keep this event with no trip, and tell Traffic.',
   owner: 'Another agent of the center can take it over on this device.',
 };
 
