@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 import { minute } from '../test/tripUnderTest.ts';
 import { stepOf } from './eventKinds.ts';
-import { detentionMinutes, isLate, isOnBoard, isOverdue, stageMinutes } from './stages.ts';
+import {
+  detentionMinutes,
+  isLate,
+  isOnBoard,
+  isOverdue,
+  minutesTooEarly,
+  stageMinutes,
+} from './stages.ts';
 
 const arrived = { status: 'arrived', status_since: minute(0) };
 
@@ -45,4 +52,10 @@ test('a unit is overdue from a whole minute past its planned loading until it ar
   expect(isOverdue(due, minute(30.99))).toBe(false);
   expect(isOverdue(due, minute(31))).toBe(true);
   expect(isOverdue({ ...due, status: 'arrived' }, minute(31))).toBe(false);
+});
+
+test('a unit that has yet to arrive is far too early from three hours before its planned time', () => {
+  const trip = { status: 'assigned', planned_load_at: minute(180) };
+  expect([0, 1, 400].map((now) => minutesTooEarly(trip, minute(now)))).toEqual([180, 0, 0]);
+  expect(minutesTooEarly({ ...trip, status: 'arrived' }, minute(0))).toBe(0);
 });

@@ -55,6 +55,14 @@ export const overdueMinutes = ({ status, planned_load_at }: TripDue, now: Instan
 
 export const isOverdue = (trip: TripDue, now: Instant) => overdueMinutes(trip, now) > 0;
 
+const FAR_TOO_EARLY_MINUTES = 180;
+
+/** Whole minutes until its planned loading for a unit that would be far too early, and otherwise 0. */
+export const minutesTooEarly = ({ status, planned_load_at }: TripDue, now: Instant) => {
+  const minutes = minutesBetween(now, planned_load_at);
+  return status === 'assigned' && minutes >= FAR_TOO_EARLY_MINUTES ? minutes : 0;
+};
+
 export const isOnBoard = (trip: TripClock, now: Instant) =>
   isOpen(trip.status) ||
   (trip.status === 'departed' && msBetween(trip.status_since, now) <= DEPARTED_STAYS_ON_BOARD);

@@ -23,6 +23,7 @@ export const summarize = (events: readonly TripEvent[], trip: TripStanding) => {
   const overLimit = STEPS.filter((step) =>
     exceeds(stageMinutes(times, step), lastOf(live, step.key)?.limit_minutes ?? null),
   );
+  const billing = trip.status === 'billed' ? lastOf(live, 'billing')?.billing : null;
   const dock = dockEventOf(events, trip);
   return {
     ...times,
@@ -31,6 +32,7 @@ export const summarize = (events: readonly TripEvent[], trip: TripStanding) => {
     ...presenceOf(events, trip),
     ...sealsOf(live),
     pallet_count: lastOf(live, 'loading_end')?.pallet_count ?? null,
+    billed_document_no: billing?.document_no ?? null,
     over_limit: overLimit.map((step) => step.from),
   };
 };

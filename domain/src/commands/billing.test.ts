@@ -13,6 +13,14 @@ const withVoidedBilling = (status) => {
 
 const correct = (trip, figures) => trip.apply('correctBilling', { reason: 'Typo', ...figures });
 
+test('a trip carries its live document number for as long as it is Billed', () => {
+  const trip = tripUnderTest().reach('billed');
+  correct(trip, { document_no: 'F-9' });
+  expect(trip.trip.billed_document_no).toBe('F-9');
+  expect(trip.reach('departed').trip.billed_document_no).toBeNull();
+  expect(withVoidedBilling('billed').trip.billed_document_no).toBeNull();
+});
+
 describe('a voided billing', () => {
   test.each(['billed', 'departed'])('of a %s trip is replaced at its own time', (status) => {
     const trip = withVoidedBilling(status).at(9000);

@@ -55,6 +55,9 @@ export const tripShape = planShape
     seal_mismatch: z.boolean(),
     flags: z.array(flagShape).describe('Those that nobody has cleared, oldest first'),
     pallet_count: z.int().nullable(),
+    billed_document_no: text
+      .nullable()
+      .describe('Its billing’s document number, while it is Billed'),
     over_limit: z.array(z.enum(OPEN_STATUSES)).describe('Finished stages that ran late'),
     cancel_reason: text.nullable(),
     cancelled_from: z.enum(OPEN_STATUSES).nullable(),

@@ -1,14 +1,16 @@
-import { isOpen, seenFacts, type Trip } from '@outgate/domain';
+import { isOpen, minutesTooEarly, seenFacts, waitText, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
+import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
 import { useProjectedTrip, useStuckEvent } from '../../data/queue/useQueue';
 import { useYardNavigation } from '../../routes';
 import { FlagNotice } from '../common/FlagNotice';
 import { StuckEventBanner } from '../common/StuckEventBanner';
 import { TripMarks } from '../common/TripMarks';
+import { useMomentText } from '../common/useMomentText';
 import { useNextMoves } from '../common/useNextMoves';
 import { UnitCard } from '../events/UnitCard';
 import { LaterSteps } from './LaterSteps';
@@ -25,6 +27,12 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
   const facts = seenFacts(projected, useYard().center.timezone);
   const { likely, others, detours } = useNextMoves(trip);
   const stuck = useStuckEvent(trip.id);
+  const moment = useMomentText();
+  const early = useNow((now) => minutesTooEarly(projected, now));
+  const papers = [
+    { label: 'Document', value: trip.billed_document_no },
+    { label: 'Pallets', value: trip.pallet_count },
+  ];
   const tripId = trip.id;
   const openQueue = () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
 
@@ -35,9 +43,18 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
           <FlagNotice key={flag.event_id} flag={flag} large />
         ))}
         <TripMarks trip={trip} withoutFlags />
+        {early > 0 && (
+          <Banner
+            icon="time"
+            title="Far too early"
+            message={`It is not due to load for another ${waitText(early)}.`}
+          />
+        )}
         <Facts
           facts={[
+            ...(status === 'billed' ? papers : []),
             facts.driver_name,
+            { ...facts.planned_load_at, value: moment(trip.planned_load_at) },
             facts.destination,
             facts.trailer_no,
             { label: 'Dock', value: at_dock ? dock_label : null },
