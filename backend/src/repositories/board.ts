@@ -35,8 +35,9 @@ const REVISIONS = LISTS.map(([, { revision, rows }]) => `SELECT id, ${revision} 
 
 // Every write raises a revision, so the tag changes when a record changes, is added or leaves. It
 // also covers a restore, after which revisions are used again, and a release that adds a field.
+// A board key is shown less, so its tag differs ($4), or a browser would reuse a person's copy.
 const ETAG = `format('W/"%s"', to_hex(hashtextextended(
-  ${RESTORE_MARKER} || '${hash('sha1', BOARD_JSON)}',
+  ${RESTORE_MARKER} || '${hash('sha1', BOARD_JSON)}' || $4::boolean,
   coalesce(bit_xor(hashtextextended(id::text, revision)), 0))))`;
 
 const FIND_BOARD = `
@@ -48,9 +49,10 @@ export const findBoard = async (
   db: Db,
   centerId: string,
   departedSince: Instant,
+  isBoardKey: boolean,
   seenEtags = '',
 ) => {
-  const values = [centerId, departedSince, seenEtags];
+  const values = [centerId, departedSince, seenEtags, isBoardKey];
   const { rows } = await db.query({ name: 'find-board', text: FIND_BOARD, values });
   return rows[0] as { etag: string; board: string | null };
 };

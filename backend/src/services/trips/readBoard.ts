@@ -1,4 +1,10 @@
-import { DEPARTED_STAYS_ON_BOARD, instantAt, requireCenter, type Caller } from '@outgate/domain';
+import {
+  DEPARTED_STAYS_ON_BOARD,
+  hasBoardKey,
+  instantAt,
+  requireCenter,
+  type Caller,
+} from '@outgate/domain';
 import type { Dependencies } from '../../core/dependencies.ts';
 import { findBoard } from '../../repositories/board.ts';
 
@@ -10,5 +16,5 @@ export const readBoard = async (
 ) => {
   requireCenter(caller, centerId);
   const departedSince = instantAt(clock.now().getTime() - DEPARTED_STAYS_ON_BOARD);
-  return findBoard(pool, centerId, departedSince, seenEtags);
+  return findBoard(pool, centerId, departedSince, hasBoardKey(caller), seenEtags);
 };
