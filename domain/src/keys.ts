@@ -1,11 +1,7 @@
 import type { ApiKey, Center, Identity } from './model.ts';
 import { Refusal } from './refusal.ts';
-import type { Role } from './roles.ts';
+import type { KeyAccess, Role } from './roles.ts';
 import { DAY, instantAt, msBetween, type Instant } from './time.ts';
-
-export const KEY_ACCESSES = ['read', 'traffic', 'operations', 'board'] as const;
-
-export type KeyAccess = (typeof KEY_ACCESSES)[number];
 
 /** A key may do no more than this role. `requireKeyAccess` narrows it further. */
 export const keyRole = (access: KeyAccess): Role =>

@@ -10,6 +10,11 @@ export const ROLE_NAMES: Record<Role, string> = {
   supervisor: 'Supervisor',
 };
 
+/** What a key has in the place of a role. */
+export const KEY_ACCESSES = ['read', 'traffic', 'operations', 'board'] as const;
+
+export type KeyAccess = (typeof KEY_ACCESSES)[number];
+
 /** The role that has each permission. Supervisors have them all. */
 const PERMISSIONS = {
   planTrips: { role: 'traffic', refusal: 'Only Traffic can create, edit or cancel trips' },

@@ -34,11 +34,12 @@ const handlers: Handlers = {
 };
 
 const BOARD_READS = ['me', 'timeZones', 'board', 'docks', 'eventTypes', 'thresholds'];
+const WRITES = /^(add|cancel|clear|correct|create|edit|end|import|record|revoke|set|upload|void)/;
 
 const kindOf = (name: keyof Requests): CallKind => {
   if (name === 'closeSession') return 'signOut';
   if (BOARD_READS.includes(name)) return 'board';
-  return name in tripReads || name in reportHandlers ? 'read' : 'write';
+  return WRITES.test(name) ? 'write' : 'read';
 };
 
 const boardKeyWatcher = (watcher: Watcher): Watcher => ({

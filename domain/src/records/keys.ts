@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { KEY_ACCESSES } from '../keys.ts';
+import { KEY_ACCESSES } from '../roles.ts';
 import { id, instant, text } from './values.ts';
 
 /** Lets a program or a screen act for one center. */

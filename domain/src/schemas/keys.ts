@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import { KEY_ACCESSES } from '../keys.ts';
+import { KEY_ACCESSES } from '../roles.ts';
 import { body, choiceField, idField, requiredText } from './fields.ts';
 
 export const newKeySchema = body({
