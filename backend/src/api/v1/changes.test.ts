@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../../../test/testServer.ts';
 import { accepted, eventFor, testYard } from '../../../test/testTrips.ts';
@@ -102,6 +103,23 @@ const CHANGES = {
     async ({ traffic }, { id }) =>
     () =>
       traffic.post(`/trips/${id}/cancel`, { reason }),
+  'a cleared flag': async ({ agent, traffic }, trip) => {
+    const { event } = await accepted(agent.post('/events', eventFor(trip, 'incident')));
+    return () => traffic.post(`/events/${event.id}/clear-flag`, { reason });
+  },
+  'another trip’s arrival ends its stay': async ({ agent, traffic, addTrip }, { id }) => {
+    await traffic.post(`/trips/${id}/cancel`, { reason });
+    const next = await addTrip();
+    return () => agent.post('/events', eventFor(next, 'arrival'));
+  },
+  'an exit with no trip ends its stay': async (
+    { agent, traffic },
+    { id, center_id, unit_plate },
+  ) => {
+    await traffic.post(`/trips/${id}/cancel`, { reason });
+    const exit = { id: randomUUID(), center_id, type_key: 'gate:exit', seen: { unit_plate } };
+    return () => agent.post('/yard-events', exit);
+  },
   'a dock’s renaming':
     async ({ supervisor, dock }) =>
     () =>
@@ -112,8 +130,10 @@ it.each(Object.entries(CHANGES))('gives a trip after %s', async (_what, prepare)
   const yard = await followedYard();
   const trip = await yard.addTrip('billed');
   const change = await prepare(yard, trip);
-  const [before] = (await yard.read()).items;
+  const before = await yard.recordOf(trip);
+  await yard.read();
 
+  server.clock.advance(1000);
   await accepted(change());
   const after = await yard.recordOf(trip);
   expect(after).not.toEqual(before);
