@@ -50,4 +50,5 @@ export * from './timeText.ts';
 export * from './timeZones.ts';
 export * from './tripImport.ts';
 export * from './tripLink.ts';
+export * from './tripSearch.ts';
 export * from './unitsInside.ts';

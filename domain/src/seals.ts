@@ -14,6 +14,10 @@ const sealKey = (seal: string) =>
 const partsOf = (seals: string) => seals.split(/[,;/]/).map(sealKey).filter(Boolean);
 const partsKey = (seals: string) => partsOf(seals).sort().join();
 
+/** Whether a text is the whole of these seals, or the whole of one of them. */
+export const listsSeal = (seals: string, text: string) =>
+  sealKey(text) !== '' && [sealKey(seals), ...partsOf(seals)].includes(sealKey(text));
+
 /** Whether a unit is leaving with another seal than it should. With none on record, it is not. */
 export const sealDiffers = (expected: string | null, outgoing: string | null) =>
   expected !== null &&

@@ -116,3 +116,15 @@ test.each(
     expect(written.trip.flags).toEqual(trip.flags);
   }
 });
+
+test.each(formats)('search finds the trips of format %s by all that they hold', async (format) => {
+  const { saved, supervisor } = await openSaved(format);
+  const find = async (text) =>
+    (await accepted(supervisor.get('/trips', { center: saved.center_id, text }))).items
+      .map(({ code, matched }) => `${code} ${matched}`)
+      .sort();
+  expect(await find('munoz')).toEqual(['OWN-CODE carrier']);
+  expect(await find('r 77')).toEqual(['MTY-1001 trailer_no']);
+  expect(await find('f2041')).toEqual(['MTY-1001 document_no']);
+  expect(await find('s100')).toEqual(['MTY-1001 seal_no', 'MTY-1002 seal_no']);
+});

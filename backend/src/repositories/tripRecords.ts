@@ -1,4 +1,10 @@
-import { liveBilling, type Outcome, type TripRecord, type YardSetup } from '@outgate/domain';
+import {
+  liveBilling,
+  searchTermsOf,
+  type Outcome,
+  type TripRecord,
+  type YardSetup,
+} from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import {
   CHANGE_JSON,
@@ -10,7 +16,6 @@ import {
   TRIP_JSON,
   eventRow,
 } from './tripJson.ts';
-import { searchTermsOf } from './tripSearch.ts';
 
 type RecordRow = Omit<TripRecord, 'billing'>;
 
@@ -78,7 +83,7 @@ const STORE_OUTCOME = `
     UPDATE trips t SET ${CHANGING_TRIP_COLUMNS.map((name) => `${name} = next.${name}`).join(', ')}
     FROM json_populate_record(null::trips, $1) next
     WHERE t.id = next.id AND t.revision = next.revision - 1
-    RETURNING t.id, t.planned_load_at
+    RETURNING t.id, t.planned_load_at, search_details(t, $7) AS details
   ), event AS (
     INSERT INTO trip_events
     SELECT e.* FROM trip, json_populate_record(null::trip_events, $2) e WHERE $2 IS NOT NULL
@@ -101,15 +106,16 @@ const STORE_OUTCOME = `
     INSERT INTO flag_clearings
     SELECT f.* FROM trip, json_populate_record(null::flag_clearings, $6) f WHERE $6 IS NOT NULL
   ), search AS (
-    UPDATE trip_search s SET terms = $5, planned_load_at = trip.planned_load_at
-    FROM trip WHERE s.id = trip.id AND $5::text IS NOT NULL
+    UPDATE trip_search s SET terms = $5, details = trip.details, planned_load_at = trip.planned_load_at
+    FROM trip WHERE s.id = trip.id
+      AND (s.terms, s.details, s.planned_load_at) <> ($5, trip.details, trip.planned_load_at)
   )
   SELECT FROM trip`;
 
 /** Stores all that a command decided, or nothing if the trip was written since it was read. */
 export const storeOutcome = async (
   db: Db,
-  { record: { trip }, event, change, clearing }: Outcome,
+  { record: { trip, billing }, event, change, clearing }: Outcome,
 ) => {
   const { rowCount } = await db.query({
     name: 'store-outcome',
@@ -119,8 +125,9 @@ export const storeOutcome = async (
       event && eventRow(event, trip.center_id),
       event?.billing && { ...event, ...event.billing },
       change && { ...change, trip_id: trip.id },
-      change?.kind === 'edit' ? searchTermsOf(trip) : null,
+      searchTermsOf(trip),
       clearing && { ...clearing, trip_id: trip.id, revision: trip.revision },
+      billing?.document_no,
     ],
   });
   return rowCount === 1;

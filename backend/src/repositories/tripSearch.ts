@@ -1,65 +1,86 @@
 import {
   addDays,
+  fieldsMatching,
+  matchesOnlyWhole,
   matchKey,
   type Center,
   type Day,
+  type SearchedTrip,
   type Trip,
-  type TripStatus,
+  type TripFilter,
+  type TripMatch,
 } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { TRIP_JSON } from './tripJson.ts';
 
-/**
- * What `trip_search` holds for a trip. Text of one or two letters has no trigram, so a search for
- * it may read all of a center's terms. They must stay short for that to be quick.
- */
-export const searchTermsOf = ({ code, unit_plate }: Pick<Trip, 'code' | 'unit_plate'>) =>
-  [code, unit_plate].map(matchKey).join(' ');
+/** What `search_details` puts around each field. */
+const EDGE = '\u0001';
 
-const patternFor = (key: string) => `%${key.replace(/[\\%_]/g, '\\$&')}%`;
+const escaped = (text: string) => text.replace(/[\\%_]/g, '\\$&');
+
+/** What else a trip is searched by, to say which of it matched. */
+const DOCUMENT_AND_SEALS = `
+  (SELECT document_no FROM billings WHERE trip_id = t.id AND NOT voided) AS document_no,
+  ARRAY(SELECT seal_no::text FROM sealed WHERE trip_id = t.id) AS seals`;
 
 export type TripPosition = Pick<Trip, 'planned_load_at' | 'id'>;
 
-interface TripFilter {
-  status?: TripStatus;
-  q?: string;
-  from?: Day;
-  to?: Day;
-  after?: TripPosition;
-  limit: number;
-}
-
 /** Latest planned loading first. Not prepared, because the best index depends on the values. */
-export const findTrips = async (db: Db, center: Center, filter: TripFilter) => {
-  const { status, q = '', from, to, after, limit } = filter;
-  const key = matchKey(q);
+export const findTrips = async (
+  db: Db,
+  center: Center,
+  filter: TripFilter & { after?: TripPosition; limit: number },
+): Promise<TripMatch[]> => {
+  const { q, text, carrier, flagged, status, from, to, after } = filter;
   const values: unknown[] = [];
   const bind = (value: unknown) => `$${values.push(value)}`;
   const startOf = (day: Day) => `day_start(${bind(day)}, ${bind(center.timezone)})`;
+  const termsHave = (part: string) => `s.terms LIKE ${bind(`%${escaped(matchKey(part))}%`)}`;
+  const detailsLike = (pattern: string) => `s.details LIKE name_key(${bind(pattern)})`;
 
-  const listed = key ? 's' : 't';
+  const isSearch = [q, text, carrier].some(Boolean);
+  const listed = isSearch ? 's' : 't';
   const planned = `${listed}.planned_load_at`;
   const conditions = [
     `${listed}.center_id = ${bind(center.id)}`,
-    key && `s.terms LIKE ${bind(patternFor(key))}`,
+    q && termsHave(q),
+    carrier && detailsLike(`${EDGE}${escaped(carrier)}${EDGE}%`),
+    flagged && `t.flags ${flagged === 'true' ? '<>' : '='} '[]'`,
     status && `t.status = ${bind(status)}`,
     from && `${planned} >= ${startOf(from)}`,
     to && `${planned} < ${startOf(addDays(to, 1))}`,
     after && `(${planned}, ${listed}.id) < (${bind(after.planned_load_at)}, ${bind(after.id)})`,
-  ];
-  const order = `ORDER BY ${planned} DESC, ${listed}.id DESC`;
+  ].filter(Boolean);
+  const page = `ORDER BY ${planned} DESC, ${listed}.id DESC LIMIT ${bind(filter.limit)}`;
   // By id alone would do, but ids are scattered, and a page's trips lie together in trips_by_plan.
-  const withTrips = 'JOIN trips t USING (center_id, planned_load_at, id)';
-  const source = key ? `trip_search s ${status ? withTrips : ''}` : 'trips t';
+  const withTrips = isSearch ? 'JOIN trips t USING (center_id, planned_load_at, id)' : '';
+  const source = isSearch ? `trip_search s ${status || flagged ? withTrips : ''}` : 'trips t';
 
   // The page is chosen first, so that of a search's many matches only those are read in full.
-  const { rows } = await db.query<{ trip: Trip }>(
-    `SELECT ${TRIP_JSON} AS trip
-     FROM (
-       SELECT ${listed}.* FROM ${source}
-       WHERE ${conditions.filter(Boolean).join(' AND ')} ${order} LIMIT ${bind(limit)}
-     ) ${listed} ${key && withTrips} ${order}`,
+  const pageWhere = (...more: string[]) => `(
+    SELECT ${isSearch ? 'center_id, planned_load_at, id' : '*'} FROM ${source}
+    WHERE ${[...conditions, ...more].join(' AND ')} ${page})`;
+
+  if (!text) {
+    const sql = `SELECT ${TRIP_JSON} AS trip FROM ${pageWhere()} ${listed} ${withTrips} ${page}`;
+    return (await db.query<{ trip: Trip }>(sql, values)).rows.map(({ trip }) => trip);
+  }
+
+  // A page for each place to look. Joined by OR, they could not each use their own index.
+  const edge = matchesOnlyWhole(text) ? EDGE : '';
+  const pages = [
+    pageWhere(termsHave(text)),
+    pageWhere(detailsLike(`%${edge}${escaped(text)}${edge}%`)),
+    pageWhere('s.id = ANY (ARRAY(SELECT trip_id FROM sealed))'),
+  ];
+  const { rows } = await db.query<SearchedTrip>(
+    `WITH sealed AS MATERIALIZED (
+       SELECT trip_id, seal_no FROM trip_events
+       WHERE seal_keys(seal_no) && (seal_keys(${bind(text)}))[1:1] AND seal_no IS NOT NULL AND NOT voided
+     )
+     SELECT ${TRIP_JSON} AS trip, ${DOCUMENT_AND_SEALS}
+     FROM (SELECT * FROM (${pages.join(' UNION ')}) s ${page}) s ${withTrips} ${page}`,
     values,
   );
-  return rows.map(({ trip }) => trip);
+  return rows.map((found) => ({ ...found.trip, matched: fieldsMatching(found, text) }));
 };

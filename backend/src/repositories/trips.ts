@@ -1,8 +1,7 @@
-import { OPEN_STATUSES } from '@outgate/domain';
+import { OPEN_STATUSES, searchTermsOf } from '@outgate/domain';
 import type { Center, Day, EventOutcome, Trip, TripSuggestion } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { eventRow } from './tripJson.ts';
-import { searchTermsOf } from './tripSearch.ts';
 
 export const findTrip = async (db: Db, id: string) =>
   (await db.query<Trip>('SELECT * FROM trips WHERE id = $1', [id])).rows[0];
@@ -24,12 +23,13 @@ export const insertTrips = async (db: Db, opened: EventOutcome[]) => {
       WITH trip AS (
         INSERT INTO trips SELECT * FROM json_populate_recordset(null::trips, $1)
         ON CONFLICT DO NOTHING
-        RETURNING id, center_id, planned_load_at
+        RETURNING id, center_id, planned_load_at, search_details(trips, null) AS details
       ), event AS (
         INSERT INTO trip_events
         SELECT e.* FROM trip, jsonb_populate_record(null::trip_events, $2::jsonb -> trip.id::text) e
       )
-      INSERT INTO trip_search SELECT trip.*, $3::jsonb ->> trip.id::text FROM trip RETURNING id`,
+      INSERT INTO trip_search
+      SELECT id, center_id, planned_load_at, $3::jsonb ->> id::text, details FROM trip RETURNING id`,
     values: [JSON.stringify(trips), byId(events), byId(trips.map(searchTermsOf))],
   });
   const stored = new Set(rows.map(({ id }) => id));

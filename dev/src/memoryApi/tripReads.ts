@@ -1,4 +1,4 @@
-import { isOnBoard, localDay, matchKey, Refusal, requireCenter, type Trip } from '@outgate/domain';
+import { isOnBoard, Refusal, requireCenter, searchAmong, type Trip } from '@outgate/domain';
 import { tripSearchSchema } from '@outgate/domain/schemas';
 import { parse } from './access.ts';
 import type { Handlers, CallContext } from './handlers.ts';
@@ -12,9 +12,6 @@ export const visibleRecord = ({ records, caller }: CallContext, tripId?: string,
 
 const centerTrips = ({ records, caller }: CallContext, centerId: string) =>
   tripsIn(records, requireCenter(caller, centerId).id);
-
-const latestPlannedFirst = (a: Trip, b: Trip) =>
-  b.planned_load_at.localeCompare(a.planned_load_at) || b.id.localeCompare(a.id);
 
 const isOnlyFlagged = ({ flags, inside }: Pick<Trip, 'flags' | 'inside'>) =>
   flags.length > 0 && !inside;
@@ -35,16 +32,14 @@ export const tripReads = {
   },
 
   searchTrips(context, search) {
-    const { center, status, q = '', from, to, ...page } = parse(tripSearchSchema, search);
+    const { center, cursor, limit, ...filter } = parse(tripSearchSchema, search);
+    const trips = centerTrips(context, center).map((trip) => {
+      const { billing, events } = visibleRecord(context, trip.id);
+      const seals = events.filter(({ voided }) => !voided).map(({ seal_no }) => seal_no);
+      return { trip, seals, document_no: billing?.document_no };
+    });
     const { timezone } = requireCenter(context.caller, center);
-    const isInRange = (day: string) => day >= (from ?? day) && day <= (to ?? day);
-    const found = centerTrips(context, center).filter(
-      (trip) =>
-        (!status || trip.status === status) &&
-        [trip.code, trip.unit_plate].some((text) => matchKey(text).includes(matchKey(q))) &&
-        isInRange(localDay(trip.planned_load_at, timezone)),
-    );
-    return pageOf(found.sort(latestPlannedFirst), page);
+    return pageOf(searchAmong(trips, filter, timezone), { cursor, limit });
   },
 
   tripRecord: (context, tripId) => visibleRecord(context, tripId),

@@ -65,7 +65,14 @@ export const cancellationSchema = body({
 
 export const tripSearchSchema = pageQuery.extend({
   status: choiceField('Status', TRIP_STATUSES).optional(),
-  q: boundedText('Search').optional(),
+  q: boundedText('Search').optional().describe('Part of a code or plate'),
+  text: boundedText('Search')
+    .optional()
+    .describe(
+      'As q, or part of a trailer, carrier, driver, destination or document, or a whole seal',
+    ),
+  carrier: boundedText('Carrier').optional(),
+  flagged: choiceField('Flagged', ['true', 'false']).optional(),
   from: dayField('From').optional(),
   to: dayField('To').optional(),
 });

@@ -20,6 +20,7 @@ import type {
   TimeZoneTables,
   Trip,
   TripEvent,
+  TripMatch,
   TripRecord,
   TripSuggestion,
   User,
@@ -68,7 +69,7 @@ export interface YardApi {
   board: (centerId: string) => Promise<Board>;
   /** Follows a center's changes, reconnecting by itself, until the returned function is called. */
   watch: (centerId: string, watcher: Watcher) => () => void;
-  searchTrips: (search: TripSearch) => Promise<Page<Trip>>;
+  searchTrips: (search: TripSearch) => Promise<Page<TripMatch>>;
   tripRecord: (tripId: string) => Promise<TripRecord>;
   /** The center's recent trips without repeats, newest first. */
   tripSuggestions: (centerId: string) => Promise<TripSuggestion[]>;

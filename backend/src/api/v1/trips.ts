@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { SEARCHED_FIELDS } from '@outgate/domain';
 import { recordShape, suggestionShape, tripShape } from '@outgate/domain/records';
 import {
   cancellationSchema,
@@ -16,6 +17,10 @@ import { dataOf, itemsOf, pageOf, type Routes } from '../routes.ts';
 
 const oneTrip = dataOf(z.object({ trip: tripShape }));
 
+const tripMatch = tripShape.extend({
+  matched: z.array(z.enum(SEARCHED_FIELDS)).optional().describe('Where `text` was found'),
+});
+
 export const tripRoutes: Routes = async (app) => {
   const { deps } = app;
 
@@ -25,7 +30,7 @@ export const tripRoutes: Routes = async (app) => {
       schema: {
         summary: 'Find trips, latest planned loading first',
         querystring: tripSearchSchema,
-        response: { 200: pageOf(tripShape) },
+        response: { 200: pageOf(tripMatch) },
       },
     },
     async ({ caller, query }) => ({ data: await searchTrips(deps, caller, query) }),

@@ -3,7 +3,7 @@ import {
   requireVisible,
   type Caller,
   type Page,
-  type Trip,
+  type TripMatch,
   type TripRecord,
 } from '@outgate/domain';
 import { idField, instantField, type tripSearchSchema } from '@outgate/domain/schemas';
@@ -48,7 +48,7 @@ export const searchTrips = async (
   { pool }: Pick<Dependencies, 'pool'>,
   caller: Caller,
   { center, cursor, limit, ...filter }: z.output<typeof tripSearchSchema>,
-): Promise<Page<Trip>> => {
+): Promise<Page<TripMatch>> => {
   const place = requireCenter(caller, center);
   const after = cursor ? positionOf(cursor) : undefined;
   const find = (count: number) => findTrips(pool, place, { ...filter, after, limit: count });
