@@ -15,7 +15,7 @@ export type ScreenParams = {
   /** `center` is a center's code. */
   Wall: { center?: string } | undefined;
   Docks: { show?: string } | undefined;
-  TripList: { q?: string; status?: TripStatus; from?: Day; to?: Day } | undefined;
+  TripList: { q?: string; status?: TripStatus; flagged?: 'true'; from?: Day; to?: Day } | undefined;
   TripImport: undefined;
   Capture: undefined;
   /** `range` is a preset's key, and stands in place of the dates. */

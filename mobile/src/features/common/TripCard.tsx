@@ -1,5 +1,5 @@
 import { dayAndClockText, isOpen, plateOf, waitText, type Trip } from '@outgate/domain';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { StatusPill } from '../../components/StatusPill';
@@ -17,10 +17,12 @@ interface TripCardProps {
   trip: Trip;
   /** A `column` card is narrow and omits the status. A `list` card adds the plan. */
   place: 'board' | 'column' | 'list';
+  /** Shown under its facts. */
+  children?: ReactNode;
 }
 
 /** A trip at a glance, which opens its detail. It redraws for its own trip and minutes alone. */
-export const TripCard = memo(({ trip, place }: TripCardProps) => {
+export const TripCard = memo(({ trip, place, children }: TripCardProps) => {
   const styles = useStyles();
   const open = useOpenTrip({ tripId: trip.id });
   const { timezone } = useYard().center;
@@ -63,6 +65,7 @@ export const TripCard = memo(({ trip, place }: TripCardProps) => {
         )}
         {!brief && <IconLine icon="location-outline" text={trip.destination} />}
       </View>
+      {children}
       <TripMarks trip={trip} />
       <View
         style={[

@@ -1,10 +1,10 @@
-import { Refusal } from '@outgate/domain';
+import { DAY, Refusal, instantAt } from '@outgate/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { yardFor } from '../../../test/renderApp';
 import { choose, press, type } from '../../../test/taps';
 
-const SEARCH = 'Search by trip code or plate';
+const SEARCH = /^Search by trip code or plate/;
 
 const expectListed = (...trips) =>
   waitFor(() =>
@@ -103,3 +103,38 @@ test('a search that fails says so, and does not pass off the last one’s rows a
   await screen.findByText('Something broke');
   await expectListed();
 });
+
+test('says which field a search matched, and narrows the list to flagged trips', async () => {
+  const { api, center, open } = yardFor('traffic');
+  const sealed = await api.makeTrip(center, { status: 'loaded', seal_no: 'K-4821' });
+  const flagged = await api.makeTrip(center, { status: 'departed', outgoingSeal: 'S-9' });
+  await open('/trips');
+  await type(SEARCH, 'k 4821');
+  await expectListed(sealed);
+  expect(screen.getByText('Matches seal')).toBeOnTheScreen();
+
+  await type(SEARCH, '');
+  fireEvent.press(screen.getByRole('radio', { name: 'Flagged' }));
+  await expectListed(flagged);
+});
+
+test.each([true, false])(
+  'opens at today, with later days a tap away (signal: %s)',
+  async (signal) => {
+    const { api, center, open } = yardFor('traffic');
+    const plannedIn = (days) =>
+      api.makeTrip(center, { planned_load_at: instantAt(Date.now() + days * DAY) });
+    const [yesterday, today] = [await plannedIn(-1), await plannedIn(0)];
+    const later = [await plannedIn(4), await plannedIn(3), await plannedIn(2)];
+    await open('/trips');
+    await expectListed(today, yesterday);
+    if (!signal) {
+      api.fail('unreachable');
+      fireEvent.press(screen.getByRole('radio', { name: 'Assigned' }));
+      await screen.findByText(/only the trips on Board/);
+      await expectListed(today, yesterday);
+    }
+    await press('Tomorrow and later');
+    await expectListed(...later);
+  },
+);

@@ -1,7 +1,7 @@
-import { STATUS_NAMES, TRIP_STATUSES, can } from '@outgate/domain';
+import { STATUS_NAMES, TRIP_STATUSES, can, type TripStatus } from '@outgate/domain';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ChipRow } from '../../components/ChipRow';
+import { ChipRow, type Chip } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
 import { useRefresh } from '../../components/useRefresh';
 import { useYard } from '../../data/cache/useYard';
@@ -15,8 +15,11 @@ import { useCrampedScreen, useWideScreen } from '../../hooks/useWideScreen';
 import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
 
-const STATUS_CHOICES = [
+type Choice = TripStatus | 'flagged' | undefined;
+
+const CHOICES: Chip<Choice>[] = [
   { value: undefined, label: 'All' },
+  { value: 'flagged', label: 'Flagged', icon: 'flag-outline' },
   ...TRIP_STATUSES.map((status) => ({ value: status, label: STATUS_NAMES[status] })),
 ];
 
@@ -70,11 +73,17 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
           </View>
           <DayFilter {...filters} onChange={(days) => navigation.setParams(days)} />
         </View>
-        <ChipRow
-          label="Status"
-          options={STATUS_CHOICES}
-          value={filters.status}
-          onChange={(status) => navigation.setParams({ status })}
+        <ChipRow<Choice>
+          label="Show"
+          options={CHOICES}
+          value={filters.flagged ? 'flagged' : filters.status}
+          onChange={(choice) =>
+            navigation.setParams(
+              choice === 'flagged'
+                ? { flagged: 'true', status: undefined }
+                : { flagged: undefined, status: choice },
+            )
+          }
         />
       </View>
       <TripResults
@@ -82,6 +91,7 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
         key={JSON.stringify(filters)}
         search={search}
         refreshControl={refresh.pull}
+        onShowFrom={(from) => navigation.setParams({ from })}
         onClearFilters={filtered ? () => navigation.setParams(NO_FILTERS) : undefined}
       />
       {!wide && newTrip}

@@ -1,4 +1,5 @@
-import { can } from '@outgate/domain';
+import { can, type Day, type TripMatch } from '@outgate/domain';
+import { memo } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Blank } from '../../../components/Blank';
@@ -11,6 +12,7 @@ import { Txt } from '../../../components/Txt';
 import { useYard } from '../../../data/cache/useYard';
 import { useWideScreen } from '../../../hooks/useWideScreen';
 import { TripCard } from '../../common/TripCard';
+import { MatchedFields } from './MatchedFields';
 import { TripTableHead, TripTableRow } from './TripTable';
 import type { useTripSearch } from './useTripSearch';
 
@@ -21,12 +23,18 @@ interface TripResultsProps {
   search: ReturnType<typeof useTripSearch>;
   refreshControl: ScrollViewProps['refreshControl'];
   onClearFilters?: () => void;
+  onShowFrom: (day: Day) => void;
 }
 
 /** What a search found, as cards or as a table. More is read as the end comes near. */
-export const TripResults = ({ search, refreshControl, onClearFilters }: TripResultsProps) => {
+export const TripResults = ({
+  search,
+  refreshControl,
+  onClearFilters,
+  onShowFrom,
+}: TripResultsProps) => {
   const wide = useWideScreen();
-  const { trips, error, heldOnly, hasMore, loadingMore, loadMore, reload } = search;
+  const { trips, skippedFrom, error, heldOnly, hasMore, loadingMore, loadMore, reload } = search;
 
   const unread = error ? (
     <Failure error={error} onRetry={reload} />
@@ -40,6 +48,19 @@ export const TripResults = ({ search, refreshControl, onClearFilters }: TripResu
     <Txt variant="small" tone="second">
       Showing only the trips on Board.
     </Txt>
+  );
+  const notice = heldOnly ? partial : stale;
+  const later = skippedFrom && (
+    <>
+      {notice}
+      <Button
+        label="Tomorrow and later"
+        icon="arrow-up"
+        variant="bare"
+        size="small"
+        onPress={() => onShowFrom(skippedFrom)}
+      />
+    </>
   );
   const more = (
     <Button
@@ -57,20 +78,28 @@ export const TripResults = ({ search, refreshControl, onClearFilters }: TripResu
       <CardList
         data={trips}
         renderItem={({ item }) =>
-          wide ? <TripTableRow trip={item} /> : <TripCard trip={item} place="list" />
+          wide ? <TripTableRow trip={item} /> : <ListedCard trip={item} />
         }
         {...(wide && { ItemSeparatorComponent: Hairline, initialNumToRender: 16 })}
         windowSize={7}
         onEndReached={() => void (!error && loadMore())}
         refreshControl={refreshControl}
         contentContainerStyle={CLEAR_OF_BUTTON}
-        ListHeaderComponent={heldOnly ? partial : stale}
+        ListHeaderComponent={later || notice}
         ListEmptyComponent={trips ? <NoTrips onClearFilters={onClearFilters} /> : unread}
         ListFooterComponent={hasMore ? more : null}
       />
     </>
   );
 };
+
+const ListedCard = memo(({ trip }: { trip: TripMatch }) => (
+  <TripCard trip={trip} place="list">
+    <MatchedFields trip={trip} />
+  </TripCard>
+));
+
+ListedCard.displayName = 'ListedCard';
 
 interface NoTripsProps {
   /** Given when filters may be what hides the trips. */

@@ -26,8 +26,8 @@ export const TripSearchBox = ({ search = '', onSearch }: TripSearchBoxProps) => 
 
   return (
     <SearchBox
-      label="Search by trip code or plate"
-      placeholder="Code or plate"
+      label="Search by trip code or plate, trailer, carrier, driver, destination, document or seal"
+      placeholder="Code, plate, seal…"
       maxLength={LIMITS.nameLength}
       value={typing ?? search}
       onChangeText={setTyping}

@@ -1,4 +1,4 @@
-import { dayAndClockText, isOpen, plateOf, type Trip } from '@outgate/domain';
+import { dayAndClockText, isOpen, plateOf, type TripMatch } from '@outgate/domain';
 import { memo } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StatusPill } from '../../../components/StatusPill';
@@ -10,6 +10,7 @@ import { themedStyles } from '../../../theme/themedStyles';
 import { TripMarks } from '../../common/TripMarks';
 import { useWait } from '../../common/useWait';
 import { WaitClock } from '../../common/WaitClock';
+import { MatchedFields } from './MatchedFields';
 
 /** Each column's heading and its share of the width. */
 const COLUMNS = {
@@ -35,7 +36,7 @@ export const TripTableHead = () => (
 );
 
 interface TripTableRowProps {
-  trip: Trip;
+  trip: TripMatch;
 }
 
 /** A trip as one line of the wide list. The whole line opens it. */
@@ -50,9 +51,10 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
       style={[styles.row, wait.late && styles.late]}
     >
-      <Txt variant="strong" style={COLUMNS.Trip}>
-        {trip.code}
-      </Txt>
+      <View style={COLUMNS.Trip}>
+        <Txt variant="strong">{trip.code}</Txt>
+        <MatchedFields trip={trip} />
+      </View>
       <Cell under="Status" style={styles.pills}>
         <StatusPill status={trip.status} />
       </Cell>

@@ -1,38 +1,79 @@
+import { addDays, localDay, searchAmong, type Day, type Trip } from '@outgate/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { Unreachable } from '../../../api/Unreachable';
 import { useBoard } from '../../../data/cache/useBoard';
+import { useNow } from '../../../data/cache/useNow';
 import { useYard } from '../../../data/cache/useYard';
 import { yardKeys } from '../../../data/cache/yardKeys';
 import { useConnectivity } from '../../../store/connectivity';
-import { searchHeldTrips, type TripFilters } from './tripFilters';
+import type { TripFilters } from './tripFilters';
 
-/** The trips that match, a page at a time. With no signal, Board's trips are searched instead. */
+/** So few trips of later days leave today on the first screen, and need not be skipped. */
+const FEW = 2;
+
+interface PageStart {
+  cursor?: string;
+  /** Today, in a list that skips later days. */
+  to?: Day;
+}
+
+/**
+ * The trips that match, a page at a time. With no signal, Board's trips are searched instead. A list
+ * that is only browsed opens at today, and `skippedFrom` is the first of the days that it leaves out.
+ */
 export const useTripSearch = (filters: TripFilters) => {
   const { api, center } = useYard();
+  const { timezone } = center;
   const reachable = useConnectivity((signal) => signal.reachable);
   const board = useBoard().data;
+  const today = useNow((now) => localDay(now, timezone));
+  const { q: text, ...others } = filters;
+  const filter = { ...others, text };
+
+  const isBrowsing = ![text, filter.flagged, filter.from, filter.to].some(Boolean);
+  const isLater = (trip: Trip) => localDay(trip.planned_load_at, timezone) > today;
+  const hidesToday = (trips: Trip[]) => isBrowsing && trips.slice(FEW, FEW + 1).some(isLater);
+
+  const read = async (start: PageStart) => ({
+    ...(await api.searchTrips({ center: center.id, ...filter, ...start })),
+    start,
+  });
   const search = useInfiniteQuery({
-    queryKey: [...yardKeys.lists(center.id), 'trips', filters],
-    queryFn: ({ pageParam }) =>
-      api.searchTrips({ center: center.id, ...filters, cursor: pageParam || undefined }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.next_cursor,
+    queryKey: [...yardKeys.lists(center.id), 'trips', filter, today],
+    queryFn: async ({ pageParam }) => {
+      const page = await read(pageParam);
+      if (pageParam.cursor || !hidesToday(page.items)) return page;
+      const fromToday = await read({ to: today });
+      return fromToday.items.length > 0 ? fromToday : page;
+    },
+    initialPageParam: {} as PageStart,
+    getNextPageParam: ({ next_cursor: cursor, start }) => (cursor ? { ...start, cursor } : null),
     placeholderData: keepPreviousData,
     // Every change in the yard rereads the list, which is wasted on one that nobody is looking at.
     subscribed: useIsFocused(),
   });
 
+  const searchBoard = (trips: Trip[]) => {
+    const all = searchAmong(
+      trips.map((trip) => ({ trip })),
+      filter,
+      timezone,
+    );
+    const fromToday = hidesToday(all) ? all.filter((trip) => !isLater(trip)) : [];
+    return fromToday.length > 0 ? { items: fromToday, start: { to: today } } : { items: all };
+  };
+
   const cutOff = !reachable || search.error instanceof Unreachable;
-  const held = cutOff && board && searchHeldTrips(board, filters, center.timezone);
+  const held = cutOff && board && searchBoard(board);
+  const pages = held ? [held] : search.data?.pages;
   // A trip whose planned time is edited between two pages can be on both.
-  const found = search.data?.pages.flatMap(({ items }) =>
-    items.map((trip) => [trip.id, trip] as const),
-  );
+  const found = pages?.flatMap(({ items }) => items.map((trip) => [trip.id, trip] as const));
   const hasMore = !held && search.hasNextPage;
 
   return {
-    trips: held || (found && [...new Map(found).values()]),
+    trips: found && [...new Map(found).values()],
+    skippedFrom: pages?.[0]?.start?.to && addDays(today, 1),
     heldOnly: Boolean(held),
     error: held ? null : search.error,
     hasMore,
