@@ -44,6 +44,10 @@ export const dockStates = (docks: readonly Dock[], trips: readonly Trip[]): Dock
     })
     .filter(({ dock, use }) => dock.active || use !== 'free');
 
+/** Whether a unit needs a dock to be loaded at. One that was told to wait outside does too. */
+export const awaitsDock = ({ status, inside, at_dock, turned_away }: Trip) =>
+  !at_dock && !turned_away && (status === 'arrived' || (status === 'loading' && inside));
+
 /**
  * Of a trip's events in timeline order, the one that gave it its dock. Until loading starts, that is
  * the last assignment. After that, an assignment counts only if its author had seen the start.

@@ -9,14 +9,16 @@ interface CardProps extends Pick<
   /** `quiet` is the lavender panel. `late` is amber all over. */
   variant?: 'plain' | 'quiet' | 'late';
   onPress?: () => unknown;
+  /** As on Tappable. */
+  guardedAction?: string;
 }
 
 /** The one card. With `onPress`, the whole of it is a button. */
-export const Card = ({ variant = 'plain', onPress, style, ...rest }: CardProps) => {
+export const Card = ({ variant = 'plain', onPress, guardedAction, style, ...rest }: CardProps) => {
   const styles = useStyles();
   const look = [styles.card, styles[variant], style];
   return onPress ? (
-    <Tappable onPress={onPress} style={look} {...rest} />
+    <Tappable onPress={onPress} guardedAction={guardedAction} style={look} {...rest} />
   ) : (
     <View style={look} {...rest} />
   );

@@ -12,6 +12,7 @@ const wholeTrip = (saved: Trip): Trip => {
   const added: Partial<Trip> = {
     ...plainPresence(saved),
     cancelled_from: null,
+    driver_phone: null,
     flags: [],
     stay: null,
   };

@@ -1,22 +1,25 @@
 import {
   DOCK_USE_NAMES,
   STATUS_NAMES,
+  plateOf,
+  waitText,
+  type Dock,
   type DockState,
   type DockUse,
   type Trip,
 } from '@outgate/domain';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
+import { shallow } from 'zustand/shallow';
 import { Icon } from '../../components/Icon';
-import { Pill } from '../../components/Pill';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
-import { useYardNavigation } from '../../routes';
 import type { Tone } from '../../theme/theme';
 import { themedStyles } from '../../theme/themedStyles';
+import { IconLine } from '../common/IconLine';
 import { TripMarks } from '../common/TripMarks';
+import { useOpenTrip } from '../common/useOpenTrip';
 import { useWait } from '../common/useWait';
-import { WaitClock } from '../common/WaitClock';
 
 const TONES: Record<DockUse, Tone> = {
   free: 'good',
@@ -26,76 +29,103 @@ const TONES: Record<DockUse, Tone> = {
   occupied: 'cancelled',
 };
 
-interface DockTileProps {
-  state: DockState;
+interface DockTileProps extends DockState {
+  /** Given to those who may send a unit to a free dock. */
+  onDispatch?: (dock: Dock) => void;
 }
 
+const isSameTile = (a: DockTileProps, b: DockTileProps) =>
+  a.dock === b.dock && a.onDispatch === b.onDispatch && shallow(a.trips, b.trips);
+
 /** One dock, drawn as its bay: empty, or with each unit that holds it. */
-export const DockTile = ({ state: { dock, use, trips } }: DockTileProps) => {
+export const DockTile = memo(({ dock, use, trips, onDispatch }: DockTileProps) => {
   const styles = useStyles();
   return (
-    <Card role="group" aria-label={dock.label} style={styles.tile}>
+    <View role="group" aria-label={dock.label} style={styles.tile}>
       <View accessible style={styles.head}>
-        <Txt
-          variant={dock.label.length > 8 ? 'strong' : 'title'}
-          numberOfLines={2}
-          style={styles.label}
-        >
+        <Txt variant="strong" numberOfLines={2} style={styles.label}>
           {dock.label}
         </Txt>
-        <Pill label={DOCK_USE_NAMES[use]} tone={TONES[use]} />
-        {!dock.active && <Pill label="Deactivated" tone="neutral" />}
+        <Txt variant="captionStrong" tone={TONES[use]}>
+          {DOCK_USE_NAMES[use]}
+        </Txt>
+        {!dock.active && (
+          <Txt variant="caption" tone="second">
+            Deactivated
+          </Txt>
+        )}
       </View>
       {trips.map((trip) => (
         <Unit key={trip.id} trip={trip} use={use} />
       ))}
-      {use === 'free' && (
-        <View style={[styles.bay, styles.empty]}>
-          <Icon name="checkmark-circle-outline" tone="good" size={26} />
-        </View>
-      )}
-    </Card>
+      {use === 'free' &&
+        (onDispatch ? (
+          <Tappable
+            aria-label={`Send a unit to ${dock.label}`}
+            onPress={() => onDispatch(dock)}
+            style={[styles.bay, styles.empty]}
+          >
+            <Icon name="add-circle-outline" tone="good" size={22} />
+            <Txt variant="captionStrong" tone="good">
+              Send a unit
+            </Txt>
+          </Tappable>
+        ) : (
+          <View style={[styles.bay, styles.empty]}>
+            <Icon name="checkmark-circle-outline" tone="good" size={26} />
+          </View>
+        ))}
+    </View>
   );
-};
+}, isSameTile);
+
+DockTile.displayName = 'DockTile';
 
 const Unit = ({ trip, use }: { trip: Trip; use: DockUse }) => {
   const styles = useStyles();
-  const navigation = useYardNavigation();
-  const wait = useWait(trip);
-  return (
-    <Tappable
-      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-      style={[styles.bay, wait.late ? styles.late : styles.taken]}
-    >
-      <Txt variant="strong">{trip.unit_plate}</Txt>
+  const open = useOpenTrip({ tripId: trip.id });
+  const { late, minutes } = useWait(trip);
+  const flags = trip.flags.map(({ title }) => title).join(', ');
+  const look = [styles.bay, late ? styles.late : styles.taken, !!flags && styles.flagged];
+  const facts = (
+    <>
+      <Txt variant="smallStrong">{plateOf(trip)}</Txt>
       <Txt variant="caption" tone="second">
         {trip.code}
-        {trip.status !== use && ` · ${STATUS_NAMES[trip.status]}`}
+        {use !== 'reserved' && trip.status !== use && ` · ${STATUS_NAMES[trip.status]}`}
       </Txt>
-      <WaitClock wait={wait} />
-      <TripMarks trip={trip} />
+      <Txt variant={late ? 'captionStrong' : 'caption'} tone={late ? 'late' : 'second'} tabular>
+        {late && 'Late · '}
+        {waitText(minutes)}
+      </Txt>
+      {!!flags && <IconLine icon="flag" tone="bad" variant="tiny" lines={2} text={flags} />}
+      <TripMarks trip={trip} withoutFlags />
+    </>
+  );
+  return open ? (
+    <Tappable onPress={open} style={look}>
+      {facts}
     </Tappable>
+  ) : (
+    <View style={look}>{facts}</View>
   );
 };
 
 const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
-  tile: { flexGrow: 1, gap: space.xs, padding: space.xs },
+  tile: { flexGrow: 1 },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
-    padding: space.xs,
-    paddingLeft: space.sm,
+    alignItems: 'baseline',
+    columnGap: 6,
+    paddingHorizontal: space.sm,
   },
   label: { maxWidth: '100%' },
   bay: {
     flexGrow: 1,
-    gap: 3,
-    minHeight: 79,
-    padding: space.sm,
-    paddingRight: 0,
+    minHeight: 60,
+    paddingVertical: space.xs,
+    paddingLeft: space.sm - 1,
     borderRadius: radius.md,
     borderWidth: 1,
   },
@@ -103,9 +133,11 @@ const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingLeft: 0,
-    borderColor: tones.good.wash,
+    borderStyle: 'dashed',
+    borderColor: tones.good.ink,
     backgroundColor: tones.good.wash,
   },
-  taken: { borderColor: colors.panel, backgroundColor: colors.panel },
+  taken: { borderColor: colors.hairline, backgroundColor: colors.panel },
   late: { borderColor: colors.lateEdge, backgroundColor: tones.late.wash },
+  flagged: { borderColor: tones.bad.ink },
 }));

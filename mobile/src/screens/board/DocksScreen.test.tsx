@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
 import { yardFor } from '../../../test/renderApp';
 import { choose, press } from '../../../test/taps';
 
@@ -36,4 +37,27 @@ test('deactivating a dock that is in use warns, and Docks goes on showing its un
 
   await openDocks();
   expect(await screen.findByLabelText('D1')).toHaveTextContent(/^D1LoadingDeactivatedABC-123/);
+});
+
+test('Traffic can call an overdue unit’s driver, and cannot send a unit to a dock', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { api, center, open } = yardFor('traffic');
+  api.addDock(center);
+  await api.makeTrip(center, {
+    planned_load_at: '2020-01-01T12:00:00Z',
+    driver_phone: '+52 (33) 0155-1000',
+  });
+  await open('/board/docks');
+  await press('Call Raúl Cantú');
+  expect(openURL).toHaveBeenCalledWith('tel:+523301551000');
+  expect(screen.queryByRole('button', { name: /^Send a unit/ })).toBeNull();
+});
+
+test('warns when someone else takes the dock while a unit is being picked', async () => {
+  const { api, center, open } = yardFor('operations');
+  api.addDock(center);
+  await open('/board/docks');
+  await press('Send a unit to D1');
+  await act(() => api.makeTrip(center, { status: 'loading', unit_plate: 'ABC-123' }));
+  await screen.findByText('It is now taken by ABC-123.');
 });

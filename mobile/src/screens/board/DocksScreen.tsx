@@ -1,36 +1,52 @@
-import { DOCK_USE_NAMES, can, dockStates } from '@outgate/domain';
-import { View, useWindowDimensions } from 'react-native';
+import { DOCK_USE_NAMES, awaitsDock, can, dockStates, isOverdue, type Dock } from '@outgate/domain';
+import { useMemo, useState } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import { Blank } from '../../components/Blank';
-import { CardList } from '../../components/CardList';
 import { ChipRow } from '../../components/ChipRow';
 import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { useRefresh } from '../../components/useRefresh';
+import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
-import { useProjectedTrips } from '../../data/queue/useQueue';
-import { DockTile } from '../../features/board/DockTile';
+import { useInside } from '../../data/cache/useInside';
+import { DispatchSheet } from '../../features/board/DispatchSheet';
+import { DockGrid } from '../../features/board/DockGrid';
 import { StayAwake } from '../../features/board/StayAwake';
 import { useBoardWithSetup } from '../../features/board/useBoardWithSetup';
+import { WaitingUnits } from '../../features/board/WaitingUnits';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
 
-/** Every dock, with the unit at it and its minutes, as if this phone's queue had gone through. */
+const NARROWEST_TILE = 122;
+const LIST_WIDTH = 300;
+/** What the side rail and the list of units leave out of a wide window. */
+const BESIDE_DOCKS = 110 + LIST_WIDTH;
+
+/** Every dock and the units that wait for one, as if this phone's queue had gone through. */
 export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
   const styles = useStyles();
   const wide = useWideScreen();
-  const { fontScale } = useWindowDimensions();
-  const { center, user } = useYard();
+  const { width, fontScale } = useWindowDimensions();
+  const { center, user, isWall } = useYard();
   const { yard, error, reload } = useBoardWithSetup();
-  const trips = useProjectedTrips(yard?.trips);
+  const docks = yard?.docks;
+  const { trips } = useInside();
+  const states = useMemo(() => dockStates(docks ?? [], trips), [docks, trips]);
+  const overdue = useNow(useShallow((now) => trips.filter((trip) => isOverdue(trip, now))));
   const refresh = useRefresh(reload);
+  const [chosenDock, setChosenDock] = useState<Dock>();
   const only = route.params?.show;
 
   const frame = { title: 'Docks', subtitle: center.name, wide, actions: refresh.button };
-  const states = yard ? dockStates(yard.docks, trips) : [];
-  const inUse = (use?: string) => states.filter((state) => !use || state.use === use);
-  const abreast = Math.max(1, Math.round((wide ? 6 : 2) / Math.max(1, fontScale)));
+  const room = wide ? width - BESIDE_DOCKS : Math.min(width, 4 * NARROWEST_TILE);
+  const columns = Math.max(
+    1,
+    Math.min(8, Math.floor(room / NARROWEST_TILE / Math.max(1, fontScale))),
+  );
 
   if (!yard) {
     return (
@@ -38,7 +54,7 @@ export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
         {error ? (
           <Failure error={error} onRetry={reload} />
         ) : (
-          <Skeleton columns={abreast} height={132} />
+          <Skeleton columns={columns} height={84} />
         )}
       </Screen>
     );
@@ -58,40 +74,75 @@ export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
     );
   }
 
+  const inUse = (use?: string) => states.filter((state) => !use || state.use === use);
   const chips = [[undefined, 'All'] as const, ...Object.entries(DOCK_USE_NAMES)].map(
     ([value, label]) => ({ value, label, count: inUse(value).length }),
   );
+  const waiting = trips.filter(awaitsDock);
+  const chosen = states.find(({ dock }) => dock.id === chosenDock?.id);
+  const dispatches = can(user.role, 'workGate') && !isWall;
+
+  const grid = (
+    <>
+      <ChipRow
+        label="Show"
+        options={chips}
+        value={only}
+        onChange={(show) => navigation.setParams({ show })}
+      />
+      <DockGrid
+        states={inUse(only)}
+        columns={columns}
+        onDispatch={dispatches ? setChosenDock : undefined}
+      />
+    </>
+  );
+  const waitingUnits = (
+    <Section title={`Waiting for a dock · ${waiting.length}`}>
+      <WaitingUnits trips={waiting} first={wide ? 10 : 2} />
+    </Section>
+  );
+  const overdueUnits = overdue.length > 0 && (
+    <Section title={`Overdue · ${overdue.length}`}>
+      <WaitingUnits trips={overdue} first={wide ? 10 : 2} />
+    </Section>
+  );
 
   return (
-    <Screen {...frame} scroll={false}>
-      {wide && <StayAwake />}
-      <CardList
-        key={abreast}
-        numColumns={abreast}
-        data={inUse(only)}
-        keyExtractor={({ dock }) => dock.id}
-        renderItem={({ item }) => (
-          <View style={abreast > 1 && [styles.cell, { width: `${100 / abreast}%` }]}>
-            <DockTile state={item} />
+    <>
+      <Screen {...frame} scroll={!wide} refreshControl={refresh.pull}>
+        {wide ? (
+          <View style={styles.abreast}>
+            <StayAwake />
+            <ScrollView contentContainerStyle={styles.pane}>{grid}</ScrollView>
+            <ScrollView style={styles.units} contentContainerStyle={styles.pane}>
+              {waitingUnits}
+              {overdueUnits}
+            </ScrollView>
           </View>
+        ) : (
+          <>
+            {waitingUnits}
+            {grid}
+            {overdueUnits}
+          </>
         )}
-        columnWrapperStyle={abreast > 1 && styles.row}
-        refreshControl={refresh.pull}
-        ListHeaderComponent={
-          <ChipRow
-            label="Show"
-            options={chips}
-            value={only}
-            onChange={(show) => navigation.setParams({ show })}
-          />
-        }
-        ListEmptyComponent={<Blank icon="business-outline" title="None right now" />}
-      />
-    </Screen>
+      </Screen>
+      {chosen && (
+        <DispatchSheet state={chosen} waiting={waiting} onClose={() => setChosenDock(undefined)} />
+      )}
+    </>
   );
 };
 
-const useStyles = themedStyles(({ space }) => ({
-  row: { marginHorizontal: -space.md / 2 },
-  cell: { paddingHorizontal: space.md / 2 },
+const useStyles = themedStyles(({ colors, space }) => ({
+  abreast: { flex: 1, flexDirection: 'row' },
+  pane: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  units: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: LIST_WIDTH,
+    borderLeftWidth: 1,
+    borderColor: colors.hairline,
+  },
 }));

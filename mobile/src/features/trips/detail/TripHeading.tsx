@@ -6,6 +6,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import { Txt } from '../../../components/Txt';
 import { useQueuedEvents, useStuckEvent } from '../../../data/queue/useQueue';
 import { themedStyles } from '../../../theme/themedStyles';
+import { CallDriver } from '../../common/CallDriver';
 import { StuckEventBanner } from '../../common/StuckEventBanner';
 import { QUEUE_MARKS } from '../../common/TripMarks';
 import { useWait } from '../../common/useWait';
@@ -46,6 +47,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
         </View>
       )}
       {trip.status === 'cancelled' && trip.arrived_at !== null && <Whereabouts trip={trip} />}
+      {(isOpen(trip.status) || trip.inside) && <CallDriver trip={trip} />}
       {queued.length > 0 && !stuck && <Pill {...QUEUE_MARKS.pending} style={styles.mark} />}
       {wait.late && wait.limit !== null && (
         <Banner

@@ -1,0 +1,34 @@
+import type { Dock, DockState } from '@outgate/domain';
+import { View } from 'react-native';
+import { Blank } from '../../components/Blank';
+import { themedStyles } from '../../theme/themedStyles';
+import { DockTile } from './DockTile';
+
+interface DockGridProps {
+  states: DockState[];
+  columns: number;
+  onDispatch?: (dock: Dock) => void;
+}
+
+/** Docks in rows, all drawn at once, since a desk shows them all at once. */
+export const DockGrid = ({ states, columns, onDispatch }: DockGridProps) => {
+  const styles = useStyles();
+  if (states.length === 0) return <Blank icon="business-outline" title="None right now" />;
+  return (
+    <View style={styles.grid}>
+      {states.map((state) => (
+        <View
+          key={state.dock.id}
+          style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+        >
+          <DockTile {...state} onDispatch={onDispatch} />
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginHorizontal: -space.xs },
+  cell: { paddingHorizontal: space.xs },
+}));
