@@ -1,5 +1,4 @@
-import { can, countOf, isLate, type Instant, type Threshold, type Trip } from '@outgate/domain';
-import { useMemo } from 'react';
+import { can, countOf, type Instant, type Trip } from '@outgate/domain';
 import { create } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
@@ -40,28 +39,25 @@ export const PlanAheadDialog = ({ onClose }: { onClose: () => void }) => {
 const useDeclined = create<Record<string, boolean>>(() => ({}));
 
 interface PlanAheadOfferProps {
-  trips: readonly Trip[];
-  thresholds: readonly Threshold[];
+  lateTrips: readonly Trip[];
   now: Instant;
 }
 
 /** Board's offer to a supervisor, once ten trips are late though not yet due. */
-export const PlanAheadOffer = ({ trips, thresholds, now }: PlanAheadOfferProps) => {
+export const PlanAheadOffer = ({ lateTrips, now }: PlanAheadOfferProps) => {
   const { user, center } = useYard();
   const { mutate, isPending } = useGoByOverdue();
   const declined = useDeclined((centers) => centers[center.id]);
-  const applies = can(user.role, 'administer') && !declined;
-  const count = useMemo(() => {
-    const notDue = trips.filter((trip) => trip.status === 'assigned' && trip.planned_load_at > now);
-    return applies ? notDue.filter((trip) => isLate(trip, thresholds, now)).length : 0;
-  }, [applies, trips, thresholds, now]);
-  if (count < OFFER_FROM) return null;
+  const notDue = lateTrips.filter(
+    (trip) => trip.status === 'assigned' && trip.planned_load_at > now,
+  );
+  if (!can(user.role, 'administer') || declined || notDue.length < OFFER_FROM) return null;
 
   const accept = () => mutate(undefined, { onError: ({ message }) => toast.bad(message) });
   return (
     <Banner
       icon="calendar"
-      title={`${countOf(count, 'trip')} are late but not yet due`}
+      title={`${countOf(notDue.length, 'trip')} are late but not yet due`}
       message="Planning ahead? Turn the Assigned threshold off."
       action={{ label: ACTION, onPress: () => isPending || accept() }}
       dismiss={{ label: 'Not now', onPress: () => useDeclined.setState({ [center.id]: true }) }}

@@ -1,19 +1,17 @@
-import { STATUS_NAMES, type Trip } from '@outgate/domain';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { Pill } from '../../components/Pill';
-import { STATUS_ICONS } from '../../components/StatusPill';
 import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
-import { TripCard } from '../common/TripCard';
-import { groupText, type BoardGroup } from './boardGroups';
+import { IconLine } from '../common/IconLine';
+import { BoardCard } from './BoardCard';
+import { groupText, type BoardGroup, type BoardItem } from './boardGroups';
 
 interface BoardColumnsProps {
   groups: BoardGroup[];
 }
 
-/** Board on a desk or a wall: the six statuses side by side, each scrolling by itself. */
+/** Board on a desk: the six statuses side by side, each scrolling by itself. */
 export const BoardColumns = ({ groups }: BoardColumnsProps) => (
   <View style={useStyles().columns}>
     {groups.map((group) => (
@@ -22,15 +20,17 @@ export const BoardColumns = ({ groups }: BoardColumnsProps) => (
   </View>
 );
 
-const renderCard: ListRenderItem<Trip> = ({ item }) => <TripCard trip={item} place="column" />;
+const renderCard: ListRenderItem<BoardItem> = ({ item }) => (
+  <BoardCard item={item} place="column" />
+);
 
 const Column = ({ group }: { group: BoardGroup }) => {
   const styles = useStyles();
-  const { status, trips, lateCount } = group;
-  const backgroundColor = useTheme().tones[status].wash;
+  const { title, icon, tone, items, overdueCount = 0, lateCount = 0 } = group;
+  const backgroundColor = useTheme().tones[tone].wash;
 
   return (
-    <View role="group" aria-label={STATUS_NAMES[status]} style={styles.column}>
+    <View role="group" aria-label={title} style={styles.column}>
       <View
         accessible
         role="heading"
@@ -39,20 +39,37 @@ const Column = ({ group }: { group: BoardGroup }) => {
         style={[styles.heading, { backgroundColor }]}
       >
         <View style={styles.name}>
-          <Icon name={STATUS_ICONS[status]} tone={status} size={18} />
-          <Txt variant="strong" tone={status}>
-            {STATUS_NAMES[status]}
+          <Icon name={icon} tone={tone} size={18} />
+          <Txt variant="strong" tone={tone}>
+            {title}
           </Txt>
         </View>
         <View style={styles.counts}>
           <Txt variant="display" tabular>
-            {trips.length}
+            {items.length}
           </Txt>
-          {lateCount > 0 && <Pill label={`${lateCount} late`} tone="late" icon="time" />}
+          <View style={styles.troubles}>
+            {overdueCount > 0 && (
+              <IconLine
+                icon="alert-circle"
+                tone="bad"
+                variant="captionStrong"
+                text={`${overdueCount} overdue`}
+              />
+            )}
+            {lateCount > 0 && (
+              <IconLine
+                icon="time"
+                tone="late"
+                variant="captionStrong"
+                text={`${lateCount} late`}
+              />
+            )}
+          </View>
         </View>
       </View>
       <FlatList
-        data={trips}
+        data={items}
         renderItem={renderCard}
         initialNumToRender={5}
         windowSize={3}
@@ -78,6 +95,7 @@ const useStyles = themedStyles(({ radius, space }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  troubles: { alignItems: 'flex-end', gap: 2 },
   cards: { gap: space.sm, paddingBottom: space.lg },
   none: { paddingVertical: space.xxl },
 }));

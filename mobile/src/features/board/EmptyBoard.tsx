@@ -2,12 +2,14 @@ import { can } from '@outgate/domain';
 import { Blank } from '../../components/Blank';
 import { useYard } from '../../data/cache/useYard';
 import { useYardNavigation } from '../../routes';
-import type { BoardFilter } from './boardGroups';
+import type { BoardFilter } from './boardLists';
 
 const NO_MATCH = {
   all: { icon: 'funnel-outline', title: 'No trips in this status' },
+  overdue: { icon: 'checkmark-circle-outline', tone: 'good', title: 'No unit is overdue' },
   late: { icon: 'checkmark-circle-outline', tone: 'good', title: 'Nothing here is late' },
-  flagged: { icon: 'shield-checkmark-outline', tone: 'good', title: 'No seal here is flagged' },
+  flagged: { icon: 'shield-checkmark-outline', tone: 'good', title: 'Nothing here is flagged' },
+  inside: { icon: 'enter-outline', title: 'No unit is inside' },
 } as const;
 
 interface EmptyBoardProps {
@@ -19,7 +21,8 @@ interface EmptyBoardProps {
 /** A Board with no card on it, and what to do about that. */
 export const EmptyBoard = ({ filter, onClearFilters }: EmptyBoardProps) => {
   const navigation = useYardNavigation();
-  const plans = can(useYard().user.role, 'planTrips');
+  const { user, isWall } = useYard();
+  const plans = !isWall && can(user.role, 'planTrips');
   if (filter) {
     return (
       <Blank {...NO_MATCH[filter]} action={{ label: 'Clear filters', onPress: onClearFilters }} />

@@ -1,7 +1,5 @@
-import { STATUS_NAMES } from '@outgate/domain';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { STATUS_ICONS } from '../../components/StatusPill';
 import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 import { groupText, type BoardGroup } from './boardGroups';
@@ -10,10 +8,10 @@ interface GroupHeadingProps {
   group: BoardGroup;
 }
 
-/** A status over its cards, with how many there are and how many are late. */
+/** A group's name over its cards, with how many there are, and how many are overdue or late. */
 export const GroupHeading = ({ group }: GroupHeadingProps) => {
   const styles = useStyles();
-  const { status, trips, lateCount } = group;
+  const { title, icon, tone, items, overdueCount = 0, lateCount = 0 } = group;
   return (
     <View
       accessible
@@ -22,11 +20,16 @@ export const GroupHeading = ({ group }: GroupHeadingProps) => {
       aria-label={groupText(group)}
       style={styles.heading}
     >
-      <Icon name={STATUS_ICONS[status]} tone={status} size={18} />
-      <Txt variant="strong">{STATUS_NAMES[status]}</Txt>
+      <Icon name={icon} tone={tone} size={18} />
+      <Txt variant="strong">{title}</Txt>
       <Txt variant="strong" tone="faint" tabular style={styles.count}>
-        {trips.length}
+        {items.length}
       </Txt>
+      {overdueCount > 0 && (
+        <Txt variant="smallStrong" tone="bad" tabular>
+          {overdueCount} overdue
+        </Txt>
+      )}
       {lateCount > 0 && (
         <Txt variant="smallBold" tone="late" tabular>
           {lateCount} late

@@ -1,4 +1,4 @@
-import { STATUS_NAMES, type YardStatus } from '@outgate/domain';
+import type { TripStatus } from '@outgate/domain';
 import { View } from 'react-native';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
@@ -8,8 +8,8 @@ import { groupText, type BoardGroup } from './boardGroups';
 
 interface StatusCountsProps {
   groups: BoardGroup[];
-  only: YardStatus | undefined;
-  onChange: (only: YardStatus | undefined) => void;
+  only: TripStatus | undefined;
+  onChange: (only: TripStatus | undefined) => void;
 }
 
 /** The whole yard in one row of counts. Tapping one shows that status alone; again, all of them. */
@@ -19,9 +19,9 @@ export const StatusCounts = ({ groups, only, onChange }: StatusCountsProps) => {
   return (
     <View style={styles.panel}>
       {groups.map((group) => {
-        const { status, trips, lateCount } = group;
+        const { status, title, tone, items, lateCount = 0 } = group;
         const chosen = status === only;
-        const ink = trips.length > 0 ? status : 'faint';
+        const ink = items.length > 0 ? tone : 'faint';
         return (
           <Tappable
             key={status}
@@ -33,12 +33,12 @@ export const StatusCounts = ({ groups, only, onChange }: StatusCountsProps) => {
           >
             <View>
               <Txt variant="title" tone={chosen ? 'onAccent' : ink} tabular>
-                {trips.length}
+                {items.length}
               </Txt>
               {lateCount > 0 && !chosen && <View style={styles.lateDot} />}
             </View>
             <Txt variant="tiny" tone={chosen ? 'onAccent' : 'second'} style={styles.name}>
-              {STATUS_NAMES[status]}
+              {title}
             </Txt>
           </Tappable>
         );

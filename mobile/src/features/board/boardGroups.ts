@@ -1,50 +1,101 @@
 import {
+  OPEN_STATUSES,
   STATUS_NAMES,
   YARD_STATUSES,
-  isLate,
-  isOnBoard,
-  type Instant,
-  type Threshold,
+  naturalOrder,
   type Trip,
-  type YardStatus,
+  type TripStatus,
+  type UnitInside,
 } from '@outgate/domain';
+import type { IconName } from '../../components/Icon';
+import { STATUS_ICONS } from '../../components/StatusPill';
+import type { Tone } from '../../theme/theme';
+import type { BoardFilter, BoardLists, FlaggedEvent } from './boardLists';
 
-export type BoardFilter = 'all' | 'late' | 'flagged';
+export type BoardItem = Trip | UnitInside | FlaggedEvent;
 
-export interface BoardGroup {
-  status: YardStatus;
-  trips: Trip[];
-  lateCount: number;
+export interface GroupLook {
+  title: string;
+  icon: IconName;
+  tone: Tone;
 }
 
-// Instants sort as text. The code settles a tie, so that cards never swap places on a refresh.
-const longestWaitFirst = (a: Trip, b: Trip) =>
-  a.status_since + a.code < b.status_since + b.code ? -1 : 1;
+export interface BoardGroup extends GroupLook {
+  /** Set on a group of trips. */
+  status?: TripStatus;
+  items: BoardItem[];
+  lateCount?: number;
+  overdueCount?: number;
+}
 
-/** What Board shows at this moment: a group for each status, and how many trips each filter has. */
-export const boardGroups = (
-  trips: readonly Trip[],
-  thresholds: readonly Threshold[],
-  filter: BoardFilter,
-  now: Instant,
-) => {
-  const all = trips.filter((trip) => isOnBoard(trip, now)).sort(longestWaitFirst);
-  const late = all.filter((trip) => isLate(trip, thresholds, now));
-  const flagged = all.filter((trip) => trip.seal_mismatch);
-  const shown = { all, late, flagged }[filter];
+export const statusLook = (status: TripStatus): GroupLook => ({
+  title: STATUS_NAMES[status],
+  icon: STATUS_ICONS[status],
+  tone: status,
+});
 
-  const groups = YARD_STATUSES.map((status): BoardGroup => {
-    const inStatus = shown.filter((trip) => trip.status === status);
+/** By place, in the order that someone would walk the yard to account for everyone. */
+const insideGroups = (units: UnitInside[]): BoardGroup[] => [
+  {
+    title: 'At a dock',
+    icon: 'business-outline',
+    tone: 'accent',
+    items: units
+      .filter(({ dock_label }) => dock_label)
+      .sort((a, b) => naturalOrder(a.dock_label ?? '', b.dock_label ?? '')),
+  },
+  {
+    title: 'In the yard',
+    icon: 'enter-outline',
+    tone: 'accent',
+    items: units.filter(({ trip, dock_label }) => trip && !dock_label),
+  },
+  {
+    title: 'Visitors',
+    icon: 'person-outline',
+    tone: 'accent',
+    items: units.filter(({ trip }) => !trip),
+  },
+];
+
+/** A filter's groups, empty ones too. */
+export const boardGroups = (lists: BoardLists, filter: BoardFilter): BoardGroup[] => {
+  if (filter === 'inside') return insideGroups(lists.units);
+  const [late, overdue] = [new Set(lists.late), new Set(lists.overdue)];
+  const inStatus = (status: TripStatus): BoardGroup => {
+    const items = lists[filter].filter((trip) => trip.status === status);
     return {
+      ...statusLook(status),
       status,
-      // Departed trips have no wait, so the latest departure comes first.
-      trips: status === 'departed' ? inStatus.reverse() : inStatus,
-      lateCount: inStatus.filter((trip) => late.includes(trip)).length,
+      items,
+      lateCount: items.filter((trip) => late.has(trip)).length,
+      overdueCount: items.filter((trip) => overdue.has(trip)).length,
     };
-  });
-  return { groups, counts: { all: all.length, late: late.length, flagged: flagged.length } };
+  };
+  if (filter !== 'flagged') return YARD_STATUSES.map(inStatus);
+  // What may still be in the yard comes before what has left it.
+  return [
+    ...OPEN_STATUSES.map(inStatus),
+    { title: 'No trip', icon: 'flag-outline', tone: 'neutral', items: lists.flaggedEvents },
+    inStatus('cancelled'),
+    inStatus('departed'),
+  ];
 };
 
-/** A group as a screen reader says it: "Arrived: 4, 1 late". */
-export const groupText = ({ status, trips, lateCount }: BoardGroup) =>
-  `${STATUS_NAMES[status]}: ${trips.length}${lateCount > 0 ? `, ${lateCount} late` : ''}`;
+/** The groups that a list shows. Under Late, the units that are inside come first. */
+export const listedGroups = (groups: BoardGroup[], filter: BoardFilter, only?: TripStatus) => {
+  const rank = ({ status }: BoardGroup) => Number(filter === 'late' && status === 'assigned');
+  return groups
+    .filter(({ status, items }) => items.length > 0 && (!only || status === only))
+    .sort((a, b) => rank(a) - rank(b));
+};
+
+/** A group as a screen reader says it: "Assigned: 4, 1 overdue, 2 late". */
+export const groupText = ({ title, items, overdueCount, lateCount }: BoardGroup) =>
+  [
+    `${title}: ${items.length}`,
+    overdueCount && `${overdueCount} overdue`,
+    lateCount && `${lateCount} late`,
+  ]
+    .filter(Boolean)
+    .join(', ');

@@ -2,13 +2,13 @@ import { isLate, isOnBoard, isOverdue, minuteOf, type Threshold, type Trip } fro
 import { useCallback } from 'react';
 import { useNow } from '../../data/cache/useNow';
 
-const NONE: never[] = [];
+const NONE: Threshold[] = [];
 
 /**
  * The time for Board. It rerenders only when the minute changes, or a trip becomes late or overdue,
  * or leaves.
  */
-export const useBoardTime = (trips: Trip[] = NONE, thresholds: Threshold[] = NONE) => {
+export const useBoardTime = (trips: Trip[], thresholds: Threshold[] = NONE) => {
   useNow(
     useCallback(
       (time: string) => {

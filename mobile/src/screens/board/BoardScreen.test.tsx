@@ -91,13 +91,13 @@ test('from ten trips that are late but not yet due, a supervisor can go by Overd
   for (let made = 0; made < 9; made++) await planAhead();
   await api.makeTrip(center, { minutesAgo: 200, planned_load_at: inMinutes(-5) });
   await open();
-  await screen.findByRole('radio', { name: /Late 10/ });
+  await screen.findByRole('radio', { name: 'Late 10' });
   expect(screen.getAllByText('Late · 3 h 20 min')).not.toHaveLength(0);
   expect(screen.queryByText('Go by Overdue')).toBeNull();
 
   await act(planAhead);
   await press('Go by Overdue');
-  await screen.findByRole('radio', { name: /Late 0/ });
+  await screen.findByRole('radio', { name: 'Late 0' });
   expect(screen.queryByText('Go by Overdue')).toBeNull();
 });
 
@@ -114,10 +114,44 @@ test('filters to Late, to Flagged and to one status', async () => {
   expect(codes()).toEqual([flagged.code]);
   expect(card(flagged)).toHaveTextContent(/Seal mismatch/);
 
+  fireEvent.press(screen.getByRole('radio', { name: /Late/ }));
   fireEvent.press(screen.getByRole('checkbox', { name: /Only Assigned/ }));
   await press('Clear filters');
   fireEvent.press(screen.getByRole('checkbox', { name: /Only Assigned/ }));
   expect(codes()).toEqual([prompt.code]);
+});
+
+test('Assigned is in order of planned loading, and under Late the units inside come first', async () => {
+  const { api, center, open } = yardFor('traffic');
+  const later = await api.makeTrip(center, { minutesAgo: 300, planned_load_at: inMinutes(600) });
+  const overdue = await api.makeTrip(center, { planned_load_at: inMinutes(-60) });
+  const waiting = await api.makeTrip(center, { status: 'arrived', minutesAgo: 100 });
+  await open();
+  await screen.findByRole('heading', { name: 'Assigned: 2, 1 overdue, 1 late' });
+  expect(codes().slice(0, 2)).toEqual([overdue.code, later.code]);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Overdue 1' }));
+  expect(codes()).toEqual([overdue.code]);
+  fireEvent.press(screen.getByRole('radio', { name: 'Late 2' }));
+  expect(codes()).toEqual([waiting.code, later.code]);
+});
+
+test('Flagged keeps closed trips, and events with no trip, which the six groups leave out', async () => {
+  const { api, center, session, open } = yardFor('traffic');
+  const incident = (note) => ({ id: api.records.newId(), type_key: 'incident', note });
+  const departed = await api.makeTrip(center, { status: 'departed', outgoingSeal: 'S-9' });
+  const cancelled = await api.makeTrip(center, { status: 'cancelled' });
+  await session.yard.recordEvent({ ...incident('Forged papers'), trip_id: cancelled.id });
+  await session.yard.recordYardEvent({ ...incident('Cut fence'), center_id: center.id });
+  skipped += 2 * DAY;
+  widenWindow();
+  await open('/board?show=flagged');
+
+  await screen.findByRole('heading', { name: 'No trip: 1' });
+  expect(codes()).toEqual([cancelled.code, departed.code]);
+  expect(screen.getByRole('radio', { name: 'Flagged 3' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'All 0' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Incident Cut fence/ })).toBeOnTheScreen();
 });
 
 test('of 300 trips it draws a few, and a pushed change redraws that card and the counts alone', async () => {

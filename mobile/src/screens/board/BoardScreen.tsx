@@ -1,7 +1,6 @@
 import { YARD_STATUSES, clockText } from '@outgate/domain';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
-import { ChipRow } from '../../components/ChipRow';
 import { Failure } from '../../components/Failure';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -11,24 +10,28 @@ import { useYard } from '../../data/cache/useYard';
 import { PlanAheadOffer } from '../../features/admin/PlanAhead';
 import { SetupChecklist } from '../../features/admin/SetupChecklist';
 import { BoardColumns } from '../../features/board/BoardColumns';
-import { boardGroups, type BoardFilter } from '../../features/board/boardGroups';
+import { boardGroups, listedGroups } from '../../features/board/boardGroups';
 import { BoardList } from '../../features/board/BoardList';
+import { BOARD_FILTERS, type BoardFilter } from '../../features/board/boardLists';
 import { EmptyBoard } from '../../features/board/EmptyBoard';
+import { FilterTabs } from '../../features/board/FilterTabs';
 import { StatusCounts } from '../../features/board/StatusCounts';
 import { StayAwake } from '../../features/board/StayAwake';
-import { useBoardTime } from '../../features/board/useBoardTime';
-import { useBoardWithSetup } from '../../features/board/useBoardWithSetup';
+import { useBoardLists } from '../../features/board/useBoardLists';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
 
-/** The live yard, by status: a list on a phone, six columns on a desk or a wall. */
+/** The least width of window for each card that stands beside another. */
+const CARD_WIDTH = 320;
+
+/** The live yard, by status: a list on a phone, six columns on a desk. */
 export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Board'>) => {
   const styles = useStyles();
   const wide = useWideScreen();
+  const { width, fontScale } = useWindowDimensions();
   const { center } = useYard();
-  const { yard, error, reload } = useBoardWithSetup();
-  const now = useBoardTime(yard?.trips, yard?.thresholds);
+  const { lists, now, error, reload } = useBoardLists();
   const refresh = useRefresh(reload);
 
   const frame = {
@@ -56,7 +59,7 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
     ),
   };
 
-  if (!yard) {
+  if (!lists) {
     return (
       <Screen {...frame}>
         {error ? (
@@ -68,46 +71,35 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
     );
   }
 
-  const filter = params?.show === 'late' || params?.show === 'flagged' ? params.show : 'all';
-  const only = wide ? undefined : YARD_STATUSES.find((status) => status === params?.status);
-  const { groups, counts } = boardGroups(yard.trips, yard.thresholds, filter, now);
-  const shown = groups.filter(({ status }) => !only || status === only);
-  const blank = wide ? counts.all === 0 : shown.every(({ trips }) => trips.length === 0);
+  const filter = BOARD_FILTERS.find((each) => each === params?.show) ?? 'all';
+  const show = (next: BoardFilter) =>
+    navigation.setParams({ show: next === 'all' ? undefined : next, status: undefined });
+  // The other filters are lists to be read through, so they are neither shortened nor in columns.
+  const byStatus = filter === 'all' || filter === 'late';
+  const only = YARD_STATUSES.find((status) => byStatus && !wide && status === params?.status);
+  const groups = boardGroups(lists, filter);
+  const listed = listedGroups(groups, filter, only);
+  const isClear = Object.values(lists.counts).every((count) => count === 0);
 
   const header = (
     <View style={styles.header}>
-      <SetupChecklist />
-      <PlanAheadOffer trips={yard.trips} thresholds={yard.thresholds} now={now} />
-      {!wide && counts.all > 0 && (
+      {filter === 'all' && (
+        <>
+          <SetupChecklist />
+          <PlanAheadOffer lateTrips={lists.late} now={now} />
+        </>
+      )}
+      {byStatus && !wide && !isClear && (
         <StatusCounts
           groups={groups}
           only={only}
           onChange={(status) => navigation.setParams({ status })}
         />
       )}
-      {counts.all > 0 && (
-        <View style={wide && styles.toolbar}>
-          <ChipRow<BoardFilter>
-            label="Show"
-            value={filter}
-            onChange={(show) => navigation.setParams({ show: show === 'all' ? undefined : show })}
-            options={[
-              { value: 'all', label: 'All', count: counts.all },
-              { value: 'late', label: 'Late', icon: 'time-outline', count: counts.late },
-              { value: 'flagged', label: 'Flagged', icon: 'flag-outline', count: counts.flagged },
-            ]}
-          />
-          {wide && (
-            <Txt variant="headline" tabular>
-              {clockText(now, center.timezone)}
-            </Txt>
-          )}
-        </View>
-      )}
-      {blank && (
+      {listed.length === 0 && (
         <EmptyBoard
-          filter={counts.all > 0 ? filter : null}
-          onClearFilters={() => navigation.setParams({ show: undefined, status: undefined })}
+          filter={isClear || (filter === 'all' && !only) ? null : filter}
+          onClearFilters={() => show('all')}
         />
       )}
     </View>
@@ -116,24 +108,49 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
   return (
     <Screen {...frame} scroll={false}>
       {wide && <StayAwake />}
-      {wide && !blank ? (
+      {!isClear && (
+        <View style={[styles.toolbar, wide && styles.wideToolbar]}>
+          <FilterTabs counts={lists.counts} value={filter} onChange={show} />
+          {wide && (
+            <Txt variant="headline" tabular>
+              {clockText(now, center.timezone)}
+            </Txt>
+          )}
+        </View>
+      )}
+      {/* Keyed, so that each filter starts at its top, and with only a screenful to draw. */}
+      {byStatus && wide && listed.length > 0 ? (
         <>
           {header}
-          <BoardColumns groups={groups} />
+          <BoardColumns key={filter} groups={groups} />
         </>
       ) : (
-        <BoardList groups={shown} header={header} refreshControl={refresh.pull} />
+        <BoardList
+          key={filter}
+          groups={listed}
+          abreast={wide ? Math.floor(width / (CARD_WIDTH * Math.max(1, fontScale))) : 1}
+          shortens={byStatus && !only}
+          header={header}
+          refreshControl={refresh.pull}
+        />
       )}
     </Screen>
   );
 };
 
-const useStyles = themedStyles(({ space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  wideToolbar: { paddingHorizontal: space.lg },
   header: {
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
   },
-  toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));

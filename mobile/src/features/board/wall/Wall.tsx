@@ -7,13 +7,12 @@ import { useOutage } from '../../../data/cache/useOutage';
 import { useYard } from '../../../data/cache/useYard';
 import { themedStyles } from '../../../theme/themedStyles';
 import { StayAwake } from '../StayAwake';
-import { useBoardTime } from '../useBoardTime';
-import { useBoardWithSetup } from '../useBoardWithSetup';
+import { useBoardLists } from '../useBoardLists';
 import { BAND_HEIGHT, OutageBand } from './OutageBand';
 import { WallColumns } from './WallColumns';
 import { HEADER_HEIGHT, WallHeader } from './WallHeader';
 import { wallLayout } from './wallLayout';
-import { wallSections } from './wallSections';
+import { wallCounts, wallSections } from './wallSections';
 import { WallText } from './WallText';
 
 /** The width at which the header's sizes are given. */
@@ -28,8 +27,7 @@ interface WallProps {
 export const Wall = ({ actions }: WallProps) => {
   const styles = useStyles();
   const { timezone } = useYard().center;
-  const { yard, error, reload } = useBoardWithSetup();
-  const now = useBoardTime(yard?.trips, yard?.thresholds);
+  const { lists, now, error, reload } = useBoardLists();
   const outage = useOutage();
   const window = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -41,7 +39,7 @@ export const Wall = ({ actions }: WallProps) => {
     width: window.width - left - right - 2 * margin,
     height: window.height - top - bottom - above - margin,
   };
-  const wall = yard && wallSections(yard.trips, yard.thresholds, timezone, now);
+  const wall = lists && wallSections(lists, timezone, now);
   const layout = wall && wallLayout(wall.sections, wall.dueNext, area);
 
   return (
@@ -49,7 +47,7 @@ export const Wall = ({ actions }: WallProps) => {
       <StayAwake />
       {outage && <OutageBand {...outage} scale={scale} />}
       <View style={{ width: area.width, marginLeft: left + margin }}>
-        <WallHeader counts={[]} actions={actions} scale={scale} />
+        <WallHeader counts={lists ? wallCounts(lists) : []} actions={actions} scale={scale} />
         {error && <Failure error={error} onRetry={reload} />}
         {!layout && !error && <Skeleton rows={8} columns={3} height={64} />}
         {layout && <WallColumns {...layout} />}

@@ -29,7 +29,7 @@ const Cell = ({ cell, scale }: { cell: WallCell; scale: number }) => {
   const size = 22 * scale;
   if (cell.kind === 'more') {
     return (
-      <WallText size={size} tone={tone} center>
+      <WallText size={18 * scale} tone={tone} style={styles.more}>
         and {countText(cell.count)} more
       </WallText>
     );
@@ -56,5 +56,6 @@ const Cell = ({ cell, scale }: { cell: WallCell; scale: number }) => {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   cell: { justifyContent: 'flex-end' },
+  more: { margin: 'auto' },
   heading: { flexDirection: 'row', alignItems: 'center' },
 });

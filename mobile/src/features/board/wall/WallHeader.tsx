@@ -4,16 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../../components/Logo';
 import { useNow } from '../../../data/cache/useNow';
 import { useYard } from '../../../data/cache/useYard';
-import type { Ink } from '../../../theme/theme';
+import type { WallCount } from './wallSections';
 import { WallText } from './WallText';
 
 export const HEADER_HEIGHT = 104;
-
-export interface WallCount {
-  label: string;
-  count: number;
-  tone: Ink;
-}
 
 interface WallHeaderProps {
   counts: WallCount[];

@@ -27,6 +27,8 @@ export const WallRow = ({ line, scale }: WallRowProps) => {
   const { place, plate, name, detail, flags, time, look } = line;
   const { mark, ...inks } = LOOKS[look];
   const flagged = flags.length > 0;
+  const quiet = look === 'quiet';
+  const flagInk = quiet ? 'bad' : 'onBad';
   const gap = 8 * scale;
 
   return (
@@ -34,40 +36,52 @@ export const WallRow = ({ line, scale }: WallRowProps) => {
       accessible
       role="group"
       aria-label={[plate, name, place, ...flags, mark?.word, time].filter(Boolean).join(', ')}
-      style={[styles.row, styles[look], flagged && styles.flagged, { gap, paddingHorizontal: gap }]}
+      style={[
+        styles.row,
+        styles[flagged && look === 'plain' ? 'flagged' : look],
+        { gap, paddingHorizontal: gap },
+      ]}
     >
       {place !== null && (
         <WallText
           size={(place.length > 4 ? 12 : 18) * scale}
           tone={inks.second}
           numberOfLines={2}
-          style={{ width: 48 * scale }}
+          style={{ width: 44 * scale }}
         >
           {place}
         </WallText>
       )}
-      <WallText size={21 * scale} tone={inks.ink} style={[styles.whole, { minWidth: 118 * scale }]}>
+      <WallText size={21 * scale} tone={inks.ink} style={[styles.whole, { minWidth: 130 * scale }]}>
         {plate}
       </WallText>
-      {flagged ? (
-        <View style={[styles.words, styles.flag, { gap: gap / 2, paddingHorizontal: gap }]}>
-          <Icon name="flag" tone="onBad" size={15 * scale} />
-          <WallText size={13 * scale} tone="onBad" numberOfLines={2} style={styles.words}>
-            {flags.join(', ')}
-          </WallText>
-        </View>
-      ) : (
-        <View style={styles.words}>
-          <WallText variant="smallBold" size={13 * scale} tone={inks.second}>
-            {name}
-          </WallText>
-          {detail ? (
-            <WallText variant="small" size={13 * scale} tone={inks.second}>
-              {detail}
+      <View style={styles.words}>
+        {flagged ? (
+          <View
+            style={[
+              styles.flag,
+              !quiet && styles.solid,
+              { gap: gap / 2, paddingHorizontal: gap * 0.75, minHeight: 26 * scale },
+            ]}
+          >
+            <Icon name="flag" tone={flagInk} size={16 * scale} />
+            <WallText size={13 * scale} numberOfLines={2} tone={flagInk} style={styles.fitted}>
+              {flags.join(', ')}
             </WallText>
-          ) : null}
-        </View>
-      )}
+          </View>
+        ) : (
+          <>
+            <WallText variant="smallBold" size={13 * scale} tone={inks.second}>
+              {name}
+            </WallText>
+            {detail ? (
+              <WallText variant="small" size={13 * scale} tone={inks.second}>
+                {detail}
+              </WallText>
+            ) : null}
+          </>
+        )}
+      </View>
       <View style={[styles.time, { gap: gap / 2 }]}>
         {mark && <Icon name={mark.icon} tone={inks.time} size={18 * scale} />}
         <WallText variant={mark ? 'strong' : 'bodyBold'} size={18 * scale} tone={inks.time} tabular>
@@ -90,14 +104,11 @@ const useStyles = themedStyles(({ colors, radius, tones }) => ({
   quiet: { borderColor: tones.neutral.wash, backgroundColor: colors.canvas },
   late: { borderColor: colors.lateEdge, backgroundColor: tones.late.wash },
   overdue: { borderColor: tones.bad.ink, backgroundColor: tones.bad.ink },
-  flagged: { borderColor: tones.bad.ink },
+  flagged: { borderColor: tones.bad.ink, backgroundColor: tones.bad.wash },
   whole: { flexShrink: 0 },
   words: { flex: 1 },
-  flag: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: tones.bad.ink,
-  },
+  flag: { alignSelf: 'flex-start', maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  solid: { borderRadius: radius.sm, backgroundColor: tones.bad.ink },
+  fitted: { flexShrink: 1 },
   time: { flexDirection: 'row', alignItems: 'center' },
 }));

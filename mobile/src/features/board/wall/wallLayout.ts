@@ -13,7 +13,8 @@ export type WallCell =
   | { kind: 'line'; section: WallSection; line: WallLine }
   | { kind: 'more'; section: WallSection; count: number };
 
-const cellsOf = (section: WallSection, most: number): WallCell[] => {
+const cellsOf = (section: WallSection, room: number): WallCell[] => {
+  const most = Math.min(room, section.mostRows ?? room);
   const cells = section.lines.map((line) => ({ kind: 'line' as const, section, line }));
   if (cells.length <= most) return cells;
   return [...cells.slice(0, most - 1), { kind: 'more', section, count: cells.length - most + 1 }];

@@ -1,0 +1,46 @@
+import { flagRaisedBy } from '@outgate/domain';
+import { useMemo } from 'react';
+import { useInside } from '../../data/cache/useInside';
+import { useYard } from '../../data/cache/useYard';
+import { useYardEvents } from '../../data/cache/useYardEvents';
+import { authorOf, type PendingOp } from '../../data/queue/pendingOp';
+import { useQueuedEvents } from '../../data/queue/useQueue';
+import { boardLists, type FlaggedEvent } from './boardLists';
+import { useBoardTime } from './useBoardTime';
+import { useBoardWithSetup } from './useBoardWithSetup';
+
+const queuedFlag = (op: PendingOp) =>
+  flagRaisedBy({ ...op.payload, id: op.id, recorded_by_name: authorOf(op).name }, [
+    { key: op.payload.type_key, label: op.type_label },
+  ]);
+
+/** The center's flagged events with no trip, latest first. */
+const useFlaggedEvents = () => {
+  const centerId = useYard().center.id;
+  const stored = useYardEvents();
+  const queued = useQueuedEvents(null);
+  return useMemo(() => {
+    const unsent = queued
+      .filter((op) => op.center_id === centerId && !stored.some(({ id }) => id === op.id))
+      .map((op) => ({ id: op.id, seen: op.payload.seen, flags: [queuedFlag(op)] }));
+    return [...unsent, ...stored]
+      .flatMap(({ id, seen, flags: [flag] }): FlaggedEvent[] =>
+        flag ? [{ id, plate: seen?.unit_plate ?? null, flag }] : [],
+      )
+      .sort((a, b) => (a.flag.raised_at > b.flag.raised_at ? -1 : 1));
+  }, [centerId, stored, queued]);
+};
+
+/** The yard as Board and the wall list it, as if this device's queue had gone through. */
+export const useBoardLists = () => {
+  const { yard, error, reload } = useBoardWithSetup();
+  const { trips, units } = useInside();
+  const flaggedEvents = useFlaggedEvents();
+  const thresholds = yard?.thresholds;
+  const now = useBoardTime(trips, thresholds);
+  const lists = useMemo(
+    () => thresholds && boardLists({ trips, units, flaggedEvents }, thresholds, now),
+    [trips, units, flaggedEvents, thresholds, now],
+  );
+  return { lists, now, error, reload };
+};
