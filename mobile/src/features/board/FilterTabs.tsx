@@ -38,6 +38,7 @@ export const FilterTabs = ({ counts, value, onChange }: FilterTabsProps) => {
             key={filter}
             role="radio"
             aria-checked={chosen}
+            aria-label={`${label} ${count}`}
             onPress={() => onChange(filter)}
             style={[styles.tab, wide ? styles.inline : styles.stacked, chosen && styles.chosen]}
           >
