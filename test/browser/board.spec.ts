@@ -22,7 +22,7 @@ test('a trip that arrived 61 minutes ago is amber', async ({ openAs, makeTrip })
   await expectCards(page, late);
 });
 
-test('the wall’s six columns, and Docks, follow other people’s work', async ({
+test('a desk’s six columns, and Docks, follow other people’s work', async ({
   openAs,
   makeTrip,
   advanceTrip,
@@ -43,7 +43,7 @@ test('the wall’s six columns, and Docks, follow other people’s work', async 
 
   await tapOn(page.getByRole('button', { name: 'Docks' }));
   await expect(column('D1')).toContainText(`Loading${trip.unit_plate}`);
-  await advanceTrip(loading, 'cancelled');
+  await advanceTrip(loading, 'departed');
   await expect(column('D1')).toContainText('Free');
 });
 

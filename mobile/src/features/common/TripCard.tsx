@@ -97,7 +97,7 @@ TripCard.displayName = 'TripCard';
 const useStyles = themedStyles(({ colors, space, tones }) => ({
   card: { gap: space.sm, paddingVertical: space.md },
   narrow: { paddingHorizontal: 10 },
-  quiet: { gap: 2, backgroundColor: colors.canvas, boxShadow: 'none' },
+  quiet: { gap: space.xs, backgroundColor: colors.canvas, boxShadow: 'none' },
   overdueEdge: { borderColor: tones.bad.ink },
   overdueWash: { backgroundColor: tones.bad.wash },
   facts: { gap: 2 },

@@ -38,7 +38,7 @@ const DueTime = ({ trip }: WhereaboutsProps) => {
   const overdueBy = useNow((now) => overdueMinutes(trip, now));
   const due = useNow((now) => !overdueBy && momentText(trip.planned_load_at, timezone, now));
   return due ? (
-    <IconLine icon="calendar-outline" text={`Due ${due}`} />
+    <IconLine icon="calendar-outline" variant="smallBold" text={`Due ${due}`} />
   ) : (
     <Pill alarm icon="alert-circle" label={`Overdue ${waitText(overdueBy)}`} style={styles.mark} />
   );
