@@ -41,5 +41,10 @@ CREATE INDEX trips_staying ON trips (center_id) WHERE inside AND stay IS NOT NUL
 CREATE INDEX yard_events_by_stay_end ON yard_events ((stay->>'ended_by')) WHERE stay IS NOT NULL;
 CREATE INDEX trips_by_stay_end ON trips ((stay->>'ended_by')) WHERE stay IS NOT NULL;
 
+-- A partial index gives the planner no statistics. Without these it expects each record to have
+-- ended hundreds of stays, and starts parallel workers for every gate event.
+CREATE STATISTICS yard_events_stay_ends ON (stay->>'ended_by') FROM yard_events;
+CREATE STATISTICS trips_stay_ends ON (stay->>'ended_by') FROM trips;
+
 -- Until it knows that few trips have a stay, the planner would read them all.
 ANALYZE trips (inside, stay);
