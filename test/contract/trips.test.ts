@@ -32,6 +32,7 @@ contract('trips', {
       trip,
       events: [expect.objectContaining({ type_key: 'trip_assigned', recorded_by_name: 'Teresa' })],
       changes: [],
+      clearings: [],
       billing: null,
     });
   },

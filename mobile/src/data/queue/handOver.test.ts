@@ -34,3 +34,7 @@ test('a note holds the seal as a seal, and the dock and pallets as words', () =>
   expect(payload).toMatchObject({ seal_no, dock_id: null, pallet_count: null });
   expect(payload.note).toMatch(/but not recorded\. Dock: D1\. Pallets: 1,200\. Checked$/);
 });
+
+test('an incident that the first release queued keeps its flag as a note', () => {
+  expect(keptAsNote(queued({ type_key: 'incident' }), BETO, NOW).payload.raises_flag).toBe(true);
+});

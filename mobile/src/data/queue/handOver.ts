@@ -5,6 +5,7 @@ import {
   isUnitMove,
   mergeSeen,
   noteSentences,
+  startingRulesOf,
   yardEventName,
   type Instant,
 } from '@outgate/domain';
@@ -40,7 +41,8 @@ export const keptAsNote = (op: PendingOp, keeper: Person, now: Instant): Partial
     dock_label: null,
     queued_start_id: undefined,
     payload: {
-      ...queuedFields('note', op.payload),
+      // An incident that an earlier release queued does not say that it raises a flag.
+      ...queuedFields('note', { ...startingRulesOf(op.payload.type_key), ...op.payload }),
       trip_id,
       type_key: 'note',
       trip_version: null,

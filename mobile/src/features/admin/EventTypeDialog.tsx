@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS, hasFixedPhotoRule, isOtherEvent, type EventType } from '@outgate/domain';
 import { eventTypeEditSchema } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 import * as z from 'zod';
 import { Dialog } from '../../components/Dialog';
 import { dialogFor } from '../../components/form/submitTo';
@@ -84,6 +85,8 @@ export const EventTypeDialog = ({ type, onClose }: EventTypeDialogProps) => {
             name="checklist"
             label="Checklist"
             multiline
+            // A phone's field grows with its text.
+            numberOfLines={Platform.select({ web: 8 })}
             hint={`One point a line, up to ${LIMITS.checklistPoints}. A failed point raises a flag.`}
           />
         </>

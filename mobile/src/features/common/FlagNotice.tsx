@@ -42,6 +42,9 @@ export const FlagNotice = ({ flag, large = false, children }: FlagNoticeProps) =
 
 const useStyles = themedStyles(({ radius, space, tones }) => ({
   notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     gap: space.sm,
     padding: space.md,
     borderRadius: radius.lg,
@@ -49,7 +52,7 @@ const useStyles = themedStyles(({ radius, space, tones }) => ({
     borderColor: tones.bad.ink,
     backgroundColor: tones.bad.wash,
   },
-  words: { gap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: space.xs },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flexShrink: 1 },
 }));
