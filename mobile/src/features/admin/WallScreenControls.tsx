@@ -18,7 +18,7 @@ export const WallScreenRow = () => {
       <ListRow
         icon="tv-outline"
         title={OFFER}
-        detail="Board and Docks, with nobody signed in"
+        detail="Shows only Board and Docks"
         onPress={() => setAsking(true)}
       />
       {asking && <WallScreenDialog onClose={() => setAsking(false)} />}

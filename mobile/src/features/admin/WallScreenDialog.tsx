@@ -48,7 +48,7 @@ export const WallScreenDialog = ({ onClose }: WallScreenDialogProps) => {
   return (
     <Dialog
       title="Use as a wall screen?"
-      message={`You are signed out here. This screen then shows Board and Docks of ${center.name} for a year, with no money, seals, notes or phone numbers.`}
+      message={`You will be signed out here. This screen then shows Board and Docks of ${center.name} for a year, with no money, seals, notes or phone numbers.`}
       confirmLabel="Start"
       {...dialog}
     >
@@ -56,7 +56,7 @@ export const WallScreenDialog = ({ onClose }: WallScreenDialogProps) => {
         control={form.control}
         name="name"
         label="Name"
-        hint="It is listed in Admin › Keys, where you can revoke it."
+        hint="You can revoke it in Admin › Keys."
         required
         selectTextOnFocus
         onSubmitEditing={dialog.onConfirm}
