@@ -10,6 +10,7 @@ export type TripCalls = Pick<
   | 'cancelTrip'
   | 'recordEvent'
   | 'voidEvent'
+  | 'clearFlag'
   | 'recordYardEvent'
   | 'uploadPhoto'
   | 'recordBilling'

@@ -1,6 +1,6 @@
 import { DAY, type Center, type Role } from '@outgate/domain';
 import type { YardHost } from './host.ts';
-import { playScenario, assign, type Crew } from './playScenario.ts';
+import { playScenario, playYardEvents, assign, type Crew } from './playScenario.ts';
 import { SAMPLE_CENTERS, SAMPLE_PEOPLE } from './roster.ts';
 import { scenariosOf, type Scenario } from './scenarios.ts';
 
@@ -53,15 +53,22 @@ export const makeSampleYard = async (host: YardHost, now: number, only?: Center[
 
   for (const { sample, center, docks } of sites) {
     if (only && only !== center.code) continue;
+    const crew = {
+      host,
+      center,
+      docks,
+      traffic: personFor('traffic', center),
+      operations: personFor('operations', center),
+      supervisor: personFor('supervisor', center),
+    };
     if (sample.plansAhead) {
-      const supervisor = personFor('supervisor', center)(now - 3 * DAY);
-      await supervisor.setThreshold({
+      await crew.supervisor(now - 3 * DAY).setThreshold({
         center_id: center.id,
         status: 'assigned',
         max_minutes: null,
       });
     }
-    const [traffic, operations] = [personFor('traffic', center), personFor('operations', center)];
-    await workThrough({ host, center, docks, traffic, operations }, scenariosOf(sample, now), now);
+    await workThrough(crew, scenariosOf(sample, now), now);
+    await playYardEvents(crew, now);
   }
 };

@@ -1,5 +1,13 @@
-import { MINUTE, instantAt, localDay, type Center, type Dock, type Trip } from '@outgate/domain';
-import type { NewEvent } from '@outgate/domain/schemas';
+import {
+  MINUTE,
+  instantAt,
+  localDay,
+  startingRulesOf,
+  type Center,
+  type Dock,
+  type Trip,
+} from '@outgate/domain';
+import type { NewEvent, NewYardEvent } from '@outgate/domain/schemas';
 import type { CallsAt, YardHost } from './host.ts';
 import type { Scenario, Variation } from './scenarios.ts';
 
@@ -10,6 +18,7 @@ export interface Crew {
   docks: Dock[];
   traffic: CallsAt;
   operations: CallsAt;
+  supervisor: CallsAt;
 }
 
 /** An action with its time, and the variation that it belongs to if it is not routine. */
@@ -19,7 +28,13 @@ type TimedAction = [
   variation?: Variation,
 ];
 
+/** Photos take most of the time, so routine trips share one small picture for each carrier. */
 const SHARED_PHOTO = { unit_plate: '', seal_no: null, width: 320 };
+
+const OTHER_UNIT = { unit_plate: '07-ZH-4T', driver_name: 'Lidia Carranza' };
+
+const checksFailing = (failed?: string) =>
+  startingRulesOf('inspection').checklist.map((item) => ({ item, passed: item !== failed }));
 
 export const assign = async ({ center, traffic }: Crew, scenario: Scenario) => {
   const { tardiness, ...unit } = scenario.unit;
@@ -36,7 +51,7 @@ export const assign = async ({ center, traffic }: Crew, scenario: Scenario) => {
 
 /** Records the steps of an assigned trip's scenario that fall before `now`. */
 export const playScenario = async (crew: Crew, scenario: Scenario, trip: Trip, now: number) => {
-  const { host, center, docks, traffic, operations } = crew;
+  const { host, center, docks, traffic, operations, supervisor } = crew;
   const { assigned, arrived, loading, loaded, billed, departed } = scenario.reached;
   const serial = Number(trip.code.split('-')[1]);
   const dock = (offset = 0) => ({
@@ -63,11 +78,12 @@ export const playScenario = async (crew: Crew, scenario: Scenario, trip: Trip, n
       trip_id: trip.id,
       file: await host.photoOf({
         ...scenario.unit,
-        ...(scenario.hasOwnPhotos ? { seal_no } : SHARED_PHOTO),
+        ...(scenario.isPaused ? { seal_no } : SHARED_PHOTO),
       }),
     };
     const { path } = await operations(time).uploadPhoto(photo);
-    return event(type_key, { seal_no, photo_paths: [path] })(time);
+    const seen = type_key === 'arrival' && scenario.variation === 'otherUnit' ? OTHER_UNIT : null;
+    return event(type_key, { seal_no, seen, photo_paths: [path] })(time);
   };
 
   const startAtWrongDock = async (time: number) => {
@@ -75,13 +91,17 @@ export const playScenario = async (crew: Crew, scenario: Scenario, trip: Trip, n
     return operations(time + 2 * MINUTE).voidEvent(mistake.event.id, 'Picked the wrong dock');
   };
 
-  const bill = (time: number) =>
-    traffic(time).recordBilling(trip.id, {
+  let billingId = '';
+  const bill = async (time: number) => {
+    const receipt = await traffic(time).recordBilling(trip.id, {
       document_no: `F${center.code}-${20_000 + serial}`,
       amount_minor: scenario.variation === 'billingTypo' ? amount_minor * 10 : amount_minor,
       currency: scenario.route.currency,
       document_date: localDay(instantAt(time), center.timezone),
     });
+    billingId = receipt.event.id;
+    return receipt;
+  };
 
   const changeDriver = (time: number) =>
     traffic(time).editTrip(trip.id, { version: trip.version, driver_name: 'Óscar Benavides' });
@@ -90,16 +110,27 @@ export const playScenario = async (crew: Crew, scenario: Scenario, trip: Trip, n
   const correctBill = (time: number) =>
     traffic(time).correctBilling(trip.id, { amount_minor, reason: 'Typed one zero too many' });
 
-  const arrive = scenario.hasOwnPhotos ? photographed('arrival', null) : event('arrival', {});
+  const voidBill = (time: number) =>
+    supervisor(time).voidEvent(billingId, 'Made out to another customer');
+
+  const arrive = scenario.isPaused ? photographed('arrival', null) : event('arrival', {});
   const actions: TimedAction[] = [
     [assigned + 15 * MINUTE, changeDriver, 'driverChanged'],
     [assigned + 40 * MINUTE, cancel, 'cancelled'],
     [arrived, arrive],
+    [arrived + 4 * MINUTE, event('inspection', { checks: checksFailing() }), 'inspected'],
     [
       arrived + 4 * MINUTE,
-      event('inspection', { note: 'Floor dry, tires and lights good' }),
-      'inspected',
+      event('inspection', { checks: checksFailing('Floor'), note: 'Oil by the doors' }),
+      'failedCheck',
     ],
+    [
+      arrived + 5 * MINUTE,
+      event('gate:exit', { turned_away: true, note: 'Two bald tires' }),
+      'turnedAway',
+    ],
+    [arrived + 5 * MINUTE, event('gate:exit', { note: 'Gone to refuel' }), 'cameBack'],
+    [arrived + 35 * MINUTE, event('gate:entry', {}), 'cameBack'],
     [arrived + 6 * MINUTE, event('dock_assigned', dock()), 'dispatched'],
     [loading - 3 * MINUTE, startAtWrongDock, 'wrongDock'],
     [loading, event('loading_start', dock())],
@@ -108,19 +139,44 @@ export const playScenario = async (crew: Crew, scenario: Scenario, trip: Trip, n
       event('incident', { note: 'A pallet tipped over. Restacked' }),
       'damage',
     ],
+    [loading + 20 * MINUTE, cancel, 'cancelledAtDock'],
     [loaded, event('loading_end', { ...seal(), pallet_count: scenario.pallets })],
     [
       loaded + 8 * MINUTE,
       event('seal_replaced', { ...outgoing, note: 'Reopened to recount' }),
       'sealReplaced',
     ],
+    [loaded + 10 * MINUTE, event('dock:left', {}), 'leftDock'],
+    [loaded + 15 * MINUTE, event('gate:exit', { note: 'To the public scale' }), 'leftLoaded'],
     [billed, bill],
     [departed, photographed('departure', outgoing.seal_no)],
+    [departed + MINUTE, voidBill, 'billingVoided'],
     [departed + 45 * MINUTE, correctBill, 'billingTypo'],
   ];
 
   for (const [time, act, variation = scenario.variation] of actions) {
-    if (time > now || trip.status === 'cancelled') return;
-    if (variation === scenario.variation) ({ trip } = await act(time));
+    if (variation !== scenario.variation) continue;
+    if (time > now || trip.status === 'cancelled') break;
+    ({ trip } = await act(time));
+    // Traffic has seen to the flags of all but the paused trips.
+    for (const { event_id } of scenario.isPaused ? [] : trip.flags) {
+      ({ trip } = await traffic(time).clearFlag(event_id, 'Settled with the carrier'));
+    }
   }
+};
+
+/** A visitor who is still inside, and an incident that belongs to no trip. */
+export const playYardEvents = async ({ host, center, operations }: Crew, now: number) => {
+  const record = (minutesAgo: number, event: Omit<NewYardEvent, 'id' | 'center_id'>) =>
+    operations(now - minutesAgo * MINUTE).recordYardEvent({
+      ...event,
+      id: host.newId(),
+      center_id: center.id,
+    });
+  await record(200, { type_key: 'incident', note: 'The fence is cut behind the trailer lot' });
+  await record(55, {
+    type_key: 'gate:entry',
+    seen: { unit_plate: 'JV-48-203', driver_name: 'Abel Murillo' },
+    note: 'Delivering empty pallets',
+  });
 };

@@ -1,4 +1,4 @@
-import type { Role } from '@outgate/domain';
+import { naturalOrder, type Role } from '@outgate/domain';
 
 export const SAMPLE_CENTERS = [
   {
@@ -95,9 +95,12 @@ const unitFor = (
 
 export type Unit = ReturnType<typeof unitFor>;
 
+/** In order of name, which mixes the carriers. */
 export const SMALL_FLEET = CARRIERS.flatMap(({ drivers, ...carrier }) =>
   drivers.map((driver_name) => ({ ...carrier, driver_name })),
-).map(unitFor);
+)
+  .sort((a, b) => naturalOrder(a.driver_name, b.driver_name))
+  .map(unitFor);
 
 const THIRTY_CARRIERS = [
   ...CARRIERS.map(({ carrier }) => carrier),
@@ -116,7 +119,7 @@ const SURNAMES = words(
 );
 
 /** Enough for two days' trips, so that no unit is on two open ones. */
-export const LARGE_FLEET = Array.from({ length: 661 }, (_, index) => ({
+export const LARGE_FLEET = Array.from({ length: 600 }, (_, index) => ({
   ...nth(THIRTY_CARRIERS, index / 5 + (index % 5) * 7),
   driver_name: `${nth(GIVEN_NAMES, index)} ${nth(SURNAMES, index)}`,
 })).map((driver, index) => unitFor(driver, SMALL_FLEET.length + index));

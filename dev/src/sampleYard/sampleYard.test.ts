@@ -38,7 +38,7 @@ test.each(MOMENTS)('is a believable yard at %s', { timeout: 60_000 }, async (now
     expect(late.length).toBeLessThan(open.length / 2);
     expect(trips.some((trip) => trip.seal_mismatch)).toBe(true);
     expect(hasRepeats(open.map((trip) => trip.unit_plate))).toBe(false);
-    expect(hasRepeats(open.flatMap((trip) => trip.dock_id ?? []))).toBe(false);
+    expect(hasRepeats(trips.flatMap((trip) => (trip.at_dock ? trip.dock_id : [])))).toBe(false);
     expect(trips.filter((trip) => trip.updated_at > now.toISOString())).toEqual([]);
   }
 
@@ -51,6 +51,16 @@ test.each(MOMENTS)('is a believable yard at %s', { timeout: 60_000 }, async (now
   expect(new Set(planned.map(({ carrier }) => carrier)).size).toBe(30);
   expect(trips.filter(({ inside }) => inside).length).toBeGreaterThan(30);
   expect(docks.filter(({ use }) => use === 'free').length).toBeGreaterThan(2);
+  expect(docks.filter(({ use }) => use === 'occupied')).toHaveLength(1);
+  expect(trips.flatMap(({ flags }) => flags.map(({ title }) => title)).sort()).toEqual([
+    'Incident',
+    'Inspection failed',
+    'Left without departure',
+    'Not as planned',
+    'Not billed',
+    'Seal mismatch',
+    'Seal replaced',
+  ]);
 });
 
 const emptyServer = async () => {

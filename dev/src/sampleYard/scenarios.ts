@@ -22,7 +22,19 @@ const VARIATION_ODDS = {
   dispatched: 0.1,
 };
 
-export type Variation = keyof typeof VARIATION_ODDS;
+type CommonVariation = keyof typeof VARIATION_ODDS;
+
+/** The rare ones are never drawn, and only the trips listed below have them. */
+export type Variation =
+  | CommonVariation
+  | 'failedCheck'
+  | 'otherUnit'
+  | 'turnedAway'
+  | 'cameBack'
+  | 'leftDock'
+  | 'leftLoaded'
+  | 'cancelledAtDock'
+  | 'billingVoided';
 
 /** One trip's plan and step times. Steps timed in the future are not recorded. */
 export interface Scenario {
@@ -34,19 +46,21 @@ export interface Scenario {
   plannedAt: number;
   reached: Record<YardStatus, number>;
   variation: Variation | undefined;
-  /** Photos take most of the time, so most trips share one small picture of their carrier's unit. */
-  hasOwnPhotos: boolean;
+  /** One of the trips that are kept on Board to be looked at. */
+  isPaused: boolean;
 }
 
-/** Trips that are always on Board: each one's status, its minutes in that status, and its variation. */
-const ON_BOARD: [YardStatus, number, Variation?][] = [
+type PausedTrip = [status: YardStatus, minutesInStatus: number, variation?: Variation];
+
+/** On the Board of both centers, whenever the sample is made. */
+const ON_BOARD: PausedTrip[] = [
   ['loading', 28, 'wrongDock'],
   ['loading', 104, 'damage'],
   ['loaded', 12, 'sealReplaced'],
   ['loading', 9],
   ['billed', 6],
   ['loaded', 27, 'inspected'],
-  ['arrived', 73, 'inspected'],
+  ['arrived', 73, 'failedCheck'],
   ['billed', 41],
   ['assigned', 25],
   ['arrived', 14, 'dispatched'],
@@ -56,8 +70,18 @@ const ON_BOARD: [YardStatus, number, Variation?][] = [
   ['departed', 35, 'wrongSeal'],
   ['assigned', 4],
   ['departed', 130, 'billingTypo'],
-  ['arrived', 3],
+  ['arrived', 3, 'otherUnit'],
   ['assigned', 95, 'cancelled'],
+];
+
+const ON_LARGE_BOARD: PausedTrip[] = [
+  ...ON_BOARD,
+  ['arrived', 50, 'turnedAway'],
+  ['arrived', 45, 'cameBack'],
+  ['loaded', 20, 'leftDock'],
+  ['loaded', 35, 'leftLoaded'],
+  ['loading', 30, 'cancelledAtDock'],
+  ['departed', 15, 'billingVoided'],
 ];
 
 const HISTORY_DAYS = 30;
@@ -77,13 +101,13 @@ const scenarioMaker = (random: () => number, fleet: Unit[]) => {
   const lasting = (least: number, most: number) =>
     Math.round((least + (most - least) * random() * random()) * MINUTE);
   const anyVariation = () =>
-    (Object.keys(VARIATION_ODDS) as Variation[]).find(
+    (Object.keys(VARIATION_ODDS) as CommonVariation[]).find(
       (variation) => random() < VARIATION_ODDS[variation],
     );
 
   return (assigned: number): Scenario => {
     // In rotation, so that no unit is in the yard twice.
-    const unit = nth(fleet, ++made * 5);
+    const unit = nth(fleet, made++);
     const arrived = assigned + lasting(55, 150);
     const loading = arrived + lasting(12, 90);
     const loaded = loading + lasting(35, 125);
@@ -98,7 +122,7 @@ const scenarioMaker = (random: () => number, fleet: Unit[]) => {
       plannedAt: Math.round(planned / QUARTER) * QUARTER,
       reached: { assigned, arrived, loading, loaded, billed, departed },
       variation: anyVariation(),
-      hasOwnPhotos: false,
+      isPaused: false,
     };
   };
 };
@@ -189,14 +213,19 @@ const withDocks = (scenarios: Scenario[], docks: number, now: number) => {
 export const scenariosOf = (center: SampleCenter, now: number): Scenario[] => {
   const { docks, plansAhead } = center;
   const random = seededRandom(docks * 1_000_003);
-  const newScenario = scenarioMaker(random, SMALL_FLEET);
+  const paused = plansAhead ? ON_LARGE_BOARD : ON_BOARD;
+  // The paused trips' units stay in the yard, so the large center's other trips do without them.
+  const newScenario = scenarioMaker(
+    random,
+    plansAhead ? LARGE_FLEET.slice(0, paused.length) : SMALL_FLEET,
+  );
 
-  const onBoard = ON_BOARD.map(([status, minutes, variation]) => {
-    const scenario = { ...newScenario(now), variation, hasOwnPhotos: true };
+  const onBoard = paused.map(([status, minutes, variation]) => {
+    const scenario = { ...newScenario(now), variation, isPaused: true };
     return pausedIn(scenario, status, now - minutes * MINUTE);
   });
   const routine = plansAhead
-    ? plannedDays(center, now, scenarioMaker(random, LARGE_FLEET))
+    ? plannedDays(center, now, scenarioMaker(random, LARGE_FLEET.slice(paused.length)))
     : pastMonth(center, now, newScenario, random);
 
   return withDocks([...routine, ...onBoard], docks, now).sort(

@@ -8,6 +8,7 @@ import { setThreshold } from '@outgate/backend/services/admin/thresholds.ts';
 import { storePhoto } from '@outgate/backend/services/photos.ts';
 import {
   changeTrip,
+  clearFlag,
   voidEvent,
   type TripDependencies,
 } from '@outgate/backend/services/trips/changeTrip.ts';
@@ -19,6 +20,7 @@ import {
   type CommandInput,
   type CommandKind,
   type Outcome,
+  type Trip,
 } from '@outgate/domain';
 import type { EventReceipt } from '@outgate/mobile/src/api/Api.ts';
 import type { TripCalls, YardHost } from './host.ts';
@@ -39,6 +41,7 @@ const serviceCalls = (deps: Stores & TripDependencies, caller: Caller): TripCall
     correctBilling: (id, correction) => change(id, 'correctBilling', correction),
     recordEvent: (event) => change(event.trip_id, 'recordEvent', event),
     voidEvent: (id, reason) => voidEvent(deps, caller, { id, reason }) as Promise<EventReceipt>,
+    clearFlag: (id, reason) => clearFlag(deps, caller, { id, reason }) as Promise<{ trip: Trip }>,
     recordYardEvent: (event) => recordYardEvent(deps, caller, event),
     setThreshold: (edit) => setThreshold(deps, caller, edit),
     uploadPhoto: async ({ file, ...photo }) =>
