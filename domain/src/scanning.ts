@@ -1,7 +1,7 @@
 import type { Trip } from './model.ts';
-import { platesOf } from './seenUnit.ts';
+import { PLATE_PATTERN, platesOf } from './seenUnit.ts';
 import { isOpen } from './statuses.ts';
-import { naturalOrder, tidyCode, withoutInvisibles } from './text.ts';
+import { naturalOrder, tidyCode, tidyPlate, withoutInvisibles } from './text.ts';
 import { msBetween } from './time.ts';
 import { APP_SCHEME } from './tripLink.ts';
 
@@ -107,12 +107,30 @@ export const tripsNamedBy = <Found extends Findable>(
 export const isPlateOf = (scan: string, centerCode: string, trip: Findable) =>
   readScan(scan, centerCode).wanted.some((text) => spellsPlate(text, trip));
 
-/** Trips whose code or plate holds a text, to offer while it is being typed. */
-export const tripsResembling = <Found extends Findable>(typed: string, trips: readonly Found[]) => {
+const holds = (whole: string, typed: string) => {
   const key = alphanumeric(typed);
-  const resembles = (trip: Found) =>
-    [trip.code, ...platesOf(trip)].some((text) => alphanumeric(text).includes(key));
-  return key.length < 2 ? [] : trips.filter(resembles).sort(openThenLatest);
+  return key.length >= 2 && alphanumeric(whole).includes(key);
+};
+
+/** Trips whose code or plate holds a text, to offer while it is being typed. */
+export const tripsResembling = <Found extends Findable>(typed: string, trips: readonly Found[]) =>
+  trips
+    .filter((trip) => [trip.code, ...platesOf(trip)].some((text) => holds(text, typed)))
+    .sort(openThenLatest);
+
+type Plated = Pick<Trip, 'unit_plate'>;
+
+/** The unit whose plate a text is. */
+export const unitNamedBy = <Unit extends Plated>(text: string, units: readonly Unit[]) =>
+  units.find(({ unit_plate }) => spells(alphanumeric(text), unit_plate));
+
+export const unitsResembling = <Unit extends Plated>(typed: string, units: readonly Unit[]) =>
+  units.filter(({ unit_plate }) => holds(unit_plate, typed));
+
+/** A text that found no trip, if it could be a plate and is not a code that we make. */
+export const plateIn = (text: string, centerCode: string) => {
+  const plate = tidyPlate(text);
+  return PLATE_PATTERN.test(plate) && !plate.startsWith(`${centerCode}-`) ? plate : undefined;
 };
 
 /** What to search the server for after a miss; nothing if the scan cannot be one of our trips. */

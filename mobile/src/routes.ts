@@ -35,7 +35,8 @@ export type ScreenParams = {
 
   // In every tab's stack, so that Back returns to where the trip was opened from.
   TripDetail: { tripId: string };
-  NewTrip: { copyOf?: string } | undefined;
+  /** It starts from the trip `copyOf`, or from the visitor whose entry is `entryId`. */
+  NewTrip: { copyOf?: string; entryId?: string } | undefined;
   EditTrip: { tripId: string };
   /** With no `typeKey`, the form for "other" events. It starts with `seal` and `time` filled in. */
   EventForm: { tripId: string; typeKey?: string; seal?: string; time?: string };
@@ -43,6 +44,8 @@ export type ScreenParams = {
   CorrectBilling: { tripId: string };
   /** An event with no trip, such as a visitor's entry. It may still be queued. */
   YardEvent: { eventId: string };
+  /** With no `visitor`, the form for an "other" event with no trip. */
+  YardEventForm: { visitor?: 'entry' | 'exit'; plate?: string; driver?: string } | undefined;
 };
 
 export type ScreenName = keyof ScreenParams;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
 import { LIMITS } from '@outgate/domain';
 import type { Page } from '@playwright/test';
@@ -52,7 +53,20 @@ for (const [name, pattern] of SCREENS) {
     await person.yard.addDocks({ center_id: center.id, labels: [longest('Andén'), 'D2'] });
     const trip = await makeTrip({ ...AWKWARD_TRIP, status: STATUS_FOR[name] ?? 'departed' });
     await makeTrip({ ...AWKWARD_TRIP, code: 'M'.repeat(20), status: 'loading' });
-    const params = { tripId: trip.id, typeKey: 'loading_start', userId: person.user.id };
+    const { event } = await person.yard.recordYardEvent({
+      id: randomUUID(),
+      center_id: center.id,
+      type_key: 'gate:entry',
+      seen: { unit_plate: 'M'.repeat(10), driver_name: AWKWARD_TRIP.driver_name },
+      raises_flag: true,
+    });
+    const params = {
+      eventId: event.id,
+      visitor: 'entry',
+      tripId: trip.id,
+      typeKey: 'loading_start',
+      userId: person.user.id,
+    };
     const path = pattern.replace(/:(\w+)[^/]*/g, (_, param) => params[param]);
 
     const page = await openAs(person, { path, ...SMALL_PHONE });

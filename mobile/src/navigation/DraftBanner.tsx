@@ -12,6 +12,7 @@ const FORM_NAMES: Record<string, string> = {
   NewTrip: 'New trip',
   EditTrip: 'Edit',
   EventForm: 'Event',
+  YardEventForm: 'Event with no trip',
   Billing: 'Billing',
   CorrectBilling: 'Billing correction',
   TripImport: 'Import',

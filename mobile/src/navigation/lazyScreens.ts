@@ -10,6 +10,7 @@ import { DocksScreen } from '../screens/board/DocksScreen';
 import { WallScreen } from '../screens/board/WallScreen';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { EventFormScreen } from '../screens/capture/EventFormScreen';
+import { YardEventFormScreen } from '../screens/capture/YardEventFormScreen';
 import { YardEventScreen } from '../screens/capture/YardEventScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { ProfileScreen } from '../screens/more/ProfileScreen';
@@ -37,6 +38,7 @@ export const lazyScreens = {
   Capture: CaptureScreen,
   EventForm: EventFormScreen,
   YardEvent: YardEventScreen,
+  YardEventForm: YardEventFormScreen,
   Reports: ReportsScreen,
   More: MoreScreen,
   Profile: ProfileScreen,

@@ -28,6 +28,7 @@ const IN_EVERY_TAB: TabScreen[] = [
   { name: 'EventForm', path: `${TRIP}/record/:typeKey?` },
   { name: 'Billing', path: `${TRIP}/billing`, permission: 'bill' },
   { name: 'CorrectBilling', path: `${TRIP}/billing/correct`, permission: 'bill' },
+  { name: 'YardEventForm', path: 'record/:visitor?' },
   { name: 'YardEvent', path: `event/:eventId${UUID}` },
 ];
 

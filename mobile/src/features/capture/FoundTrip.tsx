@@ -1,8 +1,9 @@
-import { isOpen, minutesTooEarly, seenFacts, waitText, type Trip } from '@outgate/domain';
+import { isOpen, minutesTooEarly, plateOf, seenFacts, waitText, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
+import { useInside } from '../../data/cache/useInside';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
 import { useProjectedTrip, useStuckEvent } from '../../data/queue/useQueue';
@@ -13,6 +14,7 @@ import { TripMarks } from '../common/TripMarks';
 import { useMomentText } from '../common/useMomentText';
 import { useNextMoves } from '../common/useNextMoves';
 import { UnitCard } from '../events/UnitCard';
+import { StillHereBanner } from './FoundVisitor';
 import { LaterSteps } from './LaterSteps';
 
 interface FoundTripProps {
@@ -74,6 +76,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
       {trip.status === 'cancelled' && (
         <Banner tone="bad" title="This trip is cancelled" message={trip.cancel_reason ?? ''} />
       )}
+      {trip.status === 'cancelled' && <StillHere tripId={tripId} />}
       {trip.status === 'departed' && (
         <Banner title="This trip has already departed" message="It has no further steps." />
       )}
@@ -92,6 +95,16 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
         onChoose={(typeKey) => navigation.navigate('EventForm', { tripId, typeKey })}
       />
       <ListGroup>
+        {!isOpen(status) && !projected.inside && (
+          <ListRow
+            icon="person-outline"
+            title="Log this unit"
+            detail="If it is here again, with no trip"
+            onPress={() =>
+              navigation.navigate('YardEventForm', { visitor: 'entry', plate: plateOf(projected) })
+            }
+          />
+        )}
         {detours.map(({ label, ...move }) => (
           <ListRow key={label} title={label} {...move} />
         ))}
@@ -108,6 +121,11 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
       </ListGroup>
     </>
   );
+};
+
+const StillHere = ({ tripId }: { tripId: string }) => {
+  const unit = useInside().units.find(({ id }) => id === tripId);
+  return unit && <StillHereBanner unit={unit} />;
 };
 
 interface LikelyMoveProps {

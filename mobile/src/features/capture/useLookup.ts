@@ -4,11 +4,14 @@ import {
   searchTextFor,
   tripsNamedBy,
   tripsResembling,
+  unitNamedBy,
+  unitsResembling,
   type Trip,
 } from '@outgate/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { useBoard } from '../../data/cache/useBoard';
+import { useInside } from '../../data/cache/useInside';
 import { useYard } from '../../data/cache/useYard';
 import { yardKeys } from '../../data/cache/yardKeys';
 import { useProjectedTrips } from '../../data/queue/useQueue';
@@ -33,7 +36,7 @@ const useTripsAsSeen = () => {
   );
 };
 
-/** Finds a trip in the cached Board, and asks the server too when that is not conclusive. */
+/** Finds a trip or a visitor in the cached Board, and asks the server when that is not conclusive. */
 export const useLookup = () => {
   const { api, center } = useYard();
   const reachable = useConnectivity((signal) => signal.reachable);
@@ -44,12 +47,16 @@ export const useLookup = () => {
     whole: false,
   });
 
-  const onPhone = whole ? tripsNamedBy(text, center.code, board) : [];
+  const visitors = useInside().units.filter(({ entry }) => entry);
+  const visitor = whole ? unitNamedBy(text, visitors) : undefined;
+  const named = whole ? tripsNamedBy(text, center.code, board) : [];
+  // A visitor's past trips are of no concern to the gate.
+  const onPhone = visitor ? named.filter(({ status }) => isOpen(status)) : named;
   // Board leaves out most cancelled trips, so a plate that it shows as gone may have a newer one.
   const settled = onPhone.some(
     (trip) => isOpen(trip.status) || trip.inside || !isPlateOf(text, center.code, trip),
   );
-  const q = whole && !settled ? searchTextFor(text, center.code) : undefined;
+  const q = whole && !settled && !visitor ? searchTextFor(text, center.code) : undefined;
   const search = useQuery({
     queryKey: [...yardKeys.lists(center.id), 'scan', q],
     queryFn: q && reachable ? () => api.searchTrips({ center: center.id, q }) : skipToken,
@@ -58,7 +65,8 @@ export const useLookup = () => {
 
   const others = search.data?.items.filter(({ id }) => !onPhone.some((trip) => trip.id === id));
   const matches = others ? tripsNamedBy(text, center.code, [...onPhone, ...others]) : onPhone;
-  const choices = matches.length > 0 ? matches : tripsResembling(text, board);
+  const exact = matches.length > 0 || !!visitor;
+  const choices = exact ? matches : tripsResembling(text, board);
   const searching = search.isLoading;
 
   return {
@@ -66,13 +74,16 @@ export const useLookup = () => {
     text,
     choices,
     /** Whether the choices match the text exactly, or only resemble it. */
-    exact: matches.length > 0,
+    exact,
+    /** The visitor inside whose plate the text is. */
+    visitor,
+    similarVisitors: exact ? [] : unitsResembling(text, visitors),
     /** The only match, or the one picked. Of several, none is ever chosen for the agent. */
     trip:
       matches.length === 1 && !searching ? matches[0] : choices.find(({ id }) => id === pickedId),
     typing: !whole && text.trim() !== '',
     searching,
-    notFound: whole && matches.length === 0 && !searching,
+    notFound: whole && !exact && !searching,
     /** The server might have had more matches, but was unreachable. */
     unasked: !!q && !search.data && !searching,
 
@@ -86,6 +97,8 @@ export const useLookup = () => {
           : { round: held.round, text: scanned, whole: true },
       ),
     pick: ({ id }: Trip) => setInput({ round: round + 1, text, whole, pickedId: id }),
+    /** Looks up a text that was not typed, and empties the input. */
+    show: (shown: string) => setInput({ round: round + 1, text: shown, whole: true }),
     reset: useCallback(
       () => setInput((held) => ({ round: held.round + 1, text: '', whole: false })),
       [],

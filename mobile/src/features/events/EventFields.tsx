@@ -19,10 +19,11 @@ import { DockField } from './DockField';
 import { demandsOf, isOnOtherForm, otherEventTypes, type EventValues } from './eventValues';
 import { FlagField } from './FlagField';
 import { SeenFields } from './SeenFields';
+import { VisitorFields } from './VisitorFields';
 
 interface EventFieldsProps {
   control: Control<EventValues>;
-  tripId: string;
+  tripId: string | null;
   typeKey: string;
   setup: YardSetup;
   photoField: ReactNode;
@@ -31,7 +32,7 @@ interface EventFieldsProps {
 /** The fields of one type of event, with the first that has to be typed ready for typing. */
 export const EventFields = ({ control, tripId, typeKey, setup, photoField }: EventFieldsProps) => {
   const { timezone } = useYard().center;
-  const type = demandsOf(typeKey, setup.event_types);
+  const type = demandsOf(typeKey, setup.event_types, tripId);
   const isOther = isOnOtherForm(typeKey);
   const { fields = {}, labels } = eventKind(typeKey);
   const own = (Object.keys(fields) as EventFieldName[]).filter((name) => !isCommonField(name));
@@ -43,7 +44,7 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
     autoFocus: !isOther && name === own[0],
   });
   const inputs: Record<EventFieldName, ReactNode> = {
-    dock_id: <DockField control={control} docks={setup.docks} tripId={tripId} />,
+    dock_id: tripId && <DockField control={control} docks={setup.docks} tripId={tripId} />,
     pallet_count: <TextField {...typed('pallet_count')} inputMode="numeric" />,
     // Enter does nothing, nor moves the focus: a handheld scanner sends one after a barcode.
     seal_no: (
@@ -61,7 +62,13 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
     checks: type.checklist.length > 0 && (
       <ChecklistField control={control} checklist={type.checklist} />
     ),
-    raises_flag: <FlagField control={control} label={EVENT_FIELDS.raises_flag.label} type={type} />,
+    raises_flag: (
+      <FlagField
+        control={control}
+        label={tripId ? EVENT_FIELDS.raises_flag.label : 'Flag this event'}
+        type={type}
+      />
+    ),
     photo_paths: photoField,
     note: <TextField {...typed('note')} multiline />,
   };
@@ -80,9 +87,11 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
           }))}
         />
       )}
-      {own.map((name) => (
-        <Fragment key={name}>{inputs[name]}</Fragment>
-      ))}
+      {type.isVisitor ? (
+        <VisitorFields control={control} />
+      ) : (
+        own.map((name) => <Fragment key={name}>{inputs[name]}</Fragment>)
+      )}
       {inputs.checks}
       {isOther && inputs.note}
       {takesField(typeKey, 'raises_flag') && inputs.raises_flag}

@@ -1,6 +1,7 @@
 import { requiresField, type Trip, type YardSetup } from '@outgate/domain';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormProblem } from '../../components/form/FormProblem';
 import { Screen } from '../../components/Screen';
@@ -21,17 +22,20 @@ const NOT_SAVED =
 
 interface EventFormProps {
   title: string;
-  trip: Trip;
+  trip: Trip | null;
+  /** Says why the form starts as it does. */
+  notice?: string;
   start: EventStart;
   setup: YardSetup;
 }
 
 /** The one form for every event that is captured in the yard. */
-export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
+export const EventForm = ({ title, trip, notice, start, setup }: EventFormProps) => {
   const { control, stage, leaveDialog, ...form } = useEventForm(trip, start, setup);
   const [addingPhoto, setAddingPhoto] = useState(false);
   const typeKey = useWatch({ control, name: 'type_key' });
-  const type = demandsOf(typeKey, setup.event_types);
+  const tripId = trip?.id ?? null;
+  const type = demandsOf(typeKey, setup.event_types, tripId);
   const needsDock = requiresField(type, 'dock_id');
   const needsPhoto = requiresField(type, 'photo_paths');
 
@@ -40,7 +44,7 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
     () => (
       <EventFields
         control={control}
-        tripId={trip.id}
+        tripId={tripId}
         typeKey={typeKey}
         setup={setup}
         photoField={
@@ -53,7 +57,7 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
         }
       />
     ),
-    [control, trip.id, typeKey, setup, needsPhoto, addingPhoto],
+    [control, tripId, typeKey, setup, needsPhoto, addingPhoto],
   );
 
   return (
@@ -61,7 +65,9 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
       title={title}
       footer={
         <>
-          {needsDock && <BusyDockWarning control={control} docks={setup.docks} tripId={trip.id} />}
+          {trip && needsDock && (
+            <BusyDockWarning control={control} docks={setup.docks} tripId={trip.id} />
+          )}
           {stage === 'notSaved' && <FormProblem message={NOT_SAVED} />}
           <Button
             label="Save"
@@ -72,13 +78,18 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
         </>
       }
     >
-      <UnitCard trip={trip}>
-        <TripMarks trip={trip} />
-      </UnitCard>
-      <EventCaveat trip={trip} typeKey={typeKey} eventId={form.eventId} />
-      {typeKey === 'departure' && <UncheckedSealBanner trip={trip} />}
+      {trip && (
+        <>
+          <UnitCard trip={trip}>
+            <TripMarks trip={trip} />
+          </UnitCard>
+          <EventCaveat trip={trip} typeKey={typeKey} eventId={form.eventId} />
+          {typeKey === 'departure' && <UncheckedSealBanner trip={trip} />}
+        </>
+      )}
+      {notice ? <Banner icon="time" message={notice} /> : null}
       {fields}
-      {stage === 'checkingSeal' && (
+      {trip && stage === 'checkingSeal' && (
         <SealCheckDialog
           control={control}
           trip={trip}
@@ -86,7 +97,7 @@ export const EventForm = ({ title, trip, start, setup }: EventFormProps) => {
           onClose={form.keepEditing}
         />
       )}
-      {stage === 'checkingFlags' && (
+      {trip && stage === 'checkingFlags' && (
         <FlagCheckDialog
           trip={trip}
           typeKey={typeKey}

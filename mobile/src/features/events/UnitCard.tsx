@@ -26,10 +26,9 @@ export const UnitCard = ({ trip, onPress, children }: UnitCardProps) => {
   return (
     <Card variant={onPress ? 'plain' : 'quiet'} onPress={onPress}>
       <View style={styles.words}>
-        <View style={styles.head}>
-          <Txt variant="title">{plate.value}</Txt>
+        <PlateHeading plate={plate.value}>
           <StatusPill status={trip.status} />
-        </View>
+        </PlateHeading>
         {plate.detail ? (
           <Txt variant="small" tone="second">
             {plate.detail}
@@ -44,6 +43,19 @@ export const UnitCard = ({ trip, onPress, children }: UnitCardProps) => {
     </Card>
   );
 };
+
+interface PlateHeadingProps {
+  plate: string | null;
+  /** The pill beside it. */
+  children: ReactNode;
+}
+
+export const PlateHeading = ({ plate, children }: PlateHeadingProps) => (
+  <View style={useStyles().head}>
+    <Txt variant="title">{plate}</Txt>
+    {children}
+  </View>
+);
 
 const useStyles = themedStyles(({ space }) => ({
   words: { gap: 2 },

@@ -40,7 +40,8 @@ export interface EventValues extends Omit<
 }
 
 /** What a form opens with. The type is empty for an "other" event that is yet to be chosen. */
-export type EventStart = Pick<EventValues, 'type_key' | 'seal_no' | 'occurred_at'>;
+export type EventStart = Pick<EventValues, 'type_key' | 'seal_no' | 'occurred_at'> &
+  Partial<Pick<EventValues, 'seen'>>;
 
 /** A text starts as '', so that one that is typed and deleted again is no unsaved change. */
 export const BLANK_VALUES = {
@@ -59,10 +60,23 @@ export const otherEventTypes = (types: readonly EventType[]) =>
   types.filter(({ key, active }) => active && isOnOtherForm(key));
 
 /** What a form needs to know of its event's type. */
-export type FormType = EventDemands & Pick<EventType, 'raises_flag' | 'checklist'>;
+export interface FormType extends EventDemands, Pick<EventType, 'raises_flag' | 'checklist'> {
+  /** With no trip to name the unit, its entry and its exit each need the plate. */
+  isVisitor: boolean;
+}
 
-export const demandsOf = (key: string, types: readonly EventType[]): FormType =>
-  types.find((type) => type.key === key) ?? { key, requires_photo: false, ...startingRulesOf(key) };
+export const demandsOf = (
+  key: string,
+  types: readonly EventType[],
+  tripId: string | null,
+): FormType => ({
+  ...(types.find((type) => type.key === key) ?? {
+    key,
+    requires_photo: false,
+    ...startingRulesOf(key),
+  }),
+  isVisitor: tripId === null && isUnitMove(key),
+});
 
 /** Digits only: `Number` would read `1.000` as one pallet. */
 const countIn = (text: string) => (text ? Number(/^-?\d+$/.exec(text)?.[0]) : null);
@@ -72,20 +86,23 @@ export const checksOf = (answers: readonly Check[], { checklist }: FormType) =>
   checklist.flatMap((point) => answers.find(({ item }) => item === point) ?? []);
 
 /** What was typed, as an event holds it, less any field that its type does not show. */
-export const fieldsOf = (values: EventValues, type: FormType) =>
-  queuedFields(type.key, {
+export const fieldsOf = (values: EventValues, type: FormType) => {
+  const seen = mergeSeen({
+    unit_plate: tidyPlate(values.seen.unit_plate),
+    trailer_no: values.seen.trailer_no.trim(),
+    driver_name: values.seen.driver_name.trim(),
+  });
+  const fields = queuedFields(type.key, {
     ...values,
     pallet_count: countIn(values.pallet_count.trim()),
     seal_no: values.seal_no.trim(),
     note: values.note.trim(),
     checks: checksOf(values.checks, type),
     raises_flag: values.raises_flag ?? type.raises_flag,
-    seen: mergeSeen({
-      unit_plate: tidyPlate(values.seen.unit_plate),
-      trailer_no: values.seen.trailer_no.trim(),
-      driver_name: values.seen.driver_name.trim(),
-    }),
+    seen,
   });
+  return type.isVisitor ? { ...fields, seen } : fields;
+};
 
 /** What only the form refuses. The API takes these, so that no queued event fails over them. */
 const formProblems = (values: EventValues, type: FormType) => {
@@ -127,8 +144,10 @@ export const errorsIn = (
     occurred_at: values.occurred_at !== null && pickedTimeProblem(values.occurred_at, bounds),
   };
   // Each part of what was seen has an input of its own.
-  return {
-    ...asErrors(problems),
-    ...(others.seen && { seen: asErrors(seenProblems(fields.seen)) }),
-  };
+  const lacksPlate = type.isVisitor && !lettersAndDigits(values.seen.unit_plate);
+  const seen = asErrors({
+    unit_plate: lacksPlate && 'Plate is required',
+    ...seenProblems(fields.seen),
+  });
+  return { ...asErrors(problems), ...(Object.keys(seen).length > 0 && { seen }) };
 };

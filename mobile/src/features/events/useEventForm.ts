@@ -4,6 +4,7 @@ import {
   eventName,
   mergeSeen,
   sealDiffers,
+  yardEventName,
   type Trip,
   type YardSetup,
 } from '@outgate/domain';
@@ -50,9 +51,14 @@ const announceSaved = (
 };
 
 /** An event form's values and its way into the queue. */
-export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types }: YardSetup) => {
+export const useEventForm = (
+  trip: Trip | null,
+  start: EventStart,
+  { docks, event_types }: YardSetup,
+) => {
   const { user, center } = useYard();
   const { timezone } = center;
+  const tripId = trip?.id ?? null;
   const queue = useQueue();
   const navigation = useYardNavigation();
   const route = useRoute();
@@ -63,30 +69,36 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
   const underWay = useRef(false);
 
   // Read on demand: subscribing would rerender the closing form when its own event is queued.
-  const projected = () => projectedIn(queue.view.getState().byTrip, trip);
+  const projected = () => trip && projectedIn(queue.view.getState().byTrip, trip);
   const activeDock = (wanted: string | null) =>
     docks.find(({ id, active }) => active && id === wanted)?.id ?? null;
   const activeType = (wanted: string) =>
     event_types.find(({ key, active }) => active && key === wanted)?.key ?? '';
 
-  const defaultsFrom = ({ at_dock, dock_id, turned_away, seen }: Trip) => ({
-    dock_id: at_dock ? activeDock(dock_id) : null,
-    // A return after being turned away is seen afresh, so the last sighting is there to confirm.
-    seen: { ...BLANK_VALUES.seen, ...(turned_away && mergeSeen(seen)) },
-  });
+  const defaultsFrom = (current: Trip | null) =>
+    current && {
+      dock_id: current.at_dock ? activeDock(current.dock_id) : null,
+      // A return after being turned away is seen afresh, so the last sighting is there to confirm.
+      seen: { ...BLANK_VALUES.seen, ...(current.turned_away && mergeSeen(current.seen)) },
+    };
 
   const form = useForm<EventValues>({
     defaultValues: { ...BLANK_VALUES, ...start, ...defaultsFrom(projected()) },
     resolver: (values) => {
       const latest = now();
-      const earliest = earliestTimeFor(projected(), values.type_key, latest);
+      const current = projected();
+      const earliest = current ? earliestTimeFor(current, values.type_key, latest) : undefined;
       // What was deactivated while the form was open is no longer shown as chosen.
       const shown = { dock_id: activeDock(values.dock_id), type_key: activeType(values.type_key) };
-      const errors = errorsIn({ ...values, ...shown }, demandsOf(values.type_key, event_types), {
-        earliest,
-        latest,
-        timezone,
-      });
+      const errors = errorsIn(
+        { ...values, ...shown },
+        demandsOf(values.type_key, event_types, tripId),
+        {
+          earliest,
+          latest,
+          timezone,
+        },
+      );
       return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
     },
   });
@@ -94,21 +106,22 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
 
   const captureOf = (values: EventValues) => {
     const { type_key } = values;
-    const fields = fieldsOf(values, demandsOf(type_key, event_types));
+    const fields = fieldsOf(values, demandsOf(type_key, event_types, tripId));
     const captured_at = now();
+    const current = projected();
     return {
       id: eventId,
       owner: { id: user.id, name: user.name },
-      center_id: trip.center_id,
+      center_id: trip?.center_id ?? center.id,
       timezone,
-      trip: asSeen(trip),
-      type_label: eventName(type_key, event_types),
+      trip: trip && asSeen(trip),
+      type_label: (trip ? eventName : yardEventName)(type_key, event_types),
       dock_label: docks.find(({ id }) => id === fields.dock_id)?.label ?? null,
       payload: {
         ...fields,
-        trip_id: trip.id,
+        trip_id: tripId,
         type_key,
-        trip_version: expectedVersion(projected(), type_key),
+        trip_version: current && expectedVersion(current, type_key),
         occurred_at: values.occurred_at ?? captured_at,
         captured_at,
       },
@@ -136,7 +149,7 @@ export const useEventForm = (trip: Trip, start: EventStart, { docks, event_types
 
   // One question at most: the seal's dialog names the flags too.
   const askOrStore = (values: EventValues) => {
-    const { expected_seal, flags } = projected();
+    const { expected_seal = null, flags = [] } = projected() ?? {};
     if (values.type_key === 'departure' && sealDiffers(expected_seal, values.seal_no)) {
       return setStage('checkingSeal');
     }

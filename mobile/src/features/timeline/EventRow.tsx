@@ -1,4 +1,11 @@
-import { isBackdated, sealAsShown, syncedLate, voidProblem, type TripEvent } from '@outgate/domain';
+import {
+  isBackdated,
+  sealAsShown,
+  syncedLate,
+  voidProblem,
+  type TripEvent,
+  type YardEvent,
+} from '@outgate/domain';
 import { memo } from 'react';
 import { Button } from '../../components/Button';
 import { Txt } from '../../components/Txt';
@@ -12,11 +19,11 @@ import { PhotoStrip } from './PhotoStrip';
 import { TimelineRow } from './TimelineRow';
 
 interface EventRowProps {
-  event: TripEvent;
+  event: TripEvent | YardEvent;
   name: string;
   hiddenSeal: string | null;
   last: boolean;
-  onVoid: (event: TripEvent) => void;
+  onVoid: (eventId: string) => void;
 }
 
 /** A stored event. "Void" is offered for as long as this person may void it. */
@@ -45,7 +52,7 @@ export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRo
             variant="bare"
             size="small"
             tone="faint"
-            onPress={() => onVoid(event)}
+            onPress={() => onVoid(event.id)}
           />
         )
       }

@@ -1,10 +1,4 @@
-import {
-  eventName,
-  sealHiddenFrom,
-  type Trip,
-  type TripEvent,
-  type TripRecord,
-} from '@outgate/domain';
+import { eventName, sealHiddenFrom, type Trip, type TripRecord } from '@outgate/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -35,7 +29,8 @@ export const Timeline = ({ trip, read }: TimelineProps) => {
   const entries = timelineEntries(record, useQueuedEvents(trip.id));
   const hiddenSeal = sealHiddenFrom(useYard().user, trip);
   const types = useYardSetup().data?.event_types;
-  const [voiding, setVoiding] = useState<TripEvent | null>(null);
+  const [voidingId, setVoidingId] = useState<string | null>(null);
+  const voiding = record?.events.find(({ id }) => id === voidingId);
 
   const rows = entries.map((entry, index) => {
     const last = index === entries.length - 1;
@@ -56,7 +51,7 @@ export const Timeline = ({ trip, read }: TimelineProps) => {
         name={name}
         hiddenSeal={hiddenSeal}
         last={last}
-        onVoid={setVoiding}
+        onVoid={setVoidingId}
       />
     );
   });
@@ -72,7 +67,7 @@ export const Timeline = ({ trip, read }: TimelineProps) => {
         )}
       </Section>
       {record && voiding && (
-        <VoidDialog record={record} event={voiding} onClose={() => setVoiding(null)} />
+        <VoidDialog record={record} event={voiding} onClose={() => setVoidingId(null)} />
       )}
     </Card>
   );

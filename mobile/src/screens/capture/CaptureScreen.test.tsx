@@ -1,5 +1,5 @@
 import { camera, sizeOfPhoto } from '../../../test/fakeCamera';
-import { NO_TRIP_FOR_CODE, tripLink } from '@outgate/domain';
+import { HOUR, NO_TRIP_FOR_CODE, instantAt, tripLink } from '@outgate/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { yardFor } from '../../../test/renderApp';
@@ -154,6 +154,27 @@ test('later steps are offered only with no signal, after a warning', async () =>
 
   await act(async () => api.recover());
   await waitFor(() => expect(recordOf(trips[0]).trip.status).toBe('departed'));
+});
+
+test('with no signal the card says that a unit is far too early, and what its papers should say', async () => {
+  const early = { ...T1042, planned_load_at: instantAt(Date.now() + 20.5 * HOUR) };
+  const { api, trips, recordOf } = await atTheGate(early, { ...T1043, status: 'billed' });
+  await act(async () => void api.fail('unreachable'));
+  await enter('T-1042');
+  expect(screen.getByText(/not due to load for another 20 h \d+ min/)).toBeOnTheScreen();
+
+  await enter('T-1043');
+  expect(screen.queryByText('Far too early')).toBeNull();
+  expect(screen.getByText(recordOf(trips[1]).billing.document_no)).toBeOnTheScreen();
+  expect(screen.getByText('22')).toBeOnTheScreen();
+});
+
+test('after Save, the last unit is one tap away', async () => {
+  await atTheGate(T1042, { ...T1043, unit_plate: 'ABC-123' });
+  await enter('T-1042');
+  for (const tap of ['Register arrival', 'Save', /Last unit: ABC-123/]) await press(tap);
+  expect(screen.getByText('T-1042')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start loading' })).toBeOnTheScreen();
 });
 
 test('the camera is asked for once, and not again for each unit', async () => {

@@ -5,6 +5,12 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { CodeInput } from '../../features/capture/CodeInput';
 import { FoundTrip, LikelyMove } from '../../features/capture/FoundTrip';
+import {
+  AlsoVisitorBanner,
+  FoundVisitor,
+  VisitorExitButton,
+} from '../../features/capture/FoundVisitor';
+import { GateShortcuts } from '../../features/capture/GateShortcuts';
 import { LookupResults } from '../../features/capture/LookupResults';
 import { useLookup } from '../../features/capture/useLookup';
 import { Viewfinder } from '../../features/capture/Viewfinder';
@@ -14,10 +20,11 @@ export const CaptureScreen = () => {
   const lookup = useLookup();
   // Kept here, so that at night it stays on from one truck to the next.
   const [torch, setTorch] = useState(false);
-  const { trip, choices, typing, reset } = lookup;
+  const { trip, visitor, choices, typing, reset } = lookup;
   // Cleared on leaving, so that the way back from Save leads straight to the scanner.
   useFocusEffect(useCallback(() => reset, [reset]));
-  const scanning = !typing && choices.length === 0;
+  const scanning = !typing && !visitor && choices.length + lookup.similarVisitors.length === 0;
+  const onlyVisitor = choices.length === 0 && visitor;
   // Deferred, so that rendering suggestions never delays a scanner's keys.
   const suggest = (text: string) => startTransition(() => lookup.type(text));
 
@@ -29,6 +36,7 @@ export const CaptureScreen = () => {
         !scanning && (
           <>
             {trip && <LikelyMove trip={trip} />}
+            {onlyVisitor && <VisitorExitButton unit={onlyVisitor} />}
             <Button
               label="Scan another"
               icon="scan-outline"
@@ -48,12 +56,15 @@ export const CaptureScreen = () => {
           message="With no signal, this device cannot see this unit’s new or cancelled trips."
         />
       )}
-      {trip ? <FoundTrip trip={trip} /> : <LookupResults lookup={lookup} />}
+      {visitor &&
+        (onlyVisitor ? <FoundVisitor unit={visitor} /> : <AlsoVisitorBanner unit={visitor} />)}
+      {trip ? <FoundTrip trip={trip} /> : !onlyVisitor && <LookupResults lookup={lookup} />}
       {scanning && (
         <WhileInFront>
           <Viewfinder onScan={lookup.scan} torch={torch} onTorch={setTorch} />
         </WhileInFront>
       )}
+      {scanning && <GateShortcuts onLookUp={lookup.show} />}
     </Screen>
   );
 };

@@ -4,15 +4,19 @@ import {
   mayRecord,
   type EventType,
   type Role,
+  type Trip,
 } from '@outgate/domain';
 import { instantField } from '@outgate/domain/schemas';
+import type { ComponentProps } from 'react';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
 import { useTripRecord } from '../../data/cache/useTripRecord';
 import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
 import { TripFallback } from '../../features/common/TripFallback';
+import { useMomentText } from '../../features/common/useMomentText';
 import { EventForm } from '../../features/events/EventForm';
+import { useLoggedTime } from '../../features/events/useLoggedTime';
 import type { ScreenProps } from '../../routes';
 
 const timeParam = instantField('Time').nullable().catch(null);
@@ -43,8 +47,9 @@ export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
       </Screen>
     );
   }
+  const Form = typeKey === 'arrival' && !time ? ArrivalForm : EventForm;
   return (
-    <EventForm
+    <Form
       key={`${tripId}/${typeKey}`}
       title={title}
       trip={trip}
@@ -52,4 +57,14 @@ export const EventFormScreen = ({ route }: ScreenProps<'EventForm'>) => {
       setup={setup.data}
     />
   );
+};
+
+/** A unit that is inside as a visitor arrived when it was logged. */
+const ArrivalForm = ({ start, ...form }: ComponentProps<typeof EventForm> & { trip: Trip }) => {
+  const occurred_at = useLoggedTime(form.trip);
+  const moment = useMomentText();
+  const notice = occurred_at
+    ? `Time is set to ${moment(occurred_at)}, when this unit was logged as a visitor.`
+    : undefined;
+  return <EventForm {...form} start={{ ...start, occurred_at }} notice={notice} />;
 };

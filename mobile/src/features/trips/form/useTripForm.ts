@@ -1,5 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { lettersAndDigits, mapPlanFields, pickedTimeProblem, type TripPlan } from '@outgate/domain';
+import {
+  lettersAndDigits,
+  mapPlanFields,
+  pickedTimeProblem,
+  type Instant,
+  type TripPlan,
+} from '@outgate/domain';
 import { newTripSchema, rule } from '@outgate/domain/schemas';
 import { useForm } from 'react-hook-form';
 import type * as z from 'zod';
@@ -25,8 +31,10 @@ export type TripEntry = z.output<ReturnType<typeof tripFormSchema>>;
 
 const BLANK = { ...mapPlanFields(() => ''), code: '', assigned_at: null };
 
+export type TripStart = Partial<TripPlan> & { assigned_at?: Instant | null };
+
 /** The state of the one form for new and edited trips, under the server's own rules. */
-export const useTripForm = (start?: TripPlan) =>
+export const useTripForm = (start?: TripStart) =>
   useForm({
     resolver: zodResolver(tripFormSchema(useYard().center.timezone)),
     defaultValues: { ...BLANK, ...start },

@@ -1,0 +1,147 @@
+import '../../../test/fakeCamera';
+import { HOUR, MINUTE, NO_TRIP_FOR_CODE, instantAt } from '@outgate/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { yardFor } from '../../../test/renderApp';
+import { choose, press, type } from '../../../test/taps';
+
+const seen = { unit_plate: 'VIS-001', driver_name: 'Rosa Luna' };
+
+const yardOf = (role) => {
+  const yard = yardFor(role);
+  const { yard: guard } = yard.api.signIn('operations', [yard.center]);
+  const record = async (fields, ago = 0) => {
+    const captured_at = instantAt(Date.now() - ago);
+    const head = { id: randomUUID(), center_id: yard.center.id, captured_at };
+    return (await guard.recordYardEvent({ ...head, ...fields })).event;
+  };
+  return {
+    ...yard,
+    logVisitor: (ago) => record({ type_key: 'gate:entry', seen }, ago),
+    board: () => guard.board(yard.center.id),
+  };
+};
+
+const lookUp = async (text) => {
+  const input = await screen.findByLabelText('Trip code or plate');
+  await act(async () => fireEvent(input, 'submitEditing', { nativeEvent: { text } }));
+};
+
+test('a unit with no trip needs its plate, and is logged in and out with no signal', async () => {
+  const { api, open, board } = yardOf('operations');
+  await open('/capture');
+  await lookUp('MTY-9999');
+  await screen.findByText(NO_TRIP_FOR_CODE);
+  await act(async () => void api.fail('unreachable'));
+  await press('Log this unit');
+  await press('Save');
+  await screen.findByText('Plate is required');
+  await type('Plate', 'vis-001');
+  await type('Driver name', 'Rosa Luna');
+  await press('Save');
+
+  await lookUp('vis001');
+  expect(screen.getByText('Rosa Luna')).toBeOnTheScreen();
+  await press('Log its exit');
+  await press('Save');
+  await lookUp('VIS-001');
+  await screen.findByText(NO_TRIP_FOR_CODE);
+
+  await act(async () => api.recover());
+  await press(/Last unit: VIS-001/);
+  await press('Void Visitor exit');
+  await type('Reason', 'Wrong unit');
+  await press('Void event');
+  await screen.findByText(/Wrong unit/);
+  expect((await board()).visitors).toMatchObject([{ seen }]);
+});
+
+test('a unit whose last trip has departed can be logged, and is then found as a visitor', async () => {
+  const { api, center, open } = yardOf('operations');
+  await api.makeTrip(center, { ...seen, status: 'departed', minutesAgo: 600 });
+  await open('/capture');
+  await lookUp('VIS-001');
+  await screen.findByText('This trip has already departed');
+  await press('Log this unit');
+  await press('Save');
+  await lookUp('VIS-001');
+  expect(screen.getByRole('button', { name: 'Log its exit' })).toBeOnTheScreen();
+  expect(screen.queryByText('Still here?')).toBeNull();
+});
+
+test('a visitor of over 24 hours is asked about', async () => {
+  const { open, logVisitor } = yardOf('operations');
+  await logVisitor(25 * HOUR);
+  await open('/capture');
+  await lookUp('VIS-001');
+  expect(await screen.findByText('Still here?')).toBeOnTheScreen();
+});
+
+test('a trip started from a visitor is assigned, and arrives, when the unit came in', async () => {
+  const { open, logVisitor, board } = yardOf('supervisor');
+  const { id, occurred_at } = await logVisitor(95 * MINUTE);
+  await open(`/board/event/${id}`);
+  await press('Start a trip');
+  await type('Destination', 'Saltillo');
+  await type('Carrier', 'Fletes del Norte');
+  await choose('Planned loading time', instantAt(Date.now() + HOUR));
+  await press('Create trip');
+  await press('Register arrival');
+  await press('Save');
+
+  const trip = { ...seen, assigned_at: occurred_at, arrived_at: occurred_at };
+  await waitFor(async () => expect(await board()).toMatchObject({ trips: [trip], visitors: [] }));
+});
+
+test('the arrival of a trip that was assigned after the unit came in starts from now', async () => {
+  const { api, center, open, logVisitor, board } = yardOf('operations');
+  await logVisitor(5 * HOUR);
+  await api.makeTrip(center, seen);
+  await open('/capture');
+  await lookUp('VIS-001');
+  await screen.findByText(/^Inside as a visitor since/);
+  await press('Register arrival');
+  await press('Save');
+  await waitFor(async () => expect((await board()).trips).toMatchObject([{ status: 'arrived' }]));
+});
+
+test('an incident with no trip is flagged until it is cleared', async () => {
+  const { open, board } = yardOf('supervisor');
+  await open('/capture');
+  await press('Event with no trip');
+  await choose('Event type', 'incident');
+  await type('Note', 'Fence cut by dock 12');
+  await press('Save');
+  await press(/Last event/);
+  await press('Clear flag: Incident');
+  expect((await board()).flagged_events).toMatchObject([{ note: 'Fence cut by dock 12' }]);
+
+  await type('Reason', 'Fence mended');
+  await act(async () => fireEvent(screen.getByLabelText('Reason'), 'submitEditing'));
+  await screen.findByText('Reason: Fence mended');
+  expect((await board()).flagged_events).toEqual([]);
+});
+
+test('the Sync queue keeps a refused arrival as a visitor’s entry', async () => {
+  const { api, center, open, board } = yardOf('operations');
+  const trip = await api.makeTrip(center, seen);
+  await open('/capture');
+  await lookUp(trip.code);
+  await press('Register arrival');
+  const release = api.hold({ only: 'recordEvent' });
+  await press('Save');
+  await act(async () => {
+    await api.signIn('traffic', [center]).yard.cancelTrip(trip.id, 'No stock');
+    release();
+  });
+
+  await press(/Last unit: VIS-001/);
+  for (const tap of ['Review', /^Keep as visitor/, 'Log the visitor']) await press(tap);
+  await screen.findByText('Everything is sent');
+  expect((await board()).visitors).toMatchObject([{ seen }]);
+});
+
+test('an unknown event says that it was not found', async () => {
+  await yardOf('traffic').open(`/board/event/${randomUUID()}`);
+  expect(await screen.findByText('Event not found')).toBeOnTheScreen();
+});
