@@ -136,6 +136,30 @@ describe('a day’s passes', () => {
 });
 
 describe('a trip record', () => {
+  test('for a carrier has no billing, whether live, corrected, voided or flagged', async () => {
+    const { addTrip, print, recordOf, supervisor, traffic } = await printingYard();
+    const trip = await addTrip('departed');
+    const path = `/trips/${trip.id}/record.pdf`;
+    const expectLeftOut = async (...secrets: string[]) => {
+      const [whole, forCarrier] = [await print(path), await print(path, { billing: 'false' })];
+      expect(secrets.filter((secret) => whole.text.includes(secret))).toEqual(secrets);
+      expect(secrets.filter((secret) => forCarrier.text.includes(secret))).toEqual([]);
+      expect(forCarrier.text).toContain('22 pallets · Seal S-100');
+    };
+
+    const correction = { ...BILLING_FIELDS, amount_minor: 130_000, reason: 'Tolls of fifty' };
+    await accepted(traffic.patch(`/trips/${trip.id}/billing`, correction));
+    await expectLeftOut('1,250.00', '1,300.00', 'MXN', 'F-2041', 'Tolls of fifty');
+
+    const { id } = (await recordOf(trip)).billing;
+    await accepted(supervisor.post(`/events/${id}/void`, { reason: 'The rate is lower' }));
+    await expectLeftOut('1,250.00', 'Not billed', 'The rate is lower');
+    await accepted(supervisor.post(`/events/${id}/clear-flag`, { reason: 'Written off' }));
+    await expectLeftOut('Not billed', 'Written off');
+
+    expect((await traffic.get(path, { billing: 'no' })).body).toContain('Billing must be one of');
+  });
+
   test('gives the waits, seals, people, photos, voids and corrections that settle a claim', async () => {
     const yard = await printingYard();
     const after = (minutes: number) => server.clock.advance(minutes * MINUTE);

@@ -1,5 +1,6 @@
-import { centerQuery, dayField, idParams } from '@outgate/domain/schemas';
+import { centerQuery, choiceField, dayField, idParams } from '@outgate/domain/schemas';
 import type { FastifyReply } from 'fastify';
+import * as z from 'zod';
 import { createLimiter } from '../../core/limiter.ts';
 import { holdSlot } from '../../middlewares/concurrency.ts';
 import type { PdfFile } from '../../services/pdf/document.ts';
@@ -52,10 +53,15 @@ export const pdfRoutes: Routes = async (app) => {
       schema: {
         summary: 'Print a trip’s times, seals, timeline and photos',
         params: idParams,
+        querystring: z.object({
+          billing: choiceField('Billing', ['true', 'false']).default('true'),
+        }),
         response,
       },
     },
-    async ({ caller, params }, reply) =>
-      send(reply, () => printRecord(app.deps, caller, params.id)),
+    async ({ caller, params, query }, reply) =>
+      send(reply, () =>
+        printRecord(app.deps, caller, params.id, { billing: query.billing === 'true' }),
+      ),
   );
 };

@@ -52,13 +52,28 @@ const asShownTo = ({ user }: Caller, record: TripRecord): TripRecord => {
   };
 };
 
+/** Voids, corrections and flags go too, since their reasons may give an amount. */
+const withoutBilling = ({ trip, events, changes, clearings }: TripRecord): TripRecord => {
+  const kept = events.filter(({ type_key }) => type_key !== 'billing');
+  const isOfKept = ({ event_id }: { event_id: string }) => kept.some(({ id }) => id === event_id);
+  return {
+    trip: { ...trip, flags: trip.flags.filter(isOfKept) },
+    events: kept,
+    changes: changes.filter(({ kind }) => kind !== 'billing_correction'),
+    clearings: clearings.filter(isOfKept),
+    billing: null,
+  };
+};
+
 /** Everything recorded about a trip, to settle a claim. */
 export const printRecord = async (
   deps: Pick<Dependencies, 'pool' | 'photos' | 'clock' | 'log'>,
   caller: Caller,
   tripId: string,
+  { billing }: { billing: boolean },
 ) => {
-  const record = asShownTo(caller, await readTripRecord(deps, caller, tripId));
+  const whole = asShownTo(caller, await readTripRecord(deps, caller, tripId));
+  const record = billing ? whole : withoutBilling(whole);
   const { code, center_id } = record.trip;
   const center = requireCenter(caller, center_id);
   const { timezone } = center;

@@ -117,7 +117,7 @@ const drawTimes = (doc: PdfDocument, trip: Trip, { timezone, free_minutes }: Cen
 };
 
 const drawLoad = (doc: PdfDocument, { trip, billing }: TripRecord) => {
-  startSection(doc, 'Seals and billing');
+  startSection(doc, billing ? 'Seals and billing' : 'Load and seals');
   drawFacts(doc, [
     { label: 'Pallets', value: trip.pallet_count },
     { label: 'Expected seal', value: trip.expected_seal },
