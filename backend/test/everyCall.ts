@@ -150,6 +150,8 @@ export const CALLS: Record<string, Call> = {
   },
   'GET /reports': readsCenter(TRAFFIC, { from: TODAY, to: TODAY }),
   'GET /reports/trips.csv': readsCenter(TRAFFIC, { from: TODAY, to: TODAY }),
+  'GET /events': readsCenter(TRAFFIC, { from: TODAY, to: TODAY }),
+  'GET /events.csv': readsCenter(TRAFFIC, { from: TODAY, to: TODAY }),
 
   'PATCH /centers/:id': onRecord(SUPERVISOR, async ({ center }) => center, { free_minutes: 90 }),
   'GET /docks': readsCenter(ROLES),

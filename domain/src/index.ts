@@ -29,6 +29,8 @@ export * from './photos.ts';
 export * from './planFields.ts';
 export { plainPresence, tripMovedBy, unitMoves } from './presence.ts';
 export * from './refusal.ts';
+export type { CsvFile } from './reports/csvFile.ts';
+export * from './reports/eventLog.ts';
 export * from './reports/period.ts';
 export { countsOf, groupsOf, sumOf } from './reports/statistics.ts';
 export * from './reports/tallies.ts';

@@ -1,11 +1,12 @@
+import { logOf } from '@outgate/dev/memoryApi/logOf.ts';
 import { reportOf, tripsCsvOf } from '@outgate/dev/memoryApi/reportOf.ts';
-import { HOUR, STAGE_NAMES, STATUS_NAMES, addDays } from '@outgate/domain';
-import type { Report } from '@outgate/domain';
+import { HOUR, STAGE_NAMES, STATUS_NAMES, addDays, countsOf } from '@outgate/domain';
+import type { LoggedEvent, Report } from '@outgate/domain';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { csvRows } from '../../test/csvRows.ts';
 import { playStory, tripStory } from '../../test/randomHistory.ts';
-import { startTestServer } from '../../test/testServer.ts';
+import { startTestServer, type TestCaller } from '../../test/testServer.ts';
 import { testYard } from '../../test/testTrips.ts';
 import { listEventTypes } from './eventTypes.ts';
 import { listThresholds, saveThresholds } from './thresholds.ts';
@@ -47,6 +48,16 @@ const expectFileToMatchCharts = (text: string, report: Report) => {
   expect(sum(numbers('Detention (min)'))).toBe(report.departed.detention_minutes);
 };
 
+const wholeLog = async (
+  reader: TestCaller,
+  query: Record<string, string>,
+): Promise<LoggedEvent[]> => {
+  const { items, next_cursor } = (await reader.get('/events', { limit: '100', ...query })).data;
+  return next_cursor
+    ? [...items, ...(await wholeLog(reader, { ...query, cursor: next_cursor }))]
+    : items;
+};
+
 // All but the first two run across a change of the clocks, which Havana makes at midnight.
 test.each([
   [1, 'America/Mexico_City', '2026-12-30'],
@@ -74,8 +85,8 @@ test.each([
     );
     server.clock.advance(100 * HOUR);
 
-    const reportFor = async (fromDay: number, toDay: number): Promise<Report> => {
-      const period = { from: addDays(first, fromDay), to: addDays(first, toDay) };
+    const reportFor = async (fromDay: number, toDay: number, narrowing = {}): Promise<Report> => {
+      const period = { from: addDays(first, fromDay), to: addDays(first, toDay), ...narrowing };
       const scope = { center, ...period, ...setup, now: server.clock.now().toISOString() };
       const query = { center: center.id, ...period };
       const { data } = await supervisor.get('/reports', query);
@@ -83,11 +94,26 @@ test.each([
       expect(data).toEqual(reportOf(records, scope));
       expect(body).toBe(tripsCsvOf(records, scope).text);
       expectFileToMatchCharts(body, data);
+
+      const logged = await wholeLog(supervisor, query);
+      expect(logged).toEqual(logOf(records, scope));
+      const rows = csvRows((await supervisor.get('/events.csv', query)).body);
+      expect(rows.map((row) => row['Event id'])).toEqual(logged.map(({ id }) => id));
+      expect(
+        countsOf(logged.filter(({ voided }) => !voided).map(({ type_key }) => type_key)),
+      ).toEqual(
+        Object.fromEntries((data as Report).events.map(({ key, events }) => [key, events])),
+      );
       return data;
     };
 
     const whole = await reportFor(-1, 7);
-    await reportFor(3, 4);
+    await reportFor(3, 4, { late_stage: 'loading' });
+    await reportFor(3, 4, { carrier: 'tres-rios', late_stage: 'arrived' });
+    const busiest = whole.carriers.items[0]!;
+    expect((await reportFor(-1, 7, { carrier: busiest.carrier })).carriers.items).toEqual([
+      busiest,
+    ]);
     const days = await Promise.all([-1, 0, 1, 2, 3, 4, 5, 6, 7].map((day) => reportFor(day, day)));
     expect(days.reduce((sum, { trips }) => sum + trips, 0)).toBe(records.length);
 

@@ -1,19 +1,41 @@
 import { OPEN_STATUSES, holdsToday } from '@outgate/domain';
-import type { Center, CenterPeriod, CsvTrip, Period, Trip } from '@outgate/domain';
+import type { CsvTrip, ReportScope, Trip } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { TRIP_JSON } from './tripJson.ts';
 
-/** $1 to $4 of a statement that uses `onDays`. */
-export const periodValues = ({ id, timezone }: Center, { from, to }: Period) => [
-  id,
-  timezone,
+export interface SpeltScope extends ReportScope {
+  /** Every way that the center's trips spell its carrier. Null if it is of all carriers. */
+  spellings: string[] | null;
+}
+
+/** The id and carrier of all of center $1's trips. The closed ones are read from one index. */
+export const TRIP_CARRIERS = `(
+  SELECT id, carrier FROM closed_trip_figures WHERE center_id = $1
+  UNION ALL
+  SELECT id, carrier FROM trips WHERE center_id = $1 AND status = ANY ('{${OPEN_STATUSES.join()}}')
+)`;
+
+/** Every spelling of every carrier. */
+export const listCarriers = async (db: Db, centerId: string) => {
+  const { rows } = await db.query<Pick<Trip, 'carrier'>>(
+    `SELECT DISTINCT carrier FROM ${TRIP_CARRIERS} t`,
+    [centerId],
+  );
+  return rows.map(({ carrier }) => carrier);
+};
+
+/** $1 to $5 of a statement that uses `onDays` and `OF_CARRIER`. */
+export const periodValues = ({ center, from, to, spellings }: SpeltScope) => [
+  center.id,
+  center.timezone,
   from,
   to,
+  spellings,
 ];
 
-/** $1 to $5 of a statement that uses `COUNTED`. Open trips count only today. */
-export const countedValues = (scope: CenterPeriod) => [
-  ...periodValues(scope.center, scope),
+/** $1 to $6 of a statement that uses `COUNTED`. Open trips count only today. */
+export const countedValues = (scope: SpeltScope) => [
+  ...periodValues(scope),
   holdsToday(scope) ? OPEN_STATUSES : [],
 ];
 
@@ -21,26 +43,28 @@ export const countedValues = (scope: CenterPeriod) => [
 export const onDays = (moment: string, first = '$3::date', last = '$4::date') =>
   `${moment} >= day_start(${first}, $2) AND ${moment} < day_start(${last} + 1, $2)`;
 
+export const OF_CARRIER = '($5::text[] IS NULL OR carrier = ANY ($5))';
+
 /** A common table of the figures of the report's trips. */
 export const COUNTED = `counted AS (
-  SELECT * FROM closed_trip_figures WHERE center_id = $1 AND ${onDays('status_since')}
+  SELECT * FROM closed_trip_figures WHERE center_id = $1 AND ${onDays('status_since')} AND ${OF_CARRIER}
   UNION ALL
-  SELECT * FROM trip_figures WHERE center_id = $1 AND status = ANY ($5)
+  SELECT * FROM trip_figures WHERE center_id = $1 AND status = ANY ($6) AND ${OF_CARRIER}
 )`;
 
 /** A list of ids as PostgreSQL writes it, which takes a fraction of an array's memory. */
 type IdList = string;
 
 /** The ids of the report's trips, in the order they closed and with the open ones last. */
-export const listTripBatches = async (db: Db, scope: CenterPeriod, batchSize: number) => {
+export const listTripBatches = async (db: Db, scope: SpeltScope, batchSize: number) => {
   const { rows } = await db.query<{ ids: IdList }>(
     `WITH ${COUNTED}
      SELECT array_agg(id ORDER BY place)::text AS ids
      FROM (
-       SELECT id, row_number() OVER (ORDER BY status = ANY ($5), status_since, id) - 1 AS place
+       SELECT id, row_number() OVER (ORDER BY status = ANY ($6), status_since, id) - 1 AS place
        FROM counted
      ) placed
-     GROUP BY place / $6 ORDER BY place / $6`,
+     GROUP BY place / $7 ORDER BY place / $7`,
     [...countedValues(scope), batchSize],
   );
   return rows.map(({ ids }) => ids);

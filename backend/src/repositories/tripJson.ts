@@ -6,6 +6,7 @@ import {
   dockShape,
   eventShape,
   eventTypeShape,
+  loggedEventShape,
   tripShape,
   yardEventShape,
 } from '@outgate/domain/records';
@@ -61,11 +62,13 @@ export const eventRow = (event: TripEvent | YardEvent, center_id: string) => {
   return { ...event, center_id, extra_fields: extra.length > 0 ? Object.fromEntries(extra) : null };
 };
 
-/** The row `e` of trip_events, as a TripEvent. */
-export const EVENT_JSON = jsonOf('e', eventShape, {
+const ENTERED_FIELDS = {
   ...Object.fromEntries(EXTRA_FIELDS),
   billing: `(SELECT ${BILLING_JSON} FROM billings b WHERE e.type_key = 'billing' AND b.id = e.id)`,
-});
+};
+
+/** The row `e` of trip_events, as a TripEvent. */
+export const EVENT_JSON = jsonOf('e', eventShape, ENTERED_FIELDS);
 
 /** The row `c` of trip_changes, as a TripChange. */
 export const CHANGE_JSON = jsonOf('c', changeShape);
@@ -83,6 +86,20 @@ export const YARD_EVENT_JSON = jsonOf('e', yardEventShape, {
   flags: 'v.flags',
   clearings: `to_json(ARRAY(SELECT ${CLEARING_JSON} FROM flag_clearings f WHERE f.event_id = e.id))`,
   revision: 'v.revision',
+});
+
+/** The row `e` of trip_events with the row `t` of its trip, if it has one, as a LoggedEvent. */
+export const LOGGED_EVENT_JSON = jsonOf('e', loggedEventShape, {
+  ...ENTERED_FIELDS,
+  trip_code: 't.code',
+  carrier: 't.carrier',
+  unit_plate: `coalesce(nullif(e.extra_fields #>> '{seen,unit_plate}', ''), t.seen->>'unit_plate', t.unit_plate)`,
+  flag: `(
+    SELECT flag
+    FROM jsonb_array_elements(coalesce(t.flags, (SELECT flags FROM yard_events WHERE id = e.id))) flag
+    WHERE flag->>'event_id' = e.id::text
+  )`,
+  clearing: `(SELECT ${CLEARING_JSON} FROM flag_clearings f WHERE f.event_id = e.id)`,
 });
 
 /** The row `d` of docks, as a Dock. */

@@ -1,21 +1,39 @@
 import { Readable } from 'node:stream';
 import {
+  addDays,
+  eventsCsvFor,
+  holdsCarrier,
+  loggedTypeKeys,
   periodBefore,
   reportFrom,
   requireCenter,
   tripsCsvFor,
   type Caller,
-  type ReportScope,
+  type CsvFile,
 } from '@outgate/domain';
-import type { ReportRange } from '@outgate/domain/schemas';
+import {
+  idField,
+  type logQuerySchema,
+  type LogRange,
+  type ReportQuery,
+  type ReportRange,
+} from '@outgate/domain/schemas';
 import pLimit from 'p-limit';
+import type * as z from 'zod';
 import type { Dependencies } from '../core/dependencies.ts';
 import type { Db } from '../database/pool.ts';
 import { inSnapshot } from '../database/transaction.ts';
+import { centerHasEvent, listLoggedIds, readLoggedEvents } from '../repositories/eventLog.ts';
 import { listEventTypes } from '../repositories/eventTypes.ts';
 import { tallyDepartures, tallyPeriod } from '../repositories/reportTallies.ts';
-import { listTripBatches, readTripBatch } from '../repositories/reportTrips.ts';
+import {
+  listCarriers,
+  listTripBatches,
+  readTripBatch,
+  type SpeltScope,
+} from '../repositories/reportTrips.ts';
 import { listThresholds } from '../repositories/thresholds.ts';
+import { invalidCursor, readPage } from './paging.ts';
 
 type ReportDependencies = Pick<Dependencies, 'pool' | 'clock'>;
 
@@ -25,51 +43,101 @@ const limitFiles = pLimit(1);
 
 /** Few enough that writing their lines never holds up another request for long. */
 const TRIPS_PER_BATCH = 100;
+const EVENTS_PER_BATCH = 200;
 
 const scopeOf = async (
   db: Db,
   now: Date,
   caller: Caller,
-  { center, from, to }: ReportRange,
-): Promise<ReportScope> => ({
+  { center, ...asked }: ReportQuery & LogRange,
+): Promise<SpeltScope> => ({
+  ...asked,
   center: requireCenter(caller, center),
-  from,
-  to,
   now: now.toISOString(),
   thresholds: await listThresholds(db, center),
   event_types: await listEventTypes(db, center),
+  spellings: asked.carrier
+    ? (await listCarriers(db, center)).filter((name) => holdsCarrier(asked, name))
+    : null,
 });
 
 export const readReport = (
   { pool, clock }: ReportDependencies,
   caller: Caller,
-  range: ReportRange,
+  query: ReportQuery,
 ) =>
   limitReports(() =>
     inSnapshot(pool, async (db) => {
-      const scope = await scopeOf(db, clock.now(), caller, range);
+      const scope = await scopeOf(db, clock.now(), caller, query);
       const tallies = await tallyPeriod(db, scope);
-      const departedBefore = await tallyDepartures(db, scope.center, periodBefore(scope));
+      const departedBefore = await tallyDepartures(db, scope, periodBefore(scope));
       return reportFrom(tallies, departedBefore, scope);
     }),
   );
 
-/**
- * The file's trips are settled first, so that one that moves meanwhile is neither lost nor
- * repeated. Each batch is then read only when the reader is ready for it, and no connection is
- * held in between: a slow reader costs the database nothing.
- */
-export const exportTrips = async (deps: ReportDependencies, caller: Caller, range: ReportRange) => {
-  const scope = await scopeOf(deps.pool, deps.clock.now(), caller, range);
-  const batches = await limitFiles(() => listTripBatches(deps.pool, scope, TRIPS_PER_BATCH));
-  const { name, mime, head, lineOf } = tripsCsvFor(scope);
+/** A page of the log. Its cursor is the id of its last event. */
+export const readLog = async (
+  { pool, clock }: ReportDependencies,
+  caller: Caller,
+  { cursor, limit, ...range }: z.output<typeof logQuerySchema>,
+) => {
+  const scope = await scopeOf(pool, clock.now(), caller, range);
+  const typeKeys = loggedTypeKeys(scope);
+  const after = idField('Cursor').safeParse(cursor).data;
+  if (cursor && !(after && (await centerHasEvent(pool, range.center, after))))
+    throw invalidCursor();
+  const find = async (count: number) =>
+    readLoggedEvents(pool, await listLoggedIds(pool, scope, { typeKeys, after, limit: count }));
+  return limitReports(() => readPage(limit, find, ({ id }) => id));
+};
 
+/**
+ * Each batch is read only when the reader is ready for it, and no connection is held in between:
+ * a slow reader costs the database nothing.
+ */
+const streamCsv = <Row>(
+  { name, mime, head, lineOf }: CsvFile<Row>,
+  batches: AsyncIterable<Row[]>,
+) => {
   async function* text() {
     yield head;
-    for (const ids of batches) {
-      yield (await limitFiles(() => readTripBatch(deps.pool, ids))).map(lineOf).join('');
+    for await (const rows of batches) yield rows.map(lineOf).join('');
+  }
+  return { name, mime, body: Readable.from(text(), { objectMode: false }) };
+};
+
+export type CsvStream = ReturnType<typeof streamCsv>;
+
+/** The trips are settled first, so that one that moves meanwhile is neither lost nor repeated. */
+export const exportTrips = async (
+  { pool, clock }: ReportDependencies,
+  caller: Caller,
+  range: ReportRange,
+) => {
+  const scope = await scopeOf(pool, clock.now(), caller, range);
+  const idLists = await limitFiles(() => listTripBatches(pool, scope, TRIPS_PER_BATCH));
+  async function* batches() {
+    for (const ids of idLists) yield await limitFiles(() => readTripBatch(pool, ids));
+  }
+  return streamCsv(tripsCsvFor(scope), batches());
+};
+
+/** An event never changes its day, so the events can be settled a day at a time. */
+export const exportLog = async (
+  { pool, clock }: ReportDependencies,
+  caller: Caller,
+  range: LogRange,
+) => {
+  const scope = await scopeOf(pool, clock.now(), caller, range);
+  const typeKeys = loggedTypeKeys(scope);
+  async function* batches() {
+    for (let day = scope.to; day >= scope.from; day = addDays(day, -1)) {
+      const ofDay = { ...scope, from: day, to: day };
+      const ids = await limitFiles(() => listLoggedIds(pool, ofDay, { typeKeys }));
+      while (ids.length > 0) {
+        yield await limitFiles(() => readLoggedEvents(pool, ids.splice(0, EVENTS_PER_BATCH)));
+      }
     }
   }
-
-  return { name, mime, body: Readable.from(text(), { objectMode: false }) };
+  return streamCsv(eventsCsvFor(scope), batches());
 };

@@ -33,10 +33,12 @@ const recordOf = (trip: Partial<Trip>, billing: Partial<Billing> | null = null) 
       carrier: 'Norte',
       planned_load_at: at('08:00'),
       over_limit: [],
+      flags: [],
       ...trip,
     },
     events: [],
     changes: [],
+    clearings: [],
     billing,
   }) as TripRecord;
 

@@ -4,6 +4,7 @@ import {
   countsOf,
   detentionMinutes,
   groupsOf,
+  holdsCarrier,
   holdsDay,
   isLate,
   isOpen,
@@ -19,6 +20,7 @@ import {
   sumOf,
   tripsCsvFor,
   type LateTrip,
+  type OverrunTrip,
   type ReportScope,
   type Trip,
   type TripRecord,
@@ -28,18 +30,20 @@ import {
 
 const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
 
-const longestFirst = (late: LateTrip[]) =>
+const longestFirst = <Late extends LateTrip>(late: Late[]) =>
   [...late].sort((a, b) => b.minutes - a.minutes || byId(a, b));
 
 const dayOf = (trip: Trip, { center, now }: ReportScope) =>
   localDay(countedAt(trip, now), center.timezone);
 
-const ofCenter = (records: readonly TripRecord[], { center }: ReportScope) =>
-  records.filter(({ trip }) => trip.center_id === center.id);
+const inScope = (records: readonly TripRecord[], scope: ReportScope) =>
+  records.filter(
+    ({ trip }) => trip.center_id === scope.center.id && holdsCarrier(scope, trip.carrier),
+  );
 
 /** In the order they closed, with the open ones last. */
 const countedIn = (records: readonly TripRecord[], scope: ReportScope) =>
-  ofCenter(records, scope)
+  inScope(records, scope)
     .filter(({ trip }) => holdsDay(scope, dayOf(trip, scope)))
     .sort(
       ({ trip: a }, { trip: b }) =>
@@ -84,11 +88,17 @@ const lateNow = (trip: Trip, { thresholds, now }: ReportScope): LateTrip[] =>
     ? [{ ...listed(trip), stage: trip.status, minutes: minutesInStatus(trip, now) }]
     : [];
 
-const longestOverLimit = (trip: Trip): LateTrip[] =>
-  STEPS.filter((step) => trip.over_limit.includes(step.from))
-    .map((step) => ({ ...listed(trip), stage: step.from, minutes: stageMinutes(trip, step) ?? 0 }))
+const ranLate = (trip: Trip, { late_stage }: ReportScope): OverrunTrip[] => {
+  const overruns = STEPS.filter((step) => trip.over_limit.includes(step.from)).map((step) => ({
+    stage: step.from,
+    minutes: stageMinutes(trip, step) ?? 0,
+  }));
+  return overruns
+    .filter(({ stage }) => !late_stage || stage === late_stage)
     .sort((a, b) => b.minutes - a.minutes)
-    .slice(0, 1);
+    .slice(0, 1)
+    .map((overrun) => ({ ...listed(trip), ...overrun, overruns }));
+};
 
 const flaggedAmong = (trips: Trip[], scope: ReportScope) =>
   trips
@@ -107,7 +117,7 @@ const billedIn = (records: TripRecord[]) =>
   );
 
 const eventsIn = (records: readonly TripRecord[], yardEvents: YardEvent[], scope: ReportScope) =>
-  [...ofCenter(records, scope).flatMap(({ events }) => events), ...yardEvents]
+  [...inScope(records, scope).flatMap(({ events }) => events), ...(scope.carrier ? [] : yardEvents)]
     .filter((event) => !event.voided)
     .filter((event) => holdsDay(scope, localDay(event.occurred_at, scope.center.timezone)));
 
@@ -135,7 +145,7 @@ export const reportOf = (
     ),
     late_now: listing(longestFirst(late)),
     late_now_by_stage: countsOf(late.map(({ stage }) => stage)),
-    over_limit: listing(longestFirst(trips.flatMap(longestOverLimit))),
+    over_limit: listing(longestFirst(trips.flatMap((trip) => ranLate(trip, scope)))),
     over_limit_by_stage: countsOf(trips.flatMap((trip) => trip.over_limit)),
     flagged: listing(flaggedAmong(trips, scope)),
     departures_by_day: countsOf(

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { CURRENCIES } from '../money.ts';
 import { OPEN_STATUSES, TRIP_STATUSES } from '../statuses.ts';
+import { eventShape } from './events.ts';
+import { clearingShape, flagShape } from './flags.ts';
 import { day, id, instant, text } from './values.ts';
 
 const count = z.int();
@@ -12,10 +14,13 @@ const listingOf = <Item extends z.ZodType>(item: Item) =>
 
 const tripMention = z.object({ id, code: text, unit_plate: text, carrier: text });
 
-const lateTrip = tripMention.extend({
-  /** The stage that it is late in, or the longest of those that it finished over the limit. */
-  stage,
-  minutes: count,
+const stageTime = z.object({ stage, minutes: count });
+
+const lateTrip = tripMention.extend(stageTime.shape);
+
+/** Its `stage` is the one that was asked for, or else the longest of its overruns. */
+const overrunTrip = lateTrip.extend({
+  overruns: z.array(stageTime).describe('Every stage that it finished over the limit'),
 });
 
 const flaggedTrip = tripMention.extend({
@@ -61,6 +66,8 @@ export const reportShape = z
     center_id: id,
     from: day,
     to: day,
+    carrier: text.nullable().describe('The carrier that it is narrowed to'),
+    late_stage: stage.nullable().describe('The stage that over_limit is narrowed to'),
     as_of: instant,
     trips: count,
     statuses: z.array(z.object({ status: z.enum(TRIP_STATUSES), trips: count })),
@@ -72,7 +79,7 @@ export const reportShape = z
     /** Longest first. */
     late_now: listingOf(lateTrip),
     /** Longest first. */
-    over_limit: listingOf(lateTrip),
+    over_limit: listingOf(overrunTrip),
     /** Trips that left with the wrong seal, latest first. */
     flagged: listingOf(flaggedTrip),
     /** The `departed` figures by carrier, busiest first. */
@@ -84,6 +91,21 @@ export const reportShape = z
   })
   .meta({ id: 'Report' });
 
+/** An event as the log lists it. With no trip, it has no code or carrier. */
+export const loggedEventShape = eventShape
+  .omit({ limit_minutes: true, trip_version: true, revision: true })
+  .extend({
+    trip_id: id.nullable(),
+    trip_code: text.nullable(),
+    carrier: text.nullable(),
+    unit_plate: text.nullable().describe('As the gate saw it, or else as planned'),
+    flag: flagShape.nullable().describe('The flag that it raised, while that stands'),
+    clearing: clearingShape.nullable().describe('Set once its flag is cleared'),
+  })
+  .meta({ id: 'LoggedEvent' });
+
+export type LoggedEvent = z.infer<typeof loggedEventShape>;
+export type OverrunTrip = z.infer<typeof overrunTrip>;
 export type Listing<Item> = z.infer<ReturnType<typeof listingOf<z.ZodType<Item>>>>;
 export type LateTrip = z.infer<typeof lateTrip>;
 export type StageFigures = z.infer<typeof stageFigures>;

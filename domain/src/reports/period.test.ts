@@ -12,6 +12,7 @@ test('presets reach back across a new year', () => {
     'Last week': '2026-12-21 2026-12-27',
     'This month': '2027-01-01 2027-01-31',
     'Last month': '2026-12-01 2026-12-31',
+    'This year': '2027-01-01 2027-12-31',
   });
 });
 
@@ -32,4 +33,13 @@ test.each([
   const march = { from: '2027-03-01', to: '2027-03-31', center: { timezone: 'UTC' } };
   const before = periodBefore({ ...march, now: `${today}T12:00:00.000Z` } as ReportScope);
   expect(before).toEqual({ from: '2027-02-01', to: '2027-02-28', until });
+});
+
+test('a leap year is compared with the year before, and no day more', () => {
+  const year = { from: '2028-01-01', to: '2028-12-31', center: { timezone: 'UTC' } };
+  expect(periodBefore({ ...year, now: '2028-01-10T12:00:00.000Z' } as ReportScope)).toEqual({
+    from: '2027-01-01',
+    to: '2027-12-31',
+    until: '2027-01-10T12:00:00.000Z',
+  });
 });

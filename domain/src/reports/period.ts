@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits.ts';
 import type { Center, Day, Instant, YardSetup } from '../model.ts';
+import type { OpenStatus } from '../statuses.ts';
 import { DAY, addDays, daysIn, instantAt } from '../time.ts';
 import { localDay } from '../timeText.ts';
 
@@ -20,7 +21,14 @@ export interface CenterPeriod extends Period {
   now: Instant;
 }
 
-export type ReportScope = CenterPeriod & Omit<YardSetup, 'docks'>;
+export interface ReportScope extends CenterPeriod, Omit<YardSetup, 'docks'> {
+  /** Narrows everything to one carrier, in any of its spellings. */
+  carrier?: string;
+  /** Narrows the list of trips that ran late. */
+  late_stage?: OpenStatus;
+  /** Narrows the log to one event type, by its key. */
+  type?: string;
+}
 
 export const ENDS_BEFORE_START = 'The range cannot end before it starts';
 
@@ -52,6 +60,11 @@ const monthOf = (day: Day): Period => {
   return { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) };
 };
 
+const yearOf = (day: Day): Period => ({
+  from: `${day.slice(0, 4)}-01-01`,
+  to: `${day.slice(0, 4)}-12-31`,
+});
+
 /** A range relative to today. `key` names it in a URL. */
 export interface PresetPeriod extends Period {
   key: string;
@@ -65,19 +78,20 @@ export const presetPeriods = (today: Day): PresetPeriod[] => [
   { key: 'last-week', label: 'Last week', ...weekOf(addDays(today, -7)) },
   { key: 'this-month', label: 'This month', ...monthOf(today) },
   { key: 'last-month', label: 'Last month', ...monthOf(addDays(firstOfMonth(today), -1)) },
+  { key: 'this-year', label: 'This year', ...yearOf(today) },
 ];
 
 /**
- * The period to compare with: the previous month for a month, or else as many days just before. If
- * the period includes today, the earlier one is counted only up to the same point in it.
+ * The period to compare with: the previous month or year for a whole one, or else as many days just
+ * before. If the period includes today, the earlier one is counted only up to the same point in it.
  */
 export const periodBefore = (scope: ReportScope): EarlierPeriod => {
-  const month = monthOf(scope.from);
+  const calendarUnitOf = [monthOf, yearOf].find((unitOf) => {
+    const { from, to } = unitOf(scope.from);
+    return from === scope.from && to === scope.to;
+  });
   const to = addDays(scope.from, -1);
-  const from =
-    month.from === scope.from && month.to === scope.to
-      ? firstOfMonth(to)
-      : addDays(scope.from, -daysIn(scope.from, scope.to));
+  const from = calendarUnitOf?.(to).from ?? addDays(scope.from, -daysIn(scope.from, scope.to));
   const asFar = instantAt(Date.parse(scope.now) - daysIn(from, to) * DAY);
   const cutShort = holdsToday(scope) && localDay(asFar, scope.center.timezone) <= to;
   return { from, to, until: cutShort ? asFar : null };

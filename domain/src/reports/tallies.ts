@@ -79,6 +79,10 @@ const carriersOf = ({ visits, turned_away }: PeriodTallies) => {
   return { total: carriers.length, items: carriers.slice(0, MOST_LISTED.carriers) };
 };
 
+/** Whether a carrier's name is the one that a report is narrowed to, if it is to any. */
+export const holdsCarrier = ({ carrier }: Pick<ReportScope, 'carrier'>, name: string | null) =>
+  !carrier || (name !== null && nameKey(name) === nameKey(carrier));
+
 /** Works out a report's averages, shares and order, whoever did the counting. */
 export const reportFrom = (
   tallies: PeriodTallies,
@@ -92,6 +96,8 @@ export const reportFrom = (
     center_id: center.id,
     from,
     to,
+    carrier: scope.carrier || null,
+    late_stage: scope.late_stage ?? null,
     as_of: now,
     trips: sumOf(tallies.visits, 'trips'),
     statuses: TRIP_STATUSES.map((status) => ({ status, trips: sumOf(visitsIn(status), 'trips') })),

@@ -1,11 +1,18 @@
 import { STEPS } from '../eventKinds.ts';
 import { flagText, flagWording } from '../flags.ts';
 import type { BillingFields, FlagClearing, Trip } from '../model.ts';
-import { amountText } from '../money.ts';
 import { mapPlanFields } from '../planFields.ts';
 import { STAGE_NAMES, detentionMinutes, isLate, stageMinutes } from '../stages.ts';
 import { STATUS_NAMES, TRIP_STATUSES } from '../statuses.ts';
-import { spreadsheetsMisread, textCell, timeCellsIn } from './csvCells.ts';
+import { textCell, timeCellsIn } from './csvCells.ts';
+import {
+  amountCell,
+  columnKinds,
+  csvFile,
+  numbersAsTyped,
+  yesOrNo,
+  type Column,
+} from './csvFile.ts';
 import type { ReportScope } from './period.ts';
 import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';
 
@@ -17,45 +24,12 @@ export interface CsvTrip extends Trip {
   clearings: Pick<FlagClearing, 'title' | 'detail' | 'reason'>[];
 }
 
-interface Column {
-  title: string;
-  cell: (trip: CsvTrip) => string | number | null | undefined;
-  /** What a person typed, in the columns that hold it. */
-  text?: (trip: CsvTrip) => string | null;
-}
-
-const ours = (title: string, cell: Column['cell']): Column => ({ title, cell });
-
-const typed = (title: string, text: (trip: CsvTrip) => string | null): Column => ({
-  title,
-  text,
-  cell: (trip) => textCell(text(trip)),
-});
-
-const yesOrNo = (flag: boolean) => (flag ? 'Yes' : 'No');
-
-const amountCell = ({ billing }: CsvTrip) =>
-  billing && amountText(billing.amount_minor).replaceAll(',', '');
+const { ours, typed } = columnKinds<CsvTrip>();
 
 /** Apart from Amount, so that Amount adds up to the report's total. */
 const CANCELLED_AMOUNT = ours('Cancelled amount', (trip) =>
   trip.status === 'cancelled' ? amountCell(trip) : null,
 );
-
-/**
- * Excel drops the zeros from a seal like `00417`, quoted or not, and every way to stop it changes
- * the value for other programs. So the cell stays exact, and is repeated among words, which Excel
- * leaves alone.
- */
-const numbersAsTyped = (columns: Column[]) =>
-  ours('Numbers as typed', (trip) =>
-    textCell(
-      columns
-        .filter(({ text }) => text && spreadsheetsMisread(text(trip) ?? ''))
-        .map(({ title, text }) => `${title}: ${text?.(trip)}`)
-        .join(' | '),
-    ),
-  );
 
 const columnsFor = ({ center, thresholds, now }: ReportScope) => {
   const timeCell = timeCellsIn(center.timezone);
@@ -102,7 +76,7 @@ const columnsFor = ({ center, thresholds, now }: ReportScope) => {
     ours('Center', () => textCell(center.code)),
     ours('Time zone', () => center.timezone),
   ];
-  const fromTheGate: Column[] = [
+  const fromTheGate: Column<CsvTrip>[] = [
     {
       ...typed('Seal at loading', (trip) => trip.loading_seal),
       // Unless it was replaced, it is the expected seal, which is repeated already.
@@ -124,18 +98,4 @@ const columnsFor = ({ center, thresholds, now }: ReportScope) => {
   return [...first, numbersAsTyped([...first, ...last]), CANCELLED_AMOUNT, ...last];
 };
 
-/** Without it Excel does not read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\uFEFF';
-
-const line = (cells: ReturnType<Column['cell']>[]) => `${cells.join(',')}\r\n`;
-
-/** The parts of a report's file, so that it can be written a trip at a time. */
-export const tripsCsvFor = (scope: ReportScope) => {
-  const columns = columnsFor(scope);
-  return {
-    name: `trips-${scope.center.code}-${scope.from}-to-${scope.to}.csv`,
-    mime: 'text/csv; charset=utf-8',
-    head: BYTE_ORDER_MARK + line(columns.map(({ title }) => title)),
-    lineOf: (trip: CsvTrip) => line(columns.map(({ cell }) => cell(trip))),
-  };
-};
+export const tripsCsvFor = (scope: ReportScope) => csvFile('trips', scope, columnsFor(scope));

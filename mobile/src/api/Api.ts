@@ -12,6 +12,7 @@ import type {
   ImportAnswers,
   ImportReading,
   IssuedKey,
+  LoggedEvent,
   Page,
   PhotoOwner,
   Report,
@@ -32,6 +33,8 @@ import type {
   DockEdit,
   DockRun,
   EventTypeEdit,
+  LogQuery,
+  LogRange,
   NewBilling,
   NewEvent,
   NewEventType,
@@ -40,6 +43,7 @@ import type {
   NewUser,
   NewYardEvent,
   PageQuery,
+  ReportQuery,
   ReportRange,
   SessionRequest,
   ThresholdEdit,
@@ -104,9 +108,12 @@ export interface YardApi {
   gatePass: (tripId: string) => Promise<Download>;
   /** A pass for every open trip planned to load on that day. */
   gatePasses: (centerId: string, day: Day) => Promise<Download>;
-  tripRecordPdf: (tripId: string) => Promise<Download>;
-  report: (range: ReportRange) => Promise<Report>;
+  tripRecordPdf: (tripId: string, options?: { billing: boolean }) => Promise<Download>;
+  report: (query: ReportQuery) => Promise<Report>;
   reportCsv: (range: ReportRange) => Promise<Download>;
+  /** Newest first, voided ones too. */
+  eventLog: (query: LogQuery) => Promise<Page<LoggedEvent>>;
+  eventLogCsv: (range: LogRange) => Promise<Download>;
 
   docks: (centerId: string) => Promise<Dock[]>;
   addDocks: (run: DockRun) => Promise<Dock[]>;

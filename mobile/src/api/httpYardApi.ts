@@ -76,9 +76,11 @@ export const httpYardApi = (transport: Transport, token: string): YardApi => {
       ),
     gatePass: (id) => download(`/trips/${id}/pass.pdf`),
     gatePasses: (center, day) => download('/trips/passes.pdf', { center, day }),
-    tripRecordPdf: (id) => download(`/trips/${id}/record.pdf`),
-    report: (range) => get('/reports', range),
+    tripRecordPdf: (id, options) => download(`/trips/${id}/record.pdf`, options),
+    report: (query) => get('/reports', query),
     reportCsv: (range) => download('/reports/trips.csv', range),
+    eventLog: (query) => get('/events', query),
+    eventLogCsv: (range) => download('/events.csv', range),
 
     docks: (center) => itemsOf(get('/docks', { center })),
     addDocks: (run) => itemsOf(post('/docks/run', run)),

@@ -27,7 +27,7 @@ const yardAt = async (now = START, timezone = 'America/Mexico_City') => {
   };
 };
 
-describe.each(['/reports', '/reports/trips.csv'])('%s', (path) => {
+describe.each(['/reports', '/reports/trips.csv', '/events', '/events.csv'])('%s', (path) => {
   test('is for Traffic and supervisors of the center', async () => {
     const { range, supervisor, agent } = await yardAt();
     const stranger = (await yardAt()).supervisor;
@@ -233,4 +233,14 @@ describe('a long file', async () => {
     );
     expect(rows.at(-1)).toMatchObject({ Status: 'Cancelled' });
   });
+});
+
+test('the log refuses a cursor that is made up, or is another center’s', async () => {
+  const [here, there] = [await yardAt(), await yardAt()];
+  await there.addTrip('arrived');
+  const theirs = await accepted(there.traffic.get('/events', { ...there.range(), limit: '1' }));
+  for (const cursor of ['soon', theirs.next_cursor]) {
+    const { body } = await here.traffic.get('/events', { ...here.range(), cursor });
+    expect(body).toContain('Cursor must come from an earlier page');
+  }
 });
