@@ -50,8 +50,9 @@ CREATE INDEX trip_search_by_details ON trip_search USING gin (center_id, details
 ANALYZE trip_search;
 
 -- The letters and digits of a seal field: first all together, then each of the seals that it lists.
+-- Restricted, or the planner, which expects thousands of matches, starts workers to read two rows.
 CREATE FUNCTION seal_keys(seals text) RETURNS text[]
-LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL RESTRICTED AS $$
 DECLARE
   list text := translate(
     upper(regexp_replace(normalize(seals, NFKD), '[^[:alnum:],;/]|ß', '', 'g')), ';/', ',,'
