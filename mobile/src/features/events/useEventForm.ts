@@ -14,16 +14,15 @@ import { startTransition, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useFormGuard } from '../../components/form/useFormGuard';
-import { toast } from '../../components/toasts';
 import { useYard } from '../../data/cache/useYard';
-import { asSeen, forSubject, type PendingOp } from '../../data/queue/pendingOp';
+import { asSeen } from '../../data/queue/pendingOp';
 import { expectedVersion } from '../../data/queue/projection';
 import { projectedIn, useQueue } from '../../data/queue/useQueue';
 import { useDraftState } from '../../hooks/useDraft';
 import { useYardNavigation } from '../../routes';
 import { now } from '../../services/clock';
 import { deletePhoto } from '../../services/photos';
-import { useConnectivity } from '../../store/connectivity';
+import { announceSaved } from './announceSaved';
 import {
   BLANK_VALUES,
   demandsOf,
@@ -34,21 +33,6 @@ import {
 } from './eventValues';
 
 type Stage = 'editing' | 'checkingFlags' | 'checkingSeal' | 'saving' | 'notSaved';
-
-const announceSaved = (
-  saved: Pick<PendingOp, 'type_label' | 'trip' | 'payload'>,
-  blocker?: PendingOp,
-) => {
-  const what = saved.type_label + forSubject(saved);
-  if (blocker) {
-    toast.note(
-      'Saved, but not sent',
-      `${what} waits for “${blocker.type_label}” in the Sync queue.`,
-    );
-  } else {
-    toast.good('Saved', useConnectivity.getState().reachable ? what : `${what}, to send later`);
-  }
-};
 
 /** An event form's values and its way into the queue. */
 export const useEventForm = (
