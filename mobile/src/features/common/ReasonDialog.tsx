@@ -22,7 +22,7 @@ export interface ReasonDialogProps {
   schema: typeof voidSchema;
   send: (reason: string) => Promise<Parameters<TripCache['absorb']>[0]>;
   onClose: () => void;
-  /** Further questions, beneath the field. */
+  /** Further questions. They go above the field, where the keyboard cannot hide them. */
   children?: ReactNode;
 }
 
@@ -43,6 +43,7 @@ export const ReasonDialog = ({
   return (
     <Dialog {...words} {...dialog} danger>
       {warning && <Banner tone="bad" {...warning} />}
+      {children}
       <TextField
         control={form.control}
         name="reason"
@@ -52,7 +53,6 @@ export const ReasonDialog = ({
         autoCorrect
         onSubmitEditing={dialog.onConfirm}
       />
-      {children}
     </Dialog>
   );
 };

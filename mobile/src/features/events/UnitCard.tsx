@@ -2,12 +2,12 @@ import { seenFacts, type Trip } from '@outgate/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Pill } from '../../components/Pill';
 import { StatusPill } from '../../components/StatusPill';
 import { Txt } from '../../components/Txt';
 import { useYard } from '../../data/cache/useYard';
 import { useProjectedTrip } from '../../data/queue/useQueue';
 import { themedStyles } from '../../theme/themedStyles';
+import { IconLine } from '../common/IconLine';
 import { absenceText } from '../common/Whereabouts';
 
 interface UnitCardProps {
@@ -38,7 +38,7 @@ export const UnitCard = ({ trip, onPress, children }: UnitCardProps) => {
           <Txt variant="smallStrong">{trip.code}</Txt> · {trip.carrier}
         </Txt>
       </View>
-      {place && <Pill label={place} tone="note" icon="location-outline" style={styles.place} />}
+      {place && <IconLine icon="location-outline" variant="bodyBold" tone="main" text={place} />}
       {children}
     </Card>
   );
@@ -59,7 +59,6 @@ export const PlateHeading = ({ plate, children }: PlateHeadingProps) => (
 
 const useStyles = themedStyles(({ space }) => ({
   words: { gap: 2 },
-  place: { alignSelf: 'flex-start' },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
