@@ -1,7 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
-import Toast from 'react-native-toast-message';
-import { Toaster, useToastClearance } from './toasts';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet, View } from 'react-native';
+import { Toaster, toast, useToastClearance } from './toasts';
 
 const Footer = () => <View testID="footer" onLayout={useToastClearance()} />;
 
@@ -12,9 +11,11 @@ const page = (withFooter) => (
   </>
 );
 
-test('a toast floats above a tall footer, for as long as that is there', () => {
-  const room = () => screen.UNSAFE_getByType(Toast).props.keyboardOffset;
+test('a toast on screen moves above a tall footer, for as long as that is there', () => {
+  const room = () =>
+    StyleSheet.flatten(screen.UNSAFE_getByProps({ role: 'alert' }).props.style).marginBottom;
   render(page(true));
+  act(() => toast.good('Saved'));
   const usual = room();
   fireEvent(screen.getByTestId('footer'), 'layout', { nativeEvent: { layout: { height: 180 } } });
   expect(room()).toBeGreaterThan(180);

@@ -43,8 +43,15 @@ export const toast = { good: show('good', 2500), note: show('note', 4000), bad: 
 const NoticeCard = ({ tone, title, detail }: Notice) => {
   const styles = useStyles();
   const { ink, wash } = useTheme().tones[tone];
+  // The library fixes its offsets as a toast appears, and a footer may come later.
+  const marginBottom = useFooterHeights(
+    (heights) => Math.max(USUAL_FOOTER, ...Object.values(heights)) + GAP,
+  );
   return (
-    <View role="alert" style={[styles.card, { borderColor: ink, backgroundColor: wash }]}>
+    <View
+      role="alert"
+      style={[styles.card, { marginBottom, borderColor: ink, backgroundColor: wash }]}
+    >
       <Icon name={NOTICE_ICONS[tone]} tone={tone} size={24} />
       <RowWords title={title} detail={detail} />
     </View>
@@ -57,24 +64,19 @@ const config: ToastConfig = {
 };
 
 /** Where toasts appear. Render it once, after the navigator. */
-export const Toaster = () => {
-  const footerRoom = useFooterHeights(
-    (heights) => Math.max(USUAL_FOOTER, ...Object.values(heights)) + GAP,
-  );
-  return (
-    <Toast
-      config={config}
-      // Until the first toast, the library would keep one of its own off screen, in reach of Tab.
-      type="notice"
-      swipeable={false}
-      // Its slide would run in JavaScript on Android, and stall behind the change of screen.
-      animationConfig={{ type: 'timing', duration: 0 }}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + (useWideScreen() ? 0 : TAB_BAR_ROOM) + footerRoom}
-      keyboardOffset={footerRoom}
-    />
-  );
-};
+export const Toaster = () => (
+  <Toast
+    config={config}
+    // Until the first toast, the library would keep one of its own off screen, in reach of Tab.
+    type="notice"
+    swipeable={false}
+    // Its slide would run in JavaScript on Android, and stall behind the change of screen.
+    animationConfig={{ type: 'timing', duration: 0 }}
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + (useWideScreen() ? 0 : TAB_BAR_ROOM)}
+    keyboardOffset={0}
+  />
+);
 
 const useStyles = themedStyles(({ radius, shadow, space }) => ({
   card: {

@@ -34,6 +34,7 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
   const { timezone } = useYard().center;
   const type = demandsOf(typeKey, setup.event_types, tripId);
   const isOther = isOnOtherForm(typeKey);
+  const leadsWithNote = isOther || type.isVisitor;
   const { fields = {}, labels } = eventKind(typeKey);
   const own = (Object.keys(fields) as EventFieldName[]).filter((name) => !isCommonField(name));
   const typed = <Name extends EventFieldName>(name: Name) => ({
@@ -93,11 +94,11 @@ export const EventFields = ({ control, tripId, typeKey, setup, photoField }: Eve
         own.map((name) => <Fragment key={name}>{inputs[name]}</Fragment>)
       )}
       {inputs.checks}
-      {isOther && inputs.note}
+      {leadsWithNote && inputs.note}
       {takesField(typeKey, 'raises_flag') && inputs.raises_flag}
       {inputs.photo_paths}
       <DateTimeField control={control} name="occurred_at" label="Time" timezone={timezone} />
-      {!isOther && inputs.note}
+      {!leadsWithNote && inputs.note}
     </>
   );
 };

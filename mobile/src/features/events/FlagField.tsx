@@ -19,13 +19,14 @@ export const FlagField = ({ control, label, type }: FlagFieldProps) => {
   const { field } = useController({ control, name: 'raises_flag' });
   const checks = checksOf(useWatch({ control, name: 'checks' }), type);
   const failed = checks.some(({ passed }) => !passed);
+  const ownHint = type.isVisitor ? undefined : HINTS.get(type.key);
   return (
     <SwitchRow
       label={label}
       hint={
         failed
           ? 'A failed point always raises a flag.'
-          : (HINTS.get(type.key) ?? 'It stays in sight until Traffic or a supervisor clears it.')
+          : (ownHint ?? 'It stays in sight until Traffic or a supervisor clears it.')
       }
       value={failed || (field.value ?? type.raises_flag)}
       disabled={failed}
