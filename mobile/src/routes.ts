@@ -6,6 +6,11 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+/** `range` is a preset's key, and stands in place of the dates. */
+export type ReportParams = Partial<
+  Record<'center' | 'range' | 'from' | 'to' | 'carrier' | 'stage' | 'type', string>
+>;
+
 /**
  * Every signed-in screen and what it takes. Params are also its address, so any of them may arrive
  * as text that somebody typed.
@@ -18,8 +23,8 @@ export type ScreenParams = {
   TripList: { q?: string; status?: TripStatus; flagged?: 'true'; from?: Day; to?: Day } | undefined;
   TripImport: undefined;
   Capture: undefined;
-  /** `range` is a preset's key, and stands in place of the dates. */
-  Reports: { center?: string; range?: string; from?: Day; to?: Day } | undefined;
+  Reports: ReportParams | undefined;
+  EventLog: ReportParams | undefined;
   More: undefined;
   Profile: undefined;
   SyncQueue: undefined;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { addDays, localDay, type Center } from '@outgate/domain';
 import type { Page } from '@playwright/test';
@@ -29,6 +30,14 @@ const card = (page: Page, name: string) => page.getByRole('group', { name });
 const bar = (page: Page, name: string | RegExp) =>
   page.getByRole('listitem', { name, exact: true });
 
+const shareCsv = async (page: Page) => {
+  const downloading = page.waitForEvent('download');
+  await tapOn(page.getByRole('button', { name: 'Share CSV' }));
+  const download = await downloading;
+  const rows = csvRows(await readFile(await download.path(), 'utf8'));
+  return { name: download.suggestedFilename(), rows };
+};
+
 test('a week’s report is shared as a file with a row of stage minutes for each trip', async ({
   openAs,
   makeTrip,
@@ -54,11 +63,8 @@ test('a week’s report is shared as a file with a row of stage minutes for each
   await expect(bar(page, 'Departed: 3')).toBeVisible();
   await expect(bar(page, 'Loading: 25 min. Median 20 · 90th percentile 40')).toBeVisible();
 
-  const downloading = page.waitForEvent('download');
-  await tapOn(page.getByRole('button', { name: 'Share CSV' }));
-  const download = await downloading;
-  expect(download.suggestedFilename()).toBe(`trips-${center.code}-${from}-to-${to}.csv`);
-  const rows = csvRows(await readFile(await download.path(), 'utf8'));
+  const { name, rows } = await shareCsv(page);
+  expect(name).toBe(`trips-${center.code}-${from}-to-${to}.csv`);
   expect(rows.map((row) => row.Carrier)).toEqual([trips[0].carrier, 'Muñoz, "Norte"', "'=1+1"]);
   expect(rows).toMatchObject(
     ['10', '20', '45'].map((minutes, place) => ({
@@ -92,6 +98,75 @@ test('the center and the dates survive a reload, and a visit to a flagged trip',
   await expect(page).not.toHaveURL(path);
   await page.reload();
   await expect(page.getByRole('radio', { name: 'Last month' })).toBeChecked();
+});
+
+test('an auditor follows a bar to its events, reads the whole log and takes it as a file', async ({
+  openAs,
+  addPerson,
+  makeTrip,
+  center,
+}) => {
+  const { yard } = await addPerson('operations', { name: 'Omar Díaz' });
+  const record = (type_key: string, fields: object) =>
+    yard.recordEvent({ id: randomUUID(), trip_id: trip.id, type_key, ...fields });
+  const trip = await makeTrip({ status: 'departed', minutesAgo: 10 });
+  for (let count = 1; count <= 55; count++) await record('note', { note: `Round ${count}` });
+  const { event } = await record('inspection', { note: 'All fine' });
+  await yard.voidEvent(event.id, 'Wrong unit');
+  await record('inspection', { checks: [{ item: 'Floor', passed: false }] });
+  await yard.recordYardEvent({
+    id: randomUUID(),
+    center_id: center.id,
+    type_key: 'incident',
+    note: 'Fence cut',
+  });
+
+  const page = await openAs('traffic', { path: addressFor(center, 7) });
+  const events = page.getByRole('article');
+  await tapOn(bar(page, 'Inspection: 1').getByRole('button'));
+  await expect(events).toHaveText([
+    /Omar Díaz.*Inspection failed Floor/,
+    /All fine.*Voided.*Wrong unit/,
+  ]);
+  await page.reload();
+  await expect(events).toHaveCount(2);
+  expect((await shareCsv(page)).rows).toMatchObject([
+    { 'Trip code': trip.code, 'Checks failed': 'Floor', Voided: 'No' },
+    { Note: 'All fine', Voided: 'Yes' },
+  ]);
+
+  await tapOn(page.getByRole('button', { name: 'Type: Inspection' }));
+  await tapOn(page.getByRole('radio', { name: 'All event types' }));
+  await expect(events.first()).toContainText(/No trip.*Fence cut/);
+  await expectAccessible(page);
+  expect((await shareCsv(page)).rows).toHaveLength(64);
+
+  const oldest = events.filter({ hasText: 'Trip assigned' });
+  await expect(async () => {
+    await events.last().scrollIntoViewIfNeeded();
+    expect(await oldest.count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  await expect(page.getByRole('button', { name: 'Open Departure photo 1' })).toBeVisible();
+  await tapOn(oldest.getByRole('button'));
+  await expect(page).toHaveURL(`/reports/${trip.id}`);
+});
+
+test('a carrier’s review keeps to that carrier through a reload, and in its file', async ({
+  openAs,
+  makeTrip,
+  center,
+}) => {
+  const carriers = ['Ríos & Hijos + 100%', 'RIOS & HIJOS + 100%'];
+  for (const carrier of [...carriers, 'Norte']) await makeTrip({ status: 'departed', carrier });
+  const page = await openAs('traffic', { path: addressFor(center, 7) });
+  await tapOn(page.getByRole('row', { name: /hijos/i }));
+  const narrowed = page.getByRole('button', { name: 'Show all carriers' });
+  await expect(narrowed).toBeInViewport();
+  await page.reload();
+  await expect(bar(page, 'Departed: 2')).toBeVisible();
+  expect((await shareCsv(page)).rows.map((row) => row.Carrier)).toEqual(carriers);
+  await tapOn(narrowed);
+  await expect(bar(page, 'Departed: 3')).toBeVisible();
 });
 
 test('with no signal a report fails in plain sight, and loads by itself once there is one', async ({

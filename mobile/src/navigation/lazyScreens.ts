@@ -15,6 +15,7 @@ import { YardEventScreen } from '../screens/capture/YardEventScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { ProfileScreen } from '../screens/more/ProfileScreen';
 import { SyncQueueScreen } from '../screens/more/SyncQueueScreen';
+import { EventLogScreen } from '../screens/reports/EventLogScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { BillingScreen } from '../screens/trips/BillingScreen';
 import { CorrectBillingScreen } from '../screens/trips/CorrectBillingScreen';
@@ -40,6 +41,7 @@ export const lazyScreens = {
   YardEvent: YardEventScreen,
   YardEventForm: YardEventFormScreen,
   Reports: ReportsScreen,
+  EventLog: EventLogScreen,
   More: MoreScreen,
   Profile: ProfileScreen,
   SyncQueue: SyncQueueScreen,

@@ -73,7 +73,10 @@ const TABS: Tab[] = [
     icon: 'bar-chart',
     path: 'reports',
     permission: 'readReports',
-    screens: [{ name: 'Reports', path: '' }],
+    screens: [
+      { name: 'Reports', path: '' },
+      { name: 'EventLog', path: 'log' },
+    ],
   },
   {
     name: 'MoreTab',

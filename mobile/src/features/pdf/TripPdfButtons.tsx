@@ -2,6 +2,7 @@ import { isOpen, type Trip } from '@outgate/domain';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { toast } from '../../components/toasts';
+import { useTripRecord } from '../../data/cache/useTripRecord';
 import { useYard } from '../../data/cache/useYard';
 import { themedStyles } from '../../theme/themedStyles';
 import { usePrint } from './usePrint';
@@ -18,6 +19,9 @@ export const TripPdfButtons = ({ trip }: TripPdfButtonsProps) => {
   const { api } = useYard();
   const pass = usePrint(api.gatePass);
   const record = usePrint(api.tripRecordPdf);
+  const forCarrier = usePrint((tripId: string) => api.tripRecordPdf(tripId, { billing: false }));
+  // A voided billing counts, since the whole record prints that too.
+  const wasBilled = useTripRecord(trip.id).record.data?.events.some(({ billing }) => billing);
   const look = { variant: 'outline', size: 'small', style: styles.button } as const;
 
   return (
@@ -38,6 +42,15 @@ export const TripPdfButtons = ({ trip }: TripPdfButtonsProps) => {
         busy={record.isPending}
         onPress={() => record.mutate(trip.id, { onError })}
       />
+      {wasBilled && (
+        <Button
+          {...look}
+          label="Record without billing"
+          icon="eye-off-outline"
+          busy={forCarrier.isPending}
+          onPress={() => forCarrier.mutate(trip.id, { onError })}
+        />
+      )}
     </View>
   );
 };

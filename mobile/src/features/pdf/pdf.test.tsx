@@ -36,6 +36,15 @@ it('shares a trip’s pass and its record', async () => {
   await expectShared(`record-${id}`);
 });
 
+it('shares a billed trip’s record without its billing', async () => {
+  const { api, center, open } = yardPrinting({
+    tripRecordPdf: (_, options) => pdfNamed(`billing-${options?.billing}`),
+  });
+  await open(`/trips/${(await api.makeTrip(center, { status: 'billed' })).id}`);
+  await press('Record without billing');
+  await expectShared('billing-false');
+});
+
 it('offers a departed trip no pass, and says when its record cannot be fetched', async () => {
   const { api, center, open } = yardPrinting({
     tripRecordPdf: () => Promise.reject(new Unreachable()),

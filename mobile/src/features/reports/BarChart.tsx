@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { Icon, type IconName } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
 import type { Tone } from '../../theme/theme';
 import { themedStyles } from '../../theme/themedStyles';
@@ -16,6 +18,8 @@ export interface Bar {
   reach?: number;
   detail?: string;
   tone?: Tone;
+  /** Makes the bar a button. Its label is for screen readers. */
+  action?: { label: string; icon: IconName; chosen?: boolean; onPress: () => void };
 }
 
 interface BarChartProps {
@@ -34,19 +38,18 @@ export const BarChart = ({ bars, outOf = 1 }: BarChartProps) => {
   const shape = { height: THICKNESS, rx: THICKNESS / 2 };
 
   return (
-    <View role="list" style={styles.chart}>
-      {bars.map(({ label, value, text, reach, detail, tone = 'accent' }) => {
+    <View role="list" style={bars[0]?.action ? styles.buttons : styles.chart}>
+      {bars.map(({ label, value, text, reach, detail, tone = 'accent', action }, index) => {
         const fill = tone === 'late' ? colors.lateEdge : tones[tone].ink;
-        return (
-          <View
-            key={label}
-            accessible
-            role="listitem"
-            aria-label={`${label}: ${text}${detail ? `. ${detail}` : ''}`}
-            style={styles.bar}
-          >
+        const spoken = `${label}: ${text}${detail ? `. ${detail}` : ''}`;
+        const drawn = (
+          <View style={styles.bar}>
             <View style={styles.words}>
-              <Txt variant="small" tone={detail ? 'main' : 'second'} style={styles.label}>
+              <Txt
+                variant="small"
+                tone={detail || action?.chosen ? 'main' : 'second'}
+                style={styles.label}
+              >
                 {label}
               </Txt>
               <Txt variant="smallStrong" tone={value ? 'main' : 'faint'} tabular>
@@ -65,13 +68,42 @@ export const BarChart = ({ bars, outOf = 1 }: BarChartProps) => {
             ) : null}
           </View>
         );
+        return (
+          // Two event types may share a label.
+          <View key={index} accessible={!action} role="listitem" aria-label={spoken}>
+            {action ? (
+              <Tappable
+                aria-label={`${spoken}. ${action.label}`}
+                onPress={action.onPress}
+                style={[styles.button, action.chosen && styles.chosen]}
+              >
+                <View style={styles.label}>{drawn}</View>
+                <Icon name={action.icon} tone={action.chosen ? 'accent' : 'faint'} size={16} />
+              </Tappable>
+            ) : (
+              drawn
+            )}
+          </View>
+        );
       })}
     </View>
   );
 };
 
-const useStyles = themedStyles(({ space }) => ({
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   chart: { gap: space.md },
+  buttons: { margin: -space.sm },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.touch,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+  chosen: { backgroundColor: colors.panel },
   bar: { gap: space.xs },
   words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
   label: { flex: 1 },

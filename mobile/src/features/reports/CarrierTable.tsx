@@ -1,6 +1,6 @@
 import { countText, type CarrierFigures, type Report } from '@outgate/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
@@ -32,10 +32,12 @@ const spoken = (row: CarrierFigures, columns: Column[]) =>
 
 interface CarrierTableProps {
   carriers: Report['carriers'];
+  /** Left out once the report is of one carrier. */
+  onReview?: (carrier: string) => void;
 }
 
 /** Each carrier's waits, sortable by any column. On a phone each name takes a line of its own. */
-export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) => {
+export const CarrierTable = ({ carriers: { total, items }, onReview }: CarrierTableProps) => {
   const styles = useStyles();
   const wide = useWideScreen();
   // Under large text the four figures go two to a line.
@@ -55,12 +57,14 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
     );
   }
 
+  const notes = [
+    'Departed trips. On time is by planned loading. On site is an average; detention is a total.',
+    columns.includes(TURNED_AWAY) && 'Turned away counts every trip.',
+    onReview && 'Choose a carrier to review it.',
+  ];
+
   return (
-    <ChartCard
-      title="Carriers"
-      note="Departed trips. On time is by planned loading. On site is an average; detention is a total."
-      columns={2}
-    >
+    <ChartCard title="Carriers" note={notes.filter(Boolean).join(' ')} columns={2}>
       <View role="table" aria-label="Figures by carrier" style={styles.table}>
         <View role="row" style={[styles.line, !wide && styles.twoLines]}>
           <View role="columnheader" aria-label="Carrier" style={name}>
@@ -90,14 +94,18 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
           ))}
         </View>
         {(whole ? rows : rows.slice(0, ROWS_AT_FIRST)).map((row) => (
-          <View
+          <Row
             key={row.carrier}
-            accessible
-            role="row"
+            onPress={onReview && (() => onReview(row.carrier))}
             aria-label={spoken(row, columns)}
             style={[styles.line, styles.row, !wide && styles.twoLines]}
           >
-            <Txt role="rowheader" variant="smallBold" style={name}>
+            <Txt
+              role="rowheader"
+              variant="smallBold"
+              tone={onReview ? 'accent' : 'main'}
+              style={name}
+            >
               {row.carrier}
             </Txt>
             {columns.map((measure) => (
@@ -112,7 +120,7 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
                 {measureText(measure, row)}
               </Txt>
             ))}
-          </View>
+          </Row>
         ))}
       </View>
       {total > items.length && (
@@ -133,11 +141,28 @@ export const CarrierTable = ({ carriers: { total, items } }: CarrierTableProps) 
   );
 };
 
+interface RowProps extends Pick<ViewProps, 'aria-label' | 'style' | 'children'> {
+  onPress?: () => void;
+}
+
+const Row = ({ onPress, ...row }: RowProps) =>
+  onPress ? (
+    <Tappable role="row" onPress={onPress} {...row} />
+  ) : (
+    <View accessible role="row" {...row} />
+  );
+
 const useStyles = themedStyles(({ colors, size, space }) => ({
   table: { marginVertical: -space.sm },
   line: { flexDirection: 'row', alignItems: 'center' },
   twoLines: { flexWrap: 'wrap', rowGap: space.xs },
-  row: { paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },
+  row: {
+    minHeight: size.touch,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,20 +8,25 @@ import { CarrierTable } from './CarrierTable';
 import { DeparturesPerDay } from './DeparturesPerDay';
 import { Headlines } from './Headlines';
 import { LateTrips, SealMismatches } from './troubleCards';
+import type { ChoiceChange, ReportChoice } from './useReportChoice';
 import { HOW_TRIPS_COUNT } from './wording';
 
 interface ReportCardsProps {
   report: Report;
-  timezone: string;
+  choice: ReportChoice;
+  onChoose: (change: ChoiceChange) => void;
+  onOpenLog: (typeKey: string) => void;
 }
 
 /** The whole report: one column on a phone, and up to three at a desk. */
-export const ReportCards = ({ report, timezone }: ReportCardsProps) => {
+export const ReportCards = ({ report, choice, onChoose, onOpenLog }: ReportCardsProps) => {
+  const { timezone } = choice.center;
   const styles = useStyles();
   const today = localDay(report.as_of, timezone);
   const running = holdsDay(report, today);
   const oneDay = report.from === report.to;
   const stages = <MinutesPerStage report={report} />;
+  const events = <EventsPerType report={report} onOpenLog={onOpenLog} />;
 
   if (report.trips === 0) {
     return (
@@ -29,11 +34,9 @@ export const ReportCards = ({ report, timezone }: ReportCardsProps) => {
         <Blank
           icon="bar-chart-outline"
           title="No trips in this range"
-          message={`Try other dates. ${HOW_TRIPS_COUNT}`}
+          message={`Try other dates${choice.carrier ? ', or all carriers' : ''}. ${HOW_TRIPS_COUNT}`}
         />
-        <View style={styles.row}>
-          {report.events.length > 0 && <EventsPerType report={report} />}
-        </View>
+        <View style={styles.row}>{report.events.length > 0 && events}</View>
       </View>
     );
   }
@@ -47,12 +50,20 @@ export const ReportCards = ({ report, timezone }: ReportCardsProps) => {
       </View>
       <View style={styles.row}>
         {!oneDay && stages}
-        <CarrierTable carriers={report.carriers} />
+        <CarrierTable
+          carriers={report.carriers}
+          onReview={choice.carrier ? undefined : (carrier) => onChoose({ carrier })}
+        />
       </View>
       <View style={styles.row}>
         {running && <LateTrips report={report} kind="late_now" />}
-        <LateTrips report={report} kind="over_limit" columns={running ? 1 : 2} />
-        <EventsPerType report={report} />
+        <LateTrips
+          report={report}
+          kind="over_limit"
+          columns={running ? 1 : 2}
+          narrowing={{ stage: choice.stage, onChange: (stage) => onChoose({ stage }) }}
+        />
+        {events}
       </View>
       <View style={styles.row}>
         <SealMismatches flagged={report.flagged} />

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS, presetPeriods, type Center, type Period } from '@outgate/domain';
+import { LIMITS, presetPeriods, type Period } from '@outgate/domain';
 import { reportRangeSchema, type ReportRange } from '@outgate/domain/schemas';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,17 +13,19 @@ import { SheetRow } from '../../components/SheetRow';
 import { useYard } from '../../data/cache/useYard';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
-import type { ChosenPeriod, ReportChoice } from './useReportChoice';
+import type { ChoiceChange, ChosenPeriod, ReportChoice } from './useReportChoice';
 import { periodText } from './wording';
 
 interface ReportControlsProps {
   choice: ReportChoice;
-  onChoose: (center: Center, period: ChosenPeriod) => void;
+  onChoose: (change: ChoiceChange) => void;
+  /** Further buttons, on the line of the carrier's. */
+  children?: ReactNode;
 }
 
-/** The presets, the dates, and the center for those who work in several. */
-export const ReportControls = ({ choice, onChoose }: ReportControlsProps) => {
-  const { center, period, today } = choice;
+/** The presets, the dates, the center for those who work in several, and any chosen carrier. */
+export const ReportControls = ({ choice, onChoose, children }: ReportControlsProps) => {
+  const { center, period, carrier, today } = choice;
   const styles = useStyles();
   const wide = useWideScreen();
   const { centers } = useYard();
@@ -31,9 +33,9 @@ export const ReportControls = ({ choice, onChoose }: ReportControlsProps) => {
   const presets = presetPeriods(today);
 
   const close = () => setAsking(undefined);
-  const choose: typeof onChoose = (...chosen) => {
+  const choose: typeof onChoose = (change) => {
     close();
-    onChoose(...chosen);
+    onChoose(change);
   };
 
   return (
@@ -43,7 +45,7 @@ export const ReportControls = ({ choice, onChoose }: ReportControlsProps) => {
           label="Range"
           options={presets.map((preset) => ({ value: preset, label: preset.label }))}
           value={presets.find(({ from, to }) => from === period.from && to === period.to) ?? period}
-          onChange={(preset) => choose(center, preset)}
+          onChange={(preset) => choose({ period: preset })}
         />
       </View>
       <View style={styles.buttons}>
@@ -68,11 +70,26 @@ export const ReportControls = ({ choice, onChoose }: ReportControlsProps) => {
           />
         )}
       </View>
+      {(children || carrier) && (
+        <View style={[styles.buttons, styles.wholeRow]}>
+          {children}
+          {carrier && (
+            <Button
+              size="small"
+              icon="close"
+              label={`Only ${carrier}`}
+              aria-label={`Only ${carrier}. Show all carriers`}
+              onPress={() => choose({ carrier: undefined })}
+              style={[styles.carrier, !wide && styles.button]}
+            />
+          )}
+        </View>
+      )}
 
       {asking === 'dates' && (
         <RangeDialog
           range={{ center: center.id, from: period.from, to: period.to }}
-          onChoose={(dates) => choose(center, dates)}
+          onChoose={(dates) => choose({ period: dates })}
           onClose={close}
         />
       )}
@@ -83,7 +100,7 @@ export const ReportControls = ({ choice, onChoose }: ReportControlsProps) => {
             title={other.name}
             detail={other.code}
             chosen={other.id === center.id}
-            onPress={() => choose(other, period)}
+            onPress={() => choose({ center: other })}
           />
         ))}
       </Sheet>
@@ -119,8 +136,10 @@ const RangeDialog = ({ range, onChoose, onClose }: RangeDialogProps) => {
 
 const useStyles = themedStyles(({ space }) => ({
   controls: { gap: space.sm },
-  inOneRow: { flexDirection: 'row', alignItems: 'center', gap: space.xxl },
+  inOneRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xxl },
   presets: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  wholeRow: { width: '100%' },
+  carrier: { maxWidth: '100%' },
   button: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -50,15 +50,24 @@ export const MinutesPerStage = ({ report }: BarCardProps) => (
   </ChartCard>
 );
 
-/** How many events of each type occurred. */
-export const EventsPerType = ({ report }: BarCardProps) => (
+interface EventsPerTypeProps extends BarCardProps {
+  onOpenLog: (typeKey: string) => void;
+}
+
+/** How many events of each type occurred. Each bar opens them in the log. */
+export const EventsPerType = ({ report, onOpenLog }: EventsPerTypeProps) => (
   <ChartCard title="Events per type" note="By the day they occurred, unless voided">
     {report.events.length > 0 ? (
       <BarChart
-        bars={report.events.map(({ label, events }) => ({
+        bars={report.events.map(({ key, label, events }) => ({
           label,
           value: events,
           text: countText(events),
+          action: {
+            label: 'See them in the log',
+            icon: 'chevron-forward',
+            onPress: () => onOpenLog(key),
+          },
         }))}
       />
     ) : (

@@ -1,6 +1,16 @@
-import { STAGE_NAMES, countText, minutesText, shortDayText, type Report } from '@outgate/domain';
+import {
+  STAGE_NAMES,
+  countText,
+  minutesText,
+  shortDayText,
+  type LateTrip,
+  type OpenStatus,
+  type OverrunTrip,
+  type Report,
+} from '@outgate/domain';
 import { Pill } from '../../components/Pill';
-import { BarChart } from './BarChart';
+import { Skeleton } from '../../components/Skeleton';
+import { BarChart, type Bar } from './BarChart';
 import { ChartCard, NothingToChart } from './ChartCard';
 import { ShortList } from './ShortList';
 import { tripsText } from './wording';
@@ -18,17 +28,40 @@ const LATENESS = {
   },
 };
 
+/** Where a trip ran late in several stages, each is named with its minutes. */
+const stagesText = (trip: LateTrip | OverrunTrip) =>
+  'overruns' in trip && trip.overruns.length > 1
+    ? trip.overruns
+        .map(({ stage, minutes }) => `${STAGE_NAMES[stage]} ${minutesText(minutes)}`)
+        .join(' · ')
+    : STAGE_NAMES[trip.stage];
+
 interface LateTripsProps {
   report: Report;
   kind: keyof typeof LATENESS;
   columns?: 1 | 2;
+  /** Lets each bar narrow the list to its stage. The report may not be of `stage` yet. */
+  narrowing?: { stage?: OpenStatus; onChange: (stage?: OpenStatus) => void };
 }
 
 /** Late trips of one kind: how many in each stage, then the worst of them. */
-export const LateTrips = ({ report, kind, columns }: LateTripsProps) => {
+export const LateTrips = ({ report, kind, columns, narrowing }: LateTripsProps) => {
   const { title, note, none } = LATENESS[kind];
   const { total, items } = report[kind];
-  if (total === 0) {
+  const chosen = narrowing?.stage;
+  const loading = narrowing && chosen !== (report.late_stage ?? undefined);
+  const actionFor = (stage: OpenStatus): Bar['action'] =>
+    narrowing &&
+    (stage === chosen
+      ? {
+          label: 'List every stage',
+          icon: 'close-circle',
+          chosen: true,
+          onPress: () => narrowing.onChange(),
+        }
+      : { label: 'List only these', icon: 'filter', onPress: () => narrowing.onChange(stage) });
+
+  if (report.stages.every((stage) => stage[kind] === 0)) {
     return (
       <ChartCard title={title} note={note} columns={columns}>
         <NothingToChart icon="checkmark" tone="good" message={none} />
@@ -38,9 +71,9 @@ export const LateTrips = ({ report, kind, columns }: LateTripsProps) => {
   return (
     <ChartCard
       title={title}
-      note={note}
+      note={chosen ? `Only in ${STAGE_NAMES[chosen]}` : note}
       columns={columns}
-      aside={<Pill tone="late" icon="time" label={tripsText(total)} />}
+      aside={!loading && <Pill tone="late" icon="time" label={tripsText(total)} />}
     >
       <BarChart
         outOf={total}
@@ -49,20 +82,27 @@ export const LateTrips = ({ report, kind, columns }: LateTripsProps) => {
           value: trips,
           text: countText(trips),
           tone: 'late',
+          action: actionFor(stage),
         }))}
       />
-      <ShortList
-        title={title}
-        total={total}
-        kept="longest"
-        figureTone="late"
-        items={items.map(({ id, code, carrier, stage, minutes }) => ({
-          id,
-          code,
-          figure: minutesText(minutes),
-          detail: `${STAGE_NAMES[stage]} · ${carrier}`,
-        }))}
-      />
+      {loading ? (
+        <Skeleton rows={3} height={48} />
+      ) : total === 0 ? (
+        <NothingToChart icon="checkmark" tone="good" message="No trip ran late in this stage" />
+      ) : (
+        <ShortList
+          title={chosen ? `${title}: ${STAGE_NAMES[chosen]}` : title}
+          total={total}
+          kept="longest"
+          figureTone="late"
+          items={items.map((trip) => ({
+            id: trip.id,
+            code: trip.code,
+            figure: minutesText(trip.minutes),
+            detail: `${stagesText(trip)} · ${trip.carrier}`,
+          }))}
+        />
+      )}
     </ChartCard>
   );
 };

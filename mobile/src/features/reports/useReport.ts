@@ -1,28 +1,34 @@
 import { MINUTE } from '@outgate/domain';
-import type { ReportRange } from '@outgate/domain/schemas';
+import type { LogRange, ReportQuery } from '@outgate/domain/schemas';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { toast } from '../../components/toasts';
-import { useOnlineAction } from '../../data/cache/useOnlineAction';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useYard } from '../../data/cache/useYard';
-import { shareFile } from '../../services/sharing';
 
 /** Refetched each minute and on return, not on every push, since a year's report is costly. */
-export const useReport = (range: ReportRange) => {
+export const useReport = ({ late_stage, ...range }: ReportQuery) => {
   const { api } = useYard();
+  const ofRange = ['report', range];
   return useQuery({
-    queryKey: ['report', range],
-    queryFn: () => api.report(range),
+    queryKey: [...ofRange, late_stage],
+    queryFn: () => api.report({ ...range, late_stage }),
+    // Another stage changes only one list, so the rest stays on screen meanwhile.
+    placeholderData: (shown, query) =>
+      query && hashKey(query.queryKey.slice(0, -1)) === hashKey(ofRange) ? shown : undefined,
     subscribed: useIsFocused(),
     refetchInterval: MINUTE,
   });
 };
 
-export const useCsvSharing = (range: ReportRange) => {
+/** Not refetched on a push, since new events would move the rows that are being read. */
+export const useEventLog = (range: LogRange) => {
   const { api } = useYard();
-  const { mutate, isPending } = useOnlineAction('Sharing a report', async () =>
-    shareFile(await api.reportCsv(range)),
-  );
-  const onError = (error: Error) => toast.bad('The CSV could not be shared', error.message);
-  return { busy: isPending, share: () => mutate(undefined, { onError }) };
+  return useInfiniteQuery({
+    queryKey: ['eventLog', range.center, range],
+    queryFn: ({ pageParam }) => api.eventLog({ ...range, cursor: pageParam || undefined }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next_cursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    // Or a return would read every page again.
+    gcTime: 0,
+  });
 };

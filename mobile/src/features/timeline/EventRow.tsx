@@ -1,20 +1,12 @@
-import {
-  isBackdated,
-  sealAsShown,
-  syncedLate,
-  voidProblem,
-  type TripEvent,
-  type YardEvent,
-} from '@outgate/domain';
+import { sealAsShown, voidProblem, type TripEvent, type YardEvent } from '@outgate/domain';
 import { memo } from 'react';
 import { Button } from '../../components/Button';
 import { Txt } from '../../components/Txt';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
-import type { Ink } from '../../theme/theme';
 import { eventLook } from '../common/eventLook';
-import { useMomentText } from '../common/useMomentText';
 import { EventDetails } from './EventDetails';
+import { EventRemarks } from './EventRemarks';
 import { PhotoStrip } from './PhotoStrip';
 import { TimelineRow } from './TimelineRow';
 
@@ -29,7 +21,6 @@ interface EventRowProps {
 /** A stored event. "Void" is offered for as long as this person may void it. */
 export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRowProps) => {
   const { user } = useYard();
-  const moment = useMomentText();
   const voidable = useNow((now) => !event.voided && !voidProblem(user, event, now));
   const { icon, tone } = eventLook(event.type_key);
   // Its author still sees it while they can void it, to catch a typing mistake.
@@ -59,37 +50,9 @@ export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRo
     >
       <EventDetails {...event} seal_no={seal} />
       <PhotoStrip of={name} photos={event.photo_paths.map((path) => ({ path }))} />
-      {isBackdated(event) && (
-        <Remark mark="Backdated" tone="note" text={`· entered ${moment(event.captured_at)}`} />
-      )}
-      {syncedLate(event) && (
-        <Remark mark="Synced late" tone="note" text={`· received ${moment(event.synced_at)}`} />
-      )}
-      {event.voided_at !== null && (
-        <Remark
-          mark="Voided"
-          tone="bad"
-          text={`${moment(event.voided_at)} by ${event.voided_by_name}: ${event.void_reason}`}
-        />
-      )}
+      <EventRemarks event={event} />
     </TimelineRow>
   );
 });
 
 EventRow.displayName = 'EventRow';
-
-interface RemarkProps {
-  mark: string;
-  tone: Ink;
-  text: string;
-}
-
-/** A coloured label on a timeline row, with its explanation. */
-const Remark = ({ mark, tone, text }: RemarkProps) => (
-  <Txt variant="caption" tone="second">
-    <Txt variant="captionStrong" tone={tone}>
-      {mark}
-    </Txt>{' '}
-    {text}
-  </Txt>
-);

@@ -194,3 +194,66 @@ test('the CSV goes to the share sheet, and a failure to fetch it is told', async
   expect(uri).toMatch(/trips-MTY-2027-01-04-to-2027-01-10\.csv$/);
   expect(await new File(uri).text()).toContain(`${trip.code},Departed,2027-01-07,`);
 });
+
+test('Ran late names every stage of a trip, and a bar narrows the list to its stage', async () => {
+  const { makeTrip, open } = yard();
+  await makeTrip({ status: 'loaded', stepMinutes: 100 });
+  const { code } = await makeTrip({ status: 'arrived', stepMinutes: 300 });
+  await open();
+  const late = await card('Ran late');
+  expect(late.getByText(/^Arrival to loading start 100 min · Loading 100 min/)).toBeOnTheScreen();
+
+  await press('Loading: 1. List only these');
+  await late.findByText('1 trip');
+  expect(late.getByText('100 min')).toBeOnTheScreen();
+  expect(late.queryByText(code)).toBeNull();
+  await press('Loading: 1. List every stage');
+  expect(await late.findByText(code)).toBeOnTheScreen();
+});
+
+test('a carrier’s row narrows the report, its CSV and its log, for any range', async () => {
+  const { makeTrip, open } = yard();
+  const theirs = await makeTrip({ carrier: 'Tres Ríos', status: 'departed' });
+  const other = await makeTrip({ status: 'departed' });
+  await open();
+  fireEvent.press(await screen.findByLabelText(/^Tres Ríos: Trips 1/));
+  await screen.findByLabelText('Departed: 1');
+  await pick('This year');
+  await screen.findByLabelText('Dates: 1 Jan – 31 Dec 2027');
+
+  await press('Share CSV');
+  await waitFor(() => expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toContain('Tres-Rios'));
+  const text = await new File(jest.mocked(shareAsync).mock.lastCall[0]).text();
+  expect([theirs, other].map(({ code }) => text.includes(code))).toEqual([true, false]);
+
+  await press('Departure: 1. See them in the log');
+  await screen.findByText(`${theirs.code} · ${theirs.unit_plate}`);
+  expect(screen.queryByText(new RegExp(other.code))).toBeNull();
+  await press('Only Tres Ríos. Show all carriers');
+  expect(await screen.findByText(new RegExp(other.code))).toBeOnTheScreen();
+});
+
+test('the log of another center is on its clock, and an empty type leads back to all', async () => {
+  const { api, other, open } = yard();
+  await api.makeTrip(other);
+  await open('/log?center=TIJ&type=incident');
+  await screen.findByText('No such events in this range');
+  await press('Show all types');
+  expect(await screen.findByText(/^7 Jan 2027, 10:00/)).toBeOnTheScreen();
+});
+
+test('the log says when it, or a later page of it, could not be read', async () => {
+  const { api, makeTrip, open } = yard();
+  for (let made = 0; made < 51; made++) await makeTrip({});
+  api.fail(TROUBLE, { only: 'eventLog', times: 1 });
+  await open('/log');
+  await screen.findByText('The log could not be loaded');
+  await press('Retry');
+  await screen.findByText('Show more');
+
+  api.fail(TROUBLE, { only: 'eventLog', times: 1 });
+  await press('Show more');
+  await screen.findByText('Earlier events could not be loaded');
+  await press('Retry');
+  await waitFor(() => expect(screen.queryByText(/Show more|could not be loaded/)).toBeNull());
+});
