@@ -55,6 +55,7 @@ contract('reports and the log', {
         ),
       ),
     ).toEqual(Object.fromEntries(events.map(({ key, events }) => [key, events])));
+    expect(each(events, 'label')).toContain('Came back / Visitor entry');
 
     const file = await traffic.eventLogCsv(todayIn(center));
     expect(file.name).toBe(`events-${center.code}-2027-01-07-to-2027-01-07.csv`);

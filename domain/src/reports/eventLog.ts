@@ -15,6 +15,10 @@ export const loggedTypeKeys = ({ type, event_types }: ReportScope) => {
   throw invalidInput({ type: 'This center has no such event type' });
 };
 
+/** Names a type for its events both with and without a trip: `Came back / Visitor entry`. */
+export const loggedTypeName: typeof eventName = (typeKey, types) =>
+  [...new Set([eventName(typeKey, types), yardEventName(typeKey, types)])].join(' / ');
+
 export const loggedEventName = ({ trip_id, type_key }: LoggedEvent, types: EventType[]) =>
   (trip_id ? eventName : yardEventName)(type_key, types);
 

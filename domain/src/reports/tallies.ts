@@ -3,6 +3,7 @@ import { CURRENCIES } from '../money.ts';
 import { OPEN_STATUSES, TRIP_STATUSES, type OpenStatus, type TripStatus } from '../statuses.ts';
 import { naturalOrder, nameKey } from '../text.ts';
 import { addDays, daysIn } from '../time.ts';
+import { loggedTypeName } from './eventLog.ts';
 import { periodBefore, type ReportScope } from './period.ts';
 import { groupsOf, roundedRatio, spreadOf, sumOf, type Histogram } from './statistics.ts';
 
@@ -115,7 +116,11 @@ export const reportFrom = (
     flagged: tallies.flagged,
     carriers: carriersOf(tallies),
     events: event_types
-      .map(({ key, label }) => ({ key, label, events: tallies.events_by_type[key] ?? 0 }))
+      .map(({ key }) => ({
+        key,
+        label: loggedTypeName(key, event_types),
+        events: tallies.events_by_type[key] ?? 0,
+      }))
       .filter(({ events }) => events > 0),
     billed: CURRENCIES.map((currency) => {
       const rows = tallies.billed.filter((row) => row.currency === currency);

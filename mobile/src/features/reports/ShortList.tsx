@@ -52,7 +52,7 @@ export const ShortList = ({ title, total, items, kept, figureTone }: ShortListPr
             {figure}
           </Txt>
         </View>
-        <Txt variant="caption" tone="second" numberOfLines={6}>
+        <Txt variant="caption" tone="second">
           {detail}
         </Txt>
       </View>

@@ -28,13 +28,16 @@ const LATENESS = {
   },
 };
 
-/** Where a trip ran late in several stages, each is named with its minutes. */
-const stagesText = (trip: LateTrip | OverrunTrip) =>
+/** Where a trip ran late in several stages, each has a line with its minutes. */
+const lateDetail = (trip: LateTrip | OverrunTrip) =>
   'overruns' in trip && trip.overruns.length > 1
-    ? trip.overruns
-        .map(({ stage, minutes }) => `${STAGE_NAMES[stage]} ${minutesText(minutes)}`)
-        .join(' · ')
-    : STAGE_NAMES[trip.stage];
+    ? [
+        trip.carrier,
+        ...trip.overruns.map(
+          ({ stage, minutes }) => `${STAGE_NAMES[stage]}: ${minutesText(minutes)}`,
+        ),
+      ].join('\n')
+    : `${STAGE_NAMES[trip.stage]} · ${trip.carrier}`;
 
 interface LateTripsProps {
   report: Report;
@@ -99,7 +102,7 @@ export const LateTrips = ({ report, kind, columns, narrowing }: LateTripsProps) 
             id: trip.id,
             code: trip.code,
             figure: minutesText(trip.minutes),
-            detail: `${stagesText(trip)} · ${trip.carrier}`,
+            detail: lateDetail(trip),
           }))}
         />
       )}

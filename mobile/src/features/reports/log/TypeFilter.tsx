@@ -1,4 +1,4 @@
-import { eventName, yardEventName } from '@outgate/domain';
+import { loggedTypeName } from '@outgate/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -20,7 +20,7 @@ export const TypeFilter = ({ value, onChange }: TypeFilterProps) => {
   const wide = useWideScreen();
   const types = useYardSetup().data?.event_types ?? [];
   const [open, setOpen] = useState(false);
-  const shown = value ? eventName(value, types) : ALL_TYPES;
+  const shown = value ? loggedTypeName(value, types) : ALL_TYPES;
   const choose = (typeKey?: string) => {
     setOpen(false);
     onChange(typeKey);
@@ -39,18 +39,14 @@ export const TypeFilter = ({ value, onChange }: TypeFilterProps) => {
       />
       <Sheet visible={open} title="Event type" onClose={() => setOpen(false)}>
         <SheetRow title={ALL_TYPES} chosen={!value} onPress={() => choose()} />
-        {types.map(({ key, label }) => {
-          const withNoTrip = yardEventName(key, types);
-          return (
-            <SheetRow
-              key={key}
-              title={label}
-              detail={withNoTrip === label ? undefined : `Also ${withNoTrip}`}
-              chosen={key === value}
-              onPress={() => choose(key)}
-            />
-          );
-        })}
+        {types.map(({ key }) => (
+          <SheetRow
+            key={key}
+            title={loggedTypeName(key, types)}
+            chosen={key === value}
+            onPress={() => choose(key)}
+          />
+        ))}
       </Sheet>
     </>
   );
