@@ -3,7 +3,6 @@ import type {
   BillingFields,
   FieldChange,
   Instant,
-  Trip,
   TripChange,
   TripEvent,
   TripRecord,

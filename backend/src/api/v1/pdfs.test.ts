@@ -214,6 +214,21 @@ describe('a trip record', () => {
     expect(pages.reduce((sum, { images }) => sum + images, 0)).toBe(3);
   });
 
+  test('shows the flags that stand, each checked point, and who cleared a flag', async () => {
+    const { addTrip, agent, traffic, print } = await printingYard();
+    const trip = await addTrip('arrived');
+    const add = (key, fields?) => accepted(agent.post('/events', eventFor(trip, key, fields)));
+    const checks = ['Floor', 'Roof'].map((item) => ({ item, passed: item === 'Floor' }));
+    await add('inspection', { checks });
+    const { event } = await add('incident');
+    await accepted(traffic.post(`/events/${event.id}/clear-flag`, { reason: 'Restacked' }));
+
+    const { text } = await print(`/trips/${trip.id}/record.pdf`);
+    expect(text).toMatch(/Flags [^a-z]+ Inspection failed: Roof Waiting and detention/);
+    expect(text).toContain('Failed: Roof · OK: Floor');
+    expect(text).toContain(`Flag cleared ${traffic.user.name} Incident Reason: Restacked`);
+  });
+
   test('keeps the expected seal from Operations until the unit has left', async () => {
     const yard = await printingYard();
     const trip = await yard.addTrip('billed');
