@@ -34,8 +34,9 @@ export const identityOf = (records: Records, token: string): Identity | undefine
 export const identify = (records: Records, token: string) => {
   const identity = identityOf(records, token);
   const key = records.keys.get(token);
-  if (!identity && key)
+  if (!identity && key) {
     throw new Refusal('unauthorized', 'This key is unknown, expired or revoked');
+  }
   if (!identity) throw new Refusal('unauthorized', 'Your session has ended. Sign in again');
   if (key) key.last_used_at = records.now();
   return identity;
