@@ -14,7 +14,8 @@ export const WallScreen = ({ navigation, route: { params } }: ScreenProps<'Wall'
   const { center: own, centers, isWall } = useYard();
   const code = params?.center;
   const center = code ? centers.find((each) => each.code === tidyCode(code)) : own;
-  const toBoard = () => navigation.popTo('Board');
+  // A wall screen starts here, so Board opens above it and has a way back.
+  const toBoard = () => navigation.navigate('Board', undefined, { pop: true });
 
   useEffect(() => {
     if (!code) navigation.setParams({ center: own.code });

@@ -1,4 +1,5 @@
 import { can } from '@outgate/domain';
+import { useWindowDimensions } from 'react-native';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useYard } from '../../data/cache/useYard';
@@ -8,9 +9,13 @@ import { SignOutRow } from '../../features/sync/SignOutRow';
 import { SyncQueueRow } from '../../features/sync/SyncQueueRow';
 import type { ScreenProps } from '../../routes';
 
+/** Wider than a phone. A television's browser may be narrower than a desk's. */
+const SMALLEST_WALL = 640;
+
 /** The menu for everything that is not a tab. */
 export const MoreScreen = ({ navigation }: ScreenProps<'More'>) => {
   const { user, center } = useYard();
+  const fitsWall = useWindowDimensions().width >= SMALLEST_WALL;
   return (
     <Screen title="More">
       <IdentityCard user={user} />
@@ -30,7 +35,7 @@ export const MoreScreen = ({ navigation }: ScreenProps<'More'>) => {
             onPress={() => navigation.navigate('Admin')}
           />
         )}
-        {can(user.role, 'administer') && <WallScreenRow />}
+        {can(user.role, 'administer') && fitsWall && <WallScreenRow />}
       </ListGroup>
       <ListGroup>
         <SignOutRow />
