@@ -29,6 +29,9 @@ const TONES: Record<DockUse, Tone> = {
   occupied: 'cancelled',
 };
 
+/** More than that at one dock are a slip in the records, and would push the other docks out of view. */
+const MOST_UNITS = 3;
+
 interface DockTileProps extends DockState {
   /** Given to those who may send a unit to a free dock. */
   onDispatch?: (dock: Dock) => void;
@@ -55,9 +58,14 @@ export const DockTile = memo(({ dock, use, trips, onDispatch }: DockTileProps) =
           </Txt>
         )}
       </View>
-      {trips.map((trip) => (
+      {trips.slice(0, MOST_UNITS).map((trip) => (
         <Unit key={trip.id} trip={trip} use={use} />
       ))}
+      {trips.length > MOST_UNITS && (
+        <Txt variant="caption" tone="second" center>
+          {trips.length - MOST_UNITS} more on Board
+        </Txt>
+      )}
       {use === 'free' &&
         (onDispatch ? (
           <Tappable

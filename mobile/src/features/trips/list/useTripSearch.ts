@@ -18,6 +18,8 @@ interface PageStart {
   to?: Day;
 }
 
+const FIRST_PAGE: PageStart = {};
+
 /**
  * The trips that match, a page at a time. With no signal, Board's trips are searched instead. A list
  * that is only browsed opens at today, and `skippedFrom` is the first of the days that it leaves out.
@@ -47,7 +49,7 @@ export const useTripSearch = (filters: TripFilters) => {
       const fromToday = await read({ to: today });
       return fromToday.items.length > 0 ? fromToday : page;
     },
-    initialPageParam: {} as PageStart,
+    initialPageParam: FIRST_PAGE,
     getNextPageParam: ({ next_cursor: cursor, start }) => (cursor ? { ...start, cursor } : null),
     placeholderData: keepPreviousData,
     // Every change in the yard rereads the list, which is wasted on one that nobody is looking at.
