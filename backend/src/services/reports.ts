@@ -84,8 +84,9 @@ export const readLog = async (
   const scope = await scopeOf(pool, clock.now(), caller, range);
   const typeKeys = loggedTypeKeys(scope);
   const after = idField('Cursor').safeParse(cursor).data;
-  if (cursor && !(after && (await centerHasEvent(pool, range.center, after))))
+  if (cursor && !(after && (await centerHasEvent(pool, range.center, after)))) {
     throw invalidCursor();
+  }
   const find = async (count: number) =>
     readLoggedEvents(pool, await listLoggedIds(pool, scope, { typeKeys, after, limit: count }));
   return limitReports(() => readPage(limit, find, ({ id }) => id));

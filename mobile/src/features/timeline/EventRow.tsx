@@ -1,7 +1,6 @@
 import { sealAsShown, voidProblem, type TripEvent, type YardEvent } from '@outgate/domain';
 import { memo } from 'react';
 import { Button } from '../../components/Button';
-import { Txt } from '../../components/Txt';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
 import { eventLook } from '../common/eventLook';
