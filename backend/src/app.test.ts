@@ -89,7 +89,7 @@ it('describes its calls to anyone, with no envelope', async () => {
   expect(document.paths['/me'].get.responses).toHaveProperty('200');
   expect(document.paths).not.toHaveProperty('/health');
   expect(document.paths['/photos'].post.requestBody.content).toMatchObject({
-    'multipart/form-data': { schema: { required: ['id', 'trip_id', 'file'] } },
+    'multipart/form-data': { schema: { required: ['id', 'file'] } },
   });
   expect(document.components.schemas).toHaveProperty('Center');
 });

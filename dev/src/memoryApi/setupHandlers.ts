@@ -45,8 +45,8 @@ const systemTypesFirst = (a: EventType, b: EventType) =>
 
 const relabelTripsAt = ({ records, streams }: CallContext, { id, center_id, label }: Dock) => {
   for (const trip of tripsIn(records, center_id)) {
-    if (!(isOpen(trip.status) || trip.inside) || trip.dock_id !== id || trip.dock_label === label)
-      continue;
+    const isCurrent = isOpen(trip.status) || trip.inside;
+    if (!isCurrent || trip.dock_id !== id || trip.dock_label === label) continue;
     streams.publishTrip(Object.assign(trip, { dock_label: label, revision: trip.revision + 1 }));
   }
 };

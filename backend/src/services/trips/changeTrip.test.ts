@@ -10,12 +10,19 @@ import { listThresholds } from '../../repositories/thresholds.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
-const { center, traffic, agent, supervisor, addTrip, addPhoto, recordOf } = await testYard(server);
-await server.addDock(center, 'Andén 2');
-const setup = {
-  docks: await listDocks(server.pool, center.id),
-  event_types: await listEventTypes(server.pool, center.id),
-  thresholds: await listThresholds(server.pool, center.id),
+
+/** Each history has a center to itself, so that no other trip ends its unit's stay. */
+const emptyYard = async () => {
+  const yard = await testYard(server);
+  const { center } = yard;
+  await server.addDock(center, 'Andén 2');
+  const setup = {
+    timezone: center.timezone,
+    docks: await listDocks(server.pool, center.id),
+    event_types: await listEventTypes(server.pool, center.id),
+    thresholds: await listThresholds(server.pool, center.id),
+  };
+  return { ...yard, setup };
 };
 
 const OTHER_TYPES = ['note', 'seal_replaced', 'dock_assigned', 'inspection', 'arrival', 'unknown'];
@@ -32,7 +39,7 @@ const moves = fc.record({
 });
 
 /** A move as the domain's command, and as the call that asks the server for the same. */
-const commandFor = ({ action, pick, text, backdate }, { trip, events }, photo) => {
+const commandFor = ({ action, pick, text, backdate }, { trip, events }, photo, setup) => {
   const occurred_at = new Date(server.clock.now().getTime() - backdate).toISOString();
   const command = (kind, method, path, input) => ({ kind, method, path, input });
   const address = `/trips/${trip.id}`;
@@ -70,9 +77,9 @@ const commandFor = ({ action, pick, text, backdate }, { trip, events }, photo) =
   return command('recordEvent', 'POST', '/events', event);
 };
 
-const domainAnswer = (record, command, actor, now) => {
+const domainAnswer = (record, command, context) => {
   try {
-    return applyCommand(record, command, { ...setup, actor, now, timezone: center.timezone });
+    return applyCommand(record, command, context);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { record, refusal: { code: error.code, message: error.message, fields: error.fields } };
@@ -84,6 +91,8 @@ it('stores and returns exactly what the domain computes, over random histories',
 
   const agrees = fc.asyncProperty(fc.array(moves, { minLength: 14 }), async (history) => {
     server.clock.set(START);
+    const { center, traffic, agent, supervisor, addTrip, addPhoto, recordOf, setup } =
+      await emptyYard();
     let record = await recordOf(await addTrip());
     const photo = await addPhoto(record.trip);
 
@@ -91,8 +100,8 @@ it('stores and returns exactly what the domain computes, over random histories',
       server.clock.advance(move.wait);
       const now = server.clock.now().toISOString();
       const person = { supervisor, traffic, agent }[move.person];
-      const command = commandFor(move, record, photo);
-      const expected = domainAnswer(record, command, person.user, now);
+      const command = commandFor(move, record, photo, setup);
+      const expected = domainAnswer(record, command, { ...setup, actor: person.user, now });
       ({ record } = expected);
 
       const reply = await person.call(command.method, command.path, { body: command.input });
