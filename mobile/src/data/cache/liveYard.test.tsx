@@ -11,6 +11,7 @@ import { useConnectivity } from '../../store/connectivity';
 import { beginSession, endSession, useSignedIn } from '../../store/signedIn';
 import { SyncProvider } from '../queue/SyncProvider';
 import { useBoard } from './useBoard';
+import { useInside } from './useInside';
 import { useYardSetup } from './useYardSetup';
 import { YardProvider } from './YardProvider';
 
@@ -27,6 +28,12 @@ const Reads = () => (
       docks:{' '}
       {useYardSetup()
         .data?.docks.map(({ label }) => label)
+        .join()}
+    </Text>
+    <Text>
+      inside:{' '}
+      {useInside()
+        .units.map(({ unit_plate }) => unit_plate)
         .join()}
     </Text>
   </>
@@ -71,6 +78,24 @@ const tell = (addListener, news) =>
   act(async () => addListener.mock.calls.forEach((args) => args.at(-1)(news)));
 
 beforeEach(() => jest.clearAllMocks());
+
+test('a visitor is pushed, and is still inside after a restart with no signal', async () => {
+  const { api, center, session } = await withLoadedTrip();
+  api.hold({ only: 'board' });
+  await api.actAs(session.token).recordYardEvent({
+    id: api.records.newId(),
+    center_id: center.id,
+    type_key: 'gate:entry',
+    seen: { unit_plate: 'VIS-001' },
+  });
+  expect(await screen.findByText('inside: NLE-201,VIS-001')).toBeVisible();
+  await waitFor(async () => expect(await savedReads()).toMatch('VIS-001'));
+  screen.unmount();
+
+  await beginSession(session);
+  start(api);
+  expect(await screen.findByText('inside: NLE-201,VIS-001')).toBeVisible();
+});
 
 test('another person’s change is pushed, with no read', async () => {
   const { api, bill } = await withLoadedTrip();

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useQueuedEvents } from '../queue/useQueue';
+import { useAllQueued } from '../queue/useQueue';
+import { asYardOp } from '../queue/yardProjection';
 import { useYard } from './useYard';
 import { useYardEvents } from './useYardEvents';
 import { yardKeys } from './yardKeys';
@@ -10,7 +11,7 @@ import { yardKeys } from './yardKeys';
  */
 export const useYardEvent = (eventId: string) => {
   const { api, center, centers } = useYard();
-  const op = useQueuedEvents(null).find(
+  const op = useAllQueued().find(
     ({ id, center_id }) => id === eventId && centers.some((own) => own.id === center_id),
   );
   const listed = useYardEvents().find(({ id }) => id === eventId);
@@ -24,5 +25,5 @@ export const useYardEvent = (eventId: string) => {
     enabled: !op,
   });
   const event = listed && listed.revision > (read?.revision ?? 0) ? listed : read;
-  return { event, op: event ? undefined : op, error, refetch };
+  return { event, op: event ? undefined : op && asYardOp(op), error, refetch };
 };

@@ -1,6 +1,7 @@
 import { whoIsInside, type Trip, type UnsentEvent, type YardEvent } from '@outgate/domain';
+import { keptWithNoTrip } from './handOver';
 import type { QueueView } from './opStore';
-import type { PendingOp } from './pendingOp';
+import { hasTrip, type PendingOp } from './pendingOp';
 import { countedOn, projectTrip } from './projection';
 
 /** A center's Board as the server last gave it. */
@@ -11,6 +12,10 @@ interface KnownYard {
 }
 
 const eventOf = ({ id, payload }: PendingOp) => ({ ...payload, id });
+
+/** A queued event as it would be with no trip. */
+export const asYardOp = (op: PendingOp): PendingOp =>
+  hasTrip(op) ? { ...op, ...keptWithNoTrip(op, op.owner) } : op;
 
 /** Every unit in the yard, and Board's trips, as if the whole queue had gone through. */
 export const projectYard = (
@@ -25,10 +30,13 @@ export const projectYard = (
       trip: projectTrip(trip, counted.slice(0, at + 1), userId),
     })),
   );
-  const withNoTrip = opsOf(null)
+  const listed = new Set<string | null>(trips.map(({ id }) => id));
+  // A unit that came in under a trip that has left Board, as by being cancelled, is still here.
+  const withNoTrip = [...byTrip]
+    .flatMap(([tripId, ops]) => (listed.has(tripId) ? [] : ops))
     .filter(({ center_id }) => center_id === centerId)
-    .filter(({ state, owner }) => state === 'pending' || owner.id === userId)
-    .map((op) => ({ event: eventOf(op) }));
+    .filter(({ state, trip, owner }) => state === 'pending' || (!trip && owner.id === userId))
+    .map((op) => ({ event: eventOf(asYardOp(op)) }));
   const projected = trips.map((trip) => projectTrip(trip, opsOf(trip.id), userId));
   return whoIsInside(projected, yardEvents, [...onTrips, ...withNoTrip]);
 };
