@@ -8,15 +8,13 @@ import {
   statusesAccepting,
   stepOf,
   stepsSkipped,
+  unitMoves,
 } from '@outgate/domain';
 import { choicesFor } from '@outgate/mobile/src/data/queue/choices.ts';
 import { asSeen } from '@outgate/mobile/src/data/queue/pendingOp.ts';
 import { expectedVersion } from '@outgate/mobile/src/data/queue/projection.ts';
 import { DiskFull } from './phone.ts';
-
-const unless = (Expected) => (error) => {
-  if (!(error instanceof Expected)) throw error;
-};
+import { unless } from './world.ts';
 
 export const nextStep = (status) => nextMoves('operations', status).find(stepOf);
 
@@ -102,7 +100,8 @@ export const agentActs = async (yard, phone) => {
 
   const capture = () => {
     const seen = world.oneOf([...phone.trips.values()]);
-    const { status } = phone.shown(seen);
+    const shown = phone.shown(seen);
+    const { status } = shown;
     // The agent sees the truck, and so knows of steps that the phone has missed.
     const due = nextStep(truthOf(seen.id).status);
     if (due && stepsSkipped(status, due) > 0) {
@@ -112,7 +111,7 @@ export const agentActs = async (yard, phone) => {
     const guess = { assigned: 'loading_start', loaded: 'departure' }[status];
     if (guess && world.chance(0.1)) return saveEvent(yard, phone, seen, guess, { guessed: true });
     const move = world.chance(0.85) && world.oneOf(nextMoves('operations', status));
-    return saveEvent(yard, phone, seen, move || 'incident');
+    return saveEvent(yard, phone, seen, move || world.oneOf(['incident', ...unitMoves(shown)]));
   };
 
   const decide = (op) => {

@@ -86,7 +86,7 @@ export const createPhone = (world: World, server: MemoryApi, ledger: Ledger, tab
           );
         }
         const reply = await server.actAs(token)[name](input);
-        if (name === 'recordEvent') ledger.stored(reply.event);
+        if (reply?.event) ledger.stored(reply.event);
         return reply;
       };
       const timeOut = async () => {
@@ -121,6 +121,7 @@ export const createPhone = (world: World, server: MemoryApi, ledger: Ledger, tab
       api: {
         actAs: (token) => ({
           recordEvent: call(token, 'recordEvent'),
+          recordYardEvent: call(token, 'recordYardEvent'),
           uploadPhoto: call(token, 'uploadPhoto'),
           tripRecord: call(token, 'tripRecord'),
           closeSession: call(token, 'closeSession'),
@@ -135,7 +136,7 @@ export const createPhone = (world: World, server: MemoryApi, ledger: Ledger, tab
       },
       now: () => instantAt(world.now() + phone.clockError),
       after: (ms, action) => world.after(ms, () => tab.dead || action()),
-      onAccepted: ({ trip }) => phone.hear(trip),
+      onAccepted: ({ trip }) => trip && phone.hear(trip),
       onFailed: (op) => world.after(0, () => ledger.failed(op)),
     });
     tab.queue.start();

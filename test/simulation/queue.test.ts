@@ -1,22 +1,11 @@
 import { expect, test } from 'vitest';
+import { SEEDS, totalsOver } from './seeds.ts';
 import { workShift } from './shift.ts';
-
-// For a longer run: SIMULATION_SEEDS=10000 npx vitest run test/simulation
-const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 200);
 
 test(
   `over ${SEEDS} stormy shifts, no event is lost, no trip is blocked and no unit is misplaced`,
   async () => {
-    const totals = {};
-    for (let seed = 0; seed < SEEDS; seed++) {
-      const counts = await workShift(seed).catch((cause) => {
-        throw new Error(`Seed ${seed}: ${cause.message}`, { cause });
-      });
-      for (const [what, count] of Object.entries(counts)) {
-        totals[what] = (totals[what] ?? 0) + count;
-      }
-    }
-    console.info(totals);
+    const totals = await totalsOver(workShift);
 
     // The storm must have blown: every kind of trouble and of ending has come up.
     expect(Object.keys(totals).sort()).toEqual([

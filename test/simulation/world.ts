@@ -1,5 +1,9 @@
 import { MINUTE } from '@outgate/domain';
 
+export const unless = (Expected) => (error) => {
+  if (!(error instanceof Expected)) throw error;
+};
+
 /** Time and chance for one run. The same seed gives the same run, step for step. */
 export const createWorld = (seed: number) => {
   let time = Date.parse('2027-01-07T14:00:00Z');
