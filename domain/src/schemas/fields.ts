@@ -22,14 +22,15 @@ export const rule =
     if (message) context.addIssue({ code: 'custom', message });
   };
 
-/** Drops invisible characters, unless that would leave the text empty. */
-export const trimmedText = (label: string) =>
-  z
-    .string({ error: requiredOr(label, 'must be text') })
-    .overwrite((text) => withoutInvisibles(text).trim() || text.trim());
+/** Drops invisible characters, unless that would leave the text too short to be taken. */
+export const trimmedText = (label: string, minLength = 1) =>
+  z.string({ error: requiredOr(label, 'must be text') }).overwrite((text) => {
+    const visible = withoutInvisibles(text).trim();
+    return visible.length >= minLength ? visible : text.trim();
+  });
 
-export const boundedText = (label: string, maxLength: number = LIMITS.nameLength) =>
-  trimmedText(label)
+export const boundedText = (label: string, maxLength: number = LIMITS.nameLength, minLength = 1) =>
+  trimmedText(label, minLength)
     .superRefine(rule((text) => textProblem(label, text, maxLength)))
     .meta({ maxLength });
 

@@ -79,6 +79,11 @@ test('an edit tells clearing a field from leaving it alone', () => {
   });
 });
 
+test('a reason that is long enough only with its invisible marks keeps them', () => {
+  const reason = '\u202Alate\u202C';
+  expect(cancellationSchema.parse({ reason })).toEqual({ reason });
+});
+
 test('spaces do not count toward a reason for cancelling', () => {
   expect(cancellationSchema.safeParse({ reason: ' late ' }).error.issues[0].message).toBe(
     'Reason must be at least 5 characters',

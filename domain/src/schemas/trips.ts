@@ -56,8 +56,13 @@ export const newTripSchema = tripPlanSchema.extend({
 
 export const tripEditSchema = tripPlanSchema.partial().extend({ version: wholeNumber('Version') });
 
+const SHORTEST_REASON = 5;
+
 export const cancellationSchema = body({
-  reason: boundedText('Reason', LIMITS.noteLength).min(5, 'Reason must be at least 5 characters'),
+  reason: boundedText('Reason', LIMITS.noteLength, SHORTEST_REASON).min(
+    SHORTEST_REASON,
+    `Reason must be at least ${SHORTEST_REASON} characters`,
+  ),
   still_here: flagField('Still here')
     .nullish()
     .describe('False records that a unit that was inside has left'),
