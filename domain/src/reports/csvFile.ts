@@ -27,13 +27,16 @@ export const columnKinds = <Row>() => ({
  * the value for other programs. So the cell stays exact, and is repeated among words, which Excel
  * leaves alone.
  */
-export const numbersAsTyped = <Row>(columns: Column<Row>[]): Column<Row> => ({
-  title: 'Numbers as typed',
+export const numbersAsTyped = <Row>(
+  columns: Column<Row>[],
+  title = 'Numbers as typed',
+): Column<Row> => ({
+  title,
   cell: (row) =>
     textCell(
       columns
         .filter(({ text }) => text && spreadsheetsMisread(text(row) ?? ''))
-        .map(({ title, text }) => `${title}: ${text?.(row)}`)
+        .map((column) => `${column.title}: ${column.text?.(row)}`)
         .join(' | '),
     ),
 });

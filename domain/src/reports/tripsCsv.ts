@@ -76,15 +76,11 @@ const columnsFor = ({ center, thresholds, now }: ReportScope) => {
     ours('Center', () => textCell(center.code)),
     ours('Time zone', () => center.timezone),
   ];
-  const fromTheGate: Column<CsvTrip>[] = [
-    {
-      ...typed('Seal at loading', (trip) => trip.loading_seal),
-      // Unless it was replaced, it is the expected seal, which is repeated already.
-      text: (trip) => (trip.loading_seal === trip.expected_seal ? null : trip.loading_seal),
-    },
-    typed('Plate seen', ({ seen }) => seen?.unit_plate ?? null),
-    typed('Trailer seen', ({ seen }) => seen?.trailer_no ?? null),
-    typed('Driver seen', ({ seen }) => seen?.driver_name ?? null),
+  const fromTheGate = [
+    typed('Seal at loading', (trip) => trip.loading_seal),
+    typed('Plate seen', ({ seen }) => seen?.unit_plate),
+    typed('Trailer seen', ({ seen }) => seen?.trailer_no),
+    typed('Driver seen', ({ seen }) => seen?.driver_name),
     ours('Times turned away', (trip) => trip.times_turned_away),
     ours('Came back at', (trip) => timeCell(trip.returned_at)),
     ours('Flags', ({ flags }) => textCell(flags.map(flagText).join(' | '))),
@@ -94,8 +90,8 @@ const columnsFor = ({ center, thresholds, now }: ReportScope) => {
   ];
   // Programs find columns by position, so a new plan field goes last.
   const added = Object.values(plan).filter((column) => !first.includes(column));
-  const last = [...fromTheGate, ...added];
-  return [...first, numbersAsTyped([...first, ...last]), CANCELLED_AMOUNT, ...last];
+  const moreAsTyped = numbersAsTyped([...fromTheGate, ...added], 'More numbers as typed');
+  return [...first, numbersAsTyped(first), CANCELLED_AMOUNT, ...fromTheGate, moreAsTyped, ...added];
 };
 
 export const tripsCsvFor = (scope: ReportScope) => csvFile('trips', scope, columnsFor(scope));
