@@ -88,12 +88,24 @@ export const YARD_EVENT_JSON = jsonOf('e', yardEventShape, {
   revision: 'v.revision',
 });
 
+const plateSeenBy = (event: string) => `nullif(${event}.extra_fields #>> '{seen,unit_plate}', '')`;
+
+/** Null if that unit was turned away since. Most trips have neither, and so look nothing up. */
+const PLATE_SEEN_BEFORE = `CASE WHEN t.seen IS NOT NULL OR t.times_turned_away > 0 THEN (
+  SELECT CASE WHEN g.type_key <> 'gate:exit' THEN ${plateSeenBy('g')} END FROM trip_events g
+  WHERE g.trip_id = t.id AND NOT g.voided
+    AND (g.occurred_at, g.revision) < (e.occurred_at, e.revision)
+    AND (g.type_key IN ('arrival', 'gate:entry') AND ${plateSeenBy('g')} IS NOT NULL
+      OR g.type_key = 'gate:exit' AND g.extra_fields @> '{"turned_away": true}')
+  ORDER BY g.occurred_at DESC, g.revision DESC LIMIT 1
+) END`;
+
 /** The row `e` of trip_events with the row `t` of its trip, if it has one, as a LoggedEvent. */
 export const LOGGED_EVENT_JSON = jsonOf('e', loggedEventShape, {
   ...ENTERED_FIELDS,
   trip_code: 't.code',
   carrier: 't.carrier',
-  unit_plate: `coalesce(nullif(e.extra_fields #>> '{seen,unit_plate}', ''), t.seen->>'unit_plate', t.unit_plate)`,
+  unit_plate: `coalesce(${plateSeenBy('e')}, ${PLATE_SEEN_BEFORE}, t.unit_plate)`,
   flag: `(
     SELECT flag
     FROM jsonb_array_elements(coalesce(t.flags, (SELECT flags FROM yard_events WHERE id = e.id))) flag

@@ -98,7 +98,7 @@ export const loggedEventShape = eventShape
     trip_id: id.nullable(),
     trip_code: text.nullable(),
     carrier: text.nullable(),
-    unit_plate: text.nullable().describe('As the gate saw it, or else as planned'),
+    unit_plate: text.nullable().describe('As the gate had seen it by then, or else as planned'),
     flag: flagShape.nullable().describe('The flag that it raised, while that stands'),
     clearing: clearingShape.nullable().describe('Set once its flag is cleared'),
   })
