@@ -43,13 +43,20 @@ const platesPlannedSince = ({ trip, changes }: TripRecord, time: Instant) => [
     .flatMap(({ field, from }) => (field === 'unit_plate' ? String(from) : [])),
 ];
 
+/** It takes the voided billing's time, and may be entered long after the unit has gone. */
+const replacesBilling = (event: TripEvent, earlier: readonly TripEvent[]) =>
+  !!event.billing &&
+  earlier.some(({ billing, occurred_at }) => billing && occurred_at === event.occurred_at);
+
 /** Where another plate was seen, the planned one did not come, and so was not sighted. */
 export const sightingsIn = (record: YardRecord): Sighting[] => {
   if (!('trip' in record)) return sightingsBy(record);
   const { trip, events } = record;
   return events.flatMap((event, at) => {
     if (!SIGHTING_KEYS.includes(event.type_key)) return [];
-    const { seen } = presenceOf(events.slice(0, at + 1), trip);
+    const earlier = events.slice(0, at);
+    if (replacesBilling(event, earlier)) return [];
+    const { seen } = presenceOf([...earlier, event], trip);
     return platesPlannedSince(record, event.captured_at).flatMap((unit_plate) =>
       sightingsBy(event, { id: trip.id, unit_plate, seen }),
     );

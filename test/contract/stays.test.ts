@@ -77,6 +77,17 @@ contract('who is inside', {
     expect(await visitors()).toEqual([]);
   },
 
+  async 'replacing the billing of a trip that has departed ends no visit'(yard) {
+    const { log, plan, visitors } = gateOf(yard);
+    const trip = await plan('VIS-001', 'departed');
+    const { id, ...figures } = (await yard.traffic.tripRecord(trip.id)).billing;
+    const entry = await log('VIS-001');
+    yard.clock.advance(HOUR);
+    await yard.supervisor.voidEvent(id, 'Wrong customer');
+    await yard.traffic.recordBilling(trip.id, figures);
+    expect(await visitors()).toEqual([entry.id]);
+  },
+
   async 'the plate that was seen counts, in place of the planned one'(yard) {
     const { log, arrive, record, visitors } = gateOf(yard);
     const planned = await log('PLAN-1');
