@@ -1,5 +1,5 @@
 import { pointsText } from './eventFields.ts';
-import { eventName, statusSetBy } from './eventKinds.ts';
+import { eventName, statusSetBy, yardEventName } from './eventKinds.ts';
 import type { EventFields, EventType, Flag, Trip, TripEvent, TripRecord } from './model.ts';
 import { withoutSeals } from './seals.ts';
 import { notAsPlanned } from './seenUnit.ts';
@@ -73,11 +73,11 @@ export const flagRaisedBy = (
   onTrip?: OnTrip,
 ): Flag | undefined => {
   const failed = pointsText(event.checks ?? [], false);
-  const [first = event.raises_flag && cause('reported', eventName(event.type_key, types)), second] =
-    [
-      onTrip && causeOnTrip(event, onTrip),
-      failed !== '' && cause('check_failed', 'Inspection failed', failed),
-    ].filter((found) => !!found);
+  const typeName = (onTrip ? eventName : yardEventName)(event.type_key, types);
+  const [first = event.raises_flag && cause('reported', typeName), second] = [
+    onTrip && causeOnTrip(event, onTrip),
+    failed !== '' && cause('check_failed', 'Inspection failed', failed),
+  ].filter((found) => !!found);
   if (!first) return undefined;
   // Such a note may give a seal that was never entered as one.
   const isAboutSeal = event.type_key === 'seal_replaced' || event.type_key === 'departure';

@@ -26,6 +26,12 @@ contract('events with no trip', {
     expect(await traffic.board(center.id)).toMatchObject({ trips: [], visitors: [event] });
   },
 
+  async 'a visitor’s flag is named for a visitor’s entry'({ agent, center }) {
+    const entry = visitorAt(center, 'VIS-001', { raises_flag: true });
+    const { event } = await agent.recordYardEvent(entry);
+    expect(each(event.flags, 'title')).toEqual(['Visitor entry']);
+  },
+
   async 'a bad one is refused with its cause'({ agent, center, clock, makeTrip, elsewhere }) {
     const other = await elsewhere();
     const photo = { id: randomUUID(), center_id: other.center.id, file: PHOTO };
