@@ -29,16 +29,16 @@ const BOARD_JSON = `SELECT row_to_json(lists)::text FROM (SELECT ${LISTS.map(
   ([name, { json, rows }]) => `(SELECT coalesce(json_agg(${json}), '[]') FROM ${rows}) AS ${name}`,
 ).join()}) lists`;
 
-const REVISIONS = LISTS.map(([, { revision, rows }]) => `SELECT id, ${revision} FROM ${rows}`).join(
-  ' UNION ALL ',
-);
+const REVISIONS = LISTS.map(
+  ([name, { revision, rows }]) => `SELECT '${name}' AS list, id, ${revision} FROM ${rows}`,
+).join(' UNION ALL ');
 
-// Every write raises a revision, so the tag changes when a record changes, is added or leaves. It
-// also covers a restore, after which revisions are used again, and a release that adds a field.
+// Every write raises a revision, so the tag changes when a record changes, joins a list or leaves
+// one. It also covers a restore, which reuses revisions, and a release that adds a field.
 // A board key is shown less, so its tag differs ($4), or a browser would reuse a person's copy.
 const ETAG = `format('W/"%s"', to_hex(hashtextextended(
   ${RESTORE_MARKER} || '${hash('sha1', BOARD_JSON)}' || $4::boolean,
-  coalesce(bit_xor(hashtextextended(id::text, revision)), 0))))`;
+  coalesce(bit_xor(hashtextextended(list || id::text, revision)), 0))))`;
 
 const FIND_BOARD = `
   SELECT etag, CASE WHEN strpos($3, etag) = 0 THEN (${BOARD_JSON}) END AS board

@@ -64,6 +64,14 @@ it('answers 304 until a trip, a visitor or a flagged event comes, changes or goe
   }
 });
 
+it('changes its ETag when a flagged departure moves to another list', async () => {
+  const yard = await testYard(server);
+  await yard.agent.post('/events', eventFor(await yard.addTrip('departed'), 'incident'));
+  const { etag } = (await boardOf(yard)).headers;
+  server.clock.advance(DAY + 1);
+  expect((await boardOf(yard, etag)).data).toMatchObject({ trips: [], flagged_trips: [{}] });
+});
+
 it('confirms no ETag to someone from another center', async () => {
   const [yard, { agent }] = [await testYard(server), await testYard(server)];
   const { etag } = (await boardOf(yard)).headers;
