@@ -76,6 +76,8 @@ export const BoardList = ({
       removeClippedSubviews={false}
       initialNumToRender={6}
       maxToRenderPerBatch={5}
+      // Leaves a slow phone free between the batches that are drawn ahead of the scroll.
+      updateCellsBatchingPeriod={300}
       windowSize={7}
       refreshControl={refreshControl}
       ListHeaderComponent={header}
