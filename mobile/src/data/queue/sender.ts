@@ -145,8 +145,9 @@ export const createSender = (store: OpStore, tokens: TokenStore, deps: QueueDepe
   const deliver = async (op: PendingOp, yard: YardApi) => {
     const receipt = await record(op, yard).catch(async (error: unknown) => {
       if (!hasTrip(op)) throw error;
-      if (await lacksTrip(error, op, yard))
+      if (await lacksTrip(error, op, yard)) {
         throw new MissingTrip('The server does not have this trip');
+      }
       if (!(error instanceof UnusablePhoto)) throw error;
       // Another tab may have sent the event and cleared its photos.
       const { trip, events } = await yard.tripRecord(op.payload.trip_id);

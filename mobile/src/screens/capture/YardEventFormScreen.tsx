@@ -10,8 +10,9 @@ export const YardEventFormScreen = ({ route }: ScreenProps<'YardEventForm'>) => 
   const setup = useYardSetup();
   const typeKey = visitor ? `gate:${visitor === 'exit' ? 'exit' : 'entry'}` : '';
   const title = visitor ? yardEventName(typeKey) : 'Event with no trip';
-  if (!setup.data)
+  if (!setup.data) {
     return <TripFallback title={title} error={setup.error} refetch={setup.refetch} />;
+  }
 
   const seen = { unit_plate: plate, trailer_no: '', driver_name: driver };
   return (
