@@ -2,7 +2,7 @@ import type { EventFields, EventType } from './model.ts';
 import { can, type Permission, type Role } from './roles.ts';
 import { TRIP_STATUSES, type OpenStatus, type TripStatus, type YardStatus } from './statuses.ts';
 
-export interface EventKind {
+interface EventKind {
   /** The label that a new center gets for it. */
   name: string;
   /** What it is called when it has no trip, if not the same. */
@@ -28,7 +28,7 @@ export interface EventKind {
 }
 
 /** The kinds of event that every center has, by `type_key`, in the order that they are listed. */
-export const EVENT_KINDS = {
+const EVENT_KINDS = {
   trip_assigned: {
     name: 'Trip assigned',
     permission: 'planTrips',

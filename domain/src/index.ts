@@ -4,7 +4,6 @@ export * from './board.ts';
 export * from './changeText.ts';
 export * from './commands/applyCommand.ts';
 export { canCorrectBilling, eventsAsEntered } from './commands/billing.ts';
-export { clearingOf } from './commands/clearing.ts';
 export { differences, liveBilling, newValues } from './commands/outcome.ts';
 export type { CommandContext, EventOutcome, Outcome } from './commands/outcome.ts';
 export { openTrip, type TripOpening } from './commands/planning.ts';

@@ -45,3 +45,11 @@ export class Refusal extends Error {
 /** Refuses input with the first field's message. */
 export const invalidInput = (fields: FieldProblems) =>
   new Refusal('invalid_input', Object.values(fields)[0] ?? 'The input is not valid', fields);
+
+/** Refuses a code, label or key that another record has. */
+export const valueTaken = (field: string, message: string) =>
+  new Refusal('duplicate', message, { [field]: message });
+
+/** The other record may belong to another center, so the message does not name it. */
+export const idTaken = (what: 'trip' | 'event' | 'photo') =>
+  new Refusal('duplicate', `Another ${what} has this id`);

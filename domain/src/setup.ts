@@ -6,7 +6,7 @@ import {
   startingRulesOf,
 } from './eventKinds.ts';
 import type { Dock, EventType, Instant, Threshold, YardSetup } from './model.ts';
-import { invalidInput, Refusal } from './refusal.ts';
+import { invalidInput, Refusal, valueTaken } from './refusal.ts';
 import { DEFAULT_THRESHOLDS } from './stages.ts';
 import { OPEN_STATUSES } from './statuses.ts';
 
@@ -30,8 +30,10 @@ const standing = (active: boolean, since: Instant) => ({
 const requireFreeLabel = (label: string, others: Labelled[]) => {
   const holder = others.find((other) => labelKey(other.label) === labelKey(label));
   if (!holder) return;
-  const message = `${holder.label} already exists${holder.active ? '' : ', and can be restored'}`;
-  throw new Refusal('duplicate', message, { label: message });
+  throw valueTaken(
+    'label',
+    `${holder.label} already exists${holder.active ? '' : ', and can be restored'}`,
+  );
 };
 
 const newLabels = (labels: string[], docks: Dock[]) => {
@@ -138,10 +140,7 @@ export const customEventType = (
   requireFreeLabel(fields.label, labelRivals(siblings));
   const taken = new Set(siblings.map((type) => type.key));
   const key = fields.key ?? keyFor(fields.label, taken);
-  if (taken.has(key)) {
-    const message = `The key ${key} is already in use`;
-    throw new Refusal('duplicate', message, { key: message });
-  }
+  if (taken.has(key)) throw valueTaken('key', `The key ${key} is already in use`);
   const type = {
     ...fields,
     id: newId(),

@@ -30,6 +30,9 @@ export interface Dependencies extends ServerDependencies {
   publisher: TripPublisher;
 }
 
+/** What a write to a trip, or to an event with no trip, needs. */
+export type TripDependencies = Pick<Dependencies, 'pool' | 'clock' | 'publisher'>;
+
 declare module 'fastify' {
   interface FastifyInstance {
     deps: Dependencies;

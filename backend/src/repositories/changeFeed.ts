@@ -2,19 +2,19 @@ import type { Db } from '../database/pool.ts';
 import { RESTORE_MARKER } from './restores.ts';
 
 /** Which transactions had ended at some moment: all below `next`, except those still `running`. */
-export interface Snapshot {
+interface Snapshot {
   next: number;
   running: number[];
 }
 
 /** A trip's place in a span. `rank` is its time of creation or its last transaction. */
-export interface FeedPosition {
+interface FeedPosition {
   rank: number;
   id: string;
 }
 
 /** The trips last written between two snapshots or, with no `since`, every trip. */
-export interface FeedSpan {
+interface FeedSpan {
   since?: Snapshot;
   until: Snapshot;
   after?: FeedPosition;

@@ -34,13 +34,6 @@ const RECORD_COLUMNS = `
 
 const recordOf = (row: RecordRow): TripRecord => ({ ...row, billing: liveBilling(row.events) });
 
-const FIND_RECORD = `SELECT ${RECORD_COLUMNS} FROM trips t WHERE t.id = $1`;
-
-export const findTripRecord = async (db: Db, tripId: string) => {
-  const query = { name: 'find-trip-record', text: FIND_RECORD, values: [tripId] };
-  return (await db.query<RecordRow>(query)).rows.map(recordOf)[0];
-};
-
 const FIND_RECORDS = `
   SELECT ${RECORD_COLUMNS}
   FROM unnest($1::uuid[]) WITH ORDINALITY wanted (id, place) JOIN trips t USING (id) ORDER BY place`;
@@ -50,6 +43,9 @@ export const findTripRecords = async (db: Db, tripIds: string[]) => {
   const query = { name: 'find-trip-records', text: FIND_RECORDS, values: [tripIds] };
   return (await db.query<RecordRow>(query)).rows.map(recordOf);
 };
+
+export const findTripRecord = async (db: Db, tripId: string) =>
+  (await findTripRecords(db, [tripId]))[0];
 
 interface Named {
   type_key?: string;

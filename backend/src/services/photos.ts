@@ -1,11 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 import {
-  Refusal,
+  idTaken,
+  isPhotoOf,
   requireCenter,
+  requirePhotosOf,
   requireVisible,
   type Caller,
-  isPhotoOf,
-  requirePhotosOf,
   type PhotoOwner,
   type TripEvent,
   type YardEvent,
@@ -56,7 +56,7 @@ export const storePhoto = async (
     await photos.remove(file);
     [first] = await findPhotos(pool, [id]);
   }
-  if (!isPhotoOf(owner, first)) throw new Refusal('duplicate', 'Another photo has this id');
+  if (!isPhotoOf(owner, first)) throw idTaken('photo');
   return { path, created: false };
 };
 

@@ -1,5 +1,5 @@
 import { endsStay, headOf, reviewStay, sightingsIn, type YardRecord } from '@outgate/domain';
-import type { Dependencies } from '../core/dependencies.ts';
+import type { TripDependencies } from '../core/dependencies.ts';
 import type { Db } from '../database/pool.ts';
 import {
   findLaterRecords,
@@ -7,8 +7,6 @@ import {
   findYardRecords,
   storeYardRecord,
 } from '../repositories/stays.ts';
-
-export type StayDependencies = Pick<Dependencies, 'pool' | 'clock' | 'publisher'>;
 
 const sightingsAmong = async (db: Db, ids: string[]) =>
   (await findYardRecords(db, ids)).flatMap(sightingsIn);
@@ -24,7 +22,7 @@ const sightingsFor = async (db: Db, record: YardRecord, writtenId: string) => {
 
 /** Looks again after storing, since a write in between may have seen the stay as it was before. */
 const updateStay = async (
-  deps: StayDependencies,
+  deps: TripDependencies,
   id: string,
   writtenId: string,
 ): Promise<YardRecord | undefined> => {
@@ -44,7 +42,7 @@ const updateStay = async (
  * needed. It runs for a repeat too, which finishes the work of a server that died in between.
  */
 export const updateStays = async <Written extends YardRecord>(
-  deps: StayDependencies,
+  deps: TripDependencies,
   written: Written,
 ) => {
   const { id, stay } = headOf(written);

@@ -1,7 +1,7 @@
 import {
   clearedYardEvent,
+  idTaken,
   newYardEvent,
-  Refusal,
   requireCenter,
   requireVisible,
   voidedYardEvent,
@@ -9,20 +9,21 @@ import {
   type YardEventChange,
   type YardEventEntry,
 } from '@outgate/domain';
+import type { TripDependencies } from '../core/dependencies.ts';
 import { listDocks } from '../repositories/docks.ts';
 import { listEventTypes } from '../repositories/eventTypes.ts';
 import { findYardEvents, insertYardEvent, updateYardEvent } from '../repositories/yardEvents.ts';
 import { requireUploadedPhotos } from './photos.ts';
-import { updateStays, type StayDependencies } from './stays.ts';
+import { updateStays } from './stays.ts';
 
 export const readYardEvent = async (
-  { pool }: Pick<StayDependencies, 'pool'>,
+  { pool }: Pick<TripDependencies, 'pool'>,
   caller: Caller,
   id: string,
 ) => requireVisible(caller, (await findYardEvents(pool, [id]))[0], 'Event');
 
 export const recordYardEvent = async (
-  deps: StayDependencies,
+  deps: TripDependencies,
   caller: Caller,
   entry: YardEventEntry,
 ) => {
@@ -46,14 +47,14 @@ export const recordYardEvent = async (
     }
     [stored] = await findYardEvents(pool, [entry.id]);
   }
-  if (stored?.center_id !== center.id) throw new Refusal('duplicate', 'Another event has this id');
+  if (stored?.center_id !== center.id) throw idTaken('event');
   return { created: false, event: await updateStays(deps, stored) };
 };
 
 /** Judges the event afresh until there is nothing left to change, whoever wins a race. */
 const changeYardEvent =
   (change: YardEventChange) =>
-  async (deps: StayDependencies, caller: Caller, input: { id: string; reason: string }) => {
+  async (deps: TripDependencies, caller: Caller, input: { id: string; reason: string }) => {
     const context = { actor: caller.user, now: deps.clock.now().toISOString() };
     for (;;) {
       const event = await readYardEvent(deps, caller, input.id);

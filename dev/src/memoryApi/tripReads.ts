@@ -1,4 +1,5 @@
 import { isOnBoard, Refusal, requireCenter, searchAmong, type Trip } from '@outgate/domain';
+import { suggestionShape } from '@outgate/domain/records';
 import { tripSearchSchema } from '@outgate/domain/schemas';
 import { parse } from './access.ts';
 import type { Handlers, CallContext } from './handlers.ts';
@@ -47,13 +48,7 @@ export const tripReads = {
   tripSuggestions(context, centerId) {
     const recent = centerTrips(context, centerId)
       .reverse()
-      .map(({ destination, carrier, unit_plate, trailer_no, driver_name }) => ({
-        destination,
-        carrier,
-        unit_plate,
-        trailer_no,
-        driver_name,
-      }));
+      .map((trip) => suggestionShape.parse(trip));
     return [...new Map(recent.map((each) => [JSON.stringify(each), each])).values()];
   },
 } satisfies Partial<Handlers>;

@@ -1,10 +1,11 @@
 import {
   applyCommand,
+  idTaken,
   isPhotoOf,
   openTrip,
-  Refusal,
   requireCenter,
   requirePhotosOf,
+  valueTaken,
   type Center,
   type CommandInput,
   type CommandKind,
@@ -68,10 +69,7 @@ export const tripWrites = {
     if (records.trips.has(id)) return { trip: visibleRecord(context, id).trip };
 
     const taken = new Set(tripsIn(records, center.id).map((trip) => trip.code));
-    if (code && taken.has(code)) {
-      const message = `Trip code ${code} is already in use`;
-      throw new Refusal('duplicate', message, { code: message });
-    }
+    if (code && taken.has(code)) throw valueTaken('code', `Trip code ${code} is already in use`);
     const outcome = openTrip(
       { ...plan, id, event_id: records.newId(), code: code ?? freeCode(center, taken) },
       { actor: caller.user, now: records.now(), timezone: center.timezone },
@@ -115,7 +113,7 @@ export const tripWrites = {
     const { records } = context;
     requirePhotosOf(outcome.event, (path) => records.photos.get(path));
     if (outcome.changed && (records.yardEvents.has(entry.id) || tripHolding(records, entry.id))) {
-      throw new Refusal('duplicate', 'Another event has this id');
+      throw idTaken('event');
     }
     return { trip: store(context, outcome), event: outcome.event };
   },
@@ -145,7 +143,7 @@ export const tripWrites = {
       const uri = 'uri' in file ? file.uri : URL.createObjectURL(file);
       photos.set(path, { ...owner, center_id, uri });
     } else if (!isPhotoOf(owner, first)) {
-      throw new Refusal('duplicate', 'Another photo has this id');
+      throw idTaken('photo');
     }
     return { path };
   },

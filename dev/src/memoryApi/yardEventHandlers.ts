@@ -1,7 +1,7 @@
 import {
   clearedYardEvent,
+  idTaken,
   newYardEvent,
-  Refusal,
   requireCenter,
   requirePhotosOf,
   requireVisible,
@@ -37,9 +37,7 @@ export const yardEventHandlers = {
 
     const event = newYardEvent(entry, commandContext(context, center.id));
     requirePhotosOf(event, (path) => records.photos.get(path));
-    if (stored ?? tripHolding(records, event.id)) {
-      throw new Refusal('duplicate', 'Another event has this id');
-    }
+    if (stored ?? tripHolding(records, event.id)) throw idTaken('event');
     return { event: storeRecord(context, event) };
   },
 

@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { Dependencies } from '@outgate/backend/core/dependencies.ts';
+import type { Dependencies, TripDependencies } from '@outgate/backend/core/dependencies.ts';
 import { OPERATOR } from '@outgate/backend/services/admin/adminChange.ts';
 import { addCenter } from '@outgate/backend/services/admin/centers.ts';
 import { addDocks } from '@outgate/backend/services/admin/docks.ts';
 import { addUser } from '@outgate/backend/services/admin/people.ts';
 import { setThreshold } from '@outgate/backend/services/admin/thresholds.ts';
 import { storePhoto } from '@outgate/backend/services/photos.ts';
-import {
-  changeTrip,
-  clearFlag,
-  voidEvent,
-  type TripDependencies,
-} from '@outgate/backend/services/trips/changeTrip.ts';
+import { changeTrip, clearFlag, voidEvent } from '@outgate/backend/services/trips/changeTrip.ts';
 import { createTrip } from '@outgate/backend/services/trips/openTrips.ts';
 import { recordYardEvent } from '@outgate/backend/services/yardEvents.ts';
 import {

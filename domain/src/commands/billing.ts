@@ -7,7 +7,7 @@ import type {
   TripEvent,
   TripRecord,
 } from '../model.ts';
-import { Refusal } from '../refusal.ts';
+import { idTaken, Refusal } from '../refusal.ts';
 import { can, requirePermission, type Role } from '../roles.ts';
 import type { TripStatus } from '../statuses.ts';
 import { lastEventSetting } from '../timeline.ts';
@@ -63,7 +63,7 @@ export const recordBilling = (
     ? replaceBilling(record, voided, { id, billing: values }, context)
     : addEvent(record, head, context, () => ({ billing: values }));
   const billing = billingOf(outcome.event);
-  if (!billing) throw new Refusal('duplicate', 'Another event has this id');
+  if (!billing) throw idTaken('event');
   return { ...outcome, billing };
 };
 

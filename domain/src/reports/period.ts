@@ -16,7 +16,7 @@ export interface EarlierPeriod extends Period {
 }
 
 /** What a report is asked of, and when. */
-export interface CenterPeriod extends Period {
+interface CenterPeriod extends Period {
   center: Center;
   now: Instant;
 }
@@ -66,7 +66,7 @@ const yearOf = (day: Day): Period => ({
 });
 
 /** A range relative to today. `key` names it in a URL. */
-export interface PresetPeriod extends Period {
+interface PresetPeriod extends Period {
   key: string;
   label: string;
 }

@@ -7,7 +7,7 @@ import {
   type ImportAnswers,
   type ImportReading,
 } from '@outgate/domain';
-import type { Dependencies } from '../../core/dependencies.ts';
+import type { TripDependencies } from '../../core/dependencies.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
 import { lockImports } from '../../repositories/tripImport.ts';
@@ -24,7 +24,7 @@ interface ImportOrder {
 
 /** Says what a list would do to a center and, on `commit`, does it: all or nothing. */
 export const importTrips = async (
-  { pool, clock, publisher }: Pick<Dependencies, 'pool' | 'clock' | 'publisher'>,
+  { pool, clock, publisher }: TripDependencies,
   caller: Caller,
   { centerId, bytes, answers, commit }: ImportOrder,
 ): Promise<ImportReading> => {

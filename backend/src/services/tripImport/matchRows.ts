@@ -1,4 +1,4 @@
-import type { ImportAnswers, ImportRow } from '@outgate/domain';
+import { isOpen, type ImportAnswers, type ImportRow } from '@outgate/domain';
 import {
   codesOf,
   fingerprintOf,
@@ -24,8 +24,6 @@ export interface Match {
 }
 
 const isCancelled = ({ trip }: KnownTrip) => trip.status === 'cancelled';
-
-const isOpen = (known: KnownTrip) => !isCancelled(known) && known.trip.status !== 'departed';
 
 /** Two different codes given by people are two trips. */
 const codesAgree = ({ row: { trip } }: Match, { givenCodes }: KnownTrip) =>
@@ -124,7 +122,7 @@ export const matchRows = async (
   await pair(answeredFor);
   for (const match of answered) match.resembling = match.same;
 
-  const open = trips.filter(isOpen);
+  const open = trips.filter(({ trip }) => isOpen(trip.status));
   const byCurrent = indexBy(open, ({ current }) => [current.key]);
   await mapYielding(unsettled(), (match) => {
     const { code } = match.row.trip;

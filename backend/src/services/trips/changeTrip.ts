@@ -1,6 +1,6 @@
 import {
   applyCommand,
-  Refusal,
+  idTaken,
   requireCenter,
   requireVisible,
   SIGHTING_KEYS,
@@ -11,6 +11,7 @@ import {
   type Outcome,
   type TripCommand,
 } from '@outgate/domain';
+import type { TripDependencies } from '../../core/dependencies.ts';
 import { violates } from '../../database/failures.ts';
 import type { Db } from '../../database/pool.ts';
 import { inTransaction } from '../../database/transaction.ts';
@@ -21,10 +22,8 @@ import {
   storeOutcome,
 } from '../../repositories/tripRecords.ts';
 import { requireUploadedPhotos } from '../photos.ts';
-import { updateStays, type StayDependencies } from '../stays.ts';
+import { updateStays } from '../stays.ts';
 import { clearYardEventFlag, voidYardEvent } from '../yardEvents.ts';
-
-export type TripDependencies = StayDependencies;
 
 const setupNamedBy = ({ input }: TripCommand) => ('type_key' in input ? input : {});
 
@@ -35,11 +34,7 @@ const store = async (db: Db, outcome: Outcome) => {
   try {
     return await storeOutcome(db, outcome);
   } catch (error) {
-    // The id's trip may belong to another center, so the message does not name it.
-    if (violates(error, 'trip_events_pkey')) {
-      throw new Refusal('duplicate', 'Another event has this id');
-    }
-    throw error;
+    throw violates(error, 'trip_events_pkey') ? idTaken('event') : error;
   }
 };
 

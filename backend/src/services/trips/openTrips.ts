@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
+  idTaken,
   openTrip,
-  Refusal,
   requireCenter,
+  valueTaken,
   type Actor,
   type Caller,
   type Center,
@@ -10,11 +11,11 @@ import {
   type Trip,
   type TripOpening,
 } from '@outgate/domain';
+import type { TripDependencies } from '../../core/dependencies.ts';
 import { createLimiter } from '../../core/limiter.ts';
 import { REQUEST_TIMEOUTS, type Db } from '../../database/pool.ts';
 import { drawTripCodes } from '../../repositories/tripCodes.ts';
 import { findTakenTripIds, findTrip, insertTrips } from '../../repositories/trips.ts';
-import type { TripDependencies } from './changeTrip.ts';
 
 /** A trip to open. The server makes whichever of its id and code is missing. */
 export interface TripEntry extends Omit<TripOpening, 'id' | 'event_id' | 'center_id' | 'code'> {
@@ -108,10 +109,7 @@ export const createTrip = async (
     if (trip) return { trip, created: true };
     earlier = await findEarlier();
   }
-  if (!earlier) {
-    const message = `Trip code ${entry.code} is already in use`;
-    throw new Refusal('duplicate', message, { code: message });
-  }
-  if (earlier.center_id !== center_id) throw new Refusal('duplicate', 'Another trip has this id');
+  if (!earlier) throw valueTaken('code', `Trip code ${entry.code} is already in use`);
+  if (earlier.center_id !== center_id) throw idTaken('trip');
   return { trip: earlier, created: false };
 };
