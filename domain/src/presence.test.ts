@@ -10,7 +10,7 @@ import { TRIP_STATUSES } from './statuses.ts';
 const tripIn = (status) => tripUnderTest().reach(status);
 const placeOf = ({ trip }) => [trip.inside, trip.at_dock];
 const firstDock = ({ yard, trip }) => dockStates(yard.docks, [trip])[0].use;
-const visitOf = ({ trip }) => [
+const visitorStayOf = ({ trip }) => [
   arrivalDelay(trip),
   minutesOnSite(trip),
   detentionMinutes(trip, 120),
@@ -109,32 +109,32 @@ describe('on time, on site and detention', () => {
   };
 
   test('count from the arrival of a unit that was told to wait outside', () => {
-    expect(visitOf(leftAndBack({}, 'gate:entry'))).toEqual([-10, 430, 300]);
+    expect(visitorStayOf(leftAndBack({}, 'gate:entry'))).toEqual([-10, 430, 300]);
   });
 
   test('count from the return of one that was turned away, while its stages stay', () => {
     const trip = leftAndBack({ turned_away: true }, 'gate:entry');
-    expect(visitOf(trip)).toEqual([300, 120, 0]);
+    expect(visitorStayOf(trip)).toEqual([300, 120, 0]);
     expect(trip.trip).toMatchObject({ arrived_at: minute(50), times_turned_away: 1 });
     trip.void(trip.record.events.find(({ turned_away }) => turned_away));
-    expect(visitOf(trip)).toEqual([-10, 430, 300]);
+    expect(visitorStayOf(trip)).toEqual([-10, 430, 300]);
   });
 
   test('count from loading start if nobody recorded the return', () => {
-    expect(visitOf(leftAndBack({ turned_away: true }))).toEqual([340, 80, 0]);
+    expect(visitorStayOf(leftAndBack({ turned_away: true }))).toEqual([340, 80, 0]);
   });
 
   test('are unknown until it returns, however many recorded its leaving', () => {
     const trip = tripIn('arrived');
     trip.add('gate:exit', { turned_away: true });
     trip.add('gate:exit', { turned_away: true });
-    expect([visitOf(trip), trip.trip.times_turned_away]).toEqual([[null, null, null], 1]);
+    expect([visitorStayOf(trip), trip.trip.times_turned_away]).toEqual([[null, null, null], 1]);
   });
 
   test('are not changed by what follows the departure', () => {
     const trip = leftAndBack({});
     trip.at(490).add('gate:exit', { turned_away: true });
-    expect([visitOf(trip), trip.trip.times_turned_away]).toEqual([[-10, 430, 300], 0]);
+    expect([visitorStayOf(trip), trip.trip.times_turned_away]).toEqual([[-10, 430, 300], 0]);
   });
 });
 

@@ -83,7 +83,7 @@ const newStay = (plate: string, dock_id: string | null, captured_at: Instant): S
 });
 
 /** Whether an event with no trip puts a visitor in the yard, before other records have their say. */
-export const visitOf = ({ type_key, captured_at, seen, voided }: CapturedEvent) => {
+export const visitorStayOf = ({ type_key, captured_at, seen, voided }: CapturedEvent) => {
   const plate = type_key === 'gate:entry' && !voided && seen?.unit_plate;
   return { inside: !!plate, stay: plate ? newStay(plate, null, captured_at) : null };
 };

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { minute, tripUnderTest } from '../test/tripUnderTest.ts';
 import { tripMovedBy } from './presence.ts';
-import { visitOf } from './stays.ts';
+import { visitorStayOf } from './stays.ts';
 import { needsStillHereCheck, whoIsInside } from './unitsInside.ts';
 
 const eventAt = (minutes, type_key, fields = {}) => ({
@@ -14,7 +14,7 @@ const eventAt = (minutes, type_key, fields = {}) => ({
 const entryAt = (minutes, unit_plate = 'VIS-001') =>
   eventAt(minutes, 'gate:entry', { seen: { unit_plate, driver_name: 'Ana' } });
 const exitAt = (minutes) => eventAt(minutes, 'gate:exit', { seen: { unit_plate: 'VIS001' } });
-const stored = (event) => ({ ...event, ...visitOf(event) });
+const stored = (event) => ({ ...event, ...visitorStayOf(event) });
 const idsOf = ({ units }) => units.map(({ id }) => id);
 
 const cancelledAtDock = () => tripUnderTest().reach('loading').at(10).cancel().record.trip;

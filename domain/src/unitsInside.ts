@@ -4,7 +4,7 @@ import {
   afterSightings,
   lastPlacedAt,
   sightingsBy,
-  visitOf,
+  visitorStayOf,
   withTripStay,
   type CapturedEvent,
 } from './stays.ts';
@@ -81,7 +81,9 @@ export const whoIsInside = (
 ) => {
   const sightings = unsent.flatMap(({ event, trip }) => sightingsBy(event, trip));
   const trips = projected.map((trip) => afterSightings(withQueuedStay(trip, unsent), sightings));
-  const queued = unsent.flatMap(({ event, trip }) => (trip ? [] : { ...event, ...visitOf(event) }));
+  const queued = unsent.flatMap(({ event, trip }) =>
+    trip ? [] : { ...event, ...visitorStayOf(event) },
+  );
   const entries = [...queued, ...yardEvents].map((event) => afterSightings(event, sightings));
   const units = eachPlateOnce([
     ...trips.filter(({ inside }) => inside).map(tripUnit),

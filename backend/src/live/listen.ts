@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Db } from '../database/pool.ts';
-import { TRIP_JSON, YARD_EVENT_JSON, YARD_EVENTS } from '../repositories/tripJson.ts';
+import { TRIP_JSON, YARD_EVENT_JSON, YARD_EVENTS } from '../repositories/recordJson.ts';
 import { inBatches } from './batches.ts';
 import type { RecordKind } from './eventStream.ts';
 import { ACCESS_CHANNEL, SETUP_CHANNEL, TRIP_CHANNEL } from './publish.ts';

@@ -16,7 +16,7 @@ interface Command {
 }
 
 /** An option that takes no value. */
-export const flag = z.boolean().optional();
+export const switchOption = z.boolean().optional();
 
 export const activeOption = z.stringbool({ error: 'Active must be true or false' });
 

@@ -9,7 +9,7 @@ import { findUserByAddress, listUsers } from '../repositories/users.ts';
 import { OPERATOR } from '../services/admin/adminChange.ts';
 import { addUser, clearSignInLimits, editUser, endSessions } from '../services/admin/people.ts';
 import { sendWelcome, type Addition } from '../services/admin/welcome.ts';
-import { activeOption, centerWithCode, command, flag } from './command.ts';
+import { activeOption, centerWithCode, command, switchOption } from './command.ts';
 
 const newUserOptions = z.object({
   email: emailField,
@@ -18,9 +18,11 @@ const newUserOptions = z.object({
   center: z.array(centerSchema.shape.code, { error: 'Center is required' }),
 });
 
-const userEditOptions = newUserOptions
-  .partial({ name: true, role: true, center: true })
-  .extend({ active: activeOption.optional(), 'end-sessions': flag, 'clear-limits': flag });
+const userEditOptions = newUserOptions.partial({ name: true, role: true, center: true }).extend({
+  active: activeOption.optional(),
+  'end-sessions': switchOption,
+  'clear-limits': switchOption,
+});
 
 const centerIds = (pool: Pool, codes: string[], { deactivatedToo = false } = {}) =>
   Promise.all(

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { OPEN_STATUSES, type Board, type Instant } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { RESTORE_MARKER } from './restores.ts';
-import { TRIP_JSON, YARD_EVENT_JSON, YARD_EVENTS } from './tripJson.ts';
+import { TRIP_JSON, YARD_EVENT_JSON, YARD_EVENTS } from './recordJson.ts';
 
 const ON_BOARD = `(
   status = ANY ('{${OPEN_STATUSES.join()}}') OR status = 'departed' AND status_since >= $2)`;

@@ -1,7 +1,7 @@
 import type { LoggedEvent } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { OF_CARRIER, onDays, periodValues, type SpeltScope } from './reportTrips.ts';
-import { LOGGED_EVENT_JSON } from './tripJson.ts';
+import { LOGGED_EVENT_JSON } from './recordJson.ts';
 
 /** A trip's events of one instant keep the order in which they were stored. */
 const POSITION = ['occurred_at', 'coalesce(revision, 0)', 'id'];

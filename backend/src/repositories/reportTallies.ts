@@ -32,7 +32,7 @@ const visitTally = (freeMinutes: string) => `
   coalesce(sum(pallet_count), 0) AS pallets,
   count(arrival_delay) AS arrivals,
   count(*) FILTER (WHERE arrival_delay <= 0) AS on_time,
-  count(on_site_minutes) AS stays,
+  count(on_site_minutes) AS timed,
   coalesce(sum(on_site_minutes), 0) AS on_site_minutes,
   coalesce(sum(greatest(held_minutes - ${freeMinutes}, 0)), 0) AS detention_minutes`;
 

@@ -1,7 +1,7 @@
 import { OPEN_STATUSES, holdsToday } from '@outgate/domain';
 import type { CsvTrip, ReportScope, Trip } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
-import { TRIP_JSON } from './tripJson.ts';
+import { TRIP_JSON } from './recordJson.ts';
 
 export interface SpeltScope extends ReportScope {
   /** Every way that the center's trips spell its carrier. Null if it is of all carriers. */

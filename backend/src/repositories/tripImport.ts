@@ -1,14 +1,14 @@
 import { MINUTE, OPEN_STATUSES } from '@outgate/domain';
 import type { Center, Instant, ListedTrip, Trip, TripChange } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
-import { CHANGE_JSON, TRIP_JSON } from './tripJson.ts';
+import { CHANGE_JSON, TRIP_JSON } from './recordJson.ts';
 
 /** Until its transaction ends, any other import to the center waits here. */
 export const lockImports = (db: Db, centerId: string) =>
   db.query(`SELECT pg_advisory_xact_lock(hashtextextended('import ' || $1, 0))`, [centerId]);
 
 /** How an imported list identified a trip. */
-export interface Listing extends Pick<
+export interface TripListing extends Pick<
   ListedTrip,
   'code' | 'destination' | 'unit_plate' | 'planned_load_at'
 > {
@@ -22,7 +22,7 @@ export interface Listing extends Pick<
 export interface StoredTrip {
   trip: Trip;
   edits: TripChange[];
-  listings: Listing[];
+  listings: TripListing[];
   /** Whether the server made its code. */
   code_was_drawn: boolean;
 }
@@ -85,7 +85,7 @@ export const findTripsLike = async (
 const LISTING_COLUMNS =
   'trip_id, import_id, revision, code, destination, unit_plate, planned_load_at';
 
-export const insertListings = (db: Db, centerId: string, listings: Listing[]) =>
+export const insertListings = (db: Db, centerId: string, listings: TripListing[]) =>
   db.query(
     `INSERT INTO trip_listings (center_id, ${LISTING_COLUMNS})
      SELECT $1, ${LISTING_COLUMNS} FROM json_populate_recordset(null::trip_listings, $2)`,

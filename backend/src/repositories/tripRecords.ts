@@ -15,7 +15,7 @@ import {
   EVENT_TYPE_JSON,
   TRIP_JSON,
   eventRow,
-} from './tripJson.ts';
+} from './recordJson.ts';
 
 type RecordRow = Omit<TripRecord, 'billing'>;
 

@@ -11,7 +11,7 @@ import {
   type TripMatch,
 } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
-import { TRIP_JSON } from './tripJson.ts';
+import { TRIP_JSON } from './recordJson.ts';
 
 /** What `search_details` puts around each field. */
 const EDGE = '\u0001';

@@ -1,7 +1,7 @@
 import { OPEN_STATUSES, searchTermsOf } from '@outgate/domain';
 import type { Center, Day, EventOutcome, Trip, TripSuggestion } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
-import { eventRow } from './tripJson.ts';
+import { eventRow } from './recordJson.ts';
 
 export const findTrip = async (db: Db, id: string) =>
   (await db.query<Trip>('SELECT * FROM trips WHERE id = $1', [id])).rows[0];

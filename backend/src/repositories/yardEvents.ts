@@ -1,6 +1,6 @@
 import type { YardEvent } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
-import { eventRow, YARD_EVENT_JSON, YARD_EVENTS } from './tripJson.ts';
+import { eventRow, YARD_EVENT_JSON, YARD_EVENTS } from './recordJson.ts';
 
 export const findYardEvents = async (db: Db, ids: string[]) => {
   const { rows } = await db.query<{ event: YardEvent }>({

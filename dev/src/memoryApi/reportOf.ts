@@ -54,7 +54,7 @@ const countedIn = (records: readonly TripRecord[], scope: ReportScope) =>
 
 const visitTally = (trips: Trip[], { center }: ReportScope): VisitTally => {
   const delays = trips.flatMap((trip) => arrivalDelay(trip) ?? []);
-  const stays = trips.map((trip) => ({
+  const visits = trips.map((trip) => ({
     onSite: minutesOnSite(trip),
     detention: detentionMinutes(trip, center.free_minutes),
   }));
@@ -63,9 +63,9 @@ const visitTally = (trips: Trip[], { center }: ReportScope): VisitTally => {
     pallets: sumOf(trips, 'pallet_count'),
     arrivals: delays.length,
     on_time: delays.filter((delay) => delay <= 0).length,
-    stays: stays.filter(({ onSite }) => onSite !== null).length,
-    on_site_minutes: sumOf(stays, 'onSite'),
-    detention_minutes: sumOf(stays, 'detention'),
+    timed: visits.filter(({ onSite }) => onSite !== null).length,
+    on_site_minutes: sumOf(visits, 'onSite'),
+    detention_minutes: sumOf(visits, 'detention'),
   };
 };
 

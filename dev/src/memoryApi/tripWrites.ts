@@ -19,7 +19,7 @@ import {
   newEventSchema,
   newTripSchema,
   tripEditSchema,
-  voidSchema,
+  reasonSchema,
 } from '@outgate/domain/schemas';
 import { inputFor, parse } from './access.ts';
 import type { Handlers, CallContext } from './handlers.ts';
@@ -119,14 +119,14 @@ export const tripWrites = {
   },
 
   voidEvent(context, id, reason) {
-    const input = { id, ...parse(voidSchema, { reason }) };
+    const input = { id, ...parse(reasonSchema, { reason }) };
     const record = visibleRecord(context, tripHolding(context.records, id), 'Event');
     const outcome = decide(context, record, 'voidEvent', input);
     return { trip: store(context, outcome), event: outcome.event };
   },
 
   clearFlag(context, id, reason) {
-    const input = { id, ...inputFor(context, 'clearFlags', voidSchema, { reason }) };
+    const input = { id, ...inputFor(context, 'clearFlags', reasonSchema, { reason }) };
     const record = visibleRecord(context, tripHolding(context.records, id), 'Event');
     return { trip: store(context, decide(context, record, 'clearFlag', input)) };
   },

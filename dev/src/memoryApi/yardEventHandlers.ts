@@ -8,7 +8,7 @@ import {
   voidedYardEvent,
   type YardEventChange,
 } from '@outgate/domain';
-import { newYardEventSchema, voidSchema } from '@outgate/domain/schemas';
+import { newYardEventSchema, reasonSchema } from '@outgate/domain/schemas';
 import { parse } from './access.ts';
 import type { CallContext, Handlers } from './handlers.ts';
 import { storeRecord } from './stays.ts';
@@ -19,7 +19,7 @@ const visibleEvent = ({ records, caller }: CallContext, id: string) =>
 
 const changeEvent =
   (change: YardEventChange) => (context: CallContext, id: string, text: string) => {
-    const { reason } = parse(voidSchema, { reason: text });
+    const { reason } = parse(reasonSchema, { reason: text });
     const event = visibleEvent(context, id);
     const next = change(event, reason, commandContext(context, event.center_id));
     return { event: next ? storeRecord(context, next) : event };

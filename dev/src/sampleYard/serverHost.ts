@@ -51,12 +51,12 @@ const serviceCalls = (deps: Stores & TripDependencies, caller: Caller): TripCall
 export const serverHost = (stores: Stores): YardHost => {
   // Nobody is watching yet.
   const publisher = { add: () => {}, finished: async () => {} };
-  const partsAt = (time: number) => ({
+  const depsAt = (time: number) => ({
     ...stores,
     publisher,
     clock: { now: () => new Date(time) },
   });
-  const atSetup = partsAt(Date.now() - 32 * DAY);
+  const atSetup = depsAt(Date.now() - 32 * DAY);
   return {
     newId: randomUUID,
     photoOf: async (look) => new Blob([await unitPhoto(look)]),
@@ -65,7 +65,7 @@ export const serverHost = (stores: Stores): YardHost => {
     addPerson: async (fields, centers) => {
       const center_ids = centers.map(({ id }) => id);
       const { user } = await addUser(atSetup, OPERATOR, { ...fields, center_ids });
-      return (time) => serviceCalls(partsAt(time), { user, centers });
+      return (time) => serviceCalls(depsAt(time), { user, centers });
     },
   };
 };

@@ -3,7 +3,7 @@ import { clampTime, notAfter } from '../eventTime.ts';
 import { flagRaisedBy } from '../flags.ts';
 import type { YardEvent } from '../model.ts';
 import { invalidInput } from '../refusal.ts';
-import { SIGHTING_KEYS, visitOf } from '../stays.ts';
+import { SIGHTING_KEYS, visitorStayOf } from '../stays.ts';
 import { clearingOf } from './clearing.ts';
 import { blankEvent } from './newEvent.ts';
 import type { CommandContext } from './outcome.ts';
@@ -38,7 +38,7 @@ export const newYardEvent = (entry: YardEventEntry, context: CommandContext): Ya
     revision: 1,
   };
   const flag = flagRaisedBy(event, context.event_types);
-  return { ...event, ...visitOf(event), flags: flag ? [flag] : [], clearings: [] };
+  return { ...event, ...visitorStayOf(event), flags: flag ? [flag] : [], clearings: [] };
 };
 
 /** Gives an event's next revision, or undefined for a repeat, which leaves nothing to store. */
@@ -50,7 +50,7 @@ export type YardEventChange = (
 
 export const voidedYardEvent: YardEventChange = (target, reason, context) => {
   const event = voidedCopy(target, reason, context);
-  return event && { ...event, ...visitOf(event), flags: [], revision: target.revision + 1 };
+  return event && { ...event, ...visitorStayOf(event), flags: [], revision: target.revision + 1 };
 };
 
 export const clearedYardEvent: YardEventChange = (target, reason, context) => {

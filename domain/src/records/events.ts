@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { CURRENCIES } from '../money.ts';
-import { flagField, idField, requiredText, trimmedText } from '../schemas/fields.ts';
+import { booleanField, idField, requiredText, trimmedText } from '../schemas/fields.ts';
 import { tidyPlate } from '../text.ts';
 import { day, id, instant, text } from './values.ts';
 
@@ -28,7 +28,7 @@ export const seenShape = z.object(
 
 /** One point of a checklist, in the words that it had when it was checked. */
 const checkShape = z.object(
-  { item: requiredText('A check’s item'), passed: flagField('Passed') },
+  { item: requiredText('A check’s item'), passed: booleanField('Passed') },
   'A check must be an object',
 );
 
@@ -43,9 +43,11 @@ export const eventFieldsShape = z.object({
   dock_id: idField('Dock').nullable(),
   photo_paths: z.array(requiredText('Photo path'), 'Photos must be a list'),
   seen: seenShape.nullable(),
-  turned_away: flagField('Turned away'),
+  turned_away: booleanField('Turned away'),
   checks: z.array(checkShape, 'Checks must be a list'),
-  raises_flag: flagField('Raises flag').describe('For an other event. Left out, as its type says.'),
+  raises_flag: booleanField('Raises flag').describe(
+    'For an other event. Left out, as its type says.',
+  ),
 });
 
 export const eventShape = z

@@ -23,7 +23,7 @@ const overrunTrip = lateTrip.extend({
   overruns: z.array(stageTime).describe('Every stage that it finished over the limit'),
 });
 
-const flaggedTrip = tripMention.extend({
+const sealMismatch = tripMention.extend({
   day,
   expected_seal: text.nullable(),
   seal_no: text.nullable(),
@@ -81,7 +81,7 @@ export const reportShape = z
     /** Longest first. */
     over_limit: listingOf(overrunTrip),
     /** Trips that left with the wrong seal, latest first. */
-    flagged: listingOf(flaggedTrip),
+    flagged: listingOf(sealMismatch),
     /** The `departed` figures by carrier, busiest first. */
     carriers: listingOf(carrierFigures),
     /** Live events that occurred in the range, whichever day their trip counts on. */

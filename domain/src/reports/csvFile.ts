@@ -41,7 +41,7 @@ export const numbersAsTyped = <Row>(
     ),
 });
 
-export const yesOrNo = (flag: boolean) => (flag ? 'Yes' : 'No');
+export const yesOrNo = (isTrue: boolean) => (isTrue ? 'Yes' : 'No');
 
 export const amountCell = ({ billing }: { billing: BillingFields | null }) =>
   billing && amountText(billing.amount_minor).replaceAll(',', '');

@@ -17,7 +17,7 @@ export interface VisitTally {
   arrivals: number;
   on_time: number;
   /** Trips with a live arrival and a live departure, and their minutes. */
-  stays: number;
+  timed: number;
   on_site_minutes: number;
   detention_minutes: number;
 }
@@ -45,7 +45,7 @@ const visitFigures = (tallies: VisitTally[]): VisitFigures => ({
   trips: sumOf(tallies, 'trips'),
   pallets: sumOf(tallies, 'pallets'),
   on_time_percent: roundedRatio(100 * sumOf(tallies, 'on_time'), sumOf(tallies, 'arrivals')),
-  average_on_site_minutes: roundedRatio(sumOf(tallies, 'on_site_minutes'), sumOf(tallies, 'stays')),
+  average_on_site_minutes: roundedRatio(sumOf(tallies, 'on_site_minutes'), sumOf(tallies, 'timed')),
   detention_minutes: sumOf(tallies, 'detention_minutes'),
 });
 

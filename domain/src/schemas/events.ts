@@ -18,7 +18,8 @@ export const newYardEventSchema = body({
   center_id: idField('Center'),
 });
 
-export const voidSchema = body({ reason: requiredText('Reason', LIMITS.noteLength) });
+/** For a void, or the clearing of a flag. */
+export const reasonSchema = body({ reason: requiredText('Reason', LIMITS.noteLength) });
 
 export type NewEvent = z.input<typeof newEventSchema>;
 export type NewYardEvent = z.input<typeof newYardEventSchema>;

@@ -79,7 +79,7 @@ export const choiceField = <const Choices extends readonly string[]>(
 export const wholeNumber = (label: string) =>
   z.int({ error: requiredOr(label, 'must be a whole number') });
 
-export const flagField = (label: string) =>
+export const booleanField = (label: string) =>
   z.boolean({ error: requiredOr(label, 'must be true or false') });
 
 export const body = <Shape extends z.ZodRawShape>(shape: Shape) =>

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { tidyEmail } from '../people.ts';
 import { ROLES } from '../roles.ts';
-import { body, choiceField, flagField, idField, requiredText } from './fields.ts';
+import { body, booleanField, choiceField, idField, requiredText } from './fields.ts';
 
 export const emailField = requiredText('Email')
   .overwrite(tidyEmail)
@@ -9,7 +9,7 @@ export const emailField = requiredText('Email')
 
 const name = requiredText('Name');
 const role = choiceField('Role', ROLES);
-const active = flagField('Active');
+const active = booleanField('Active');
 const center_ids = z.array(idField('Center'), { error: 'Centers must be a list' });
 
 export const newUserSchema = body({

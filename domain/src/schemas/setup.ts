@@ -3,13 +3,13 @@ import { TOO_MANY_POINTS } from '../eventFields.ts';
 import { LIMITS } from '../limits.ts';
 import { OPEN_STATUSES } from '../statuses.ts';
 import { countText, tidyCode } from '../text.ts';
-import { body, choiceField, flagField, idField, requiredText, wholeNumber } from './fields.ts';
+import { body, booleanField, choiceField, idField, requiredText, wholeNumber } from './fields.ts';
 
 const center_id = idField('Center');
 const label = requiredText('Label');
-const active = flagField('Active');
-const requires_photo = flagField('Requires photo');
-const raises_flag = flagField('Raises flag');
+const active = booleanField('Active');
+const requires_photo = booleanField('Requires photo');
+const raises_flag = booleanField('Raises flag');
 const checklist = z
   .array(requiredText('A point'), 'Checklist must be a list')
   .max(LIMITS.checklistPoints, TOO_MANY_POINTS);

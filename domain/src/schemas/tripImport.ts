@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { DATE_ORDERS, IMPORT_FIELDS } from '../tripImport.ts';
-import { boundedText, choiceField, dayField, flagField, idField } from './fields.ts';
+import { booleanField, boundedText, choiceField, dayField, idField } from './fields.ts';
 
 export const ANSWERS_NOT_AN_OBJECT = 'Answers must be a JSON object';
 
@@ -16,13 +16,13 @@ export const importAnswersSchema = z
       /** Used unless most of the list's dates contradict it. */
       date_order: choiceField('Date order', DATE_ORDERS),
       /** The order was chosen for this list, so it is used even if most dates contradict it. */
-      date_order_confirmed: flagField('Date order confirmed'),
+      date_order_confirmed: booleanField('Date order confirmed'),
       /** The day of a list that gives times and no dates, or the first of one divided by weekdays. */
       day: dayField('Day'),
       /** What each column holds, from the left, in place of what the headings suggest. */
       columns: z.array(choiceField('A column', IMPORT_FIELDS).nullable(), 'Columns must be a list'),
       /** A blank destination, carrier, date or time is a cell merged with the one above. */
-      fill_down: flagField('Fill down'),
+      fill_down: booleanField('Fill down'),
       /** By line: the code of the trip that a row stands for, or null if the row is a new trip. */
       same_as: z.record(
         z.string().regex(/^\d+$/),
@@ -32,7 +32,7 @@ export const importAnswersSchema = z
       /** The lines whose cancelled trips are to be made again. */
       make_anew: linesField('Make anew'),
       /** Applies the list's differences to the trips that are still Assigned. */
-      update: flagField('Update'),
+      update: booleanField('Update'),
       /** The lines that `update` leaves out. */
       leave_unchanged: linesField('Leave unchanged'),
       /** Made by the caller. A retry with the same one reports what the first try did. */

@@ -11,10 +11,10 @@ import { TRIP_STATUSES } from '../statuses.ts';
 import { tidyCode, tidyPlate } from '../text.ts';
 import {
   body,
+  booleanField,
   boundedText,
   choiceField,
   dayField,
-  flagField,
   idField,
   instantField,
   optional,
@@ -63,7 +63,7 @@ export const cancellationSchema = body({
     SHORTEST_REASON,
     `Reason must be at least ${SHORTEST_REASON} characters`,
   ),
-  still_here: flagField('Still here')
+  still_here: booleanField('Still here')
     .nullish()
     .describe('False records that a unit that was inside has left'),
 });

@@ -1,5 +1,5 @@
 import { eventShape, tripShape } from '@outgate/domain/records';
-import { idParams, newEventSchema, voidSchema } from '@outgate/domain/schemas';
+import { idParams, newEventSchema, reasonSchema } from '@outgate/domain/schemas';
 import * as z from 'zod';
 import { changeTrip, clearFlag, voidEvent } from '../../services/trips/changeTrip.ts';
 import { dataOf, type Routes } from '../routes.ts';
@@ -33,7 +33,7 @@ export const eventRoutes: Routes = async (app) => {
       schema: {
         summary: 'Void an event, with or without a trip',
         params: idParams,
-        body: voidSchema,
+        body: reasonSchema,
         response: { 200: dataOf(tripEventReceipt.or(yardEventReceipt)) },
       },
     },
@@ -49,7 +49,7 @@ export const eventRoutes: Routes = async (app) => {
       schema: {
         summary: 'Clear the flag that an event raised; clearing it again changes nothing',
         params: idParams,
-        body: voidSchema,
+        body: reasonSchema,
         response: { 200: dataOf(z.object({ trip: tripShape }).or(yardEventReceipt)) },
       },
     },

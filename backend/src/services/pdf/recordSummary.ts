@@ -25,12 +25,12 @@ const inMinutes = (minutes: number | null) => (minutes === null ? null : minutes
 const drawTitlePanel = (doc: PdfDocument, trip: Trip) => {
   const { y } = doc;
   const inside = { x: COLUMN.x + 18, width: COLUMN.width - 36 };
-  const flagged = trip.seal_mismatch || trip.status === 'cancelled';
+  const isRed = trip.seal_mismatch || trip.status === 'cancelled';
   const status = STATUS_NAMES[trip.status] + (trip.seal_mismatch ? ' · Seal mismatch' : '');
 
   doc
     .roundedRect(COLUMN.x, y, COLUMN.width, 66, 12)
-    .fill(flagged ? COLORS.badBackground : COLORS.panel);
+    .fill(isRed ? COLORS.badBackground : COLORS.panel);
   writeLabel(doc, 'Trip', { ...inside, y: y + 15 });
   writeToFit(
     doc,
@@ -42,7 +42,7 @@ const drawTitlePanel = (doc: PdfDocument, trip: Trip) => {
   write(
     doc,
     status,
-    { size: 14, font: 'heavy', align: 'right', color: flagged ? COLORS.bad : COLORS.main },
+    { size: 14, font: 'heavy', align: 'right', color: isRed ? COLORS.bad : COLORS.main },
     { ...inside, y: y + 31 },
   );
   doc.y = y + 84;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { applyCommand, newValues, type Trip } from '@outgate/domain';
 import type { Db } from '../../database/pool.ts';
-import { insertListings, type Listing } from '../../repositories/tripImport.ts';
+import { insertListings, type TripListing } from '../../repositories/tripImport.ts';
 import { findTripRecord, lockTrip, storeOutcome } from '../../repositories/tripRecords.ts';
 import { storeNewTrips } from '../trips/openTrips.ts';
 import { rowBeside, type ComparedRow, type ImportRun } from './compareRows.ts';
@@ -38,10 +38,10 @@ const isKnownBy = ({ row: { trip }, fingerprint }: Match, known: KnownTrip) =>
 
 /** Creates and edits trips as the rows say, stores their listings, and gives the trips that changed. */
 export const storeRows = async (db: Db, run: ImportRun, compared: ComparedRow[]) => {
-  const wasWritten = ({ import_id, revision }: Listing) => import_id === run.id && revision;
+  const wasWritten = ({ import_id, revision }: TripListing) => import_id === run.id && revision;
   const pending = compared.filter(({ same }) => !same?.listings.some(wasWritten));
   const written: Trip[] = [];
-  const listings: Listing[] = [];
+  const listings: TripListing[] = [];
   const keep = ({ trip }: ListedRow, trip_id: string, revision: number | null) => {
     const { code, destination, unit_plate, planned_load_at } = trip;
     const listed = { code, destination, unit_plate, planned_load_at };

@@ -1,5 +1,5 @@
 import { can, type Flag } from '@outgate/domain';
-import { voidSchema } from '@outgate/domain/schemas';
+import { reasonSchema } from '@outgate/domain/schemas';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -33,7 +33,7 @@ export const ClearFlagButton = ({ flag: { title }, send }: ClearFlagButtonProps)
           message="Say how it was dealt with. The event stays on record, with your reason."
           confirmLabel="Clear flag"
           cancelLabel="Keep flag"
-          schema={voidSchema}
+          schema={reasonSchema}
           what="Clearing a flag"
           send={send}
           onClose={() => setAsking(false)}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { voidSchema } from '@outgate/domain/schemas';
+import type { reasonSchema } from '@outgate/domain/schemas';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
@@ -19,7 +19,7 @@ export interface ReasonDialogProps {
   cancelLabel: string;
   /** Names the action where it is refused for lack of signal. */
   what: string;
-  schema: typeof voidSchema;
+  schema: typeof reasonSchema;
   send: (reason: string) => Promise<Parameters<TripCache['absorb']>[0]>;
   onClose: () => void;
   /** Further questions. They go above the field, where the keyboard cannot hide them. */

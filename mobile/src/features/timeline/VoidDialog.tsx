@@ -8,7 +8,7 @@ import {
   type TripEvent,
   type TripRecord,
 } from '@outgate/domain';
-import { voidSchema } from '@outgate/domain/schemas';
+import { reasonSchema } from '@outgate/domain/schemas';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
@@ -48,7 +48,7 @@ export const VoidDialog = ({ record, event, onClose }: VoidDialogProps) => {
       }
       confirmLabel="Void event"
       cancelLabel="Keep event"
-      schema={voidSchema}
+      schema={reasonSchema}
       what="Voiding"
       send={(reason) => api.voidEvent(event.id, reason)}
       onClose={onClose}

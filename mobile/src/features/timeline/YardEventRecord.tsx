@@ -1,5 +1,5 @@
 import { flagRaisedBy, yardEventName, type YardEvent } from '@outgate/domain';
-import { voidSchema } from '@outgate/domain/schemas';
+import { reasonSchema } from '@outgate/domain/schemas';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -61,7 +61,7 @@ export const StoredYardEvent = ({ event }: StoredYardEventProps) => {
           message={`${consequence(event)}The event stays in the log, struck through.`}
           confirmLabel="Void event"
           cancelLabel="Keep event"
-          schema={voidSchema}
+          schema={reasonSchema}
           what="Voiding"
           send={(reason) => api.voidYardEvent(event.id, reason)}
           onClose={() => setVoiding(false)}
