@@ -26,12 +26,14 @@ export const DispatchSheet = ({ state: { dock, trips }, waiting, onClose }: Disp
   const { user, center } = useYard();
   const { yard } = useBoardWithSetup();
   const queue = useQueue();
-  // A second tap can land while the first is being stored.
+  // A second tap can land before the sheet has gone.
   const underWay = useRef(false);
 
   const send = async (projected: Trip) => {
     if (underWay.current) return;
     underWay.current = true;
+    // First, or the sheet would be redrawn to warn that this very unit has taken the dock.
+    onClose();
     const time = now();
     const capture = {
       id: randomUUID(),
@@ -55,7 +57,6 @@ export const DispatchSheet = ({ state: { dock, trips }, waiting, onClose }: Disp
     } catch {
       toast.bad('Not saved', 'This device could not store it. Free some space, and try again.');
     }
-    onClose();
   };
 
   return (
