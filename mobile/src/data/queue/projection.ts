@@ -68,9 +68,16 @@ const tripAfter = (trip: Trip, op: PendingOp): Trip => {
   return tripMovedBy({ ...after, flags: flagsAfterOp(after, op) }, payload);
 };
 
-/** A trip as if its queued events had gone through. Those that it already shows are passed over. */
-export const projectTrip = (trip: Trip, tripOps: readonly PendingOp[], userId?: string) =>
-  countedOn(trip.status, tripOps, userId).reduce(tripAfter, trip);
+/** Board marks the trips that it has projected, since its cards would count their events again. */
+export type ProjectedTrip = Trip & { projected?: true };
+
+/** A trip as if its queued events had gone through. Steps that it already shows are passed over. */
+export const projectTrip = (
+  trip: ProjectedTrip,
+  tripOps: readonly PendingOp[],
+  userId?: string,
+): Trip =>
+  trip.projected ? trip : countedOn(trip.status, tripOps, userId).reduce(tripAfter, trip);
 
 /** The version that a new event sees in a projected trip, and one more for each step that it skips. */
 export const expectedVersion = ({ version, status }: Trip, typeKey: string) =>

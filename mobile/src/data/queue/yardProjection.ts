@@ -2,7 +2,7 @@ import { whoIsInside, type Trip, type UnsentEvent, type YardEvent } from '@outga
 import { keptWithNoTrip } from './handOver';
 import type { QueueView } from './opStore';
 import { hasTrip, type PendingOp } from './pendingOp';
-import { countedOn, projectTrip } from './projection';
+import { countedOn, projectTrip, type ProjectedTrip } from './projection';
 
 /** A center's Board as the server last gave it. */
 interface KnownYard {
@@ -37,6 +37,8 @@ export const projectYard = (
     .filter(({ center_id }) => center_id === centerId)
     .filter(({ state, trip, owner }) => state === 'pending' || (!trip && owner.id === userId))
     .map((op) => ({ event: eventOf(asYardOp(op)) }));
-  const projected = trips.map((trip) => projectTrip(trip, opsOf(trip.id), userId));
+  const projected = trips.map((trip): ProjectedTrip =>
+    byTrip.has(trip.id) ? { ...projectTrip(trip, opsOf(trip.id), userId), projected: true } : trip,
+  );
   return whoIsInside(projected, yardEvents, [...onTrips, ...withNoTrip]);
 };

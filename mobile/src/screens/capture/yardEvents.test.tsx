@@ -105,6 +105,38 @@ test('the arrival of a trip that was assigned after the unit came in starts from
   await waitFor(async () => expect((await board()).trips).toMatchObject([{ status: 'arrived' }]));
 });
 
+test('a unit whose arrival for another trip is still queued is no visitor', async () => {
+  const { api, center, open } = yardOf('operations');
+  const [first, second] = [await api.makeTrip(center, seen), await api.makeTrip(center, seen)];
+  await open('/capture');
+  await lookUp(first.code);
+  await press('Register arrival');
+  await act(async () => void api.fail('unreachable'));
+  await press('Save');
+  await lookUp(second.code);
+  await press('Register arrival');
+  await screen.findByLabelText('Seal number');
+  expect(screen.queryByText(/logged as a visitor/)).toBeNull();
+});
+
+test('Board shows a unit that waited outside and then loaded, all with no signal, at its dock', async () => {
+  const { api, center, open } = yardOf('operations');
+  const dock = api.addDock(center);
+  const trip = await api.makeTrip(center, { status: 'arrived' });
+  await open('/capture');
+  await lookUp(trip.code);
+  await press('Left the yard');
+  await act(async () => void api.fail('unreachable'));
+  await press('Save');
+  await lookUp(trip.code);
+  await press('Start loading');
+  await act(async () => fireEvent.press(screen.getByLabelText(`${dock.label}, Free`)));
+  await press('Save');
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Board' })));
+  await screen.findByText('Waiting to sync');
+  expect(screen.queryByText('Outside the yard')).toBeNull();
+});
+
 test('an incident with no trip is flagged until it is cleared', async () => {
   const { open, board } = yardOf('supervisor');
   await open('/capture');
