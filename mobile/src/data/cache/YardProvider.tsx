@@ -7,7 +7,7 @@ import { forgetSharedFiles } from '../../services/sharing';
 import type { SignedInSession } from '../../store/signedIn';
 import { useTimeZones } from '../../store/timeZones';
 import { LiveYard } from './LiveYard';
-import { forgetOtherCenters, savedReadsOf } from './savedReads';
+import { SAVED_READS, forgetOtherCenters, savedReadsOf } from './savedReads';
 import { createTripCache } from './tripCache';
 import { YardContext } from './useYard';
 import { setupQuery } from './useYardSetup';
@@ -26,9 +26,7 @@ const newQueryClient = () => {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  for (const saved of ['board', 'yardEvents', 'setup', 'record']) {
-    queries.setQueryDefaults([saved], { gcTime: DAY });
-  }
+  for (const kind of SAVED_READS) queries.setQueryDefaults([kind], { gcTime: DAY });
   return queries;
 };
 

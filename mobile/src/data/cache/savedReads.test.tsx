@@ -6,9 +6,9 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { yardFor } from '../../../test/renderApp';
+import { launchApp, yardFor } from '../../../test/renderApp';
 import { press } from '../../../test/taps';
 import { beginSession } from '../../store/signedIn';
 import { savedReadsOf } from './savedReads';
@@ -27,8 +27,10 @@ const refuseWrites = (isFull) =>
 afterEach(() => setItem.mockImplementation(write));
 
 /** Saves a Board of 4,000 assigned trips, due a minute apart around now, and reads back its codes. */
-const codesKeptOfHugeBoard = async (plan = {}) => {
-  const { api, center, session } = yardFor('operations');
+const codesKeptOfHugeBoard = async (
+  plan = {},
+  { api, center, session } = yardFor('operations'),
+) => {
   await beginSession(session);
   const assigned = await api.makeTrip(center, plan);
   const dueIn = (minutes) => instantAt(Date.now() + minutes * MINUTE);
@@ -56,6 +58,20 @@ test('of a Board too large to save, the units inside and the trips due soonest a
   const codes = await codesKeptOfHugeBoard();
   expect(SAMPLES.filter(among(codes))).toEqual(['DUE-60', 'DUE60', 'INSIDE']);
   expect(codes.length).toBeGreaterThan(1700);
+});
+
+test('a Board that was cut down says so with no signal, until it has been read again', async () => {
+  const yard = yardFor('operations');
+  refuseWrites((key, value) => value.length > 60_000);
+  await codesKeptOfHugeBoard({}, yard);
+  yard.api.fail('unreachable');
+  launchApp(yard.api);
+  await screen.findByText(/kept only part of Board/);
+
+  await act(async () => yard.api.recover());
+  await screen.findByLabelText('All 3');
+  await act(async () => void yard.api.fail('unreachable'));
+  expect(await screen.findByText(/offline/)).not.toHaveTextContent(/part of Board/);
 });
 
 test('reads that the first release saved know who is inside, and can let them out', async () => {

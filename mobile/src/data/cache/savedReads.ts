@@ -1,7 +1,7 @@
 import { msBetween, type Center, type Instant, type Trip, type TripRecord } from '@outgate/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
+import { hashKey, type QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
@@ -10,6 +10,7 @@ import { now } from '../../services/clock';
 import { READS_KEY } from '../../services/deviceStorage';
 import { centerOf, useSignedIn } from '../../store/signedIn';
 import { upgradeRead } from './upgradeReads';
+import { yardKeys } from './yardKeys';
 
 /** Raise it for a change that `upgradeRead` cannot make: what was saved is then dropped. */
 const READS_FORMAT = 1;
@@ -20,11 +21,11 @@ const MOST_TIMELINES = 40;
 /** Saving waits this long, so that the screen renders a change first. */
 const SAVE_DELAY_MS = 300;
 /** The kinds of query that are saved, highest priority first. */
-const SAVED: unknown[] = ['setup', 'yardEvents', 'board', 'record'];
+export const SAVED_READS: unknown[] = ['setup', 'yardEvents', 'partialBoard', 'board', 'record'];
 
 type SavedRead = PersistedClient['clientState']['queries'][number];
 
-const priorityOf = ({ queryKey }: SavedRead) => SAVED.indexOf(queryKey[0]);
+const priorityOf = ({ queryKey }: SavedRead) => SAVED_READS.indexOf(queryKey[0]);
 
 const bytesOf = (value: unknown) => new TextEncoder().encode(JSON.stringify(value)).length;
 
@@ -48,6 +49,16 @@ const boardWithin = (room: number, board: SavedRead): SavedRead => {
   );
 };
 
+const partialMark = ({ queryKey: [, centerId], ...board }: SavedRead): SavedRead => {
+  const queryKey = yardKeys.partialBoard(centerId as string);
+  return {
+    ...board,
+    queryKey,
+    queryHash: hashKey(queryKey),
+    state: { ...board.state, data: true },
+  };
+};
+
 const whatFits = (reads: SavedRead[], room: number) => {
   const kept: SavedRead[] = [];
   let timelines = 0;
@@ -61,7 +72,7 @@ const whatFits = (reads: SavedRead[], room: number) => {
     if (size <= room) {
       kept.push(read);
       room -= size;
-    } else if (kind === 'board') return [...kept, boardWithin(room, read)];
+    } else if (kind === 'board') return [...kept, partialMark(read), boardWithin(room, read)];
   }
   return kept;
 };
@@ -97,7 +108,7 @@ export const savedReadsOf = (
   maxAge: Infinity,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ queryKey, state }) =>
-      SAVED.includes(queryKey[0]) && state.data !== undefined,
+      SAVED_READS.includes(queryKey[0]) && state.data !== undefined,
     shouldDehydrateMutation: () => false,
   },
   persister: createAsyncStoragePersister({

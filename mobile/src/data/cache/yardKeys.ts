@@ -3,6 +3,8 @@ export const yardKeys = {
   identity: ['identity'],
   timeZones: (names: string[]) => ['timeZones', ...names],
   board: (centerId: string) => ['board', centerId],
+  /** Marks a Board that was cut down to fit in storage, by having the same `dataUpdatedAt`. */
+  partialBoard: (centerId: string) => ['partialBoard', centerId],
   yardEvents: (centerId: string) => ['yardEvents', centerId],
   setup: (centerId: string) => ['setup', centerId],
   record: (tripId: string) => ['record', tripId],
