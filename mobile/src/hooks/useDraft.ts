@@ -1,7 +1,14 @@
 import { useRoute } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { dropDrafts, keepDraft, useDrafts, type Draft } from '../store/drafts';
+import {
+  deletePhotosIn,
+  dropDrafts,
+  keepDraft,
+  takeDraft,
+  useDrafts,
+  type Draft,
+} from '../store/drafts';
 import { centerOf, useSignedIn } from '../store/signedIn';
 
 type Origin = Pick<Draft, 'ownerId' | 'centerId' | 'screen'>;
@@ -55,15 +62,16 @@ export const useDraft = (isWanted: () => boolean) => {
   const close = useEffectEvent(() => {
     const parts = Object.entries(readers.get(key) ?? {});
     readers.delete(key);
-    // Sign out has already warned that the form will be lost.
-    if (!origin || !isWanted() || useSignedIn.getState().endedBy === 'signOut') return;
     const state = Object.fromEntries(parts.map(([name, read]) => [name, read()]));
+    // Sign out has already warned that the form will be lost.
+    const signedOut = useSignedIn.getState().endedBy === 'signOut';
+    if (!origin || !isWanted() || signedOut) return deletePhotosIn(state);
     kept.current = { ...origin, state, keptAt: Date.now() };
     keepDraft(kept.current);
   });
 
   useEffect(() => {
-    dropDrafts((draft) => draft === resumed);
+    if (resumed) takeDraft(resumed);
     return () => close();
   }, [resumed]);
 

@@ -2,6 +2,7 @@ import '../../test/fakeCamera';
 import { HOUR, instantAt } from '@outgate/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import * as WebBrowser from 'expo-web-browser';
 import { launchApp, renderApp, yardFor } from '../../test/renderApp';
 import { press, type } from '../../test/taps';
@@ -85,6 +86,25 @@ describe('an unsaved form', () => {
       }),
     );
     expect(useDrafts.getState()).toEqual([]);
+  });
+
+  it.each([
+    ['its banner', ['Discard the unsaved form']],
+    ['its form', ['Continue', 'Back']],
+  ])('keeps its photo until it is discarded from %s', async (_, taps) => {
+    const { trip, open, endSessions, comeBack } = await arrange('operations');
+    await open(`/trips/${trip.id}/record/arrival`);
+    await press('Take photo');
+    await press('Shutter');
+    await screen.findByLabelText('Photo 1');
+    const deleteFile = jest.spyOn(File.prototype, 'delete').mockClear();
+    await endSessions();
+    await comeBack();
+    for (const tap of taps) await press(tap);
+    expect(deleteFile).not.toHaveBeenCalled();
+
+    await press('Discard');
+    expect(deleteFile).toHaveBeenCalledTimes(1);
   });
 
   it('waits while the role cannot save it, and is gone once discarded', async () => {

@@ -2,6 +2,7 @@ import { DAY } from '@outgate/domain';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { deviceStorage } from '../services/deviceStorage';
+import { deletePhoto } from '../services/photos';
 
 const DRAFTS_KEY = 'outgate.drafts';
 
@@ -14,8 +15,8 @@ export interface Draft {
   ownerId: string;
   centerId: string;
   screen: { name: string; params: object };
-  /** The form's state, by the names that it was kept under. */
-  state: Record<string, unknown>;
+  /** The form's state, by the names that it was kept under. `photos` are deleted with the draft. */
+  state: Record<string, unknown> & { photos?: string[] };
   keptAt: number;
 }
 
@@ -23,20 +24,33 @@ export interface Draft {
 export const useDrafts = create<Draft[]>(() => []);
 
 const setDrafts = (drafts: Draft[]) => {
-  const recent = drafts.filter(({ keptAt }) => Date.now() - keptAt < DAY);
-  useDrafts.setState(recent, true);
+  useDrafts.setState(drafts, true);
   // If storage is full, they still last as long as the app runs.
-  if (STORED) deviceStorage.setItem(DRAFTS_KEY, JSON.stringify(recent)).catch(() => undefined);
+  if (STORED) deviceStorage.setItem(DRAFTS_KEY, JSON.stringify(drafts)).catch(() => undefined);
 };
+
+export const deletePhotosIn = ({ photos = [] }: Draft['state']) => photos.forEach(deletePhoto);
+
+/** Removes a draft and leaves its photos, as for the form that resumes it. */
+export const takeDraft = (draft: Draft) =>
+  setDrafts(useDrafts.getState().filter((other) => other !== draft));
+
+export const dropDrafts = (unwanted: (draft: Draft) => boolean) => {
+  for (const draft of useDrafts.getState().filter(unwanted)) {
+    takeDraft(draft);
+    deletePhotosIn(draft.state);
+  }
+};
+
+const dropExpired = () => dropDrafts(({ keptAt }) => Date.now() - keptAt >= DAY);
 
 export const restoreDrafts = async () => {
   const stored = await deviceStorage.getItem(DRAFTS_KEY);
-  if (stored) setDrafts(JSON.parse(stored) as Draft[]);
+  if (stored) useDrafts.setState(JSON.parse(stored) as Draft[], true);
+  dropExpired();
 };
 
-export const keepDraft = (draft: Draft) => setDrafts([draft, ...useDrafts.getState()]);
-
-export const dropDrafts = (unwanted: (draft: Draft) => boolean) => {
-  const drafts = useDrafts.getState();
-  if (drafts.some(unwanted)) setDrafts(drafts.filter((draft) => !unwanted(draft)));
+export const keepDraft = (draft: Draft) => {
+  dropExpired();
+  setDrafts([draft, ...useDrafts.getState()]);
 };

@@ -18,7 +18,7 @@ import { useYard } from '../../data/cache/useYard';
 import { asSeen } from '../../data/queue/pendingOp';
 import { expectedVersion } from '../../data/queue/projection';
 import { projectedIn, useQueue } from '../../data/queue/useQueue';
-import { useDraftState } from '../../hooks/useDraft';
+import { useDraftPart, useDraftState } from '../../hooks/useDraft';
 import { useYardNavigation } from '../../routes';
 import { now } from '../../services/clock';
 import { deletePhoto } from '../../services/photos';
@@ -87,6 +87,10 @@ export const useEventForm = (
     },
   });
   const guard = useFormGuard(form);
+  // A save that is under way still needs its photos, and deletes them itself.
+  useDraftPart('photos', () =>
+    underWay.current ? [] : form.getValues('photos').map(({ uri }) => uri),
+  );
 
   const captureOf = (values: EventValues) => {
     const { type_key } = values;
