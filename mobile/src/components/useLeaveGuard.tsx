@@ -11,47 +11,68 @@ interface LeaveGuard {
   release: () => void;
 }
 
-/**
- * Asks before a screen with unsaved input is left, by Back, a swipe or a browser's Reload. If it
- * closes with no chance to ask, as when the session ends, it is kept as a draft.
- */
-export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
+interface LeaveWords {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+/** While `atRisk`, asks before the screen is left, by Back, a swipe or a browser's Reload. */
+export const useLeaveQuestion = (atRisk: boolean, words: LeaveWords) => {
   const navigation = useNavigation();
-  const released = useRef(false);
+  const allowed = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
-  const dropDraft = useDraft(() => unsaved && !released.current);
-  useCountAsUnsaved(unsaved);
-  usePreventRemove(unsaved, ({ data }) => {
-    if (released.current) navigation.dispatch(data.action);
+  useCountAsUnsaved(atRisk);
+  usePreventRemove(atRisk, ({ data }) => {
+    if (allowed.current) navigation.dispatch(data.action);
     else setHeld(data.action);
   });
 
-  const release = () => {
-    released.current = true;
-    // A save can outlast its screen.
-    dropDraft();
+  const allow = () => {
+    allowed.current = true;
   };
 
-  const discard = () => {
-    release();
+  const leave = () => {
+    allow();
     setHeld(null);
     if (held) navigation.dispatch(held);
   };
 
   return {
-    release,
+    allow,
+    isAllowed: () => allowed.current,
     dialog: (
       <Dialog
         visible={held !== null}
-        title="Leave without saving?"
-        message="What you entered here will be lost."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
+        {...words}
         danger
-        onConfirm={discard}
+        onConfirm={leave}
         onClose={() => setHeld(null)}
       />
     ),
   };
+};
+
+/**
+ * Asks before a screen with unsaved input is left. If it closes with no chance to ask, as when the
+ * session ends, it is kept as a draft.
+ */
+export const useLeaveGuard = (unsaved: boolean): LeaveGuard => {
+  const { allow, isAllowed, dialog } = useLeaveQuestion(unsaved, {
+    title: 'Leave without saving?',
+    message: 'What you entered here will be lost.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  });
+  const dropDraft = useDraft(() => unsaved && !isAllowed());
+
+  const release = () => {
+    allow();
+    // A save can outlast its screen.
+    dropDraft();
+  };
+
+  return { release, dialog };
 };

@@ -4,6 +4,7 @@ import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useLeaveQuestion } from '../../components/useLeaveGuard';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
 import { useKeys } from '../../features/admin/adminQueries';
@@ -20,6 +21,12 @@ export const AdminKeysScreen = () => {
   const now = useNow();
   const [adding, setAdding] = useState(false);
   const [issued, setIssued] = useState<IssuedKey | null>(null);
+  const leaving = useLeaveQuestion(issued !== null, {
+    title: 'Have you copied the token?',
+    message: 'It is not shown again once you leave.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Stay',
+  });
 
   if (issued) {
     return (
@@ -29,6 +36,7 @@ export const AdminKeysScreen = () => {
         footer={<Button label="I have copied it" onPress={() => setIssued(null)} />}
       >
         <IssuedKeyCard issued={issued} />
+        {leaving.dialog}
       </Screen>
     );
   }

@@ -17,6 +17,8 @@ it('makes a key, shows its token once, and revokes it, all in the change log', a
   await press('Make key');
   await screen.findByText('Copy the token now');
   const [token] = api.records.keys.keys();
+  await press('Back');
+  await press('Stay');
   expect(screen.getByText(token)).toBeOnTheScreen();
 
   await press('I have copied it');
