@@ -4,7 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Directory, Paths } from 'expo-file-system';
 import { photoFile } from '../../../test/fakeCamera';
-import savedQueue from '../../../test/fixtures/queue-format-1.json';
+import firstFormat from '../../../test/fixtures/queue-format-1.json';
+import secondFormat from '../../../test/fixtures/queue-format-2.json';
 import { queuedPhotos } from '../../services/queuedPhotos';
 import { secureStorage } from '../../services/secureStorage';
 import { asSeen } from './pendingOp';
@@ -249,27 +250,66 @@ describe('keeping', () => {
     expect(recordOf(trip).trip.status).toBe('arrived');
     expect(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).toEqual(strange);
   });
+});
 
-  // The fixture is what a phone holds under the first release. Never change it to pass this test.
-  test('a queue saved in the first format opens whole, and is sent as it was saved', async () => {
-    const saved = Object.values(savedQueue.storage).map((text) => JSON.parse(text));
-    await AsyncStorage.multiSet(Object.entries(savedQueue.storage));
-    for (const entry of Object.entries(savedQueue.keychain)) await secureStorage.setItem(...entry);
-    for (const path of savedQueue.documents) {
+// Each fixture is what a phone holds under a release. Never change one to pass these tests.
+describe('a queue that a release saved opens whole, and is sent as it was saved', () => {
+  const openSaved = async ({ storage, keychain, documents }) => {
+    await AsyncStorage.multiSet(Object.entries(storage));
+    for (const entry of Object.entries(keychain)) await secureStorage.setItem(...entry);
+    for (const path of documents) {
       const [folder, name] = path.split('/');
       Paths.document.createDirectory(folder).createFile(name, 'image/jpeg');
     }
-    const yard = {
-      uploadPhoto: async ({ file }) => ({ path: file.name }),
-      recordEvent: jest.fn(() => new Promise(() => undefined)),
+    const calls = [];
+    const actAs = (token) => {
+      const answer = (name) => async (event) => {
+        calls.push([name, token, event]);
+        return { event };
+      };
+      return {
+        uploadPhoto: async ({ file }) => ({ path: file.name }),
+        recordEvent: answer('recordEvent'),
+        recordYardEvent: answer('recordYardEvent'),
+        closeSession: answer('closeSession'),
+      };
     };
-    await restart(null, { actAs: (token) => token === 'kept-token' && yard });
+    const saved = Object.values(storage).map((text) => JSON.parse(text));
 
+    api.hold();
+    await restart(null);
     expect(ops()).toEqual(saved);
-    const [{ id, payload, photo_ids }] = saved;
-    expect(yard.recordEvent.mock.calls).toEqual([
-      [{ ...payload, id, photo_paths: [`${photo_ids[0]}.jpg`] }],
+    await restart(null, { actAs });
+    expect(ops()).toEqual(saved.filter(({ state }) => state === 'failed'));
+
+    const events = saved.map(({ id, payload, photo_ids }) => ({
+      ...payload,
+      id,
+      photo_paths: photo_ids.map((photoId) => `${photoId}.jpg`),
+    }));
+    return { events, calls };
+  };
+
+  test('in the first format', async () => {
+    const { events, calls } = await openSaved(firstFormat);
+    expect(calls).toEqual([
+      ['recordEvent', 'kept-token', events[0]],
+      ['closeSession', 'kept-token', undefined],
     ]);
+  });
+
+  test('in the second, with an event that has no trip and a session that has yet to end', async () => {
+    const { events, calls } = await openSaved(secondFormat);
+    const [visit, arrival, inspection, exit] = events;
+    const noTrip = { center_id: ops()[0].center_id, trip_id: undefined, trip_version: undefined };
+    expect(new Set(calls)).toEqual(
+      new Set([
+        ['recordYardEvent', 'kept-token', { ...visit, ...noTrip }],
+        ...[arrival, inspection, exit].map((event) => ['recordEvent', 'kept-token', event]),
+        ['closeSession', 'earlier-token', undefined],
+        ['closeSession', 'kept-token', undefined],
+      ]),
+    );
   });
 });
 
