@@ -6,9 +6,10 @@ ALTER TABLE event_types
 
 UPDATE event_types SET raises_flag = true WHERE key = 'incident';
 
+-- A center that renamed it may inspect something else, or in another language.
 UPDATE event_types
 SET checklist = '{Front wall,Left side,Right side,Floor,Roof,Doors,Undercarriage}'
-WHERE key = 'inspection';
+WHERE key = 'inspection' AND label = 'Inspection';
 
 -- The flags that nobody has cleared.
 ALTER TABLE trips ADD COLUMN flags jsonb NOT NULL DEFAULT '[]';

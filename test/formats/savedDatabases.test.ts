@@ -97,6 +97,18 @@ test('its open trips’ units are inside, its cancelled ones have left, and its 
   expect(await insideAfter(byStatus.loaded, 'gate:exit')).toBe(false);
 });
 
+test.each([
+  ['Inspection', 7],
+  ['Breath test', 0],
+])('an inspection labelled %s gains %i points', async (label, points) => {
+  const { saved, supervisor } = await openSaved(
+    '2',
+    `UPDATE public.event_types SET label = '${label}' WHERE key = 'inspection'`,
+  );
+  const { items } = await accepted(supervisor.get('/event-types', { center: saved.center_id }));
+  expect(items.find(({ key }) => key === 'inspection').checklist).toHaveLength(points);
+});
+
 test.each(
   FIRST_RELEASE.flatMap((format) => [
     [format, 23, ['Seal mismatch']],

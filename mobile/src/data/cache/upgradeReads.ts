@@ -23,7 +23,11 @@ const wholeSetup = (saved: YardSetup, centerId: string): YardSetup => {
   const added = starterSetup(centerId, randomUUID).event_types.filter(
     ({ key, is_system }) => is_system && !saved.event_types.some((type) => type.key === key),
   );
-  const kept = saved.event_types.map((type) => ({ ...startingRulesOf(type.key), ...type }));
+  const kept = saved.event_types.map((type) => ({
+    ...startingRulesOf(type.key),
+    ...(type.label !== 'Inspection' && { checklist: [] }),
+    ...type,
+  }));
   return { ...saved, event_types: [...kept, ...added] };
 };
 
