@@ -5,7 +5,7 @@ import { SEEDS, totalsOver } from './seeds.ts';
 test(
   `over ${SEEDS} stormy days, Inside and Docks show every truck where it really is`,
   async () => {
-    // Everything that a truck or the desk can do must have come up.
+    // Everything that a truck, a phone or the desk can do must have come up.
     expect(Object.keys(await totalsOver(followTrucks)).sort()).toEqual([
       'arrives',
       'arrivesUnplanned',
@@ -20,7 +20,9 @@ test(
       'leaves',
       'leavesByPlate',
       'leavesDock',
+      'lostReplies',
       'replaces',
+      'restarts',
       'startsLoading',
       'takesDock',
       'visits',
