@@ -24,14 +24,14 @@ export const isOverlong = (cell: string) =>
 
 /**
  * A cell as a person sees it: without invisible characters, or the apostrophe that escapes a
- * formula.
+ * formula. Soft hyphens are left to the schema, since `damageTo` knows a garbled í by one.
  */
 export const tidyCell = (cell: string) =>
   stripVTControlCharacters(cell.trim())
     .replace(/((?:^|[;\t\n])[ "]*)'(?=[=+\-@＝＋－＠])/g, '$1')
     .normalize('NFC')
     .replace(/[^\S\n]/g, ' ')
-    .replace(/(?!\n)[\p{Cc}\u200B\u200E\u200F\u202A-\u202E\u2060]/gu, '')
+    .replace(/(?!\n)[\p{Cc}\u200B\u200E\u200F\u202A-\u202E\u2060-\u206F]/gu, '')
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=\d+$)/, '');

@@ -163,6 +163,11 @@ describe('columns', () => {
 });
 
 describe('rows', () => {
+  test('a time that was copied with a chat’s invisible marks is read', async () => {
+    const marked = rowOf('GDL-0712').replace(/2027.*/, '\u2066$&\u2069');
+    expect(await verdictsOn(lines(HEAD, marked))).toEqual(['2 new']);
+  });
+
   test('each bad one says why, and the good ones stand', async () => {
     const list = lines(
       HEAD,
