@@ -38,7 +38,7 @@ export * from './reports/visit.ts';
 export * from './roles.ts';
 export * from './scanning.ts';
 export type { ImportAnswers } from './schemas/tripImport.ts';
-export { sealAsShown, sealDiffers, sealHiddenFrom, sealsAfter } from './seals.ts';
+export { sealDiffers, sealHiddenFrom, sealsAfter, withSealHidden } from './seals.ts';
 export * from './seenUnit.ts';
 export * from './setup.ts';
 export * from './stages.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { minute, tripUnderTest } from '../test/tripUnderTest.ts';
-import { sealAsShown, sealDiffers } from './seals.ts';
+import { sealDiffers, withSealHidden } from './seals.ts';
 
 test.each([
   ['KT-550913', "kt'550913"],
@@ -26,12 +26,10 @@ test.each([
 });
 
 test('only the seal that is kept from someone is hidden, however it is spelt', () => {
-  expect(['s 100', 'S-99', null].map((seal) => sealAsShown(seal, 'S-100'))).toEqual([
-    'hidden until departure',
-    'S-99',
-    null,
-  ]);
-  expect(sealAsShown('S-100', null)).toBe('S-100');
+  expect(
+    ['s 100', 'S-99', null].map((seal_no) => withSealHidden({ seal_no }, 'S-100').seal_no),
+  ).toEqual(['hidden until departure', 'S-99', null]);
+  expect(withSealHidden({ seal_no: 'S-100' }, null).seal_no).toBe('S-100');
 });
 
 describe('a departure dated before a replacement', () => {

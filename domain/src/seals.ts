@@ -29,10 +29,6 @@ export const sealDiffers = (expected: string | null, outgoing: string | null) =>
 export const sealHiddenFrom = ({ role }: Pick<User, 'role'>, trip: Trip) =>
   role === 'operations' && isOpen(trip.status) ? trip.expected_seal : null;
 
-/** An event's seal, for someone from whom `hidden` is kept. */
-export const sealAsShown = (seal: string | null, hidden: string | null) =>
-  seal && hidden && !sealDiffers(hidden, seal) ? 'hidden until departure' : seal;
-
 /** A text with these seals blanked out, however they are spaced, and their bare numbers too. */
 export const withoutSeals = (text: string, seals: readonly (string | null | undefined)[]) => {
   const spellings = seals
@@ -44,6 +40,23 @@ export const withoutSeals = (text: string, seals: readonly (string | null | unde
   if (spellings.length === 0) return text;
   const anySeal = `(^|[^\\p{L}\\p{N}])(?:${spellings.join('|')})(?![\\p{L}\\p{N}])`;
   return text.replace(new RegExp(anySeal, 'giu'), '$1•••');
+};
+
+type EventTexts = Partial<Pick<TripEvent, 'seal_no' | 'note' | 'void_reason'>>;
+
+/** An event, stored or queued, for someone from whom the seal `hidden` is kept. */
+export const withSealHidden = <Event extends EventTexts>(
+  event: Event,
+  hidden?: string | null,
+): Event => {
+  if (!hidden) return event;
+  const { seal_no, note, void_reason } = event;
+  return {
+    ...event,
+    seal_no: seal_no && !sealDiffers(hidden, seal_no) ? 'hidden until departure' : seal_no,
+    note: note && withoutSeals(note, [hidden]),
+    void_reason: void_reason && withoutSeals(void_reason, [hidden]),
+  };
 };
 
 /** The seals of a unit in the yard, after one more event. From loading end on, one is expected. */

@@ -232,6 +232,9 @@ describe('a trip record', () => {
   test('keeps the expected seal from Operations until the unit has left', async () => {
     const yard = await printingYard();
     const trip = await yard.addTrip('billed');
+    const remark = eventFor(trip, 'note', { note: 'Seal S-100 is scuffed' });
+    const { event } = await accepted(yard.agent.post('/events', remark));
+    await accepted(yard.agent.post(`/events/${event.id}/void`, { reason: 'S-100 is fine' }));
     const textFor = async (person) => {
       const { rawPayload } = await person.get(`/trips/${trip.id}/record.pdf`);
       return (await pagesOf(rawPayload)).map(({ text }) => text).join(' ');

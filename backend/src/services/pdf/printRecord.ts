@@ -2,8 +2,8 @@ import {
   dayAndClockText,
   eventsAsEntered,
   requireCenter,
-  sealAsShown,
   sealHiddenFrom,
+  withSealHidden,
   type Caller,
   type TripRecord,
 } from '@outgate/domain';
@@ -45,10 +45,7 @@ const asShownTo = ({ user }: Caller, record: TripRecord): TripRecord => {
   return {
     ...record,
     trip: hidden ? { ...record.trip, expected_seal: 'Hidden until departure' } : record.trip,
-    events: eventsAsEntered(record).map((event) => ({
-      ...event,
-      seal_no: sealAsShown(event.seal_no, hidden),
-    })),
+    events: eventsAsEntered(record).map((event) => withSealHidden(event, hidden)),
   };
 };
 

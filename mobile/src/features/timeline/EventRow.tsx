@@ -1,4 +1,4 @@
-import { sealAsShown, voidProblem, type TripEvent, type YardEvent } from '@outgate/domain';
+import { voidProblem, withSealHidden, type TripEvent, type YardEvent } from '@outgate/domain';
 import { memo } from 'react';
 import { Button } from '../../components/Button';
 import { useNow } from '../../data/cache/useNow';
@@ -23,7 +23,7 @@ export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRo
   const voidable = useNow((now) => !event.voided && !voidProblem(user, event, now));
   const { icon, tone } = eventLook(event.type_key);
   // Its author still sees it while they can void it, to catch a typing mistake.
-  const seal = voidable ? event.seal_no : sealAsShown(event.seal_no, hiddenSeal);
+  const shown = voidable ? event : withSealHidden(event, hiddenSeal);
 
   return (
     <TimelineRow
@@ -47,9 +47,9 @@ export const EventRow = memo(({ event, name, hiddenSeal, last, onVoid }: EventRo
         )
       }
     >
-      <EventDetails {...event} seal_no={seal} />
+      <EventDetails {...shown} />
       <PhotoStrip of={name} photos={event.photo_paths.map((path) => ({ path }))} />
-      <EventRemarks event={event} />
+      <EventRemarks event={shown} />
     </TimelineRow>
   );
 });

@@ -1,4 +1,4 @@
-import { sealAsShown } from '@outgate/domain';
+import { withSealHidden } from '@outgate/domain';
 import { authorOf, type PendingOp } from '../../data/queue/pendingOp';
 import { useSession } from '../../store/signedIn';
 import { EventDetails } from './EventDetails';
@@ -11,16 +11,15 @@ interface QueuedDetailsProps {
 /** What was entered with an event that is still on this phone, and its photos. */
 export const QueuedDetails = ({ op }: QueuedDetailsProps) => {
   const { user } = useSession();
-  const { seal_no = null, type_key } = op.payload;
+  const { seal_no, type_key } = op.payload;
   // Until the queue has synced, any seal after arrival may turn out to be the expected one.
   const hidesSeal =
     user.role === 'operations' && authorOf(op).id !== user.id && type_key !== 'arrival';
   return (
     <>
       <EventDetails
-        {...op.payload}
+        {...withSealHidden(op.payload, hidesSeal ? seal_no : null)}
         dock_label={op.dock_label}
-        seal_no={sealAsShown(seal_no, hidesSeal ? seal_no : null)}
       />
       <PhotoStrip of={op.type_label} photos={op.photo_ids.map((queuedId) => ({ queuedId }))} />
     </>
