@@ -1,4 +1,4 @@
-import { dayAndClockText, isOpen, plateOf, type TripMatch } from '@outgate/domain';
+import { dayAndClockText, isOpen, unitOf, type TripMatch } from '@outgate/domain';
 import { memo } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StatusPill } from '../../../components/StatusPill';
@@ -45,6 +45,7 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
   const navigation = useYardNavigation();
   const { timezone } = useYard().center;
   const wait = useWait(trip);
+  const unit = unitOf(trip);
 
   return (
     <Tappable
@@ -63,14 +64,14 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
         <TripMarks trip={trip} />
       </Cell>
       <Cell under="Unit">
-        <Txt variant="smallBold">{plateOf(trip)}</Txt>
-        <CellSubtitle text={trip.trailer_no} />
+        <Txt variant="smallBold">{unit.unit_plate}</Txt>
+        <CellSubtitle text={unit.trailer_no} />
       </Cell>
       <Cell under="Carrier and driver">
         <Txt variant="small" numberOfLines={1}>
           {trip.carrier}
         </Txt>
-        <CellSubtitle text={trip.driver_name} />
+        <CellSubtitle text={unit.driver_name} />
       </Cell>
       <Cell under="Destination">
         <Txt variant="small" numberOfLines={2}>
