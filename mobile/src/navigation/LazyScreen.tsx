@@ -4,7 +4,7 @@ import { Unreachable } from '../api/Unreachable';
 import { Failure } from '../components/Failure';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
-import { InTripsCenter } from '../data/cache/InTripsCenter';
+import { InTripsCenter } from '../data/cache/InCenter';
 import { useBoardWithSetup } from '../features/board/useBoardWithSetup';
 import type { ScreenName, ScreenProps } from '../routes';
 

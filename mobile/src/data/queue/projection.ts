@@ -1,4 +1,5 @@
 import {
+  flagRaisedBy,
   flagsWithQueued,
   hasReached,
   isOtherEvent,
@@ -42,11 +43,15 @@ const missedStart = ({ status, version }: Trip, { trip_version }: QueuedEvent) =
   (trip_version ?? version) < version + stepsSkipped(status, 'loading_end');
 
 /** One that an earlier release queued leaves its flag to its type. */
-const flagsAfterOp = (trip: Trip, { id, owner, payload, type_label }: PendingOp) => {
+const flagEventOf = ({ id, owner, payload }: PendingOp) => {
   const { raises_flag } = startingRulesOf(payload.type_key);
-  const event = { id, recorded_by_name: owner.name, raises_flag, ...payload };
-  return flagsWithQueued(trip, event, [{ key: payload.type_key, label: type_label }]);
+  return { id, recorded_by_name: owner.name, raises_flag, ...payload };
 };
+
+const labelsOf = (op: PendingOp) => [{ key: op.payload.type_key, label: op.type_label }];
+
+/** The flag that a queued event with no trip will raise. */
+export const queuedFlag = (op: PendingOp) => flagRaisedBy(flagEventOf(op), labelsOf(op));
 
 const tripAfter = (trip: Trip, op: PendingOp): Trip => {
   const { payload, dock_label, queued_start_id } = op;
@@ -61,11 +66,13 @@ const tripAfter = (trip: Trip, op: PendingOp): Trip => {
     ...(step && {
       status: step.to,
       status_since: occurred_at,
+      billed_document_no: null,
       [`${step.to}_at`]: occurred_at,
       version: Math.max(trip_version ?? 0, trip.version) + 1,
     }),
   };
-  return tripMovedBy({ ...after, flags: flagsAfterOp(after, op) }, payload);
+  const flags = flagsWithQueued(after, flagEventOf(op), labelsOf(op));
+  return tripMovedBy({ ...after, flags }, payload);
 };
 
 /** Board marks the trips that it has projected, since its cards would count their events again. */
@@ -83,7 +90,7 @@ export const projectTrip = (
 export const expectedVersion = ({ version, status }: Trip, typeKey: string) =>
   isOtherEvent(typeKey) ? null : version + Math.max(0, stepsSkipped(status, typeKey));
 
-interface Draft {
+interface NextEvent {
   owner: { id: string };
   trip: { status: TripStatus };
   payload: { type_key: string };
@@ -92,7 +99,10 @@ interface Draft {
 /**
  * For a move to another dock: the id of the loading start that it follows, if that is still queued.
  */
-export const queuedStartId = ({ owner, trip, payload }: Draft, tripOps: readonly PendingOp[]) => {
+export const queuedStartId = (
+  { owner, trip, payload }: NextEvent,
+  tripOps: readonly PendingOp[],
+) => {
   if (payload.type_key !== 'dock_assigned' || hasReached(trip.status, 'loading')) return undefined;
   const startsLoading = (op: PendingOp) => stepsSkipped('arrived', op.payload.type_key) >= 0;
   return countedOn(trip.status, tripOps, owner.id).find(startsLoading)?.id;

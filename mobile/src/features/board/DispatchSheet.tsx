@@ -1,31 +1,25 @@
-import { dockText, eventName, plateOf, type DockState, type Trip } from '@outgate/domain';
+import { dockText, plateOf, type DockState, type Trip, type YardSetup } from '@outgate/domain';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { Banner } from '../../components/Banner';
 import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/toasts';
-import { useYard } from '../../data/cache/useYard';
-import { asSeen, queuedFields } from '../../data/queue/pendingOp';
-import { expectedVersion } from '../../data/queue/projection';
-import { useQueue } from '../../data/queue/useQueue';
-import { now } from '../../services/clock';
-import { announceSaved } from '../events/announceSaved';
-import { useBoardWithSetup } from './useBoardWithSetup';
+import { queuedFields } from '../../data/queue/pendingOp';
+import { useSaveEvent } from '../events/useSaveEvent';
 import { WaitingUnits } from './WaitingUnits';
 
-const SENT_TO_DOCK = 'dock_assigned';
-
 interface DispatchSheetProps {
+  /** With its trips as the server last gave them. */
+  yard: YardSetup & { trips: Trip[] };
   state: DockState;
   waiting: Trip[];
   onClose: () => void;
 }
 
 /** Sends one of the waiting units to a dock, through the queue, with no form in between. */
-export const DispatchSheet = ({ state: { dock, trips }, waiting, onClose }: DispatchSheetProps) => {
-  const { user, center } = useYard();
-  const { yard } = useBoardWithSetup();
-  const queue = useQueue();
+export const DispatchSheet = ({ yard, state, waiting, onClose }: DispatchSheetProps) => {
+  const { dock, trips } = state;
+  const saveEvent = useSaveEvent(yard);
   // A second tap can land before the sheet has gone.
   const underWay = useRef(false);
 
@@ -34,26 +28,11 @@ export const DispatchSheet = ({ state: { dock, trips }, waiting, onClose }: Disp
     underWay.current = true;
     // First, or the sheet would be redrawn to warn that this very unit has taken the dock.
     onClose();
-    const time = now();
-    const capture = {
-      id: randomUUID(),
-      owner: { id: user.id, name: user.name },
-      center_id: center.id,
-      timezone: center.timezone,
-      trip: asSeen(yard?.trips.find(({ id }) => id === projected.id) ?? projected),
-      type_label: eventName(SENT_TO_DOCK, yard?.event_types ?? []),
-      dock_label: dock.label,
-      payload: {
-        ...queuedFields(SENT_TO_DOCK, { dock_id: dock.id }),
-        trip_id: projected.id,
-        type_key: SENT_TO_DOCK,
-        trip_version: expectedVersion(projected, SENT_TO_DOCK),
-        occurred_at: time,
-        captured_at: time,
-      },
-    };
+    const trip = yard.trips.find(({ id }) => id === projected.id) ?? projected;
+    const type_key = 'dock_assigned';
+    const fields = queuedFields(type_key, { dock_id: dock.id });
     try {
-      announceSaved(capture, await queue.save(capture, []));
+      await saveEvent(trip, { ...fields, id: randomUUID(), type_key, occurred_at: null });
     } catch {
       toast.bad('Not saved', 'This device could not store it. Free some space, and try again.');
     }

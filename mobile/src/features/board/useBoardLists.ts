@@ -1,18 +1,12 @@
-import { flagRaisedBy } from '@outgate/domain';
 import { useMemo } from 'react';
 import { useInside } from '../../data/cache/useInside';
 import { useYard } from '../../data/cache/useYard';
 import { useYardEvents } from '../../data/cache/useYardEvents';
-import { authorOf, type PendingOp } from '../../data/queue/pendingOp';
+import { queuedFlag } from '../../data/queue/projection';
 import { useQueuedEvents } from '../../data/queue/useQueue';
 import { boardLists, type FlaggedEvent } from './boardLists';
 import { useBoardTime } from './useBoardTime';
 import { useBoardWithSetup } from './useBoardWithSetup';
-
-const queuedFlag = (op: PendingOp) =>
-  flagRaisedBy({ ...op.payload, id: op.id, recorded_by_name: authorOf(op).name }, [
-    { key: op.payload.type_key, label: op.type_label },
-  ]);
 
 /** The center's flagged events with no trip, latest first. */
 const useFlaggedEvents = () => {

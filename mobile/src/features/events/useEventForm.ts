@@ -1,10 +1,8 @@
 import {
   earliestTimeFor,
   eventKind,
-  eventName,
   mergeSeen,
   sealDiffers,
-  yardEventName,
   type Trip,
   type YardSetup,
 } from '@outgate/domain';
@@ -15,14 +13,11 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useFormGuard } from '../../components/form/useFormGuard';
 import { useYard } from '../../data/cache/useYard';
-import { asSeen } from '../../data/queue/pendingOp';
-import { expectedVersion } from '../../data/queue/projection';
 import { projectedIn, useQueue } from '../../data/queue/useQueue';
 import { useDraftPart, useDraftState } from '../../hooks/useDraft';
 import { useYardNavigation } from '../../routes';
 import { now } from '../../services/clock';
 import { deletePhoto } from '../../services/photos';
-import { announceSaved } from './announceSaved';
 import {
   BLANK_VALUES,
   demandsOf,
@@ -31,19 +26,17 @@ import {
   type EventStart,
   type EventValues,
 } from './eventValues';
+import { useSaveEvent } from './useSaveEvent';
 
 type Stage = 'editing' | 'checkingFlags' | 'checkingSeal' | 'saving' | 'notSaved';
 
 /** An event form's values and its way into the queue. */
-export const useEventForm = (
-  trip: Trip | null,
-  start: EventStart,
-  { docks, event_types }: YardSetup,
-) => {
-  const { user, center } = useYard();
-  const { timezone } = center;
+export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSetup) => {
+  const { docks, event_types } = setup;
+  const { timezone } = useYard().center;
   const tripId = trip?.id ?? null;
   const queue = useQueue();
+  const saveEvent = useSaveEvent(setup);
   const navigation = useYardNavigation();
   const route = useRoute();
   // One id however many tries it takes, in case a write that reported failure did go through.
@@ -74,15 +67,8 @@ export const useEventForm = (
       const earliest = current ? earliestTimeFor(current, values.type_key, latest) : undefined;
       // What was deactivated while the form was open is no longer shown as chosen.
       const shown = { dock_id: activeDock(values.dock_id), type_key: activeType(values.type_key) };
-      const errors = errorsIn(
-        { ...values, ...shown },
-        demandsOf(values.type_key, event_types, tripId),
-        {
-          earliest,
-          latest,
-          timezone,
-        },
-      );
+      const type = demandsOf(values.type_key, event_types, tripId);
+      const errors = errorsIn({ ...values, ...shown }, type, { earliest, latest, timezone });
       return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
     },
   });
@@ -92,44 +78,21 @@ export const useEventForm = (
     underWay.current ? [] : form.getValues('photos').map(({ uri }) => uri),
   );
 
-  const captureOf = (values: EventValues) => {
-    const { type_key } = values;
-    const fields = fieldsOf(values, demandsOf(type_key, event_types, tripId));
-    const captured_at = now();
-    const current = projected();
-    return {
-      id: eventId,
-      owner: { id: user.id, name: user.name },
-      center_id: trip?.center_id ?? center.id,
-      timezone,
-      trip: trip && asSeen(trip),
-      type_label: (trip ? eventName : yardEventName)(type_key, event_types),
-      dock_label: docks.find(({ id }) => id === fields.dock_id)?.label ?? null,
-      payload: {
-        ...fields,
-        trip_id: tripId,
-        type_key,
-        trip_version: current && expectedVersion(current, type_key),
-        occurred_at: values.occurred_at ?? captured_at,
-        captured_at,
-      },
-    };
-  };
-
   const store = async (values: EventValues) => {
     if (underWay.current) return;
     underWay.current = true;
     // Most saves are over before a busy button could be drawn, and should not wait for one.
     startTransition(() => setStage('saving'));
-    const capture = captureOf(values);
+    const { type_key, occurred_at, photos } = values;
+    const fields = fieldsOf(values, demandsOf(type_key, event_types, tripId));
     try {
-      announceSaved(capture, await queue.save(capture, values.photos));
+      await saveEvent(trip, { ...fields, id: eventId, type_key, occurred_at }, photos);
     } catch {
       underWay.current = false;
       return setStage('notSaved');
     }
     // The queue has its own copies.
-    for (const { uri } of values.photos) deletePhoto(uri);
+    for (const { uri } of photos) deletePhoto(uri);
     guard.release();
     // The person may have left during a slow save.
     if (navigation.getState().routes.some(({ key }) => key === route.key)) navigation.goBack();

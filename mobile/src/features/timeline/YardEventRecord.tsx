@@ -1,4 +1,4 @@
-import { flagRaisedBy, yardEventName, type YardEvent } from '@outgate/domain';
+import { yardEventName, type YardEvent } from '@outgate/domain';
 import { reasonSchema } from '@outgate/domain/schemas';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { useYard } from '../../data/cache/useYard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
 import { isStuck } from '../../data/queue/order';
 import type { PendingOp } from '../../data/queue/pendingOp';
+import { queuedFlag } from '../../data/queue/projection';
 import { useHasSession } from '../../data/queue/useQueue';
 import { ClearFlagButton } from '../common/ClearFlagButton';
 import { FlagNotice } from '../common/FlagNotice';
@@ -77,10 +78,7 @@ interface QueuedYardEventProps {
 
 /** The same while it is only on this device. */
 export const QueuedYardEvent = ({ op }: QueuedYardEventProps) => {
-  const { id, payload, owner, type_label } = op;
-  const flag = flagRaisedBy({ ...payload, id, recorded_by_name: owner.name }, [
-    { key: payload.type_key, label: type_label },
-  ]);
+  const flag = queuedFlag(op);
   return (
     <>
       {isStuck(op, useHasSession()) && <StuckEventBanner op={op} />}

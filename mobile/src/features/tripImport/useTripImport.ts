@@ -18,7 +18,7 @@ export interface TripList {
   file: Upload;
 }
 
-interface Draft extends TripList {
+interface AnsweredList extends TripList {
   answers: ImportAnswers;
 }
 
@@ -30,8 +30,8 @@ export interface AnswerControls {
 
 type ImportStep =
   | { at: 'source' }
-  | { at: 'question'; draft: Draft; doubt: DateDoubt }
-  | { at: 'preview' | 'result'; draft: Draft; reading: ImportReading };
+  | { at: 'question'; list: AnsweredList; doubt: DateDoubt }
+  | { at: 'preview' | 'result'; list: AnsweredList; reading: ImportReading };
 
 /** Takes a list from its file to stored trips. The server reads it afresh at every step. */
 export const useTripImport = () => {
@@ -45,19 +45,19 @@ export const useTripImport = () => {
   const advance = (work: () => Promise<ImportStep>) =>
     action.mutate(work, { onSuccess: (next) => setStep(next) });
 
-  const answersTo = (draft: Draft) =>
-    action.isPending && lastSent.import_id === draft.answers.import_id ? lastSent : draft.answers;
+  const answersTo = (list: AnsweredList) =>
+    action.isPending && lastSent.import_id === list.answers.import_id ? lastSent : list.answers;
 
-  const send = ({ file, answers }: Draft, commit: boolean) =>
+  const send = ({ file, answers }: AnsweredList, commit: boolean) =>
     api.importTrips({ centerId: center.id, file, answers, commit });
 
-  const preview = async (draft: Draft): Promise<ImportStep> => {
+  const preview = async (list: AnsweredList): Promise<ImportStep> => {
     try {
-      return { at: 'preview', draft, reading: await send(draft, false) };
+      return { at: 'preview', list, reading: await send(list, false) };
     } catch (error) {
       const doubt = dateDoubtIn(error);
       if (!doubt) throw error;
-      return { at: 'question', draft, doubt };
+      return { at: 'question', list, doubt };
     }
   };
 
@@ -80,25 +80,25 @@ export const useTripImport = () => {
         return wasRemapped ? preview({ ...list, answers: { ...answers, columns } }) : first;
       }),
 
-    answer: (draft: Draft, answer: ImportAnswers) => {
-      const answers = { ...answersTo(draft), ...answer };
+    answer: (list: AnsweredList, answer: ImportAnswers) => {
+      const answers = { ...answersTo(list), ...answer };
       if (answer.date_order) answers.date_order_confirmed = true;
       setLastSent(answers);
       advance(async () => {
         if (answer.date_order) await savePreferences(center.id, { date_order: answer.date_order });
-        return preview({ ...draft, answers });
+        return preview({ ...list, answers });
       });
     },
 
-    commit: (draft: Draft) =>
+    commit: (list: AnsweredList) =>
       advance(async () => {
-        const reading = await send(draft, true);
+        const reading = await send(list, true);
         for (const queryKey of [yardKeys.board(center.id), yardKeys.lists(center.id)]) {
           void queries.invalidateQueries({ queryKey });
         }
-        const { columns } = draft.answers;
+        const { columns } = list.answers;
         if (columns) await savePreferences(center.id, { columns, layout: layoutOf(reading) });
-        return { at: 'result', draft, reading };
+        return { at: 'result', list, reading };
       }),
 
     restart: () => {

@@ -129,7 +129,12 @@ export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
         )}
       </Screen>
       {chosen && (
-        <DispatchSheet state={chosen} waiting={waiting} onClose={() => setChosenDock(undefined)} />
+        <DispatchSheet
+          yard={yard}
+          state={chosen}
+          waiting={waiting}
+          onClose={() => setChosenDock(undefined)}
+        />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { InLiveCenter } from '../../data/cache/InLiveCenter';
+import { InLiveCenter } from '../../data/cache/InCenter';
 import { useYard } from '../../data/cache/useYard';
 import { WallScreenButton } from '../../features/admin/WallScreenControls';
 import { Wall } from '../../features/board/wall/Wall';
@@ -49,7 +49,7 @@ export const WallScreen = ({ navigation, route: { params } }: ScreenProps<'Wall'
     </>
   );
   return (
-    <InLiveCenter center={center}>
+    <InLiveCenter centerId={center.id}>
       <Wall actions={actions} />
     </InLiveCenter>
   );

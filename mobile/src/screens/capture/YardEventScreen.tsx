@@ -2,7 +2,7 @@ import { can, isUnitMove } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { InCenter } from '../../data/cache/InTripsCenter';
+import { InCenter } from '../../data/cache/InCenter';
 import { useInside } from '../../data/cache/useInside';
 import { useYard } from '../../data/cache/useYard';
 import { useYardEvent } from '../../data/cache/useYardEvent';

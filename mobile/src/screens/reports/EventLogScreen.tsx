@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { useRefresh } from '../../components/useRefresh';
-import { useYard, YardContext } from '../../data/cache/useYard';
+import { InCenter } from '../../data/cache/InCenter';
+import { useYard } from '../../data/cache/useYard';
 import { LogList } from '../../features/reports/log/LogList';
 import { TypeFilter } from '../../features/reports/log/TypeFilter';
 import { ReportControls } from '../../features/reports/ReportControls';
@@ -18,11 +18,9 @@ import type { ScreenProps } from '../../routes';
 
 /** Every event of a range of days, newest first. What it is narrowed to is in its address. */
 export const EventLogScreen = ({ navigation, route }: ScreenProps<'EventLog'>) => {
-  const yard = useYard();
+  const { api } = useYard();
   const choice = useReportChoice(route.params);
   const { center, type, problem } = choice;
-  // The log may be of another center, whose time zone and event types then apply.
-  const inCenter = useMemo(() => ({ ...yard, center }), [yard, center]);
   const range = { ...rangeOf(choice), type };
   const log = useEventLog(range);
   const refresh = useRefresh(log.refetch);
@@ -38,11 +36,11 @@ export const EventLogScreen = ({ navigation, route }: ScreenProps<'EventLog'>) =
       actions={
         <>
           {refresh.button}
-          <ShareCsvButton fetchCsv={() => yard.api.eventLogCsv(range)} />
+          <ShareCsvButton fetchCsv={() => api.eventLogCsv(range)} />
         </>
       }
     >
-      <YardContext value={inCenter}>
+      <InCenter centerId={center.id}>
         <LogList
           log={log}
           refreshControl={refresh.pull}
@@ -55,7 +53,7 @@ export const EventLogScreen = ({ navigation, route }: ScreenProps<'EventLog'>) =
             <Banner title={problem} message={`Showing this week in ${center.name} instead.`} />
           )}
         </LogList>
-      </YardContext>
+      </InCenter>
     </Screen>
   );
 };

@@ -22,8 +22,8 @@ export const EditTripScreen = ({ route }: ScreenProps<'EditTrip'>) => {
 
 const EditTrip = ({ trip }: { trip: Trip }) => {
   const navigation = useYardNavigation();
-  const { conflict, dismissConflict, ...draft } = useTripEdit(trip);
-  const { save, footer } = useSaveAndLeave('Save changes', draft, () => {
+  const { conflict, dismissConflict, ...editor } = useTripEdit(trip);
+  const { save, footer } = useSaveAndLeave('Save changes', editor, () => {
     toast.good('Changes saved');
     navigation.popTo('TripDetail', { tripId: trip.id });
   });
@@ -36,7 +36,7 @@ const EditTrip = ({ trip }: { trip: Trip }) => {
       banner={!isEditable(trip.status) && <Banner message={locked} />}
       footer={footer}
     >
-      <TripFields form={draft.form} onSave={save} />
+      <TripFields form={editor.form} onSave={save} />
       {conflict && (
         <ConflictDialog
           title="This trip has changed"

@@ -1,7 +1,7 @@
 import { useSaveAndLeave } from '../../components/form/useSaveAndLeave';
 import { Screen } from '../../components/Screen';
 import { toast } from '../../components/toasts';
-import { InCenter } from '../../data/cache/InTripsCenter';
+import { InCenter } from '../../data/cache/InCenter';
 import { useTripRecord } from '../../data/cache/useTripRecord';
 import { useYard } from '../../data/cache/useYard';
 import { useYardEvent } from '../../data/cache/useYardEvent';
@@ -42,15 +42,15 @@ const ForVisitor = ({ entryId }: { entryId: string }) => {
 const NewTrip = ({ start, subtitle }: { start?: TripStart; subtitle?: string }) => {
   const navigation = useYardNavigation();
   const { center } = useYard();
-  const draft = useNewTrip(start);
-  const { save, footer } = useSaveAndLeave('Create trip', draft, ({ trip, caveat }) => {
+  const editor = useNewTrip(start);
+  const { save, footer } = useSaveAndLeave('Create trip', editor, ({ trip, caveat }) => {
     toast[caveat ? 'note' : 'good']('Trip created', caveat);
     navigation.replace('TripDetail', { tripId: trip.id });
   });
 
   return (
     <Screen title="New trip" subtitle={subtitle ?? center.name} footer={footer}>
-      <TripFields form={draft.form} isNew onSave={save} />
+      <TripFields form={editor.form} isNew onSave={save} />
     </Screen>
   );
 };

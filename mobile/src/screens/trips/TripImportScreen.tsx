@@ -53,18 +53,18 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
     );
   }
 
-  const { draft } = step;
+  const { list } = step;
   if (step.at === 'question') {
     const button = (
       <Button label="Choose another list" variant="bare" busy={busy} onPress={restart} />
     );
     return (
-      <Screen title={title} subtitle={draft.name} onBack={restart} footer={footerWith(button)}>
+      <Screen title={title} subtitle={list.name} onBack={restart} footer={footerWith(button)}>
         <DateOrderQuestion
           doubt={step.doubt}
-          usual={draft.answers.date_order}
+          usual={list.answers.date_order}
           busy={busy}
-          onAnswer={(date_order) => answer(draft, { date_order })}
+          onAnswer={(date_order) => answer(list, { date_order })}
         />
       </Screen>
     );
@@ -72,7 +72,7 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
 
   if (step.at === 'preview') {
     const { rows } = step.reading;
-    const questions = rowsOfKind('unsure', rows, draft.answers).length;
+    const questions = rowsOfKind('unsure', rows, list.answers).length;
     const label = commitLabel(rows);
     const button = (
       <Button
@@ -81,13 +81,13 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
         }
         busy={busy}
         disabled={questions > 0 || !label}
-        onPress={() => commit(draft)}
+        onPress={() => commit(list)}
       />
     );
     return (
       <Screen
         title={title}
-        subtitle={draft.name}
+        subtitle={list.name}
         onBack={restart}
         wide
         scroll={false}
@@ -95,9 +95,9 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
       >
         <ListPreview
           reading={step.reading}
-          answers={answersTo(draft)}
+          answers={answersTo(list)}
           busy={busy}
-          onAnswer={(given) => answer(draft, given)}
+          onAnswer={(given) => answer(list, given)}
         />
       </Screen>
     );
@@ -109,7 +109,7 @@ export const TripImportScreen = ({ navigation }: ScreenProps<'TripImport'>) => {
   };
   const done = <Button label="Done" onPress={() => navigation.popTo('TripList')} />;
   return (
-    <Screen title={title} subtitle={draft.name} scroll={false} footer={done}>
+    <Screen title={title} subtitle={list.name} scroll={false} footer={done}>
       <ImportResult reading={step.reading} onImportAnother={startAfresh} />
     </Screen>
   );

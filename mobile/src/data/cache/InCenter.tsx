@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { useLiveYard } from './useLiveYard';
 import { useTripRecord } from './useTripRecord';
 import { YardContext, useYard } from './useYard';
 
@@ -24,4 +25,17 @@ interface InTripsCenterProps {
 
 export const InTripsCenter = ({ tripId, children }: InTripsCenterProps) => (
   <InCenter centerId={useTripRecord(tripId).trip?.center_id}>{children}</InCenter>
+);
+
+const Following = () => {
+  useLiveYard();
+  return null;
+};
+
+/** Also keeps the center's reads current, as they always are for the one that the person works in. */
+export const InLiveCenter = ({ centerId, children }: InCenterProps) => (
+  <InCenter centerId={centerId}>
+    {useYard().center.id !== centerId && <Following />}
+    {children}
+  </InCenter>
 );
