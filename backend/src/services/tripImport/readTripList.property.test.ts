@@ -26,6 +26,7 @@ const trip = fc.record<ListedTrip>({
   unit_plate: fc.stringMatching(/^[A-Z0-9]{2,4}-?[0-9]{3}$/),
   trailer_no: fc.option(fc.stringMatching(/^[A-Z]?[0-9]{1,5}$/)),
   driver_name: name,
+  driver_phone: fc.constant(null),
   planned_load_at: fc.nat(180 * 24 * 60).map((minutes) => instantAt(APRIL + minutes * MINUTE)),
   notes: fc.option(
     fc.array(name, { minLength: 1, maxLength: 3 }).map((lines) => lines.join('\n')),
