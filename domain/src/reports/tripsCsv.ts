@@ -5,14 +5,7 @@ import { mapPlanFields } from '../planFields.ts';
 import { STAGE_NAMES, detentionMinutes, isLate, stageMinutes } from '../stages.ts';
 import { STATUS_NAMES, TRIP_STATUSES } from '../statuses.ts';
 import { textCell, timeCellsIn } from './csvCells.ts';
-import {
-  amountCell,
-  columnKinds,
-  csvFile,
-  numbersAsTyped,
-  yesOrNo,
-  type Column,
-} from './csvFile.ts';
+import { amountCell, columnKinds, csvFile, numbersAsTyped, yesOrNo } from './csvFile.ts';
 import type { ReportScope } from './period.ts';
 import { arrivalDelay, countedAt, minutesOnSite } from './visit.ts';
 
