@@ -13,7 +13,7 @@ if (serverUrl.startsWith('https://')) {
   registerRootComponent(() => createElement(App, { api }));
   keepOfflineShell({
     onNewRelease: () => toast.note('A new release is ready. Reload to use it.'),
-    hasDraft: () => useUnsavedForms.getState() > 0,
+    hasUnsavedForm: () => useUnsavedForms.getState() > 0,
   });
 } else {
   registerRootComponent(NoSecureServerScreen);

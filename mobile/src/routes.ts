@@ -67,3 +67,9 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
 /** Navigates within the current tab's stack, or to another tab by its name. */
 export const useYardNavigation = () =>
   useNavigation<NativeStackNavigationProp<ScreenParams & TabParams>>();
+
+/** Opens the Sync queue from any tab, with More beneath it. */
+export const useOpenSyncQueue = () => {
+  const navigation = useYardNavigation();
+  return () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
+};

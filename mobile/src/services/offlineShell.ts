@@ -1,7 +1,7 @@
 interface ReleaseHooks {
   onNewRelease: () => void;
   /** Whether a reload would lose something typed. */
-  hasDraft: () => boolean;
+  hasUnsavedForm: () => boolean;
 }
 
 export type KeepOfflineShell = (hooks: ReleaseHooks) => void;

@@ -45,13 +45,13 @@ const reloadWhen = (isReady: () => boolean) => {
 };
 
 /** Keeps the app for starting with no signal, and reloads it for a release when that loses nothing. */
-export const keepOfflineShell: KeepOfflineShell = ({ onNewRelease, hasDraft }) => {
+export const keepOfflineShell: KeepOfflineShell = ({ onNewRelease, hasUnsavedForm }) => {
   let lastUsedAt = Date.now();
   for (const use of ['pointerdown', 'keydown', 'wheel']) {
     window.addEventListener(use, () => (lastUsedAt = Date.now()), { capture: true, passive: true });
   }
-  // What is typed in a dialog is not counted as a draft.
-  const losesNothing = () => !hasDraft() && !document.querySelector('[aria-modal]');
+  // What is typed in a dialog is not counted as an unsaved form.
+  const losesNothing = () => !hasUnsavedForm() && !document.querySelector('[aria-modal]');
 
   watchForGoneScript(() => reloadWhen(losesNothing));
   watchReleases(() => {

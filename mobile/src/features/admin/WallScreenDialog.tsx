@@ -8,7 +8,7 @@ import { TextField } from '../../components/form/TextField';
 import { useOnlineAction } from '../../data/cache/useOnlineAction';
 import { useYard } from '../../data/cache/useYard';
 import { useAllQueued } from '../../data/queue/useQueue';
-import { useYardNavigation } from '../../routes';
+import { useOpenSyncQueue } from '../../routes';
 import { beginSession } from '../../store/signedIn';
 
 interface WallScreenDialogProps {
@@ -18,7 +18,7 @@ interface WallScreenDialogProps {
 /** Puts a `board` key in the place of a supervisor's session, which the queue then closes. */
 export const WallScreenDialog = ({ onClose }: WallScreenDialogProps) => {
   const { api, center } = useYard();
-  const navigation = useYardNavigation();
+  const openSyncQueue = useOpenSyncQueue();
   const queued = useAllQueued().length;
   const defaultValues: NewKey = { center_id: center.id, name: 'Wall screen', access: 'board' };
   const form = useForm({ resolver: zodResolver(newKeySchema), defaultValues });
@@ -30,16 +30,16 @@ export const WallScreenDialog = ({ onClose }: WallScreenDialogProps) => {
 
   // The queue would keep its owners' sessions on a screen that nobody attends.
   if (queued > 0) {
-    const openQueue = () => {
+    const review = () => {
       onClose();
-      navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
+      openSyncQueue();
     };
     return (
       <Dialog
         title={`${countOf(queued, 'event')} not sent yet`}
         message="A wall screen cannot send events. Empty this device’s Sync queue first."
         confirmLabel="Open Sync queue"
-        onConfirm={openQueue}
+        onConfirm={review}
         onClose={onClose}
       />
     );

@@ -7,7 +7,7 @@ import { useInside } from '../../data/cache/useInside';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
 import { useProjectedTrip, useStuckEvent } from '../../data/queue/useQueue';
-import { useYardNavigation } from '../../routes';
+import { useOpenSyncQueue, useYardNavigation } from '../../routes';
 import { FlagNotice } from '../common/FlagNotice';
 import { StuckEventBanner } from '../common/StuckEventBanner';
 import { TripMarks } from '../common/TripMarks';
@@ -36,7 +36,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
     { label: 'Pallets', value: trip.pallet_count },
   ];
   const tripId = trip.id;
-  const openQueue = () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
+  const openQueue = useOpenSyncQueue();
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { Banner } from '../../components/Banner';
 import { authorOf, type PendingOp } from '../../data/queue/pendingOp';
-import { useYardNavigation } from '../../routes';
+import { useOpenSyncQueue } from '../../routes';
 import { QUEUE_MARKS } from './TripMarks';
 
 interface StuckEventBannerProps {
@@ -9,8 +9,7 @@ interface StuckEventBannerProps {
 
 /** Leads to the Sync queue, from a trip with an event that will not go until someone acts. */
 export const StuckEventBanner = ({ op }: StuckEventBannerProps) => {
-  const navigation = useYardNavigation();
-  const review = () => navigation.navigate('MoreTab', { screen: 'SyncQueue', initial: false });
+  const review = useOpenSyncQueue();
   return (
     <Banner
       tone="bad"
