@@ -24,6 +24,8 @@ export const refusalCodeFor = (status: number): RefusalCode =>
   REFUSAL_CODES.findLast((code) => HTTP_STATUSES[code] === status) ??
   (status === 408 || status >= 500 ? 'unavailable' : 'invalid_input');
 
+export const TRIP_IS_CANCELLED = 'Trip is cancelled';
+
 /** A message for each field that is wrong. */
 export type FieldProblems = Record<string, string>;
 

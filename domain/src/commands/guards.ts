@@ -1,11 +1,11 @@
 import type { Trip } from '../model.ts';
-import { Refusal } from '../refusal.ts';
+import { Refusal, TRIP_IS_CANCELLED } from '../refusal.ts';
 import { STATUS_NAMES, type TripStatus } from '../statuses.ts';
 
 /** Refuses `what` unless the trip is in one of these statuses. */
 export const requireStatus = (trip: Trip, allowed: readonly TripStatus[], what: string) => {
   if (allowed.includes(trip.status)) return;
-  if (trip.status === 'cancelled') throw new Refusal('trip_closed', 'Trip is cancelled');
+  if (trip.status === 'cancelled') throw new Refusal('trip_closed', TRIP_IS_CANCELLED);
   if (trip.status === 'departed') throw new Refusal('trip_closed', 'Trip has already departed');
   const needed = allowed.map((status) => STATUS_NAMES[status]).join(' or ');
   throw new Refusal(

@@ -1,7 +1,9 @@
 import {
   LIMITS,
   SYSTEM_EVENT_KEYS,
+  TRIP_IS_CANCELLED,
   dayAndClockText,
+  eventName,
   isUnitMove,
   mergeSeen,
   noteSentences,
@@ -31,23 +33,31 @@ export const takenOver = (op: PendingOp, taker: Person): Partial<PendingOp> => {
   };
 };
 
-/** An event that cannot be recorded as itself, as a note stamped now, so the evidence survives. */
+/** Whether the gate let a unit go, not knowing that its trip was cancelled. */
+export const leftOnCancelledTrip = ({ payload, last_error }: PendingOp) =>
+  payload.type_key === 'departure' && last_error === TRIP_IS_CANCELLED;
+
+/**
+ * An event that cannot be recorded as itself, as a note stamped now, so the evidence survives. A
+ * cancelled trip's unit is inside until it leaves, so the note of its departure goes on that exit.
+ */
 export const keptAsNote = (op: PendingOp, keeper: Person, now: Instant): Partial<PendingOp> => {
-  const { trip_id, occurred_at, note } = op.payload;
+  const { trip_id, occurred_at, captured_at, note } = op.payload;
+  const head = leftOnCancelledTrip(op)
+    ? { type_key: 'gate:exit', occurred_at, captured_at }
+    : { type_key: 'note', occurred_at: now, captured_at: now };
   const when = dayAndClockText(occurred_at, op.timezone);
   return {
     ...ownedBy(op, keeper),
-    type_label: 'Note',
+    type_label: eventName(head.type_key),
     dock_label: null,
     queued_start_id: undefined,
     payload: {
       // An incident that an earlier release queued does not say that it raises a flag.
       ...queuedFields('note', { ...startingRulesOf(op.payload.type_key), ...op.payload }),
       trip_id,
-      type_key: 'note',
+      ...head,
       trip_version: null,
-      occurred_at: now,
-      captured_at: now,
       note: noteOf(
         `${op.type_label} on ${when}, captured by ${authorOf(op).name} but not recorded.`,
         ...noteSentences({ ...op.payload, dock_label: op.dock_label }),

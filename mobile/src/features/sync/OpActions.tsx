@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { toast } from '../../components/toasts';
 import { choicesFor } from '../../data/queue/choices';
+import { leftOnCancelledTrip } from '../../data/queue/handOver';
 import { needs } from '../../data/queue/order';
 import { forSubject, type PendingOp } from '../../data/queue/pendingOp';
 import { useHasSession, useQueue, useQueuedEvents } from '../../data/queue/useQueue';
@@ -52,10 +53,13 @@ const Discard = ({ op, onClose }: DecisionProps) => {
 const KeepAsNote = ({ op, onClose }: DecisionProps) => {
   const queue = useQueue();
   const { user } = useSession();
+  const outcome = leftOnCancelledTrip(op)
+    ? 'The unit counts as having left the yard then.'
+    : 'The trip’s status stays as it is.';
   return (
     <Dialog
       title="Keep it as a note?"
-      message={`A note${forSubject(op)} will say what was captured, when and by whom, with its seal and photos. The trip’s status stays as it is.`}
+      message={`A note${forSubject(op)} will say what was captured, when and by whom, with its seal and photos. ${outcome}`}
       confirmLabel="Add the note"
       {...useDecision(() => queue.keepAsNote(op.id, user), onClose)}
     >

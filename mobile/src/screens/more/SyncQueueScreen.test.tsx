@@ -88,6 +88,33 @@ test('a failure raises a toast and a badge, and can be kept as a note with its e
   });
 });
 
+test('a departure that met a cancellation, kept as a note, takes the unit out of the yard', async () => {
+  const { api, center, open } = yardFor('operations');
+  const trip = await api.makeTrip(center, { status: 'billed', minutesAgo: 60 });
+  await open(`/trips/${trip.id}/record/departure`);
+  await type('Outgoing seal number', trip.expected_seal);
+  await act(async () => void api.fail('unreachable'));
+  for (const tap of ['Take photo', 'Shutter', 'Save']) await press(tap);
+  await screen.findByText(/to send later/);
+  const leftBy = Date.now();
+  await api.advanceTrip(trip, 'cancelled');
+  await act(async () => api.recover());
+
+  await openQueue();
+  await press(/^Keep as note/);
+  await press('Add the note');
+  await screen.findByText('Everything is sent');
+  const record = api.records.trips.get(trip.id);
+  expect(record.trip).toMatchObject({ status: 'cancelled', inside: false, at_dock: false });
+  const exit = record.events.at(-1);
+  expect(exit).toMatchObject({
+    seal_no: trip.expected_seal,
+    photo_paths: [expect.any(String)],
+    note: expect.stringMatching(/^Departure on /),
+  });
+  expect(Date.parse(exit.occurred_at)).toBeLessThanOrEqual(leftBy);
+});
+
 test('Retry after a mismatch shows what changed, then sends the event', async () => {
   const { api, center, trip, reconnect, record } = await savedOffline();
   await api.signIn('traffic', center).yard.editTrip(trip.id, { version: 1, unit_plate: 'NEW-999' });
