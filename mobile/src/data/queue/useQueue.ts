@@ -39,12 +39,6 @@ export const useProjectedTrip = (trip: Trip) => {
   return useMemo(() => projectTrip(trip, queued, userId()), [trip, queued]);
 };
 
-/** Every one of these trips as if the queue had gone through. */
-export const useProjectedTrips = (trips: readonly Trip[] | undefined) => {
-  const byTrip = useStore(useQueue().view, (view) => view.byTrip);
-  return useMemo(() => (trips ?? []).map((trip) => projectedIn(byTrip, trip)), [trips, byTrip]);
-};
-
 /** Everything queued on this device, whoever captured it, oldest first. */
 export const useAllQueued = () => useStore(useQueue().view, ({ ops }) => ops);
 

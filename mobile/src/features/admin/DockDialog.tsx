@@ -7,9 +7,8 @@ import { Dialog } from '../../components/Dialog';
 import { dialogFor } from '../../components/form/submitTo';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
-import { useBoard } from '../../data/cache/useBoard';
+import { useInside } from '../../data/cache/useInside';
 import { useYard } from '../../data/cache/useYard';
-import { useProjectedTrips } from '../../data/queue/useQueue';
 import { useAdminAction } from './adminQueries';
 import { changesTo } from './changesTo';
 
@@ -31,7 +30,7 @@ export const DockDialog = ({ dock, onClose }: DockDialogProps) => {
   );
   const dialog = dialogFor(form, save.mutateAsync, onClose);
   const active = useWatch({ control: form.control, name: 'active' });
-  const plates = dockStates([dock], useProjectedTrips(useBoard().data))
+  const plates = dockStates([dock], useInside().trips)
     .flatMap(({ trips }) => trips.map(plateOf))
     .join(', ');
 

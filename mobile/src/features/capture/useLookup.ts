@@ -14,7 +14,6 @@ import { useBoard } from '../../data/cache/useBoard';
 import { useInside } from '../../data/cache/useInside';
 import { useYard } from '../../data/cache/useYard';
 import { yardKeys } from '../../data/cache/yardKeys';
-import { useProjectedTrips } from '../../data/queue/useQueue';
 import { useConnectivity } from '../../store/connectivity';
 
 interface LookupInput {
@@ -26,12 +25,15 @@ interface LookupInput {
   pickedId?: string;
 }
 
-/** Board's trips, each with what was seen of its unit, though that may not have been sent yet. */
-const useTripsAsSeen = () => {
+/** Board's trips, with what the queue says of each unit: what was seen, and if its stay has ended. */
+const useTripsAsSeen = (projected: readonly Trip[]) => {
   const { data: trips } = useBoard();
-  const projected = useProjectedTrips(trips);
   return useMemo(
-    () => trips?.map((trip, at): Trip => ({ ...trip, seen: projected[at]?.seen ?? null })) ?? [],
+    () =>
+      (trips ?? []).map((trip, at): Trip => {
+        const { seen, inside, at_dock } = projected[at] ?? trip;
+        return { ...trip, seen, ...(trip.stay && { inside, at_dock }) };
+      }),
     [trips, projected],
   );
 };
@@ -40,14 +42,15 @@ const useTripsAsSeen = () => {
 export const useLookup = () => {
   const { api, center } = useYard();
   const reachable = useConnectivity((signal) => signal.reachable);
-  const board = useTripsAsSeen();
+  const { trips, units } = useInside();
+  const board = useTripsAsSeen(trips);
   const [{ round, text, whole, pickedId }, setInput] = useState<LookupInput>({
     round: 0,
     text: '',
     whole: false,
   });
 
-  const visitors = useInside().units.filter(({ entry }) => entry);
+  const visitors = units.filter(({ entry }) => entry);
   const visitor = whole ? unitNamedBy(text, visitors) : undefined;
   const named = whole ? tripsNamedBy(text, center.code, board) : [];
   // A visitor's past trips are of no concern to the gate.

@@ -5,8 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Field } from '../../components/form/Field';
 import { Tappable } from '../../components/Tappable';
 import { Txt } from '../../components/Txt';
-import { useBoard } from '../../data/cache/useBoard';
-import { useProjectedTrips } from '../../data/queue/useQueue';
+import { useInside } from '../../data/cache/useInside';
 import { useCrampedScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import type { EventValues } from './eventValues';
@@ -27,7 +26,7 @@ const WHY_BUSY = {
 /** The docks with the other trips that occupy them, free ones first, and the one that is chosen. */
 const useDockChoice = ({ control, docks, tripId }: DockFieldProps) => {
   const { field, fieldState } = useController({ control, name: 'dock_id' });
-  const others = useProjectedTrips(useBoard().data).filter(({ id }) => id !== tripId);
+  const others = useInside().trips.filter(({ id }) => id !== tripId);
   const isBusy = ({ use }: DockState) => Number(use !== 'free');
   const states = dockStates(docks, others)
     .filter(({ dock }) => dock.active)

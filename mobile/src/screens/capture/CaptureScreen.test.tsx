@@ -203,3 +203,28 @@ test('with the camera denied a code can be typed, and allowing it in Settings st
   );
   await scannerReady();
 });
+
+test('an unsent arrival on a new trip ends the unit’s stay on its cancelled one, and frees that dock', async () => {
+  const { api, center, open } = yardFor('operations');
+  await api.advanceTrip(
+    await api.makeTrip(center, { ...T1042, status: 'loading', minutesAgo: 30 }),
+    'cancelled',
+  );
+  await api.makeTrip(center, { ...T1042, code: 'T-1044' });
+  await open('/capture');
+  await enter('T-1042');
+  await screen.findByText('Still inside');
+  await press('Scan another');
+  await act(async () => void api.fail('unreachable'));
+
+  await enter('T-1044');
+  for (const tap of ['Register arrival', 'Save']) await press(tap);
+  await enter('T-1042');
+  await screen.findByText('This trip is cancelled');
+  expect(screen.queryByText('Still inside')).toBeNull();
+
+  await press('Scan another');
+  await enter('T-1044');
+  await press('Start loading');
+  expect(await screen.findByRole('radio', { name: 'D1, Free' })).toBeOnTheScreen();
+});
