@@ -1,11 +1,4 @@
-import {
-  earliestTimeFor,
-  eventKind,
-  mergeSeen,
-  sealDiffers,
-  type Trip,
-  type YardSetup,
-} from '@outgate/domain';
+import { eventKind, mergeSeen, sealDiffers, type Trip, type YardSetup } from '@outgate/domain';
 import { useRoute } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { startTransition, useRef, useState } from 'react';
@@ -26,6 +19,7 @@ import {
   type EventStart,
   type EventValues,
 } from './eventValues';
+import { useEarliestTime } from './useEarliestTime';
 import { useSaveEvent } from './useSaveEvent';
 
 type Stage = 'editing' | 'checkingFlags' | 'checkingSeal' | 'saving' | 'notSaved';
@@ -37,6 +31,7 @@ export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSe
   const tripId = trip?.id ?? null;
   const queue = useQueue();
   const saveEvent = useSaveEvent(setup);
+  const earliestTime = useEarliestTime();
   const navigation = useYardNavigation();
   const route = useRoute();
   // One id however many tries it takes, in case a write that reported failure did go through.
@@ -63,8 +58,7 @@ export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSe
     defaultValues: { ...BLANK_VALUES, ...start, ...defaultsFrom(projected()) },
     resolver: (values) => {
       const latest = now();
-      const current = projected();
-      const earliest = current ? earliestTimeFor(current, values.type_key, latest) : undefined;
+      const earliest = earliestTime(projected(), values, latest);
       // What was deactivated while the form was open is no longer shown as chosen.
       const shown = { dock_id: activeDock(values.dock_id), type_key: activeType(values.type_key) };
       const type = demandsOf(values.type_key, event_types, tripId);

@@ -7,26 +7,31 @@ import { useQueue } from '../../data/queue/useQueue';
 import { projectYard } from '../../data/queue/yardProjection';
 import { now } from '../../services/clock';
 
-/** When a trip's unit was logged as a visitor, if it is still inside and can have arrived then. */
-export const useLoggedTime = (trip: Trip) => {
+/** Tells when a plate was logged as a visitor, if it is still inside. */
+export const useVisitorSince = () => {
   const { center, user, tripCache } = useYard();
   const queries = useQueryClient();
   const { view } = useQueue();
   const yardEvents = useYardEvents();
-  // Read once, as the form opens.
-  const [time] = useState(() => {
+  return (plate: string) => {
     const trips = queries.getQueryData(tripCache.boardQuery(center.id).queryKey) ?? [];
     const known = { centerId: center.id, trips, yardEvents };
     const { units } = projectYard(known, view.getState().byTrip, user.id);
     const visitors = units.filter(({ entry }) => entry);
-    const visitor = unitNamedBy(trip.unit_plate, visitors);
+    return unitNamedBy(plate, visitors)?.since;
+  };
+};
+
+/** When a trip's unit was logged as a visitor, if it is still inside and can have arrived then. */
+export const useLoggedTime = (trip: Trip) => {
+  const { timezone } = useYard().center;
+  const visitorSince = useVisitorSince();
+  // Read once, as the form opens.
+  const [time] = useState(() => {
+    const since = visitorSince(trip.unit_plate);
     const latest = now();
-    const bounds = {
-      earliest: earliestTimeFor(trip, 'arrival', latest),
-      latest,
-      timezone: center.timezone,
-    };
-    return visitor && !pickedTimeProblem(visitor.since, bounds) ? visitor.since : null;
+    const bounds = { earliest: earliestTimeFor(trip, 'arrival', latest), latest, timezone };
+    return since && !pickedTimeProblem(since, bounds) ? since : null;
   });
   return time;
 };

@@ -13,6 +13,7 @@ import {
 } from '@outgate/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
 import { renderApp } from '../../../test/renderApp';
 import { choose, press, type } from '../../../test/taps';
 
@@ -377,4 +378,47 @@ test('a save that ends after its form was left closes no other screen', async ()
   await act(async () => finishCopy());
   await recorded();
   expect(screen.getByText('Timeline')).toBeOnTheScreen();
+});
+
+describe('a crossing of the gate cannot be dated before the last one', () => {
+  const captured_at = '2027-01-07T17:30:00.000Z';
+
+  const atNoon = () => {
+    const api = memoryApi({ now: () => NOON });
+    const center = api.addCenter();
+    return { api, center, guard: api.signIn('operations', center) };
+  };
+
+  const saveAtEleven = async () => {
+    await choose('Time', '2027-01-07T17:00:00.000Z');
+    await press('Save');
+  };
+
+  const REFUSAL = 'Time cannot be before the previous step, at 11:30';
+
+  test('for a trip’s unit that came back', async () => {
+    const { api, center, guard } = atNoon();
+    const trip = await api.makeTrip(center, { status: 'arrived', minutesAgo: 120 });
+    await guard.yard.recordEvent({
+      id: randomUUID(),
+      trip_id: trip.id,
+      type_key: 'gate:exit',
+      captured_at,
+    });
+    await renderApp(api, guard, `/trips/${trip.id}/record/gate:entry`);
+    await saveAtEleven();
+    expect(await screen.findByText(REFUSAL)).toBeOnTheScreen();
+  });
+
+  test('for a visitor that leaves', async () => {
+    const { api, center, guard } = atNoon();
+    const entry = { type_key: 'gate:entry', seen: { unit_plate: 'VIS-001' }, captured_at };
+    await guard.yard.recordYardEvent({ id: randomUUID(), center_id: center.id, ...entry });
+    await renderApp(api, guard, '/capture');
+    const input = await screen.findByLabelText('Trip code or plate');
+    await act(async () => fireEvent(input, 'submitEditing', { nativeEvent: { text: 'VIS-001' } }));
+    await press('Log its exit');
+    await saveAtEleven();
+    expect(await screen.findByText(REFUSAL)).toBeOnTheScreen();
+  });
 });
