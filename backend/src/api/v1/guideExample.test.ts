@@ -12,7 +12,7 @@ const server = await startTestServer();
 const folder = await mkdtemp(join(tmpdir(), 'outgate-example-'));
 afterAll(() => Promise.all([server.close(), rm(folder, { recursive: true })]));
 
-const guide = await readFile(new URL('../../../../docs/api.md', import.meta.url), 'utf8');
+const guide = await readFile(new URL('../../../../docs/api-example.md', import.meta.url), 'utf8');
 for (const [, name, code] of guide.matchAll(/```js\n\/\/ (\S+\.mjs)[^\n]*\n(.*?)```/gs)) {
   await writeFile(join(folder, name), code);
 }
