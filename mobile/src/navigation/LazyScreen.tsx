@@ -7,6 +7,7 @@ import { Skeleton } from '../components/Skeleton';
 import { InTripsCenter } from '../data/cache/InCenter';
 import { useBoardWithSetup } from '../features/board/useBoardWithSetup';
 import type { ScreenName, ScreenProps } from '../routes';
+import { BoardScreen } from '../screens/board/BoardScreen';
 
 type LazyScreenProps = ScreenProps<Exclude<ScreenName, 'Board'>>;
 
@@ -17,7 +18,7 @@ const useLazyScreens = ({ enabled = true } = {}) =>
   useQuery({
     enabled,
     queryKey: ['screens'],
-    queryFn: async () => (await import('./lazyScreens')).lazyScreens,
+    queryFn: () => import('./lazyScreens'),
     refetchInterval: ({ state }) => (state.data ? false : RETRY_MS),
     staleTime: 'static',
     gcTime: Infinity,
@@ -30,10 +31,15 @@ export const PreloadLazyScreens = () => {
   return null;
 };
 
+/** Board shows without its setup prompts, which few people see, until the other screens load. */
+export const BoardWithPrompts = (props: ScreenProps<'Board'>) => (
+  <BoardScreen {...props} Prompts={useLazyScreens({ enabled: false }).data?.SetupPrompts} />
+);
+
 /** Any screen but Board, which alone is in the first bundle. */
 export const LazyScreen = (props: LazyScreenProps) => {
-  const { data: screens, isError, refetch } = useLazyScreens();
-  if (!screens) {
+  const { data: loaded, isError, refetch } = useLazyScreens();
+  if (!loaded) {
     return (
       <Screen title="Outgate">
         {isError ? <Failure error={new Unreachable()} onRetry={refetch} /> : <Skeleton />}
@@ -42,7 +48,7 @@ export const LazyScreen = (props: LazyScreenProps) => {
   }
 
   const { name, params } = props.route;
-  const screen = createElement(screens[name] as ComponentType<LazyScreenProps>, props);
+  const screen = createElement(loaded.lazyScreens[name] as ComponentType<LazyScreenProps>, props);
   if (!params || !('tripId' in params)) return screen;
   return <InTripsCenter tripId={params.tripId}>{screen}</InTripsCenter>;
 };

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import type { ScreenParams } from '../routes';
-import { BoardScreen } from '../screens/board/BoardScreen';
-import { LazyScreen } from './LazyScreen';
+import { BoardWithPrompts, LazyScreen } from './LazyScreen';
 import type { Tab } from './tabs';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
@@ -32,7 +31,7 @@ export const TabStack = ({ tab }: TabStackProps) => {
       <Stack.Navigator screenOptions={{ headerShown: false, animation, title: tab.label }}>
         {tab.screens.map(({ name }) =>
           name === 'Board' ? (
-            <Stack.Screen key={name} name={name} component={BoardScreen} />
+            <Stack.Screen key={name} name={name} component={BoardWithPrompts} />
           ) : (
             <Stack.Screen key={name} name={name} component={LazyScreen} />
           ),

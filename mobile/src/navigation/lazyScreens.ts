@@ -25,6 +25,8 @@ import { TripDetailScreen } from '../screens/trips/TripDetailScreen';
 import { TripImportScreen } from '../screens/trips/TripImportScreen';
 import { TripListScreen } from '../screens/trips/TripListScreen';
 
+export { SetupPrompts } from '../features/admin/SetupPrompts';
+
 /** Every signed-in screen but Board. A browser fetches these as one file, once Board is up. */
 export const lazyScreens = {
   Docks: DocksScreen,

@@ -7,8 +7,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { Txt } from '../../components/Txt';
 import { useRefresh } from '../../components/useRefresh';
 import { useYard } from '../../data/cache/useYard';
-import { PlanAheadOffer } from '../../features/admin/PlanAhead';
-import { SetupChecklist } from '../../features/admin/SetupChecklist';
+import type { SetupPrompts } from '../../features/admin/SetupPrompts';
 import { BoardColumns } from '../../features/board/BoardColumns';
 import { boardGroups, listedGroups } from '../../features/board/boardGroups';
 import { BoardList } from '../../features/board/BoardList';
@@ -25,8 +24,13 @@ import { themedStyles } from '../../theme/themedStyles';
 /** The least width of window for each card that stands beside another. */
 const CARD_WIDTH = 320;
 
+interface BoardScreenProps extends ScreenProps<'Board'> {
+  /** Given once its code has loaded. */
+  Prompts?: typeof SetupPrompts;
+}
+
 /** The live yard, by status: a list on a phone, six columns on a desk. */
-export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Board'>) => {
+export const BoardScreen = ({ navigation, route: { params }, Prompts }: BoardScreenProps) => {
   const styles = useStyles();
   const wide = useWideScreen();
   const { width, fontScale } = useWindowDimensions();
@@ -83,12 +87,7 @@ export const BoardScreen = ({ navigation, route: { params } }: ScreenProps<'Boar
 
   const header = (
     <View style={styles.header}>
-      {filter === 'all' && (
-        <>
-          <SetupChecklist />
-          <PlanAheadOffer lateTrips={lists.late} now={now} />
-        </>
-      )}
+      {filter === 'all' && Prompts && <Prompts lateTrips={lists.late} now={now} />}
       {byStatus && !wide && !isClear && (
         <StatusCounts
           groups={groups}
