@@ -16,6 +16,7 @@ export type ReportParams = Partial<
  * as text that somebody typed.
  */
 export type ScreenParams = {
+  CenterPicker: undefined;
   Board: { show?: 'overdue' | 'late' | 'flagged' | 'inside'; status?: TripStatus } | undefined;
   /** `center` is a center's code. */
   Wall: { center?: string } | undefined;

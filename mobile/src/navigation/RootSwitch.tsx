@@ -54,7 +54,7 @@ export const RootSwitch = () => {
       />
     );
   }
-  return <EntranceNavigator session={session} />;
+  return <EntranceNavigator />;
 };
 
 interface YardProps {

@@ -6,6 +6,7 @@ import { AdminPeopleScreen } from '../screens/admin/AdminPeopleScreen';
 import { AdminPersonScreen } from '../screens/admin/AdminPersonScreen';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { AdminThresholdsScreen } from '../screens/admin/AdminThresholdsScreen';
+import { CenterPickerScreen } from '../screens/auth/CenterPickerScreen';
 import { DocksScreen } from '../screens/board/DocksScreen';
 import { WallScreen } from '../screens/board/WallScreen';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
@@ -29,6 +30,7 @@ export { SetupPrompts } from '../features/admin/SetupPrompts';
 
 /** Every signed-in screen but Board. A browser fetches these as one file, once Board is up. */
 export const lazyScreens = {
+  CenterPicker: CenterPickerScreen,
   Docks: DocksScreen,
   Wall: WallScreen,
   TripList: TripListScreen,

@@ -9,16 +9,11 @@ import { IdentityCard } from '../../features/auth/IdentityCard';
 import { SignOutRow } from '../../features/sync/SignOutRow';
 import { SyncQueueRow } from '../../features/sync/SyncQueueRow';
 import { useYardNavigation } from '../../routes';
-import { refreshIdentity, type SignedInSession } from '../../store/signedIn';
-
-interface CenterPickerScreenProps {
-  session: SignedInSession;
-}
+import { refreshIdentity, useSession } from '../../store/signedIn';
 
 /** Follows sign-in for a person with several centers, or none. */
-export const CenterPickerScreen = ({
-  session: { token, user, centers },
-}: CenterPickerScreenProps) => {
+export const CenterPickerScreen = () => {
+  const { token, user, centers } = useSession();
   const api = useApi();
   const navigation = useYardNavigation();
   const [advice, setAdvice] = useState('Ask a supervisor to add you to a center.');
