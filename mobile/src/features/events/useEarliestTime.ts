@@ -27,8 +27,9 @@ export const useEarliestTime = () => {
   };
 
   return (trip: Trip | null, values: EventValues, latest: Instant) => {
-    if (!trip)
+    if (!trip) {
       return values.type_key === 'gate:exit' ? visitorSince(values.seen.unit_plate) : undefined;
+    }
     const lastStep = earliestTimeFor(trip, values.type_key, latest);
     return crossesGate(values)
       ? crossingsOf(trip)

@@ -77,7 +77,10 @@ export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSe
     underWay.current = true;
     // Most saves are over before a busy button could be drawn, and should not wait for one.
     startTransition(() => setStage('saving'));
-    const { type_key, occurred_at, photos } = values;
+    const { type_key, occurred_at: picked, photos } = values;
+    // A picked time has no seconds, so it could fall just before an event of the same minute.
+    const earliest = picked && earliestTime(projected(), values, now());
+    const occurred_at = picked && earliest && picked < earliest ? earliest : picked;
     const fields = fieldsOf(values, demandsOf(type_key, event_types, tripId));
     try {
       await saveEvent(trip, { ...fields, id: eventId, type_key, occurred_at }, photos);
