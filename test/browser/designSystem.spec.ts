@@ -14,7 +14,7 @@ test('typed text outlasts the browser’s Back and Reload, unless it is given up
 }) => {
   const page = await openAs('traffic', { path: '/trips' });
   await tapOn(page.getByRole('button', { name: 'New trip' }).first());
-  await page.getByLabel('Destination').fill('León');
+  await page.getByLabel('Destination', { exact: true }).fill('León');
 
   await page.goBack();
   await tapOn(page.getByRole('button', { name: 'Keep editing' }));
@@ -23,7 +23,7 @@ test('typed text outlasts the browser’s Back and Reload, unless it is given up
   const refused = page.waitForEvent('dialog').then((question) => question.dismiss());
   await page.evaluate(() => location.reload());
   await refused;
-  await expect(page.getByLabel('Destination')).toHaveValue('León');
+  await expect(page.getByLabel('Destination', { exact: true })).toHaveValue('León');
 
   await page.goBack();
   await tapOn(page.getByRole('button', { name: 'Discard' }));
@@ -39,8 +39,8 @@ test('a missing time is brought into view when Save is pressed far above it', as
   await planned.fill('');
   await page.getByLabel('Driver name').fill('Félix Duarte');
   await page.getByLabel('Unit plate').fill('ABC-123');
-  await page.getByLabel('Carrier').fill('Fletes del Norte');
-  await page.getByLabel('Destination').fill('León');
+  await page.getByLabel('Carrier', { exact: true }).fill('Fletes del Norte');
+  await page.getByLabel('Destination', { exact: true }).fill('León');
   await expect(planned).not.toBeInViewport();
 
   await tapOn(page.getByRole('button', { name: 'Create trip' }));
@@ -81,7 +81,7 @@ test('typed text outlasts another tab and Back, and leaving the center asks firs
   const page = await openAs(await addPerson('traffic', { center_ids: [center.id, other.id] }));
   await openTab(page, 'Trips');
   await tap(page, 'New trip');
-  await page.getByLabel('Destination').fill('León');
+  await page.getByLabel('Destination', { exact: true }).fill('León');
   await openTab(page, 'Board');
   await expect(page).toHaveURL(/\/board$/);
   await page.goBack();

@@ -76,13 +76,13 @@ test('an open app takes a new release once it is idle, but never over a draft', 
   await page.clock.install();
   await page.goto('/trips/new');
   await readyForOffline(page);
-  await page.getByLabel('Destination').fill('Saltillo');
+  await page.getByLabel('Destination', { exact: true }).fill('Saltillo');
 
   await site.release();
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
   await expect(shown(page, 'A new release is ready. Reload to use it.')).toBeVisible();
   await page.clock.fastForward(3 * MINUTE);
-  await expect(page.getByLabel('Destination')).toHaveValue('Saltillo');
+  await expect(page.getByLabel('Destination', { exact: true })).toHaveValue('Saltillo');
 
   await tap(page, 'Back', 'Discard');
   await page.clock.fastForward(MINUTE);
