@@ -84,7 +84,7 @@ const WaitingUnit = memo(({ trip, onChoose }: WaitingUnitProps) => {
       </Card>
       {/* Over the card and not in it, since a button cannot hold another. */}
       <View style={styles.call}>
-        <CallDriver trip={trip} iconOnly />
+        <CallDriver trip={trip} />
       </View>
     </View>
   );

@@ -64,6 +64,9 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
         />
       </UnitCard>
       {stuck && <StuckEventBanner op={stuck} />}
+      {trip.notes ? (
+        <Banner icon="chatbox-ellipses" title="From Traffic" message={trip.notes} />
+      ) : null}
       {others.map((move) => (
         <Button key={move.label} variant="outline" size="medium" {...move} />
       ))}
@@ -87,9 +90,6 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
           action={{ label: 'Sync queue', onPress: openQueue }}
         />
       )}
-      {trip.notes ? (
-        <Banner icon="chatbox-ellipses" title="From Traffic" message={trip.notes} />
-      ) : null}
       <LaterSteps
         status={status}
         onChoose={(typeKey) => navigation.navigate('EventForm', { tripId, typeKey })}

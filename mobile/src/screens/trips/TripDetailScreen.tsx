@@ -1,4 +1,4 @@
-import { plateOf, type Trip, type TripRecord } from '@outgate/domain';
+import { isOpen, plateOf, type Trip, type TripRecord } from '@outgate/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -7,6 +7,7 @@ import { useRefresh } from '../../components/useRefresh';
 import { useTripRecord } from '../../data/cache/useTripRecord';
 import { BillingFacts } from '../../features/billing/BillingFacts';
 import { UnbilledBanner } from '../../features/billing/UnbilledBanner';
+import { CallDriver } from '../../features/common/CallDriver';
 import { TripFallback } from '../../features/common/TripFallback';
 import { useNextMoves } from '../../features/common/useNextMoves';
 import { Timeline } from '../../features/timeline/Timeline';
@@ -37,6 +38,7 @@ const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRec
     <Screen
       title="Trip"
       subtitle={`${trip.code} · ${plateOf(trip)}`}
+      actions={(isOpen(trip.status) || trip.inside) && <CallDriver trip={trip} />}
       wide={wide}
       refreshControl={refresh.pull}
       footer={!wide && nextStep}

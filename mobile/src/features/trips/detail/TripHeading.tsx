@@ -6,7 +6,6 @@ import { StatusPill } from '../../../components/StatusPill';
 import { Txt } from '../../../components/Txt';
 import { useQueuedEvents, useStuckEvent } from '../../../data/queue/useQueue';
 import { themedStyles } from '../../../theme/themedStyles';
-import { CallDriver } from '../../common/CallDriver';
 import { StuckEventBanner } from '../../common/StuckEventBanner';
 import { QUEUE_MARKS } from '../../common/TripMarks';
 import { useWait } from '../../common/useWait';
@@ -47,15 +46,14 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
         </View>
       )}
       {trip.status === 'cancelled' && trip.arrived_at !== null && <Whereabouts trip={trip} />}
-      {(isOpen(trip.status) || trip.inside) && <CallDriver trip={trip} />}
       {queued.length > 0 && !stuck && <Pill {...QUEUE_MARKS.pending} style={styles.mark} />}
+      <TripFlags trip={trip} />
       {wait.late && wait.limit !== null && (
         <Banner
           tone="late"
           message={`${waitText(wait.minutes - wait.limit)} over the ${minutesText(wait.limit)} limit for ${STATUS_NAMES[trip.status]}.`}
         />
       )}
-      <TripFlags trip={trip} />
       {trip.cancel_reason !== null && (
         <Banner
           tone="bad"
