@@ -19,10 +19,10 @@ it('makes a key, shows its token once, and revokes it, all in the change log', a
   const [token] = api.records.keys.keys();
   await press('Back');
   await press('Stay');
-  expect(screen.getByText(token)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(token)).toBeOnTheScreen();
 
   await press('I have copied it');
-  expect(screen.queryByText(token)).toBeNull();
+  expect(screen.queryByDisplayValue(token)).toBeNull();
   expect(within(screen.getByLabelText('Night import')).getByText('Never')).toBeOnTheScreen();
   await press('Revoke Night import');
   await press('Revoke key');
