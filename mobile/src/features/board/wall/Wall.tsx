@@ -10,7 +10,7 @@ import { StayAwake } from '../StayAwake';
 import { useBoardLists } from '../useBoardLists';
 import { BAND_HEIGHT, OutageBand } from './OutageBand';
 import { WallColumns } from './WallColumns';
-import { HEADER_HEIGHT, WallHeader } from './WallHeader';
+import { headerLayout, WallHeader } from './WallHeader';
 import { wallLayout } from './wallLayout';
 import { wallCounts, wallSections } from './wallSections';
 import { WallText } from './WallText';
@@ -34,7 +34,8 @@ export const Wall = ({ actions }: WallProps) => {
 
   const scale = Math.min(window.width, 2 * window.height) / FULL_WIDTH;
   const margin = 16 * scale;
-  const above = (HEADER_HEIGHT + (outage ? BAND_HEIGHT : 0)) * scale;
+  const header = headerLayout(window.width, scale);
+  const above = header.height + (outage ? BAND_HEIGHT * scale : 0);
   const area = {
     width: window.width - left - right - 2 * margin,
     height: window.height - top - bottom - above - margin,
@@ -47,7 +48,7 @@ export const Wall = ({ actions }: WallProps) => {
       <StayAwake />
       {outage && <OutageBand {...outage} scale={scale} />}
       <View style={{ width: area.width, marginLeft: left + margin }}>
-        <WallHeader counts={lists ? wallCounts(lists) : []} actions={actions} scale={scale} />
+        <WallHeader counts={lists ? wallCounts(lists) : []} actions={actions} {...header} />
         {error && <Failure error={error} onRetry={reload} />}
         {!layout && !error && <Skeleton rows={8} columns={3} height={64} />}
         {layout && <WallColumns {...layout} />}
