@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
 import { LIMITS } from '@outgate/domain';
 import type { Page } from '@playwright/test';
-import { DESK, expect, expectAccessible, SMALL_PHONE, test } from './support/journey.ts';
+import { DESK, expect, expectAccessible, SMALL_PHONE, tap, test } from './support/journey.ts';
 
 const { tabsFor } = createRequire(import.meta.url)('@outgate/mobile/src/navigation/tabs.ts');
 
@@ -42,6 +42,31 @@ const tooWideOn = (page: Page) =>
     return search(main);
   });
 
+const CONTROLS = 'button, select, textarea, [role=radio], [role=tab], [role=switch], input';
+
+/** The controls that are under 44 points either way. */
+const tooSmallOn = (page: Page) =>
+  page
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll((controls: HTMLElement[]) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+        .map(({ outerHTML }) => outerHTML),
+    );
+
+const expectUsable = async (page: Page) => {
+  for (const { viewport } of [SMALL_PHONE, DESK]) {
+    await test.step(`${viewport.width} wide`, async () => {
+      await page.setViewportSize(viewport);
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await expectAccessible(page);
+      expect(await tooWideOn(page), 'wider than the window').toEqual([]);
+      expect(await tooSmallOn(page), 'too small for a thumb').toEqual([]);
+    });
+  }
+};
+
 for (const [name, pattern] of SCREENS) {
   test(`${name} is accessible and fits, on a small phone and at a desk`, async ({
     openAs,
@@ -61,6 +86,7 @@ for (const [name, pattern] of SCREENS) {
       raises_flag: true,
     });
     const params = {
+      center: center.code,
       eventId: event.id,
       visitor: 'entry',
       tripId: trip.id,
@@ -72,16 +98,23 @@ for (const [name, pattern] of SCREENS) {
     const page = await openAs(person, { path, ...SMALL_PHONE });
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
 
-    for (const { viewport } of [SMALL_PHONE, DESK]) {
-      await test.step(`${viewport.width} wide`, async () => {
-        await page.setViewportSize(viewport);
-        await expect(page.getByRole('progressbar')).toHaveCount(0);
-        await expectAccessible(page);
-        expect(await tooWideOn(page), 'wider than the window').toEqual([]);
-      });
-    }
+    await expectUsable(page);
     // Neither Board in place of an unknown address, nor a failure, stood in for the screen.
     await expect(page).toHaveURL(path);
-    await expect(page.getByText(/could not be loaded|not found/)).toHaveCount(0);
+    await expect(page.getByText(/could not be loaded|not found|no access/)).toHaveCount(0);
   });
 }
+
+test('a new key’s token is accessible and fits, and a keyboard selects it whole', async ({
+  openAs,
+}) => {
+  const page = await openAs('supervisor', { path: SCREENS.get('AdminKeys'), ...SMALL_PHONE });
+  await tap(page, 'New key');
+  await page.getByLabel('Name').fill(longest('Almacén '));
+  await tap(page, 'Make key');
+  const token = await page.getByRole('textbox', { name: 'Token' }).inputValue();
+  await expectUsable(page);
+
+  await page.getByRole('button', { name: 'Back' }).press('Tab');
+  await expect.poll(() => page.evaluate(() => String(getSelection()))).toBe(token);
+});
