@@ -33,3 +33,18 @@ test('says so when its address names a center that the person does not have', as
   await openWall('/board/wall/QRO');
   await screen.findByText('You have no access to a center QRO');
 });
+
+test('gives the flags of departed trips five lines, after the units inside', async () => {
+  const { api, other } = await openWall('/board/wall/GDL');
+  await screen.findByText('The yard is clear');
+  for (let made = 0; made < 9; made++) {
+    await act(() => api.makeTrip(other, { status: 'departed', outgoingSeal: 'S-9' }));
+  }
+  await act(() => api.makeTrip(other, { status: 'arrived', unit_plate: 'JAL-001' }));
+
+  await screen.findByLabelText(/^JAL-001.*Yard/);
+  await screen.findByText('and 4 more');
+  const [first, ...rest] = screen.getAllByLabelText(/JAL-001|Seal mismatch/);
+  expect(first).toHaveAccessibleName(/JAL-001/);
+  expect(rest).toHaveLength(5);
+});
