@@ -65,8 +65,12 @@ const withQueuedStay = (trip: Trip, unsent: readonly UnsentEvent[]) => {
 const rankOf = ({ trip, dock_id }: UnitInside) =>
   (trip && trip.status !== 'cancelled' ? 2 : 0) + (dock_id ? 1 : 0);
 
+// Instants sort as text, which spares parsing each one for every comparison.
+const longestFirst = (a: UnitInside, b: UnitInside) =>
+  Number(a.since > b.since) - Number(a.since < b.since);
+
 const eachPlateOnce = (units: UnitInside[]) => {
-  const bestLast = units.sort((a, b) => rankOf(a) - rankOf(b) || msBetween(b.since, a.since));
+  const bestLast = units.sort((a, b) => rankOf(a) - rankOf(b) || longestFirst(a, b));
   return [...new Map(bestLast.map((unit) => [matchKey(unit.unit_plate), unit])).values()];
 };
 
@@ -89,7 +93,7 @@ export const whoIsInside = (
     ...trips.filter(({ inside }) => inside).map(tripUnit),
     ...entries.filter(({ inside }) => inside).map(visitorUnit),
   ]);
-  return { trips, units: units.sort((a, b) => msBetween(b.since, a.since)) };
+  return { trips, units: units.sort(longestFirst) };
 };
 
 /** Whether to ask "Still here?": nobody has vouched for a visitor or cancelled unit in 24 hours. */

@@ -25,9 +25,18 @@ export interface KeyValueStore {
 export interface QueueView {
   /** Oldest first. */
   ops: PendingOp[];
-  /** A trip's list is replaced only when that trip's queue changes. Events with no trip are under null. */
+  /**
+   * Events with no trip are under null. A list, and so the map, is replaced only when more than
+   * `attempts` changes in it, so that a long queue can keep retrying without redrawing the yard.
+   */
   byTrip: Map<string | null, PendingOp[]>;
 }
+
+const withoutAttempts = (op?: PendingOp) => JSON.stringify({ ...op, attempts: undefined });
+
+const isSameList = (earlier: PendingOp[], later: PendingOp[] = []) =>
+  earlier.length === later.length &&
+  earlier.every((op, at) => op === later[at] || withoutAttempts(op) === withoutAttempts(later[at]));
 
 const viewOf = (unordered: PendingOp[], before: QueueView): QueueView => {
   const ops = unordered.sort((a, b) => (a.created_at < b.created_at ? -1 : 1));
@@ -36,9 +45,9 @@ const viewOf = (unordered: PendingOp[], before: QueueView): QueueView => {
     byTrip.set(op.payload.trip_id, [...(byTrip.get(op.payload.trip_id) ?? []), op]);
   }
   for (const [tripId, earlier] of before.byTrip) {
-    if (shallow(earlier, byTrip.get(tripId))) byTrip.set(tripId, earlier);
+    if (isSameList(earlier, byTrip.get(tripId))) byTrip.set(tripId, earlier);
   }
-  return { ops, byTrip };
+  return { ops, byTrip: shallow(before.byTrip, byTrip) ? before.byTrip : byTrip };
 };
 
 /**

@@ -147,6 +147,21 @@ describe('sending', () => {
     },
   );
 
+  test('one more try with no signal redraws no trip, and a refusal does', async () => {
+    const trip = await api.makeTrip(center);
+    api.fail('unreachable');
+    await capture(trip, 'arrival');
+    const { byTrip } = queue.view.getState();
+    await waitOutBackoff();
+    expect(ops()).toMatchObject([{ attempts: 2 }]);
+    expect(queue.view.getState().byTrip).toBe(byTrip);
+
+    api.recover();
+    api.fail(new Refusal('forbidden', 'Not yours'));
+    await waitOutBackoff();
+    expect(queue.view.getState().byTrip.get(trip.id)).toMatchObject([{ state: 'failed' }]);
+  });
+
   test('when the second of three photos fails, the retry sends only what is missing', async () => {
     const trip = await api.makeTrip(center);
     const uploads = () => api.calls.filter(({ name }) => name === 'uploadPhoto').length;

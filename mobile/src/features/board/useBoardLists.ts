@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useInside } from '../../data/cache/useInside';
 import { useYard } from '../../data/cache/useYard';
@@ -28,7 +29,7 @@ const useFlaggedEvents = () => {
 /** The yard as Board and the wall list it, as if this device's queue had gone through. */
 export const useBoardLists = () => {
   const { yard, error, reload } = useBoardWithSetup();
-  const { trips, units } = useInside();
+  const { trips, units } = useInside({ subscribed: useIsFocused() });
   const flaggedEvents = useFlaggedEvents();
   const thresholds = yard?.thresholds;
   const now = useBoardTime(trips, thresholds);

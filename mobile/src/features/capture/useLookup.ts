@@ -42,13 +42,13 @@ const useTripsAsSeen = (projected: readonly Trip[]) => {
 export const useLookup = () => {
   const { api, center } = useYard();
   const reachable = useConnectivity((signal) => signal.reachable);
-  const { trips, units } = useInside();
-  const board = useTripsAsSeen(trips);
   const [{ round, text, whole, pickedId }, setInput] = useState<LookupInput>({
     round: 0,
     text: '',
     whole: false,
   });
+  const { trips, units } = useInside({ subscribed: text !== '' });
+  const board = useTripsAsSeen(trips);
 
   const visitors = units.filter(({ entry }) => entry);
   const visitor = whole ? unitNamedBy(text, visitors) : undefined;

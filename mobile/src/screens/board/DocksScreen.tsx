@@ -1,4 +1,5 @@
 import { DOCK_USE_NAMES, awaitsDock, can, dockStates, isOverdue, type Dock } from '@outgate/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/shallow';
@@ -34,7 +35,7 @@ export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
   const { center, user, isWall } = useYard();
   const { yard, error, reload } = useBoardWithSetup();
   const docks = yard?.docks;
-  const { trips } = useInside();
+  const { trips } = useInside({ subscribed: useIsFocused() });
   const states = useMemo(() => dockStates(docks ?? [], trips), [docks, trips]);
   const overdue = useNow(useShallow((now) => trips.filter((trip) => isOverdue(trip, now))));
   const refresh = useRefresh(reload);
