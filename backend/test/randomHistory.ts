@@ -4,12 +4,12 @@ import {
   OPEN_STATUSES,
   Refusal,
   STEPS,
-  applyCommand,
   instantAt,
   isUnitMove,
-  openTrip,
 } from '@outgate/domain';
-import type { CommandContext, TripCommand, TripRecord } from '@outgate/domain';
+import { applyCommand, openTrip } from '@outgate/domain/server';
+import type { CommandContext, TripRecord } from '@outgate/domain';
+import type { TripCommand } from '@outgate/domain/server';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { listEventTypes } from '../src/repositories/eventTypes.ts';

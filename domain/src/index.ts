@@ -2,18 +2,15 @@ export * from './access.ts';
 export * from './boardAccess.ts';
 export * from './board.ts';
 export * from './changeText.ts';
-export * from './commands/applyCommand.ts';
 export { canCorrectBilling, eventsAsEntered } from './commands/billing.ts';
 export { differences, liveBilling, newValues } from './commands/outcome.ts';
 export type { CommandContext, EventOutcome, Outcome } from './commands/outcome.ts';
-export { openTrip, type TripOpening } from './commands/planning.ts';
 export {
   rollbackOnVoid,
   stepLostOnVoid,
   voidLeavesUnbilled,
   voidProblem,
 } from './commands/voiding.ts';
-export * from './commands/yardEvents.ts';
 export * from './docks.ts';
 export * from './eventFields.ts';
 export * from './eventKinds.ts';
@@ -32,8 +29,6 @@ export type { CsvFile } from './reports/csvFile.ts';
 export * from './reports/eventLog.ts';
 export * from './reports/period.ts';
 export { countsOf, groupsOf, sumOf } from './reports/statistics.ts';
-export * from './reports/tallies.ts';
-export * from './reports/tripsCsv.ts';
 export * from './reports/visit.ts';
 export * from './roles.ts';
 export * from './scanning.ts';

@@ -4,10 +4,9 @@ import {
   OPEN_STATUSES,
   STARTER_EVENT_TYPES,
   STEPS,
-  applyCommand,
   instantAt,
-  openTrip,
 } from '../src/index.ts';
+import { applyCommand, openTrip } from '../src/server.ts';
 
 /** 10:00 in Monterrey. */
 const START = Date.parse('2027-01-07T16:00:00Z');

@@ -1,5 +1,7 @@
-import { MOST_LISTED, OPEN_STATUSES } from '@outgate/domain';
-import type { EarlierPeriod, OpenStatus, PeriodTallies, VisitTally } from '@outgate/domain';
+import { OPEN_STATUSES } from '@outgate/domain';
+import { MOST_LISTED } from '@outgate/domain/server';
+import type { EarlierPeriod, OpenStatus } from '@outgate/domain';
+import type { PeriodTallies, VisitTally } from '@outgate/domain/server';
 import type { Db } from '../database/pool.ts';
 import {
   COUNTED,

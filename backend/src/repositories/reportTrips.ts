@@ -1,5 +1,6 @@
 import { OPEN_STATUSES, holdsToday } from '@outgate/domain';
-import type { CsvTrip, ReportScope, Trip } from '@outgate/domain';
+import type { ReportScope, Trip } from '@outgate/domain';
+import type { CsvTrip } from '@outgate/domain/server';
 import type { Db } from '../database/pool.ts';
 import { TRIP_JSON } from './recordJson.ts';
 

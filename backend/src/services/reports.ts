@@ -2,15 +2,13 @@ import { Readable } from 'node:stream';
 import {
   addDays,
   eventsCsvFor,
-  holdsCarrier,
   loggedTypeKeys,
   periodBefore,
-  reportFrom,
   requireCenter,
-  tripsCsvFor,
   type Caller,
   type CsvFile,
 } from '@outgate/domain';
+import { holdsCarrier, reportFrom, tripsCsvFor } from '@outgate/domain/server';
 import {
   idField,
   type logQuerySchema,

@@ -1,14 +1,11 @@
+import { idTaken, requireCenter, requireVisible, type Caller } from '@outgate/domain';
 import {
   clearedYardEvent,
-  idTaken,
   newYardEvent,
-  requireCenter,
-  requireVisible,
   voidedYardEvent,
-  type Caller,
   type YardEventChange,
   type YardEventEntry,
-} from '@outgate/domain';
+} from '@outgate/domain/server';
 import type { TripDependencies } from '../core/dependencies.ts';
 import { listDocks } from '../repositories/docks.ts';
 import { listEventTypes } from '../repositories/eventTypes.ts';

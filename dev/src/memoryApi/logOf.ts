@@ -1,5 +1,4 @@
 import {
-  holdsCarrier,
   holdsDay,
   localDay,
   msBetween,
@@ -9,6 +8,7 @@ import {
   type TripRecord,
   type YardEvent,
 } from '@outgate/domain';
+import { holdsCarrier } from '@outgate/domain/server';
 import { loggedEventShape } from '@outgate/domain/records';
 
 /** The plate that the gate last saw in these events, unless it turned that unit away. */

@@ -4,29 +4,31 @@ import {
   countsOf,
   detentionMinutes,
   groupsOf,
-  holdsCarrier,
   holdsDay,
   isLate,
   isOpen,
   localDay,
   minutesInStatus,
   minutesOnSite,
-  MOST_LISTED,
   msBetween,
   periodBefore,
-  reportFrom,
   stageMinutes,
   STEPS,
   sumOf,
-  tripsCsvFor,
   type LateTrip,
   type OverrunTrip,
   type ReportScope,
   type Trip,
   type TripRecord,
-  type VisitTally,
   type YardEvent,
 } from '@outgate/domain';
+import {
+  holdsCarrier,
+  MOST_LISTED,
+  reportFrom,
+  tripsCsvFor,
+  type VisitTally,
+} from '@outgate/domain/server';
 
 const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
 

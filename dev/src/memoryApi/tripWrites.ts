@@ -1,17 +1,19 @@
 import {
-  applyCommand,
   idTaken,
   isPhotoOf,
-  openTrip,
   requireCenter,
   requirePhotosOf,
   valueTaken,
   type Center,
-  type CommandInput,
-  type CommandKind,
   type Outcome,
   type TripRecord,
 } from '@outgate/domain';
+import {
+  applyCommand,
+  openTrip,
+  type CommandInput,
+  type CommandKind,
+} from '@outgate/domain/server';
 import {
   billingCorrectionSchema,
   cancellationSchema,

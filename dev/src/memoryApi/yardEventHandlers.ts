@@ -1,13 +1,10 @@
+import { idTaken, requireCenter, requirePhotosOf, requireVisible } from '@outgate/domain';
 import {
   clearedYardEvent,
-  idTaken,
   newYardEvent,
-  requireCenter,
-  requirePhotosOf,
-  requireVisible,
   voidedYardEvent,
   type YardEventChange,
-} from '@outgate/domain';
+} from '@outgate/domain/server';
 import { newYardEventSchema, reasonSchema } from '@outgate/domain/schemas';
 import { parse } from './access.ts';
 import type { CallContext, Handlers } from './handlers.ts';

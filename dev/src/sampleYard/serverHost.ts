@@ -9,14 +9,8 @@ import { storePhoto } from '@outgate/backend/services/photos.ts';
 import { changeTrip, clearFlag, voidEvent } from '@outgate/backend/services/trips/changeTrip.ts';
 import { createTrip } from '@outgate/backend/services/trips/openTrips.ts';
 import { recordYardEvent } from '@outgate/backend/services/yardEvents.ts';
-import {
-  DAY,
-  type Caller,
-  type CommandInput,
-  type CommandKind,
-  type Outcome,
-  type Trip,
-} from '@outgate/domain';
+import { DAY, type Caller, type Outcome, type Trip } from '@outgate/domain';
+import type { CommandInput, CommandKind } from '@outgate/domain/server';
 import type { EventReceipt } from '@outgate/mobile/src/api/Api.ts';
 import type { TripCalls, YardHost } from './host.ts';
 import { unitPhoto } from './unitPhoto.ts';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { applyCommand, newValues, type Trip } from '@outgate/domain';
+import { newValues, type Trip } from '@outgate/domain';
+import { applyCommand } from '@outgate/domain/server';
 import type { Db } from '../../database/pool.ts';
 import { insertListings, type TripListing } from '../../repositories/tripImport.ts';
 import { findTripRecord, lockTrip, storeOutcome } from '../../repositories/tripRecords.ts';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { applyCommand, isOnBoard, MINUTE, OPEN_STATUSES, Refusal, STEPS } from '@outgate/domain';
+import { isOnBoard, MINUTE, OPEN_STATUSES, Refusal, STEPS } from '@outgate/domain';
+import { applyCommand } from '@outgate/domain/server';
 import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
 import { START, startTestServer } from '../../../test/testServer.ts';

@@ -1,16 +1,18 @@
 import {
-  applyCommand,
   idTaken,
   requireCenter,
   requireVisible,
   SIGHTING_KEYS,
   type Caller,
+  type Outcome,
+} from '@outgate/domain';
+import {
+  applyCommand,
   type CommandInput,
   type CommandKind,
   type CommandOutcome,
-  type Outcome,
   type TripCommand,
-} from '@outgate/domain';
+} from '@outgate/domain/server';
 import type { TripDependencies } from '../../core/dependencies.ts';
 import { violates } from '../../database/failures.ts';
 import type { Db } from '../../database/pool.ts';

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   idTaken,
-  openTrip,
   requireCenter,
   valueTaken,
   type Actor,
@@ -9,8 +8,8 @@ import {
   type Center,
   type Instant,
   type Trip,
-  type TripOpening,
 } from '@outgate/domain';
+import { openTrip, type TripOpening } from '@outgate/domain/server';
 import type { TripDependencies } from '../../core/dependencies.ts';
 import { createLimiter } from '../../core/limiter.ts';
 import { REQUEST_TIMEOUTS, type Db } from '../../database/pool.ts';
