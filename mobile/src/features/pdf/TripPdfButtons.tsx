@@ -45,7 +45,7 @@ export const TripPdfButtons = ({ trip }: TripPdfButtonsProps) => {
       {wasBilled && (
         <Button
           {...look}
-          label="Record without billing"
+          label="Carrier’s copy"
           icon="eye-off-outline"
           busy={forCarrier.isPending}
           onPress={() => forCarrier.mutate(trip.id, { onError })}

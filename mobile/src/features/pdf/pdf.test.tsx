@@ -41,7 +41,7 @@ it('shares a billed trip’s record without its billing', async () => {
     tripRecordPdf: (_, options) => pdfNamed(`billing-${options?.billing}`),
   });
   await open(`/trips/${(await api.makeTrip(center, { status: 'billed' })).id}`);
-  await press('Record without billing');
+  await press('Carrier’s copy');
   await expectShared('billing-false');
 });
 
