@@ -1,5 +1,5 @@
 import type { Trip } from '@outgate/domain';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useSignedIn } from '../../store/signedIn';
 import type { QueueDependencies } from './dependencies';
@@ -26,6 +26,17 @@ const NONE: PendingOp[] = [];
 /** A trip's unsent events, or those with no trip, oldest first. No others cause a redraw. */
 export const useQueuedEvents = (tripId: string | null) =>
   useStore(useQueue().view, ({ byTrip }) => byTrip.get(tripId) ?? NONE);
+
+const noSubscription = () => () => undefined;
+
+/** Every trip's unsent events. While not `subscribed`, a change shows only at the next redraw. */
+export const useQueuedByTrip = ({ subscribed }: { subscribed: boolean }) => {
+  const { view } = useQueue();
+  return useSyncExternalStore(
+    subscribed ? view.subscribe : noSubscription,
+    () => view.getState().byTrip,
+  );
+};
 
 const userId = () => useSignedIn.getState().session?.user.id;
 

@@ -4,7 +4,7 @@ import { useInside } from '../../data/cache/useInside';
 import { useYard } from '../../data/cache/useYard';
 import { useYardEvents } from '../../data/cache/useYardEvents';
 import { queuedFlag } from '../../data/queue/projection';
-import { useQueuedEvents } from '../../data/queue/useQueue';
+import { useQueuedByTrip } from '../../data/queue/useQueue';
 import { boardLists, type FlaggedEvent } from './boardLists';
 import { useBoardTime } from './useBoardTime';
 import { useBoardWithSetup } from './useBoardWithSetup';
@@ -13,9 +13,9 @@ import { useBoardWithSetup } from './useBoardWithSetup';
 const useFlaggedEvents = () => {
   const centerId = useYard().center.id;
   const stored = useYardEvents();
-  const queued = useQueuedEvents(null);
+  const queued = useQueuedByTrip({ subscribed: useIsFocused() }).get(null);
   return useMemo(() => {
-    const unsent = queued
+    const unsent = (queued ?? [])
       .filter((op) => op.center_id === centerId && !stored.some(({ id }) => id === op.id))
       .map((op) => ({ id: op.id, seen: op.payload.seen, flags: [queuedFlag(op)] }));
     return [...unsent, ...stored]
