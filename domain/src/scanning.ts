@@ -98,8 +98,14 @@ export const tripsNamedBy = <Found extends Findable>(
     kind === 'garbledLink'
       ? spells(text, trip.code) && spells(trip.code, text)
       : spells(text, trip.code) || spells(trip.code, text) || spellsPlate(text, trip);
+  // Rules out nearly every trip before the slower comparison of punctuation.
+  const keys = new Set(wanted.map(alphanumeric));
+  const hasKey = (trip: Found) =>
+    [trip.code, ...platesOf(trip)].some((text) => keys.has(alphanumeric(text)));
   const isNamed = (trip: Found) =>
-    exact.includes(trip) || trip.code === numbered || wanted.some((text) => names(text, trip));
+    exact.includes(trip) ||
+    trip.code === numbered ||
+    (hasKey(trip) && wanted.some((text) => names(text, trip)));
   return trips.filter(isNamed).sort(openThenLatest);
 };
 
