@@ -17,12 +17,7 @@ export const DockGrid = ({ states, columns, onDispatch }: DockGridProps) => {
   return (
     <View style={styles.grid}>
       {states.map((state) => (
-        <View
-          key={state.dock.id}
-          style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
-        >
-          <DockTile {...state} onDispatch={onDispatch} />
-        </View>
+        <DockTile key={state.dock.id} {...state} columns={columns} onDispatch={onDispatch} />
       ))}
     </View>
   );
@@ -30,5 +25,4 @@ export const DockGrid = ({ states, columns, onDispatch }: DockGridProps) => {
 
 const useStyles = themedStyles(({ space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginHorizontal: -space.xs },
-  cell: { paddingHorizontal: space.xs },
 }));

@@ -33,18 +33,27 @@ const TONES: Record<DockUse, Tone> = {
 const MOST_UNITS = 3;
 
 interface DockTileProps extends DockState {
+  /** How many tiles share a row. */
+  columns: number;
   /** Given to those who may send a unit to a free dock. */
   onDispatch?: (dock: Dock) => void;
 }
 
 const isSameTile = (a: DockTileProps, b: DockTileProps) =>
-  a.dock === b.dock && a.onDispatch === b.onDispatch && shallow(a.trips, b.trips);
+  a.dock === b.dock &&
+  a.columns === b.columns &&
+  a.onDispatch === b.onDispatch &&
+  shallow(a.trips, b.trips);
 
 /** One dock, drawn as its bay: empty, or with each unit that holds it. */
-export const DockTile = memo(({ dock, use, trips, onDispatch }: DockTileProps) => {
+export const DockTile = memo(({ dock, use, trips, columns, onDispatch }: DockTileProps) => {
   const styles = useStyles();
   return (
-    <View role="group" aria-label={dock.label} style={styles.tile}>
+    <View
+      role="group"
+      aria-label={dock.label}
+      style={[styles.tile, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+    >
       <View accessible style={styles.head}>
         <Txt variant="strong" numberOfLines={2} style={styles.label}>
           {dock.label}
@@ -120,7 +129,7 @@ const Unit = ({ trip, use }: { trip: Trip; use: DockUse }) => {
 };
 
 const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
-  tile: { flexGrow: 1 },
+  tile: { paddingHorizontal: space.xs },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
