@@ -32,11 +32,16 @@ export interface QueueView {
   byTrip: Map<string | null, PendingOp[]>;
 }
 
-const withoutAttempts = (op?: PendingOp) => JSON.stringify({ ...op, attempts: undefined });
+const withoutAttempts = (op: PendingOp) => JSON.stringify({ ...op, attempts: undefined });
 
-const isSameList = (earlier: PendingOp[], later: PendingOp[] = []) =>
+/** Only the ops that were written since the last view have their contents compared. */
+const isSameList = (unwritten: Set<PendingOp>, earlier: PendingOp[], later: PendingOp[] = []) =>
   earlier.length === later.length &&
-  earlier.every((op, at) => op === later[at] || withoutAttempts(op) === withoutAttempts(later[at]));
+  later.every(
+    (op, at) =>
+      op.id === earlier[at]?.id &&
+      (unwritten.has(op) || withoutAttempts(op) === withoutAttempts(earlier[at])),
+  );
 
 const viewOf = (unordered: PendingOp[], before: QueueView): QueueView => {
   const ops = unordered.sort((a, b) => (a.created_at < b.created_at ? -1 : 1));
@@ -44,8 +49,9 @@ const viewOf = (unordered: PendingOp[], before: QueueView): QueueView => {
   for (const op of ops) {
     byTrip.set(op.payload.trip_id, [...(byTrip.get(op.payload.trip_id) ?? []), op]);
   }
+  const unwritten = new Set(before.ops);
   for (const [tripId, earlier] of before.byTrip) {
-    if (isSameList(earlier, byTrip.get(tripId))) byTrip.set(tripId, earlier);
+    if (isSameList(unwritten, earlier, byTrip.get(tripId))) byTrip.set(tripId, earlier);
   }
   return { ops, byTrip: shallow(before.byTrip, byTrip) ? before.byTrip : byTrip };
 };
