@@ -1,4 +1,5 @@
 import { EVENT_FIELDS } from '@outgate/domain';
+import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -14,6 +15,11 @@ const ANSWERS = [
   { passed: false, label: 'Failed', icon: 'close', tone: 'bad' },
 ] as const;
 
+type Checks = EventValues['checks'];
+
+const answerTo = (checks: Checks, item: string) =>
+  checks.find((check) => check.item === item)?.passed;
+
 interface ChecklistFieldProps {
   control: Control<EventValues>;
   checklist: readonly string[];
@@ -21,17 +27,44 @@ interface ChecklistFieldProps {
 
 /** A type's points, each OK or Failed. Tapping an answer again takes it back. */
 export const ChecklistField = ({ control, checklist }: ChecklistFieldProps) => {
-  const styles = useStyles();
   const {
     field: { ref, value: checks, onChange },
     fieldState: { error },
   } = useController({ control, name: 'checks' });
-  const answerTo = (item: string) => checks.find((check) => check.item === item)?.passed;
-  const unmarked = checklist.filter((item) => answerTo(item) === undefined);
+  const unmarked = checklist.filter((item) => answerTo(checks, item) === undefined);
 
+  // The button and the error come first, so that a long list pushes neither out of sight.
+  return (
+    <Field
+      ref={ref}
+      label={EVENT_FIELDS.checks.label}
+      error={error?.message}
+      after={<Points checklist={checklist} checks={checks} onChange={onChange} />}
+    >
+      <Button
+        label={unmarked.length === checklist.length ? 'Mark all OK' : 'Mark the rest OK'}
+        icon="checkmark-circle-outline"
+        variant="outline"
+        size="medium"
+        disabled={unmarked.length === 0}
+        onPress={() => onChange([...checks, ...unmarked.map((item) => ({ item, passed: true }))])}
+      />
+    </Field>
+  );
+};
+
+interface PointsProps {
+  checklist: readonly string[];
+  checks: Checks;
+  onChange: (checks: Checks) => void;
+}
+
+/** Memoized, since Save rerenders every field and a list can have thirty points. */
+const Points = memo(({ checklist, checks, onChange }: PointsProps) => {
+  const styles = useStyles();
   const mark = (item: string, passed: boolean) => {
     const others = checks.filter((check) => check.item !== item);
-    onChange(answerTo(item) === passed ? others : [...others, { item, passed }]);
+    onChange(answerTo(checks, item) === passed ? others : [...others, { item, passed }]);
   };
 
   const points = checklist.map((item) => (
@@ -39,7 +72,7 @@ export const ChecklistField = ({ control, checklist }: ChecklistFieldProps) => {
       <Txt style={styles.item}>{item}</Txt>
       <View style={styles.answers}>
         {ANSWERS.map(({ passed, label, icon, tone }) => {
-          const chosen = answerTo(item) === passed;
+          const chosen = answerTo(checks, item) === passed;
           return (
             <Tappable
               key={label}
@@ -60,29 +93,14 @@ export const ChecklistField = ({ control, checklist }: ChecklistFieldProps) => {
     </View>
   ));
 
-  // The button and the error come first, so that a long list pushes neither out of sight.
   return (
-    <Field
-      ref={ref}
-      label={EVENT_FIELDS.checks.label}
-      error={error?.message}
-      after={
-        <View role="group" aria-label={EVENT_FIELDS.checks.label}>
-          {points}
-        </View>
-      }
-    >
-      <Button
-        label={unmarked.length === checklist.length ? 'Mark all OK' : 'Mark the rest OK'}
-        icon="checkmark-circle-outline"
-        variant="outline"
-        size="medium"
-        disabled={unmarked.length === 0}
-        onPress={() => onChange([...checks, ...unmarked.map((item) => ({ item, passed: true }))])}
-      />
-    </Field>
+    <View role="group" aria-label={EVENT_FIELDS.checks.label}>
+      {points}
+    </View>
   );
-};
+});
+
+Points.displayName = 'Points';
 
 const useStyles = themedStyles(({ colors, radius, size, space, tones }) => ({
   point: {
