@@ -49,6 +49,7 @@ test('a departure recorded in airplane mode is queued, outlasts a restart, and s
   await expect(page.getByRole('heading', { name: 'Capture' })).toBeVisible();
 
   await openSyncQueue(page);
+  await expect(page).toHaveURL(/sync/);
   await page.reload();
   await expect(page.getByRole('main').getByText('You’re offline')).toBeVisible();
   await expect(shown(page, '1 pending')).toBeVisible();

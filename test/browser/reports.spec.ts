@@ -162,6 +162,7 @@ test('a carrier’s review keeps to that carrier through a reload, and in its fi
   await tapOn(page.getByRole('row', { name: /hijos/i }));
   const narrowed = page.getByRole('button', { name: 'Show all carriers' });
   await expect(narrowed).toBeInViewport();
+  await expect(page).toHaveURL(/carrier=/);
   await page.reload();
   await expect(bar(page, 'Departed: 2')).toBeVisible();
   expect((await shareCsv(page)).rows.map((row) => row.Carrier)).toEqual(carriers);

@@ -43,6 +43,8 @@ test('with no signal, the gate records a unit with no trip, another plate and a 
   await tap(page, 'Save');
   await expect(shown(page, 'Last event')).toBeVisible();
 
+  // The browser goes back in its history a moment after the screen does.
+  await expect(page).toHaveURL('/capture');
   await page.reload();
   await scanByHand(page, 'VIS001');
   await expect(shown(page, 'Rosa Luna')).toBeVisible();
