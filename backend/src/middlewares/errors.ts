@@ -11,6 +11,9 @@ const UNREADABLE: Record<string, string> = {
   FST_ERR_BAD_URL: 'The address is not valid',
 };
 
+/** When to try again after finding no turn. A rate limit has already set its own. */
+const RETRY_AFTER_SECONDS = 5;
+
 /** What to tell the caller about an error. One that is not the caller's doing is also logged. */
 export const refusalFor = (error: FastifyError | ZodError, request: FastifyRequest): Refusal => {
   if (error instanceof Refusal) return error;
@@ -36,6 +39,9 @@ export const sendRefusal = (error: FastifyError, request: FastifyRequest, reply:
   // The route may already have set the headers of a file.
   reply.removeHeader('content-disposition').removeHeader('etag');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
+  if (status === 429 && !reply.hasHeader('retry-after')) {
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
+  }
   reply.code(status).type('application/json').header('cache-control', 'no-store');
   reply.send({ error: { code, message, fields } });
 };

@@ -45,13 +45,16 @@ describe('uploads', () => {
     expect(await upload(sender)).toBe(201);
   });
 
-  it('of trip lists take turns too', async () => {
+  it('of trip lists take turns too, and are told when to try again', async () => {
     const [sender, path] = [
       await server.signIn('traffic', center),
       `/trips/import?center=${center.id}`,
     ];
     await stallUpload(sender, LIMITS.importBytes, path);
-    expect((await sender.post(path, photoForm(trip.id))).status).toBe(429);
+    expect(await sender.post(path, photoForm(trip.id))).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': '5' },
+    });
   });
 
   it('have room for a whole shift’s photos on weak signals', async () => {
