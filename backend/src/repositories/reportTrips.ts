@@ -7,6 +7,8 @@ import { TRIP_JSON } from './recordJson.ts';
 export interface SpeltScope extends ReportScope {
   /** Every way that the center's trips spell its carrier. Null if it is of all carriers. */
   spellings: string[] | null;
+  /** How many trips the center has ever had with those spellings. */
+  carrierTrips: number | null;
 }
 
 /** The id and carrier of all of center $1's trips. The closed ones are read from one index. */
@@ -16,13 +18,10 @@ export const TRIP_CARRIERS = `(
   SELECT id, carrier FROM trips WHERE center_id = $1 AND status = ANY ('{${OPEN_STATUSES.join()}}')
 )`;
 
-/** Every spelling of every carrier. */
+/** Every spelling of every carrier, with how many trips have it. */
 export const listCarriers = async (db: Db, centerId: string) => {
-  const { rows } = await db.query<Pick<Trip, 'carrier'>>(
-    `SELECT DISTINCT carrier FROM ${TRIP_CARRIERS} t`,
-    [centerId],
-  );
-  return rows.map(({ carrier }) => carrier);
+  const sql = `SELECT carrier, count(*) AS trips FROM ${TRIP_CARRIERS} t GROUP BY carrier`;
+  return (await db.query<{ carrier: string; trips: number }>(sql, [centerId])).rows;
 };
 
 /** $1 to $5 of a statement that uses `onDays` and `OF_CARRIER`. */

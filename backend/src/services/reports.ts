@@ -5,6 +5,7 @@ import {
   loggedTypeKeys,
   periodBefore,
   requireCenter,
+  sumOf,
   type Caller,
   type CsvFile,
 } from '@outgate/domain';
@@ -21,7 +22,12 @@ import type * as z from 'zod';
 import type { Dependencies } from '../core/dependencies.ts';
 import type { Db } from '../database/pool.ts';
 import { inSnapshot } from '../database/transaction.ts';
-import { centerHasEvent, listLoggedIds, readLoggedEvents } from '../repositories/eventLog.ts';
+import {
+  centerHasEvent,
+  isReadByTrip,
+  listLoggedIds,
+  readLoggedEvents,
+} from '../repositories/eventLog.ts';
 import { listEventTypes } from '../repositories/eventTypes.ts';
 import { tallyDepartures, tallyPeriod } from '../repositories/reportTallies.ts';
 import {
@@ -48,16 +54,21 @@ const scopeOf = async (
   now: Date,
   caller: Caller,
   { center, ...asked }: ReportQuery & LogRange,
-): Promise<SpeltScope> => ({
-  ...asked,
-  center: requireCenter(caller, center),
-  now: now.toISOString(),
-  thresholds: await listThresholds(db, center),
-  event_types: await listEventTypes(db, center),
-  spellings: asked.carrier
-    ? (await listCarriers(db, center)).filter((name) => holdsCarrier(asked, name))
-    : null,
-});
+): Promise<SpeltScope> => {
+  const place = requireCenter(caller, center);
+  const spelt = asked.carrier
+    ? (await listCarriers(db, center)).filter(({ carrier }) => holdsCarrier(asked, carrier))
+    : null;
+  return {
+    ...asked,
+    center: place,
+    now: now.toISOString(),
+    thresholds: await listThresholds(db, center),
+    event_types: await listEventTypes(db, center),
+    spellings: spelt && spelt.map(({ carrier }) => carrier),
+    carrierTrips: spelt && sumOf(spelt, 'trips'),
+  };
+};
 
 export const readReport = (
   { pool, clock }: ReportDependencies,
@@ -79,7 +90,7 @@ export const readLog = async (
   caller: Caller,
   { cursor, limit, ...range }: z.output<typeof logQuerySchema>,
 ) => {
-  const scope = await scopeOf(pool, clock.now(), caller, range);
+  const scope = await limitReports(() => scopeOf(pool, clock.now(), caller, range));
   const typeKeys = loggedTypeKeys(scope);
   const after = idField('Cursor').safeParse(cursor).data;
   if (cursor && !(after && (await centerHasEvent(pool, range.center, after)))) {
@@ -113,7 +124,7 @@ export const exportTrips = async (
   caller: Caller,
   range: ReportRange,
 ) => {
-  const scope = await scopeOf(pool, clock.now(), caller, range);
+  const scope = await limitFiles(() => scopeOf(pool, clock.now(), caller, range));
   const idLists = await limitFiles(() => listTripBatches(pool, scope, TRIPS_PER_BATCH));
   async function* batches() {
     for (const ids of idLists) yield await limitFiles(() => readTripBatch(pool, ids));
@@ -121,18 +132,24 @@ export const exportTrips = async (
   return streamCsv(tripsCsvFor(scope), batches());
 };
 
-/** An event never changes its day, so the events can be settled a day at a time. */
+/** An event never changes its day, so a long log can be settled a day at a time, newest first. */
+function* partsOfLog(scope: SpeltScope): Generator<SpeltScope, void, void> {
+  if (isReadByTrip(scope)) return yield scope;
+  for (let day = scope.to; day >= scope.from; day = addDays(day, -1)) {
+    yield { ...scope, from: day, to: day };
+  }
+}
+
 export const exportLog = async (
   { pool, clock }: ReportDependencies,
   caller: Caller,
   range: LogRange,
 ) => {
-  const scope = await scopeOf(pool, clock.now(), caller, range);
+  const scope = await limitFiles(() => scopeOf(pool, clock.now(), caller, range));
   const typeKeys = loggedTypeKeys(scope);
   async function* batches() {
-    for (let day = scope.to; day >= scope.from; day = addDays(day, -1)) {
-      const ofDay = { ...scope, from: day, to: day };
-      const ids = await limitFiles(() => listLoggedIds(pool, ofDay, { typeKeys }));
+    for (const part of partsOfLog(scope)) {
+      const ids = await limitFiles(() => listLoggedIds(pool, part, { typeKeys }));
       while (ids.length > 0) {
         yield await limitFiles(() => readLoggedEvents(pool, ids.splice(0, EVENTS_PER_BATCH)));
       }

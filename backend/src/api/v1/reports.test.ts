@@ -1,4 +1,4 @@
-import { MINUTE, type Trip } from '@outgate/domain';
+import { DAY, MINUTE, type Trip } from '@outgate/domain';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { csvRows } from '../../../test/csvRows.ts';
 import { START, startTestServer } from '../../../test/testServer.ts';
@@ -243,4 +243,21 @@ test('the log refuses a cursor that is made up, or is another center’s', async
     const { body } = await here.traffic.get('/events', { ...here.range(), cursor });
     expect(body).toContain('Cursor must come from an earlier page');
   }
+});
+
+test('the log of a carrier is the same whether it has few trips or many', async () => {
+  const { traffic, center, range, addTrip } = await yardAt();
+  const query = { ...range('2027-01-06', TODAY), carrier: PLAN.carrier };
+  const logged = async () => ({
+    page: await accepted(traffic.get('/events', { ...query, limit: '3' })),
+    rows: csvRows((await traffic.get('/events.csv', query)).body),
+  });
+  const { code } = await addTrip('billed');
+  await addTrip('arrived', { carrier: 'Sur' });
+  const withFew = await logged();
+  expect(withFew.rows.map((row) => row['Trip code'])).toEqual(Array(5).fill(code));
+
+  server.clock.advance(DAY);
+  await openTrips(server.deps, traffic, center, Array(2000).fill(PLAN));
+  expect(await logged()).toEqual(withFew);
 });
