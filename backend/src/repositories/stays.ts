@@ -1,10 +1,13 @@
-import { headOf, platesAndDocksIn, SIGHTING_KEYS } from '@outgate/domain';
+import { headOf, platesAndDocksIn } from '@outgate/domain';
 import type { Stay, YardRecord } from '@outgate/domain';
 import type { Db } from '../database/pool.ts';
 import { findTripRecords, storeOutcome } from './tripRecords.ts';
 import { findYardEvents, updateYardEvent } from './yardEvents.ts';
 
 // These statements only narrow the search. The domain decides what ends a stay.
+
+const inBothTables = (select: (table: string) => string) =>
+  ['trips', 'yard_events'].map(select).join(' UNION ALL ');
 
 const staysTouchedIn = (table: string) => `
   SELECT id FROM ${table} WHERE stay IS NOT NULL AND stay->>'ended_by' = $2
@@ -19,32 +22,43 @@ export const findStaysTouchedBy = async (db: Db, record: YardRecord) => {
   const { plates, docks } = platesAndDocksIn(record);
   const { rows } = await db.query<{ id: string }>({
     name: 'find-stays-touched',
-    text: ['trips', 'yard_events'].map(staysTouchedIn).join(' UNION ALL '),
+    text: inBothTables(staysTouchedIn),
     values: [center_id, id, plates, docks],
   });
   return rows.map((row) => row.id);
 };
 
-const isPlate = (text: string) => `replace(${text}, '-', '') = $4`;
-const SAW_PLATE = isPlate(`extra_fields->'seen'->>'unit_plate'`);
+const staysInDoubtIn = (table: string) => `
+  SELECT id FROM ${table} WHERE stay IS NOT NULL AND inside
+  UNION ALL
+  SELECT id FROM ${table} WHERE stay IS NOT NULL
+    AND stay->>'ended_by' IN (SELECT coalesce(trip_id, id)::text FROM trip_events WHERE voided)`;
 
-// An event occurs at most 24 hours before its capture, which lets events_for_reports find these.
+/** In every center, the ids of the records whose stay goes on, or was ended by a record with a void. */
+export const findStaysInDoubt = async (db: Db) =>
+  (await db.query<{ id: string }>(inBothTables(staysInDoubtIn))).rows.map(({ id }) => id);
+
 const FIND_LATER_RECORDS = `
-  WITH later AS MATERIALIZED (
-    SELECT coalesce(trip_id, id) AS id, bool_or(dock_id = $5 OR ${SAW_PLATE}) AS is_match
-    FROM trip_events
-    WHERE center_id = $1 AND type_key = ANY ($2) AND NOT voided
-      AND captured_at >= $3 AND occurred_at >= $3 - interval '24 hours'
-    GROUP BY 1
+  WITH seen AS (
+    SELECT id, trip_id, captured_at FROM trip_events
+    WHERE center_id = $1 AND extra_fields ? 'seen' AND seen_plate(extra_fields) = $3
   )
-  SELECT id FROM later WHERE is_match
-    OR (SELECT ${isPlate('unit_plate')} FROM trips WHERE id = later.id)
-    OR (SELECT bool_or(${SAW_PLATE}) FROM trip_events WHERE trip_id = later.id)
-    OR (SELECT bool_or(fields @> '[{"field": "unit_plate"}]') FROM trip_changes WHERE trip_id = later.id)`;
+  SELECT id FROM seen WHERE trip_id IS NULL AND captured_at >= $2
+  UNION
+  SELECT id FROM trips WHERE center_id = $1 AND updated_at >= $2 AND id = ANY (ARRAY(
+    SELECT id FROM trip_search WHERE center_id = $1 AND terms LIKE '% ' || $3 || '%'
+    UNION ALL SELECT trip_id FROM seen
+    UNION ALL SELECT trip_id FROM trip_changes WHERE kind = 'edit' AND former_plate(fields) = $3
+  ))
+  UNION (
+    SELECT trip_id FROM trip_events
+    WHERE dock_id = $4 AND type_key = 'loading_start' AND NOT voided AND captured_at > $2
+    ORDER BY captured_at FETCH FIRST ROW WITH TIES
+  )`;
 
-/** The ids of the records that may have had a stay's plate or dock since it was captured. */
+/** The ids of the records that may have had a stay's plate since it began, or were first at its dock. */
 export const findLaterRecords = async (db: Db, centerId: string, stay: Stay) => {
-  const values = [centerId, SIGHTING_KEYS, stay.captured_at, stay.plate, stay.dock_id];
+  const values = [centerId, stay.captured_at, stay.plate, stay.dock_id];
   return (await db.query<{ id: string }>(FIND_LATER_RECORDS, values)).rows.map(({ id }) => id);
 };
 

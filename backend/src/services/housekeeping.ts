@@ -8,6 +8,7 @@ import {
   deleteExpiredNetworks,
 } from '../repositories/signIn.ts';
 import { countedSince } from './signIn/limits.ts';
+import { reviewStays } from './stays.ts';
 
 export const clearExpired = async ({ pool, clock }: Dependencies) => {
   const now = clock.now();
@@ -17,13 +18,13 @@ export const clearExpired = async ({ pool, clock }: Dependencies) => {
   await deleteExpiredSessions(pool, now);
 };
 
-/** Runs at start and every hour. Nothing depends on when it runs. */
+/** Runs at start and every hour, on every server. */
 export const housekeeping: FastifyPluginAsync = async (app) => {
   let running = Promise.resolve();
   const run = () => {
-    running = clearExpired(app.deps).catch((err: unknown) =>
-      app.log.warn({ err }, 'housekeeping failed'),
-    );
+    running = clearExpired(app.deps)
+      .then(() => reviewStays(app.deps))
+      .catch((err: unknown) => app.log.warn({ err }, 'housekeeping failed'));
   };
   const timer = setInterval(run, HOUR).unref();
   app.addHook('onListen', async () => run());

@@ -3,6 +3,7 @@ import type { TripDependencies } from '../core/dependencies.ts';
 import type { Db } from '../database/pool.ts';
 import {
   findLaterRecords,
+  findStaysInDoubt,
   findStaysTouchedBy,
   findYardRecords,
   storeYardRecord,
@@ -11,7 +12,7 @@ import {
 const sightingsAmong = async (db: Db, ids: string[]) =>
   (await findYardRecords(db, ids)).flatMap(sightingsIn);
 
-/** The search grows with a stay's age, so the likeliest records are tried first. */
+/** A regular unit's old stay has many later records, so the likeliest are tried first. */
 const sightingsFor = async (db: Db, record: YardRecord, writtenId: string) => {
   const head = headOf(record);
   if (!head.stay) return [];
@@ -50,4 +51,9 @@ export const updateStays = async <Written extends YardRecord>(
     if (other !== id) await updateStay(deps, other, id);
   }
   return stay ? ((await updateStay(deps, id, id)) as Written) : written;
+};
+
+/** Finishes the work of a server that died after a write that nobody repeats, such as a cancellation. */
+export const reviewStays = async (deps: TripDependencies) => {
+  for (const id of await findStaysInDoubt(deps.pool)) await updateStay(deps, id, id);
 };
