@@ -21,6 +21,19 @@ test('a trip carries its live document number for as long as it is Billed', () =
   expect(withVoidedBilling('billed').trip.billed_document_no).toBeNull();
 });
 
+test.each([
+  ['billed', 'invalid_transition'],
+  ['departed', 'trip_closed'],
+])('the second of two who bill a %s trip is told of the first', (status, code) => {
+  for (const trip of [tripUnderTest().reach('loaded'), withVoidedBilling(status)]) {
+    trip.add('billing', {}, traffic);
+    trip.reach(status);
+    expect(refusalOf(() => trip.add('billing'))).toBe(
+      `${code}: Billing was already recorded by ${traffic.name}`,
+    );
+  }
+});
+
 describe('a voided billing', () => {
   test.each(['billed', 'departed'])('of a %s trip is replaced at its own time', (status) => {
     const trip = withVoidedBilling(status).at(9000);

@@ -153,3 +153,13 @@ describe('the seal check', () => {
     expect(gone.trip.seal_mismatch).toBe(true);
   });
 });
+
+test.each([
+  ['assigned', 'arrival', 'invalid_transition: Arrival'],
+  ['loading', 'loading_end', 'invalid_transition: Loading end'],
+  ['billed', 'departure', 'trip_closed: Departure'],
+])('the second of two who move a %s trip on is told of the first', (status, key, refused) => {
+  const trip = tripUnderTest().reach(status);
+  trip.add(key, {}, agent);
+  expect(refusalOf(() => trip.add(key))).toBe(`${refused} was already recorded by ${agent.name}`);
+});

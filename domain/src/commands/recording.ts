@@ -13,7 +13,7 @@ import type { EventFields, Instant, TripEvent, TripRecord } from '../model.ts';
 import { invalidInput } from '../refusal.ts';
 import { requirePermission } from '../roles.ts';
 import { limitFor } from '../stages.ts';
-import { lastEventSetting } from '../timeline.ts';
+import { lastEventSetting, standingStatusEvents } from '../timeline.ts';
 import { requireStatus, requireVersion } from './guards.ts';
 import { newEvent } from './newEvent.ts';
 import { write, type CommandContext, type EventOutcome } from './outcome.ts';
@@ -46,7 +46,8 @@ export const addEvent = (
   if (permission) requirePermission(context.actor.role, permission);
   const stored = events.find((event) => event.id === id);
   if (stored) return { changed: false, record, event: stored };
-  requireStatus(trip, statusesAccepting(type_key), eventName(type_key));
+  const sameStep = standingStatusEvents(events).find((event) => event.type_key === type_key);
+  requireStatus(trip, statusesAccepting(type_key), eventName(type_key), sameStep?.recorded_by_name);
 
   const captured_at = notAfter(head.captured_at, context.now);
   const details = checkedDetails(captured_at);

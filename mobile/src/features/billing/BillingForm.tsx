@@ -73,7 +73,11 @@ export const BillingForm = ({ trip, startCurrency, billing }: BillingFormProps) 
     <Screen title={words.title} subtitle={`${trip.code} · ${plateOf(trip)}`} footer={footer}>
       {overtaken && (
         <Banner
-          message={`This trip is ${STATUS_NAMES[trip.status]}. Only a Loaded trip can be billed.`}
+          message={
+            hasReached(trip.status, 'billed')
+              ? 'This trip is already billed.'
+              : `This trip is ${STATUS_NAMES[trip.status]}. Only a Loaded trip can be billed.`
+          }
         />
       )}
       {replacing && (

@@ -112,6 +112,22 @@ test('a lost reply bills once, and a figure changed before trying again is not l
   expect(stored().billing.amount_minor).toBe(130_000);
 });
 
+test('a colleague who replaces a voided billing first is named', async () => {
+  const { api, center, open } = yardFor('traffic');
+  const trip = await api.makeTrip(center, { status: 'departed' });
+  const { yard, user } = api.signIn('supervisor', center);
+  const { id, ...figures } = api.records.trips.get(trip.id).billing;
+  await yard.voidEvent(id, 'Wrong customer');
+  await open(`/trips/${trip.id}/billing`);
+  await type('Document number', 'F-77');
+  await type('Amount', '1250');
+
+  await act(() => yard.recordBilling(trip.id, figures));
+  await screen.findByText('This trip is already billed.');
+  await press('Save billing');
+  await screen.findByText(`Billing was already recorded by ${user.name}`);
+});
+
 test('a correction needs a reason and a change, and leaves another’s correction standing', async () => {
   const { api, center, open } = yardFor('traffic');
   const trip = await api.makeTrip(center, { status: 'departed' });
