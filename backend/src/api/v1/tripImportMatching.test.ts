@@ -185,6 +185,29 @@ describe('updating changed trips', () => {
     ]);
   });
 
+  test.each([
+    ['another driver, and no column for a phone', 'Leo', undefined, null],
+    ['another driver with a blank phone', 'Leo', '', null],
+    ['another driver with a phone', 'Leo', '33 0155 2000', '33 0155 2000'],
+    ['another driver with the same phone', 'Leo', '33 0155 1000', '33 0155 1000'],
+    ['the same driver in capitals', 'INES', undefined, '33 0155 1000'],
+  ])('leaves no number under the wrong name: %s', async (_, driver, listed, driver_phone) => {
+    const { trip, edit, commit, board } = await yardWith({});
+    await edit(trip, { driver_phone: '33 0155 1000' });
+    const [head, row] = listOf({ driver }).split('\n');
+    const list = listed === undefined ? [head, row] : [`${head},driver phone`, `${row},${listed}`];
+    expect(await commit(list.join('\n'), { update: true })).toMatchObject([{ edited: [] }]);
+    expect(await board()).toMatchObject([{ driver_name: driver, driver_phone }]);
+  });
+
+  test('keeps the number of a driver who was named in the app', async () => {
+    const { trip, edit, commit, board } = await yardWith({});
+    const driver = { driver_name: 'Eva', driver_phone: '33 0155 1000' };
+    await edit(trip, driver);
+    await commit(listOf({ driver: 'Leo', carrier: 'Lentos' }), { update: true });
+    expect(await board()).toMatchObject([{ ...driver, carrier: 'Lentos' }]);
+  });
+
   test('keeps an edit that lands while the list is being stored', async () => {
     const code = 'RUTA-1';
     const { trip, edit, commit, board } = await yardWith({ code });

@@ -1,6 +1,7 @@
 import {
   differences,
   minuteOf,
+  nameKey,
   type Actor,
   type Center,
   type FieldChange,
@@ -34,10 +35,15 @@ export interface ComparedRow extends Match {
 
 const fieldsOf = (changes: FieldChange[]) => changes.map(({ field }) => field);
 
-/** How a row differs from a stored trip, in the list's own columns and to the minute. */
-const differencesIn = (run: ImportRun, stored: TripPlan, { id, code, ...plan }: ListedTrip) =>
+/** How a row differs from a stored trip, to the minute, in the list's own columns and in `also`. */
+const differencesIn = (
+  run: ImportRun,
+  stored: TripPlan,
+  { id, code, ...plan }: ListedTrip,
+  also?: FieldChange['field'],
+) =>
   differences({ ...stored, planned_load_at: minuteOf(stored.planned_load_at) }, plan).filter(
-    ({ field }) => run.columns.some((column) => column.field === field),
+    ({ field }) => field === also || run.columns.some((column) => column.field === field),
   );
 
 /** What a row does to the trip that it stands for, or what this import has already done to it. */
@@ -60,9 +66,15 @@ export const rowBeside = (
     return { line, outcome: 'new', ...anew, replaces: stored.code };
   }
 
-  const differing = differencesIn(run, stored, listed);
   const inApp = edits.flatMap((edit) => (importOf(edit.revision) ? [] : fieldsOf(edit.fields)));
-  const edited = fieldsOf(differing).filter((field) => inApp.includes(field));
+  const replacesDriver =
+    status === 'assigned' &&
+    !inApp.includes('driver_name') &&
+    nameKey(listed.driver_name) !== nameKey(stored.driver_name);
+  // A phone number leaves with its driver, whoever typed it and even if the list gives no other.
+  const outdated = replacesDriver ? 'driver_phone' : undefined;
+  const differing = differencesIn(run, stored, listed, outdated);
+  const edited = fieldsOf(differing).filter((field) => field !== outdated && inApp.includes(field));
   const row = { line, trip, listed_code, status, edited };
 
   const applied = edits.findLast(({ revision }) => importOf(revision) === run.id)?.fields;
@@ -73,7 +85,7 @@ export const rowBeside = (
   }
 
   const mayChange = ({ field, to }: FieldChange) =>
-    status === 'assigned' && to !== null && !edited.includes(field);
+    status === 'assigned' && (to !== null || field === outdated) && !edited.includes(field);
   const updatable = fieldsOf(differing.filter(mayChange));
   const isUpdated = update && updatable.length > 0 && !leave_unchanged?.includes(line);
   return { ...row, outcome: isUpdated ? 'updated' : 'exists', differences: differing, updatable };
