@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DATE_ORDERS, IMPORT_FIELDS } from '../importFields.ts';
+import { CODE_PAGES, DATE_ORDERS, IMPORT_FIELDS } from '../importFields.ts';
 import { TRIP_STATUSES } from '../statuses.ts';
 import { fieldChangeShape, planShape } from './trips.ts';
 import { id, text } from './values.ts';
@@ -52,6 +52,11 @@ const column = z.object({
 /** A date of the list, like `03/04/2027`, with its two readings: `3 April` and `March 4`. */
 const dateDoubt = z.object({ written: text, day_first: text, month_first: text });
 
+const codePage = z.enum(CODE_PAGES);
+
+/** The code page that was used, and a word of the list as each code page spells it. */
+const encodingDoubt = z.object({ read_as: codePage, spellings: z.record(codePage, text) });
+
 export const importReadingShape = z.object({
   rows: z.array(row),
   columns: z.array(column),
@@ -61,6 +66,8 @@ export const importReadingShape = z.object({
   date_order: z.enum(DATE_ORDERS).nullable(),
   /** Set when the `date_order` answer decided how dates were read. */
   date_doubt: dateDoubt.nullable(),
+  /** Set when the file is neither Unicode nor ASCII, so the `encoding` answer counts. */
+  encoding_doubt: encodingDoubt.nullable(),
   /** The list gives times and no dates, so it needs the `day` answer. */
   undated: z.boolean(),
   /** Some blank cells may be merged with those above, so the `fill_down` answer counts. */
@@ -72,4 +79,5 @@ export type ImportRow = z.infer<typeof row>;
 export type ImportOutcome = ImportRow['outcome'];
 export type ImportColumn = z.infer<typeof column>;
 export type DateDoubt = z.infer<typeof dateDoubt>;
+export type EncodingDoubt = z.infer<typeof encodingDoubt>;
 export type ImportReading = z.infer<typeof importReadingShape>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DATE_ORDERS, IMPORT_FIELDS } from '../tripImport.ts';
+import { CODE_PAGES, DATE_ORDERS, IMPORT_FIELDS } from '../tripImport.ts';
 import { booleanField, boundedText, choiceField, dayField, idField } from './fields.ts';
 
 export const ANSWERS_NOT_AN_OBJECT = 'Answers must be a JSON object';
@@ -19,6 +19,8 @@ export const importAnswersSchema = z
       date_order_confirmed: booleanField('Date order confirmed'),
       /** The day of a list that gives times and no dates, or the first of one divided by weekdays. */
       day: dayField('Day'),
+      /** The code page of a file that is not Unicode. Left out, it is guessed. */
+      encoding: choiceField('Encoding', CODE_PAGES),
       /** What each column holds, from the left, in place of what the headings suggest. */
       columns: z.array(choiceField('A column', IMPORT_FIELDS).nullable(), 'Columns must be a list'),
       /** A blank destination, carrier, date or time is a cell merged with the one above. */

@@ -1,4 +1,4 @@
-import type { ImportAnswers } from '@outgate/domain';
+import { CODE_PAGES, type ImportAnswers } from '@outgate/domain';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { readList } from '../../../test/tripLists.ts';
@@ -222,6 +222,28 @@ describe('rows', () => {
   test('a list saved for MS-DOS keeps its accents', async () => {
     const list = iconv.encode(lines(HEAD, rowOf('A-01')), 'cp850');
     expect(await tripsIn(list)).toMatchObject([{ carrier: 'Rápidos', driver_name: 'Inés' }]);
+  });
+
+  test.each(CODE_PAGES)('a list saved as %s offers its right spelling', async (encoding) => {
+    const list = iconv.encode(lines(HEAD, rowOf('A-01')), encoding);
+    const { spellings } = (await readList(list)).encoding_doubt!;
+    expect(CODE_PAGES.filter((page) => spellings[page] === 'Rápidos')).toEqual([encoding]);
+    expect(await readList(list, { encoding })).toMatchObject({
+      encoding_doubt: { read_as: encoding, spellings },
+      rows: [{ trip: { carrier: 'Rápidos', driver_name: 'Inés' } }],
+    });
+  });
+
+  test.each([
+    ['utf-8', 'Inés'],
+    ['utf-16', 'Inés'],
+    ['macintosh', 'Ana'],
+  ])('a list in %s that names %s has one reading, whatever the answer', async (saved, name) => {
+    const list = lines(HEAD, `A-01,Colima,Fletes,JAL-100,${name},2027-02-16 08:00`);
+    expect(await readList(iconv.encode(list, saved), { encoding: 'cp850' })).toMatchObject({
+      encoding_doubt: null,
+      rows: [{ trip: { driver_name: name } }],
+    });
   });
 
   test.each(['utf-8', 'windows-1252'])(

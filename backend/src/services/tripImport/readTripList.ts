@@ -13,6 +13,7 @@ import { rowExcerpt } from './cells.ts';
 import { readColumns } from './columns.ts';
 import { settleDateOrder } from './dateOrder.ts';
 import { dayFinder } from './dayBands.ts';
+import { decodeList } from './encoding.ts';
 import { fingerprintOf } from './knownTrip.ts';
 import { listedTrip } from './listedTrip.ts';
 import { mapYielding } from './mapYielding.ts';
@@ -64,7 +65,8 @@ export const readTripList = async (
   center: { timezone: string; now: Instant },
 ): Promise<ImportReading> => {
   const today = localDay(center.now, center.timezone);
-  const table = await findTripTable(await readSheet(bytes), today);
+  const decoded = decodeList(bytes, answers.encoding);
+  const table = await findTripTable(await readSheet(bytes, decoded.text), today);
   const columns = await readColumns(table, answers.columns, today);
   const missing = missingColumnProblem(columns);
 
@@ -122,6 +124,7 @@ export const readTripList = async (
     skipped_lines: table.skippedLines,
     date_order: settled.order,
     date_doubt: settled.doubt,
+    encoding_doubt: decoded.doubt,
     undated,
     has_blanks: linesWithBlanks.size > 0,
   };

@@ -1,6 +1,4 @@
 import { countText, invalidInput, LIMITS, Refusal } from '@outgate/domain';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { isOverlong, tidyCell } from './cells.ts';
 import { mapYielding } from './mapYielding.ts';
@@ -30,12 +28,6 @@ const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
 const PDF_OR_PICTURE = /^%PDF|[\u0001-\u0007]/;
 
-/** The encodings to detect. With more, a short list's few accents would often be misdetected. */
-const ENCODINGS = {
-  includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252', 'cp850'],
-  maxBytes: LIMITS.importBytes,
-};
-
 export const unreadable = (message: string) => invalidInput({ file: message });
 
 export const tooManyRows = () =>
@@ -45,8 +37,7 @@ export const tooManyRows = () =>
 const isMarkup = (text: string) =>
   /^\s*(<|MIME-Version:)/i.test(text) && /<(\w+:)?(\?xml|html|table|workbook)\b/i.test(text);
 
-const textOf = (bytes: Buffer) => {
-  const text = iconv.decode(bytes, chardet.detect(bytes, ENCODINGS).encoding ?? 'utf-8');
+const requireText = (bytes: Buffer, text: string) => {
   if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4)) || isMarkup(text)) {
     throw unreadable('This file is a workbook. Paste its rows, or save it as CSV and choose that');
   }
@@ -54,7 +45,6 @@ const textOf = (bytes: Buffer) => {
     throw unreadable('This file is not text. Paste the rows, or choose a CSV file');
   }
   if (!text.trim()) throw unreadable('The list is empty');
-  return text;
 };
 
 /** Wide enough to be a row of trips, or part of a cell that wraps. Titles and footers are neither. */
@@ -84,8 +74,9 @@ function* writtenRows(lines: string[], start: number, end: number) {
 }
 
 /** The rows of a CSV file or of pasted text, without the blank ones. */
-export const readSheet = async (bytes: Buffer): Promise<SheetRow[]> => {
-  const lines = textOf(bytes).split(/\r\n?|\n/, MAX_LINES + 1);
+export const readSheet = async (bytes: Buffer, text: string): Promise<SheetRow[]> => {
+  requireText(bytes, text);
+  const lines = text.split(/\r\n?|\n/, MAX_LINES + 1);
   if (lines.length > MAX_LINES) throw tooManyRows();
   const ofTable = await mapYielding(lines, isOfTable);
   const [start, end] = [ofTable.indexOf(true), ofTable.lastIndexOf(true) + 1];

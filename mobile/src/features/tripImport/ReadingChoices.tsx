@@ -1,26 +1,55 @@
-import { missingColumnProblem, type ImportReading } from '@outgate/domain';
+import {
+  CODE_PAGES,
+  missingColumnProblem,
+  type CodePage,
+  type ImportReading,
+} from '@outgate/domain';
 import { useState } from 'react';
 import { ChipRow } from '../../components/ChipRow';
 import { DateInput } from '../../components/form/DateInput';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
+import { Txt } from '../../components/Txt';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import { ColumnCards } from './ColumnCards';
 import { dateOrderChoices } from './DateOrderQuestion';
 import type { AnswerControls } from './useTripImport';
+
+const CODE_PAGE_NAMES: Record<CodePage, string> = {
+  'windows-1252': 'Windows',
+  macintosh: 'Mac',
+  cp850: 'MS-DOS',
+};
 
 interface ReadingChoicesProps extends AnswerControls {
   reading: ImportReading;
   busy: boolean;
 }
 
-/** How a list's dates, blanks and columns were read, with controls to correct each. */
+/** How a list's accents, dates, blanks and columns were read, with controls to correct each. */
 export const ReadingChoices = ({ reading, answers, busy, onAnswer }: ReadingChoicesProps) => {
   const wide = useWideScreen();
-  const { columns, date_order, date_doubt, undated, has_blanks } = reading;
+  const { columns, date_order, date_doubt, encoding_doubt, undated, has_blanks } = reading;
   const [day, setDay] = useState(answers.day ?? null);
   return (
     <>
+      {encoding_doubt && (
+        <Section title="Accents are read as">
+          <Txt variant="small" tone="second">
+            This file does not say how its accents were saved. Choose the right spelling, or save it
+            as CSV UTF-8.
+          </Txt>
+          <ChipRow
+            label="Spelling"
+            options={CODE_PAGES.map((value) => ({
+              value,
+              label: `${CODE_PAGE_NAMES[value]}: ${encoding_doubt.spellings[value]}`,
+            }))}
+            value={encoding_doubt.read_as}
+            onChange={(encoding) => onAnswer({ encoding })}
+          />
+        </Section>
+      )}
       {undated && (
         <DateInput
           label="Loading day"

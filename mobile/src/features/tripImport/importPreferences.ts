@@ -1,8 +1,8 @@
 import type { ImportAnswers, ImportReading } from '@outgate/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** A center's date order and column choices, remembered from one import to the next. */
-interface ImportPreferences extends Pick<ImportAnswers, 'date_order' | 'columns'> {
+/** A center's date order, encoding and column choices, remembered from one import to the next. */
+interface ImportPreferences extends Pick<ImportAnswers, 'date_order' | 'encoding' | 'columns'> {
   /** The headings that `columns` was chosen for. */
   layout?: string;
 }

@@ -72,9 +72,9 @@ export const useTripImport = () => {
       advance(async () => {
         const list = await choice;
         if (!list) return { at: 'source' };
-        const { date_order, columns, layout } = await loadPreferences(center.id);
+        const { date_order, encoding, columns, layout } = await loadPreferences(center.id);
         // With an id, a retry after a lost reply is told what the first try stored.
-        const answers = { date_order, import_id: randomUUID() };
+        const answers = { date_order, encoding, import_id: randomUUID() };
         const first = await preview({ ...list, answers });
         const wasRemapped = first.at === 'preview' && layoutOf(first.reading) === layout;
         return wasRemapped ? preview({ ...list, answers: { ...answers, columns } }) : first;
@@ -86,6 +86,7 @@ export const useTripImport = () => {
       setLastSent(answers);
       advance(async () => {
         if (answer.date_order) await savePreferences(center.id, { date_order: answer.date_order });
+        if (answer.encoding) await savePreferences(center.id, { encoding: answer.encoding });
         return preview({ ...list, answers });
       });
     },

@@ -49,6 +49,7 @@ const READING = {
   skipped_lines: [5],
   date_order: null,
   date_doubt: null,
+  encoding_doubt: null,
   has_blanks: false,
   undated: false,
 };
@@ -95,6 +96,23 @@ it('previews pasted rows, and stores them only when told to', async () => {
   await screen.findByText('1 trip imported');
   expect(lastRequest().commit).toBe(true);
   expect(screen.getByText('Plate “PENDIENTE” is a placeholder')).toBeVisible();
+});
+
+it('says that accents may be misread, and remembers the spelling that is chosen', async () => {
+  const spellings = { 'windows-1252': 'Le—n', macintosh: 'León', cp850: 'Leùn' };
+  const lastRequest = await openImport(({ answers }) => ({
+    ...READING,
+    encoding_doubt: { read_as: answers.encoding ?? 'windows-1252', spellings },
+  }));
+  await previewPasted();
+  await screen.findByText(/does not say how its accents were saved/);
+  expect(screen.getByRole('radio', { name: 'Windows: Le—n' })).toBeChecked();
+  await pick('Mac: León');
+  expect(lastRequest().answers.encoding).toBe('macintosh');
+
+  await press('Back');
+  await press('Preview');
+  expect(await screen.findByRole('radio', { name: 'Mac: León' })).toBeChecked();
 });
 
 it('asks which way dates run once, and lets the answer be changed', async () => {
