@@ -1,4 +1,5 @@
 import { DOCK_USE_NAMES, dockStates, plateOf, type Dock, type DockState } from '@outgate/domain';
+import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -27,10 +28,13 @@ const WHY_BUSY = {
 const useDockChoice = ({ control, docks, tripId }: DockFieldProps) => {
   const { field, fieldState } = useController({ control, name: 'dock_id' });
   const others = useInside().trips.filter(({ id }) => id !== tripId);
-  const isBusy = ({ use }: DockState) => Number(use !== 'free');
-  const states = dockStates(docks, others)
-    .filter(({ dock }) => dock.active)
-    .sort((a, b) => isBusy(a) - isBusy(b));
+  const states = dockStates(docks, others).filter(({ dock }) => dock.active);
+  // The order is fixed as the form opens, or a colleague's save would move docks under the thumb.
+  const [busyAtFirst] = useState(() =>
+    states.flatMap(({ dock, use }) => (use === 'free' ? [] : dock.id)),
+  );
+  const wasBusy = ({ dock }: DockState) => Number(busyAtFirst.includes(dock.id));
+  states.sort((a, b) => wasBusy(a) - wasBusy(b));
   const chosen = states.find(({ dock }) => dock.id === field.value);
   return {
     states,

@@ -27,7 +27,7 @@ export const UnitCard = ({ trip, onPress, children }: UnitCardProps) => {
     <Card variant={onPress ? 'plain' : 'quiet'} onPress={onPress}>
       <View style={styles.words}>
         <PlateHeading plate={plate.value}>
-          <StatusPill status={trip.status} />
+          <StatusPill status={projected.status} />
         </PlateHeading>
         {plate.detail ? (
           <Txt variant="small" tone="second">

@@ -169,6 +169,33 @@ test('with no signal the card says that a unit is far too early, and what its pa
   expect(screen.getByText('22')).toBeOnTheScreen();
 });
 
+test('with no signal the card gives the status that Board gives, and says that it is unsent', async () => {
+  const { api } = await atTheGate(T1042);
+  await act(async () => void api.fail('unreachable'));
+  await enter('T-1042');
+  for (const tap of ['Register arrival', 'Save', /Last unit: ABC-123/]) await press(tap);
+  expect(screen.getByText('Arrived')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+});
+
+test('a dock that a colleague takes does not move the others under the thumb', async () => {
+  const { api, center, open } = yardFor('operations');
+  const { yard } = api.signIn('supervisor', center);
+  const [d1, d2] = await yard.addDocks({ center_id: center.id, labels: ['D1', 'D2', 'D3'] });
+  await api.makeTrip(center, { status: 'loading', dock_id: d1.id });
+  await api.makeTrip(center, T1043);
+  await open('/capture');
+  await scannerReady();
+  await enter('T-1043');
+  await press('Start loading');
+  await screen.findByRole('radio', { name: 'D2, Free' });
+
+  await act(() => api.makeTrip(center, { status: 'loading', dock_id: d2.id }));
+  await screen.findByRole('radio', { name: 'D2, Loading' });
+  const labels = screen.getAllByText(/^D\d$/).map(({ props }) => props.children);
+  expect(labels).toEqual(['D2', 'D3', 'D1']);
+});
+
 test('after Save, the last unit is one tap away', async () => {
   await atTheGate(T1042, { ...T1043, unit_plate: 'ABC-123' });
   await enter('T-1042');
