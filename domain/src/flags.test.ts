@@ -66,6 +66,34 @@ describe('raising', () => {
     ]);
   });
 
+  test.each([
+    ['gate:exit', {}, 'Left without departure'],
+    ['gate:entry', { seen: { driver_name: 'Ana' } }, 'Not as planned: Another driver'],
+  ])('one %s that several people record has one flag, in any order', (key, fields, text) => {
+    const trip = tripUnderTest().reach('loading').at(30);
+    const [first, second] = [20, 21].map((at) =>
+      trip.add(key, { ...fields, captured_at: minute(at) }),
+    );
+    expect(trip.trip.flags).toMatchObject([{ event_id: first.id }]);
+    trip.void(first);
+    expect(flagsOf(trip)).toEqual([text]);
+    clear(trip, second);
+    trip.add(key, { ...fields, captured_at: minute(19) });
+    expect(flagsOf(trip)).toEqual([]);
+  });
+
+  test('a second crossing is flagged if the unit had moved, or it says something new', () => {
+    const trip = tripUnderTest().reach('loading');
+    trip.at(10).add('gate:exit');
+    trip.at(30).add('gate:exit');
+    expect(trip.trip.flags).toHaveLength(1);
+    trip.add('gate:entry', { captured_at: minute(20) });
+    expect(trip.trip.flags).toHaveLength(2);
+    trip.add('gate:exit', { raises_flag: true, note: 'Broke the barrier' });
+    for (const driver_name of ['Ana', 'Eva']) trip.add('gate:entry', { seen: { driver_name } });
+    expect(trip.trip.flags).toHaveLength(5);
+  });
+
   test('a voided billing is flagged while the trip stays Billed, until it is billed again', () => {
     const trip = tripUnderTest().reach('loaded');
     trip.void(trip.add('billing'));

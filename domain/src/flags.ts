@@ -1,9 +1,11 @@
 import { pointsText } from './eventFields.ts';
 import { eventName, statusSetBy, yardEventName } from './eventKinds.ts';
 import type { EventFields, EventType, Flag, Trip, TripEvent, TripRecord } from './model.ts';
+import { crossesGate, showsSideOfGate } from './presence.ts';
 import { withoutSeals } from './seals.ts';
-import { notAsPlanned } from './seenUnit.ts';
+import { notAsPlanned, seenText, unitOf } from './seenUnit.ts';
 import { YARD_STATUSES, hasReached, type TripStatus } from './statuses.ts';
+import { nameKey } from './text.ts';
 import { msBetween } from './time.ts';
 import { lastEventSetting } from './timeline.ts';
 
@@ -113,16 +115,26 @@ const unbilledFlags = ({ trip, events }: History): Flag[] => {
   ];
 };
 
-/** Every flag that a trip's history calls for, cleared or not. */
+/** Several people may record one exit or return. It has one flag, unless they ask for their own. */
+const sharesFlag = ({ type_key, raises_flag }: FlagEvent) => crossesGate(type_key) && !raises_flag;
+
+/** Every flag that a trip's history calls for, cleared or not. A shared one is the first stored. */
 const flagsCalledFor = ({ trip, events }: History, types: TypeLabels) => {
-  const flags = unbilledFlags({ trip, events });
+  const raised = new Map<string, { flag: Flag; revision: number }>();
   let reached: TripStatus = 'assigned';
+  let lastMove: TripEvent | undefined;
   for (const event of events.filter(({ voided }) => !voided)) {
+    const { id, type_key, seen, revision } = event;
     const flag = flagRaisedBy(event, types, { trip, reached });
-    if (flag) flags.push(flag);
-    reached = statusSetBy(event.type_key) ?? reached;
+    if (showsSideOfGate(type_key) && type_key !== lastMove?.type_key) lastMove = event;
+    reached = statusSetBy(type_key) ?? reached;
+    if (!flag) continue;
+
+    const said = nameKey(flagWording(flag) + seenText(seen ?? {}));
+    const key = sharesFlag(event) ? `${lastMove?.id} ${said}` : id;
+    if (revision < (raised.get(key)?.revision ?? Infinity)) raised.set(key, { flag, revision });
   }
-  return flags;
+  return [...unbilledFlags({ trip, events }), ...[...raised.values()].map(({ flag }) => flag)];
 };
 
 const isAmong = (others: readonly { event_id: string }[], flag: Flag) =>
@@ -148,13 +160,21 @@ export const flagsAfter = (before: TripRecord, after: TripRecord, types: TypeLab
   );
 };
 
-/** The flags of a trip that already shows what else a queued event did to it. */
+/** Whether a queued exit or return is one that the trip already shows, and has a flag for. */
+const isFlaggedAlready = (trip: Trip, event: FlagEvent, flag: Flag) =>
+  sharesFlag(event) &&
+  trip.inside === (event.type_key === 'gate:entry') &&
+  notAsPlanned(unitOf(trip), event.seen).length === 0 &&
+  trip.flags.some((other) => flagWording(other) === flagWording(flag));
+
+/** The flags of a trip that shows all that a queued event did to it, but for moving its unit. */
 export const flagsWithQueued = (trip: Trip, event: FlagEvent, types: TypeLabels) => {
   const reached = YARD_STATUSES.findLast((status) => {
     const since = trip[`${status}_at`];
     return since !== null && since <= event.occurred_at;
   });
   const flag = flagRaisedBy(event, types, { trip, reached: reached ?? 'assigned' });
-  const flags = flag && !isAmong(trip.flags, flag) ? [...trip.flags, flag] : trip.flags;
+  const isNew = flag && !isAmong(trip.flags, flag) && !isFlaggedAlready(trip, event, flag);
+  const flags = isNew ? [...trip.flags, flag] : trip.flags;
   return asTripFlags(flags, [trip.seal_no, trip.expected_seal]);
 };

@@ -94,6 +94,12 @@ export const tripMovedBy = (trip: Trip, event: Movement): Trip =>
 export const plainPresence = (trip: TripStanding & Pick<Trip, 'dock_id'>) =>
   limitedBy(trip, { ...NO_MOVEMENTS, at_dock: trip.dock_id !== null });
 
+export const crossesGate = (typeKey: string) => typeKey === 'gate:entry' || typeKey === 'gate:exit';
+
+/** A loading step does too, since it is a unit's return if none was recorded. */
+export const showsSideOfGate = (typeKey: string) =>
+  crossesGate(typeKey) || typeKey === 'loading_start' || typeKey === 'loading_end';
+
 /** The comings and goings that fit where a unit is. */
 export const unitMoves = (trip: Trip): SystemEventKey[] => {
   if (!canBeInside(trip)) return [];

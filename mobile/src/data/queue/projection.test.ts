@@ -67,6 +67,25 @@ test.each([
   expect(projectTrip(trip, [op]).dock_label).toBe(label);
 });
 
+test.each([
+  ['gate:exit', {}, {}, 1],
+  ['gate:exit', {}, { raises_flag: true }, 2],
+  ['gate:entry', { seen: { driver_name: 'Ana' } }, { seen: { driver_name: 'ANA' } }, 1],
+  ['gate:entry', { seen: { driver_name: 'Ana' } }, { seen: { driver_name: 'Eva' } }, 2],
+])('a %s with %j, queued again with %j, shows %i flags', async (type_key, theirs, mine, count) => {
+  const api = memoryApi({ now: () => Date.parse(NOW) });
+  const center = api.addCenter();
+  const { yard, user } = api.signIn('operations', center);
+  const { id: trip_id } = await api.makeTrip(center, { status: 'loading' });
+  const { trip } = await yard.recordEvent({ id: randomUUID(), trip_id, type_key, ...theirs });
+
+  const payload = { trip_id, type_key, occurred_at: NOW, ...mine };
+  const op = { id: randomUUID(), state: 'pending', owner: user, payload };
+  const { flags } = projectTrip(trip, [op]);
+  expect(flags).toHaveLength(count);
+  expect((await yard.recordEvent({ ...payload, id: op.id })).trip.flags).toEqual(flags);
+});
+
 test('an incident that the first release queued is flagged, before and after it is sent', async () => {
   const api = memoryApi({ now: () => Date.parse(NOW) });
   const center = api.addCenter();
