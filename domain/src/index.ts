@@ -23,7 +23,7 @@ export * from './money.ts';
 export * from './people.ts';
 export * from './photos.ts';
 export * from './planFields.ts';
-export { plainPresence, tripMovedBy, unitMoves } from './presence.ts';
+export { lastMoveLike, plainPresence, tripMovedBy, unitMoves } from './presence.ts';
 export * from './refusal.ts';
 export type { CsvFile } from './reports/csvFile.ts';
 export * from './reports/eventLog.ts';

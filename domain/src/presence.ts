@@ -9,7 +9,14 @@ export type TripStanding = Pick<Trip, 'status' | 'cancelled_from'>;
 /** Where a trip's unit is, and what the gate made of it. */
 type Presence = Pick<
   Trip,
-  'inside' | 'at_dock' | 'seen' | 'turned_away' | 'times_turned_away' | 'returned_at'
+  | 'inside'
+  | 'at_dock'
+  | 'seen'
+  | 'turned_away'
+  | 'times_turned_away'
+  | 'returned_at'
+  | 'gate_crossed_at'
+  | 'dock_changed_at'
 >;
 
 type Movement = Pick<TripEvent, 'type_key' | 'occurred_at'> &
@@ -23,7 +30,18 @@ const NO_MOVEMENTS: Presence = {
   turned_away: false,
   times_turned_away: 0,
   returned_at: null,
+  gate_crossed_at: null,
+  dock_changed_at: null,
 };
+
+export const crossesGate = (typeKey: string) => typeKey === 'gate:entry' || typeKey === 'gate:exit';
+
+/** A loading step does too, since it is a unit's return if none was recorded. */
+export const showsSideOfGate = (typeKey: string) =>
+  crossesGate(typeKey) || typeKey === 'loading_start' || typeKey === 'loading_end';
+
+const changesDock = (typeKey: string) =>
+  typeKey === 'dock_assigned' || typeKey === 'dock:left' || typeKey === 'gate:exit';
 
 /** Whether a trip is Arrived to Billed, or was cancelled from one of those. */
 const canBeInside = ({ status, cancelled_from }: TripStanding) => {
@@ -40,7 +58,7 @@ const cameIn = (before: Presence, occurred_at: string, seen?: Movement['seen']):
   returned_at: before.turned_away ? occurred_at : before.returned_at,
 });
 
-const moved = (before: Presence, event: Movement): Presence => {
+const placed = (before: Presence, event: Movement): Presence => {
   switch (event.type_key) {
     case 'arrival':
     case 'gate:entry':
@@ -58,11 +76,17 @@ const moved = (before: Presence, event: Movement): Presence => {
     case 'dock:left':
       return { ...before, at_dock: false };
     case 'departure':
-      return { ...before, turned_away: false };
+      return { ...before, turned_away: false, gate_crossed_at: null, dock_changed_at: null };
     default:
       return before;
   }
 };
+
+const moved = (before: Presence, event: Movement): Presence => ({
+  ...placed(before, event),
+  ...(crossesGate(event.type_key) && { gate_crossed_at: event.occurred_at }),
+  ...(changesDock(event.type_key) && { dock_changed_at: event.occurred_at }),
+});
 
 /** A dock can be kept for a unit that waits outside, but only while its trip is open. */
 const limitedBy = (trip: TripStanding, presence: Presence): Presence => {
@@ -94,11 +118,11 @@ export const tripMovedBy = (trip: Trip, event: Movement): Trip =>
 export const plainPresence = (trip: TripStanding & Pick<Trip, 'dock_id'>) =>
   limitedBy(trip, { ...NO_MOVEMENTS, at_dock: trip.dock_id !== null });
 
-export const crossesGate = (typeKey: string) => typeKey === 'gate:entry' || typeKey === 'gate:exit';
-
-/** A loading step does too, since it is a unit's return if none was recorded. */
-export const showsSideOfGate = (typeKey: string) =>
-  crossesGate(typeKey) || typeKey === 'loading_start' || typeKey === 'loading_end';
+/** The time of the last move of this event's sort. Dated before it, the event would move nothing. */
+export const lastMoveLike = (trip: Trip, typeKey: string) => {
+  if (crossesGate(typeKey)) return trip.gate_crossed_at;
+  return changesDock(typeKey) ? trip.dock_changed_at : null;
+};
 
 /** The comings and goings that fit where a unit is. */
 export const unitMoves = (trip: Trip): SystemEventKey[] => {

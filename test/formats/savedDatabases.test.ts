@@ -97,6 +97,33 @@ test('its open trips’ units are inside, its cancelled ones have left, and its 
   expect(await insideAfter(byStatus.loaded, 'gate:exit')).toBe(false);
 });
 
+test('a trip that was Billed has the summary that its next write would give it', async () => {
+  const { saved, supervisor } = await openSaved(
+    '2',
+    `SET search_path = public;
+     UPDATE trips SET status = 'billed', billed_at = loaded_at, revision = revision + 2
+     WHERE status = 'loaded';
+     INSERT INTO trip_events
+     SELECT added.* FROM trip_events e JOIN trips t ON t.id = e.trip_id,
+       (VALUES ('dock_assigned', 1), ('billing', 0)) kinds (key, back),
+       json_populate_record(e, json_build_object(
+         'id', gen_random_uuid(), 'type_key', key, 'revision', t.revision - back,
+         'occurred_at', t.loaded_at
+       )) added
+     WHERE t.status = 'billed' AND e.type_key = 'loading_start' AND NOT e.voided;
+     INSERT INTO billings (id, trip_id, recorded_by, amount_minor, currency, document_no, document_date)
+     SELECT e.id, t.id, e.recorded_by, 100, 'MXN', 'F-77', '2027-01-07'
+     FROM trip_events e JOIN trips t ON (t.id, t.revision) = (e.trip_id, e.revision)
+     WHERE t.status = 'billed'`,
+  );
+  const { trip } = await accepted(supervisor.get(`/trips/${saved.loadedTrip}`));
+  expect(trip).toMatchObject({ billed_document_no: 'F-77', dock_changed_at: trip.loaded_at });
+
+  const written = await accepted(supervisor.post('/events', eventFor(trip, 'note')));
+  const { revision, updated_at } = trip;
+  expect({ ...written.trip, revision, updated_at }).toEqual(trip);
+});
+
 test.each([
   ['Inspection', 7],
   ['Breath test', 0],

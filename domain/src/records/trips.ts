@@ -50,6 +50,10 @@ export const tripShape = planShape
     turned_away: z.boolean().describe('Whether its unit was turned away and has not come back'),
     times_turned_away: z.int(),
     returned_at: instant.nullable().describe('Its last return after being turned away'),
+    gate_crossed_at: instant.nullable().describe('Its last exit or return, until it departs'),
+    dock_changed_at: instant
+      .nullable()
+      .describe('When it was last sent to a dock, or left one or the yard, until it departs'),
     seal_no: text.nullable().describe('The seal last recorded on the unit'),
     expected_seal: text.nullable().describe('The seal that it should leave with'),
     seal_mismatch: z.boolean(),

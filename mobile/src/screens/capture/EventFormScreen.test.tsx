@@ -396,22 +396,23 @@ describe('a crossing of the gate cannot be dated before the last one', () => {
 
   const REFUSAL = 'Time cannot be before the previous step, at 11:30';
 
-  test('for a trip’s unit that came back', async () => {
+  test.each([
+    ['gate:entry', 'gate:exit', { inside: true }],
+    ['gate:exit', 'gate:entry', { inside: false }],
+    ['dock:left', 'dock_assigned', { at_dock: false }],
+  ])('for a %s after a %s that is known from Board alone', async (next, type_key, outcome) => {
     const { api, center, guard } = atNoon();
     const trip = await api.makeTrip(center, { status: 'arrived', minutesAgo: 120 });
-    await guard.yard.recordEvent({
-      id: randomUUID(),
-      trip_id: trip.id,
-      type_key: 'gate:exit',
-      captured_at,
-    });
-    await renderApp(api, guard, `/trips/${trip.id}/record/gate:entry`);
+    const move = { type_key, captured_at, dock_id: api.addDock(center).id };
+    await guard.yard.recordEvent({ id: randomUUID(), trip_id: trip.id, ...move });
+    api.fail('unreachable', { only: 'tripRecord' });
+    await renderApp(api, guard, `/trips/${trip.id}/record/${next}`);
     await saveAtEleven();
     expect(await screen.findByText(REFUSAL)).toBeOnTheScreen();
 
     await choose('Time', '2027-01-07T17:30:00.000Z');
     await press('Save');
-    await waitFor(() => expect(api.records.trips.get(trip.id).trip.inside).toBe(true));
+    await waitFor(() => expect(api.records.trips.get(trip.id).trip).toMatchObject(outcome));
   });
 
   test('for a visitor that leaves', async () => {
