@@ -17,7 +17,7 @@ interface EventKind {
   sets?: YardStatus;
   /** It comes with another call, and nobody records it directly. */
   serverWritten?: boolean;
-  /** It says where the unit went. It is offered where that fits, and needs nothing entered. */
+  /** It says where the unit is now. It is offered where that fits, and needs nothing entered. */
   movesUnit?: boolean;
   /** On a flagged trip, its form names the flags and asks whether to go on. */
   warnsOfFlags?: boolean;
@@ -108,6 +108,7 @@ const EVENT_KINDS = {
     fields: { seen: 'optional' },
   },
   'dock:left': { name: 'Left the dock', action: 'Left the dock', movesUnit: true },
+  'yard:present': { name: 'Still here', action: 'Still here', movesUnit: true },
 } satisfies Record<string, EventKind>;
 
 export type SystemEventKey = keyof typeof EVENT_KINDS;

@@ -3,7 +3,7 @@ import type { Instant, Stay, Trip, TripEvent, TripRecord, YardEvent } from './mo
 import { presenceOf } from './presence.ts';
 import { plateOf } from './seenUnit.ts';
 import { matchKey } from './text.ts';
-import { msBetween } from './time.ts';
+import { latestOf, msBetween } from './time.ts';
 
 // The rules between records: how one trip or event with no trip ends the stay of another.
 
@@ -23,7 +23,12 @@ export interface Sighting extends Pick<TripEvent, 'type_key' | 'captured_at' | '
   plate: string;
 }
 
-export const SIGHTING_KEYS: string[] = [...STEPS.map(({ key }) => key), 'gate:entry', 'gate:exit'];
+export const SIGHTING_KEYS: string[] = [
+  ...STEPS.map(({ key }) => key),
+  'gate:entry',
+  'gate:exit',
+  'yard:present',
+];
 
 /** `trip` is the event's trip, with that event counted. */
 export const sightingsBy = (
@@ -78,6 +83,7 @@ const newStay = (plate: string, dock_id: string | null, captured_at: Instant): S
   plate: matchKey(plate),
   dock_id,
   captured_at,
+  confirmed_at: null,
   ended_by: null,
   dock_taken_by: null,
 });
@@ -101,11 +107,11 @@ const withStay = <Head extends Staying>(head: Head, stay: Stay): Head => ({
 const PLACING_KEYS = ['arrival', 'gate:entry', 'dock_assigned', 'loading_start', 'loading_end'];
 
 export const lastPlacedAt = (events: readonly CapturedEvent[]) =>
-  events
-    .filter(({ type_key, voided }) => PLACING_KEYS.includes(type_key) && !voided)
-    .map(({ captured_at }) => captured_at)
-    .sort()
-    .at(-1);
+  latestOf(
+    events
+      .filter(({ type_key, voided }) => PLACING_KEYS.includes(type_key) && !voided)
+      .map(({ captured_at }) => captured_at),
+  );
 
 /**
  * Gives a trip its stay, where `inside` and `at_dock` are as its own events say. What had ended
@@ -114,9 +120,21 @@ export const lastPlacedAt = (events: readonly CapturedEvent[]) =>
 export const withTripStay = (trip: Trip, placedAt = trip.status_since): Trip => {
   if (trip.status !== 'cancelled' || !trip.inside) return { ...trip, stay: null };
   const stay = newStay(plateOf(trip), trip.at_dock ? trip.dock_id : null, placedAt);
-  const { ended_by, dock_taken_by } = trip.stay?.captured_at === placedAt ? trip.stay : stay;
-  return withStay(trip, { ...stay, ended_by, dock_taken_by });
+  const known = trip.stay?.captured_at === placedAt ? trip.stay : stay;
+  return withStay(trip, { ...known, plate: stay.plate, dock_id: stay.dock_id });
 };
+
+const confirms = (typeKey: string) => typeKey === 'yard:present';
+
+type Findings = Pick<Stay, 'ended_by' | 'dock_taken_by' | 'confirmed_at'>;
+
+/** The same object, unless something differs. */
+const withFindings = (stay: Stay, found: Findings): Stay =>
+  found.ended_by === stay.ended_by &&
+  found.dock_taken_by === stay.dock_taken_by &&
+  found.confirmed_at === stay.confirmed_at
+    ? stay
+    : { ...stay, ...found };
 
 /** Only the order of capture counts, so the order in which phones sync changes nothing. */
 const stayAfter = (ownId: string, stay: Stay, sightings: readonly Sighting[]): Stay => {
@@ -127,12 +145,19 @@ const stayAfter = (ownId: string, stay: Stay, sightings: readonly Sighting[]): S
       .filter((sighting) => sighting.recordId !== ownId && matches(sighting) && isLater(sighting))
       .sort((a, b) => msBetween(b.captured_at, a.captured_at) || (a.recordId < b.recordId ? -1 : 1))
       .at(0)?.recordId ?? null;
-  const ended_by = first(({ plate }) => plate === stay.plate);
-  const dock_taken_by = ended_by
-    ? null
-    : first(({ type_key, dock_id }) => type_key === 'loading_start' && dock_id === stay.dock_id);
-  const isSame = ended_by === stay.ended_by && dock_taken_by === stay.dock_taken_by;
-  return isSame ? stay : { ...stay, ended_by, dock_taken_by };
+  const ended_by = first(({ plate, type_key }) => plate === stay.plate && !confirms(type_key));
+  if (ended_by) return withFindings(stay, { ended_by, dock_taken_by: null, confirmed_at: null });
+
+  const confirmations = sightings
+    .filter(({ plate, type_key }) => plate === stay.plate && confirms(type_key))
+    .filter(isLater);
+  return withFindings(stay, {
+    ended_by,
+    dock_taken_by: first(
+      ({ type_key, dock_id }) => type_key === 'loading_start' && dock_id === stay.dock_id,
+    ),
+    confirmed_at: latestOf(confirmations.map(({ captured_at }) => captured_at)) ?? null,
+  });
 };
 
 export const endsStay = ({ id, stay }: Staying, sightings: readonly Sighting[]) =>
@@ -156,12 +181,17 @@ export const reviewStay = (
   return { ...record, trip: withStay(trip, stay) };
 };
 
-/** A trip or entry once a few more sightings are counted, which can end its stay but not renew it. */
+/** A trip or entry once a few more sightings are counted. They undo nothing that others had done. */
 export const afterSightings = <Head extends Staying>(
   head: Head,
   sightings: readonly Sighting[],
 ): Head => {
   if (!head.inside || !head.stay) return head;
-  const stay = stayAfter(head.id, head.stay, sightings);
-  return stay.ended_by || (stay.dock_taken_by && head.at_dock) ? withStay(head, stay) : head;
+  const { ended_by, dock_taken_by, confirmed_at } = stayAfter(head.id, head.stay, sightings);
+  const stay = withFindings(head.stay, {
+    ended_by,
+    dock_taken_by: head.stay.dock_taken_by ?? dock_taken_by,
+    confirmed_at: latestOf([head.stay.confirmed_at, confirmed_at]) ?? null,
+  });
+  return stay === head.stay ? head : withStay(head, stay);
 };

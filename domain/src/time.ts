@@ -19,6 +19,12 @@ export const instantAt = (epochMs: number): Instant => new Date(epochMs).toISOSt
 
 export const msBetween = (from: Instant, to: Instant) => differenceInMilliseconds(to, from);
 
+export const latestOf = (times: readonly (Instant | null | undefined)[]) =>
+  times
+    .flatMap((time) => time ?? [])
+    .sort()
+    .at(-1);
+
 /** Whole minutes, rounded down. */
 export const minutesBetween = (from: Instant, to: Instant) =>
   differenceInMinutes(to, from, { roundingMethod: 'floor' });

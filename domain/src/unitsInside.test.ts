@@ -77,6 +77,23 @@ it('takes a cancelled unit’s queued return as later than what ended its stay',
   expect(idsOf(whoIsInside([trip], [], [departure, { event: back, trip }]))).toEqual(['trip']);
 });
 
+it('asks "Still here?" again 24 hours after a queued yes, which moves no unit', () => {
+  const trip = cancelledAtDock();
+  const before = whoIsInside([trip], [stored(entryAt(0))]).units;
+  const { units } = whoIsInside(
+    [trip],
+    [stored(entryAt(0))],
+    [
+      { event: eventAt(2000, 'yard:present'), trip },
+      { event: eventAt(2001, 'yard:present', { seen: { unit_plate: 'VIS001' } }) },
+    ],
+  );
+  const placeOf = ({ id, dock_id, since }) => ({ id, dock_id, since });
+  expect(units.map(placeOf)).toEqual(before.map(placeOf));
+  const asked = (at) => units.filter((unit) => needsStillHereCheck(unit, minute(at))).length;
+  expect([3440, 3441, 3442].map(asked)).toEqual([0, 1, 2]);
+});
+
 it('asks "Still here?" 24 hours after an entry or a cancellation, and never of an open trip', () => {
   const asked = (minutes, trips, events = []) =>
     needsStillHereCheck(whoIsInside(trips, events).units[0], minute(minutes));

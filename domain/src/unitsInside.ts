@@ -9,10 +9,10 @@ import {
   type CapturedEvent,
 } from './stays.ts';
 import { matchKey } from './text.ts';
-import { DAY, msBetween } from './time.ts';
+import { DAY, latestOf, msBetween } from './time.ts';
 
 /** The event that logged a visitor in, stored or still queued. */
-export type VisitorEntry = CapturedEvent;
+export type VisitorEntry = CapturedEvent & Pick<YardEvent, 'stay'>;
 
 export interface UnitInside extends Pick<Trip, 'unit_plate' | 'trailer_no'> {
   /** Its trip's id, or a visitor's entry's. */
@@ -97,8 +97,9 @@ export const whoIsInside = (
 };
 
 /** Whether to ask "Still here?": nobody has vouched for a visitor or cancelled unit in 24 hours. */
-export const needsStillHereCheck = ({ trip, since }: UnitInside, now: Instant) => {
-  if (trip && trip.status !== 'cancelled') return false;
-  const vouchedAt = trip ? [trip.status_since, trip.stay?.captured_at ?? since] : [since];
-  return vouchedAt.every((time) => msBetween(time, now) > DAY);
+export const needsStillHereCheck = ({ trip, entry, since }: UnitInside, now: Instant) => {
+  const stay = (trip ?? entry)?.stay;
+  if (!stay) return false;
+  const vouchedAt = latestOf([trip?.status_since, trip?.stay?.captured_at, stay.confirmed_at]);
+  return msBetween(vouchedAt ?? since, now) > DAY;
 };

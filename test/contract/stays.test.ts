@@ -49,6 +49,31 @@ contract('who is inside', {
     expect(await visitors()).toEqual([entry.id]);
   },
 
+  async '“Still here” confirms a stay until it is voided, and never ends or renews one'(yard) {
+    const { log, record, letOut, cancelAtDock, visitors } = gateOf(yard);
+    const entry = await log('VIS-001');
+    const cancelled = await cancelAtDock('CAN-001');
+    const confirmed = async () => {
+      const board = await yard.agent.board(yard.center.id);
+      return [...board.visitors, ...board.cancelled_inside].map(({ stay }) => stay.confirmed_at);
+    };
+    yard.clock.advance(2 * DAY);
+    const first = await log('VIS001', { type_key: 'yard:present' });
+    const second = await log('VIS-001', { type_key: 'yard:present' });
+    const { trip, event } = await record(cancelled, 'yard:present');
+    expect(trip).toMatchObject({ at_dock: true, stay: { confirmed_at: event.captured_at } });
+    expect(await confirmed()).toEqual([second.captured_at, event.captured_at]);
+    expect(await visitors()).toEqual([entry.id]);
+
+    await yard.supervisor.voidYardEvent(second.id, 'Wrong unit');
+    await yard.supervisor.voidEvent(event.id, 'Wrong unit');
+    expect(await confirmed()).toEqual([first.captured_at, null]);
+
+    await letOut('VIS-001');
+    await log('VIS-001', { type_key: 'yard:present' });
+    expect(await visitors()).toEqual([]);
+  },
+
   async 'a plate that is logged twice is inside once, and may come again after its exit'(yard) {
     const { log, letOut, visitors } = gateOf(yard);
     await log('VIS-001');

@@ -1,11 +1,7 @@
 import { dockText, plateOf, type DockState, type Trip, type YardSetup } from '@outgate/domain';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 import { Banner } from '../../components/Banner';
 import { Sheet } from '../../components/Sheet';
-import { toast } from '../../components/toasts';
-import { queuedFields } from '../../data/queue/pendingOp';
-import { useSaveEvent } from '../events/useSaveEvent';
+import { useQuickSave } from '../events/useQuickSave';
 import { WaitingUnits } from './WaitingUnits';
 
 interface DispatchSheetProps {
@@ -19,23 +15,13 @@ interface DispatchSheetProps {
 /** Sends one of the waiting units to a dock, through the queue, with no form in between. */
 export const DispatchSheet = ({ yard, state, waiting, onClose }: DispatchSheetProps) => {
   const { dock, trips } = state;
-  const saveEvent = useSaveEvent(yard);
-  // A second tap can land before the sheet has gone.
-  const underWay = useRef(false);
+  const save = useQuickSave(yard);
 
-  const send = async (projected: Trip) => {
-    if (underWay.current) return;
-    underWay.current = true;
+  const send = (projected: Trip) => {
     // First, or the sheet would be redrawn to warn that this very unit has taken the dock.
     onClose();
     const trip = yard.trips.find(({ id }) => id === projected.id) ?? projected;
-    const type_key = 'dock_assigned';
-    const fields = queuedFields(type_key, { dock_id: dock.id });
-    try {
-      await saveEvent(trip, { ...fields, id: randomUUID(), type_key, occurred_at: null });
-    } catch {
-      toast.bad('Not saved', 'This device could not store it. Free some space, and try again.');
-    }
+    void save(trip, 'dock_assigned', { dock_id: dock.id });
   };
 
   return (
@@ -43,7 +29,7 @@ export const DispatchSheet = ({ yard, state, waiting, onClose }: DispatchSheetPr
       {trips.length > 0 && (
         <Banner tone="bad" message={`It is now taken by ${trips.map(plateOf).join(', ')}.`} />
       )}
-      <WaitingUnits trips={waiting} first={6} onChoose={(trip) => void send(trip)} />
+      <WaitingUnits trips={waiting} first={6} onChoose={send} />
     </Sheet>
   );
 };

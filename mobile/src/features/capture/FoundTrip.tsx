@@ -3,7 +3,6 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { useInside } from '../../data/cache/useInside';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
 import { useProjectedTrip, useStuckEvent } from '../../data/queue/useQueue';
@@ -13,8 +12,8 @@ import { StuckEventBanner } from '../common/StuckEventBanner';
 import { TripMarks } from '../common/TripMarks';
 import { useMomentText } from '../common/useMomentText';
 import { useNextMoves } from '../common/useNextMoves';
+import { StillHereBanner } from '../events/StillHereBanner';
 import { UnitCard } from '../events/UnitCard';
-import { StillHereBanner } from './FoundVisitor';
 import { LaterSteps } from './LaterSteps';
 
 interface FoundTripProps {
@@ -79,7 +78,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
       {trip.status === 'cancelled' && (
         <Banner tone="bad" title="This trip is cancelled" message={trip.cancel_reason ?? ''} />
       )}
-      {trip.status === 'cancelled' && <StillHere tripId={tripId} />}
+      {trip.status === 'cancelled' && <StillHereBanner unitId={tripId} />}
       {trip.status === 'departed' && (
         <Banner title="This trip has already departed" message="It has no further steps." />
       )}
@@ -121,11 +120,6 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
       </ListGroup>
     </>
   );
-};
-
-const StillHere = ({ tripId }: { tripId: string }) => {
-  const unit = useInside().units.find(({ id }) => id === tripId);
-  return unit && <StillHereBanner unit={unit} />;
 };
 
 interface LikelyMoveProps {

@@ -1,14 +1,14 @@
-import { needsStillHereCheck, type UnitInside } from '@outgate/domain';
+import type { UnitInside } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Facts } from '../../components/Facts';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
-import { useNow } from '../../data/cache/useNow';
 import { useYardNavigation } from '../../routes';
 import { eventLook } from '../common/eventLook';
 import { useMomentText } from '../common/useMomentText';
+import { StillHereBanner } from '../events/StillHereBanner';
 import { PlateHeading } from '../events/UnitCard';
 
 interface UnitProps {
@@ -30,15 +30,6 @@ export const VisitorCard = ({ unit, onPress }: UnitProps & { onPress?: () => unk
   </Card>
 );
 
-/** Asks about a visitor or a cancelled trip's unit whose exit may have been missed. */
-export const StillHereBanner = ({ unit }: UnitProps) =>
-  useNow((now) => needsStillHereCheck(unit, now)) && (
-    <Banner
-      title="Still here?"
-      message="It has counted as inside for over 24 hours. If it has gone, record its exit."
-    />
-  );
-
 /** The visitor that a lookup found. */
 export const FoundVisitor = ({ unit }: UnitProps) => {
   const navigation = useYardNavigation();
@@ -46,7 +37,7 @@ export const FoundVisitor = ({ unit }: UnitProps) => {
   return (
     <>
       <VisitorCard unit={unit} />
-      <StillHereBanner unit={unit} />
+      <StillHereBanner unitId={unit.id} />
       {note ? <Banner icon="chatbox-ellipses" title="Noted at entry" message={note} /> : null}
       <ListGroup>
         <ListRow

@@ -14,6 +14,7 @@ const LOOKS = new Map<string, EventLook>([
   ['gate:exit', { icon: 'arrow-undo-outline', tone: 'accent' }],
   ['gate:entry', { icon: 'arrow-redo-outline', tone: 'accent' }],
   ['dock:left', { icon: 'return-down-back-outline', tone: 'accent' }],
+  ['yard:present', { icon: 'location-outline', tone: 'accent' }],
   ['inspection', { icon: 'search-outline', tone: 'accent' }],
   ['incident', { icon: 'warning-outline', tone: 'bad' }],
 ]);

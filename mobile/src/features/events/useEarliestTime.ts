@@ -1,4 +1,4 @@
-import { earliestTimeFor, lastMoveLike, type Instant, type Trip } from '@outgate/domain';
+import { earliestTimeFor, lastMoveLike, latestOf, type Instant, type Trip } from '@outgate/domain';
 import type { EventValues } from './eventValues';
 import { useVisitorSince } from './useLoggedTime';
 
@@ -11,10 +11,6 @@ export const useEarliestTime = () => {
 
   return (trip: Trip | null, { type_key, seen }: EventValues, latest: Instant) => {
     if (!trip) return type_key === 'gate:exit' ? visitorSince(seen.unit_plate) : undefined;
-    const bounds = [earliestTimeFor(trip, type_key, latest), lastMoveLike(trip, type_key)];
-    return bounds
-      .flatMap((time) => time ?? [])
-      .sort()
-      .at(-1);
+    return latestOf([earliestTimeFor(trip, type_key, latest), lastMoveLike(trip, type_key)]);
   };
 };

@@ -6,12 +6,9 @@ import { InCenter } from '../../data/cache/InCenter';
 import { useInside } from '../../data/cache/useInside';
 import { useYard } from '../../data/cache/useYard';
 import { useYardEvent } from '../../data/cache/useYardEvent';
-import {
-  StillHereBanner,
-  VisitorCard,
-  VisitorExitButton,
-} from '../../features/capture/FoundVisitor';
+import { VisitorCard, VisitorExitButton } from '../../features/capture/FoundVisitor';
 import { TripFallback } from '../../features/common/TripFallback';
+import { StillHereBanner } from '../../features/events/StillHereBanner';
 import { ExpectedTripBanner } from '../../features/events/VisitorFields';
 import { QueuedYardEvent, StoredYardEvent } from '../../features/timeline/YardEventRecord';
 import { useYardNavigation, type ScreenProps } from '../../routes';
@@ -57,7 +54,7 @@ const YardEventPage = ({ eventId }: { eventId: string }) => {
       {unit && (
         <>
           <VisitorCard unit={unit} />
-          <StillHereBanner unit={unit} />
+          <StillHereBanner unitId={unit.id} />
           <ExpectedTripBanner plate={unit.unit_plate} />
         </>
       )}

@@ -1,8 +1,9 @@
 import '../../../test/fakeCamera';
+import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import { HOUR, MINUTE, NO_TRIP_FOR_CODE, instantAt } from '@outgate/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { yardFor } from '../../../test/renderApp';
+import { renderApp, yardFor } from '../../../test/renderApp';
 import { choose, press, type } from '../../../test/taps';
 
 const seen = { unit_plate: 'VIS-001', driver_name: 'Rosa Luna' };
@@ -69,12 +70,51 @@ test('a unit whose last trip has departed can be logged, and is then found as a 
   expect(screen.queryByText('Still here?')).toBeNull();
 });
 
-test('a visitor of over 24 hours is asked about', async () => {
-  const { open, logVisitor } = yardOf('operations');
-  await logVisitor(25 * HOUR);
+test('a visitor of over 24 hours is asked about, until someone says that it is here', async () => {
+  const { api, open, logVisitor, board } = yardOf('operations');
+  const { id } = await logVisitor(25 * HOUR);
   await open('/capture');
   await lookUp('VIS-001');
-  expect(await screen.findByText('Still here?')).toBeOnTheScreen();
+  await screen.findByText('Still here?');
+  const release = api.hold({ only: 'recordYardEvent' });
+  await press('Yes, it is here');
+  await waitFor(() => expect(screen.queryByText('Still here?')).toBeNull());
+
+  await act(async () => release());
+  const confirmed = [{ id, stay: { confirmed_at: expect.any(String) } }];
+  await waitFor(async () => expect((await board()).visitors).toMatchObject(confirmed));
+  expect(screen.getByRole('button', { name: 'Log its exit' })).toBeOnTheScreen();
+  expect(screen.queryByText('Still here?')).toBeNull();
+});
+
+test.each(['Capture', 'Trip detail'])('%s asks the same of a cancelled unit', async (place) => {
+  let ahead = -25 * HOUR;
+  const api = memoryApi({ newId: randomUUID, now: () => Date.now() + ahead });
+  const center = api.addCenter();
+  const session = api.signIn('supervisor', [center]);
+  const { id, code } = await api.makeTrip(center, { status: 'loading' });
+  await session.yard.cancelTrip(id, 'No stock');
+  ahead = 0;
+  await renderApp(api, session, place === 'Capture' ? '/capture' : `/trips/${id}`);
+  if (place === 'Capture') await lookUp(code);
+  await press('Yes, it is here');
+
+  const confirmed = { at_dock: true, stay: { confirmed_at: expect.any(String) } };
+  await waitFor(() => expect(api.records.trips.get(id).trip).toMatchObject(confirmed));
+  expect(screen.queryByText('Still here?')).toBeNull();
+});
+
+test('logging a plate that a trip awaits leads to that trip', async () => {
+  const { api, center, open } = yardOf('operations');
+  const { code } = await api.makeTrip(center, seen);
+  await open('/capture');
+  await lookUp('MTY-9999');
+  await press('Log this unit');
+  expect(screen.queryByText('A trip awaits this plate')).toBeNull();
+  await type('Plate', 'vis001');
+  await screen.findByText('A trip awaits this plate');
+  await press('Open trip');
+  expect(await screen.findByText(`${code} · VIS-001`)).toBeOnTheScreen();
 });
 
 test('a trip started from a visitor is assigned, and arrives, when the unit came in', async () => {
@@ -87,6 +127,7 @@ test('a trip started from a visitor is assigned, and arrives, when the unit came
   await choose('Planned loading time', instantAt(Date.now() + HOUR));
   await press('Create trip');
   await press('Register arrival');
+  await screen.findByText(/when this unit was logged as a visitor/);
   await press('Save');
 
   const trip = { ...seen, assigned_at: occurred_at, arrived_at: occurred_at };

@@ -10,6 +10,7 @@ import { UnbilledBanner } from '../../features/billing/UnbilledBanner';
 import { CallDriver } from '../../features/common/CallDriver';
 import { TripFallback } from '../../features/common/TripFallback';
 import { useNextMoves } from '../../features/common/useNextMoves';
+import { StillHereBanner } from '../../features/events/StillHereBanner';
 import { Timeline } from '../../features/timeline/Timeline';
 import { GateCode } from '../../features/trips/detail/GateCode';
 import { StageTimes } from '../../features/trips/detail/StageTimes';
@@ -47,6 +48,7 @@ const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRec
         <View style={[styles.stack, wide && styles.half]}>
           <TripHeading trip={trip} />
           <UnbilledBanner trip={trip} />
+          {trip.status === 'cancelled' && <StillHereBanner unitId={trip.id} />}
           <Stepper trip={trip} />
           {wide && nextStep}
           <TripActions trip={trip} />
