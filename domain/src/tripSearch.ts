@@ -1,8 +1,8 @@
-import type { Trip } from './model.ts';
+import type { SeenUnit, Trip, TripRecord } from './model.ts';
 import type { PageQuery } from './schemas/fields.ts';
 import type { TripSearch } from './schemas/trips.ts';
 import { listsSeal } from './seals.ts';
-import { platesOf } from './seenUnit.ts';
+import type { SeenKey } from './seenUnit.ts';
 import { matchKey, nameKey } from './text.ts';
 import { localDay } from './timeText.ts';
 
@@ -25,17 +25,34 @@ export type TripMatch = Trip & { matched?: SearchedField[] };
 
 export type TripFilter = Omit<TripSearch, keyof PageQuery>;
 
-/** A trip with its live billing's number and live events' seals, which a phone may not have. */
+/** A trip with what its live billing and events add to it, which a phone may not have. */
 export interface SearchedTrip {
   trip: Trip;
   document_no?: string | null;
   seals?: (string | null)[];
+  /** The trip itself keeps only the last, and so none that was turned away and replaced. */
+  units_seen?: (SeenUnit | null)[];
 }
+
+export const searchedTripOf = ({ trip, events, billing }: TripRecord): SearchedTrip => {
+  const live = events.filter(({ voided }) => !voided);
+  return {
+    trip,
+    document_no: billing?.document_no,
+    seals: live.map(({ seal_no }) => seal_no),
+    units_seen: live.map(({ seen }) => seen),
+  };
+};
+
+const allSeen = ({ trip, units_seen = [] }: SearchedTrip, key: SeenKey) => [
+  ...new Set([trip.seen, ...units_seen].flatMap((seen) => seen?.[key] || [])),
+];
 
 /** Beyond codes and plates, one or two letters would be found in nearly every trip. */
 export const matchesOnlyWhole = (text: string) => nameKey(text).length < 3;
 
-export const fieldsMatching = ({ trip, document_no, seals = [] }: SearchedTrip, text: string) => {
+export const fieldsMatching = (found: SearchedTrip, text: string) => {
+  const { trip, document_no, seals = [] } = found;
   const key = nameKey(text);
   const inCodes = (...values: string[]) =>
     values.some((value) => matchKey(value).includes(matchKey(text)));
@@ -45,10 +62,10 @@ export const fieldsMatching = ({ trip, document_no, seals = [] }: SearchedTrip, 
       .some((value) => (matchesOnlyWhole(text) ? value === key : value.includes(key)));
   const matches: Record<SearchedField, boolean> = {
     code: inCodes(trip.code),
-    unit_plate: inCodes(...platesOf(trip)),
-    trailer_no: inDetails(trip.trailer_no, trip.seen?.trailer_no),
+    unit_plate: inCodes(trip.unit_plate, ...allSeen(found, 'unit_plate')),
+    trailer_no: inDetails(trip.trailer_no, ...allSeen(found, 'trailer_no')),
     carrier: inDetails(trip.carrier),
-    driver_name: inDetails(trip.driver_name, trip.seen?.driver_name),
+    driver_name: inDetails(trip.driver_name, ...allSeen(found, 'driver_name')),
     destination: inDetails(trip.destination),
     document_no: inDetails(document_no),
     // Only whole, or a search could spell out the seal that the gate has to read off the unit.
@@ -64,7 +81,7 @@ export const searchAmong = (trips: SearchedTrip[], filter: TripFilter, timezone:
     .filter(({ trip }) => !status || trip.status === status)
     .filter(({ trip }) => !flagged || String(trip.flags.length > 0) === flagged)
     .filter(({ trip }) => !carrier || nameKey(trip.carrier) === nameKey(carrier))
-    .filter(({ trip }) => searchTermsOf(trip).includes(matchKey(q)))
+    .filter((found) => searchTermsOf(found).includes(matchKey(q)))
     .filter(({ trip }) => !from || localDay(trip.planned_load_at, timezone) >= from)
     .filter(({ trip }) => !to || localDay(trip.planned_load_at, timezone) <= to)
     .map((found): TripMatch =>
@@ -78,5 +95,14 @@ export const searchAmong = (trips: SearchedTrip[], filter: TripFilter, timezone:
  * What `q` looks in. Text of one or two letters has no trigram, so the server may read all of a
  * center's terms for it. They must stay short for that to be quick.
  */
-export const searchTermsOf = (trip: Pick<Trip, 'code' | 'unit_plate' | 'seen'>) =>
-  [trip.code, ...platesOf(trip)].map(matchKey).join(' ');
+export const searchTermsOf = (found: SearchedTrip) => {
+  const plates = new Set([found.trip.unit_plate, ...allSeen(found, 'unit_plate')]);
+  return [found.trip.code, ...plates].map(matchKey).join(' ');
+};
+
+/** What `text` looks in besides those terms, the seals and the trip's plan. */
+export const searchDetailsOf = (found: SearchedTrip) => [
+  found.document_no,
+  ...allSeen(found, 'trailer_no'),
+  ...allSeen(found, 'driver_name'),
+];

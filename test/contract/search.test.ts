@@ -89,6 +89,21 @@ contract('search', {
     expect(await matched('fac2')).toEqual([]);
   },
 
+  async 'a unit that was turned away still finds the trip that another took'(yard) {
+    const { matched, codes } = searchIn(yard);
+    const trip = await yard.makeTrip(PLAN);
+    const record = (key, fields?) => yard.agent.recordEvent(eventOn(trip, key, fields));
+    const seen = { unit_plate: 'XYZ-987', trailer_no: 'C-4410', driver_name: 'Ulises Paz' };
+    await record('arrival', { seen });
+    await record('gate:exit', { turned_away: true });
+    expect((await record('gate:entry')).trip.seen).toBeNull();
+
+    expect(await codes({ q: 'xyz9' })).toEqual(['OUT-1']);
+    expect(await Promise.all(Object.values(seen).map(matched))).toEqual(
+      Object.keys(seen).map((field) => [field]),
+    );
+  },
+
   async 'a carrier is matched whole, as the carrier table groups it'(yard) {
     const { code } = await yard.makeTrip({ carrier: 'Fletes Muñoz' });
     await yard.makeTrip({ carrier: 'Fletes Muñoz Hermanos', destination: 'Fletes Muñoz' });

@@ -1,5 +1,7 @@
 import {
   liveBilling,
+  searchDetailsOf,
+  searchedTripOf,
   searchTermsOf,
   type Outcome,
   type TripRecord,
@@ -109,10 +111,9 @@ const STORE_OUTCOME = `
   SELECT FROM trip`;
 
 /** Stores all that a command decided, or nothing if the trip was written since it was read. */
-export const storeOutcome = async (
-  db: Db,
-  { record: { trip, billing }, event, change, clearing }: Outcome,
-) => {
+export const storeOutcome = async (db: Db, { record, event, change, clearing }: Outcome) => {
+  const { trip } = record;
+  const searched = searchedTripOf(record);
   const { rowCount } = await db.query({
     name: 'store-outcome',
     text: STORE_OUTCOME,
@@ -121,9 +122,9 @@ export const storeOutcome = async (
       event && eventRow(event, trip.center_id),
       event?.billing && { ...event, ...event.billing },
       change && { ...change, trip_id: trip.id },
-      searchTermsOf(trip),
+      searchTermsOf(searched),
       clearing && { ...clearing, trip_id: trip.id, revision: trip.revision },
-      billing?.document_no,
+      searchDetailsOf(searched),
     ],
   });
   return rowCount === 1;

@@ -19,9 +19,12 @@ const EDGE = '\u0001';
 const escaped = (text: string) => text.replace(/[\\%_]/g, '\\$&');
 
 /** What else a trip is searched by, to say which of it matched. */
-const DOCUMENT_AND_SEALS = `
+const ALSO_SEARCHED = `
   (SELECT document_no FROM billings WHERE trip_id = t.id AND NOT voided) AS document_no,
-  ARRAY(SELECT seal_no::text FROM sealed WHERE trip_id = t.id) AS seals`;
+  ARRAY(SELECT seal_no::text FROM sealed WHERE trip_id = t.id) AS seals,
+  CASE WHEN t.seen IS NOT NULL OR t.times_turned_away > 0 THEN
+    ARRAY(SELECT extra_fields->'seen' FROM trip_events WHERE trip_id = t.id AND NOT voided)
+  ELSE '{}' END AS units_seen`;
 
 export type TripPosition = Pick<Trip, 'planned_load_at' | 'id'>;
 
@@ -78,7 +81,7 @@ export const findTrips = async (
        SELECT trip_id, seal_no FROM trip_events
        WHERE seal_keys(seal_no) && (seal_keys(${bind(text)}))[1:1] AND seal_no IS NOT NULL AND NOT voided
      )
-     SELECT ${TRIP_JSON} AS trip, ${DOCUMENT_AND_SEALS}
+     SELECT ${TRIP_JSON} AS trip, ${ALSO_SEARCHED}
      FROM (SELECT * FROM (${pages.join(' UNION ')}) s ${page}) s ${withTrips} ${page}`,
     values,
   );

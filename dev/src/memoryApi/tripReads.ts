@@ -1,4 +1,4 @@
-import { isOnBoard, Refusal, requireCenter, searchAmong, type Trip } from '@outgate/domain';
+import { isOnBoard, Refusal, requireCenter, searchAmong, searchedTripOf, type Trip } from '@outgate/domain';
 import { suggestionShape } from '@outgate/domain/records';
 import { tripSearchSchema } from '@outgate/domain/schemas';
 import { parse } from './access.ts';
@@ -34,11 +34,9 @@ export const tripReads = {
 
   searchTrips(context, search) {
     const { center, cursor, limit, ...filter } = parse(tripSearchSchema, search);
-    const trips = centerTrips(context, center).map((trip) => {
-      const { billing, events } = visibleRecord(context, trip.id);
-      const seals = events.filter(({ voided }) => !voided).map(({ seal_no }) => seal_no);
-      return { trip, seals, document_no: billing?.document_no };
-    });
+    const trips = centerTrips(context, center).map(({ id }) =>
+      searchedTripOf(visibleRecord(context, id)),
+    );
     const { timezone } = requireCenter(context.caller, center);
     return pageOf(searchAmong(trips, filter, timezone), { cursor, limit });
   },
