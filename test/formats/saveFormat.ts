@@ -72,6 +72,7 @@ const yardEvents = [
   await withNoTrip('gate:entry', { seen: { unit_plate: 'VIS-001', driver_name: 'Rosa Luna' } }),
   await withNoTrip('gate:entry', { seen: { unit_plate: 'VIS-002' } }),
   await withNoTrip('gate:exit', { seen: { unit_plate: 'VIS-002' } }),
+  await withNoTrip('yard:present', { seen: { unit_plate: 'VIS-001' } }),
 ];
 await clearFlag(yardEvents[0]);
 

@@ -30,7 +30,11 @@ export const insertTrips = async (db: Db, opened: EventOutcome[]) => {
       )
       INSERT INTO trip_search
       SELECT id, center_id, planned_load_at, $3::jsonb ->> id::text, details FROM trip RETURNING id`,
-    values: [JSON.stringify(trips), byId(events), byId(trips.map((trip) => searchTermsOf({ trip })))],
+    values: [
+      JSON.stringify(trips),
+      byId(events),
+      byId(trips.map((trip) => searchTermsOf({ trip }))),
+    ],
   });
   const stored = new Set(rows.map(({ id }) => id));
   return trips.filter(({ id }) => stored.has(id));

@@ -1,4 +1,11 @@
-import { isOnBoard, Refusal, requireCenter, searchAmong, searchedTripOf, type Trip } from '@outgate/domain';
+import {
+  isOnBoard,
+  Refusal,
+  requireCenter,
+  searchAmong,
+  searchedTripOf,
+  type Trip,
+} from '@outgate/domain';
 import { suggestionShape } from '@outgate/domain/records';
 import { tripSearchSchema } from '@outgate/domain/schemas';
 import { parse } from './access.ts';
