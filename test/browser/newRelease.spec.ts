@@ -2,10 +2,11 @@ import { cp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buildServer } from '@outgate/backend/app.ts';
 import { WEB_BUILD_FOLDER } from '@outgate/backend/folders.ts';
-import { MINUTE } from '@outgate/domain';
+import { HOUR, MINUTE } from '@outgate/domain';
 import { certificateFile, keyFile } from './support/certificate.ts';
 import {
   button,
+  DESK,
   expect,
   openTab,
   readyForOffline,
@@ -15,6 +16,7 @@ import {
 } from './support/journey.ts';
 import { openPhone, signedInStorage } from './support/phone.ts';
 import { scratchFolder } from './support/scratchFolder.ts';
+import { sessionFor } from './support/yardFixtures.ts';
 
 const SCRIPTS = '_expo/static/js/web';
 
@@ -44,7 +46,10 @@ const test = journey.extend({
           ),
         ),
       newPhone: async (options) => {
-        const storageState = signedInStorage(url, staff.traffic);
+        const storageState = signedInStorage(
+          url,
+          await sessionFor(server, staff.supervisor.user.id),
+        );
         const deps = { browser, server: { url, stops: 0 }, faults: faults.seen };
         pages.push(await openPhone(deps, { storageState, ...options }));
         return pages.at(-1);
@@ -92,6 +97,27 @@ test('an open app takes a new release once it is idle, but never over a draft', 
   await page.clock.fastForward(3 * MINUTE);
   await expectNextRelease(page);
   await expect(button(page, /^Sync queue/)).toBeVisible();
+});
+
+test('a wall screen that nobody touches takes a new release, and stays a live wall', async ({
+  site,
+  center,
+  makeTrip,
+  allowErrors,
+}) => {
+  allowErrors(/401/);
+  const page = await site.newPhone(DESK);
+  await page.clock.install();
+  await page.goto('/board/wall');
+  await tap(page, 'Use as a wall screen', 'Start');
+  await expect(button(page, 'Stop this wall screen')).toBeVisible();
+  await readyForOffline(page);
+
+  await site.release();
+  await page.clock.fastForward(HOUR);
+  await expectNextRelease(page);
+  await expect(page).toHaveURL(new RegExp(`/board/wall/${center.code}$`));
+  await expect(shown(page, (await makeTrip({ status: 'arrived' })).unit_plate)).toBeVisible();
 });
 
 test('an app whose script a release has removed reloads at once', async ({ site, allowErrors }) => {
