@@ -4,6 +4,7 @@ import type { QueueDependencies } from './dependencies';
 const TASKS_AT_ONCE = 3;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
+const BETWEEN_RETRIES_MS = 1000;
 
 export interface Task {
   key: string;
@@ -19,6 +20,8 @@ export const createScheduler = (dueTasks: () => Task[], after: QueueDependencies
   /** The tasks that have been tried. `cancelPause` is set while one waits for its next try. */
   const retries = new Map<string, { tries: number; cancelPause?: () => void }>();
   let running = false;
+  let lastFailed = false;
+  let cancelSpacing: (() => void) | undefined;
 
   const triesOf = ({ key }: Task) => retries.get(key)?.tries ?? 0;
 
@@ -31,10 +34,22 @@ export const createScheduler = (dueTasks: () => Task[], after: QueueDependencies
     retries.set(task.key, { tries, cancelPause });
   };
 
+  /** Until a task succeeds, a long queue's retries are spaced out, or they would keep the phone busy. */
+  const takeTurn = (task: Task) => {
+    if (!lastFailed || retries.size <= TASKS_AT_ONCE || triesOf(task) === 0) return true;
+    if (cancelSpacing) return false;
+    cancelSpacing = after(BETWEEN_RETRIES_MS, () => {
+      cancelSpacing = undefined;
+      runDue();
+    });
+    return true;
+  };
+
   const run = async (task: Task) => {
     busyGroups.add(task.group);
     const done = await task.run().catch(() => false);
     busyGroups.delete(task.group);
+    lastFailed = !done;
     if (!done && running) pause(task);
     runDue();
   };
@@ -53,11 +68,14 @@ export const createScheduler = (dueTasks: () => Task[], after: QueueDependencies
       // Fewest tries first, so that a failing trip never delays another.
       .sort((a, b) => triesOf(a) - triesOf(b))
       .slice(0, TASKS_AT_ONCE - busyGroups.size);
-    for (const task of next) void run(task);
+    for (const task of next) if (takeTurn(task)) void run(task);
   };
 
   /** Retries every waiting task now, as when the signal returns. */
   const wake = () => {
+    lastFailed = false;
+    cancelSpacing?.();
+    cancelSpacing = undefined;
     for (const [key, { tries, cancelPause }] of retries) {
       cancelPause?.();
       retries.set(key, { tries });
