@@ -10,6 +10,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { launchApp, yardFor } from '../../../test/renderApp';
 import { press } from '../../../test/taps';
+import { withCacheEviction } from '../../services/deviceStorage';
 import { beginSession } from '../../store/signedIn';
 import { savedReadsOf } from './savedReads';
 import { yardKeys } from './yardKeys';
@@ -105,6 +106,27 @@ test('reads that the first release saved know who is inside, and can let them ou
   const keysOf = (list) => list.map((type) => [type.key, type.raises_flag, type.checklist]).sort();
   expect(after.getQueryData(yardKeys.board(center.id))).toEqual(trips);
   expect(keysOf(after.getQueryData(yardKeys.setup(center.id)).event_types)).toEqual(keysOf(types));
+});
+
+test('reads are written again only once they have changed, or have given way', async () => {
+  const { center, session } = yardFor('operations');
+  await beginSession(session);
+  const queryClient = new QueryClient();
+  const options = { ...savedReadsOf(session.user.id), queryClient };
+  const writesAfter = async (change) => {
+    await change();
+    setItem.mockClear();
+    await persistQueryClientSave(options);
+    return setItem.mock.calls.length;
+  };
+  const queryKey = yardKeys.board(center.id);
+  const read = (queryFn) => () => queryClient.query({ queryKey, queryFn }).catch(() => null);
+  const refusedOnce = jest.fn().mockRejectedValueOnce(new Error('Full'));
+
+  expect(await writesAfter(read(async () => []))).toBe(1);
+  expect(await writesAfter(read(() => Promise.reject(new Error('No signal'))))).toBe(0);
+  expect(await writesAfter(() => withCacheEviction(refusedOnce))).toBe(1);
+  expect(await writesAfter(read(async () => []))).toBe(1);
 });
 
 test('what is saved stays under the 2 MB that Android can read back, in any script', async () => {

@@ -4,10 +4,11 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { hashKey, type QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { now } from '../../services/clock';
-import { READS_KEY } from '../../services/deviceStorage';
+import { READS_KEY, timesReadsGaveWay } from '../../services/deviceStorage';
 import { centerOf, useSignedIn } from '../../store/signedIn';
 import { upgradeRead } from './upgradeReads';
 import { yardKeys } from './yardKeys';
@@ -100,6 +101,25 @@ export const forgetOtherCenters = (queries: QueryClient, centers: Center[]) =>
     },
   });
 
+const versionsOf = ({ clientState }: PersistedClient) =>
+  clientState.queries
+    .map(({ queryHash, state }) => [queryHash, state.dataUpdatedAt, state.dataUpdateCount])
+    .join();
+
+/** Passes over a change that brings no data, as each failed poll does while there is no signal. */
+const skippingRepeats = (persister: Persister): Persister => {
+  let last: string | undefined;
+  return {
+    ...persister,
+    persistClient: (reads) => {
+      const versions = `${timesReadsGaveWay()} ${versionsOf(reads)}`;
+      if (versions === last) return;
+      last = versions;
+      return persister.persistClient(reads);
+    },
+  };
+};
+
 /** How one person's reads are kept for working offline. Anyone else's are dropped unread. */
 export const savedReadsOf = (
   userId: string,
@@ -111,34 +131,36 @@ export const savedReadsOf = (
       SAVED_READS.includes(queryKey[0]) && state.data !== undefined,
     shouldDehydrateMutation: () => false,
   },
-  persister: createAsyncStoragePersister({
-    key: READS_KEY,
-    storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      removeItem: (key) => AsyncStorage.removeItem(key),
-      // Writes lag by a second, and must not happen after the person has lost access.
-      setItem: async (key, value) => {
-        const { session } = useSignedIn.getState();
-        if (session?.user.id === userId && centerOf(session)) {
-          await AsyncStorage.setItem(key, value);
-        }
+  persister: skippingRepeats(
+    createAsyncStoragePersister({
+      key: READS_KEY,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+        // Writes lag by a second, and must not happen after the person has lost access.
+        setItem: async (key, value) => {
+          const { session } = useSignedIn.getState();
+          if (session?.user.id === userId && centerOf(session)) {
+            await AsyncStorage.setItem(key, value);
+          }
+        },
       },
-    },
-    serialize: async (reads) => {
-      await new Promise((resume) => setTimeout(resume, SAVE_DELAY_MS));
-      return JSON.stringify(cutTo(MOST_BYTES, reads));
-    },
-    deserialize: (text) => {
-      const reads = JSON.parse(text) as PersistedClient;
-      for (const { queryKey, state } of reads.clientState.queries) {
-        state.data = upgradeRead(queryKey, state.data);
-      }
-      return reads;
-    },
-    // Storage that is nearly full may still have room for half as much.
-    retry: ({ persistedClient, errorCount }) => {
-      const room = MOST_BYTES / 2 ** errorCount;
-      return room < FEWEST_BYTES ? undefined : cutTo(room, persistedClient);
-    },
-  }),
+      serialize: async (reads) => {
+        await new Promise((resume) => setTimeout(resume, SAVE_DELAY_MS));
+        return JSON.stringify(cutTo(MOST_BYTES, reads));
+      },
+      deserialize: (text) => {
+        const reads = JSON.parse(text) as PersistedClient;
+        for (const { queryKey, state } of reads.clientState.queries) {
+          state.data = upgradeRead(queryKey, state.data);
+        }
+        return reads;
+      },
+      // Storage that is nearly full may still have room for half as much.
+      retry: ({ persistedClient, errorCount }) => {
+        const room = MOST_BYTES / 2 ** errorCount;
+        return room < FEWEST_BYTES ? undefined : cutTo(room, persistedClient);
+      },
+    }),
+  ),
 });
