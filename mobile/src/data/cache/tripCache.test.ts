@@ -16,7 +16,13 @@ const visitor = (id, revision, inside = true) => ({
   type_key: 'gate:entry',
   revision,
   inside,
-  stay: { plate: 'VIS001', captured_at: '2027-01-07T12:00:00.000Z' },
+  stay: {
+    plate: 'VIS001',
+    captured_at: '2027-01-07T12:00:00.000Z',
+    confirmed_at: null,
+    ended_by: null,
+    dock_taken_by: null,
+  },
   flags: [],
 });
 

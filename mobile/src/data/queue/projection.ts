@@ -53,7 +53,7 @@ const labelsOf = (op: PendingOp) => [{ key: op.payload.type_key, label: op.type_
 /** The flag that a queued event with no trip will raise. */
 export const queuedFlag = (op: PendingOp) => flagRaisedBy(flagEventOf(op), labelsOf(op));
 
-const tripAfter = (trip: Trip, op: PendingOp): Trip => {
+export const tripAfter = (trip: Trip, op: PendingOp): Trip => {
   const { payload, dock_label, queued_start_id } = op;
   const { type_key, occurred_at, dock_id, pallet_count, trip_version } = payload;
   const step = stepOf(type_key);

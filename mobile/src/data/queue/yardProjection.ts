@@ -2,7 +2,7 @@ import { whoIsInside, type Trip, type UnsentEvent, type YardEvent } from '@outga
 import { keptWithNoTrip } from './handOver';
 import type { QueueView } from './opStore';
 import { hasTrip, type PendingOp } from './pendingOp';
-import { countedOn, projectTrip, type ProjectedTrip } from './projection';
+import { countedOn, tripAfter, type ProjectedTrip } from './projection';
 
 /** A center's Board as the server last gave it. */
 interface KnownYard {
@@ -23,13 +23,16 @@ export const projectYard = (
   byTrip: QueueView['byTrip'],
   userId?: string,
 ) => {
-  const opsOf = (tripId: string | null) => byTrip.get(tripId) ?? [];
-  const onTrips = trips.flatMap((trip) =>
-    countedOn(trip.status, opsOf(trip.id), userId).map((op, at, counted): UnsentEvent => ({
-      event: eventOf(op),
-      trip: projectTrip(trip, counted.slice(0, at + 1), userId),
-    })),
-  );
+  const onTrips: UnsentEvent[] = [];
+  const projected = trips.map((trip): ProjectedTrip => {
+    const ops = byTrip.get(trip.id);
+    if (!ops) return trip;
+    for (const op of countedOn(trip.status, ops, userId)) {
+      trip = tripAfter(trip, op);
+      onTrips.push({ event: eventOf(op), trip });
+    }
+    return { ...trip, projected: true };
+  });
   const listed = new Set<string | null>(trips.map(({ id }) => id));
   // A unit that came in under a trip that has left Board, as by being cancelled, is still here.
   const withNoTrip = [...byTrip]
@@ -37,8 +40,5 @@ export const projectYard = (
     .filter(({ center_id }) => center_id === centerId)
     .filter(({ state, trip, owner }) => state === 'pending' || (!trip && owner.id === userId))
     .map((op) => ({ event: eventOf(asYardOp(op)) }));
-  const projected = trips.map((trip): ProjectedTrip =>
-    byTrip.has(trip.id) ? { ...projectTrip(trip, opsOf(trip.id), userId), projected: true } : trip,
-  );
   return whoIsInside(projected, yardEvents, [...onTrips, ...withNoTrip]);
 };
