@@ -20,13 +20,6 @@ export const TabBar = ({ tabs, state, navigation, insets }: TabBarProps) => {
   const rail = useWideScreen();
   const failed = useFailedCount();
 
-  const open = ({ name }: Tab) => {
-    // The tab's stack handles this event: if the tab was already open, it pops to its first screen.
-    const target = state.routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    if (state.routes[state.index]?.name !== name) navigation.navigate(name);
-  };
-
   return (
     <View
       role="navigation"
@@ -42,43 +35,48 @@ export const TabBar = ({ tabs, state, navigation, insets }: TabBarProps) => {
         </View>
       )}
       <View role="tablist" style={rail ? styles.column : styles.row}>
-        {tabs.map((tab) => {
-          const selected = state.routes[state.index]?.name === tab.name;
-          const badge = tab.name === 'MoreTab' ? failed : 0;
-          return (
-            <Tappable
-              key={tab.name}
-              role="tab"
-              aria-selected={selected}
-              aria-label={badge ? `${tab.label}, ${badge} failed to sync` : tab.label}
-              onPress={() => open(tab)}
-              style={[
-                styles.tab,
-                rail ? styles.railTab : styles.barTab,
-                rail && selected && styles.chosen,
-              ]}
-            >
-              <TabFace tab={tab} selected={selected} badge={badge} />
-            </Tappable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            navigation={navigation}
+            routeKey={state.routes.find(({ name }) => name === tab.name)?.key}
+            selected={state.routes[state.index]?.name === tab.name}
+            badge={tab.name === 'MoreTab' ? failed : 0}
+          />
+        ))}
       </View>
     </View>
   );
 };
 
-interface TabFaceProps {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   tab: Tab;
+  routeKey: string | undefined;
   selected: boolean;
   badge: number;
 }
 
 /** Memoised, since the bar rerenders on every navigation, and most change no tab. */
-const TabFace = memo(({ tab, selected, badge }: TabFaceProps) => {
+const TabButton = memo(({ tab, navigation, routeKey, selected, badge }: TabButtonProps) => {
   const styles = useStyles();
+  const rail = useWideScreen();
   const tone = selected ? 'accent' : 'faint';
+
+  const open = () => {
+    // The tab's stack handles this event: if the tab was already open, it pops to its first screen.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!selected) navigation.navigate(tab.name);
+  };
+
   return (
-    <>
+    <Tappable
+      role="tab"
+      aria-selected={selected}
+      aria-label={badge ? `${tab.label}, ${badge} failed to sync` : tab.label}
+      onPress={open}
+      style={[styles.tab, rail ? styles.railTab : styles.barTab, rail && selected && styles.chosen]}
+    >
       <View>
         <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={24} tone={tone} />
         {badge > 0 && (
@@ -98,11 +96,11 @@ const TabFace = memo(({ tab, selected, badge }: TabFaceProps) => {
       >
         {tab.label}
       </Txt>
-    </>
+    </Tappable>
   );
 });
 
-TabFace.displayName = 'TabFace';
+TabButton.displayName = 'TabButton';
 
 const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },

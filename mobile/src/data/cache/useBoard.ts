@@ -6,7 +6,15 @@ import { useYard } from './useYard';
  * The center's open and recently departed trips, unordered: cached, live, and available offline.
  * `data` outlasts a failed refresh, so show `error` only where there is none.
  */
-export const useBoard = <Selected = Trip[]>(select?: (trips: Trip[]) => Selected) => {
+export const useBoard = <Selected = Trip[]>(
+  select?: (trips: Trip[]) => Selected,
+  { subscribed = true } = {},
+) => {
   const { center, tripCache } = useYard();
-  return useQuery({ ...tripCache.boardQuery(center.id), select, refetchOnMount: false });
+  return useQuery({
+    ...tripCache.boardQuery(center.id),
+    select,
+    subscribed,
+    refetchOnMount: false,
+  });
 };

@@ -11,7 +11,7 @@ import { useYardEvents } from './useYardEvents';
  */
 export const useInside = ({ subscribed = true } = {}) => {
   const { center, user } = useYard();
-  const trips = useBoard().data;
+  const trips = useBoard(undefined, { subscribed }).data;
   const yardEvents = useYardEvents();
   const byTrip = useQueuedByTrip({ subscribed });
   return useMemo(

@@ -28,8 +28,9 @@ const useFlaggedEvents = () => {
 
 /** The yard as Board and the wall list it, as if this device's queue had gone through. */
 export const useBoardLists = () => {
-  const { yard, error, reload } = useBoardWithSetup();
-  const { trips, units } = useInside({ subscribed: useIsFocused() });
+  const subscribed = useIsFocused();
+  const { yard, error, reload } = useBoardWithSetup({ subscribed });
+  const { trips, units } = useInside({ subscribed });
   const flaggedEvents = useFlaggedEvents();
   const thresholds = yard?.thresholds;
   const now = useBoardTime(trips, thresholds);

@@ -2,8 +2,8 @@ import { useBoard } from '../../data/cache/useBoard';
 import { useYardSetup } from '../../data/cache/useYardSetup';
 
 /** The trips together with the setup, since without it a late trip or a busy dock would not show. */
-export const useBoardWithSetup = () => {
-  const board = useBoard();
+export const useBoardWithSetup = ({ subscribed = true } = {}) => {
+  const board = useBoard(undefined, { subscribed });
   const setup = useYardSetup();
   const yard = board.data && setup.data && { trips: board.data, ...setup.data };
   return {

@@ -1,4 +1,5 @@
 import { tripLink } from '@outgate/domain';
+import { memo } from 'react';
 import { useStore } from 'zustand';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { useYard } from '../../data/cache/useYard';
@@ -14,20 +15,26 @@ interface GateShortcutsProps {
 
 /** What lies beneath the scanner: the last thing saved, and the form for an event with no trip. */
 export const GateShortcuts = ({ onLookUp }: GateShortcutsProps) => {
-  const navigation = useYardNavigation();
   const { center } = useYard();
   const last = useStore(useQueue().lastSaved);
   return (
     <ListGroup>
       {last?.center_id === center.id && <LastSavedRow op={last} onLookUp={onLookUp} />}
-      <ListRow
-        icon="add-circle-outline"
-        title="Event with no trip"
-        onPress={() => navigation.navigate('YardEventForm')}
-      />
+      <NoTripRow />
     </ListGroup>
   );
 };
+
+const NoTripRow = memo(function NoTripRow() {
+  const navigation = useYardNavigation();
+  return (
+    <ListRow
+      icon="add-circle-outline"
+      title="Event with no trip"
+      onPress={() => navigation.navigate('YardEventForm')}
+    />
+  );
+});
 
 const LastSavedRow = ({ op, onLookUp }: GateShortcutsProps & { op: PendingOp }) => {
   const navigation = useYardNavigation();

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { BarcodeSettings } from 'expo-camera';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Banner } from '../../components/Banner';
@@ -28,7 +28,6 @@ interface ViewfinderProps {
 /** The camera, looking for QR codes. It scans even when hidden, so render it only while in use. */
 export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
   const styles = useStyles();
-  const { colors } = useTheme();
   const access = useCameraAccess({ askAtOnce: true });
   const [camera, setCamera] = useState<'starting' | 'ready' | 'broken'>('starting');
   const decoder = useQuery({
@@ -75,6 +74,17 @@ export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
           style={StyleSheet.absoluteFill}
         />
       )}
+      <Sight torch={torch} onTorch={onTorch} />
+    </View>
+  );
+};
+
+/** Memoised, since the camera's start rerenders the viewfinder for every truck. */
+const Sight = memo(function Sight({ torch, onTorch }: Omit<ViewfinderProps, 'onScan'>) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <>
       <View aria-hidden style={styles.sight}>
         <Svg viewBox="-4 -4 208 208" width={184} height={184} fill="none" strokeLinecap="round">
           <Path d={CORNERS} stroke={colors.white} strokeWidth={12} />
@@ -89,9 +99,9 @@ export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
         </View>
         <TorchButton on={torch} onChange={onTorch} />
       </View>
-    </View>
+    </>
   );
-};
+});
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   window: {

@@ -1,5 +1,4 @@
 import { EVENT_FIELDS } from '@outgate/domain';
-import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -59,8 +58,7 @@ interface PointsProps {
   onChange: (checks: Checks) => void;
 }
 
-/** Memoized, since Save rerenders every field and a list can have thirty points. */
-const Points = memo(({ checklist, checks, onChange }: PointsProps) => {
+const Points = ({ checklist, checks, onChange }: PointsProps) => {
   const styles = useStyles();
   const mark = (item: string, passed: boolean) => {
     const others = checks.filter((check) => check.item !== item);
@@ -98,9 +96,7 @@ const Points = memo(({ checklist, checks, onChange }: PointsProps) => {
       {points}
     </View>
   );
-});
-
-Points.displayName = 'Points';
+};
 
 const useStyles = themedStyles(({ colors, radius, size, space, tones }) => ({
   point: {

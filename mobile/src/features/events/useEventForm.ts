@@ -54,16 +54,21 @@ export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSe
       seen: { ...BLANK_VALUES.seen, ...(current.turned_away && mergeSeen(current.seen)) },
     };
 
+  const errorsOf = (values: EventValues) => {
+    const latest = now();
+    const earliest = earliestTime(projected(), values, latest);
+    // What was deactivated while the form was open is no longer shown as chosen.
+    const shown = { dock_id: activeDock(values.dock_id), type_key: activeType(values.type_key) };
+    const type = demandsOf(values.type_key, event_types, tripId);
+    const errors = errorsIn({ ...values, ...shown }, type, { earliest, latest, timezone });
+    return Object.keys(errors).length > 0 ? errors : undefined;
+  };
+
   const form = useForm<EventValues>({
     defaultValues: { ...BLANK_VALUES, ...start, ...defaultsFrom(projected()) },
     resolver: (values) => {
-      const latest = now();
-      const earliest = earliestTime(projected(), values, latest);
-      // What was deactivated while the form was open is no longer shown as chosen.
-      const shown = { dock_id: activeDock(values.dock_id), type_key: activeType(values.type_key) };
-      const type = demandsOf(values.type_key, event_types, tripId);
-      const errors = errorsIn({ ...values, ...shown }, type, { earliest, latest, timezone });
-      return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
+      const errors = errorsOf(values);
+      return errors ? { values: {}, errors } : { values, errors: {} };
     },
   });
   const guard = useFormGuard(form);
@@ -113,7 +118,9 @@ export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSe
     save: () => {
       // The keyboard could hide a message. A text field that is wrong brings it back.
       Keyboard.dismiss();
-      return form.handleSubmit(askOrStore)();
+      // Submitting rerenders every field, which only a form with errors to show needs.
+      const values = form.getValues();
+      return errorsOf(values) ? form.handleSubmit(askOrStore)() : askOrStore(values);
     },
     saveAnyway: () => {
       setStage('editing');
