@@ -1,4 +1,5 @@
-import { NO_TRIP_FOR_CODE } from '@outgate/domain';
+import { randomUUID } from 'node:crypto';
+import { HOUR, instantAt, NO_TRIP_FOR_CODE } from '@outgate/domain';
 import { openCapture, openSyncQueue, scanByHand, takePhoto } from './support/gate.ts';
 import {
   cutSignal,
@@ -9,6 +10,7 @@ import {
   restoreSignal,
   shown,
   tap,
+  tapOn,
   test,
 } from './support/journey.ts';
 
@@ -70,4 +72,35 @@ test('with no signal, the gate records a unit with no trip, another plate and a 
   await scanByHand(page, 'VIS-001');
   await tap(page, 'Log its exit', 'Save');
   await expect.poll(async () => (await board()).visitors).toEqual([]);
+});
+
+test('a roll call with no signal vouches for yesterday’s visitor, on every Board', async ({
+  openAs,
+  center,
+  staff,
+}) => {
+  await staff.operations.yard.recordYardEvent({
+    id: randomUUID(),
+    center_id: center.id,
+    type_key: 'gate:entry',
+    seen: { unit_plate: 'VIS-001', driver_name: 'Rosa Luna' },
+    captured_at: instantAt(Date.now() - 25 * HOUR),
+  });
+  const [desk, phone] = [await openAs('traffic'), await openAs('operations')];
+  for (const page of [desk, phone]) {
+    await tapOn(page.getByRole('radio', { name: 'Inside 1' }));
+    await expect(shown(page, 'Still here?')).toBeVisible();
+  }
+  await readyForOffline(phone);
+  await cutSignal(phone);
+
+  await tap(phone, /VIS-001/);
+  await expectAccessible(phone);
+  await tap(phone, 'Yes, it is here', 'Back');
+  await expect(shown(phone, 'Rosa Luna')).toBeVisible();
+  await expect(shown(phone, 'Still here?')).toBeHidden();
+
+  await restoreSignal(phone);
+  await expect(shown(desk, 'Still here?')).toBeHidden();
+  await expect(shown(desk, 'Rosa Luna')).toBeVisible();
 });
