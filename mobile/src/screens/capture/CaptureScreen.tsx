@@ -3,6 +3,7 @@ import { startTransition, useCallback, useState, type ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { useQueue } from '../../data/queue/useQueue';
 import { CodeInput } from '../../features/capture/CodeInput';
 import { FoundTrip, LikelyMove } from '../../features/capture/FoundTrip';
 import {
@@ -23,6 +24,9 @@ export const CaptureScreen = () => {
   const { trip, visitor, choices, typing, reset } = lookup;
   // Cleared on leaving, so that the way back from Save leads straight to the scanner.
   useFocusEffect(useCallback(() => reset, [reset]));
+  // And after a save that needs no form.
+  const { lastSaved } = useQueue();
+  useFocusEffect(useCallback(() => lastSaved.subscribe(reset), [lastSaved, reset]));
   const scanning = !typing && !visitor && choices.length + lookup.similarVisitors.length === 0;
   const onlyVisitor = choices.length === 0 && visitor;
   // Deferred, so that rendering suggestions never delays a scanner's keys.

@@ -78,7 +78,9 @@ test('a visitor of over 24 hours is asked about, until someone says that it is h
   await screen.findByText('Still here?');
   const release = api.hold({ only: 'recordYardEvent' });
   await press('Yes, it is here');
-  await waitFor(() => expect(screen.queryByText('Still here?')).toBeNull());
+  await screen.findByText('Point at the trip’s QR code');
+  await lookUp('VIS-001');
+  expect(screen.queryByText('Still here?')).toBeNull();
 
   await act(async () => release());
   const confirmed = [{ id, stay: { confirmed_at: expect.any(String) } }];
