@@ -5,9 +5,11 @@ import {
   type ImportReading,
 } from '@outgate/domain';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { ChipRow } from '../../components/ChipRow';
 import { DateInput } from '../../components/form/DateInput';
 import { Section } from '../../components/Section';
+import { SheetRow } from '../../components/SheetRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Txt } from '../../components/Txt';
 import { useWideScreen } from '../../hooks/useWideScreen';
@@ -39,15 +41,16 @@ export const ReadingChoices = ({ reading, answers, busy, onAnswer }: ReadingChoi
             This file does not say how its accents were saved. Choose the right spelling, or save it
             as CSV UTF-8.
           </Txt>
-          <ChipRow
-            label="Spelling"
-            options={CODE_PAGES.map((value) => ({
-              value,
-              label: `${CODE_PAGE_NAMES[value]}: ${encoding_doubt.spellings[value]}`,
-            }))}
-            value={encoding_doubt.read_as}
-            onChange={(encoding) => onAnswer({ encoding })}
-          />
+          <View role="radiogroup" aria-label="Spelling">
+            {CODE_PAGES.map((encoding) => (
+              <SheetRow
+                key={encoding}
+                title={`${CODE_PAGE_NAMES[encoding]}: ${encoding_doubt.spellings[encoding]}`}
+                chosen={encoding === encoding_doubt.read_as}
+                onPress={() => onAnswer({ encoding })}
+              />
+            ))}
+          </View>
         </Section>
       )}
       {undated && (
