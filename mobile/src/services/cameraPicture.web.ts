@@ -29,7 +29,7 @@ export const awaitFullPicture = async (stage: unknown): Promise<void> => {
   if (track.getSettings().width !== width) await resized;
 };
 
-/** expo-camera's own capture needs HAVE_ENOUGH_DATA, which WebKitGTK does not report for live video. */
+/** expo-camera's own capture needs HAVE_ENOUGH_DATA, which WebKitGTK may never report for live video. */
 export const takePicture = ({ stage }: { stage: unknown }) => {
   const video = videoIn(stage);
   const context = document.createElement('canvas').getContext('2d');
