@@ -49,6 +49,14 @@
         outline: 2px solid var(--focus);
         outline-offset: 2px;
       }
+      /* A dialog whose buttons are all busy takes the focus itself. */
+      [tabindex='-1'] {
+        outline: none;
+      }
+      /* Grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -61,6 +61,29 @@ test('a dialog with little room scrolls to what is wrong', async ({ openAs, make
   await expect(dialog.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
+test('Sign in is in sight in a window that is zoomed to 200%', async ({ openApp }) => {
+  const page = await openApp({ viewport: { width: 640, height: 400 } });
+
+  await expect(button(page, 'Sign in')).toBeInViewport({ ratio: 1 });
+});
+
+test('a header gives a long subtitle the room that it has', async ({
+  openAs,
+  addCenter,
+  addPerson,
+}) => {
+  const { id, name } = await addCenter({ name: 'Guadalajara Parque Industrial' });
+  const page = await openAs(await addPerson('traffic', { center_ids: [id] }), {
+    path: '/reports',
+    ...SMALL_PHONE,
+  });
+  await expect(shown(page, 'No trips in this range')).toBeVisible();
+
+  const isCut = (text: Element) =>
+    text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight;
+  expect(await shown(page, name).evaluate(isCut)).toBe(false);
+});
+
 test('the app follows the system between light and dark', async ({ openAs }) => {
   const page = await openAs('traffic');
   const title = page.getByRole('heading', { name: 'Board' });

@@ -112,6 +112,7 @@ test('a new key’s token is accessible and fits, and a keyboard selects it whol
   await tap(page, 'New key');
   await page.getByLabel('Name').fill(longest('Almacén '));
   await tap(page, 'Make key');
+  await expect(page.getByRole('textbox', { name: 'Token' })).toBeFocused();
   const token = await page.getByRole('textbox', { name: 'Token' }).inputValue();
   await expectUsable(page);
 

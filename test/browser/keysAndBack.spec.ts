@@ -26,6 +26,46 @@ test('Tab stops only on what can be seen, and never moves the app', async ({
   expect(stops.filter(({ text, hidden, shift }) => !text || hidden || shift)).toEqual([]);
 });
 
+test('the focus goes back to what opened a dialog or a screen', async ({ openAs, makeTrip }) => {
+  await makeTrip();
+  const trip = await makeTrip({ status: 'arrived' });
+  const page = await openAs('traffic', DESK);
+  const card = button(page, new RegExp(trip.code));
+
+  await card.press('Enter');
+  await button(page, 'Cancel trip').press('Enter');
+  await expect(page.getByRole('dialog').getByLabel('Reason')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page, 'Cancel trip')).toBeFocused();
+
+  await button(page, 'Back').press('Enter');
+  await expect(card).toBeFocused();
+});
+
+test('a button keeps the focus through being busy', async ({ openAs }) => {
+  const page = await openAs('traffic', { path: '/reports', ...DESK });
+
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Share CSV').press('Enter');
+  await downloading;
+
+  await expect(button(page, 'Share CSV')).toBeEnabled();
+  await expect(button(page, 'Share CSV')).toBeFocused();
+});
+
+test('“Not as planned” hands the focus to the first field that it opens', async ({
+  openAs,
+  makeTrip,
+}) => {
+  const trip = await makeTrip();
+  const page = await openAs('operations', { path: `/trips/${trip.id}/record/arrival` });
+
+  await button(page, 'Not as planned').press('Enter');
+
+  await expect(page.getByLabel('Plate seen')).toBeFocused();
+});
+
 test('Back closes the camera and leaves the form as it was', async ({ openAs, makeTrip }) => {
   const trip = await makeTrip();
   const page = await openAs('operations', { path: `/board/${trip.id}` });

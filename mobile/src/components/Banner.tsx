@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useTextScale } from '../hooks/useTextScale';
 import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
@@ -36,6 +37,7 @@ export const Banner = ({
 }: BannerProps) => {
   const styles = useStyles();
   const backgroundColor = useTheme().tones[tone].wash;
+  const textScale = useTextScale();
 
   // iOS has no live regions.
   useEffect(() => {
@@ -50,7 +52,7 @@ export const Banner = ({
         accessible
         role={tone === 'bad' ? 'alert' : 'status'}
         aria-live="polite"
-        style={styles.notice}
+        style={[styles.notice, { flexBasis: 200 * (action ? textScale : 1) }]}
       >
         <Icon name={icon} tone={tone} />
         <View style={styles.words}>
@@ -77,7 +79,6 @@ const useStyles = themedStyles(({ radius, space }) => ({
   notice: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
     flexDirection: 'row',
     gap: space.sm,
     padding: space.md,

@@ -70,6 +70,7 @@ const useStyles = themedStyles(({ colors, radius, size, space, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.pill,

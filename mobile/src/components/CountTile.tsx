@@ -1,4 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useTextScale } from '../hooks/useTextScale';
 import type { Ink, Tone } from '../theme/theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -24,7 +25,7 @@ export const CountTile = ({
   detailTone = 'faint',
   tone,
 }: CountTileProps) => {
-  const flexBasis = 136 * useWindowDimensions().fontScale;
+  const flexBasis = 136 * useTextScale();
   return (
     <Card style={{ flexGrow: 1, flexBasis }}>
       <IconTile icon={icon} tone={tone} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -7,7 +7,7 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { Overlay, Scrim } from './Overlay';
 import { RevealingScroll } from './RevealingScroll';
-import { Txt } from './Txt';
+import { CompactText, Txt } from './Txt';
 
 interface DialogProps {
   /** Leave it out where the dialog is rendered only while open. */
@@ -43,6 +43,8 @@ export const Dialog = ({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const still = useReducedMotion();
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
   if (!visible) return null;
 
   return (
@@ -55,7 +57,12 @@ export const Dialog = ({
       <Scrim onPress={() => Keyboard.dismiss()} />
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View style={[styles.card, { marginTop: top + MARGIN, marginBottom: bottom + MARGIN }]}>
-          <RevealingScroll alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+          <RevealingScroll
+            alwaysBounceVertical={false}
+            onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setNeeded(height)}
+            contentContainerStyle={styles.body}
+          >
             <View style={styles.words}>
               <Txt role="heading" aria-level={2} variant="title">
                 {title}
@@ -64,28 +71,28 @@ export const Dialog = ({
             </View>
             {children}
           </RevealingScroll>
-          {error ? (
-            <View style={styles.problem}>
-              <Banner tone="bad" message={error} />
-            </View>
-          ) : null}
-          <View style={styles.answers}>
-            <Button
-              label={cancelLabel}
-              variant="outline"
-              size="medium"
-              disabled={busy}
-              onPress={onClose}
-              style={styles.answer}
-            />
-            <Button
-              label={confirmLabel}
-              variant={danger ? 'danger' : 'solid'}
-              size="medium"
-              busy={busy}
-              onPress={onConfirm}
-              style={styles.answer}
-            />
+          <View style={[styles.foot, needed > room + 1 && styles.underMore]}>
+            <CompactText>
+              {error ? <Banner tone="bad" message={error} /> : null}
+              <View style={styles.answers}>
+                <Button
+                  label={cancelLabel}
+                  variant="outline"
+                  size="medium"
+                  disabled={busy}
+                  onPress={onClose}
+                  style={styles.answer}
+                />
+                <Button
+                  label={confirmLabel}
+                  variant={danger ? 'danger' : 'solid'}
+                  size="medium"
+                  busy={busy}
+                  onPress={onConfirm}
+                  style={styles.answer}
+                />
+              </View>
+            </CompactText>
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -112,8 +119,16 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  body: { gap: space.lg, padding: space.xl },
-  problem: { paddingHorizontal: space.xl, paddingBottom: space.lg },
+  body: { gap: space.lg, padding: space.xl, paddingBottom: space.sm },
+  foot: {
+    gap: space.lg,
+    padding: space.xl,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.card,
+  },
+  // The line shows that the body scrolls.
+  underMore: { borderColor: colors.hairline },
   words: { gap: space.sm },
   // Long labels stack, with the confirming answer on top.
   answers: {
@@ -121,8 +136,6 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     flexWrap: 'wrap-reverse',
     rowGap: space.sm,
     columnGap: '3.5%',
-    padding: space.xl,
-    paddingTop: 0,
   },
-  answer: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  answer: { flexGrow: 1, minWidth: '48%' },
 }));

@@ -3,7 +3,7 @@ import type { Ink } from '../theme/theme';
 import { themedStyles } from '../theme/themedStyles';
 import { Txt } from './Txt';
 
-export interface Fact {
+interface Fact {
   label: string;
   /** A fact with no value is left out. */
   value: string | number | null | undefined;

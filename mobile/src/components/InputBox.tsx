@@ -1,11 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/useTheme';
 import { FieldBox } from './FieldBox';
 import { Icon, type IconName } from './Icon';
 import { forgetLastTap } from './strayTaps';
-import { Txt } from './Txt';
+import { MaxTextScaleContext, Txt } from './Txt';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -36,6 +36,7 @@ export const InputBox = ({
       {icon && <Icon name={icon} tone="faint" />}
       <TextInput
         aria-invalid={invalid}
+        maxFontSizeMultiplier={use(MaxTextScaleContext)}
         placeholderTextColor={theme.text.faint}
         cursorColor={theme.colors.accent}
         // On iOS only a multiline input that grows with its text is kept clear of the keyboard.

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Pill } from './Pill';
 import { Tappable } from './Tappable';
-import { RowWords } from './RowWords';
+import { RowWordsBeside } from './RowWords';
 
 interface ListRowProps {
   title: string;
@@ -41,8 +41,9 @@ export const ListRow = ({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={danger ? 'bad' : tone} size={36} /> : leading}
-      <RowWords title={title} detail={detail} tone={danger ? 'bad' : 'main'} />
-      {badge ? <Pill label={String(badge)} tone={badgeTone} /> : null}
+      <RowWordsBeside title={title} detail={detail} tone={danger ? 'bad' : 'main'}>
+        {badge ? <Pill label={String(badge)} tone={badgeTone} /> : null}
+      </RowWordsBeside>
       {onPress && !danger && <Icon name="chevron-forward" tone="faint" size={18} />}
     </>
   );
@@ -84,5 +85,6 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     paddingVertical: space.md,
     borderRadius: radius.lg,
     backgroundColor: colors.card,
+    outlineOffset: -2,
   },
 }));

@@ -1,8 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../hooks/useTextScale';
 import type { Ink } from '../theme/theme';
 import { Txt } from './Txt';
 
-/** At the usual text size, and more at a larger one. Only a very long name is cut. */
+/** Only a very long name is cut. */
 const MOST_LINES = 3;
 
 interface RowWordsProps {
@@ -12,20 +14,35 @@ interface RowWordsProps {
 }
 
 /** A title over a quieter line, filling the middle of a row. */
-export const RowWords = ({ title, detail, tone }: RowWordsProps) => {
-  const lines = Math.ceil(MOST_LINES * useWindowDimensions().fontScale);
-  return (
-    <View style={styles.words}>
-      <Txt variant="bodyBold" tone={tone} numberOfLines={lines}>
-        {title}
+export const RowWords = ({ title, detail, tone }: RowWordsProps) => (
+  <View style={styles.words}>
+    <Txt variant="bodyBold" tone={tone} numberOfLines={MOST_LINES}>
+      {title}
+    </Txt>
+    {detail ? (
+      <Txt variant="small" tone="second" numberOfLines={MOST_LINES}>
+        {detail}
       </Txt>
-      {detail ? (
-        <Txt variant="small" tone="second" numberOfLines={lines}>
-          {detail}
-        </Txt>
-      ) : null}
-    </View>
-  );
-};
+    ) : null}
+  </View>
+);
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+interface RowWordsBesideProps extends RowWordsProps {
+  children: ReactNode;
+}
+
+/** The same beside a badge or a button, which goes beneath when it would squeeze the words. */
+export const RowWordsBeside = ({ children, ...words }: RowWordsBesideProps) => (
+  <View style={styles.wrapping}>
+    <View style={[styles.room, { flexBasis: 88 * useTextScale() }]}>
+      <RowWords {...words} />
+    </View>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  wrapping: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  room: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+});

@@ -1,12 +1,20 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocusReturn } from '../hooks/useFocusReturn';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollingBody } from './ScrollingBody';
 import { useToastClearance } from './toasts';
+import { CompactText } from './Txt';
 
 /** What every screen shows under its header, such as the offline banner. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -41,18 +49,19 @@ export const Screen = ({
   const appBanner = useContext(ScreenBannerContext);
   const clearance = useScreenInsets();
   const column = !wide && styles.column;
+  useScreenFocusReturn();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View role="main" style={[styles.fill, clearance]}>
         <View style={column}>
-          <ScreenHeader {...header} />
-          <View style={styles.banners}>
-            {appBanner}
-            {banner}
-            {/* Draws the gap after the last banner, and none when there is no banner. */}
-            <View />
-          </View>
+          <CompactText>
+            <ScreenHeader {...header} />
+            <Banners>
+              {appBanner}
+              {banner}
+            </Banners>
+          </CompactText>
         </View>
         {scroll ? (
           <ScrollingBody
@@ -71,11 +80,28 @@ export const Screen = ({
   );
 };
 
+/** They scroll once they take a third of the window, so that the body always has room. */
+const Banners = ({ children }: { children: ReactNode }) => (
+  <ScrollView
+    alwaysBounceVertical={false}
+    scrollsToTop={false}
+    keyboardShouldPersistTaps="always"
+    style={{ flexGrow: 0, maxHeight: useWindowDimensions().height / 3 }}
+    contentContainerStyle={useStyles().banners}
+  >
+    {children}
+    {/* Draws the gap after the last banner, and none when there is no banner. */}
+    <View />
+  </ScrollView>
+);
+
 const Footer = ({ children }: { children: ReactNode }) => {
   const styles = useStyles();
   return (
     <View onLayout={useToastClearance()} style={styles.footerBar}>
-      <View style={[styles.footer, styles.column]}>{children}</View>
+      <View style={[styles.footer, styles.column]}>
+        <CompactText>{children}</CompactText>
+      </View>
     </View>
   );
 };

@@ -1,13 +1,10 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
-
-/** The header never scrolls away, so its text grows only so far. */
-const LARGEST_TEXT = 1.5;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -29,7 +26,6 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
   const hasBack = pushed || onBack !== undefined;
   const [actionsWidth, setActionsWidth] = useState(0);
   const wide = useWideScreen();
-  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.header}>
@@ -45,25 +41,12 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
           />
         )}
       </View>
-      <View style={[styles.titles, { minWidth: 88 * Math.min(fontScale, LARGEST_TEXT) }]}>
-        <Txt
-          role="heading"
-          aria-level={1}
-          variant="heading"
-          center
-          numberOfLines={2}
-          maxFontSizeMultiplier={LARGEST_TEXT}
-        >
+      <View style={styles.titles}>
+        <Txt role="heading" aria-level={1} variant="heading" center numberOfLines={2}>
           {title}
         </Txt>
         {subtitle ? (
-          <Txt
-            variant="caption"
-            tone="second"
-            center
-            numberOfLines={1}
-            maxFontSizeMultiplier={LARGEST_TEXT}
-          >
+          <Txt variant="caption" tone="second" center numberOfLines={2}>
             {subtitle}
           </Txt>
         ) : null}
@@ -88,7 +71,7 @@ const useStyles = themedStyles(({ size, space }) => ({
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: size.touch },
   spaced: { gap: space.sm, paddingRight: space.sm },
-  yielding: { flexShrink: 1 },
+  yielding: { flexShrink: 1000 },
   vacant: { minWidth: 0 },
-  titles: { flex: 1, paddingVertical: space.xs },
+  titles: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
 }));

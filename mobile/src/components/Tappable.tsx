@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useFocusReturn } from '../hooks/useFocusReturn';
 import { isStrayTap } from './strayTaps';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -38,6 +39,9 @@ export const Tappable = ({
   style,
   ...rest
 }: TappableProps) => {
+  // It is disabled while busy, and a browser takes the focus from what is disabled.
+  useFocusReturn(rest['aria-busy'] ?? false);
+
   const press = (event: GestureResponderEvent) => {
     const isStray = isStrayTap(guardedAction, event);
     if (!(isStray && guardedAction)) onPress();

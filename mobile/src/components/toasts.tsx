@@ -9,6 +9,7 @@ import { useTheme } from '../theme/useTheme';
 import { NOTICE_ICONS } from './Banner';
 import { Icon } from './Icon';
 import { RowWords } from './RowWords';
+import { CompactText } from './Txt';
 
 /** Toasts float above both of these, so they hide no title, tab or main action. */
 const USUAL_FOOTER = 84;
@@ -53,7 +54,9 @@ const NoticeCard = ({ tone, title, detail }: Notice) => {
       style={[styles.card, { marginBottom, borderColor: ink, backgroundColor: wash }]}
     >
       <Icon name={NOTICE_ICONS[tone]} tone={tone} size={24} />
-      <RowWords title={title} detail={detail} />
+      <CompactText>
+        <RowWords title={title} detail={detail} />
+      </CompactText>
     </View>
   );
 };

@@ -27,3 +27,6 @@ export const typeScale = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typeScale;
+
+/** How far text follows the system's text size. Titles start large, so they stop sooner. */
+export const MAX_TEXT_SCALE = { usual: 2, titles: 1.6, compact: 1.5 };

@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { looselyIncludes } from '../../utils/looselyIncludes';
@@ -18,6 +19,7 @@ interface SuggestionsProps {
 export const Suggestions = ({ all, typed, onAccept }: SuggestionsProps) => {
   const styles = useStyles();
   const desk = useWideScreen();
+  const maxWidth = 240 * useTextScale();
   const matches = [...new Set(all)].filter((value) => looselyIncludes(value, typed));
   if (matches.length === 0 || matches.includes(typed)) return null;
 
@@ -35,7 +37,7 @@ export const Suggestions = ({ all, typed, onAccept }: SuggestionsProps) => {
           // From an empty field, Tab goes straight on to the next one.
           tabIndex={desk && typed === '' ? -1 : 0}
           onPress={() => onAccept(value)}
-          style={styles.target}
+          style={[styles.target, { maxWidth }]}
         >
           <View style={styles.value}>
             <Txt variant="smallBold" tone="accent" numberOfLines={1}>
@@ -55,7 +57,6 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   target: {
     flexShrink: 1,
     justifyContent: 'center',
-    maxWidth: 240,
     minHeight: size.touch,
     borderRadius: radius.md,
   },

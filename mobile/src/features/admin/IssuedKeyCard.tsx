@@ -24,6 +24,7 @@ export const IssuedKeyCard = ({ issued: { key, token } }: IssuedKeyCardProps) =>
         aria-label="Token"
         value={token}
         multiline
+        autoFocus
         selectTextOnFocus
         inputMode="none"
         autoComplete="off"

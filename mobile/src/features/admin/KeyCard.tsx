@@ -14,7 +14,7 @@ import { Card } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
 import { Facts } from '../../components/Facts';
 import { IconTile } from '../../components/IconTile';
-import { RowWords } from '../../components/RowWords';
+import { RowWordsBeside } from '../../components/RowWords';
 import { useYard } from '../../data/cache/useYard';
 import { themedStyles } from '../../theme/themedStyles';
 import { useAdminAction } from './adminQueries';
@@ -49,17 +49,18 @@ export const KeyCard = ({ apiKey, now }: KeyCardProps) => {
           tone={works ? 'accent' : 'neutral'}
           size={36}
         />
-        <RowWords title={name} detail={ACCESS_NAMES[access]} />
-        {works && (
-          <Button
-            label="Revoke"
-            aria-label={`Revoke ${name}`}
-            variant="bare"
-            tone="bad"
-            size="small"
-            onPress={() => setRevoking(true)}
-          />
-        )}
+        <RowWordsBeside title={name} detail={ACCESS_NAMES[access]}>
+          {works && (
+            <Button
+              label="Revoke"
+              aria-label={`Revoke ${name}`}
+              variant="bare"
+              tone="bad"
+              size="small"
+              onPress={() => setRevoking(true)}
+            />
+          )}
+        </RowWordsBeside>
       </View>
       <Facts
         facts={[

@@ -5,17 +5,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../../components/Logo';
 import { Txt } from '../../components/Txt';
 import { YardScene } from '../../components/YardScene';
+import { useTextScale } from '../../hooks/useTextScale';
 import { themedStyles } from '../../theme/themedStyles';
+
+/** What the name, a notice and the button take, at the usual text size. */
+const CONTENT_HEIGHT = 390;
+const SCENE_HEIGHT = { least: 120, most: 360 };
 
 interface WelcomeProps {
   children: ReactNode;
 }
 
-/** The signed-out page. Its picture shrinks on a short phone, to keep the button visible. */
+/** The signed-out page. Its picture shrinks or goes where room is short, to keep the button visible. */
 export const Welcome = ({ children }: WelcomeProps) => {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const room = height - CONTENT_HEIGHT * useTextScale();
+  const sceneHeight = Math.min(SCENE_HEIGHT.most, height * 0.36, room);
   useEffect(() => SplashScreen.hide(), []);
   return (
     <ScrollView
@@ -23,7 +30,11 @@ export const Welcome = ({ children }: WelcomeProps) => {
       style={styles.page}
       contentContainerStyle={[styles.fill, { paddingBottom: bottom }]}
     >
-      <YardScene height={Math.min(360, height * 0.36)} />
+      {sceneHeight < SCENE_HEIGHT.least ? (
+        <View style={[styles.noScene, { height: top }]} />
+      ) : (
+        <YardScene height={sceneHeight} />
+      )}
       <View style={styles.column}>
         <View style={styles.brand}>
           <Logo />
@@ -51,17 +62,22 @@ const Wordmark = () => (
 const useStyles = themedStyles(({ colors, space }) => ({
   page: { backgroundColor: colors.canvas },
   fill: { flexGrow: 1 },
+  noScene: { marginBottom: space.lg },
   column: {
     flexGrow: 1,
     alignSelf: 'center',
-    justifyContent: 'space-between',
     gap: space.xxl,
     width: '100%',
     maxWidth: 420,
-    maxHeight: 520,
     paddingHorizontal: space.xxl,
     paddingBottom: space.xxl,
   },
-  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+  brand: {
+    flexGrow: 1,
+    maxHeight: 380,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
   actions: { gap: space.md },
 }));

@@ -74,6 +74,7 @@ const useStyles = themedStyles(({ colors, radius, size, space, tones }) => ({
     alignItems: 'center',
     borderBottomWidth: 3,
     borderColor: colors.canvas,
+    outlineOffset: -2,
   },
   stacked: { flexGrow: 1, gap: 2, paddingBottom: 6 },
   inline: { flexDirection: 'row', gap: 6, paddingLeft: space.lg, paddingRight: space.md },

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { Txt } from '../../components/Txt';
+import { CompactText, Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 import { groupText, type BoardGroup } from './boardGroups';
 
@@ -21,20 +21,22 @@ export const GroupHeading = ({ group }: GroupHeadingProps) => {
       style={styles.heading}
     >
       <Icon name={icon} tone={tone} size={18} />
-      <Txt variant="strong">{title}</Txt>
-      <Txt variant="strong" tone="faint" tabular style={styles.count}>
-        {items.length}
-      </Txt>
-      {overdueCount > 0 && (
-        <Txt variant="smallStrong" tone="bad" tabular>
-          {overdueCount} overdue
+      <CompactText>
+        <Txt variant="strong">{title}</Txt>
+        <Txt variant="strong" tone="faint" tabular style={styles.count}>
+          {items.length}
         </Txt>
-      )}
-      {lateCount > 0 && (
-        <Txt variant="smallBold" tone="late" tabular>
-          {lateCount} late
-        </Txt>
-      )}
+        {overdueCount > 0 && (
+          <Txt variant="smallStrong" tone="bad" tabular>
+            {overdueCount} overdue
+          </Txt>
+        )}
+        {lateCount > 0 && (
+          <Txt variant="smallBold" tone="late" tabular>
+            {lateCount} late
+          </Txt>
+        )}
+      </CompactText>
     </View>
   );
 };

@@ -1,7 +1,7 @@
 import type { TripStatus } from '@outgate/domain';
 import { View } from 'react-native';
 import { Tappable } from '../../components/Tappable';
-import { Txt } from '../../components/Txt';
+import { CompactText, Txt } from '../../components/Txt';
 import { useCrampedScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { groupText, type BoardGroup } from './boardGroups';
@@ -31,15 +31,17 @@ export const StatusCounts = ({ groups, only, onChange }: StatusCountsProps) => {
             onPress={() => onChange(chosen ? undefined : status)}
             style={[styles.count, cramped && styles.third, chosen && styles.chosen]}
           >
-            <View>
-              <Txt variant="title" tone={chosen ? 'onAccent' : ink} tabular>
-                {items.length}
+            <CompactText>
+              <View>
+                <Txt variant="title" tone={chosen ? 'onAccent' : ink} tabular>
+                  {items.length}
+                </Txt>
+                {lateCount > 0 && !chosen && <View style={styles.lateDot} />}
+              </View>
+              <Txt variant="tiny" tone={chosen ? 'onAccent' : 'second'} style={styles.name}>
+                {title}
               </Txt>
-              {lateCount > 0 && !chosen && <View style={styles.lateDot} />}
-            </View>
-            <Txt variant="tiny" tone={chosen ? 'onAccent' : 'second'} style={styles.name}>
-              {title}
-            </Txt>
+            </CompactText>
           </Tappable>
         );
       })}

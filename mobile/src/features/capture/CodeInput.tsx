@@ -4,6 +4,7 @@ import { View, type TextInput } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { InputBox } from '../../components/InputBox';
 import { useCrampedScreen } from '../../hooks/useWideScreen';
+import { MAX_TEXT_SCALE } from '../../theme/typeScale';
 
 interface CodeInputProps {
   /** Changes whenever the input should empty itself and wait for the next code. */
@@ -40,6 +41,7 @@ export const CodeInput = ({ round, onType, onEnter }: CodeInputProps) => {
         ref={input}
         aria-label="Trip code or plate"
         placeholder={useCrampedScreen() ? 'Code or plate' : 'Trip code or plate'}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
         icon="search-outline"
         inputMode={byHand ? 'text' : 'none'}
         enterKeyHint="search"

@@ -96,7 +96,8 @@ TripCard.displayName = 'TripCard';
 
 const useStyles = themedStyles(({ colors, space, tones }) => ({
   card: { gap: space.sm, paddingVertical: space.md },
-  narrow: { paddingHorizontal: 10 },
+  // A column clips a focus ring that lies outside the card.
+  narrow: { paddingHorizontal: 10, outlineOffset: -2 },
   quiet: { gap: space.xs, backgroundColor: colors.canvas, boxShadow: 'none' },
   overdueEdge: { borderColor: tones.bad.ink },
   overdueWash: { backgroundColor: tones.bad.wash },

@@ -146,6 +146,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   remove: {
     position: 'absolute',
     right: 0,
+    outlineOffset: -2,
     borderRadius: 0,
     borderBottomLeftRadius: radius.lg,
     backgroundColor: colors.scrim,

@@ -47,6 +47,7 @@ export const SeenFields = ({ control }: SeenFieldsProps) => {
           control={control}
           name={`seen.${key}`}
           label={`${PLAN_FIELDS[key].shortLabel ?? PLAN_FIELDS[key].label} seen`}
+          autoFocus={!isFilled && key === 'unit_plate'}
           autoCapitalize={key === 'driver_name' ? 'words' : 'characters'}
           tidy={key === 'unit_plate' ? tidyPlate : undefined}
         />

@@ -57,5 +57,5 @@ export const TripPdfButtons = ({ trip }: TripPdfButtonsProps) => {
 
 const useStyles = themedStyles(({ space }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 }));

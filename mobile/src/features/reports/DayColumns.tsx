@@ -1,7 +1,8 @@
 import { countText, dayText, weekdayOf, type Day, type Report } from '@outgate/domain';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Txt } from '../../components/Txt';
+import { useTextScale } from '../../hooks/useTextScale';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
 
@@ -22,9 +23,9 @@ interface DayColumnsProps {
 export const DayColumns = ({ days, today, peak, height, columnWidth }: DayColumnsProps) => {
   const styles = useStyles();
   const fill = useTheme().tones.accent.ink;
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const thickness = Math.min(THICKEST, 0.66 * columnWidth);
-  const weekdayLetters = columnWidth / fontScale >= 34 ? 3 : 1;
+  const weekdayLetters = columnWidth / textScale >= 34 ? 3 : 1;
 
   return (
     <View role="list" style={styles.columns}>

@@ -1,8 +1,9 @@
 import { addDays, countText, daysIn, shortDayText, type Day, type Report } from '@outgate/domain';
 import { useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Txt } from '../../components/Txt';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import { themedStyles } from '../../theme/themedStyles';
 import { ChartCard, NothingToChart } from './ChartCard';
@@ -43,12 +44,12 @@ export const DeparturesPerDay = ({ report, today }: DeparturesPerDayProps) => {
 const DaysThatFit = ({ report, today, peak }: DeparturesPerDayProps & { peak: number }) => {
   const styles = useStyles();
   const wide = useWideScreen();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [width, setWidth] = useState(0);
   const [wanted, setWanted] = useState<number>();
 
   const days = report.departures.length;
-  const narrowest = Math.max(2, countText(peak).length) * DIGIT_WIDTH * fontScale + COUNT_GAP;
+  const narrowest = Math.max(2, countText(peak).length) * DIGIT_WIDTH * textScale + COUNT_GAP;
   const room = Math.floor(width / narrowest) || 7;
   const shown = days <= room ? days : room - (room % 7) || room;
   const first = Math.max(0, Math.min(wanted ?? daysIn(report.from, today) - shown, days - shown));

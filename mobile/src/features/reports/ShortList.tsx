@@ -97,7 +97,7 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
     backgroundColor: colors.card,
   },
   words: { flex: 1, gap: 2 },
-  head: { flexDirection: 'row', gap: space.sm },
-  code: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  code: { flexGrow: 1, maxWidth: '100%' },
   cut: { marginBottom: space.sm },
 }));

@@ -5,8 +5,8 @@ import {
   type Report,
   type StageFigures,
 } from '@outgate/domain';
+import { BarChart, type Bar } from '../../components/BarChart';
 import { Pill } from '../../components/Pill';
-import { BarChart, type Bar } from './BarChart';
 import { ChartCard, NothingToChart } from './ChartCard';
 import { HOW_TRIPS_COUNT, minutesOrNone, tripsText } from './wording';
 

@@ -8,9 +8,9 @@ import {
   type OverrunTrip,
   type Report,
 } from '@outgate/domain';
+import { BarChart, type Bar } from '../../components/BarChart';
 import { Pill } from '../../components/Pill';
 import { Skeleton } from '../../components/Skeleton';
-import { BarChart, type Bar } from './BarChart';
 import { ChartCard, NothingToChart } from './ChartCard';
 import { ShortList } from './ShortList';
 import { tripsText } from './wording';

@@ -88,7 +88,10 @@ const Magnified = ({ scale, children }: { scale: number; children: ReactNode }) 
       <ScrollView
         ref={across}
         horizontal
+        role="group"
+        aria-label="Photo"
         tabIndex={0}
+        style={styles.pan}
         onContentSizeChange={(full) =>
           across.current?.scrollTo({ x: (full - width) / 2, animated: false })
         }
@@ -102,6 +105,7 @@ const Magnified = ({ scale, children }: { scale: number; children: ReactNode }) 
 const useStyles = themedStyles(({ colors, size, space }) => ({
   viewer: { flex: 1, backgroundColor: colors.canvas },
   stage: { flex: 1, backgroundColor: colors.black },
+  pan: { outlineOffset: -2 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Txt } from '../../components/Txt';
+import { useTextScale } from '../../hooks/useTextScale';
 import type { Tone } from '../../theme/theme';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
@@ -38,6 +39,7 @@ export const TimelineRow = ({
 }: TimelineRowProps) => {
   const styles = useStyles();
   const moment = useMomentText();
+  const flexBasis = 80 * useTextScale();
   const backgroundColor = useTheme().tones[tone].ink;
 
   return (
@@ -47,7 +49,7 @@ export const TimelineRow = ({
       <IconTile icon={icon} tone={tone} size={32} />
       <View style={styles.story}>
         <View style={styles.head}>
-          <View accessible style={styles.words}>
+          <View accessible style={[styles.words, { flexBasis }]}>
             <Txt variant="smallStrong" tone={struck ? 'second' : 'main'} style={struck && STRUCK}>
               {title}
             </Txt>
@@ -76,8 +78,8 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   },
   dot: { width: 8, height: 8, marginTop: 12, borderRadius: radius.pill },
   story: { flex: 1, gap: 6 },
-  head: { flexDirection: 'row', alignItems: 'flex-start' },
-  words: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.md },
+  words: { flexGrow: 1, flexShrink: 1 },
   // The button is a thumb high, without making its row any taller than the others.
-  action: { marginVertical: -6, marginRight: -space.md },
+  action: { marginVertical: -6, marginHorizontal: -space.md },
 }));

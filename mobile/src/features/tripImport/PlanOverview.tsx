@@ -41,7 +41,7 @@ export const PlanOverview = ({ rows, answers }: PlanOverviewProps) => {
         </View>
         <View style={styles.counts}>
           {counts.map(({ kind, rows: { length } }) => (
-            <View key={kind} accessible style={styles.count}>
+            <View key={kind} accessible>
               <Txt variant="title" tone={ROW_KINDS[kind].tone} tabular>
                 {countText(length)}
               </Txt>
@@ -67,6 +67,5 @@ export const PlanOverview = ({ rows, answers }: PlanOverviewProps) => {
 
 const useStyles = themedStyles(({ space }) => ({
   parts: { gap: space.md },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  count: { width: '33.3%', maxWidth: 120, paddingRight: space.xs },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: space.xl },
 }));

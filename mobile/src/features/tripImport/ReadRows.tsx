@@ -6,6 +6,7 @@ import { CardList } from '../../components/CardList';
 import { Pill } from '../../components/Pill';
 import { Txt } from '../../components/Txt';
 import { useYard } from '../../data/cache/useYard';
+import { useTextScale } from '../../hooks/useTextScale';
 import { themedStyles } from '../../theme/themedStyles';
 import { kindOf, ROW_KINDS, type TripRow } from './outcomes';
 import { RowChoices } from './RowChoices';
@@ -31,10 +32,11 @@ export const ReadRows = ({ rows, answering, children }: ReadRowsProps) => (
 
 const ReadRow = ({ row, answering }: { row: ImportRow; answering: AnswerControls | undefined }) => {
   const styles = useStyles();
+  const flexBasis = 88 * useTextScale();
   return (
     <Card style={styles.card}>
       <View style={styles.head}>
-        <View style={[styles.phrases, styles.title]}>
+        <View style={[styles.phrases, styles.title, { flexBasis }]}>
           <Txt variant="label" tone="faint" tabular>
             Line {row.line}
           </Txt>
@@ -96,8 +98,8 @@ const TripLines = ({ trip }: Pick<TripRow, 'trip'>) => {
 
 const useStyles = themedStyles(({ space }) => ({
   card: { gap: space.xs, paddingVertical: space.md },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  title: { flexGrow: 1 },
   // Side by side at a desk, and one to a line on a phone.
   phrases: {
     flexDirection: 'row',

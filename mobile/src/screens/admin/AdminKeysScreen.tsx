@@ -31,6 +31,8 @@ export const AdminKeysScreen = () => {
   if (issued) {
     return (
       <Screen
+        // Keyed, or the focus would go back to the footer, where one more Enter loses the token.
+        key="issued"
         title="Your new key"
         subtitle={center.name}
         footer={<Button label="I have copied it" onPress={() => setIssued(null)} />}

@@ -17,6 +17,7 @@ import { FilterTabs } from '../../features/board/FilterTabs';
 import { StatusCounts } from '../../features/board/StatusCounts';
 import { StayAwake } from '../../features/board/StayAwake';
 import { useBoardLists } from '../../features/board/useBoardLists';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
@@ -33,7 +34,8 @@ interface BoardScreenProps extends ScreenProps<'Board'> {
 export const BoardScreen = ({ navigation, route: { params }, Prompts }: BoardScreenProps) => {
   const styles = useStyles();
   const wide = useWideScreen();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const { center } = useYard();
   const { lists, now, error, reload } = useBoardLists();
   const refresh = useRefresh(reload);
@@ -127,7 +129,7 @@ export const BoardScreen = ({ navigation, route: { params }, Prompts }: BoardScr
         <BoardList
           key={filter}
           groups={listed}
-          abreast={wide ? Math.floor(width / (CARD_WIDTH * Math.max(1, fontScale))) : 1}
+          abreast={wide ? Math.floor(width / (CARD_WIDTH * textScale)) : 1}
           shortens={byStatus && !only}
           header={header}
           refreshControl={refresh.pull}

@@ -18,6 +18,7 @@ import { DockGrid } from '../../features/board/DockGrid';
 import { StayAwake } from '../../features/board/StayAwake';
 import { useBoardWithSetup } from '../../features/board/useBoardWithSetup';
 import { WaitingUnits } from '../../features/board/WaitingUnits';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
@@ -31,7 +32,8 @@ const BESIDE_DOCKS = 110 + LIST_WIDTH;
 export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
   const styles = useStyles();
   const wide = useWideScreen();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const { center, user, isWall } = useYard();
   const { yard, error, reload } = useBoardWithSetup();
   const docks = yard?.docks;
@@ -44,10 +46,7 @@ export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
 
   const frame = { title: 'Docks', subtitle: center.name, wide, actions: refresh.button };
   const room = wide ? width - BESIDE_DOCKS : Math.min(width, 4 * NARROWEST_TILE);
-  const columns = Math.max(
-    1,
-    Math.min(8, Math.floor(room / NARROWEST_TILE / Math.max(1, fontScale))),
-  );
+  const columns = Math.max(1, Math.min(8, Math.floor(room / NARROWEST_TILE / textScale)));
 
   if (!yard) {
     return (

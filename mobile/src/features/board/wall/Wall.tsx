@@ -3,6 +3,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Failure } from '../../../components/Failure';
 import { Skeleton } from '../../../components/Skeleton';
+import { CompactText } from '../../../components/Txt';
 import { useOutage } from '../../../data/cache/useOutage';
 import { useYard } from '../../../data/cache/useYard';
 import { themedStyles } from '../../../theme/themedStyles';
@@ -48,7 +49,11 @@ export const Wall = ({ actions }: WallProps) => {
       <StayAwake />
       {outage && <OutageBand {...outage} scale={scale} />}
       <View style={{ width: area.width, marginLeft: left + margin }}>
-        <WallHeader counts={lists ? wallCounts(lists) : []} actions={actions} {...header} />
+        <WallHeader
+          counts={lists ? wallCounts(lists) : []}
+          actions={<CompactText>{actions}</CompactText>}
+          {...header}
+        />
         {error && <Failure error={error} onRetry={reload} />}
         {!layout && !error && <Skeleton rows={8} columns={3} height={64} />}
         {layout && <WallColumns {...layout} />}

@@ -8,6 +8,7 @@ export const WallText = ({ size, style, ...text }: WallTextProps) => (
   <Txt
     variant="strong"
     numberOfLines={1}
+    maxFontSizeMultiplier={1}
     allowFontScaling={false}
     style={[{ fontSize: size, lineHeight: size * 1.2 }, style]}
     {...text}

@@ -8,14 +8,13 @@ import {
   stageMinutes,
   type Trip,
 } from '@outgate/domain';
-import { View } from 'react-native';
+import { BarChart, type Bar } from '../../../components/BarChart';
 import { Card } from '../../../components/Card';
 import { Facts } from '../../../components/Facts';
 import { Hairline } from '../../../components/Hairline';
 import { Section } from '../../../components/Section';
 import { Txt } from '../../../components/Txt';
 import { useYard } from '../../../data/cache/useYard';
-import { themedStyles } from '../../../theme/themedStyles';
 
 interface StageTimesProps {
   trip: Trip;
@@ -23,42 +22,23 @@ interface StageTimesProps {
 
 /** Where a trip's time went: each finished stage and, once it has left, its detention. */
 export const StageTimes = ({ trip }: StageTimesProps) => {
-  const styles = useStyles();
   const { free_minutes, timezone } = useYard().center;
   const detention = detentionMinutes(trip, free_minutes);
   const onSite = minutesOnSite(trip);
-  const stages = STEPS.flatMap((step) => {
+  const stages = STEPS.flatMap((step): Bar | [] => {
     const minutes = stageMinutes(trip, step);
-    const over = trip.over_limit.includes(step.from);
-    return minutes === null ? [] : [{ name: STAGE_NAMES[step.from], minutes, over }];
+    if (minutes === null) return [];
+    const bar = { label: STAGE_NAMES[step.from], value: minutes, text: minutesText(minutes) };
+    return trip.over_limit.includes(step.from)
+      ? { ...bar, text: `Over limit · ${bar.text}`, tone: 'late' }
+      : bar;
   });
   if (stages.length === 0 && detention === null) return null;
-  const longest = Math.max(1, ...stages.map(({ minutes }) => minutes));
 
   return (
     <Card>
       <Section title="Stage times">
-        {stages.map(({ name, minutes, over }) => (
-          <View key={name} accessible style={styles.stage}>
-            <View style={styles.words}>
-              <Txt variant="small" tone="second" style={styles.name}>
-                {name}
-              </Txt>
-              <Txt variant="smallStrong" tone={over ? 'late' : 'main'} tabular>
-                {over ? `Over limit · ${minutesText(minutes)}` : minutesText(minutes)}
-              </Txt>
-            </View>
-            <View style={styles.track}>
-              <View
-                style={[
-                  styles.bar,
-                  over && styles.over,
-                  { width: `${(100 * minutes) / longest}%` },
-                ]}
-              />
-            </View>
-          </View>
-        ))}
+        <BarChart bars={stages} />
         {onSite !== null && (
           <>
             <Hairline />
@@ -87,12 +67,3 @@ export const StageTimes = ({ trip }: StageTimesProps) => {
     </Card>
   );
 };
-
-const useStyles = themedStyles(({ colors, radius, space }) => ({
-  stage: { gap: space.xs },
-  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  name: { flexGrow: 1 },
-  track: { borderRadius: radius.pill, backgroundColor: colors.panel },
-  bar: { minWidth: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.accent },
-  over: { backgroundColor: colors.lateEdge },
-}));

@@ -1,7 +1,7 @@
 import { STATUS_NAMES, YARD_STATUSES, clockText, type Trip } from '@outgate/domain';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { Txt } from '../../../components/Txt';
+import { CompactText, Txt } from '../../../components/Txt';
 import { useYard } from '../../../data/cache/useYard';
 import { useCrampedScreen } from '../../../hooks/useWideScreen';
 import { themedStyles } from '../../../theme/themedStyles';
@@ -45,20 +45,16 @@ export const Stepper = ({ trip }: StepperProps) => {
               </View>
               <View style={barInto(index + 1)} />
             </View>
-            <Txt
-              numberOfLines={1}
-              variant="tiny"
-              tone={reached ? 'main' : 'faint'}
-              center
-              style={styles.name}
-            >
-              {STATUS_NAMES[status]}
-            </Txt>
-            {reached && at !== null && (
-              <Txt variant="caption" tone="second" center>
-                {clockText(at, timezone)}
+            <CompactText>
+              <Txt variant="tiny" tone={reached ? 'main' : 'faint'} center style={styles.name}>
+                {STATUS_NAMES[status]}
               </Txt>
-            )}
+              {reached && at !== null && (
+                <Txt variant="caption" tone="second" center>
+                  {clockText(at, timezone)}
+                </Txt>
+              )}
+            </CompactText>
           </View>
         );
       })}

@@ -1,11 +1,12 @@
 import { can, isEditable, isOpen, type Trip } from '@outgate/domain';
 import { useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
 import { useYard } from '../../../data/cache/useYard';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { useYardNavigation } from '../../../routes';
 import { themedStyles } from '../../../theme/themedStyles';
 import { useNextMoves } from '../../common/useNextMoves';
@@ -77,7 +78,7 @@ interface ActionProps {
 
 const Action = ({ label, icon, danger, onPress }: ActionProps) => {
   const styles = useStyles();
-  const flexBasis = 48 * useWindowDimensions().fontScale;
+  const flexBasis = 48 * useTextScale();
   return (
     <Tappable onPress={onPress} style={[styles.action, { flexBasis }]}>
       <Icon name={icon} tone={danger ? 'bad' : 'accent'} size={22} />

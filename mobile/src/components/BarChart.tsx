@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Icon, type IconName } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Txt } from '../../components/Txt';
-import type { Tone } from '../../theme/theme';
-import { themedStyles } from '../../theme/themedStyles';
-import { useTheme } from '../../theme/useTheme';
+import { useTextScale } from '../hooks/useTextScale';
+import type { Tone } from '../theme/theme';
+import { themedStyles } from '../theme/themedStyles';
+import { useTheme } from '../theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
 
 const THICKNESS = 8;
 
@@ -32,6 +33,7 @@ interface BarChartProps {
 export const BarChart = ({ bars, outOf = 1 }: BarChartProps) => {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const flexBasis = 72 * useTextScale();
   const longest = Math.max(outOf, ...bars.flatMap(({ value, reach = 0 }) => [value, reach]));
   // A very small value still gets a visible bar.
   const widthOf = (value: number) => `${value > 0 ? Math.max(2, (100 * value) / longest) : 0}%`;
@@ -48,7 +50,7 @@ export const BarChart = ({ bars, outOf = 1 }: BarChartProps) => {
               <Txt
                 variant="small"
                 tone={detail || action?.chosen ? 'main' : 'second'}
-                style={styles.label}
+                style={[styles.label, { flexBasis }]}
               >
                 {label}
               </Txt>
@@ -77,7 +79,7 @@ export const BarChart = ({ bars, outOf = 1 }: BarChartProps) => {
                 onPress={action.onPress}
                 style={[styles.button, action.chosen && styles.chosen]}
               >
-                <View style={styles.label}>{drawn}</View>
+                <View style={styles.fill}>{drawn}</View>
                 <Icon name={action.icon} tone={action.chosen ? 'accent' : 'faint'} size={16} />
               </Tappable>
             ) : (
@@ -105,6 +107,7 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   },
   chosen: { backgroundColor: colors.panel },
   bar: { gap: space.xs },
-  words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
-  label: { flex: 1 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.md },
+  label: { flexGrow: 1 },
+  fill: { flex: 1 },
 }));

@@ -1,0 +1,2 @@
+/** A phone moves the focus back by itself. */
+export const rememberFocus: () => (() => void) | undefined = () => undefined;
