@@ -1,7 +1,7 @@
 import { can, type Permission, type Role } from '@outgate/domain';
 import type { ScreenName, TabName } from '../routes';
 
-export interface TabScreen {
+interface TabScreen {
   name: ScreenName;
   /** Its address within its tab. */
   path: string;

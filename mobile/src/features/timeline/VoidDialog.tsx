@@ -23,6 +23,15 @@ const consequence = (record: TripRecord, event: TripEvent) => {
   return voidLeavesUnbilled(record, event) ? `${stays} Traffic can then bill it again.` : stays;
 };
 
+/** What a `ReasonDialog` says of voiding any event, on a trip or not. */
+export const voidQuestion = (name: string) => ({
+  title: `Void “${name}”?`,
+  confirmLabel: 'Void event',
+  cancelLabel: 'Keep event',
+  schema: reasonSchema,
+  what: 'Voiding',
+});
+
 interface VoidDialogProps {
   record: TripRecord;
   event: TripEvent;
@@ -38,7 +47,7 @@ export const VoidDialog = ({ record, event, onClose }: VoidDialogProps) => {
 
   return (
     <ReasonDialog
-      title={`Void “${name}”?`}
+      {...voidQuestion(name)}
       message={`${consequence(record, event)} The event stays on the timeline, struck through.`}
       warning={
         lost && {
@@ -46,10 +55,7 @@ export const VoidDialog = ({ record, event, onClose }: VoidDialogProps) => {
           message: `“${eventName(lost.type_key, types)}” was over 24 hours ago, so it cannot be recorded again at its true time.`,
         }
       }
-      confirmLabel="Void event"
-      cancelLabel="Keep event"
-      schema={reasonSchema}
-      what="Voiding"
+
       send={(reason) => api.voidEvent(event.id, reason)}
       onClose={onClose}
     />

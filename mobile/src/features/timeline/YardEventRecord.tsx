@@ -1,5 +1,4 @@
 import { yardEventName, type YardEvent } from '@outgate/domain';
-import { reasonSchema } from '@outgate/domain/schemas';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -16,6 +15,7 @@ import { StuckEventBanner } from '../common/StuckEventBanner';
 import { ClearingRow } from './ClearingRow';
 import { EventRow } from './EventRow';
 import { QueuedRow } from './QueuedRow';
+import { voidQuestion } from './VoidDialog';
 
 const consequence = ({ type_key, inside, flags }: YardEvent) => {
   if (inside) return 'The unit will no longer count as inside. ';
@@ -58,12 +58,9 @@ export const StoredYardEvent = ({ event }: StoredYardEventProps) => {
       </Card>
       {voiding && (
         <ReasonDialog
-          title={`Void “${name}”?`}
+          {...voidQuestion(name)}
           message={`${consequence(event)}The event stays in the log, struck through.`}
-          confirmLabel="Void event"
-          cancelLabel="Keep event"
-          schema={reasonSchema}
-          what="Voiding"
+
           send={(reason) => api.voidYardEvent(event.id, reason)}
           onClose={() => setVoiding(false)}
         />
