@@ -50,7 +50,7 @@ const KeptDraft = ({ draft }: { draft: Draft }) => {
     const center = session.centers.find(({ id }) => id === draft.centerId);
     const tab = tabFor(session.user.role, draft);
     if (!center || !tab) {
-      return { message: 'Your access changed. It is kept for a day, in case you get that back.' };
+      return { message: 'Your access changed. What you entered is kept for a day.' };
     }
     if (center !== centerOf(session)) {
       const action = { label: 'Switch center', onPress: () => chooseCenter(center.id) };

@@ -66,9 +66,6 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
       {trip.notes ? (
         <Banner icon="chatbox-ellipses" title="From Traffic" message={trip.notes} />
       ) : null}
-      {others.map((move) => (
-        <Button key={move.label} variant="outline" size="medium" {...move} />
-      ))}
       {!likely && isOpen(status) && (!stuck || trip.status === status) && (
         <Banner
           title="Not billed yet"
@@ -104,7 +101,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
             }
           />
         )}
-        {detours.map(({ label, ...move }) => (
+        {[...others, ...detours].map(({ label, ...move }) => (
           <ListRow key={label} title={label} {...move} />
         ))}
         <ListRow

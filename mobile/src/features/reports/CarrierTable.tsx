@@ -21,12 +21,6 @@ const TURNED_AWAY: Column = {
   text: countText,
 };
 
-/** Turned away shows only where some unit was. On a phone it shares the name's line. */
-const columnsFor = (rows: CarrierFigures[], wide: boolean): Column[] => {
-  if (!rows.some((row) => row.turned_away > 0)) return VISIT_MEASURES;
-  return wide ? [...VISIT_MEASURES, TURNED_AWAY] : [TURNED_AWAY, ...VISIT_MEASURES];
-};
-
 const spoken = (row: CarrierFigures, columns: Column[]) =>
   `${row.carrier}: ${columns.map((measure) => `${measure.heading} ${measureText(measure, row)}`).join(', ')}`;
 
@@ -42,9 +36,11 @@ export const CarrierTable = ({ carriers: { total, items }, onReview }: CarrierTa
   const wide = useWideScreen();
   // Under large text the four figures go two to a line.
   const half = useCrampedScreen() && styles.half;
-  const columns = columnsFor(items, wide);
-  const nameAbove = columns.includes(TURNED_AWAY) ? [styles.nameShared, half] : styles.nameAbove;
-  const name = wide ? styles.nameBeside : nameAbove;
+  const anyTurnedAway = items.some((row) => row.turned_away > 0);
+  const measures: Column[] = anyTurnedAway ? [...VISIT_MEASURES, TURNED_AWAY] : VISIT_MEASURES;
+  // A phone has no room for a fifth column, so it notes units turned away under their carrier.
+  const columns = wide ? measures : VISIT_MEASURES;
+  const name = wide ? styles.nameBeside : styles.nameAbove;
   const [sortedBy, sortBy] = useState<Column['key']>('trips');
   const [whole, setWhole] = useState(false);
   const rows = [...items].sort((a, b) => (b[sortedBy] ?? -1) - (a[sortedBy] ?? -1));
@@ -59,7 +55,7 @@ export const CarrierTable = ({ carriers: { total, items }, onReview }: CarrierTa
 
   const notes = [
     'Departed trips. On time is by planned loading. On site is an average; detention is a total.',
-    columns.includes(TURNED_AWAY) && 'Turned away counts every trip.',
+    anyTurnedAway && 'Turned away counts every trip.',
     onReview && 'Choose a carrier to review it.',
   ];
 
@@ -97,7 +93,7 @@ export const CarrierTable = ({ carriers: { total, items }, onReview }: CarrierTa
           <Row
             key={row.carrier}
             onPress={onReview && (() => onReview(row.carrier))}
-            aria-label={spoken(row, columns)}
+            aria-label={spoken(row, measures)}
             style={[styles.line, styles.row, !wide && styles.twoLines]}
           >
             <Txt
@@ -107,6 +103,12 @@ export const CarrierTable = ({ carriers: { total, items }, onReview }: CarrierTa
               style={name}
             >
               {row.carrier}
+              {!wide && row.turned_away > 0 && (
+                <Txt
+                  variant="small"
+                  tone="bad"
+                >{`\n${countText(row.turned_away)} turned away`}</Txt>
+              )}
             </Txt>
             {columns.map((measure) => (
               <Txt
@@ -171,7 +173,6 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
   },
   nameBeside: { flexShrink: 1, width: '70%' },
   nameAbove: { width: '100%' },
-  nameShared: { width: '60%' },
   cell: { flexShrink: 1 },
   half: { width: '49.9%' },
   figure: { paddingLeft: space.xs, textAlign: 'right' },

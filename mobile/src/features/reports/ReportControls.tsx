@@ -19,7 +19,7 @@ import { periodText } from './wording';
 interface ReportControlsProps {
   choice: ReportChoice;
   onChoose: (change: ChoiceChange) => void;
-  /** Further buttons, on the line of the carrier's. */
+  /** Further buttons. */
   children?: ReactNode;
 }
 
@@ -69,22 +69,19 @@ export const ReportControls = ({ choice, onChoose, children }: ReportControlsPro
             style={styles.button}
           />
         )}
+
+        {children}
+        {carrier && (
+          <Button
+            size="small"
+            icon="close"
+            label={`Only ${carrier}`}
+            aria-label={`Only ${carrier}. Show all carriers`}
+            onPress={() => choose({ carrier: undefined })}
+            style={styles.button}
+          />
+        )}
       </View>
-      {(children || carrier) && (
-        <View style={[styles.buttons, styles.wholeRow]}>
-          {children}
-          {carrier && (
-            <Button
-              size="small"
-              icon="close"
-              label={`Only ${carrier}`}
-              aria-label={`Only ${carrier}. Show all carriers`}
-              onPress={() => choose({ carrier: undefined })}
-              style={[styles.carrier, !wide && styles.button]}
-            />
-          )}
-        </View>
-      )}
 
       {asking === 'dates' && (
         <RangeDialog
@@ -137,9 +134,7 @@ const RangeDialog = ({ range, onChoose, onClose }: RangeDialogProps) => {
 const useStyles = themedStyles(({ space }) => ({
   controls: { gap: space.sm },
   inOneRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xxl },
-  presets: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  wholeRow: { width: '100%' },
-  carrier: { maxWidth: '100%' },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  presets: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 }));

@@ -175,6 +175,6 @@ export const OpActions = ({ op }: OpActionsProps) => {
 };
 
 const useStyles = themedStyles(({ space }) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: '3%' },
+  action: { flexGrow: 1, minWidth: '48%' },
 }));

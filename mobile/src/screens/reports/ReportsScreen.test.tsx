@@ -31,6 +31,25 @@ const yard = () => {
 const card = async (title: string) => within(await screen.findByLabelText(title));
 const pick = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 
+test('a phone notes units turned away under their carrier, and gives them no column', async () => {
+  const { api, makeTrip, open } = yard();
+  await makeTrip({ status: 'departed' });
+  const { id: trip_id, center_id } = await makeTrip({ status: 'arrived', carrier: 'Tres Ríos' });
+  const gate = api.actAs(api.signIn('operations', [{ id: center_id }]).token);
+  await gate.recordEvent({
+    id: crypto.randomUUID(),
+    trip_id,
+    type_key: 'gate:exit',
+    turned_away: true,
+  });
+  await open();
+
+  const table = await card('Figures by carrier');
+  expect(table.getByLabelText(/^Tres Ríos:.*Turned away 1$/)).toHaveTextContent(/1 turned away/);
+  expect(table.getByLabelText(/^Fletes del Norte/)).not.toHaveTextContent(/turned away/);
+  expect(table.queryByText('Turned away')).toBeNull();
+});
+
 test('charts this week with each value in words, against last week up to the same time', async () => {
   const { makeTrip, open } = yard();
   jest.setSystemTime(NOW - 7 * DAY);

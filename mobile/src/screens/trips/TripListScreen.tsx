@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipRow, type Chip } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
+import { CompactText } from '../../components/Txt';
 import { useRefresh } from '../../components/useRefresh';
 import { useYard } from '../../data/cache/useYard';
 import { DayPassesButton } from '../../features/pdf/DayPassesDialog';
@@ -11,7 +12,7 @@ import { NO_FILTERS, readFilters } from '../../features/trips/list/tripFilters';
 import { TripResults } from '../../features/trips/list/TripResults';
 import { TripSearchBox } from '../../features/trips/list/TripSearchBox';
 import { useTripSearch } from '../../features/trips/list/useTripSearch';
-import { useCrampedScreen, useWideScreen } from '../../hooks/useWideScreen';
+import { useWideScreen } from '../../hooks/useWideScreen';
 import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
 
@@ -27,7 +28,6 @@ const CHOICES: Chip<Choice>[] = [
 export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'TripList'>) => {
   const styles = useStyles();
   const wide = useWideScreen();
-  const cramped = useCrampedScreen();
   const { user, center } = useYard();
   const filters = readFilters(params);
   const search = useTripSearch(filters);
@@ -66,26 +66,28 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
         </>
       }
     >
-      <View style={styles.filters}>
-        <View style={styles.searchRow}>
-          <View style={cramped ? styles.wholeRow : styles.search}>
-            <TripSearchBox search={params?.q} onSearch={(q) => navigation.setParams({ q })} />
+      <CompactText>
+        <View style={styles.filters}>
+          <View style={styles.searchRow}>
+            <View style={styles.search}>
+              <TripSearchBox search={params?.q} onSearch={(q) => navigation.setParams({ q })} />
+            </View>
+            <DayFilter {...filters} onChange={(days) => navigation.setParams(days)} />
           </View>
-          <DayFilter {...filters} onChange={(days) => navigation.setParams(days)} />
+          <ChipRow<Choice>
+            label="Show"
+            options={CHOICES}
+            value={filters.flagged ? 'flagged' : filters.status}
+            onChange={(choice) =>
+              navigation.setParams(
+                choice === 'flagged'
+                  ? { flagged: 'true', status: undefined }
+                  : { flagged: undefined, status: choice },
+              )
+            }
+          />
         </View>
-        <ChipRow<Choice>
-          label="Show"
-          options={CHOICES}
-          value={filters.flagged ? 'flagged' : filters.status}
-          onChange={(choice) =>
-            navigation.setParams(
-              choice === 'flagged'
-                ? { flagged: 'true', status: undefined }
-                : { flagged: undefined, status: choice },
-            )
-          }
-        />
-      </View>
+      </CompactText>
       <TripResults
         // Another search starts from the top.
         key={JSON.stringify(filters)}
@@ -102,7 +104,6 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
 const useStyles = themedStyles(({ shadow, space }) => ({
   filters: { gap: space.md, paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.md },
   searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, maxWidth: 720 },
-  search: { flex: 1 },
-  wholeRow: { width: '100%' },
+  search: { flexGrow: 1, flexBasis: 170 },
   floating: { position: 'absolute', right: space.lg, bottom: space.lg, boxShadow: shadow },
 }));

@@ -28,6 +28,8 @@ const Cell = ({ cell, scale }: { cell: WallCell; scale: number }) => {
   const { title, icon, tone, lines } = cell.section;
   const size = 22 * scale;
   if (cell.kind === 'more') {
+    // With room for no line at all, the heading has already given the count.
+    if (cell.count === lines.length) return null;
     return (
       <WallText size={18 * scale} tone={tone} style={styles.more}>
         and {countText(cell.count)} more

@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
 import { useYardSetup } from '../../../data/cache/useYardSetup';
-import { useWideScreen } from '../../../hooks/useWideScreen';
 
 const ALL_TYPES = 'All event types';
 
@@ -17,7 +16,6 @@ interface TypeFilterProps {
 
 /** Chooses one of the center's event types, deactivated ones too, or all of them. */
 export const TypeFilter = ({ value, onChange }: TypeFilterProps) => {
-  const wide = useWideScreen();
   const types = useYardSetup().data?.event_types ?? [];
   const [open, setOpen] = useState(false);
   const shown = value ? loggedTypeName(value, types) : ALL_TYPES;
@@ -35,7 +33,7 @@ export const TypeFilter = ({ value, onChange }: TypeFilterProps) => {
         label={shown}
         aria-label={`Type: ${shown}`}
         onPress={() => setOpen(true)}
-        style={[styles.button, !wide && styles.filling]}
+        style={styles.button}
       />
       <Sheet visible={open} title="Event type" onClose={() => setOpen(false)}>
         <SheetRow title={ALL_TYPES} chosen={!value} onPress={() => choose()} />
@@ -52,4 +50,4 @@ export const TypeFilter = ({ value, onChange }: TypeFilterProps) => {
   );
 };
 
-const styles = StyleSheet.create({ button: { maxWidth: '100%' }, filling: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DateInput } from '../../../components/form/DateInput';
+import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/Sheet';
 import { SheetRow } from '../../../components/SheetRow';
 import { useNow } from '../../../data/cache/useNow';
 import { useYard } from '../../../data/cache/useYard';
+import { useWideScreen } from '../../../hooks/useWideScreen';
 import { themedStyles } from '../../../theme/themedStyles';
 import type { TripFilters } from './tripFilters';
 
@@ -39,6 +41,7 @@ interface DayFilterProps extends Days {
 /** Narrows the list to days of planned loading: a usual choice in one tap, or any range. */
 export const DayFilter = ({ from, to, onChange }: DayFilterProps) => {
   const styles = useStyles();
+  const wide = useWideScreen();
   const { timezone } = useYard().center;
   const presets = presetsAround(useNow((now) => localDay(now, timezone)));
   const preset = presets.find(({ days }) => days.from === from && days.to === to);
@@ -51,17 +54,24 @@ export const DayFilter = ({ from, to, onChange }: DayFilterProps) => {
     onChange(days);
   };
 
+  const isSet = Boolean(from ?? to);
+  const spoken = `Date: ${label}`;
+  const opener = { icon: 'calendar-outline', onPress: () => setDraft({ from, to }) } as const;
+
   return (
     <>
-      <Button
-        label={label}
-        aria-label={`Date: ${label}`}
-        icon="calendar-outline"
-        size="small"
-        variant={from || to ? 'solid' : 'outline'}
-        onPress={() => setDraft({ from, to })}
-        style={styles.button}
-      />
+      {isSet || wide ? (
+        <Button
+          {...opener}
+          label={label}
+          aria-label={spoken}
+          size="small"
+          variant={isSet ? 'solid' : 'outline'}
+          style={styles.button}
+        />
+      ) : (
+        <IconButton {...opener} label={spoken} style={[styles.button, styles.square]} />
+      )}
       {draft && (
         <Sheet title="Planned loading date" onClose={() => setDraft(null)}>
           {presets.map(({ name, days }) => (
@@ -94,12 +104,14 @@ export const DayFilter = ({ from, to, onChange }: DayFilterProps) => {
   );
 };
 
-const useStyles = themedStyles(({ radius, size, space }) => ({
-  button: {
-    maxWidth: '55%',
-    minHeight: size.field,
-    paddingHorizontal: space.md,
-    borderRadius: radius.lg,
+const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+  button: { minHeight: size.field, paddingHorizontal: space.md, borderRadius: radius.lg },
+  square: {
+    width: size.field,
+    height: 'auto',
+    borderWidth: 1,
+    borderColor: colors.fieldEdge,
+    backgroundColor: colors.card,
   },
   range: { gap: space.md, marginTop: space.sm },
 }));

@@ -1,6 +1,7 @@
 import { LIMITS } from '@outgate/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { SearchBox } from '../../../components/SearchBox';
+import { useCrampedScreen } from '../../../hooks/useWideScreen';
 
 const PAUSE_MS = 200;
 
@@ -27,7 +28,7 @@ export const TripSearchBox = ({ search = '', onSearch }: TripSearchBoxProps) => 
   return (
     <SearchBox
       label="Search by trip code or plate, trailer, carrier, driver, destination, document or seal"
-      placeholder="Code, plate, seal…"
+      placeholder={useCrampedScreen() ? 'Code, plate…' : 'Code, plate, seal…'}
       maxLength={LIMITS.nameLength}
       value={typing ?? search}
       onChangeText={setTyping}
