@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWideScreen } from '../hooks/useWideScreen';
 import { themedStyles } from '../theme/themedStyles';
+import { useTheme } from '../theme/useTheme';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
 
@@ -24,14 +25,19 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
     ({ type, routes }) => type === 'stack' && routes[0]?.key !== key,
   );
   const hasBack = pushed || onBack !== undefined;
-  const [actionsWidth, setActionsWidth] = useState(0);
+  const [actionsWidth, setActionsWidth] = useState(useTheme().size.touch);
   const wide = useWideScreen();
 
   return (
     <View style={styles.header}>
       {/* As wide as the actions opposite, which centres the title, unless the title needs the room. */}
       <View
-        style={[styles.side, styles.yielding, !hasBack && styles.vacant, { width: actionsWidth }]}
+        style={[
+          styles.side,
+          styles.yielding,
+          !hasBack && styles.vacant,
+          { maxWidth: actionsWidth },
+        ]}
       >
         {hasBack && (
           <IconButton
@@ -71,7 +77,8 @@ const useStyles = themedStyles(({ size, space }) => ({
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: size.touch },
   spaced: { gap: space.sm, paddingRight: space.sm },
-  yielding: { flexShrink: 1000 },
+  // It takes all that the title leaves, up to its limit.
+  yielding: { flexGrow: 1000 },
   vacant: { minWidth: 0 },
   titles: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
 }));

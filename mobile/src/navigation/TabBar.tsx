@@ -109,7 +109,7 @@ const useStyles = themedStyles(({ colors, radius, space, tones }) => ({
   row: { flexDirection: 'row' },
   column: { gap: space.xs, paddingHorizontal: space.sm },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.lg },
-  barTab: { flex: 1, minHeight: 60 },
+  barTab: { flex: 1, minHeight: 60, outlineOffset: -2 },
   railTab: { width: 72, minHeight: 64 },
   label: { textTransform: 'none', letterSpacing: 0 },
   chosen: { backgroundColor: tones.accent.wash },

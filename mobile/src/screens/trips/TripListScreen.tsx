@@ -12,6 +12,7 @@ import { NO_FILTERS, readFilters } from '../../features/trips/list/tripFilters';
 import { TripResults } from '../../features/trips/list/TripResults';
 import { TripSearchBox } from '../../features/trips/list/TripSearchBox';
 import { useTripSearch } from '../../features/trips/list/useTripSearch';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useWideScreen } from '../../hooks/useWideScreen';
 import type { ScreenProps } from '../../routes';
 import { themedStyles } from '../../theme/themedStyles';
@@ -28,6 +29,8 @@ const CHOICES: Chip<Choice>[] = [
 export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'TripList'>) => {
   const styles = useStyles();
   const wide = useWideScreen();
+  // Its icons and a few letters. With any less, the dates go beneath it.
+  const searchWidth = 80 + 70 * useTextScale();
   const { user, center } = useYard();
   const filters = readFilters(params);
   const search = useTripSearch(filters);
@@ -69,7 +72,7 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
       <CompactText>
         <View style={styles.filters}>
           <View style={styles.searchRow}>
-            <View style={styles.search}>
+            <View style={[styles.search, { flexBasis: searchWidth }]}>
               <TripSearchBox search={params?.q} onSearch={(q) => navigation.setParams({ q })} />
             </View>
             <DayFilter {...filters} onChange={(days) => navigation.setParams(days)} />
@@ -104,6 +107,6 @@ export const TripListScreen = ({ navigation, route: { params } }: ScreenProps<'T
 const useStyles = themedStyles(({ shadow, space }) => ({
   filters: { gap: space.md, paddingHorizontal: space.lg, paddingTop: 2, paddingBottom: space.md },
   searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, maxWidth: 720 },
-  search: { flexGrow: 1, flexBasis: 170 },
+  search: { flexGrow: 1 },
   floating: { position: 'absolute', right: space.lg, bottom: space.lg, boxShadow: shadow },
 }));
