@@ -97,6 +97,6 @@ test('a unit is turned away and replaced with no signal, and its carrier is late
   await expect(shown(desk, /^It was turned away, and came back/)).toBeVisible();
   await desk.goto('/reports?range=today');
   await expect(desk.getByRole('row', { name: /^Fletes del Norte/ })).toHaveAccessibleName(
-    /Turned away 1, Trips 1, On time 0%, .* Detention 0 min/,
+    /Trips 1, On time 0%, .* Detention 0 min, Turned away 1/,
   );
 });
