@@ -53,6 +53,10 @@
       [tabindex='-1'] {
         outline: none;
       }
+      /* WebKit would draw a box of its own inside the field's. */
+      select {
+        appearance: none;
+      }
       /* Grows with its text, as on a phone. */
       textarea {
         field-sizing: content;

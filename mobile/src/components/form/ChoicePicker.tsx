@@ -1,8 +1,10 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
+import { Platform, View } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { FieldBox } from '../FieldBox';
+import { Icon } from '../Icon';
 import type { ChoicePickerProps } from './pickers';
 
 /** The drop-down list of Android and of browsers. */
@@ -33,6 +35,11 @@ export const ChoicePicker = ({
           <Picker.Item key={option.value} label={option.label} value={option.value} />
         ))}
       </Picker>
+      {Platform.OS === 'web' && (
+        <View style={styles.arrow}>
+          <Icon name="chevron-down" tone="second" />
+        </View>
+      )}
     </FieldBox>
   );
 };
@@ -44,11 +51,13 @@ const useStyles = themedStyles(({ colors, space, text, type }) => ({
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
+    paddingRight: Platform.select({ web: space.xxl }),
     borderWidth: 0,
     color: text.main,
     backgroundColor: colors.card,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  arrow: { position: 'absolute', right: space.md, pointerEvents: 'none' },
   empty: { color: text.faint },
 }));
