@@ -35,9 +35,10 @@ export const DocksScreen = ({ navigation, route }: ScreenProps<'Docks'>) => {
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   const { center, user, isWall } = useYard();
-  const { yard, error, reload } = useBoardWithSetup();
+  const subscribed = useIsFocused();
+  const { yard, error, reload } = useBoardWithSetup({ subscribed });
   const docks = yard?.docks;
-  const { trips } = useInside({ subscribed: useIsFocused() });
+  const { trips } = useInside({ subscribed });
   const states = useMemo(() => dockStates(docks ?? [], trips), [docks, trips]);
   const overdue = useNow(useShallow((now) => trips.filter((trip) => isOverdue(trip, now))));
   const refresh = useRefresh(reload);
