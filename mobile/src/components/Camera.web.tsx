@@ -1,5 +1,5 @@
 import { CameraView } from 'expo-camera';
-import { useEffect, useRef, type ComponentPropsWithRef } from 'react';
+import { useLayoutEffect, useRef, type ComponentPropsWithRef } from 'react';
 import { createRoot } from 'react-dom/client';
 
 type CameraProps = ComponentPropsWithRef<typeof CameraView>;
@@ -31,10 +31,11 @@ const mountIn = (host: Element) => {
 export const Camera = (props: CameraProps) => {
   const host = useRef<HTMLDivElement>(null);
   const camera = useRef<ReturnType<typeof mountIn>>(null);
-  useEffect(() => {
+  // Layout effects, so that the camera starts before the screen's first paint and not after it.
+  useLayoutEffect(() => {
     camera.current = host.current && mountIn(host.current);
     return camera.current?.unmount;
   }, []);
-  useEffect(() => camera.current?.render(props));
+  useLayoutEffect(() => camera.current?.render(props));
   return <div ref={host} style={{ display: 'contents' }} />;
 };

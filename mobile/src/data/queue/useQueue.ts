@@ -1,6 +1,5 @@
 import type { Trip } from '@outgate/domain';
-import { notifyManager } from '@tanstack/react-query';
-import { createContext, useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useSignedIn } from '../../store/signedIn';
 import type { QueueDependencies } from './dependencies';
@@ -24,31 +23,20 @@ export const useQueue = () => {
 
 const NONE: PendingOp[] = [];
 
-/**
- * A part of the queue. It redraws a task after a change, as cached reads do, so that a form which
- * saves and closes is not drawn again first.
- */
-const useQueueView = <Part>(select: (view: QueueView) => Part, subscribed = true) => {
-  const { view } = useQueue();
-  const subscribe = useCallback(
-    (redraw: () => void) =>
-      view.subscribe((after, before) => {
-        if (subscribed && select(after) !== select(before)) notifyManager.schedule(redraw);
-      }),
-    [view, select, subscribed],
-  );
-  return useSyncExternalStore(subscribe, () => select(view.getState()));
-};
-
 /** A trip's unsent events, or those with no trip, oldest first. No others cause a redraw. */
 export const useQueuedEvents = (tripId: string | null) =>
-  useQueueView(useCallback(({ byTrip }: QueueView) => byTrip.get(tripId) ?? NONE, [tripId]));
+  useStore(useQueue().view, ({ byTrip }) => byTrip.get(tripId) ?? NONE);
 
-const allByTrip = ({ byTrip }: QueueView) => byTrip;
+const noSubscription = () => () => undefined;
 
 /** Every trip's unsent events. While not `subscribed`, a change shows only at the next redraw. */
-export const useQueuedByTrip = ({ subscribed }: { subscribed: boolean }) =>
-  useQueueView(allByTrip, subscribed);
+export const useQueuedByTrip = ({ subscribed }: { subscribed: boolean }) => {
+  const { view } = useQueue();
+  return useSyncExternalStore(
+    subscribed ? view.subscribe : noSubscription,
+    () => view.getState().byTrip,
+  );
+};
 
 const userId = () => useSignedIn.getState().session?.user.id;
 

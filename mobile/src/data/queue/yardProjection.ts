@@ -17,6 +17,18 @@ const eventOf = ({ id, payload }: PendingOp) => ({ ...payload, id });
 export const asYardOp = (op: PendingOp): PendingOp =>
   hasTrip(op) ? { ...op, ...keptWithNoTrip(op, op.owner) } : op;
 
+const projectionOf = (from: Trip, ops: PendingOp[], userId?: string) => {
+  let trip = from;
+  const unsent = countedOn(from.status, ops, userId).map(
+    (op): UnsentEvent => ({ event: eventOf(op), trip: (trip = tripAfter(trip, op)) }),
+  );
+  const projected: ProjectedTrip = { ...trip, projected: true };
+  return { from, userId, projected, unsent };
+};
+
+/** Kept by a trip's ops, so that one more event reprojects, and redraws, only its own trip. */
+const projections = new WeakMap<PendingOp[], ReturnType<typeof projectionOf>>();
+
 /** Every unit in the yard, and Board's trips, as if the whole queue had gone through. */
 export const projectYard = (
   { centerId, trips, yardEvents }: KnownYard,
@@ -27,11 +39,11 @@ export const projectYard = (
   const projected = trips.map((trip): ProjectedTrip => {
     const ops = byTrip.get(trip.id);
     if (!ops) return trip;
-    for (const op of countedOn(trip.status, ops, userId)) {
-      trip = tripAfter(trip, op);
-      onTrips.push({ event: eventOf(op), trip });
-    }
-    return { ...trip, projected: true };
+    let known = projections.get(ops);
+    if (known?.from !== trip || known.userId !== userId) known = projectionOf(trip, ops, userId);
+    projections.set(ops, known);
+    onTrips.push(...known.unsent);
+    return known.projected;
   });
   const listed = new Set<string | null>(trips.map(({ id }) => id));
   // A unit that came in under a trip that has left Board, as by being cancelled, is still here.

@@ -47,7 +47,7 @@ export const useLookup = () => {
     text: '',
     whole: false,
   });
-  const { trips, units } = useInside();
+  const { trips, units } = useInside({ subscribed: text !== '' });
   const board = useTripsAsSeen(trips);
 
   const visitors = units.filter(({ entry }) => entry);

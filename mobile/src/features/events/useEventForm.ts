@@ -1,7 +1,7 @@
 import { eventKind, mergeSeen, sealDiffers, type Trip, type YardSetup } from '@outgate/domain';
 import { useRoute } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { startTransition, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useFormGuard } from '../../components/form/useFormGuard';
@@ -23,6 +23,11 @@ import { useEarliestTime } from './useEarliestTime';
 import { useSaveEvent } from './useSaveEvent';
 
 type Stage = 'editing' | 'checkingFlags' | 'checkingSeal' | 'saving' | 'notSaved';
+
+/** Most saves are over by then, and should not wait for a busy button to be drawn. */
+const BUSY_AFTER_MS = 100;
+
+const afterNextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** An event form's values and its way into the queue. */
 export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSetup) => {
@@ -80,8 +85,7 @@ export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSe
   const store = async (values: EventValues) => {
     if (underWay.current) return;
     underWay.current = true;
-    // Most saves are over before a busy button could be drawn, and should not wait for one.
-    startTransition(() => setStage('saving'));
+    const turningBusy = setTimeout(() => setStage('saving'), BUSY_AFTER_MS);
     const { type_key, occurred_at: picked, photos } = values;
     // A picked time has no seconds, so it could fall just before an event of the same minute.
     const earliest = picked && earliestTime(projected(), values, now());
@@ -92,10 +96,14 @@ export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSe
     } catch {
       underWay.current = false;
       return setStage('notSaved');
+    } finally {
+      clearTimeout(turningBusy);
     }
     // The queue has its own copies.
     for (const { uri } of photos) deletePhoto(uri);
     guard.release();
+    // "Saved" shows first, since the change of screen takes a slow phone several frames.
+    await afterNextPaint();
     // The person may have left during a slow save.
     if (navigation.getState().routes.some(({ key }) => key === route.key)) navigation.goBack();
   };
