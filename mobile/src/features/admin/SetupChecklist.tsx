@@ -16,7 +16,8 @@ export const SetupChecklist = () => can(useYard().user.role, 'administer') && <T
 const Tasks = () => {
   const navigation = useYardNavigation();
   const { data: setup } = useYardSetup();
-  const { data: people } = usePeople();
+  // Board mounts this anew with each change of filter.
+  const { data: people } = usePeople({ refetchOnMount: false });
   const [asking, setAsking] = useState(false);
   if (!setup || !people) return null;
 

@@ -5,11 +5,12 @@ import { useYard } from '../../data/cache/useYard';
 import { yardKeys } from '../../data/cache/yardKeys';
 
 /** The center's people by name, deactivated ones too. */
-export const usePeople = () => {
+export const usePeople = ({ refetchOnMount = true } = {}) => {
   const { api, center } = useYard();
   return useQuery({
     queryKey: [...yardKeys.admin(center.id), 'people'],
     queryFn: async () => (await api.users(center.id)).sort((a, b) => a.name.localeCompare(b.name)),
+    refetchOnMount,
   });
 };
 
