@@ -87,7 +87,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
         />
       )}
       <LaterSteps
-        status={status}
+        trip={projected}
         onChoose={(typeKey) => navigation.navigate('EventForm', { tripId, typeKey })}
       />
       <ListGroup>

@@ -5,8 +5,10 @@ import {
   isServerWritten,
   momentText,
   stepsSkipped,
+  unitMoves,
   type Step,
-  type TripStatus,
+  type SystemEventKey,
+  type Trip,
 } from '@outgate/domain';
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
@@ -17,20 +19,28 @@ import { useBoard } from '../../data/cache/useBoard';
 import { useYard } from '../../data/cache/useYard';
 import { correctedTime, now } from '../../services/clock';
 import { useConnectivity } from '../../store/connectivity';
+import { eventLook } from '../common/eventLook';
 
 interface LaterStepsProps {
-  status: TripStatus;
-  onChoose: (key: Step['key']) => void;
+  /** With its queued events counted. */
+  trip: Trip;
+  onChoose: (key: SystemEventKey) => void;
 }
 
-/** Offline, the phone may have missed a step, so later steps are offered after a warning. */
-export const LaterSteps = ({ status, onChoose }: LaterStepsProps) => {
+/**
+ * Offline, the phone may have missed a step or a gate crossing, so what would follow is offered too.
+ * Only a step can fail, and so has a warning.
+ */
+export const LaterSteps = ({ trip, onChoose }: LaterStepsProps) => {
   const { timezone } = useYard().center;
   const reachable = useConnectivity((signal) => signal.reachable);
   const { isError, dataUpdatedAt } = useBoard();
   const [wanted, setWanted] = useState<Step>();
-  const later = STEPS.filter(({ key }) => stepsSkipped(status, key) > 0 && !isServerWritten(key));
-  if ((reachable && !isError) || later.length === 0) return null;
+  const later = STEPS.filter(
+    ({ key }) => stepsSkipped(trip.status, key) > 0 && !isServerWritten(key),
+  );
+  const [crossing] = unitMoves({ ...trip, inside: !trip.inside });
+  if ((reachable && !isError) || (later.length === 0 && !crossing)) return null;
 
   const lastUpdate = momentText(correctedTime(dataUpdatedAt), timezone, now());
   const goOn = ({ key }: Step) => {
@@ -50,6 +60,14 @@ export const LaterSteps = ({ status, onChoose }: LaterStepsProps) => {
             onPress={() => setWanted(step)}
           />
         ))}
+        {crossing && (
+          <ListRow
+            icon={eventLook(crossing).icon}
+            tone="neutral"
+            title={eventAction(crossing)}
+            onPress={() => onChoose(crossing)}
+          />
+        )}
       </ListGroup>
       {wanted && (
         <Dialog

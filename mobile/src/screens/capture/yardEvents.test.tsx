@@ -180,6 +180,21 @@ test('Board shows a unit that waited outside and then loaded, all with no signal
   expect(screen.queryByText('Outside the yard')).toBeNull();
 });
 
+test('with no signal, a phone that missed a unit’s exit can still record its return', async () => {
+  const { api, center, open, board } = yardOf('operations');
+  const trip = await api.makeTrip(center, { status: 'arrived' });
+  await open('/capture');
+  await lookUp(trip.code);
+  await screen.findByText('Left the yard');
+  expect(screen.queryByText('Came back')).toBeNull();
+  await act(async () => void api.fail('unreachable'));
+  await press('Came back');
+  await act(async () => api.recover());
+  await press('Save');
+  const returned = [{ inside: true, gate_crossed_at: expect.any(String) }];
+  await waitFor(async () => expect((await board()).trips).toMatchObject(returned));
+});
+
 test('an incident with no trip is flagged until it is cleared', async () => {
   const { open, board } = yardOf('supervisor');
   await open('/capture');
