@@ -1,6 +1,7 @@
 import type { Trip } from '@outgate/domain';
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useSignedIn } from '../../store/signedIn';
 import type { QueueDependencies } from './dependencies';
 import type { QueueView } from './opStore';
@@ -23,9 +24,17 @@ export const useQueue = () => {
 
 const NONE: PendingOp[] = [];
 
+/** The id of the event that a form saves. The form leaves it out, or would redraw for it as it closes. */
+export const OwnEventContext = createContext<string | null>(null);
+
 /** A trip's unsent events, or those with no trip, oldest first. No others cause a redraw. */
-export const useQueuedEvents = (tripId: string | null) =>
-  useStore(useQueue().view, ({ byTrip }) => byTrip.get(tripId) ?? NONE);
+export const useQueuedEvents = (tripId: string | null) => {
+  const ownId = useContext(OwnEventContext);
+  return useStore(
+    useQueue().view,
+    useShallow(({ byTrip }) => byTrip.get(tripId)?.filter(({ id }) => id !== ownId) ?? NONE),
+  );
+};
 
 const noSubscription = () => () => undefined;
 

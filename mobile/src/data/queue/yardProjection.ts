@@ -19,9 +19,10 @@ export const asYardOp = (op: PendingOp): PendingOp =>
 
 const projectionOf = (from: Trip, ops: PendingOp[], userId?: string) => {
   let trip = from;
-  const unsent = countedOn(from.status, ops, userId).map(
-    (op): UnsentEvent => ({ event: eventOf(op), trip: (trip = tripAfter(trip, op)) }),
-  );
+  const unsent = countedOn(from.status, ops, userId).map((op): UnsentEvent => ({
+    event: eventOf(op),
+    trip: (trip = tripAfter(trip, op)),
+  }));
   const projected: ProjectedTrip = { ...trip, projected: true };
   return { from, userId, projected, unsent };
 };

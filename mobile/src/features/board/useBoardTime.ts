@@ -1,4 +1,12 @@
-import { isLate, isOnBoard, isOverdue, minuteOf, type Instant, type Threshold, type Trip } from '@outgate/domain';
+import {
+  isLate,
+  isOnBoard,
+  isOverdue,
+  minuteOf,
+  type Instant,
+  type Threshold,
+  type Trip,
+} from '@outgate/domain';
 import { useMemo } from 'react';
 import { useNow } from '../../data/cache/useNow';
 

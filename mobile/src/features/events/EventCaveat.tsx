@@ -9,11 +9,10 @@ import { useHasSession, useProjectedTrip, useQueuedEvents } from '../../data/que
 interface EventCaveatProps {
   trip: Trip;
   typeKey: string;
-  eventId: string;
 }
 
 /** Says before Save when an event is not going to go straight through. */
-export const EventCaveat = ({ trip, typeKey, eventId }: EventCaveatProps) => {
+export const EventCaveat = ({ trip, typeKey }: EventCaveatProps) => {
   const hasSession = useHasSession();
   const event = { owner: useYard().user, trip, payload: { type_key: typeKey } };
   const queued = useQueuedEvents(trip.id);
@@ -22,8 +21,6 @@ export const EventCaveat = ({ trip, typeKey, eventId }: EventCaveatProps) => {
   const projected = useProjectedTrip(trip).status;
   const status = STATUS_NAMES[projected];
 
-  const isSaved = queued.some(({ id }) => id === eventId);
-  if (isSaved) return null;
   if (stuck) {
     const message = `“${stuck.type_label}” has not been sent for this trip. This event will wait behind it in the Sync queue.`;
     return <Banner tone="bad" message={message} />;

@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormProblem } from '../../components/form/FormProblem';
 import { Screen } from '../../components/Screen';
+import { OwnEventContext } from '../../data/queue/useQueue';
 import { TripMarks } from '../common/TripMarks';
 import { BusyDockWarning } from './DockField';
 import { EventCaveat } from './EventCaveat';
@@ -79,13 +80,13 @@ export const EventForm = ({ title, trip, notice, start, setup }: EventFormProps)
       }
     >
       {trip && (
-        <>
+        <OwnEventContext value={form.eventId}>
           <UnitCard trip={trip}>
             <TripMarks trip={trip} />
           </UnitCard>
-          <EventCaveat trip={trip} typeKey={typeKey} eventId={form.eventId} />
+          <EventCaveat trip={trip} typeKey={typeKey} />
           {typeKey === 'departure' && <UncheckedSealBanner trip={trip} />}
-        </>
+        </OwnEventContext>
       )}
       {notice ? <Banner icon="time" message={notice} /> : null}
       {fields}

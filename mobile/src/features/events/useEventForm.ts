@@ -27,7 +27,8 @@ type Stage = 'editing' | 'checkingFlags' | 'checkingSeal' | 'saving' | 'notSaved
 /** Most saves are over by then, and should not wait for a busy button to be drawn. */
 const BUSY_AFTER_MS = 100;
 
-const afterNextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+const afterNextPaint = () =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** An event form's values and its way into the queue. */
 export const useEventForm = (trip: Trip | null, start: EventStart, setup: YardSetup) => {

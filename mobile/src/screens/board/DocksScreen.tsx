@@ -2,7 +2,7 @@ import { DOCK_USE_NAMES, awaitsDock, can, dockStates, isOverdue, type Dock } fro
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
-import { useShallow } from 'zustand/shallow';
+import { useShallow } from 'zustand/react/shallow';
 import { Blank } from '../../components/Blank';
 import { ChipRow } from '../../components/ChipRow';
 import { Failure } from '../../components/Failure';
