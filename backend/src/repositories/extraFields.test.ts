@@ -19,7 +19,7 @@ test('a field with no column is read beside the others, and is empty on older ev
   const { addTrip, recordOf, supervisor } = await testYard(server);
   const { trip, events } = await recordOf(await addTrip());
   const event = { ...events[0], id: randomUUID(), type_key: 'note', revision: 2, dents: ['Roof'] };
-  await storeOutcome(server.pool, { record: { trip: { ...trip, revision: 2 } }, event });
+  await storeOutcome(server.pool, { record: { trip: { ...trip, revision: 2 }, events }, event });
   await supervisor.post(`/events/${event.id}/void`, { reason: 'Wrong trip' });
   expect((await recordOf(trip)).events).toMatchObject([
     { dents: [] },
