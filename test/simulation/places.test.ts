@@ -11,6 +11,7 @@ test(
       'arrivesUnplanned',
       'cancelled',
       'cancelledAtDock',
+      'cancelledStays',
       'comesBack',
       'departs',
       'endsLoading',
@@ -25,6 +26,7 @@ test(
       'restarts',
       'startsLoading',
       'takesDock',
+      'visitorStays',
       'visits',
       'voided',
     ]);

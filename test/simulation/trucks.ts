@@ -31,7 +31,10 @@ export const movesOf = ({ world, server, center, docks, trucks }, truck) => {
       seen,
     }),
     ...(inside
-      ? { leavesByPlate: () => move('gate:exit', { ...gone, trip: null }, { trip: null, seen }) }
+      ? {
+          leavesByPlate: () => move('gate:exit', { ...gone, trip: null }, { trip: null, seen }),
+          visitorStays: () => move('yard:present', {}, { trip: null, seen }),
+        }
       : { visits: () => move('gate:entry', { inside: true, trip: null }, { trip: null, seen }) }),
   };
   if (!trip) {
@@ -54,7 +57,9 @@ export const movesOf = ({ world, server, center, docks, trucks }, truck) => {
   };
   if (isCancelled(truck)) {
     // Where the arrival never reached the trip, the unit is a visitor.
-    return { ...withNoLoad, ...(stored(truck).cancelled_from !== 'assigned' && comingsAndGoings) };
+    if (stored(truck).cancelled_from === 'assigned') return withNoLoad;
+    const cancelledStays = () => move('yard:present', {});
+    return { ...withNoLoad, ...comingsAndGoings, ...(inside && { cancelledStays }) };
   }
   if (!inside || world.chance(0.2)) return comingsAndGoings;
 
