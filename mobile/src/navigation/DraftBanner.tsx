@@ -3,7 +3,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Banner } from '../components/Banner';
 import { Dialog } from '../components/Dialog';
-import { useBoard } from '../data/cache/useBoard';
+import { useBoardTrip } from '../data/cache/useBoard';
 import { dropDrafts, useDrafts, type Draft } from '../store/drafts';
 import { centerOf, chooseCenter, useSession } from '../store/signedIn';
 import { tabsFor } from './tabs';
@@ -43,7 +43,7 @@ const KeptDraft = ({ draft }: { draft: Draft }) => {
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const { tripId, typeKey } = paramsOf(draft);
-  const { data: code } = useBoard((trips) => trips.find(({ id }) => id === tripId)?.code);
+  const code = useBoardTrip(tripId)?.code;
   const name = typeKey ? eventName(typeKey) : (FORM_NAMES[draft.screen.name] ?? 'A form');
 
   const wayBack = () => {

@@ -1,5 +1,6 @@
 import type { Trip } from '@outgate/domain';
 import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useYard } from './useYard';
 
 /**
@@ -18,3 +19,7 @@ export const useBoard = <Selected = Trip[]>(
     refetchOnMount: false,
   });
 };
+
+/** A trip as Board has it, with no call of its own. Undefined if it is not on Board. */
+export const useBoardTrip = (tripId?: string | null) =>
+  useBoard(useCallback((trips: Trip[]) => trips.find(({ id }) => id === tripId), [tripId])).data;

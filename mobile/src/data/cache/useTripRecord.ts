@@ -1,7 +1,5 @@
-import type { Trip } from '@outgate/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
-import { useBoard } from './useBoard';
+import { useBoardTrip } from './useBoard';
 import { useYard } from './useYard';
 
 /**
@@ -11,9 +9,7 @@ import { useYard } from './useYard';
 export const useTripRecord = (tripId: string | null) => {
   const { tripCache } = useYard();
   const record = useQuery({ ...tripCache.recordQuery(tripId ?? ''), enabled: tripId !== null });
-  const { data: listed } = useBoard(
-    useCallback((trips: Trip[]) => trips.find(({ id }) => id === tripId), [tripId]),
-  );
+  const listed = useBoardTrip(tripId);
   const read = record.data?.trip;
   const trip = listed && listed.revision > (read?.revision ?? 0) ? listed : read;
   // React Query rerenders for the fields that are read. With a trip to show, `error` is not read,

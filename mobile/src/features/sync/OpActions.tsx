@@ -1,10 +1,11 @@
-import { countOf } from '@outgate/domain';
+import { countOf, statusesAccepting, stepsSkipped, type TripStatus } from '@outgate/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { toast } from '../../components/toasts';
+import { useBoardTrip } from '../../data/cache/useBoard';
 import { choicesFor } from '../../data/queue/choices';
 import { leftOnCancelledTrip } from '../../data/queue/handOver';
 import { needs } from '../../data/queue/order';
@@ -108,6 +109,10 @@ const DIALOGS = {
   discard: Discard,
 };
 
+/** Whether the trip has gone beyond this event, as when another person recorded it first. */
+const hasPassed = (status: TripStatus, { payload: { type_key } }: PendingOp) =>
+  !statusesAccepting(type_key).includes(status) && stepsSkipped(status, type_key) < 0;
+
 interface OpActionsProps {
   op: PendingOp;
 }
@@ -118,12 +123,14 @@ export const OpActions = ({ op }: OpActionsProps) => {
   const queue = useQueue();
   const session = useSession();
   const may = choicesFor(op, session, useHasSession());
+  const trip = useBoardTrip(op.payload.trip_id);
   const [open, setOpen] = useState<keyof typeof DIALOGS>();
   if (!may.retry && !may.discard) return null;
 
   const isOwn = op.owner.id === session.user.id;
   const lacksSender = !isOwn && (op.state === 'pending' || op.remedy === 'owner');
-  const isWorthSending = lacksSender || (op.remedy !== null && op.remedy !== 'trip');
+  const isTooLate = op.remedy === 'version' && trip && hasPassed(trip.status, op);
+  const isWorthSending = lacksSender || (op.remedy !== null && op.remedy !== 'trip' && !isTooLate);
   const Decision = open && DIALOGS[open];
 
   const retry = () => {

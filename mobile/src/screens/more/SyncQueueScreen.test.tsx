@@ -2,8 +2,10 @@ import '../../../test/fakeCamera';
 import { MINUTE, instantAt } from '@outgate/domain';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { renderApp, yardFor } from '../../../test/renderApp';
 import { choose, press, type } from '../../../test/taps';
+import { lightTheme } from '../../theme/theme';
 
 const openMore = async () => fireEvent.press(await screen.findByRole('tab', { name: /^More/ }));
 
@@ -128,6 +130,32 @@ test('Retry after a mismatch shows what changed, then sends the event', async ()
   await press('Send again');
   await screen.findByText('Everything is sent');
   expect(record().trip.status).toBe('arrived');
+});
+
+test.each([
+  [
+    'was edited',
+    'Retry',
+    ({ desk, trip }) => desk.editTrip(trip.id, { version: 1, notes: 'Gate 2' }),
+  ],
+  ['arrived on another phone', 'Keep as note', ({ api, trip }) => api.advanceTrip(trip, 'arrived')],
+])('for a refused arrival whose trip %s, the main button is %s', async (_, main, change) => {
+  const { api, center, trip, reconnect } = await savedOffline();
+  await change({ api, trip, desk: api.signIn('traffic', center).yard });
+  await reconnect();
+  await openQueue();
+  await screen.findByText('Failed');
+
+  const isMain = ({ props }) =>
+    StyleSheet.flatten(props.style).backgroundColor === lightTheme.colors.accent;
+  await waitFor(() =>
+    expect(
+      screen
+        .getAllByRole('button')
+        .filter(isMain)
+        .map(({ props }) => props.accessibilityLabel),
+    ).toEqual([`${main}: Arrival for T-1042`]),
+  );
 });
 
 test('an event refused for its time is retried with another', async () => {
