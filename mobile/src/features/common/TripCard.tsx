@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { StatusPill } from '../../components/StatusPill';
 import { Txt } from '../../components/Txt';
 import { useYard } from '../../data/cache/useYard';
+import { useProjectedTrip } from '../../data/queue/useQueue';
 import { themedStyles } from '../../theme/themedStyles';
 import { IconLine } from './IconLine';
 import { TripMarks } from './TripMarks';
@@ -22,8 +23,9 @@ interface TripCardProps {
 }
 
 /** A trip at a glance, which opens its detail. It redraws for its own trip and minutes alone. */
-export const TripCard = memo(({ trip, place, children }: TripCardProps) => {
+export const TripCard = memo(({ trip: stored, place, children }: TripCardProps) => {
   const styles = useStyles();
+  const trip = useProjectedTrip(stored);
   const open = useOpenTrip({ tripId: trip.id });
   const { timezone } = useYard().center;
   const wait = useWait(trip);
@@ -66,7 +68,7 @@ export const TripCard = memo(({ trip, place, children }: TripCardProps) => {
         {!brief && <IconLine icon="location-outline" text={trip.destination} />}
       </View>
       {children}
-      <TripMarks trip={trip} />
+      <TripMarks trip={stored} />
       <View
         style={[
           styles.ends,

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Pill } from '../../components/Pill';
 import { useNow } from '../../data/cache/useNow';
 import { useYard } from '../../data/cache/useYard';
-import { useProjectedTrip } from '../../data/queue/useQueue';
 import { IconLine } from './IconLine';
 
 interface WhereaboutsProps {
+  /** With its queued events counted. */
   trip: Trip;
 }
 
@@ -21,9 +21,8 @@ export const absenceText = ({ status, inside, turned_away }: Trip) => {
 };
 
 const Place = ({ trip }: WhereaboutsProps) => {
-  const projected = useProjectedTrip(trip);
-  const { status, inside, at_dock, dock_label } = projected;
-  const absence = status === 'cancelled' && !inside ? 'Has left' : absenceText(projected);
+  const { status, inside, at_dock, dock_label } = trip;
+  const absence = status === 'cancelled' && !inside ? 'Has left' : absenceText(trip);
   if (absence) return <IconLine icon="arrow-undo-outline" variant="smallBold" text={absence} />;
   if (dock_label && (at_dock || !inside)) {
     const variant = at_dock ? 'smallBold' : 'small';

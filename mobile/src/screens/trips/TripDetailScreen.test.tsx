@@ -1,6 +1,7 @@
+import '../../../test/fakeCamera';
 import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import { DAY, SYSTEM_EVENT_KEYS, eventKind, instantAt } from '@outgate/domain';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { renderApp, yardFor } from '../../../test/renderApp';
 import { press, type } from '../../../test/taps';
 
@@ -154,13 +155,27 @@ test('with no signal, a trip never opened can be worked, as if its queue had gon
   await press('Register arrival');
   await press('Save');
   await screen.findByText('Start loading');
-  await shows('Assigned');
+  await shows('Arrived');
+  expect(screen.getByLabelText('Step 2 of 6')).toBeOnTheScreen();
+  expect(screen.getByText('No dock yet')).toBeOnTheScreen();
   expect(await timeline()).toHaveTextContent(/Arrival.*Waiting to sync/);
 
   await act(async () => api.recover());
-  await shows('Arrived');
   await screen.findByText('Trip assigned');
+  await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
+  await shows('Arrived');
   expect(within(await timeline()).getAllByText('Arrival')).toHaveLength(1);
+});
+
+test('a queued departure shows as the status, and not the seal that it had to match', async () => {
+  const { api, trip } = await openTrip('operations', { status: 'billed' });
+  await act(async () => void api.fail('unreachable'));
+  await press('Register departure');
+  await type('Outgoing seal number', trip.expected_seal);
+  for (const tap of ['Take photo', 'Shutter', 'Save']) await press(tap);
+
+  await shows('Departed');
+  expect(screen.getByText('Hidden until departure')).toBeOnTheScreen();
 });
 
 test('another center’s trip is not found', async () => {

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useRefresh } from '../../components/useRefresh';
 import { useTripRecord } from '../../data/cache/useTripRecord';
+import { useProjectedTrip } from '../../data/queue/useQueue';
 import { BillingFacts } from '../../features/billing/BillingFacts';
 import { UnbilledBanner } from '../../features/billing/UnbilledBanner';
 import { CallDriver } from '../../features/common/CallDriver';
@@ -32,13 +33,14 @@ const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRec
   const styles = useStyles();
   const wide = useWideScreen();
   const refresh = useRefresh(record.refetch);
+  const projected = useProjectedTrip(trip);
   const { likely } = useNextMoves(trip);
   const nextStep = likely && <Button {...likely} />;
 
   return (
     <Screen
       title="Trip"
-      subtitle={`${trip.code} · ${plateOf(trip)}`}
+      subtitle={`${trip.code} · ${plateOf(projected)}`}
       actions={(isOpen(trip.status) || trip.inside) && <CallDriver trip={trip} />}
       wide={wide}
       refreshControl={refresh.pull}
@@ -49,7 +51,7 @@ const TripPage = ({ trip, record }: { trip: Trip; record: UseQueryResult<TripRec
           <TripHeading trip={trip} />
           <UnbilledBanner trip={trip} />
           {trip.status === 'cancelled' && <StillHereBanner unitId={trip.id} />}
-          <Stepper trip={trip} />
+          <Stepper trip={projected} />
           {wide && nextStep}
           <TripActions trip={trip} />
           <TripFacts trip={trip} />

@@ -84,6 +84,19 @@ test('with no signal, it searches the trips on Board', async () => {
   await expectListed(tenth);
 });
 
+test('a trip is listed with the status that this phone has queued for it', async () => {
+  const { api, center, open } = yardFor('operations');
+  const trip = await api.makeTrip(center);
+  await open('/trips');
+  await press(new RegExp(trip.code));
+  api.fail('unreachable');
+  for (const tap of ['Register arrival', 'Save', 'Back']) await press(tap);
+
+  expect(await screen.findByRole('button', { name: new RegExp(trip.code) })).toHaveTextContent(
+    /Arrived.*Waiting to sync/,
+  );
+});
+
 test('reads further pages until there are none', async () => {
   const { api, center, open } = yardFor('traffic');
   for (let made = 0; made < 60; made++) await api.makeTrip(center);

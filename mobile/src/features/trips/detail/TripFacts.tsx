@@ -12,8 +12,10 @@ interface TripFactsProps {
 /** What Traffic planned, and what the yard has added to it. */
 export const TripFacts = ({ trip }: TripFactsProps) => {
   const { user, center } = useYard();
+  const projected = useProjectedTrip(trip);
+  const { dock_label, pallet_count } = projected;
   const { destination, planned_load_at, carrier, driver_name, notes, ...others } = seenFacts(
-    useProjectedTrip(trip),
+    projected,
     center.timezone,
   );
   return (
@@ -26,8 +28,9 @@ export const TripFacts = ({ trip }: TripFactsProps) => {
             carrier,
             driver_name,
             ...Object.values(others),
-            { label: 'Dock', value: trip.dock_label },
-            { label: 'Pallets', value: trip.pallet_count && countText(trip.pallet_count) },
+            { label: 'Dock', value: dock_label },
+            { label: 'Pallets', value: pallet_count && countText(pallet_count) },
+            // As stored, since a queued departure can be discarded once it has shown the seal.
             {
               label: trip.departed_at ? 'Outgoing seal' : 'Seal',
               value: sealHiddenFrom(user, trip) ? 'Hidden until departure' : trip.seal_no,

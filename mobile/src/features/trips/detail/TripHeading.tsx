@@ -4,7 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { Pill } from '../../../components/Pill';
 import { StatusPill } from '../../../components/StatusPill';
 import { Txt } from '../../../components/Txt';
-import { useQueuedEvents, useStuckEvent } from '../../../data/queue/useQueue';
+import { useProjectedTrip, useQueuedEvents, useStuckEvent } from '../../../data/queue/useQueue';
 import { themedStyles } from '../../../theme/themedStyles';
 import { StuckEventBanner } from '../../common/StuckEventBanner';
 import { QUEUE_MARKS } from '../../common/TripMarks';
@@ -18,8 +18,9 @@ interface TripHeadingProps {
 }
 
 /** Which trip this is, where it stands, and anything about it that needs attention. */
-export const TripHeading = ({ trip }: TripHeadingProps) => {
+export const TripHeading = ({ trip: stored }: TripHeadingProps) => {
   const styles = useStyles();
+  const trip = useProjectedTrip(stored);
   const wait = useWait(trip);
   const queued = useQueuedEvents(trip.id);
   const stuck = useStuckEvent(trip.id);
@@ -47,7 +48,7 @@ export const TripHeading = ({ trip }: TripHeadingProps) => {
       )}
       {trip.status === 'cancelled' && trip.arrived_at !== null && <Whereabouts trip={trip} />}
       {queued.length > 0 && !stuck && <Pill {...QUEUE_MARKS.pending} style={styles.mark} />}
-      <TripFlags trip={trip} />
+      <TripFlags trip={stored} />
       {wait.late && wait.limit !== null && (
         <Banner
           tone="late"

@@ -5,6 +5,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import { Tappable } from '../../../components/Tappable';
 import { Txt } from '../../../components/Txt';
 import { useYard } from '../../../data/cache/useYard';
+import { useProjectedTrip } from '../../../data/queue/useQueue';
 import { useYardNavigation } from '../../../routes';
 import { themedStyles } from '../../../theme/themedStyles';
 import { TripMarks } from '../../common/TripMarks';
@@ -40,8 +41,9 @@ interface TripTableRowProps {
 }
 
 /** A trip as one line of the wide list. The whole line opens it. */
-export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
+export const TripTableRow = memo(({ trip: stored }: TripTableRowProps) => {
   const styles = useStyles();
+  const trip = useProjectedTrip(stored);
   const navigation = useYardNavigation();
   const { timezone } = useYard().center;
   const wait = useWait(trip);
@@ -54,14 +56,14 @@ export const TripTableRow = memo(({ trip }: TripTableRowProps) => {
     >
       <View style={COLUMNS.Trip}>
         <Txt variant="strong">{trip.code}</Txt>
-        <MatchedFields trip={trip} />
+        <MatchedFields trip={stored} />
       </View>
       <Cell under="Status" style={styles.pills}>
         <StatusPill status={trip.status} />
       </Cell>
       <Cell under="In status" blank={!isOpen(trip.status)} style={styles.pills}>
         {isOpen(trip.status) && <WaitClock wait={wait} />}
-        <TripMarks trip={trip} />
+        <TripMarks trip={stored} />
       </Cell>
       <Cell under="Unit">
         <Txt variant="smallBold">{unit.unit_plate}</Txt>
