@@ -1,5 +1,10 @@
+// Each is made once, when first needed, since that takes a slow phone several frames.
+let countFormat: Intl.NumberFormat | undefined;
+let collator: Intl.Collator | undefined;
+
 /** `12345` as `12,345`. */
-export const countText = (count: number) => count.toLocaleString('en-US');
+export const countText = (count: number) =>
+  (countFormat ??= new Intl.NumberFormat('en-US')).format(count);
 
 /** `1 trip`, `1,200 trips` */
 export const countOf = (count: number, noun: string) =>
@@ -30,9 +35,6 @@ export const nameKey = (text: string) =>
 export const tidyPlate = (text: string) => text.toUpperCase().replace(/\s/g, '');
 
 export const tidyCode = (text: string) => text.trim().toUpperCase();
-
-// Made when first needed, since that takes a slow phone several frames.
-let collator: Intl.Collator | undefined;
 
 /** Sorts labels in natural order: D2 before D10. */
 export const naturalOrder = (a: string, b: string) =>
