@@ -55,7 +55,6 @@ export const VoidDialog = ({ record, event, onClose }: VoidDialogProps) => {
           message: `“${eventName(lost.type_key, types)}” was over 24 hours ago, so it cannot be recorded again at its true time.`,
         }
       }
-
       send={(reason) => api.voidEvent(event.id, reason)}
       onClose={onClose}
     />

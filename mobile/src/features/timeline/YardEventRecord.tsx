@@ -60,7 +60,6 @@ export const StoredYardEvent = ({ event }: StoredYardEventProps) => {
         <ReasonDialog
           {...voidQuestion(name)}
           message={`${consequence(event)}The event stays in the log, struck through.`}
-
           send={(reason) => api.voidYardEvent(event.id, reason)}
           onClose={() => setVoiding(false)}
         />
