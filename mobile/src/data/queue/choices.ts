@@ -1,6 +1,6 @@
 import { can, mayRecord, type Identity } from '@outgate/domain';
 import { isStuck, type HasSession } from './order';
-import { authorOf, type PendingOp } from './pendingOp';
+import { authorOf, isArrival, type PendingOp } from './pendingOp';
 
 /**
  * What a person may do about a queued event. Anyone who could have recorded a stuck one can send
@@ -12,7 +12,7 @@ export const choicesFor = (op: PendingOp, { user, centers }: Identity, hasSessio
   const stuck = isStuck(op, hasSession);
   const retry = inCenter && (isOwn || (stuck && mayRecord(user.role, op.payload.type_key)));
   const lacksTrip = op.remedy === 'trip';
-  const isRefusedArrival = op.state === 'failed' && op.payload.type_key === 'arrival';
+  const isRefusedArrival = op.state === 'failed' && isArrival(op);
   return {
     retry,
     keepAsNote: retry && stuck && op.trip !== null && !lacksTrip,

@@ -77,6 +77,8 @@ export type TripOp = PendingOp & { trip: SeenTrip; payload: { trip_id: string } 
 
 export const hasTrip = (op: PendingOp): op is TripOp => op.trip !== null;
 
+export const isArrival = (op: PendingOp) => op.payload.type_key === 'arrival';
+
 /** What a form hands to the queue. */
 export type Capture = Omit<
   PendingOp,
