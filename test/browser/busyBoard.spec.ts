@@ -7,7 +7,7 @@ import {
   DESK,
   expect,
   expectAccessible,
-  readyForOffline,
+  readyToRestart,
   restoreSignal,
   SMALL_PHONE,
   tap,
@@ -140,8 +140,7 @@ test('Inside lists every unit with its driver and place, with no signal too', as
     seen: { unit_plate: 'VIS-003', driver_name: 'Luis Mora' },
   });
   const page = await openAs('operations');
-  await readyForOffline(page);
-  await page.waitForFunction(() => localStorage.getItem('outgate.reads')?.includes('VIS-003'));
+  await readyToRestart(page, 'VIS-003');
   await cutSignal(page);
   await page.reload();
 

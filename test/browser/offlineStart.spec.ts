@@ -1,4 +1,4 @@
-import { expect, readyForOffline, tapOn, test } from './support/journey.ts';
+import { expect, readyToRestart, tapOn, test } from './support/journey.ts';
 
 test('with the server gone the app starts signed in, and catches up when it returns', async ({
   openAs,
@@ -8,12 +8,7 @@ test('with the server gone the app starts signed in, and catches up when it retu
 }) => {
   const trip = await makeTrip({ status: 'arrived' });
   const page = await openAs('operations');
-  await readyForOffline(page);
-  // Board and the center's setup are each saved a moment after they are read.
-  await page.waitForFunction(
-    (words) => words.every((word) => localStorage.getItem('outgate.reads')?.includes(word)),
-    [trip.code, 'thresholds'],
-  );
+  await readyToRestart(page, trip.code);
 
   await server.stop();
   await page.reload();

@@ -3,7 +3,7 @@ import {
   cutSignal,
   expect,
   expectAccessible,
-  readyForOffline,
+  readyToRestart,
   restoreSignal,
   shown,
   tap,
@@ -86,8 +86,7 @@ test('a wall screen starts with no signal, and stopping it revokes its key', asy
   const page = await openAs('supervisor', { path: '/board/wall', ...WALL });
   await tap(page, 'Use as a wall screen', 'Start');
   await expect(button(page, 'Stop this wall screen')).toBeVisible();
-  await readyForOffline(page);
-  await expect.poll(async () => JSON.stringify(await storedIn(page))).toContain(trip.unit_plate);
+  await readyToRestart(page, trip.unit_plate);
 
   await cutSignal(page);
   await page.reload();

@@ -3,7 +3,7 @@ import { tapOn } from './taps.ts';
 
 export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility.ts';
-export { cutSignal, readyForOffline, restoreSignal } from './phone.ts';
+export { cutSignal, readyForOffline, readyToRestart, restoreSignal } from './phone.ts';
 export { test } from './phoneFixtures.ts';
 export { DESK, PHONE, SMALL_PHONE } from './screens.ts';
 export { button, tap, tapOn } from './taps.ts';

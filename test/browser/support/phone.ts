@@ -61,3 +61,13 @@ export const restoreSignal = async (page: Page) => {
 export const readyForOffline = async (page: Page) => {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 };
+
+/** Waits until the phone has saved a Board that holds this text, and the setup, which can lag it. */
+export const readyToRestart = async (page: Page, text: string) => {
+  await readyForOffline(page);
+  await page.waitForFunction(
+    (words) => words.every((word) => localStorage.getItem('outgate.reads')?.includes(word)),
+    [text, 'thresholds'],
+    { polling: 250 },
+  );
+};
