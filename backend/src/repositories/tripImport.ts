@@ -29,10 +29,11 @@ export interface StoredTrip {
 
 const FIND_TRIPS_LIKE = `
   SELECT ${TRIP_JSON} AS trip,
-    to_json(ARRAY(
-      SELECT ${CHANGE_JSON} FROM trip_changes c
-      WHERE c.trip_id = t.id AND c.kind = 'edit' ORDER BY c.revision
-    )) AS edits,
+    (
+      -- With the kind in WHERE, stale statistics can have an index of all edits scanned for each trip.
+      SELECT coalesce(json_agg(${CHANGE_JSON} ORDER BY c.revision) FILTER (WHERE c.kind = 'edit'), '[]')
+      FROM trip_changes c WHERE c.trip_id = t.id
+    ) AS edits,
     to_json(ARRAY(SELECT l FROM trip_listings l WHERE l.trip_id = t.id ORDER BY position)) AS listings,
     coalesce(
       (SELECT l.code IS NULL FROM trip_listings l WHERE l.trip_id = t.id AND l.revision = 1),
