@@ -26,6 +26,25 @@ test('Tab stops only on what can be seen, and never moves the app', async ({
   expect(stops.filter(({ text, hidden, shift }) => !text || hidden || shift)).toEqual([]);
 });
 
+test('a hidden tab is not painted, and comes back where it was left', async ({
+  openAs,
+  makeTrip,
+}) => {
+  const trips = [];
+  while (trips.length < 8) trips.push(await makeTrip());
+  const page = await openAs('traffic', { path: '/trips' });
+  const last = page.getByText(trips[0].code);
+  await expect(page.getByText(trips.at(-1).code)).toBeInViewport();
+  await expect(last).not.toBeInViewport();
+  await last.scrollIntoViewIfNeeded();
+  const place = await last.boundingBox();
+
+  await openTab(page, 'More');
+  await expect(last).toBeHidden();
+  await openTab(page, 'Trips');
+  await expect.poll(() => last.boundingBox()).toEqual(place);
+});
+
 test('the focus goes back to what opened a dialog or a screen', async ({ openAs, makeTrip }) => {
   await makeTrip();
   const trip = await makeTrip({ status: 'arrived' });

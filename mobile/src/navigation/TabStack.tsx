@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import type { ScreenParams } from '../routes';
 import { BoardWithPrompts, LazyScreen } from './LazyScreen';
@@ -13,15 +13,16 @@ interface TabStackProps {
   tab: Tab;
 }
 
-/** A browser leaves hidden tabs in the page, where the Tab key would still reach them. */
-const InertWhileHidden = ({ children }: { children: ReactNode }) => {
-  const inBrowser = { inert: !useIsFocused() };
-  return (
-    <View {...inBrowser} style={StyleSheet.absoluteFill}>
-      {children}
-    </View>
-  );
-};
+/** A browser leaves hidden tabs in the page, where it would paint them and Tab would reach them. */
+const HIDDEN_IN_BROWSER = Platform.select<object>({
+  web: { inert: true, style: [StyleSheet.absoluteFill, { contentVisibility: 'hidden' }] },
+});
+
+const InertWhileHidden = ({ children }: { children: ReactNode }) => (
+  <View style={StyleSheet.absoluteFill} {...(!useIsFocused() && HIDDEN_IN_BROWSER)}>
+    {children}
+  </View>
+);
 
 /** One tab's screens. Each draws its own header. */
 export const TabStack = ({ tab }: TabStackProps) => {
