@@ -26,32 +26,28 @@ export interface QueueView {
   /** Oldest first. */
   ops: PendingOp[];
   /**
-   * Events with no trip are under null. A list, and so the map, is replaced only when more than
-   * `attempts` changes in it, so that a long queue can keep retrying without redrawing the yard.
+   * Events with no trip are under null. An op, and so its list and the map, is replaced only when
+   * more than `attempts` changes, so that a long queue can keep retrying without redrawing the yard.
    */
   byTrip: Map<string | null, PendingOp[]>;
 }
 
 const withoutAttempts = (op: PendingOp) => JSON.stringify({ ...op, attempts: undefined });
 
-/** Only the ops that were written since the last view have their contents compared. */
-const isSameList = (unwritten: Set<PendingOp>, earlier: PendingOp[], later: PendingOp[] = []) =>
-  earlier.length === later.length &&
-  later.every(
-    (op, at) =>
-      op.id === earlier[at]?.id &&
-      (unwritten.has(op) || withoutAttempts(op) === withoutAttempts(earlier[at])),
-  );
-
 const viewOf = (unordered: PendingOp[], before: QueueView): QueueView => {
   const ops = unordered.sort((a, b) => (a.created_at < b.created_at ? -1 : 1));
+  const unwritten = new Set(before.ops);
   const byTrip = new Map<string | null, PendingOp[]>();
   for (const op of ops) {
-    byTrip.set(op.payload.trip_id, [...(byTrip.get(op.payload.trip_id) ?? []), op]);
+    const { trip_id } = op.payload;
+    const earlier = before.byTrip.get(trip_id)?.find(({ id }) => id === op.id);
+    // Only the ops that were written since the last view have their contents compared.
+    const isSame =
+      earlier && (unwritten.has(op) || withoutAttempts(op) === withoutAttempts(earlier));
+    byTrip.set(trip_id, [...(byTrip.get(trip_id) ?? []), isSame ? earlier : op]);
   }
-  const unwritten = new Set(before.ops);
   for (const [tripId, earlier] of before.byTrip) {
-    if (isSameList(unwritten, earlier, byTrip.get(tripId))) byTrip.set(tripId, earlier);
+    if (shallow(earlier, byTrip.get(tripId))) byTrip.set(tripId, earlier);
   }
   return { ops, byTrip: shallow(before.byTrip, byTrip) ? before.byTrip : byTrip };
 };

@@ -10,7 +10,7 @@ import { queuedPhotos } from '../../services/queuedPhotos';
 import { secureStorage } from '../../services/secureStorage';
 import { asSeen } from './pendingOp';
 import { expectedVersion, projectTrip } from './projection';
-import { createQueue } from './queue';
+import { SEND_AFTER_MS, createQueue } from './queue';
 
 let api, center, dock, ana, time, timers, queue, onFailed;
 
@@ -63,7 +63,7 @@ const recordOf = (trip) => api.records.trips.get(trip.id);
 const eventsOf = (trip) => recordOf(trip).events.slice(trip.revision);
 const storedPhotos = () => new Directory(Paths.document, 'queued-photos').list();
 
-const capture = async (trip, type_key, { photos = 0, by = ana, ...fields } = {}) => {
+const save = (trip, type_key, { photos = 0, by = ana, ...fields } = {}) => {
   const projected = projectTrip(trip, queue.view.getState().byTrip.get(trip.id) ?? [], by.user.id);
   const payload = {
     trip_id: trip.id,
@@ -82,7 +82,7 @@ const capture = async (trip, type_key, { photos = 0, by = ana, ...fields } = {})
     dock_label: payload.dock_id && dock.label,
     timezone: center.timezone,
   };
-  const blocker = await queue.save(
+  return queue.save(
     {
       ...labels,
       id: randomUUID(),
@@ -93,7 +93,19 @@ const capture = async (trip, type_key, { photos = 0, by = ana, ...fields } = {})
     },
     Array.from({ length: photos }, () => ({ id: randomUUID(), uri: photoFile() })),
   );
-  await settle();
+};
+
+/** Lets the queue make its first try of the event that was just saved. */
+const firstTry = () => {
+  const timer = [...timers].findLast(({ ms }) => ms === SEND_AFTER_MS);
+  timers.delete(timer);
+  timer.action();
+  return settle();
+};
+
+const capture = async (...event) => {
+  const blocker = await save(...event);
+  await firstTry();
   return blocker;
 };
 
@@ -160,6 +172,26 @@ describe('sending', () => {
     api.fail(new Refusal('forbidden', 'Not yours'));
     await waitOutBackoff();
     expect(queue.view.getState().byTrip.get(trip.id)).toMatchObject([{ state: 'failed' }]);
+  });
+
+  test('a new event leaves its trip’s earlier ones as they were drawn, however often tried', async () => {
+    const trip = await api.makeTrip(center);
+    api.fail('unreachable');
+    await capture(trip, 'arrival');
+    const [drawn] = queue.view.getState().byTrip.get(trip.id);
+    await waitOutBackoff();
+    await capture(trip, 'loading_start');
+    expect(queue.view.getState().byTrip.get(trip.id)[0]).toBe(drawn);
+  });
+
+  test('an event is stored at once, and sent once its form has had time to close', async () => {
+    const trip = await api.makeTrip(center);
+    await save(trip, 'arrival');
+    await settle();
+    expect([ops().length, eventsOf(trip)]).toEqual([1, []]);
+
+    expect(await waitOutBackoff()).toBe(SEND_AFTER_MS);
+    expect([ops(), eventsOf(trip).length]).toEqual([[], 1]);
   });
 
   test('when the second of three photos fails, the retry sends only what is missing', async () => {
@@ -553,7 +585,7 @@ describe('events with no trip', () => {
       },
       Array.from({ length: photos }, () => ({ id: randomUUID(), uri: photoFile() })),
     );
-    await settle();
+    await firstTry();
     return id;
   };
 

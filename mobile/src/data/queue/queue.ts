@@ -10,6 +10,9 @@ import { createScheduler, type Task } from './scheduler';
 import { createSender } from './sender';
 import { createTokenStore, type Sessions } from './tokenStore';
 
+/** A form takes about this long to close on a slow phone, and sending would compete with it. */
+export const SEND_AFTER_MS = 200;
+
 /** A photo that is still only in the cache, where the system may delete it. */
 export interface DraftPhoto {
   id: string;
@@ -116,7 +119,7 @@ export const createQueue = (deps: QueueDependencies) => {
         throw error;
       }
       lastSaved.setState(op, true);
-      runDue();
+      deps.after(SEND_AFTER_MS, runDue);
       return heldBy(op, tripOps(), hasSession);
     },
 

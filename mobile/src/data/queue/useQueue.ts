@@ -1,5 +1,6 @@
 import type { Trip } from '@outgate/domain';
-import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useSignedIn } from '../../store/signedIn';
@@ -27,11 +28,27 @@ const NONE: PendingOp[] = [];
 /** The id of the event that a form saves. The form leaves it out, or would redraw for it as it closes. */
 export const OwnEventContext = createContext<string | null>(null);
 
+/** Selects from the queue. A screen that is hidden catches up when it is next shown. */
+const useQueueWhileShown = <Selected>(select: (view: QueueView) => Selected) => {
+  const { view } = useQueue();
+  const screen = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [
+        view.subscribe(() => screen.isFocused() && onChange()),
+        screen.addListener('focus', onChange),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [view, screen],
+  );
+  return useSyncExternalStore(subscribe, () => select(view.getState()));
+};
+
 /** A trip's unsent events, or those with no trip, oldest first. No others cause a redraw. */
 export const useQueuedEvents = (tripId: string | null) => {
   const ownId = useContext(OwnEventContext);
-  return useStore(
-    useQueue().view,
+  return useQueueWhileShown(
     useShallow(({ byTrip }) => byTrip.get(tripId)?.filter(({ id }) => id !== ownId) ?? NONE),
   );
 };

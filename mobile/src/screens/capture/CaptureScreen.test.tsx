@@ -37,7 +37,9 @@ test('a scan and four taps save an arrival with a photo, with the server yet to 
   await scannerReady();
   await waitFor(() => expect(camera.view.enableTorch).toBe(true));
 
-  const { file } = api.calls.find(({ name }) => name === 'uploadPhoto').args[0];
+  const { file } = await waitFor(
+    () => api.calls.find(({ name }) => name === 'uploadPhoto').args[0],
+  );
   expect(sizeOfPhoto(file.uri)).toBe('1200x1600');
   await act(async () => release());
   expect(recordOf(trips[0]).events[1]).toMatchObject({
