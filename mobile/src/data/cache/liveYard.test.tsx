@@ -138,6 +138,22 @@ test('Board is polled while the stream is down', async () => {
   expect(await screen.findByText('trips: billed')).toBeVisible();
 });
 
+test('with no signal one small read is polled, and its answer brings the rest up to date', async () => {
+  const { api, bill } = await withLoadedTrip();
+  let restoreSignal;
+  await act(async () => {
+    api.fail('unreachable', { only: 'watch' });
+    restoreSignal = api.fail('unreachable');
+  });
+  await screen.findByText(/offline/);
+  await bill();
+  const lastCalls = () => api.calls.slice(-3).map(({ name }) => name);
+  await waitFor(() => expect(lastCalls()).toEqual(['me', 'me', 'me']), { timeout: 30_000 });
+
+  await act(async () => restoreSignal());
+  expect(await screen.findByText('trips: billed')).toBeVisible();
+});
+
 test('a trip billed while the phone is locked shows as billed on waking', async () => {
   const { bill } = await withLoadedTrip();
   await tell(AppState.addEventListener, 'background');

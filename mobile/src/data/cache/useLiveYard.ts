@@ -17,6 +17,7 @@ const SETTLE_MS = 1000;
 
 const LIVE_READS: unknown[] = ['identity', 'board', 'setup', 'record', 'admin'];
 const isLive = ({ queryKey }: Query) => LIVE_READS.includes(queryKey[0]);
+const isIdentity = ({ queryKey }: Query) => queryKey[0] === 'identity';
 const wasCutOff = ({ state }: Query) => state.error instanceof Unreachable;
 const isFirstRead = (query: Query) => isLive(query) && query.state.data === undefined;
 
@@ -47,18 +48,22 @@ export const useLiveYard = () => {
     const refreshLists = throttled(LISTS_MS, () => tripCache.refreshLists(center.id));
 
     /** After a gap in the stream, reads in flight restart, since their answers may predate its end. */
-    const readAgain = ({ afterGap = false } = {}) => {
+    const readAgain = ({ afterGap = false, predicate = isLive } = {}) => {
       clearTimeout(nextPoll);
       const { reachable } = useConnectivity.getState();
       const quiet = streaming && reachable;
-      nextPoll = setTimeout(readAgain, quiet ? POLL_MS.streaming : POLL_MS.withoutStream);
+      nextPoll = setTimeout(poll, quiet ? POLL_MS.streaming : POLL_MS.withoutStream);
       // React Query does not cancel a query's first fetch, so another has to follow it.
       const overtaken = afterGap && queries.isFetching({ predicate: isFirstRead }) > 0;
-      const reading = queries.invalidateQueries({ predicate: isLive }, { cancelRefetch: afterGap });
+      const reading = queries.invalidateQueries({ predicate }, { cancelRefetch: afterGap });
       if (overtaken) void reading.then(() => queries.invalidateQueries({ predicate: isLive }));
       if (!reachable) return;
       void queries.invalidateQueries({ predicate: wasCutOff }, { cancelRefetch: false });
     };
+
+    /** With no signal, one small read is enough to notice its return, which restarts the rest. */
+    const poll = () =>
+      readAgain({ predicate: useConnectivity.getState().reachable ? isLive : isIdentity });
 
     const follow = () => {
       stopStream?.();
