@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { nextMoves } from './eventKinds.ts';
+import { eventFit, nextMoves } from './eventKinds.ts';
 
 test.each([
   ['assigned', [], ['arrival']],
@@ -13,4 +13,16 @@ test.each([
   expect(nextMoves('traffic', status)).toEqual(traffic);
   expect(nextMoves('operations', status)).toEqual(operations);
   expect(nextMoves('supervisor', status)).toEqual([...traffic, ...operations]);
+});
+
+test.each([
+  ['arrived', 'loading_start', 'fits'],
+  ['departed', 'incident', 'fits'],
+  ['arrived', 'departure', 'ahead'],
+  ['assigned', 'dock_assigned', 'ahead'],
+  ['loading', 'loading_start', 'passed'],
+  ['departed', 'dock_assigned', 'passed'],
+  ['cancelled', 'departure', 'passed'],
+])('for a trip that is %s, %s is “%s”', (status, typeKey, fit) => {
+  expect(eventFit(status, typeKey)).toBe(fit);
 });

@@ -154,6 +154,14 @@ export const stepsSkipped = (status: TripStatus, typeKey: string) => {
   return next < 0 ? -1 : STEPS.findIndex((step) => step.key === typeKey) - next;
 };
 
+/** Whether a trip in this status takes an event, has yet to come to it, or has gone beyond it. */
+export const eventFit = (status: TripStatus, typeKey: string) => {
+  const accepting = statusesAccepting(typeKey);
+  if (accepting.includes(status)) return 'fits';
+  const later = TRIP_STATUSES.slice(TRIP_STATUSES.indexOf(status));
+  return accepting.some((each) => later.includes(each)) ? 'ahead' : 'passed';
+};
+
 /** The events that would move a trip on and that this role may record, its next step first. */
 export const nextMoves = (role: Role, status: TripStatus) =>
   SYSTEM_EVENT_KEYS.filter(

@@ -3,9 +3,9 @@ import { memoryApi } from '@outgate/dev/memoryApi/memoryApi.ts';
 import {
   MINUTE,
   dockStates,
+  eventFit,
   instantAt,
   plateOf,
-  statusesAccepting,
   tripsOf,
   yardEventsOf,
 } from '@outgate/domain';
@@ -72,11 +72,14 @@ const resolveFailures = ({ world, server, unsent, count }, { queue, session }) =
     const { trip_id, type_key } = op.payload;
     assert(trip_id, `an event with no trip was refused: ${op.last_error}`);
     const { trip } = server.records.trips.get(trip_id);
-    if (statusesAccepting(type_key).includes(trip.status)) return queue.retry(op.id, { trip });
+    const fit = eventFit(trip.status, type_key);
+    if (fit === 'fits') return queue.retry(op.id, { trip });
     if (type_key === 'arrival') {
       return queue.keepWithNoTrip(op.id, session.user).then(() => count('keptAsVisitor'));
     }
-    return trip.status === 'departed' && queue.discard(op).then(() => unsent.delete(op.id));
+    if (trip.status === 'departed') return queue.discard(op).then(() => unsent.delete(op.id));
+    // As when a try that had timed out was stored after a later one was refused.
+    return fit === 'passed' && queue.keepAsNote(op.id, session.user);
   };
   for (const op of queue?.view.getState().ops.filter(({ state }) => state === 'failed') ?? []) {
     world.after(0, () => Promise.resolve(resolve(op)).catch(unless(DiskFull)));

@@ -1,4 +1,4 @@
-import { STATUS_NAMES, statusesAccepting, stepOf, stepsSkipped, type Trip } from '@outgate/domain';
+import { STATUS_NAMES, eventFit, stepOf, type Trip } from '@outgate/domain';
 import { Banner } from '../../components/Banner';
 import { useYard } from '../../data/cache/useYard';
 import { blockerOf } from '../../data/queue/order';
@@ -32,8 +32,9 @@ export const EventCaveat = ({ trip, typeKey }: EventCaveatProps) => {
     const message = `${authorOf(failedTwin).name} has already saved this step. Retry it in the Sync queue to keep its time and photos.`;
     return <Banner message={message} />;
   }
-  if (statusesAccepting(typeKey).includes(projected)) return null;
-  return stepsSkipped(projected, typeKey) > 0 ? (
+  const fit = eventFit(projected, typeKey);
+  if (fit === 'fits') return null;
+  return fit === 'ahead' ? (
     <Banner
       message={`Last seen as ${status}. This is recorded only if the trip has moved on since.`}
     />

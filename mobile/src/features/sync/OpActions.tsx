@@ -1,4 +1,4 @@
-import { statusesAccepting, stepsSkipped, type TripStatus } from '@outgate/domain';
+import { eventFit } from '@outgate/domain';
 import { useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -43,10 +43,6 @@ export const OpActions = ({ op }: OpActionsProps) => {
   );
 };
 
-/** Whether the trip has gone beyond this event, as when another person recorded it first. */
-const hasPassed = (status: TripStatus, { payload: { type_key } }: PendingOp) =>
-  !statusesAccepting(type_key).includes(status) && stepsSkipped(status, type_key) < 0;
-
 interface SendButtonsProps extends OpActionsProps {
   may: ReturnType<typeof choicesFor>;
   onOpen: (dialog: DialogName) => void;
@@ -58,7 +54,8 @@ const SendButtons = ({ op, may, onOpen }: SendButtonsProps) => {
   const isOwn = op.owner.id === useSession().user.id;
   const trip = useBoardTrip(op.payload.trip_id);
   const lacksSender = !isOwn && (op.state === 'pending' || op.remedy === 'owner');
-  const isTooLate = op.remedy === 'version' && trip && hasPassed(trip.status, op);
+  const isTooLate =
+    op.remedy === 'version' && trip && eventFit(trip.status, op.payload.type_key) === 'passed';
   const isWorthSending = lacksSender || (op.remedy !== null && op.remedy !== 'trip' && !isTooLate);
 
   const retry = () => {

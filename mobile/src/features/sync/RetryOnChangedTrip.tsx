@@ -1,4 +1,4 @@
-import { STATUS_NAMES, statusesAccepting, stepsSkipped, type TripStatus } from '@outgate/domain';
+import { STATUS_NAMES, eventFit, type TripStatus } from '@outgate/domain';
 import { useQuery } from '@tanstack/react-query';
 import { Dialog } from '../../components/Dialog';
 import { Skeleton } from '../../components/Skeleton';
@@ -8,11 +8,12 @@ import { useRetry, type DecisionProps } from './useDecision';
 import { WhatChanged } from './WhatChanged';
 
 const outlookOf = ({ payload, type_label, trip }: TripOp, status: TripStatus) => {
-  if (statusesAccepting(payload.type_key).includes(status)) {
+  const fit = eventFit(status, payload.type_key);
+  if (fit === 'fits') {
     return `If “${type_label}” still stands for ${trip.code}, send it again. It keeps its original time.`;
   }
   const advice =
-    stepsSkipped(status, payload.type_key) > 0
+    fit === 'ahead'
       ? 'Send it once the steps before it are recorded, or keep it as a note.'
       : 'You can keep it as a note instead.';
   return `${trip.code} is ${STATUS_NAMES[status]}, so “${type_label}” would be refused again. ${advice}`;
