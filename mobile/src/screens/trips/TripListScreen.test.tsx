@@ -97,6 +97,44 @@ test('a trip is listed with the status that this phone has queued for it', async
   );
 });
 
+test('while hidden it is not redrawn for a queued step', async () => {
+  const { api, center, open } = yardFor('operations');
+  const trip = await api.makeTrip(center);
+  await open('/trips');
+  await press(new RegExp(trip.code));
+  api.hold({ only: 'recordEvent' });
+  for (const tap of ['Register arrival', 'Save']) await press(tap);
+  await screen.findByLabelText('Status: Arrived');
+
+  const marks = (includeHiddenElements) =>
+    screen.getAllByText('Waiting to sync', { includeHiddenElements }).length;
+  expect(marks(true)).toBe(marks(false));
+});
+
+test('with no signal, its filters count the steps that this phone has queued', async () => {
+  const { api, center, open } = yardFor('operations');
+  const arrived = await api.makeTrip(center, { planned_load_at: instantAt(Date.now() - DAY) });
+  const expected = await api.makeTrip(center);
+  await open('/trips');
+  await press(new RegExp(arrived.code));
+  api.fail('unreachable');
+  for (const tap of ['Register arrival', 'Not as planned']) await press(tap);
+  await type('Plate seen', 'NEW-777');
+  await press('Save');
+  await screen.findByLabelText('Status: Arrived');
+  await press('Back');
+  await screen.findByText(/only the trips on Board/);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Assigned' }));
+  await expectListed(expected);
+  fireEvent.press(screen.getByRole('radio', { name: 'Arrived' }));
+  await expectListed(arrived);
+  fireEvent.press(screen.getByRole('radio', { name: 'All' }));
+  await expectListed(expected, arrived);
+  await type(SEARCH, 'new777');
+  await expectListed(arrived);
+});
+
 test('reads further pages until there are none', async () => {
   const { api, center, open } = yardFor('traffic');
   for (let made = 0; made < 60; made++) await api.makeTrip(center);

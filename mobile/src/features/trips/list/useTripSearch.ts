@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { Unreachable } from '../../../api/Unreachable';
 import { useBoard } from '../../../data/cache/useBoard';
+import { useInside } from '../../../data/cache/useInside';
 import { useNow } from '../../../data/cache/useNow';
 import { useYard } from '../../../data/cache/useYard';
 import { yardKeys } from '../../../data/cache/yardKeys';
@@ -21,14 +22,16 @@ interface PageStart {
 const FIRST_PAGE: PageStart = {};
 
 /**
- * The trips that match, a page at a time. With no signal, Board's trips are searched instead. A list
- * that is only browsed opens at today, and `skippedFrom` is the first of the days that it leaves out.
+ * The trips that match, a page at a time. With no signal, Board's trips are searched instead, with
+ * their queued events. A list that is only browsed opens at today, and `skippedFrom` is the first of
+ * the days that it leaves out.
  */
 export const useTripSearch = (filters: TripFilters) => {
   const { api, center } = useYard();
   const { timezone } = center;
   const reachable = useConnectivity((signal) => signal.reachable);
-  const board = useBoard().data;
+  const inFront = useIsFocused();
+  const hasBoard = useBoard(Boolean).data;
   const today = useNow((now) => localDay(now, timezone));
   const { q: text, ...others } = filters;
   const filter = { ...others, text };
@@ -53,7 +56,7 @@ export const useTripSearch = (filters: TripFilters) => {
     getNextPageParam: ({ next_cursor: cursor, start }) => (cursor ? { ...start, cursor } : null),
     placeholderData: keepPreviousData,
     // Every change in the yard rereads the list, which is wasted on one that nobody is looking at.
-    subscribed: useIsFocused(),
+    subscribed: inFront,
   });
 
   const searchBoard = (trips: Trip[]) => {
@@ -67,7 +70,8 @@ export const useTripSearch = (filters: TripFilters) => {
   };
 
   const cutOff = !reachable || search.error instanceof Unreachable;
-  const held = cutOff && board && searchBoard(board);
+  const board = useInside({ subscribed: cutOff && inFront }).trips;
+  const held = cutOff && hasBoard && searchBoard(board);
   const pages = held ? [held] : search.data?.pages;
   // A trip whose planned time is edited between two pages can be on both.
   const found = pages?.flatMap(({ items }) => items.map((trip) => [trip.id, trip] as const));
