@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, instantAt, tripLink } from '@outgate/domain';
 import sharp from 'sharp';
 import { openCapture, scanByHand } from './support/gate.ts';
 import {
   button,
+  cutSignal,
   expect,
   expectAccessible,
+  readyToRestart,
+  restoreSignal,
   shown,
   SMALL_PHONE,
   tap,
@@ -76,6 +80,38 @@ test('on a small phone, no long name pushes the next step or Save out of sight',
 
   await expect(shown(page, 'This dock is busy')).toBeInViewport();
   await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
+
+test('with no signal, a step beyond what the phone knows is two taps away, and hides nothing', async ({
+  openAs,
+  makeTrip,
+  staff,
+  center,
+}) => {
+  await staff.supervisor.yard.addDocks({ center_id: center.id, labels: ['D1'] });
+  const trip = await makeTrip();
+  const page = await openAs('operations');
+  await openCapture(page, trip);
+  await readyToRestart(page, trip.code);
+  await cutSignal(page);
+  const { yard } = staff.operations;
+  const arrival = { id: randomUUID(), type_key: 'arrival', trip_version: trip.version };
+  await yard.recordEvent({ ...arrival, trip_id: trip.id });
+
+  await scanByHand(page, trip.code);
+  await expect(button(page, /^If it has moved on since/)).toBeVisible();
+  await expect(button(page, 'Other event')).toBeInViewport({ ratio: 1 });
+  await tap(page, /^If it has moved on since/);
+  await expect(page.getByRole('dialog')).toContainText('Assigned at the last update');
+  await expectAccessible(page);
+  await tap(page, 'Start loading');
+  await tapOn(page.getByRole('radio', { name: /^D1/ }));
+  await tap(page, 'Save');
+  await expect(page.getByRole('textbox', { name: 'Trip code or plate' })).toBeFocused();
+  await expect(page).toHaveURL('/capture');
+
+  await restoreSignal(page);
+  await expect.poll(async () => (await yard.tripRecord(trip.id)).trip.status).toBe('loading');
 });
 
 test('loading end with no pallets is refused, and the trip stays Loading', async ({

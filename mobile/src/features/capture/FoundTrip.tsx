@@ -14,7 +14,7 @@ import { useMomentText } from '../common/useMomentText';
 import { useNextMoves } from '../common/useNextMoves';
 import { StillHereBanner } from '../events/StillHereBanner';
 import { UnitCard } from '../events/UnitCard';
-import { LaterSteps } from './LaterSteps';
+import { LaterEventsRow, useLaterEvents } from './LaterEvents';
 
 interface FoundTripProps {
   trip: Trip;
@@ -27,6 +27,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
   const { status, at_dock, dock_label } = projected;
   const facts = seenFacts(projected, useYard().center.timezone);
   const { likely, others, detours } = useNextMoves(trip);
+  const later = useLaterEvents(projected);
   const stuck = useStuckEvent(trip.id);
   const moment = useMomentText();
   const early = useNow((now) => minutesTooEarly(projected, now));
@@ -86,11 +87,8 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
           action={{ label: 'Sync queue', onPress: openQueue }}
         />
       )}
-      <LaterSteps
-        trip={projected}
-        onChoose={(typeKey) => navigation.navigate('EventForm', { tripId, typeKey })}
-      />
       <ListGroup>
+        {later.length > 0 && <LaterEventsRow trip={projected} typeKeys={later} />}
         {!isOpen(status) && !projected.inside && (
           <ListRow
             icon="person-outline"

@@ -186,9 +186,9 @@ test('with no signal, a phone that missed a unit’s exit can still record its r
   await open('/capture');
   await lookUp(trip.code);
   await screen.findByText('Left the yard');
-  expect(screen.queryByText('Came back')).toBeNull();
+  expect(screen.queryByText(/Came back/)).toBeNull();
   await act(async () => void api.fail('unreachable'));
-  await press('Came back');
+  for (const tap of [/^If it has moved on since/, 'Came back']) await press(tap);
   await act(async () => api.recover());
   await press('Save');
   const returned = [{ inside: true, gate_crossed_at: expect.any(String) }];
