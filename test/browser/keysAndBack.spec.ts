@@ -26,6 +26,21 @@ test('Tab stops only on what can be seen, and never moves the app', async ({
   expect(stops.filter(({ text, hidden, shift }) => !text || hidden || shift)).toEqual([]);
 });
 
+test('on a wide Board the keyboard can skip a column’s cards', async ({ openAs, makeTrip }) => {
+  await makeTrip();
+  const trip = await makeTrip({ status: 'loading' });
+  const page = await openAs('traffic', DESK);
+  await expect(shown(page, trip.code)).toBeVisible();
+  await expect(button(page, 'Skip to Arrived')).toHaveCSS('opacity', '0');
+
+  await button(page, 'Skip to Arrived').press('Enter');
+  await expect(button(page, 'Skip to Loading')).toBeFocused();
+  await expect(button(page, 'Skip to Loading')).toHaveCSS('opacity', '1');
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(button(page, new RegExp(trip.code))).toBeFocused();
+});
+
 test('a hidden tab is not painted, and comes back where it was left', async ({
   openAs,
   makeTrip,

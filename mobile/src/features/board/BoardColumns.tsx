@@ -1,5 +1,6 @@
 import { FlatList, View, type ListRenderItem } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { SkipLink } from '../../components/SkipLink';
 import { Txt } from '../../components/Txt';
 import { themedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/useTheme';
@@ -14,8 +15,8 @@ interface BoardColumnsProps {
 /** Board on a desk: the six statuses side by side, each scrolling by itself. */
 export const BoardColumns = ({ groups }: BoardColumnsProps) => (
   <View style={useStyles().columns}>
-    {groups.map((group) => (
-      <Column key={group.status} group={group} />
+    {groups.map((group, at) => (
+      <Column key={group.status} group={group} next={groups[(at + 1) % groups.length] ?? group} />
     ))}
   </View>
 );
@@ -24,7 +25,9 @@ const renderCard: ListRenderItem<BoardItem> = ({ item }) => (
   <BoardCard item={item} place="column" />
 );
 
-const Column = ({ group }: { group: BoardGroup }) => {
+const skipId = ({ status }: BoardGroup) => `skip-${status}`;
+
+const Column = ({ group, next }: { group: BoardGroup; next: BoardGroup }) => {
   const styles = useStyles();
   const { title, icon, tone, items, overdueCount = 0, lateCount = 0 } = group;
   const backgroundColor = useTheme().tones[tone].wash;
@@ -68,6 +71,7 @@ const Column = ({ group }: { group: BoardGroup }) => {
           </View>
         </View>
       </View>
+      <SkipLink id={skipId(group)} label={`Skip to ${next.title}`} to={skipId(next)} />
       <FlatList
         data={items}
         renderItem={renderCard}
