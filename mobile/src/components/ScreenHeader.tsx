@@ -59,7 +59,10 @@ export const ScreenHeader = ({ title, subtitle, actions, onBack }: ScreenHeaderP
       </View>
       <View
         style={[styles.side, wide && styles.spaced]}
-        onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+        // A browser measures a covered screen as 0, which would shift the title on the way back.
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setActionsWidth(layout.width)
+        }
       >
         {actions}
       </View>
