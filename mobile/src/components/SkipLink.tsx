@@ -1,3 +1,5 @@
+import type { FC } from 'react';
+
 export interface SkipLinkProps {
   id: string;
   label: string;
@@ -6,4 +8,4 @@ export interface SkipLinkProps {
 }
 
 /** A phone's screen reader goes by headings, and needs none. */
-export const SkipLink = (_: SkipLinkProps) => null;
+export const SkipLink: FC<SkipLinkProps> = () => null;
