@@ -69,7 +69,14 @@ const appZones = appOrder.flatMap((row, index) =>
 );
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/dist-phones', '**/.expo', '.data', 'mobile/{android,ios}']),
+  globalIgnores([
+    '**/test-results',
+    '**/dist',
+    '**/dist-phones',
+    '**/.expo',
+    '.data',
+    'mobile/{android,ios}',
+  ]),
   expo,
   {
     settings: { react: { version: '19.2' } },
