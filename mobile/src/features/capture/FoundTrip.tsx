@@ -88,7 +88,7 @@ export const FoundTrip = ({ trip }: FoundTripProps) => {
         />
       )}
       <ListGroup>
-        {later.length > 0 && <LaterEventsRow trip={projected} typeKeys={later} />}
+        {later.length > 0 && <LaterEventsRow trip={trip} typeKeys={later} />}
         {!isOpen(status) && !projected.inside && (
           <ListRow
             icon="person-outline"

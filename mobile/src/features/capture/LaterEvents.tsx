@@ -38,7 +38,7 @@ export const useLaterEvents = (projected: Trip): SystemEventKey[] => {
 };
 
 interface LaterEventsProps {
-  /** With its queued events counted. */
+  /** As it stood at the last update, without its queued events. */
   trip: Trip;
   typeKeys: SystemEventKey[];
 }

@@ -158,6 +158,17 @@ test('later steps are offered only with no signal, after a warning', async () =>
   await waitFor(() => expect(recordOf(trips[0]).trip.status).toBe('departed'));
 });
 
+test('the later steps’ warning gives the last update’s status, not a queued one', async () => {
+  const { api } = await atTheGate(T1042);
+  await act(async () => void api.fail('unreachable'));
+  await enter('T-1042');
+  for (const tap of ['Register arrival', 'Save']) await press(tap);
+  await scannerReady();
+  await enter('T-1042');
+  await press('End loading, Register departure, Came back');
+  expect(screen.getByText(/^Assigned at the last update/)).toBeOnTheScreen();
+});
+
 test('with no signal the card says that a unit is far too early, and what its papers should say', async () => {
   const early = { ...T1042, planned_load_at: instantAt(Date.now() + 20.5 * HOUR) };
   const { api, trips, recordOf } = await atTheGate(early, { ...T1043, status: 'billed' });
