@@ -78,6 +78,15 @@ const openThenLatest = (a: Findable, b: Findable) =>
     ? naturalOrder(a.code, b.code)
     : Number(b.inside) - Number(a.inside) || latestFirst(a, b));
 
+const knownKeys = new WeakMap<Findable, string[]>();
+
+/** The letters and digits of a trip's code and plates. Kept, since every keypress reads them all. */
+const keysOf = (trip: Findable) => {
+  const keys = knownKeys.get(trip) ?? [trip.code, ...platesOf(trip)].map(alphanumeric);
+  knownKeys.set(trip, keys);
+  return keys;
+};
+
 const spellsPlate = (text: string, trip: Findable) =>
   platesOf(trip).some((plate) => spells(alphanumeric(text), plate));
 
@@ -88,7 +97,8 @@ export const tripsNamedBy = <Found extends Findable>(
   trips: readonly Found[],
 ) => {
   const { kind, wanted } = readScan(scan, centerCode);
-  const exact = trips.filter(({ code }) => wanted.some((text) => tidyCode(text) === code));
+  const codes = new Set(wanted.map(tidyCode));
+  const exact = trips.filter(({ code }) => codes.has(code));
   if (kind === 'link' || (kind === 'garbledLink' && exact.length > 0)) return exact;
 
   const [first = ''] = wanted;
@@ -100,10 +110,9 @@ export const tripsNamedBy = <Found extends Findable>(
       : spells(text, trip.code) || spells(trip.code, text) || spellsPlate(text, trip);
   // Rules out nearly every trip before the slower comparison of punctuation.
   const keys = new Set(wanted.map(alphanumeric));
-  const hasKey = (trip: Found) =>
-    [trip.code, ...platesOf(trip)].some((text) => keys.has(alphanumeric(text)));
+  const hasKey = (trip: Found) => keysOf(trip).some((key) => keys.has(key));
   const isNamed = (trip: Found) =>
-    exact.includes(trip) ||
+    codes.has(trip.code) ||
     trip.code === numbered ||
     (hasKey(trip) && wanted.some((text) => names(text, trip)));
   return trips.filter(isNamed).sort(openThenLatest);
@@ -113,16 +122,17 @@ export const tripsNamedBy = <Found extends Findable>(
 export const isPlateOf = (scan: string, centerCode: string, trip: Findable) =>
   readScan(scan, centerCode).wanted.some((text) => spellsPlate(text, trip));
 
-const holds = (whole: string, typed: string) => {
-  const key = alphanumeric(typed);
-  return key.length >= 2 && alphanumeric(whole).includes(key);
+/** Tests whether a key holds what has been typed, once that is two letters or digits. */
+const holding = (typed: string) => {
+  const part = alphanumeric(typed);
+  return (key: string) => part.length >= 2 && key.includes(part);
 };
 
 /** Trips whose code or plate holds a text, to offer while it is being typed. */
-export const tripsResembling = <Found extends Findable>(typed: string, trips: readonly Found[]) =>
-  trips
-    .filter((trip) => [trip.code, ...platesOf(trip)].some((text) => holds(text, typed)))
-    .sort(openThenLatest);
+export const tripsResembling = <Found extends Findable>(typed: string, trips: readonly Found[]) => {
+  const holds = holding(typed);
+  return trips.filter((trip) => keysOf(trip).some(holds)).sort(openThenLatest);
+};
 
 type Plated = Pick<Trip, 'unit_plate'>;
 
@@ -130,8 +140,10 @@ type Plated = Pick<Trip, 'unit_plate'>;
 export const unitNamedBy = <Unit extends Plated>(text: string, units: readonly Unit[]) =>
   units.find(({ unit_plate }) => spells(alphanumeric(text), unit_plate));
 
-export const unitsResembling = <Unit extends Plated>(typed: string, units: readonly Unit[]) =>
-  units.filter(({ unit_plate }) => holds(unit_plate, typed));
+export const unitsResembling = <Unit extends Plated>(typed: string, units: readonly Unit[]) => {
+  const holds = holding(typed);
+  return units.filter(({ unit_plate }) => holds(alphanumeric(unit_plate)));
+};
 
 /** A text that found no trip, if it could be a plate and is not a code that we make. */
 export const plateIn = (text: string, centerCode: string) => {

@@ -32,7 +32,8 @@ const useTripsAsSeen = (projected: readonly Trip[]) => {
     () =>
       (trips ?? []).map((trip, at): Trip => {
         const { seen, inside, at_dock } = projected[at] ?? trip;
-        return { ...trip, seen, ...(trip.stay && { inside, at_dock }) };
+        if (trip.stay) return { ...trip, seen, inside, at_dock };
+        return seen?.unit_plate === trip.seen?.unit_plate ? trip : { ...trip, seen };
       }),
     [trips, projected],
   );
