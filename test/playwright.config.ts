@@ -12,6 +12,7 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     ...PHONE,
+    hasTouch: true,
     actionTimeout: 30_000,
     locale: 'en-US',
     // Far from any test center, so that a time shown in the phone's own zone is caught.

@@ -60,6 +60,20 @@ test('Operations scans a QR code and registers arrival with a seal and a photo i
     .toBeGreaterThan(0);
 });
 
+test('a finger on the torch or the picture leaves a handheld scanner its field', async ({
+  openAs,
+  makeTrip,
+}) => {
+  const trip = await makeTrip();
+  const page = await openAs('operations');
+  await openCapture(page, trip);
+  await tap(page, 'Turn the torch on');
+  await tapOn(page.getByText('Point at the trip’s QR code'));
+
+  await scanByHand(page, trip.code);
+  await expect(button(page, 'Register arrival')).toBeVisible();
+});
+
 test('on a small phone, no long name pushes the next step or Save out of sight', async ({
   openAs,
   makeTrip,
@@ -131,7 +145,12 @@ test('loading end with no pallets is refused, and the trip stays Loading', async
   expect((await staff.traffic.yard.tripRecord(trip.id)).trip.status).toBe('loading');
 });
 
-test('a time two days back is refused', async ({ openAs, makeTrip, staff, center }) => {
+test('a time two days back is refused, and can be reset to now', async ({
+  openAs,
+  makeTrip,
+  staff,
+  center,
+}) => {
   await staff.supervisor.yard.addDocks({ center_id: center.id, labels: ['D1', 'D2'] });
   await makeTrip({ status: 'loading' });
   const trip = await makeTrip({ status: 'arrived' });
@@ -144,6 +163,10 @@ test('a time two days back is refused', async ({ openAs, makeTrip, staff, center
   await expect(shown(page, 'Time can be at most 24 hours ago')).toBeInViewport();
   await expectAccessible(page);
   expect((await staff.traffic.yard.tripRecord(trip.id)).trip.status).toBe('arrived');
+
+  await tapOn(page.getByLabel('Time', { exact: true }), { position: { x: 20, y: 20 } });
+  await tap(page, 'Reset to now');
+  await expect(page.getByLabel('Time', { exact: true })).toHaveValue('');
 });
 
 test('with the camera denied, a handheld scanner under another layout and the gallery do the job', async ({

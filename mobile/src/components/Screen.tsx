@@ -1,15 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   useWindowDimensions,
   View,
   type ScrollViewProps,
+  type ViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenFocusReturn } from '../hooks/useFocusReturn';
 import { useWideScreen } from '../hooks/useWideScreen';
+import { keepFocus } from '../services/keyboardFocus';
 import { themedStyles } from '../theme/themedStyles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollingBody } from './ScrollingBody';
@@ -36,33 +38,27 @@ interface ScreenProps extends ScreenHeaderProps {
 
 /** The frame of every screen: header, banners, body and footer, clear of the system's bars. */
 export const Screen = ({
-  banner,
   footer,
   wide = false,
   scroll = true,
   refreshControl,
   keepsFocus = false,
   children,
-  ...header
+  ...top
 }: ScreenProps) => {
   const styles = useStyles();
-  const appBanner = useContext(ScreenBannerContext);
   const clearance = useScreenInsets();
   const column = !wide && styles.column;
   useScreenFocusReturn();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View role="main" style={[styles.fill, clearance]}>
-        <View style={column}>
-          <CompactText>
-            <ScreenHeader {...header} />
-            <Banners>
-              {appBanner}
-              {banner}
-            </Banners>
-          </CompactText>
-        </View>
+      <View
+        role="main"
+        onPointerDown={keepsFocus ? keepFocus : undefined}
+        style={[styles.fill, clearance]}
+      >
+        <Top {...top} style={column} />
         {scroll ? (
           <ScrollingBody
             refreshControl={refreshControl}
@@ -79,6 +75,23 @@ export const Screen = ({
     </KeyboardAvoidingView>
   );
 };
+
+type TopProps = ScreenHeaderProps & Pick<ScreenProps, 'banner'> & Pick<ViewProps, 'style'>;
+
+/** Memoised, since most of a screen's changes are to its body. */
+const Top = memo(function Top({ banner, style, ...header }: TopProps) {
+  return (
+    <View style={style}>
+      <CompactText>
+        <ScreenHeader {...header} />
+        <Banners>
+          {useContext(ScreenBannerContext)}
+          {banner}
+        </Banners>
+      </CompactText>
+    </View>
+  );
+});
 
 /** They scroll once they take a third of the window, so that the body always has room. */
 const Banners = ({ children }: { children: ReactNode }) => (

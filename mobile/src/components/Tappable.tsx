@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useFocusReturn } from '../hooks/useFocusReturn';
+import { keepFocus } from '../services/keyboardFocus';
 import { isStrayTap } from './strayTaps';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -50,6 +51,7 @@ export const Tappable = ({
     <Pressable
       role={role}
       onPress={press}
+      onPointerDown={keepFocus}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

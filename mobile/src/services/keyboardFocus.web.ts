@@ -1,3 +1,5 @@
+import type { ViewProps } from 'react-native';
+
 /**
  * Notes the control that the keyboard is on. The function that it gives puts the focus back there,
  * unless something else has taken it. Text fields are left out, since they would raise a keyboard.
@@ -10,4 +12,14 @@ export const rememberFocus = () => {
   return () => {
     if (document.activeElement === document.body) control.focus();
   };
+};
+
+/** Leaves the focus where it is when a finger taps, as a phone does. The click still follows. */
+export const keepFocus: ViewProps['onPointerDown'] = (event) => {
+  if (event.nativeEvent.pointerType !== 'touch') return;
+  const tapsField =
+    event.target instanceof Element && event.target.matches('input, textarea, select');
+  // A date input shows its own text, and not the form's, until it loses the focus.
+  const leavesDate = document.activeElement?.matches('[type^=date]');
+  if (!tapsField && !leavesDate) event.preventDefault();
 };

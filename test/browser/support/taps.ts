@@ -1,15 +1,17 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
+import { PHONE } from './screens.ts';
 
 /** Any quicker, and the app would ignore a second tap on one spot as part of a double tap. */
 const BETWEEN_TAPS_MS = 400;
 const lastTapAt = new WeakMap<Page, number>();
 
-/** Clicks at a person's pace. */
-export const tapOn = async (target: Locator, options?: Parameters<Locator['click']>[0]) => {
+/** At a person's pace: with a finger on a phone, and with a mouse on anything wider. */
+export const tapOn = async (target: Locator, options?: Parameters<Locator['tap']>[0]) => {
   const page = target.page();
   await pause(Math.max(0, (lastTapAt.get(page) ?? 0) + BETWEEN_TAPS_MS - Date.now()));
-  await target.click(options);
+  const onPhone = (page.viewportSize()?.width ?? Infinity) <= PHONE.viewport.width;
+  await (onPhone ? target.tap(options) : target.click(options));
   lastTapAt.set(page, Date.now());
 };
 
