@@ -1,6 +1,7 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { BarcodeSettings } from 'expo-camera';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Banner } from '../../components/Banner';
@@ -25,26 +26,23 @@ interface ViewfinderProps {
   onTorch: (on: boolean) => void;
 }
 
-/** The camera, looking for QR codes. It scans even when hidden, so render it only while in use. */
+/** Looks for QR codes. Its frame waits behind another screen, where the camera is off. */
 export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
   const styles = useStyles();
-  const access = useCameraAccess({ askAtOnce: true });
-  const [camera, setCamera] = useState<'starting' | 'ready' | 'broken'>('starting');
+  const inFront = useIsFocused();
+  const access = useCameraAccess({ askAtOnce: inFront });
   const decoder = useQuery({
     queryKey: ['qr-decoder'],
     queryFn: () => loadQrDecoder().then(() => true),
     staleTime: 'static',
     gcTime: Infinity,
+    subscribed: inFront,
   });
-
-  // In a browser, the camera goes on calling the first handler that it was given.
-  const latestOnScan = useRef(onScan);
-  useEffect(() => {
-    latestOnScan.current = onScan;
-  });
+  const [broken, setBroken] = useState(false);
+  useFocusEffect(useCallback(() => setBroken(false), []));
 
   const restart = () => {
-    setCamera('starting');
+    setBroken(false);
     if (decoder.isError) void decoder.refetch();
   };
 
@@ -53,7 +51,7 @@ export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
     const action = { label: 'Allow camera', onPress: access.ask };
     return <Banner icon="camera" message="Scanning needs the camera." action={action} />;
   }
-  if (camera === 'broken' || decoder.isError) {
+  if (broken || decoder.isError) {
     const action = { label: 'Retry', onPress: restart };
     return (
       <Banner tone="bad" message={`The scanner could not start. ${TYPE_INSTEAD}`} action={action} />
@@ -62,24 +60,39 @@ export const Viewfinder = ({ onScan, torch, onTorch }: ViewfinderProps) => {
 
   return (
     <View style={styles.window}>
-      {access.granted && decoder.isSuccess && (
-        <Camera
-          facing="back"
-          // Starting the camera can turn off a torch that was already on.
-          enableTorch={torch && camera === 'ready'}
-          barcodeScannerSettings={QR_ONLY}
-          onBarcodeScanned={({ data }) => latestOnScan.current(data)}
-          onCameraReady={() => setCamera((state) => (state === 'broken' ? state : 'ready'))}
-          onMountError={() => setCamera('broken')}
-          style={StyleSheet.absoluteFill}
-        />
+      {inFront && access.granted && decoder.isSuccess && (
+        <QrCamera onScan={onScan} torch={torch} onBroken={() => setBroken(true)} />
       )}
       <Sight torch={torch} onTorch={onTorch} />
     </View>
   );
 };
 
-/** Memoised, since the camera's start rerenders the viewfinder for every truck. */
+type QrCameraProps = Omit<ViewfinderProps, 'onTorch'> & { onBroken: () => void };
+
+const QrCamera = ({ onScan, torch, onBroken }: QrCameraProps) => {
+  const [ready, setReady] = useState(false);
+  // In a browser, the camera goes on calling the first handler that it was given.
+  const latestOnScan = useRef(onScan);
+  useEffect(() => {
+    latestOnScan.current = onScan;
+  });
+
+  return (
+    <Camera
+      facing="back"
+      // Starting the camera can turn off a torch that was already on.
+      enableTorch={torch && ready}
+      barcodeScannerSettings={QR_ONLY}
+      onBarcodeScanned={({ data }) => latestOnScan.current(data)}
+      onCameraReady={() => setReady(true)}
+      onMountError={onBroken}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+};
+
+/** Memoised, since the return from every form rerenders the viewfinder. */
 const Sight = memo(function Sight({ torch, onTorch }: Omit<ViewfinderProps, 'onScan'>) {
   const styles = useStyles();
   const { colors } = useTheme();

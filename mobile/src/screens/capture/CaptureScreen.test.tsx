@@ -227,6 +227,28 @@ test('the camera is asked for once, and not again for each unit', async () => {
   expect(camera.timesAsked).toBe(1);
 });
 
+test('the camera is not asked for behind a form that a link opened', async () => {
+  camera.permission = 'undetermined';
+  const yard = yardFor('operations');
+  await yard.open('/capture/record');
+  await screen.findByLabelText('Event type');
+  expect(camera.timesAsked).toBe(0);
+
+  await press('Back');
+  await scannerReady();
+  expect(camera.timesAsked).toBe(1);
+});
+
+test('a camera that could not start is tried again after a form', async () => {
+  await atTheGate();
+  await act(async () => camera.view.onMountError());
+  expect(screen.getByText(/^The scanner could not start/)).toBeOnTheScreen();
+
+  await press('Event with no trip');
+  await press('Back');
+  await scannerReady();
+});
+
 test('with the camera denied a code can be typed, and allowing it in Settings starts the scanner', async () => {
   camera.permission = 'denied';
   AppState.addEventListener.mockClear();

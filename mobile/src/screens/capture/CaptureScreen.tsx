@@ -1,5 +1,5 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { startTransition, useCallback, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -23,7 +23,7 @@ export const CaptureScreen = () => {
   const [torch, setTorch] = useState(false);
   const { trip, visitor, choices, typing, reset } = lookup;
   // Cleared on leaving, so that the way back from Save leads straight to the scanner.
-  useFocusEffect(useCallback(() => reset, [reset]));
+  useFocusEffect(useCallback(() => () => startTransition(reset), [reset]));
   // And after a save that needs no form.
   const { lastSaved } = useQueue();
   useFocusEffect(useCallback(() => lastSaved.subscribe(reset), [lastSaved, reset]));
@@ -63,14 +63,8 @@ export const CaptureScreen = () => {
       {visitor &&
         (onlyVisitor ? <FoundVisitor unit={visitor} /> : <AlsoVisitorBanner unit={visitor} />)}
       {trip ? <FoundTrip trip={trip} /> : !onlyVisitor && <LookupResults lookup={lookup} />}
-      {scanning && (
-        <WhileInFront>
-          <Viewfinder onScan={lookup.scan} torch={torch} onTorch={setTorch} />
-        </WhileInFront>
-      )}
+      {scanning && <Viewfinder onScan={lookup.scan} torch={torch} onTorch={setTorch} />}
       {scanning && <GateShortcuts onLookUp={lookup.show} />}
     </Screen>
   );
 };
-
-const WhileInFront = ({ children }: { children: ReactNode }) => useIsFocused() && children;
