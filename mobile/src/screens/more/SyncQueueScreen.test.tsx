@@ -117,6 +117,30 @@ test('a departure that met a cancellation, kept as a note, takes the unit out of
   expect(Date.parse(exit.occurred_at)).toBeLessThanOrEqual(leftBy);
 });
 
+test('a send to a dock that the server meets before any arrival is advised to wait for one', async () => {
+  const { api, center, open } = yardFor('operations');
+  api.addDock(center);
+  const trip = await api.makeTrip(center, { status: 'arrived' });
+  const record = () => api.records.trips.get(trip.id);
+  await open(`/trips/${trip.id}/record/dock_assigned`);
+  fireEvent.press(await screen.findByRole('radio'));
+  await act(async () => void api.fail('unreachable', { only: ['recordEvent'] }));
+  await press('Save');
+  const { yard } = api.signIn('supervisor', center);
+  await act(() => yard.voidEvent(record().events.at(-1).id, 'Wrong unit'));
+  await act(async () => api.recover());
+
+  await openQueue();
+  await screen.findByText('Failed');
+  await press(/^Retry/);
+  await screen.findByText(/Send it once the steps before it are recorded/);
+  await act(() => api.advanceTrip(record().trip, 'arrived'));
+  await screen.findByText(/still stands/);
+  await press('Send again');
+  await screen.findByText('Everything is sent');
+  expect(record().trip).toMatchObject({ dock_label: 'D1', at_dock: true });
+});
+
 test('Retry after a mismatch shows what changed, then sends the event', async () => {
   const { api, center, trip, reconnect, record } = await savedOffline();
   await api.signIn('traffic', center).yard.editTrip(trip.id, { version: 1, unit_plate: 'NEW-999' });
