@@ -49,6 +49,10 @@
         outline: 2px solid var(--focus);
         outline-offset: 2px;
       }
+      /* From a finger's tap until Tab is pressed. */
+      .ringless :focus-visible {
+        outline: none;
+      }
       /* A dialog whose buttons are all busy takes the focus itself. */
       [tabindex='-1'] {
         outline: none;

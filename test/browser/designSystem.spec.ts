@@ -61,6 +61,21 @@ test('a dialog with little room scrolls to what is wrong', async ({ openAs, make
   await expect(dialog.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
+test('a dialog that a finger opens shows no focus ring until Tab is pressed', async ({
+  openAs,
+}) => {
+  const page = await openAs('operations', { path: '/capture/record' });
+  await page.getByLabel('Note').fill('Fence cut');
+  await tap(page, 'Back');
+  const focused = page.locator(':focus:not(textarea)');
+  await expect(focused).toHaveCSS('outline-style', 'none');
+
+  await tap(page, 'Keep editing');
+  await expect(page.getByLabel('Note')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(focused).toHaveCSS('outline-style', 'solid');
+});
+
 test('Sign in is in sight in a window that is zoomed to 200%', async ({ openApp }) => {
   const page = await openApp({ viewport: { width: 640, height: 400 } });
 

@@ -14,6 +14,10 @@ export const rememberFocus = () => {
   };
 };
 
+const showRingOnTab = ({ key }: KeyboardEvent) => {
+  if (key === 'Tab') document.body.classList.remove('ringless');
+};
+
 /** Leaves the focus where it is when a finger taps, as a phone does. The click still follows. */
 export const keepFocus: ViewProps['onPointerDown'] = (event) => {
   if (event.nativeEvent.pointerType !== 'touch') return;
@@ -21,5 +25,10 @@ export const keepFocus: ViewProps['onPointerDown'] = (event) => {
     event.target instanceof Element && event.target.matches('input, textarea, select');
   // A date input shows its own text, and not the form's, until it loses the focus.
   const leavesDate = document.activeElement?.matches('[type^=date]');
-  if (!tapsField && !leavesDate) event.preventDefault();
+  if (tapsField || leavesDate) return;
+  event.preventDefault();
+  // The browser now takes the person for a keyboard's user, and would ring a dialog's first button.
+  document.body.classList.add('ringless');
+  // A text field stops its keys from bubbling.
+  addEventListener('keydown', showRingOnTab, { capture: true });
 };
