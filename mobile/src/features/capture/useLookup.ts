@@ -33,6 +33,7 @@ const useTripsAsSeen = (projected: readonly Trip[]) => {
       (trips ?? []).map((trip, at): Trip => {
         const { seen, inside, at_dock } = projected[at] ?? trip;
         if (trip.stay) return { ...trip, seen, inside, at_dock };
+        // A copy would have its lookup keys worked out again.
         return seen?.unit_plate === trip.seen?.unit_plate ? trip : { ...trip, seen };
       }),
     [trips, projected],

@@ -22,7 +22,8 @@ export const CaptureScreen = () => {
   // Kept here, so that at night it stays on from one truck to the next.
   const [torch, setTorch] = useState(false);
   const { trip, visitor, choices, typing, reset } = lookup;
-  // Cleared on leaving, so that the way back from Save leads straight to the scanner.
+  // Cleared on leaving, so that the way back from Save leads straight to the scanner. Deferred,
+  // so that the next screen is painted first.
   useFocusEffect(useCallback(() => () => startTransition(reset), [reset]));
   // And after a save that needs no form.
   const { lastSaved } = useQueue();
