@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Pill } from './Pill';
 import { Tappable } from './Tappable';
-import { RowWords, RowWordsBeside } from './RowWords';
+import { RowWordsBeside } from './RowWords';
 
 interface ListRowProps {
   title: string;
@@ -38,17 +38,12 @@ export const ListRow = ({
   onPress,
 }: ListRowProps) => {
   const styles = useStyles();
-  const words = { title, detail, tone: danger ? 'bad' : 'main' } as const;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={danger ? 'bad' : tone} size={36} /> : leading}
-      {badge ? (
-        <RowWordsBeside {...words}>
-          <Pill label={String(badge)} tone={badgeTone} />
-        </RowWordsBeside>
-      ) : (
-        <RowWords {...words} />
-      )}
+      <RowWordsBeside title={title} detail={detail} tone={danger ? 'bad' : 'main'}>
+        {badge ? <Pill label={String(badge)} tone={badgeTone} /> : null}
+      </RowWordsBeside>
       {onPress && !danger && <Icon name="chevron-forward" tone="faint" size={18} />}
     </>
   );

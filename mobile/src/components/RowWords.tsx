@@ -32,14 +32,18 @@ interface RowWordsBesideProps extends RowWordsProps {
 }
 
 /** The same beside a badge or a button, which goes beneath when it would squeeze the words. */
-export const RowWordsBeside = ({ children, ...words }: RowWordsBesideProps) => (
-  <View style={styles.wrapping}>
-    <View style={[styles.room, { flexBasis: 88 * useTextScale() }]}>
-      <RowWords {...words} />
+export const RowWordsBeside = ({ children, ...words }: RowWordsBesideProps) => {
+  const scale = useTextScale();
+  if (!children) return <RowWords {...words} />;
+  return (
+    <View style={styles.wrapping}>
+      <View style={[styles.room, { flexBasis: 88 * scale }]}>
+        <RowWords {...words} />
+      </View>
+      {children}
     </View>
-    {children}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
