@@ -4,7 +4,6 @@ import {
   eventAction,
   eventFit,
   isServerWritten,
-  momentText,
   stepOf,
   unitMoves,
   type SystemEventKey,
@@ -16,12 +15,12 @@ import { Banner } from '../../components/Banner';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useBoard } from '../../data/cache/useBoard';
-import { useYard } from '../../data/cache/useYard';
 import { useYardNavigation } from '../../routes';
-import { correctedTime, now } from '../../services/clock';
+import { correctedTime } from '../../services/clock';
 import { useConnectivity } from '../../store/connectivity';
 import { themedStyles } from '../../theme/themedStyles';
 import { eventLook } from '../common/eventLook';
+import { useMomentText } from '../common/useMomentText';
 
 const TITLE = 'If it has moved on since';
 
@@ -67,8 +66,8 @@ const LaterEventsSheet = ({
 }: LaterEventsProps & { onClose: () => void }) => {
   const styles = useStyles();
   const navigation = useYardNavigation();
-  const { timezone } = useYard().center;
-  const lastUpdate = momentText(correctedTime(useBoard().dataUpdatedAt), timezone, now());
+  const moment = useMomentText();
+  const lastUpdate = moment(correctedTime(useBoard().dataUpdatedAt));
   const choose = (typeKey: string) => {
     onClose();
     navigation.navigate('EventForm', { tripId: trip.id, typeKey });
