@@ -32,9 +32,9 @@ const useTripsAsSeen = (projected: readonly Trip[]) => {
     () =>
       (trips ?? []).map((trip, at): Trip => {
         const { seen, inside, at_dock } = projected[at] ?? trip;
-        if (trip.stay) return { ...trip, seen, inside, at_dock };
         // A copy would have its lookup keys worked out again.
-        return seen?.unit_plate === trip.seen?.unit_plate ? trip : { ...trip, seen };
+        if (seen === trip.seen && !trip.stay) return trip;
+        return { ...trip, seen, ...(trip.stay && { inside, at_dock }) };
       }),
     [trips, projected],
   );
